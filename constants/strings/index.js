@@ -1,0 +1,26 @@
+import common from './common.js';
+import editor from './editor.js';
+import exporting from './exporting.js';
+import layers from './layers.js';
+import paint from './paint.js';
+import painting from './painting.js';
+import projects from './projects.js';
+import render from './render.js';
+import samples from './samples.js';
+import sculpt from './sculpt.js';
+import vox from './vox.js';
+
+/** English, by area: the key 'common.locked' is `locked` in common.js. */
+export default {
+    common,
+    editor,
+    exporting,
+    layers,
+    paint,
+    painting,
+    projects,
+    render,
+    samples,
+    sculpt,
+    vox,
+};

@@ -1,0 +1,19 @@
+import { create } from 'zustand';
+
+import { Refusal } from '../../engine/Refusal.js';
+
+/** `toast` is `{ code, values }`, a string key with what fills it, or null. */
+export const useToastStore = create(() => ({ toast: null }));
+
+export const showToast = (code, values = {}) => useToastStore.setState({ toast: { code, values } });
+
+/** Gives the result of `action`. If the engine refuses it, says why and gives undefined. */
+export function attempt(action) {
+    try {
+        return action();
+    } catch (error) {
+        if (!(error instanceof Refusal)) throw error;
+        showToast(error.code, error.values);
+        return undefined;
+    }
+}

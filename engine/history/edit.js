@@ -1,0 +1,117 @@
+import { cellIndex, chunkKeyAt, tileKey } from '../project/lattice.js';
+import { volumeOf } from '../project/project.js';
+import { shareTile } from '../project/tiles.js';
+import { chunkForWriting } from '../project/volume.js';
+import {
+    changeCell,
+    changeOffset,
+    changeTile,
+    closeChunkChange,
+    createChunkChange,
+    draftTile,
+} from './chunkChange.js';
+import { checkObjectLock, checkRecordLock } from './locks.js';
+import { dropIfBlank, readRecord, writeRecord } from './patch.js';
+
+const sameRecord = (a, b) => a === b || JSON.stringify(a) === JSON.stringify(b);
+
+/**
+ * The only way to change an open project. Writes take effect at once, so a command reads its own
+ * work, and `close` turns them into a patch. A write to something locked throws a Refusal.
+ */
+export function createEdit(project, kind) {
+    const records = new Map();
+    const changesByObject = new Map();
+    const fresh = { records: new Set(), drafts: new Set() };
+
+    function claim(objectId) {
+        if (!changesByObject.has(objectId)) {
+            checkObjectLock(project, project.objects.get(objectId));
+            changesByObject.set(objectId, new Map());
+        }
+        return changesByObject.get(objectId);
+    }
+
+    function changeAt(objectId, x, y, z) {
+        const changes = claim(objectId);
+        const key = chunkKeyAt(x, y, z);
+        let change = changes.get(key);
+        if (change === undefined) {
+            const volume = volumeOf(project, objectId);
+            change = createChunkChange(objectId, volume, chunkForWriting(volume, key));
+            changes.set(key, change);
+        }
+        change.volume.revision++;
+        project.revision++;
+        return change;
+    }
+
+    function setRecord(table, id, after, { upkeep = false } = {}) {
+        const current = readRecord(project, table, id);
+        if (!upkeep) checkRecordLock(project, table, current, after);
+        const key = `${table}/${id}`;
+        if (!records.has(key)) records.set(key, { table, id, before: current, after });
+        records.get(key).after = after;
+        fresh.records.add(records.get(key));
+        writeRecord(project, table, id, after);
+    }
+
+    function close() {
+        const chunks = [];
+        for (const changes of changesByObject.values()) {
+            for (const change of changes.values()) {
+                const part = closeChunkChange(change);
+                if (part !== null) chunks.push(part);
+                dropIfBlank(change.volume, change.chunk);
+            }
+        }
+        project.revision++;
+        const changed = [...records.values()].filter((at) => !sameRecord(at.before, at.after));
+        return { kind, at: Date.now(), records: changed, chunks };
+    }
+
+    /** The records and drafts written since the last call. */
+    function takeFresh() {
+        const taken = {
+            records: [...fresh.records],
+            drafts: [...fresh.drafts].map(({ change, key, texels }) => ({
+                objectId: change.objectId,
+                chunkKey: change.chunk.key,
+                key,
+                texels,
+            })),
+        };
+        fresh.records.clear();
+        fresh.drafts.clear();
+        return taken;
+    }
+
+    return {
+        project,
+        /** Refuses now if the object is locked, rather than at the first write. */
+        claim,
+        /** Sets a block's palette index. 0 removes the block and its tiles. */
+        setBlock: (objectId, x, y, z, colour) =>
+            changeCell(changeAt(objectId, x, y, z), cellIndex(x, y, z), colour),
+        setOffset: (objectId, x, y, z, offset) =>
+            changeOffset(changeAt(objectId, x, y, z), cellIndex(x, y, z), offset),
+        /** Gives a face finished texels, which must not be written to again, or null. */
+        setTile: (objectId, x, y, z, face, texels) =>
+            changeTile(
+                changeAt(objectId, x, y, z),
+                tileKey(cellIndex(x, y, z), face),
+                texels && shareTile(texels),
+            ),
+        /** A face's `{ texels, before }` for a stroke to write in until the edit closes. */
+        draftTile: (objectId, x, y, z, face) =>
+            draftTile(changeAt(objectId, x, y, z), tileKey(cellIndex(x, y, z), face)),
+        /** Notes that a draft's texels changed, so that it is shown. */
+        touchDraft: (draft) => fresh.drafts.add(draft),
+        /** null deletes. `upkeep` passes a lock, for mending a link to something deleted. */
+        setObject: (id, object, options) => setRecord('objects', id, object, options),
+        setLayer: (id, layer) => setRecord('layers', id, layer),
+        setLayerOrder: (order) => setRecord('layerOrder', '', order),
+        takeFresh,
+        close,
+    };
+}

@@ -1,0 +1,65 @@
+import { openChunk } from './chunk.js';
+import { CHUNK_ROWS } from './lattice.js';
+import { volumeOf } from './project.js';
+import { toWorld, transformOf } from './transform.js';
+
+// A box is `{ min, max }` round whole cells, so one block at the origin is 0,0,0 to 1,1,1.
+// Nothing has the box null. Pushed corners can stand up to a block outside these boxes.
+
+export const boxBetween = (a, b) => ({
+    min: a.map((value, axis) => Math.min(value, b[axis])),
+    max: a.map((value, axis) => Math.max(value, b[axis])),
+});
+
+export function joinBoxes(a, b) {
+    if (a === null || b === null) return a ?? b;
+    return { min: boxBetween(a.min, b.min).min, max: boxBetween(a.max, b.max).max };
+}
+
+export function chunkBounds(chunk) {
+    if (chunk.count === 0 || chunk.bounds !== null) return chunk.bounds;
+    const { rows, origin } = openChunk(chunk);
+    const used = [0, 0, 0];
+    for (let row = 0; row < CHUNK_ROWS; row++) {
+        if (rows[row] === 0) continue;
+        used[0] |= rows[row];
+        used[1] |= 1 << (row & 31);
+        used[2] |= 1 << (row >> 5);
+    }
+    chunk.bounds = {
+        min: used.map((bits, axis) => origin[axis] + 31 - Math.clz32(bits & -bits)),
+        max: used.map((bits, axis) => origin[axis] + 32 - Math.clz32(bits)),
+    };
+    return chunk.bounds;
+}
+
+/** An object's stored blocks: their `count`, and their `bounds` in its own coordinates. */
+export function volumeSummary(volume) {
+    if (volume.summary?.revision !== volume.revision) {
+        const summary = { revision: volume.revision, count: 0, bounds: null };
+        for (const chunk of volume.chunks.values()) {
+            summary.count += chunk.count;
+            summary.bounds = joinBoxes(summary.bounds, chunkBounds(chunk));
+        }
+        volume.summary = summary;
+    }
+    return volume.summary;
+}
+
+export function worldBounds(project, objects) {
+    let all = null;
+    for (const object of objects) {
+        const { bounds } = volumeSummary(volumeOf(project, object.id));
+        if (bounds === null) continue;
+        const transform = transformOf(object);
+        const box = boxBetween(toWorld(transform, bounds.min), toWorld(transform, bounds.max));
+        all = joinBoxes(all, box);
+    }
+    return all;
+}
+
+export function blockCount(project) {
+    let count = 0;
+    for (const id of project.objects.keys()) count += volumeSummary(volumeOf(project, id)).count;
+    return count;
+}

@@ -1,0 +1,108 @@
+import { CHUNK_CELLS, CHUNK_ROWS, chunkOrigin } from './lattice.js';
+import { packRuns, spanMask, unpackRuns } from './runs.js';
+
+const NO_RUNS = new Uint16Array([CHUNK_CELLS, 0]);
+
+/** 32x32x32 cells of one object. Its cells are open (`rows`, `slots`), packed (`runs`) or both. */
+export function createChunk(key) {
+    return {
+        key,
+        origin: chunkOrigin(key),
+        count: 0,
+        // Occupancy, a bit a cell.
+        rows: null,
+        // Each cell's place in `table`: a byte, or two once the table outgrows 256 entries.
+        slots: null,
+        // Palette indexes; slot 0 is the empty cell.
+        table: [0],
+        runs: NO_RUNS,
+        // Corner index to packed offset, for pushed corners only.
+        offsets: new Map(),
+        // Tile key to 256 palette indexes. These arrays are shared, so they are never written to.
+        tiles: new Map(),
+        // Tiles that an unfinished stroke is writing, or null.
+        drafts: null,
+        // Grows whenever a cell changes.
+        revision: 0,
+        // Derived on demand; see bounds.js and glass.js.
+        bounds: null,
+        glass: undefined,
+    };
+}
+
+export function openChunk(chunk) {
+    if (chunk.rows === null) {
+        const { rows, slots } = unpackRuns(chunk.runs, chunk.table.length);
+        chunk.rows = rows;
+        chunk.slots = slots;
+    }
+    return chunk;
+}
+
+export function chunkRuns(chunk) {
+    chunk.runs ??= packRuns(chunk.rows, chunk.slots);
+    return chunk.runs;
+}
+
+/** Frees an idle chunk's open arrays. */
+export function packChunk(chunk) {
+    chunkRuns(chunk);
+    chunk.rows = null;
+    chunk.slots = null;
+    chunk.glass = undefined;
+}
+
+export const isBlank = (chunk) =>
+    chunk.count === 0 && chunk.offsets.size === 0 && chunk.tiles.size === 0;
+
+export const readCell = (chunk, index) => chunk.table[openChunk(chunk).slots[index]];
+
+function slotFor(chunk, colour) {
+    const known = chunk.table.indexOf(colour);
+    if (known >= 0) return known;
+    if (chunk.table.length === 256) chunk.slots = new Uint16Array(chunk.slots);
+    return chunk.table.push(colour) - 1;
+}
+
+export function countBits(word) {
+    const pairs = word - ((word >>> 1) & 0x55555555);
+    const nibbles = (pairs & 0x33333333) + ((pairs >>> 2) & 0x33333333);
+    return Math.imul((nibbles + (nibbles >>> 4)) & 0x0f0f0f0f, 0x01010101) >>> 24;
+}
+
+/** Sets `length` cells along x, within one row, to a palette index; 0 empties them. */
+export function writeCells(chunk, index, length, colour) {
+    const slot = slotFor(openChunk(chunk), colour);
+    const row = index >> 5;
+    const mask = spanMask(index & 31, (index & 31) + length);
+    const before = chunk.rows[row];
+    const after = colour === 0 ? before & ~mask : before | mask;
+    chunk.rows[row] = after;
+    chunk.count += countBits(after) - countBits(before);
+    if (length === 1) chunk.slots[index] = slot;
+    else chunk.slots.fill(slot, index, index + length);
+    chunk.runs = null;
+    chunk.bounds = null;
+    chunk.glass = undefined;
+    chunk.revision++;
+}
+
+export function writeOffset(chunk, index, offset) {
+    if (offset === 0) chunk.offsets.delete(index);
+    else chunk.offsets.set(index, offset);
+}
+
+export function writeTile(chunk, key, texels) {
+    if (texels === null) chunk.tiles.delete(key);
+    else chunk.tiles.set(key, texels);
+    chunk.glass = undefined;
+}
+
+/** Calls `visit(index)` for each set bit of a chunk's rows. */
+export function forEachBit(rows, visit) {
+    for (let row = 0; row < CHUNK_ROWS; row++) {
+        for (let bits = rows[row]; bits !== 0; bits &= bits - 1) {
+            visit((row << 5) | (31 - Math.clz32(bits & -bits)));
+        }
+    }
+}

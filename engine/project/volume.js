@@ -1,0 +1,27 @@
+import { createChunk, writeCells } from './chunk.js';
+import { cellIndex, chunkKeyAt } from './lattice.js';
+
+/** One object's chunks by key, in the object's own coordinates. */
+export const createVolume = () => ({ chunks: new Map(), revision: 0, summary: null });
+
+/** The chunk with this key, made if need be. The caller is about to change it. */
+export function chunkForWriting(volume, key) {
+    if (!volume.chunks.has(key)) volume.chunks.set(key, createChunk(key));
+    volume.revision++;
+    return volume.chunks.get(key);
+}
+
+/**
+ * Fills the cells from `min` up to, but not including, `max`, with no undo step.
+ * It is for building a project before it is opened.
+ */
+export function fillBox(volume, min, max, colour) {
+    for (let z = min[2]; z < max[2]; z++) {
+        for (let y = min[1]; y < max[1]; y++) {
+            for (let x = min[0]; x < max[0]; x = (x | 31) + 1) {
+                const chunk = chunkForWriting(volume, chunkKeyAt(x, y, z));
+                writeCells(chunk, cellIndex(x, y, z), Math.min(max[0], (x | 31) + 1) - x, colour);
+            }
+        }
+    }
+}

@@ -1,0 +1,105 @@
+'worklet';
+
+import { add, clamp, cross, dot, length, normalise, subtract, times } from '../engine/vector.js';
+
+// A camera is plain data, `{ target, yaw, pitch, distance }`, in world blocks and radians.
+// A `size` is the viewport's `{ width, height }`, and screen points run from its top left.
+
+/** The tangent of half the vertical field of view. */
+export const HALF_VIEW = Math.tan(Math.PI / 12);
+
+const MAX_PITCH = Math.PI / 2 - 0.001;
+const DISTANCE_RANGE = [0.25, 2 ** 24];
+const ORBIT_RADIANS_PER_POINT = 0.008;
+const FRAMED_SHARE = { height: 2 / 3, width: 0.55 };
+const LEAST_FRAMED_DISTANCE = 9;
+
+export const EMPTY_VIEW = {
+    target: [0.5, 0, 0.5],
+    yaw: Math.PI / 4,
+    pitch: Math.PI / 6,
+    distance: 22,
+};
+
+export function cameraBasis({ target, yaw, pitch, distance }) {
+    const level = Math.cos(pitch);
+    const back = [Math.sin(yaw) * level, Math.sin(pitch), Math.cos(yaw) * level];
+    const right = [Math.cos(yaw), 0, -Math.sin(yaw)];
+    return { eye: add(target, times(back, distance)), right, up: cross(back, right), back };
+}
+
+/** Screen points to a block, at a depth in front of the eye. */
+export const pointsPerBlock = (size, depth) => size.height / (2 * HALF_VIEW * depth);
+
+export function toScreen(camera, size, point) {
+    const { eye, right, up, back } = cameraBasis(camera);
+    const offset = subtract(point, eye);
+    const depth = -dot(offset, back);
+    const zoom = pointsPerBlock(size, depth);
+    return {
+        x: size.width / 2 + dot(offset, right) * zoom,
+        y: size.height / 2 - dot(offset, up) * zoom,
+        depth,
+    };
+}
+
+export function rayThrough(camera, size, { x, y }) {
+    const { eye, right, up, back } = cameraBasis(camera);
+    const zoom = pointsPerBlock(size, 1);
+    const across = times(right, (x - size.width / 2) / zoom);
+    const upward = times(up, (size.height / 2 - y) / zoom);
+    return { origin: eye, direction: normalise(subtract(add(across, upward), back)) };
+}
+
+/** Turns the camera about `pivot`, which keeps its place on screen, for a drag of `dx`, `dy`. */
+export function orbit(camera, pivot, dx, dy) {
+    const turned = {
+        ...camera,
+        yaw: camera.yaw - dx * ORBIT_RADIANS_PER_POINT,
+        pitch: clamp(camera.pitch + dy * ORBIT_RADIANS_PER_POINT, -MAX_PITCH, MAX_PITCH),
+    };
+    const from = cameraBasis(camera);
+    const to = cameraBasis(turned);
+    const arm = subtract(camera.target, pivot);
+    const target = ['right', 'up', 'back'].reduce(
+        (sum, axis) => add(sum, times(to[axis], dot(arm, from[axis]))),
+        pivot,
+    );
+    return { ...turned, target };
+}
+
+export function pan(camera, size, dx, dy) {
+    const { right, up } = cameraBasis(camera);
+    const zoom = pointsPerBlock(size, camera.distance);
+    const shift = add(times(right, -dx / zoom), times(up, dy / zoom));
+    return { ...camera, target: add(camera.target, shift) };
+}
+
+/** Magnifies by `factor`, keeping what is under the screen point `focus` there. */
+export function zoom(camera, size, focus, factor) {
+    const dx = focus.x - size.width / 2;
+    const dy = focus.y - size.height / 2;
+    const distance = clamp(camera.distance / factor, DISTANCE_RANGE[0], DISTANCE_RANGE[1]);
+    return pan({ ...pan(camera, size, -dx, -dy), distance }, size, dx, dy);
+}
+
+/** The same view with its target as deep as `point`, so that pans and zooms keep pace with it. */
+export function focusAt(camera, point) {
+    const { eye, back } = cameraBasis(camera);
+    const distance = Math.max(DISTANCE_RANGE[0], dot(subtract(eye, point), back));
+    return { ...camera, distance, target: subtract(eye, times(back, distance)) };
+}
+
+/** The standard view of a box, or of an empty ground cell for null. */
+export function frame(box, size) {
+    if (box === null) return EMPTY_VIEW;
+    const half = times(subtract(box.max, box.min), 0.5);
+    const { right, up } = cameraBasis(EMPTY_VIEW);
+    const reach = (direction) => dot(half, direction.map(Math.abs));
+    const halfHeight = Math.max(
+        reach(up) / FRAMED_SHARE.height,
+        (reach(right) * size.height) / size.width / FRAMED_SHARE.width,
+    );
+    const distance = Math.max(halfHeight / HALF_VIEW, length(half) * 1.5, LEAST_FRAMED_DISTANCE);
+    return { ...EMPTY_VIEW, target: add(box.min, half), distance };
+}
