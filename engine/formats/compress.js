@@ -1,0 +1,32 @@
+/** The bytes that a compressor takes between two yields. */
+export const PIECE_BYTES = 32768;
+
+export function joinBytes(parts) {
+    const joined = new Uint8Array(parts.reduce((sum, part) => sum + part.length, 0));
+    let at = 0;
+    for (const part of parts) {
+        joined.set(part, at);
+        at += part.length;
+    }
+    return joined;
+}
+
+/**
+ * A job that compresses `pieces`, an iterable of `total` bytes in all, with one of fflate's
+ * stream classes. It gives the output as a list of byte arrays.
+ */
+export function* compress(Stream, pieces, total) {
+    const output = [];
+    // fflate hands over views of much larger buffers, which a copy lets go.
+    const stream = new Stream({ level: 6, mtime: 0 }, (part) => output.push(new Uint8Array(part)));
+    let done = 0;
+    for (const piece of pieces) {
+        for (let at = 0; at < piece.length; at += PIECE_BYTES) {
+            stream.push(piece.subarray(at, at + PIECE_BYTES));
+            yield (done + at) / total;
+        }
+        done += piece.length;
+    }
+    stream.push(new Uint8Array(0), true);
+    return output;
+}
