@@ -23,6 +23,7 @@ export function writeRecord(project, table, id, record) {
     else if (record === null) project[table].delete(id);
     else project[table].set(id, record);
     project.revision++;
+    project.recordRevision++;
 }
 
 export function dropIfBlank(volume, chunk) {

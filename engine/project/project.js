@@ -27,6 +27,8 @@ export function createProject(name) {
         palette: createPalette(),
         // Grows with every change, finished or not.
         revision: 0,
+        // The same for layer and object records alone.
+        recordRevision: 0,
     };
 }
 
@@ -60,6 +62,7 @@ export function seedLayer(project, layer, objects) {
     project.layerOrder = [...project.layerOrder, layer.id];
     project.layers.set(layer.id, { ...layer, objectOrder: objects.map(({ id }) => id) });
     for (const object of objects) project.objects.set(object.id, object);
+    project.recordRevision++;
 }
 
 export function createStarterProject(name, layerName, objectName) {
