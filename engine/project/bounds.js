@@ -11,6 +11,14 @@ export const boxBetween = (a, b) => ({
     max: a.map((value, axis) => Math.max(value, b[axis])),
 });
 
+export const boxCentre = ({ min, max }) => min.map((value, axis) => (value + max[axis]) / 2);
+
+/** Numbered as a block's corners are. */
+export const boxCorners = ({ min, max }) =>
+    Array.from({ length: 8 }, (_, corner) =>
+        min.map((low, axis) => ((corner >> axis) & 1 ? max[axis] : low)),
+    );
+
 export function joinBoxes(a, b) {
     if (a === null || b === null) return a ?? b;
     return { min: boxBetween(a.min, b.min).min, max: boxBetween(a.max, b.max).max };
