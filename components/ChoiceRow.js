@@ -1,0 +1,29 @@
+import { StyleSheet, View } from 'react-native';
+
+import { GAP } from '../constants/index.js';
+import Caption from './Caption.js';
+import LabelButton from './LabelButton.js';
+
+/** One of several `options`, each `{ value, label, text?, disabled? }`. `label` is optional. */
+export default function ChoiceRow({ label, options, value, onChange, style }) {
+    return (
+        <View style={[styles.group, style]}>
+            {label !== undefined && <Caption label={label} />}
+            <View style={styles.row}>
+                {options.map(({ value: choice, ...button }) => (
+                    <LabelButton
+                        key={String(choice)}
+                        selected={choice === value}
+                        onPress={() => onChange(choice)}
+                        {...button}
+                    />
+                ))}
+            </View>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    group: { gap: GAP.tiny },
+    row: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP.tiny },
+});

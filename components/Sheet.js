@@ -1,0 +1,95 @@
+import BottomSheet from '@gorhom/bottom-sheet';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { CORNER, GAP, INK } from '../constants/index.js';
+import { useWindowSize } from '../hooks/useWindowSize.js';
+import IconButton from './IconButton.js';
+import PixelText from './PixelText.js';
+
+const WIDTH = { phone: 372, tablet: 400 };
+const SNAP_POINTS = ['100%'];
+const SLIDE = { duration: 160 };
+
+function useHardwareBack(onBack) {
+    useEffect(() => {
+        if (Platform.OS !== 'android') return undefined;
+        const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+            onBack();
+            return true;
+        });
+        return () => subscription.remove();
+    }, [onBack]);
+}
+
+/**
+ * A bottom sheet that rises at the right, so that the model stays in sight and in reach. Mount it,
+ * as a child of a full-screen view, to show it. `leading` goes before the title.
+ */
+export default function Sheet({ title, leading, onClose, children }) {
+    const { t } = useTranslation();
+    const { width, isPhone, icon } = useWindowSize();
+    const insets = useSafeAreaInsets();
+    useHardwareBack(onClose);
+    const right = Math.max(insets.right, GAP.small);
+    const left = Math.max(0, width - right - (isPhone ? WIDTH.phone : WIDTH.tablet));
+    const top = insets.top + (isPhone ? GAP.tiny : icon.cell + GAP.large);
+
+    return (
+        <View style={[styles.dock, { top, left, right }]}>
+            <BottomSheet
+                accessible={false}
+                accessibilityRole={null}
+                accessibilityLabel={null}
+                snapPoints={SNAP_POINTS}
+                animationConfigs={SLIDE}
+                enableDynamicSizing={false}
+                // Drags inside belong to the lists and sliders.
+                enableContentPanningGesture={false}
+                enablePanDownToClose
+                backgroundComponent={null}
+                handleComponent={Grip}
+                style={styles.sheet}
+                onClose={onClose}
+            >
+                <View style={[styles.body, { paddingBottom: Math.max(insets.bottom, GAP.small) }]}>
+                    <View style={styles.header}>
+                        {leading}
+                        <PixelText role="heading" numberOfLines={2} style={styles.title}>
+                            {title}
+                        </PixelText>
+                        <IconButton
+                            small
+                            icon="close"
+                            label={t('common.close')}
+                            onPress={onClose}
+                        />
+                    </View>
+                    {children}
+                </View>
+            </BottomSheet>
+        </View>
+    );
+}
+
+const Grip = () => (
+    <View style={styles.gripArea}>
+        <View style={styles.grip} />
+    </View>
+);
+
+const styles = StyleSheet.create({
+    dock: { position: 'absolute', bottom: 0, pointerEvents: 'box-none' },
+    sheet: {
+        backgroundColor: INK.densePanel,
+        borderTopLeftRadius: CORNER.panel,
+        borderTopRightRadius: CORNER.panel,
+    },
+    gripArea: { alignItems: 'center', paddingTop: GAP.small, paddingBottom: GAP.tiny },
+    grip: { width: 48, height: 4, backgroundColor: INK.track },
+    body: { flex: 1, paddingHorizontal: GAP.small, gap: GAP.tiny },
+    header: { flexDirection: 'row', alignItems: 'center', gap: GAP.tiny },
+    title: { flex: 1, paddingLeft: GAP.tiny },
+});

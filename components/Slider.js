@@ -1,0 +1,124 @@
+import { useRef } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+
+import { DISABLED_OPACITY, INK, TOUCH_SIZE } from '../constants/index.js';
+import Caption from './Caption.js';
+
+const KNOB_WIDTH = 16;
+const STEPS_BY_KEY = { ArrowRight: 1, ArrowUp: 1, ArrowLeft: -1, ArrowDown: -1 };
+const STEPS_BY_ACTION = { increment: 1, decrement: -1 };
+const ACTIONS = Object.keys(STEPS_BY_ACTION).map((name) => ({ name }));
+
+/**
+ * Every drag, tap or key press calls `onStart()`, then `onChange(value)` for each new value, then
+ * `onEnd(value)`. `valueText` is how the value reads in the caption.
+ */
+export default function Slider({
+    label,
+    caption = label,
+    value,
+    valueText = String(value),
+    min,
+    max,
+    step = 1,
+    disabled,
+    onStart,
+    onChange,
+    onEnd,
+    style,
+}) {
+    const width = useRef(0);
+    const drag = useRef(null);
+    const share = `${(100 * (value - min)) / (max - min)}%`;
+
+    function snap(raw) {
+        const stepped = min + Math.round((raw - min) / step) * step;
+        return Number(Math.min(max, Math.max(min, stepped)).toFixed(6));
+    }
+
+    function follow({ nativeEvent }) {
+        const along = (nativeEvent.pageX - drag.current.left) / (width.current - KNOB_WIDTH);
+        const next = snap(min + along * (max - min));
+        if (next === drag.current.value) return;
+        drag.current.value = next;
+        onChange(next);
+    }
+
+    function grab(event) {
+        const { pageX, locationX } = event.nativeEvent;
+        drag.current = { left: pageX - locationX + KNOB_WIDTH / 2, value };
+        onStart?.();
+        follow(event);
+        // Keeps an Android scroll view from taking the drag.
+        return true;
+    }
+
+    const release = () => onEnd?.(drag.current.value);
+
+    function nudge(steps) {
+        if (disabled || steps === undefined) return;
+        const next = snap(value + steps * step);
+        onStart?.();
+        onChange(next);
+        onEnd?.(next);
+    }
+
+    return (
+        <View style={[style, disabled && styles.disabled]}>
+            <Caption label={caption} value={valueText} />
+            <View
+                accessible
+                role="slider"
+                tabIndex={0}
+                aria-label={label}
+                aria-disabled={disabled}
+                aria-valuetext={valueText}
+                // Devices take only whole numbers here, and read the text instead.
+                {...Platform.select({
+                    web: { 'aria-valuemin': min, 'aria-valuemax': max, 'aria-valuenow': value },
+                })}
+                accessibilityActions={ACTIONS}
+                onAccessibilityAction={(event) =>
+                    nudge(STEPS_BY_ACTION[event.nativeEvent.actionName])
+                }
+                onKeyDown={(event) => nudge(STEPS_BY_KEY[event.nativeEvent.key])}
+                onLayout={(event) => (width.current = event.nativeEvent.layout.width)}
+                onStartShouldSetResponder={() => !disabled}
+                onResponderTerminationRequest={() => false}
+                onResponderGrant={grab}
+                onResponderMove={follow}
+                onResponderRelease={release}
+                onResponderTerminate={release}
+                style={styles.touchArea}
+            >
+                <View style={styles.track}>
+                    <View style={[styles.filled, { width: share }]} />
+                    <View style={[styles.knob, { left: share }]} />
+                </View>
+            </View>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    disabled: { opacity: DISABLED_OPACITY },
+    touchArea: {
+        height: TOUCH_SIZE,
+        minWidth: 2 * TOUCH_SIZE,
+        paddingHorizontal: KNOB_WIDTH / 2,
+        justifyContent: 'center',
+        ...Platform.select({ web: { cursor: 'pointer', touchAction: 'none', userSelect: 'none' } }),
+    },
+    track: { height: 8, backgroundColor: INK.track, pointerEvents: 'none' },
+    filled: { height: '100%', backgroundColor: INK.yellow },
+    knob: {
+        position: 'absolute',
+        top: -10,
+        width: KNOB_WIDTH,
+        height: 28,
+        marginLeft: -KNOB_WIDTH / 2,
+        backgroundColor: INK.white,
+        borderColor: INK.black,
+        borderWidth: 2,
+    },
+});

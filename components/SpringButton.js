@@ -1,0 +1,38 @@
+import { Animated, Platform, Pressable, StyleSheet } from 'react-native';
+
+import { DISABLED_OPACITY } from '../constants/index.js';
+import { usePressSpring } from '../hooks/usePressSpring.js';
+
+// Browsers announce a chosen button as pressed, and devices as selected.
+const CHOSEN_STATE = Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected';
+
+/** What every button is made of. `style` shapes the touch area, and `faceStyle` what springs. */
+export default function SpringButton({
+    label,
+    selected,
+    disabled,
+    style,
+    faceStyle,
+    children,
+    ...rest
+}) {
+    const spring = usePressSpring();
+    return (
+        <Pressable
+            role="button"
+            aria-label={label}
+            disabled={disabled}
+            style={[style, disabled && styles.disabled]}
+            {...{ [CHOSEN_STATE]: selected }}
+            {...spring.handlers}
+            {...rest}
+        >
+            <Animated.View style={[styles.face, faceStyle, spring.style]}>{children}</Animated.View>
+        </Pressable>
+    );
+}
+
+const styles = StyleSheet.create({
+    face: { pointerEvents: 'none', userSelect: 'none' },
+    disabled: { opacity: DISABLED_OPACITY },
+});

@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
+
+import { CORNER, GAP, INK, PIXEL_FONT, TOUCH_SIZE, TYPE_SCALE } from '../constants/index.js';
+import Caption from './Caption.js';
+import PixelText from './PixelText.js';
+
+/** `caption` shortens the visible label. Other props go to the TextInput. */
+export default function TextField({ label, caption = label, error, style, onBlur, ...input }) {
+    const [focused, setFocused] = useState(false);
+    return (
+        <View style={[styles.field, style]}>
+            <Caption label={caption} />
+            <TextInput
+                aria-label={label}
+                aria-invalid={Boolean(error)}
+                autoCorrect={false}
+                disableFullscreenUI
+                keyboardAppearance="dark"
+                returnKeyType="done"
+                placeholderTextColor={INK.track}
+                selectionColor={INK.yellow}
+                style={[styles.input, focused && styles.focused, Boolean(error) && styles.wrong]}
+                onFocus={() => setFocused(true)}
+                onBlur={(event) => {
+                    setFocused(false);
+                    onBlur?.(event);
+                }}
+                {...input}
+            />
+            {Boolean(error) && (
+                <PixelText ink="error" role="alert">
+                    {error}
+                </PixelText>
+            )}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    field: { gap: GAP.tiny },
+    input: {
+        minHeight: TOUCH_SIZE,
+        paddingHorizontal: GAP.small,
+        paddingVertical: 0,
+        fontFamily: PIXEL_FONT,
+        fontSize: TYPE_SCALE.small,
+        color: INK.white,
+        backgroundColor: INK.field,
+        borderColor: INK.white,
+        borderRadius: CORNER.control,
+        borderWidth: 2,
+        ...Platform.select({ web: { outlineStyle: 'none' } }),
+    },
+    focused: { borderColor: INK.yellow },
+    wrong: { borderColor: INK.error },
+});

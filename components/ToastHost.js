@@ -1,0 +1,48 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { GAP, INK } from '../constants/index.js';
+import { useToastStore } from '../data/store/toastStore.js';
+import { useWindowSize } from '../hooks/useWindowSize.js';
+import Panel from './Panel.js';
+import PixelText from './PixelText.js';
+
+const readingTimeMs = (text) => 3000 + 50 * text.length;
+
+/** Shows the latest toast under the top bar, for as long as it takes to read. */
+export default function ToastHost() {
+    const { t } = useTranslation();
+    const { top } = useSafeAreaInsets();
+    const { icon } = useWindowSize();
+    const toast = useToastStore((state) => state.toast);
+    const text = toast && t(toast.code, toast.values);
+
+    useEffect(() => {
+        if (toast === null) return undefined;
+        AccessibilityInfo.announceForAccessibility(text);
+        const hide = () => useToastStore.setState({ toast: null });
+        const timer = setTimeout(hide, readingTimeMs(text));
+        return () => clearTimeout(timer);
+    }, [toast, text]);
+
+    if (toast === null) return null;
+    return (
+        <View style={[styles.band, { top: top + icon.cell + GAP.medium }]}>
+            <Panel role="alert" style={styles.toast}>
+                <PixelText>{text}</PixelText>
+            </Panel>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    band: { position: 'absolute', left: 0, right: 0, alignItems: 'center', pointerEvents: 'none' },
+    toast: {
+        maxWidth: '70%',
+        backgroundColor: INK.black,
+        borderColor: INK.white,
+        borderWidth: 2,
+    },
+});

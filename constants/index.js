@@ -1,0 +1,3 @@
+export * from './i18n.js';
+export * from './look.js';
+export * from './spacing.js';
