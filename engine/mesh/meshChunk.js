@@ -1,0 +1,40 @@
+'worklet';
+
+import { CHUNK_ROWS } from '../project/lattice.js';
+import { exposeFaces } from './exposedFaces.js';
+import { mergeFaces, takeSingleFaces } from './mergeFaces.js';
+import { packMesh } from './meshFormat.js';
+import { FACING_PLACES, MIDDLE, pushedFaceRows, regionOf, shellRows } from './neighbourhood.js';
+import { pushedTriangles } from './shapeFaces.js';
+
+/**
+ * Every exposed face of a job as lists of quads, in the order of a mesh's parts: for the solid
+ * shell and then the glass one, those that are merged and those that still have to be shaped.
+ */
+export function findFaces(job) {
+    const lists = [[], [], [], []];
+    const masks = new Int32Array(CHUNK_ROWS);
+    const hasEffects = job.effects.length > 0;
+    const pushed = hasEffects ? null : pushedFaceRows(job);
+    for (let shell = 0; shell < 2; shell++) {
+        const rows = shellRows(job, MIDDLE, shell === 1);
+        if (rows === null) continue;
+        for (let face = 0; face < 6; face++) {
+            exposeFaces(masks, rows, shellRows(job, FACING_PLACES[face], shell === 1), face);
+            if (hasEffects || pushed !== null) {
+                takeSingleFaces(masks, pushed && pushed[face], job, face, lists[2 * shell + 1]);
+            }
+            mergeFaces(masks, job, face, lists[2 * shell]);
+        }
+    }
+    return lists;
+}
+
+/** The full-detail mesh of a job from `chunkJob`. Read it through meshFormat.js. */
+export function meshChunk(job, faces) {
+    const lists = faces ?? findFaces(job);
+    if (lists[1].length + lists[3].length === 0) return packMesh(lists);
+    const region = regionOf(job);
+    const shape = (singles) => pushedTriangles(singles, region);
+    return packMesh([lists[0], shape(lists[1]), lists[2], shape(lists[3])]);
+}

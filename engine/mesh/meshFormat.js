@@ -1,0 +1,105 @@
+'worklet';
+
+import { cellAt } from '../project/lattice.js';
+
+/*
+ * A mesh is one Int32Array, laid out as the GPU reads it. Four counts come first, then the four
+ * parts that they count: solid quads, solid triangles, glass quads and glass triangles. Each part
+ * is padded with zeros to a whole number of pages.
+ *
+ * A quad is two words:
+ *   cell index | (width - 1) << 15 | (height - 1) << 20 | face << 25
+ *   palette index
+ * Width runs along the lower of the two axes in the face's plane, and height along the higher.
+ * A far level's quad has FAR_QUAD set in its first word, and a tint (see tint.js) as its second.
+ *
+ * A triangle is three vertices of four words:
+ *   x | y << 16,   z | palette index << 16,   u | v << 16,   cell index | face << 25
+ */
+
+export const PAGE_SIZE = 4;
+export const HEADER_WORDS = 4;
+export const PART_WORDS = [2, 12, 2, 12];
+export const FAR_QUAD = 1 << 28;
+
+/** A stored coordinate is `(blocks + POSITION_BIAS) * POSITION_STEPS`. */
+export const POSITION_BIAS = 16;
+export const POSITION_STEPS = 1024;
+export const UV_STEPS = 2048;
+
+export const WIDTH_AXES = [1, 0, 0];
+export const HEIGHT_AXES = [2, 2, 1];
+
+export const pageCount = (count) => Math.ceil(count / PAGE_SIZE);
+
+/** The word at which a part starts; part 4 gives the mesh's length. */
+export function partStart(counts, part) {
+    let start = HEADER_WORDS;
+    for (let earlier = 0; earlier < part; earlier++) {
+        start += pageCount(counts[earlier]) * PAGE_SIZE * PART_WORDS[earlier];
+    }
+    return start;
+}
+
+/** Joins four lists of words. */
+export function packMesh(parts) {
+    const counts = parts.map((words, part) => words.length / PART_WORDS[part]);
+    const mesh = new Int32Array(partStart(counts, 4));
+    mesh.set(counts);
+    for (let part = 0; part < 4; part++) mesh.set(parts[part], partStart(counts, part));
+    return mesh;
+}
+
+export const isEmptyMesh = (mesh) => mesh.length === HEADER_WORDS;
+
+function forEachItem(mesh, parts, visit) {
+    for (const part of parts) {
+        const start = partStart(mesh, part);
+        for (let item = 0; item < mesh[part]; item++) {
+            visit(start + item * PART_WORDS[part], part >= 2);
+        }
+    }
+}
+
+/**
+ * Calls `visit({ cell, size, face, colour, glass })` for each merged quad: that face of the box of
+ * cells whose lowest is `cell`, counted from the chunk's origin. `size` is in blocks along x, y
+ * and z, and is 1 along the face's own axis. `glass` tells which shell the quad belongs to.
+ */
+export function forEachQuad(mesh, visit) {
+    forEachItem(mesh, [0, 2], (at, glass) => {
+        const word = mesh[at];
+        const face = (word >> 25) & 7;
+        const size = [1, 1, 1];
+        size[WIDTH_AXES[face >> 1]] += (word >> 15) & 31;
+        size[HEIGHT_AXES[face >> 1]] += (word >> 20) & 31;
+        visit({ cell: cellAt([0, 0, 0], word & 0x7fff), size, face, colour: mesh[at + 1], glass });
+    });
+}
+
+/**
+ * Calls `visit({ points, uvs, cell, face, colour, glass })` for each triangle of a pushed face or
+ * an effect. The three points are in blocks from the chunk's origin, anticlockwise from outside,
+ * and the three uvs in texels of the tile on that `face` of `cell`.
+ */
+export function forEachTriangle(mesh, visit) {
+    const blocks = (stored) => stored / POSITION_STEPS - POSITION_BIAS;
+    forEachItem(mesh, [1, 3], (start, glass) => {
+        const vertices = [start, start + 4, start + 8];
+        visit({
+            points: vertices.map((at) => [
+                blocks(mesh[at] & 0xffff),
+                blocks(mesh[at] >>> 16),
+                blocks(mesh[at + 1] & 0xffff),
+            ]),
+            uvs: vertices.map((at) => [
+                (mesh[at + 2] & 0xffff) / UV_STEPS,
+                (mesh[at + 2] >>> 16) / UV_STEPS,
+            ]),
+            cell: cellAt([0, 0, 0], mesh[start + 3] & 0x7fff),
+            face: (mesh[start + 3] >> 25) & 7,
+            colour: mesh[start + 1] >>> 16,
+            glass,
+        });
+    });
+}
