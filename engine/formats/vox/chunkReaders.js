@@ -1,0 +1,84 @@
+import { materialOf } from './colours.js';
+import { check } from './cursor.js';
+import { COLOUR_LIMIT } from './limits.js';
+import { placementOf } from './placement.js';
+
+const OLD_MATERIAL_TYPES = ['_diffuse', '_metal', '_glass', '_emit'];
+
+// The frame count, the palette's display order and notes, and render settings.
+const NOT_NEEDED = 'PACK IMAP NOTE META rOBJ rCAM rLIT rAIR rLEN rDIS POST'.split(' ');
+
+const firstFrame = (frames) =>
+    frames.reduce((a, b) => (Number(b._f ?? 0) < Number(a._f ?? 0) ? b : a), frames[0]);
+
+const labelsOf = ({ _name = '', _hidden }) => ({ name: _name, hidden: _hidden === '1' });
+
+const readers = {
+    SIZE(file, { int }) {
+        file.size = null;
+        const size = [int(), int(), int()];
+        check(size.every((side) => side >= 0));
+        file.size = size;
+    },
+
+    XYZI(file, { int, take }) {
+        // Shapes name a model by its place in the file, so a bad one keeps its place.
+        const model = { size: file.size, records: new Uint8Array(0) };
+        file.models.push(model);
+        check(model.size !== null);
+        model.records = take(int() * 4);
+    },
+
+    RGBA(file, { take }) {
+        const rgba = take(COLOUR_LIMIT * 4);
+        // Index 0 is the empty cell, so index i is entry i - 1. Alpha means nothing.
+        for (let at = 0; at < rgba.length; at += 4) {
+            file.colours[at / 4 + 1] = (rgba[at] << 16) | (rgba[at + 1] << 8) | rgba[at + 2];
+        }
+    },
+
+    MATL(file, { int, dictionary }) {
+        file.materials.set(int(), materialOf(dictionary()));
+    },
+
+    MATT(file, { int, float }) {
+        file.materials.set(
+            int(),
+            materialOf({ _type: OLD_MATERIAL_TYPES[int()], _weight: float() }),
+        );
+    },
+
+    LAYR(file, { int, dictionary }) {
+        file.layers.set(int(), labelsOf(dictionary()));
+    },
+
+    nTRN(file, { int, dictionary, list }) {
+        const id = int();
+        const labels = labelsOf(dictionary());
+        const children = [int()];
+        int(); // Reserved.
+        const layerId = int();
+        const placement = placementOf(firstFrame(list(dictionary)));
+        file.nodes.set(id, { type: 'nTRN', ...labels, children, layerId, placement });
+    },
+
+    nGRP(file, { int, dictionary, list }) {
+        const id = int();
+        dictionary();
+        file.nodes.set(id, { type: 'nGRP', children: list(int) });
+    },
+
+    nSHP(file, { int, dictionary, list }) {
+        const id = int();
+        dictionary();
+        const frames = list(() => ({ modelId: int(), _f: dictionary()._f }));
+        check(frames.length > 0);
+        file.nodes.set(id, { type: 'nSHP', children: [], modelId: firstFrame(frames).modelId });
+    },
+};
+
+/** By chunk id: `read(file, cursor)` adds what the chunk holds, or throws InvalidChunk. */
+export const CHUNK_READERS = new Map([
+    ...Object.entries(readers),
+    ...NOT_NEEDED.map((id) => [id, () => {}]),
+]);

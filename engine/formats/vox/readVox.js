@@ -1,0 +1,119 @@
+import { asPart } from '../../jobs.js';
+import { boxBetween, joinBoxes, volumeSummary } from '../../project/bounds.js';
+import { COORDINATE_LIMIT } from '../../project/lattice.js';
+import { paletteIndex } from '../../project/palette.js';
+import { createProject } from '../../project/project.js';
+import { createVolume } from '../../project/volume.js';
+import { Refusal } from '../../Refusal.js';
+import { add, subtract } from '../../vector.js';
+import { defaultColour } from './colours.js';
+import { fitName, seedInstances } from './layers.js';
+import { createWorkspace, modelChunks, usedRanges } from './modelChunks.js';
+import { chunkFrom } from './packedChunk.js';
+import { parseVox } from './parseVox.js';
+import { place } from './placement.js';
+import { listInstances } from './sceneGraph.js';
+
+export { VOX_FILE_LIMIT } from './limits.js';
+
+const NAMES_IN_A_WARNING = 12;
+
+/** Where the low corner of a model's used ranges lands. It is a cell's centre that is placed. */
+function lowCorner({ model, placement }, ranges) {
+    const [first, last] = [0, 1].map((end) => {
+        const centre = ranges.map((range, axis) => range[end] + 0.5 - (model.size[axis] >> 1));
+        return place(placement, centre).map(Math.floor);
+    });
+    return boxBetween(first, last).min;
+}
+
+/** Gives a job that builds an instance. Instances of one model, turned alike, share the work. */
+function createBuilder(file, palette) {
+    const workspace = createWorkspace();
+    const known = new Map();
+    const indexes = [];
+    const paletteIndexOf = (colour) =>
+        (indexes[colour] ??= paletteIndex(palette, {
+            rgb: file.colours[colour] ?? defaultColour(colour),
+            ...file.materials.get(colour),
+        }));
+
+    return function* build(instance) {
+        const { model, placement } = instance;
+        if (!known.has(model)) {
+            known.set(model, {
+                ranges: yield* asPart(usedRanges(model), 0, 0.2),
+                turns: new Map(),
+            });
+        }
+        const { ranges, turns } = known.get(model);
+        if (ranges === null) return null;
+        const turn = `${placement.columns} ${placement.signs}`;
+        if (!turns.has(turn)) {
+            const job = modelChunks(model, ranges, placement, workspace, paletteIndexOf);
+            turns.set(turn, yield* asPart(job, 0.2, 1));
+        }
+        const volume = createVolume();
+        for (const packed of turns.get(turn)) volume.chunks.set(packed.key, chunkFrom(packed));
+        if (volume.chunks.size === 0) return null;
+        return { ...instance, volume, position: lowCorner(instance, ranges) };
+    };
+}
+
+function* buildAll(file, instances, palette) {
+    const build = createBuilder(file, palette);
+    const total = instances.reduce((sum, { model }) => sum + model.records.length, 0);
+    const built = [];
+    let done = 0;
+    for (const instance of instances) {
+        const from = done / total;
+        done += instance.model.records.length;
+        const result = yield* asPart(build(instance), from, done / total);
+        if (result !== null) built.push(result);
+        yield done / total;
+    }
+    return built;
+}
+
+/** A job that centres the scene over the origin, with its lowest block on the ground. */
+function* standOnGround(instances) {
+    let box = null;
+    for (const { volume, position } of instances) {
+        const { min, max } = volumeSummary(volume).bounds;
+        box = joinBoxes(box, { min: add(position, min), max: add(position, max) });
+        yield 1;
+    }
+    const sides = subtract(box.max, box.min);
+    if (!sides.every((side) => side <= COORDINATE_LIMIT)) throw new Refusal('vox.tooSpreadOut');
+    const corner = [sides[0] >> 1, 0, sides[2] >> 1];
+    for (const instance of instances) {
+        instance.position = subtract(subtract(instance.position, box.min), corner);
+    }
+}
+
+function warningsOf(file) {
+    const listed = (ids) =>
+        ids.slice(0, NAMES_IN_A_WARNING).join(', ') +
+        (ids.length > NAMES_IN_A_WARNING ? '...' : '');
+    return [
+        ['vox.unknownChunks', file.unknown],
+        ['vox.invalidChunks', file.invalid],
+    ]
+        .filter(([, ids]) => ids.size > 0)
+        .map(([code, ids]) => ({ code, values: { names: listed([...ids]) } }));
+}
+
+/**
+ * A job that turns a MagicaVoxel file into `{ project, warnings }`. Layers and objects that the
+ * file does not name are numbered after `layerName` and `objectName`.
+ */
+export function* readVox(bytes, { name, layerName, objectName }) {
+    const file = yield* asPart(parseVox(bytes), 0, 0.03);
+    const listed = yield* asPart(listInstances(file), 0.03, 0.05);
+    const project = createProject(fitName(name) || objectName);
+    const instances = yield* asPart(buildAll(file, listed, project.palette), 0.05, 1);
+    if (instances.length === 0) throw new Refusal('vox.noModels');
+    yield* standOnGround(instances);
+    seedInstances(project, instances, file.layers, { layerName, objectName });
+    return { project, warnings: warningsOf(file) };
+}
