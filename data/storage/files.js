@@ -1,0 +1,39 @@
+import { Directory, File, Paths } from 'expo-file-system';
+
+/**
+ * The whole interface to storage. Paths are relative, with `/` between their parts.
+ *
+ *   read(path)          its bytes, or null if there is no such file
+ *   write(path, bytes)  makes its folders too; a failed write may leave part of the file
+ *   list(folder)        the names directly inside it, in no order
+ *   remove(path)        a file, or a folder with all it holds; nothing there is no error
+ */
+function filesUnder(getRoot) {
+    const fileAt = (path) => new File(getRoot(), path);
+    const folderAt = (path) => new Directory(getRoot(), path);
+    return {
+        async read(path) {
+            const file = fileAt(path);
+            return file.exists ? file.bytes() : null;
+        },
+        async write(path, bytes) {
+            const file = fileAt(path);
+            file.parentDirectory.create({ intermediates: true, idempotent: true });
+            file.write(bytes);
+            // Android makes one channel write and does not check how much of it was taken.
+            if (file.size !== bytes.length) throw new Error(`${path} was written only in part.`);
+        },
+        async list(path) {
+            const folder = folderAt(path);
+            return folder.exists ? folder.list().map(({ name }) => name) : [];
+        },
+        async remove(path) {
+            [fileAt(path), folderAt(path)].find(({ exists }) => exists)?.delete();
+        },
+    };
+}
+
+export const documentFiles = filesUnder(() => Paths.document);
+
+/** The system may empty this one whenever it likes. */
+export const cacheFiles = filesUnder(() => Paths.cache);

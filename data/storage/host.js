@@ -1,0 +1,8 @@
+// What a browser needs to keep projects safe (see host.web.js). An app on a device runs once, and
+// its documents stay until it is uninstalled, so there is nothing to do here.
+
+export const lockProject = async () => () => null;
+
+export const askToKeepStorage = () => null;
+
+export const warnBeforeQuitting = () => null;

@@ -1,0 +1,59 @@
+import { pushPatch } from '../../engine/history/document.js';
+import { applyPatch } from '../../engine/history/patch.js';
+import { appendEntry } from '../../engine/project/palette.js';
+import { damaged } from './format/sealedFile.js';
+import { decodeStep } from './format/stepFile.js';
+import { noteStep } from './ledger.js';
+
+/** The step for a document event that has just happened. */
+export function recordStep(ledger, { type, patch }) {
+    const { name, updatedAt, palette } = ledger.project;
+    noteStep(ledger, type, patch);
+    const step = { number: ledger.step, type, name, updatedAt };
+    if (type !== 'edit') return step;
+    const from = ledger.loggedColours;
+    ledger.loggedColours = palette.entries.length;
+    return { ...step, patch, colours: { from, entries: palette.entries.slice(from) } };
+}
+
+/** Does again what a stored step did. */
+export function replayStep(ledger, step) {
+    const { project, history } = ledger;
+    project.name = step.name;
+    project.updatedAt = step.updatedAt;
+    if (step.type === 'rename') {
+        ledger.step++;
+        return;
+    }
+    if (step.type === 'edit') {
+        const { from, entries } = step.colours;
+        const unseen = entries.slice(project.palette.entries.length - from);
+        for (const entry of unseen) appendEntry(project.palette, entry);
+        ledger.loggedColours = from + entries.length;
+        pushPatch(history, step.patch);
+    } else {
+        history.cursor += step.type === 'undo' ? -1 : 1;
+    }
+    const patch = history.patches[history.cursor - (step.type === 'undo' ? 0 : 1)];
+    applyPatch(project, patch, step.type === 'undo' ? 'before' : 'after');
+    noteStep(ledger, step.type, patch);
+}
+
+export async function readStep(folder, number, pacer) {
+    const file = await folder.read('step', number);
+    if (file === null) throw damaged();
+    return decodeStep(file, number, pacer);
+}
+
+/**
+ * The number of the last finished step, and whether an unfinished one follows it. Steps are written
+ * in turn, and a manifest only after its steps, so only the very last file can be unfinished.
+ */
+export async function findJournalEnd(folder) {
+    const committed = folder.newestFirst('manifest')[0];
+    if (committed === undefined) throw damaged();
+    const newest = folder.newestFirst('step')[0] ?? 0;
+    if (newest <= committed) return { last: committed, wasInterrupted: false };
+    const wasInterrupted = (await folder.read('step', newest)) === null;
+    return { last: wasInterrupted ? newest - 1 : newest, wasInterrupted };
+}

@@ -1,0 +1,69 @@
+import { createCatalog, doomPackOf, outdate } from './catalog.js';
+import { chunkEntryKey, recordKey } from './format/entries.js';
+import { createTileStore } from './tileStore.js';
+
+/** How an open project stands against its folder. */
+export function createLedger(folder, project, history) {
+    const catalog = createCatalog((folder.newestFirst('pack')[0] ?? 0) + 1);
+    return {
+        folder,
+        project,
+        history,
+        catalog,
+        tiles: createTileStore((key) => outdate(catalog, key)),
+        // The number of the last step, written or not.
+        step: 0,
+        // The step that holds each patch of the history, and each that has lately left it.
+        stepOf: new Map(),
+        // The keys of the entries changed since the last checkpoint.
+        dirty: new Set(),
+        // How much of the palette the steps hold, and how much the packs do.
+        loggedColours: project.palette.entries.length,
+        packedColours: 0,
+        // The last manifest and the one before it, where there are such.
+        manifests: [],
+    };
+}
+
+/** Takes note of the next step, which has been applied to the project. */
+export function noteStep(ledger, type, patch) {
+    ledger.step++;
+    if (type === 'edit') ledger.stepOf.set(patch, ledger.step);
+    for (const { table, id } of patch.records) ledger.dirty.add(recordKey(table, id));
+    for (const { objectId, key } of patch.chunks) ledger.dirty.add(chunkEntryKey(objectId, key));
+}
+
+export function markAllDirty({ project, dirty }) {
+    dirty.add(recordKey('layerOrder', ''));
+    for (const id of project.layers.keys()) dirty.add(recordKey('layers', id));
+    for (const id of project.objects.keys()) {
+        dirty.add(recordKey('objects', id));
+        project.volumes.get(id)?.chunks.forEach((chunk, key) => dirty.add(chunkEntryKey(id, key)));
+    }
+}
+
+function forEachObjectId({ records, chunks }, visit) {
+    records.forEach(({ table, id }) => table === 'objects' && visit(id));
+    chunks.forEach(({ objectId }) => visit(objectId));
+}
+
+/** Forgets the patches that have left the history, and the volumes that only they could restore. */
+export function releaseLostSteps({ project, history, stepOf, dirty, catalog }) {
+    if (stepOf.size === history.patches.length) return;
+    const kept = new Set(history.patches);
+    const deleted = new Set();
+    stepOf.forEach((step, patch) => {
+        if (kept.has(patch)) return;
+        stepOf.delete(patch);
+        forEachObjectId(patch, (id) => project.objects.has(id) || deleted.add(id));
+    });
+    if (deleted.size === 0) return;
+    for (const patch of history.patches) forEachObjectId(patch, (id) => deleted.delete(id));
+    for (const id of deleted) {
+        project.volumes.get(id)?.chunks.forEach((chunk, key) => {
+            dirty.add(chunkEntryKey(id, key));
+            doomPackOf(catalog, chunkEntryKey(id, key));
+        });
+        project.volumes.delete(id);
+    }
+}

@@ -1,0 +1,167 @@
+import { createId } from '../../engine/project/project.js';
+import { Refusal } from '../../engine/Refusal.js';
+import { openFolder } from './folder.js';
+import { readSummary } from './loadProject.js';
+import { createPacer } from './pacer.js';
+import { startSession } from './sessions.js';
+import * as shelf from './shelf.js';
+
+/**
+ * All the projects in `files`. What cannot be done is refused with a Refusal and changes nothing.
+ * Slow calls take `{ signal, onProgress }`.
+ *
+ *   lock(id)          gives a function that unlocks, or null if another tab has the project
+ *   onSaveFailed()    an open project's writes have begun to fail
+ *   onRisk(isAtRisk)  whether quitting now would lose an edit
+ */
+export function createLibrary({ files, lock = async () => () => null, onSaveFailed, onRisk }) {
+    const sessions = new Map();
+    const listeners = new Set();
+    const turns = new Map();
+
+    const announce = () => listeners.forEach((listener) => listener());
+
+    /** Runs the tasks for one project one after another. */
+    function inTurn(id, task) {
+        const result = (turns.get(id) ?? Promise.resolve()).then(task);
+        const turn = result
+            .catch(() => null)
+            .then(() => turns.get(id) === turn && turns.delete(id));
+        turns.set(id, turn);
+        return result;
+    }
+
+    async function lockOrRefuse(id) {
+        const unlock = await lock(id);
+        if (unlock === null) throw new Refusal('projects.openElsewhere');
+        return unlock;
+    }
+
+    async function whileLocked(id, task) {
+        const unlock = await lockOrRefuse(id);
+        try {
+            return await task();
+        } finally {
+            unlock();
+        }
+    }
+
+    /** Runs `task` with the project closed. Only deleting may go ahead of unsaved work. */
+    const whileClosed = (id, task, { isDeleting = false } = {}) =>
+        inTurn(id, async () => {
+            const session = sessions.get(id);
+            if (session?.isInUse()) throw new Refusal('projects.openElsewhere');
+            if (session && !isDeleting && !(await session.autosave.flush())) {
+                throw new Refusal('common.saveFailed');
+            }
+            session?.end();
+            await whileLocked(id, task);
+            announce();
+        });
+
+    async function refuseIfGone(id) {
+        if (!(await shelf.listFolders(files)).whole.includes(id))
+            throw new Refusal('projects.gone');
+    }
+
+    const reportRisk = () =>
+        onRisk?.([...sessions.values()].some(({ autosave }) => autosave.hasUnwrittenSteps()));
+
+    async function load(id, options) {
+        const unlock = await lockOrRefuse(id);
+        let wasFailing = false;
+        const onChange = () => {
+            const isFailing = sessions.get(id).autosave.state() === 'failed';
+            if (isFailing && !wasFailing) onSaveFailed?.();
+            wasFailing = isFailing;
+            reportRisk();
+        };
+        const onEnd = () => {
+            sessions.delete(id);
+            unlock();
+            reportRisk();
+        };
+        try {
+            await refuseIfGone(id);
+            const pacer = createPacer(options);
+            sessions.set(id, await startSession(files, id, pacer, { onChange, onEnd }));
+        } catch (error) {
+            unlock();
+            throw error;
+        }
+    }
+
+    async function describe(id) {
+        try {
+            const { name, updatedAt } =
+                sessions.get(id)?.project ?? (await readSummary(await openFolder(files, id)));
+            return { id, name, updatedAt, problem: null };
+        } catch (error) {
+            return { id, name: null, updatedAt: 0, problem: error.code ?? 'projects.damaged' };
+        }
+    }
+
+    // Whoever is still making one holds its lock.
+    const clearIfAbandoned = (id) =>
+        whileLocked(id, async () => {
+            const { unfinished } = await shelf.listFolders(files);
+            if (unfinished.includes(id)) await shelf.removeFolder(files, id);
+        }).catch(() => null);
+
+    return {
+        /** Each project's `{ id, name, updatedAt, problem }`, where `problem` is a string key. */
+        async list() {
+            const { whole, unfinished } = await shelf.listFolders(files);
+            for (const id of unfinished) inTurn(id, () => clearIfAbandoned(id));
+            const pacer = createPacer();
+            const projects = [];
+            for (const id of whole) {
+                projects.push(await describe(id));
+                if (pacer.isDue()) await pacer.rest();
+            }
+            return projects;
+        },
+
+        /** Stores a project that has just been built, and gives its id. */
+        async add(project, options) {
+            const write = () => shelf.writeNewFolder(files, project, createPacer(options));
+            await whileClosed(project.id, write);
+            return project.id;
+        },
+
+        /** Gives a handle (see sessions.js). `options.onSaveState` hears of its save state. */
+        open: (id, options) =>
+            inTurn(id, async () => {
+                if (!sessions.has(id)) await load(id, options);
+                return sessions.get(id).join(options?.onSaveState);
+            }),
+
+        rename: (id, name) =>
+            whileClosed(id, () => refuseIfGone(id).then(() => shelf.renameFolder(files, id, name))),
+
+        async duplicate(id, name, options) {
+            const copyId = createId();
+            const copy = () => shelf.copyFolder(files, id, copyId, name, createPacer(options));
+            await whileClosed(id, () => refuseIfGone(id).then(() => whileClosed(copyId, copy)));
+            return copyId;
+        },
+
+        remove: (id) => whileClosed(id, () => shelf.removeFolder(files, id), { isDeleting: true }),
+
+        /** A picture that cannot be stored is no loss, so this never fails. */
+        saveThumbnail: (id, png) =>
+            inTurn(id, async () => {
+                await refuseIfGone(id);
+                await shelf.writeThumbnail(files, id, png);
+                announce();
+            }).catch(() => null),
+
+        readThumbnail: (id) => shelf.readThumbnail(files, id),
+
+        /** `listener` is called when `list` or a thumbnail has changed through this library. */
+        subscribe(listener) {
+            listeners.add(listener);
+            return () => listeners.delete(listener);
+        },
+    };
+}

@@ -1,0 +1,31 @@
+import { addEntry, addPack, PACK_BYTES } from './catalog.js';
+import { sealFile } from './format/sealedFile.js';
+
+// A pack's value lists `[key, value, index of its first array, size]` for each entry.
+
+const sizeOf = (key, value, arrays) =>
+    arrays.reduce((total, array) => total + array.byteLength, key.length) +
+    JSON.stringify(value).length;
+
+/** Gathers entries into new packs, which go to `write(kind, number, bytes)`. */
+export function createPackWriter(catalog, write) {
+    let open = null;
+    return {
+        add(key, value, arrays) {
+            open ??= { pack: addPack(catalog), entries: [], arrays: [] };
+            const size = sizeOf(key, value, arrays);
+            open.entries.push([key, value, open.arrays.length, size]);
+            open.arrays.push(...arrays);
+            addEntry(catalog, open.pack, key, size);
+        },
+        isFull: () => open !== null && open.pack.bytes >= PACK_BYTES,
+        async flush() {
+            if (open === null) return;
+            const { pack, entries, arrays } = open;
+            open = null;
+            const { bytes, checksum } = sealFile(entries, arrays);
+            pack.checksum = checksum;
+            await write('pack', pack.number, bytes);
+        },
+    };
+}

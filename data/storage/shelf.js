@@ -1,0 +1,90 @@
+import { createHistory } from '../../engine/history/document.js';
+import { Refusal } from '../../engine/Refusal.js';
+import { captureCheckpoint, prepareCheckpoint, writeCheckpoint } from './checkpoint.js';
+import { openFolder, projectPath, PROJECTS_FOLDER } from './folder.js';
+import { sealFile, unsealFile } from './format/sealedFile.js';
+import { encodeStep } from './format/stepFile.js';
+import { createLedger, markAllDirty } from './ledger.js';
+import { readSummary } from './loadProject.js';
+
+// What can be done to whole project folders while no one has them open.
+
+// A file here marks the project of the same name as half made or half deleted.
+const UNFINISHED_FOLDER = 'unfinished';
+
+const markerPath = (id) => `${UNFINISHED_FOLDER}/${id}`;
+const thumbnailPath = (id) => `${projectPath(id)}/thumbnail`;
+const mark = (files, id) => files.write(markerPath(id), new Uint8Array(1));
+
+function refuseToSave(error) {
+    throw error instanceof Refusal ? error : new Refusal('common.saveFailed');
+}
+
+/** The ids of the `whole` projects, and of the `unfinished` ones. */
+export async function listFolders(files) {
+    // In this order, a project that is begun between the two calls is in neither list.
+    const ids = await files.list(PROJECTS_FOLDER);
+    const unfinished = await files.list(UNFINISHED_FOLDER);
+    const isProject = (id) => !id.startsWith('.') && !unfinished.includes(id);
+    return { whole: ids.filter(isProject), unfinished };
+}
+
+export async function removeFolder(files, id) {
+    // Deleting is how a full disk is cleared, so it must go ahead even if the mark cannot be made.
+    await mark(files, id).catch(() => null);
+    await files.remove(projectPath(id));
+    await files.remove(markerPath(id));
+}
+
+async function makeWholeOrNothing(files, id, fill) {
+    try {
+        await mark(files, id);
+        await fill();
+        await files.remove(markerPath(id));
+    } catch (error) {
+        await removeFolder(files, id).catch(() => null);
+        refuseToSave(error);
+    }
+}
+
+export const writeNewFolder = (files, project, pacer) =>
+    makeWholeOrNothing(files, project.id, async () => {
+        const folder = await openFolder(files, project.id);
+        const ledger = createLedger(folder, project, createHistory());
+        markAllDirty(ledger);
+        await prepareCheckpoint(ledger, pacer);
+        await writeCheckpoint(ledger, captureCheckpoint(ledger), folder.write, pacer);
+    });
+
+/** A new name is a step like any other, so that either manifest leads to it. */
+export async function renameFolder(files, id, name, now) {
+    const folder = await openFolder(files, id);
+    const { lastStep, updatedAt } = await readSummary(folder);
+    const step = { number: lastStep + 1, type: 'rename', name, updatedAt: now ?? updatedAt };
+    await folder.write('step', step.number, encodeStep(step)).catch(async (error) => {
+        await folder.remove('step', step.number).catch(() => null);
+        refuseToSave(error);
+    });
+}
+
+/** Files do not hold their project's id, so they are copied without being decoded. */
+export const copyFolder = (files, id, copyId, name, pacer) =>
+    makeWholeOrNothing(files, copyId, async () => {
+        const names = await files.list(projectPath(id));
+        for (const [done, file] of names.entries()) {
+            const bytes = await files.read(`${projectPath(id)}/${file}`);
+            await files.write(`${projectPath(copyId)}/${file}`, bytes);
+            if (pacer.isDue()) await pacer.rest(done / names.length);
+        }
+        await renameFolder(files, copyId, name, Date.now());
+    });
+
+export const writeThumbnail = (files, id, png) =>
+    files.write(thumbnailPath(id), sealFile(null, [png]).bytes);
+
+/** PNG bytes, or null. A thumbnail is no one's work, so a spoiled one is simply none. */
+export const readThumbnail = (files, id) =>
+    files
+        .read(thumbnailPath(id))
+        .then((bytes) => (bytes && unsealFile(bytes)?.arrayAt(0, Uint8Array)) ?? null)
+        .catch(() => null);
