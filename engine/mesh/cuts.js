@@ -1,6 +1,110 @@
+import { volumeSummary } from '../project/bounds.js';
 import { openChunk } from '../project/chunk.js';
+import { CHUNK_SIZE, chunkKeyAt } from '../project/lattice.js';
+import { volumeOf } from '../project/project.js';
+import { cutLinks } from './cutLinks.js';
+import { subtractOverlap } from './cutRows.js';
+
+// A target's cell goes when its centre lies in a stored block of one of its cutters.
+
+// Keyed on a chunk's open rows, so packing an idle chunk frees its cut too.
+const cutByRows = new WeakMap();
+
+// A chunk that is emptied and made again counts its revisions afresh, so it needs a new name.
+const serialByChunk = new WeakMap();
+let serials = 0;
+
+function serialOf(chunk) {
+    if (!serialByChunk.has(chunk)) serialByChunk.set(chunk, serials++);
+    return serialByChunk.get(chunk);
+}
+
+/** Splits the 32 cells from `origin` along one of the target's axes by the cutter's chunks. */
+function spansAlong({ axis, start, step }, origin, { min, max }) {
+    const spans = [];
+    const from = start + step * origin;
+    const to = start + step * (origin + CHUNK_SIZE - 1);
+    if (Math.max(from, to) < min[axis] || Math.min(from, to) >= max[axis]) return spans;
+    let span = null;
+    for (let at = 0; at < CHUNK_SIZE; at++) {
+        const cell = Math.floor(start + step * (origin + at));
+        if (cell < min[axis] || cell >= max[axis]) continue;
+        if (span === null || span.origin !== (cell & -CHUNK_SIZE)) {
+            span = { axis, origin: cell & -CHUNK_SIZE, first: at, cells: [] };
+            spans.push(span);
+        }
+        span.cells.push(cell - span.origin);
+    }
+    return spans;
+}
+
+/** The cutters' chunks that the target's chunk at `origin` has a centre in. */
+function findOverlaps(project, links, origin) {
+    const overlaps = [];
+    const place = [0, 0, 0];
+    for (const link of links) {
+        const volume = volumeOf(project, link.cutterId);
+        const { bounds } = volumeSummary(volume);
+        if (bounds === null) continue;
+        const [xs, ys, zs] = link.axes.map((along, at) => spansAlong(along, origin[at], bounds));
+        for (const x of xs) {
+            for (const y of ys) {
+                for (const z of zs) {
+                    place[x.axis] = x.origin;
+                    place[y.axis] = y.origin;
+                    place[z.axis] = z.origin;
+                    const chunk = volume.chunks.get(chunkKeyAt(place[0], place[1], place[2]));
+                    if (chunk?.count > 0) overlaps.push({ link, chunk, spans: [x, y, z] });
+                }
+            }
+        }
+    }
+    return overlaps;
+}
+
+const signatureOf = (overlaps) =>
+    overlaps
+        .map(({ link, chunk }) => `${link.placement} ${serialOf(chunk)}.${chunk.revision};`)
+        .join('');
+
+function cutterRevisions(project, links) {
+    let sum = 0;
+    for (let at = 0; at < links.length; at++) sum += volumeOf(project, links[at].cutterId).revision;
+    return sum;
+}
+
+function cutRows(rows, overlaps) {
+    if (overlaps.length === 0) return rows;
+    const left = new Int32Array(rows);
+    for (const overlap of overlaps) subtractOverlap(left, overlap);
+    return left;
+}
 
 /** A chunk's occupancy less its object's cutters. The result must not be written to. */
 export function rowsAfterCuts(project, objectId, chunk) {
-    return openChunk(chunk).rows;
+    const { rows, revision } = openChunk(chunk);
+    const links = cutLinks(project).get(objectId);
+    if (links === undefined) return rows;
+    const cutters = cutterRevisions(project, links);
+    const known = cutByRows.get(rows);
+    const sameTarget = known?.revision === revision;
+    if (sameTarget && known.links === links && known.cutters === cutters) return known.left;
+    const overlaps = findOverlaps(project, links, chunk.origin);
+    const signature = signatureOf(overlaps);
+    const left = sameTarget && known.signature === signature ? known.left : cutRows(rows, overlaps);
+    cutByRows.set(rows, { revision, links, cutters, signature, left });
+    return left;
+}
+
+export const hasCuts = (project, objectId) => cutLinks(project).has(objectId);
+
+export const cutTargetIds = (project) => [...cutLinks(project).keys()];
+
+/**
+ * Text that changes whenever what the cutters take from a chunk may have, and is empty when none
+ * reaches it. It opens no target chunk, and holds only while the project stays open.
+ */
+export function cutSignature(project, objectId, chunk) {
+    const links = cutLinks(project).get(objectId);
+    return links === undefined ? '' : signatureOf(findOverlaps(project, links, chunk.origin));
 }
