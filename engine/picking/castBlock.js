@@ -1,14 +1,16 @@
-import { cellIndex, FACE_NORMALS, FACE_U, FACE_V, STEPS } from '../project/lattice.js';
+import { FACE_NORMALS, FACE_U, FACE_V, STEPS } from '../project/lattice.js';
+import { readOffsets } from '../sculpt/blockOffsets.js';
 import { faceShape } from '../sculpt/faceShape.js';
 import { clamp, cross, dot, subtract } from '../vector.js';
 import { rayBox } from './rayBox.js';
 
-// A cast is `{ ray, shape, nearest }` in one object's coordinates. `nearest` is the best hit so
+// A cast is `{ ray, shape, chunks, nearest }` in one object's coordinates. `nearest` is the best hit so
 // far, `{ distance, cell, face, uv, normal }`, or only the distance to beat.
 
 /** Faces overlap by this much, so that no ray slips through a seam. */
 export const SEAM = 1e-7;
 
+const offsets = new Int32Array(8);
 const corners = new Int8Array(24);
 const hullMin = [0, 0, 0];
 const hullMax = [0, 0, 0];
@@ -70,23 +72,14 @@ function castFace(cast, from, cell, face) {
     }
 }
 
-function isPlainCube(offsets, x, y, z) {
-    if ((x & 31) === 31 || (y & 31) === 31 || (z & 31) === 31) return false;
-    const low = cellIndex(x, y, z);
-    for (let index = low; index <= low + 1024; index += 1024) {
-        if (offsets.has(index) || offsets.has(index + 1)) return false;
-        if (offsets.has(index + 32) || offsets.has(index + 33)) return false;
-    }
-    return true;
-}
-
-/** Casts at a block of `chunk` that may have pushed corners. */
-export function castBlock(cast, chunk, x, y, z) {
+/** Casts at a block that may have pushed corners. */
+export function castBlock(cast, x, y, z) {
     const { shape, ray } = cast;
-    if (isPlainCube(chunk.offsets, x, y, z) || !shape.corners(x, y, z, corners)) {
+    if (!readOffsets(cast.chunks, x, y, z, offsets)) {
         castCube(cast, x, y, z);
         return;
     }
+    shape.corners(x, y, z, corners);
     const cell = [x, y, z];
     for (let axis = 0; axis < 3; axis++) {
         let low = corners[axis];

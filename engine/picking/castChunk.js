@@ -35,15 +35,15 @@ function castAround(cast, chunk, rows, cell, reach, axis, step) {
             for (let bits = rows[atY | (atZ << 5)] & mask; bits !== 0; bits &= bits - 1) {
                 const blockX = origin[0] + 31 - Math.clz32(bits & -bits);
                 if (reach === 0) castCube(cast, blockX, origin[1] + atY, origin[2] + atZ);
-                else castBlock(cast, chunk, blockX, origin[1] + atY, origin[2] + atZ);
+                else castBlock(cast, blockX, origin[1] + atY, origin[2] + atZ);
             }
         }
     }
 }
 
 /** Walks the ray through a chunk cell by cell. The chunk is opened only if the ray gets to it. */
-export function castChunk(cast, project, chunks, chunk) {
-    const { ray } = cast;
+export function castChunk(cast, project, chunk) {
+    const { ray, chunks } = cast;
     const { min, max } = chunkBounds(chunk);
     const reach = mayBePushed(chunks, chunk.key) ? 1 : 0;
     const span = rayBox(ray, min, max, reach + SEAM);

@@ -73,10 +73,15 @@ function pickInObject(project, { object, transform }, worldRay, enter, exit, lim
         const span = chunk.count > 0 ? rayBox(ray, chunk.bounds.min, chunk.bounds.max, PAD) : null;
         if (span !== null) crossed.push({ chunk, enter: span.enter });
     });
-    const cast = { ray, shape: cutShape(project, object.id), nearest: { distance: limit / scale } };
+    const cast = {
+        ray,
+        shape: cutShape(project, object.id),
+        chunks,
+        nearest: { distance: limit / scale },
+    };
     crossed.sort(byEntry);
     for (let at = 0; at < crossed.length && crossed[at].enter < cast.nearest.distance; at++) {
-        castChunk(cast, project, chunks, crossed[at].chunk);
+        castChunk(cast, project, crossed[at].chunk);
     }
     const { distance, cell, face, uv, normal } = cast.nearest;
     if (cell === undefined) return null;

@@ -1,0 +1,91 @@
+import { offsetAlong, STEPS } from '../project/lattice.js';
+import { clamp } from '../vector.js';
+import { blockForm, BROKEN, FLAT } from './blockForm.js';
+import { movedCorners } from './movedCorners.js';
+import { latticePlane } from './plane.js';
+import { removeBlocks } from './removeBlocks.js';
+import { reshapedBlocks } from './reshapedBlocks.js';
+
+// A drag's `depth` starts at the plan's `start`, the depth of the least-pushed corner. Each step
+// above it brings the shallowest corners in by one, and each step below lifts the deepest by one.
+// So where the corners differ, `least` can be under 0; `shownDepth` is the figure for the user.
+
+/** The inward directions that a part may take, in its object's coordinates. */
+export const pushAxes = ({ sides }) =>
+    sides.flatMap((side, axis) => (side === 0 ? [] : [{ axis, sign: -side }]));
+
+/** The depth of the corners that are moving at this point of the drag. */
+export function shownDepth({ start, deepest }, depth) {
+    'worklet';
+    return depth >= start ? depth : deepest - (start - depth);
+}
+
+function offsetAtDepth(plan, offset, depth) {
+    const shift = 8 * plan.axis;
+    const own = ((offset << (24 - shift)) >> 24) * plan.sign;
+    const target = shownDepth(plan, depth);
+    if (depth >= plan.start ? own >= target : own <= target) return offset;
+    return (offset & ~(255 << shift)) | (((target * plan.sign) & 255) << shift);
+}
+
+const trial = new Int32Array(8);
+
+function formAtDepth(plan, { offsets, moved }, depth) {
+    for (let at = 0; at < 8; at++) {
+        trial[at] = moved & (1 << at) ? offsetAtDepth(plan, offsets[at], depth) : offsets[at];
+    }
+    return blockForm(trial);
+}
+
+/** The last depth on the way to `end` at which no block is broken. */
+function lastGoodDepth(plan, end) {
+    const step = Math.sign(end - plan.start);
+    let depth = plan.start;
+    const breaksNext = (group) => formAtDepth(plan, group, depth + step) === BROKEN;
+    while (depth !== end && !plan.groups.some(breaksNext)) depth += step;
+    return depth;
+}
+
+/**
+ * Works out a push of `part` along `axis` (0, 1 or 2, from `pushAxes`); `reach` is 'one' or 'all'.
+ * The drag may go from `least` to `most`. The plan holds until the object is next changed.
+ */
+export function planPush(project, part, reach, axis) {
+    const sign = -part.sides[axis];
+    const corners = movedCorners(project, part, reach, axis);
+    let start = STEPS;
+    let deepest = 0;
+    corners.offsets.forEach((offset) => {
+        const depth = (offsetAlong(offset, axis) * sign) | 0;
+        if (depth < start) start = depth;
+        if (depth > deepest) deepest = depth;
+    });
+    const groups = reshapedBlocks(project, part, axis, corners);
+    const plan = { part, axis, sign, corners, groups, start, deepest };
+    return {
+        ...plan,
+        least: lastGoodDepth(plan, start - deepest),
+        most: lastGoodDepth(plan, STEPS),
+    };
+}
+
+/** Moves the plan's corners to a depth, kept within its range, and removes the blocks left flat. */
+export function applyPush(edit, plan, wantedDepth) {
+    const { objectId, cell } = plan.part;
+    edit.claim(objectId);
+    const depth = clamp(Math.round(wantedDepth), plan.least, plan.most);
+    const { locate } = latticePlane(cell, plan.axis);
+    const { level, offsets } = plan.corners;
+    offsets.forEach((before, key) => {
+        const after = offsetAtDepth(plan, before, depth);
+        if (after === before) return;
+        const at = locate(key, level);
+        edit.setOffset(objectId, at[0], at[1], at[2], after);
+    });
+    const flat = plan.groups.filter((group) => formAtDepth(plan, group, depth) === FLAT);
+    removeBlocks(
+        edit,
+        objectId,
+        flat.flatMap((group) => group.cells),
+    );
+}
