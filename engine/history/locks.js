@@ -3,7 +3,7 @@ import { Refusal } from '../Refusal.js';
 // Hiding, showing and unlocking stay possible under a lock.
 const FREE_FIELDS = ['visible', 'locked'];
 
-function refuseIfLocked(record) {
+export function refuseIfLocked(record) {
     if (record?.locked) throw new Refusal('common.locked', { name: record.name });
 }
 
