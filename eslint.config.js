@@ -40,5 +40,7 @@ export default defineConfig([
     {
         files: ['scripts/**', 'tests/**'],
         languageOptions: { globals: { Buffer: 'readonly' } },
+        // Node runs these, so Metro never has to inline their environment variables.
+        rules: { 'expo/no-env-var-destructuring': 'off', 'expo/no-dynamic-env-var': 'off' },
     },
 ]);

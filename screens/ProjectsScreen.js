@@ -1,0 +1,5 @@
+import ScreenFrame from '../components/ScreenFrame.js';
+
+export default function ProjectsScreen({ navigation }) {
+    return <ScreenFrame onBack={navigation.goBack} />;
+}

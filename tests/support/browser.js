@@ -1,0 +1,148 @@
+import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { readFile } from 'node:fs/promises';
+import { createServer } from 'node:http';
+
+import { chromium } from 'playwright-core';
+import serveFiles from 'serve-handler';
+
+import { ensureChromium } from '../../scripts/support/chromium.js';
+import { DIST, ensureWebBuild } from '../../scripts/support/webBuild.js';
+import { createFingers, createPointer } from './browserInput.js';
+import { readPixels } from './browserPixels.js';
+
+export const WINDOWS = {
+    tablet: { width: 1180, height: 820 },
+    phone: { width: 844, height: 390 },
+};
+
+// The app is served from a sub-folder alone, so that an absolute address in the build fails.
+const FOLDER = '/editor/';
+// Chromium's software renderer says this of any readPixels.
+const DRIVER_NOTE = /GPU stall due to ReadPixels/;
+
+async function serveBuild() {
+    const server = createServer((request, response) => {
+        if (!request.url.startsWith(FOLDER)) return response.writeHead(404).end();
+        request.url = request.url.slice(FOLDER.length - 1);
+        return serveFiles(request, response, { public: DIST });
+    });
+    await once(server.listen(0, '127.0.0.1'), 'listening');
+    return server;
+}
+
+async function watchForProblems(context, url, app) {
+    context.on('console', (message) => {
+        const text = message.text();
+        const isProblem = ['error', 'warning'].includes(message.type()) && !DRIVER_NOTE.test(text);
+        (isProblem ? app.problems : app.logs).push(text);
+    });
+    context.on('weberror', (error) => app.problems.push(error.error().stack));
+    await context.route(
+        ({ origin }) => origin !== new URL(url).origin,
+        (route) => {
+            app.problems.push(`Outside request: ${route.request().url()}`);
+            return route.abort();
+        },
+    );
+}
+
+function createActions(app, touch) {
+    const button = (name) => app.page.getByRole('button', { name, exact: true });
+    const press = (name) => (touch ? button(name).first().tap() : button(name).first().click());
+    const perform = (action) => (typeof action === 'string' ? press(action) : action());
+    const field = (name) => app.page.getByRole('textbox', { name, exact: true });
+    return {
+        button,
+        press,
+        field,
+        fill: (name, text) => field(name).fill(text),
+        /** Waits until this exact text, or a match for this pattern, is on screen. */
+        see: (text, options) =>
+            app.page
+                .getByText(text, { exact: true })
+                .filter({ visible: true })
+                .first()
+                .waitFor(options),
+        /** The window's pixels. With a `path`, the picture is also saved there. */
+        screenshot: async (path) => readPixels(await app.page.screenshot({ path })),
+        /** Presses the named button, or runs a function, and gives the file that it delivers. */
+        async download(action) {
+            const [file] = await Promise.all([app.page.waitForEvent('download'), perform(action)]);
+            return { name: file.suggestedFilename(), bytes: await readFile(await file.path()) };
+        },
+        /** Answers the picker that `action` opens with a path, or with `{ name, bytes }`. */
+        async chooseFile(action, file) {
+            const opened = app.page.waitForEvent('filechooser');
+            const [chooser] = await Promise.all([opened, perform(action)]);
+            const mimeType = 'application/octet-stream';
+            await chooser.setFiles(
+                file.bytes ? { name: file.name, mimeType, buffer: Buffer.from(file.bytes) } : file,
+            );
+        },
+    };
+}
+
+/**
+ * Opens the web build, with empty storage, in a browser of its own. `app.close()` fails on any
+ * console error or warning, page error or outside request; given the node:test context as `test`,
+ * it runs when that test ends. `initScripts` are functions to run in each page before the app.
+ */
+export async function openApp({ test, size = 'tablet', touch = false, initScripts = [] } = {}) {
+    await ensureWebBuild();
+    const browser = await chromium.launch({
+        executablePath: ensureChromium(),
+        args: ['--enable-unsafe-swiftshader'],
+    });
+    const server = await serveBuild();
+    const url = `http://127.0.0.1:${server.address().port}${FOLDER}`;
+    let session = null;
+    const send = (method, params) => session.send(method, params);
+
+    const app = {
+        url,
+        problems: [],
+        logs: [],
+        mouse: createPointer(send, 'mouse'),
+        pen: createPointer(send, 'pen'),
+        fingers: createFingers(send),
+        async close() {
+            await browser.close();
+            server.close();
+            assert.deepEqual(app.problems, []);
+        },
+    };
+    test?.after(app.close);
+
+    const context = await browser.newContext({ viewport: WINDOWS[size], hasTouch: touch });
+    await watchForProblems(context, url, app);
+    for (const script of initScripts) await context.addInitScript(script);
+
+    const started = () => app.page.getByRole('button').first().waitFor();
+
+    async function openPage() {
+        app.page = await context.newPage();
+        session = await context.newCDPSession(app.page);
+        await app.page.goto(url);
+        await started();
+    }
+
+    await openPage();
+    return Object.assign(app, createActions(app, touch), {
+        context,
+        /** The fingers with `touch`, otherwise the mouse. */
+        pointer: touch ? app.fingers : app.mouse,
+        async reload() {
+            await app.page.reload();
+            await started();
+        },
+        /** Kills the page with no chance to save, and starts again. `app.page` is then a new one. */
+        async forceQuit() {
+            // The command never answers: it takes its own page down.
+            send('Page.crash').catch(() => {});
+            await app.page.waitForEvent('crash');
+            await app.page.close();
+            await openPage();
+        },
+    });
+}
