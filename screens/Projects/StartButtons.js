@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import Icon from '../../components/Icon.js';
+import PixelText from '../../components/PixelText.js';
+import SpringButton from '../../components/SpringButton.js';
+import { CORNER, GAP, INK } from '../../constants/index.js';
+
+/** The ways to begin a project, each an icon's name and a string key. The main one is last. */
+export const STARTS = ['samples', 'import', 'new'];
+
+/** `onPress` has a function for each of STARTS. */
+export default function StartButtons({ onPress }) {
+    const { t } = useTranslation();
+    return (
+        <View style={styles.row}>
+            {STARTS.map((start) => (
+                <SpringButton
+                    key={start}
+                    label={t(`projects.${start}`)}
+                    faceStyle={styles.button}
+                    onPress={onPress[start]}
+                >
+                    <Icon small light={start === 'new'} name={start} />
+                    <PixelText>{t(`projects.${start}`)}</PixelText>
+                </SpringButton>
+            ))}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        flexShrink: 1,
+        justifyContent: 'center',
+        gap: GAP.medium,
+    },
+    button: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: GAP.small,
+        padding: GAP.tiny,
+        paddingRight: GAP.large,
+        backgroundColor: INK.black,
+        borderRadius: CORNER.panel,
+    },
+});

@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { pickFile } from '../../data/storage/pickFile';
+import { freeName } from '../../data/storage/projectNames.js';
+import { projects } from '../../data/storage/projects.js';
+import { showToast } from '../../data/store/toastStore.js';
+import { readVox, VOX_FILE_LIMIT } from '../../engine/formats/vox/readVox.js';
+import { runInSlices } from '../../engine/jobs.js';
+import { createStarterProject } from '../../engine/project/project.js';
+import { Refusal } from '../../engine/Refusal.js';
+import { useTask } from './useTask.js';
+
+// The share of the progress bar that building a project takes; the rest is for storing it.
+const BUILD_SHARE = 0.8;
+
+const refuse = (code, values) => Promise.reject(new Refusal(code, values));
+
+/** What the Projects screen can do. `takenNames` are those that a new project may not have. */
+export function useProjectActions(takenNames) {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const { task, run } = useTask();
+    const layerName = t('projects.layerName');
+    const objectName = t('projects.objectName');
+
+    const open = (projectId, warnings) => navigation.navigate('Editor', { projectId, warnings });
+
+    const build = (job, { signal, onProgress }) =>
+        runInSlices(job, { signal, onProgress: (done) => onProgress(done * BUILD_SHARE) });
+
+    function store(project, { signal, onProgress }) {
+        project.name = freeName(project.name, takenNames);
+        const onStoring = (done) => onProgress(BUILD_SHARE + done * (1 - BUILD_SHARE));
+        return projects.add(project, { signal, onProgress: onStoring });
+    }
+
+    async function importPicked(file, options) {
+        if (file.size > VOX_FILE_LIMIT) {
+            throw new Refusal('vox.fileTooLarge', { limit: VOX_FILE_LIMIT / 2 ** 20 });
+        }
+        const bytes = await file.read().catch(() => refuse('projects.fileUnreadable'));
+        const name = file.name.replace(/\.vox$/i, '');
+        const job = readVox(bytes, { name, layerName, objectName });
+        const { project, warnings } = await build(job, options);
+        open(await store(project, options), warnings);
+    }
+
+    return {
+        task,
+        open,
+        async create(name) {
+            open(
+                await projects.add(createStarterProject(name, `${layerName} 1`, `${objectName} 1`)),
+            );
+        },
+        async importVox() {
+            const file = await pickFile('.vox').catch(() => showToast('projects.fileUnreadable'));
+            if (!file) return;
+            const title = t('projects.importing', { name: file.name });
+            await run(title, (options) => importPicked(file, options));
+            file.discard();
+        },
+        duplicate({ id, name }) {
+            const copyName = freeName(name, takenNames, t('projects.copySuffix'));
+            run(t('projects.copying', { name }), (options) =>
+                projects.duplicate(id, copyName, options),
+            );
+        },
+        remove: ({ id }) =>
+            projects
+                .remove(id)
+                .catch((error) =>
+                    showToast(error instanceof Refusal ? error.code : 'projects.deleteFailed'),
+                ),
+    };
+}
