@@ -1,1 +1,8 @@
-export default {};
+export default {
+    job: {
+        save: 'Save file',
+        progress: 'Progress',
+        done: '{{name}} is ready',
+        retry: 'Retry',
+    },
+};
