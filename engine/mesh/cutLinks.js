@@ -40,7 +40,7 @@ function findLinks({ objects }) {
 
 /** Each cut object's links to its cutters, by its id. Made again only when a record changes. */
 export function cutLinks(project) {
-    const revision = project.recordRevision ?? project.revision;
+    const revision = project.recordRevision;
     let index = indexByProject.get(project);
     if (index === undefined || index.revision !== revision) {
         index = { revision, links: findLinks(project) };

@@ -1,0 +1,90 @@
+'worklet';
+
+import { length, subtract } from '../../vector.js';
+import { liesBetween, sameDirection, samePoint } from './polygons.js';
+
+/*
+ * How the polygons that touch one point join up round it.
+ *
+ *   corner   { polygon, passing, out, back }: a polygon's part there, between two spokes. It is
+ *            `passing` if the point is in the middle of one of its edges.
+ *   spoke    { vector, sides }: an edge that leaves the point, and the corners that share it.
+ *   fan      the corners that are joined through spokes. Blocks that only touch have a fan each.
+ */
+
+/** The polygon's points after and before `point`, or null if its outline misses it. */
+function neighboursOf({ points }, point) {
+    const count = points.length;
+    for (let at = 0; at < count; at++) {
+        const next = points[(at + 1) % count];
+        if (samePoint(points[at], point)) {
+            return { next, previous: points[(at + count - 1) % count], passing: false };
+        }
+        if (liesBetween(point, points[at], next)) {
+            return { next, previous: points[at], passing: true };
+        }
+    }
+    return null;
+}
+
+const onOneBlock = ({ corner: { polygon: a } }, { corner: { polygon: b } }) =>
+    !a.inner && !b.inner && samePoint(a.cell, b.cell);
+
+/** Of the edges that run one way, a block's own two pair off, and all the rest are one spoke. */
+function joinEdges(edges) {
+    let left = edges;
+    while (left.length > 0) {
+        const along = left.filter(({ vector }) => sameDirection(vector, left[0].vector));
+        const own = along
+            .map((edge) => along.filter((other) => onOneBlock(edge, other)))
+            .find((pair) => pair.length === 2 && pair[0].end !== pair[1].end);
+        const joined = own ?? along;
+        const spoke = { vector: joined[0].vector, sides: [] };
+        for (const { corner, end, vector } of joined) {
+            if (length(vector) < length(spoke.vector)) spoke.vector = vector;
+            spoke.sides.push(corner);
+            corner[end] = spoke;
+        }
+        left = left.filter((edge) => !joined.includes(edge));
+    }
+}
+
+export function fansAt(point, polygons) {
+    const corners = [];
+    const edges = [];
+    for (const polygon of polygons) {
+        const found = neighboursOf(polygon, point);
+        if (found === null) continue;
+        const corner = { polygon, passing: found.passing, out: null, back: null };
+        corners.push(corner);
+        edges.push({ corner, end: 'out', vector: subtract(found.next, point) });
+        edges.push({ corner, end: 'back', vector: subtract(found.previous, point) });
+    }
+    joinEdges(edges);
+    const fans = [];
+    for (const first of corners) {
+        if (fans.some((fan) => fan.includes(first))) continue;
+        const fan = [first];
+        for (let at = 0; at < fan.length; at++) {
+            for (const other of fan[at].out.sides.concat(fan[at].back.sides)) {
+                if (!fan.includes(other)) fan.push(other);
+            }
+        }
+        fans.push(fan);
+    }
+    return fans;
+}
+
+/** A fan's outside corners in anticlockwise order, or null unless they make exactly one ring. */
+export function ringOf(fan) {
+    const outside = fan.filter(({ polygon }) => !polygon.inner);
+    const ring = [];
+    for (let corner = outside[0]; corner !== undefined && !ring.includes(corner);) {
+        ring.push(corner);
+        const spoke = corner.back;
+        const others = spoke.sides.filter((other) => other !== corner && !other.polygon.inner);
+        if (others.length !== 1 || others[0].out !== spoke) return null;
+        corner = others[0];
+    }
+    return ring.length > 0 && ring.length === outside.length ? ring : null;
+}

@@ -1,0 +1,132 @@
+'worklet';
+
+import { STEPS } from '../../project/lattice.js';
+import { fansAt } from './fans.js';
+import { placeKey } from './polygons.js';
+import { roundFan } from './ribs.js';
+
+// A junction is what becomes of the surface at one point: `{ serial, joints }`. It is worked out
+// from the blocks round the point alone, so every face and every chunk gets the same answer.
+// Points with the same surroundings share one, and all that stay as they are have serial 0.
+
+const cellOf = (sixteenths) => Math.floor(sixteenths / STEPS);
+
+/** Names a polygon by its place from a point that it touches. */
+const polygonKey = ({ cell, face, piece }, point) =>
+    placeKey(cell[0] - cellOf(point[0]), cell[1] - cellOf(point[1]), cell[2] - cellOf(point[2])) *
+        12 +
+    face * 2 +
+    piece;
+
+/** A polygon's joint at a point, or undefined if its outline goes by there unchanged. */
+export const jointOf = (junction, polygon, point) =>
+    junction.joints.get(polygonKey(polygon, point));
+
+/** The cells whose blocks touch a point, if their corners may have moved by `slack` blocks. */
+export const cellsRound = (point, slack) => ({
+    min: point.map((value) => Math.ceil(value / STEPS) - 1 - slack),
+    max: point.map((value) => cellOf(value) + slack),
+});
+
+export function forEachPlace(min, max, visit) {
+    for (let z = min[2]; z <= max[2]; z++) {
+        for (let y = min[1]; y <= max[1]; y++) {
+            for (let x = min[0]; x <= max[0]; x++) visit(x, y, z);
+        }
+    }
+}
+
+function findJoints(point, slack, polygonsOf, radius) {
+    const { min, max } = cellsRound(point, slack);
+    const polygons = [];
+    forEachPlace(min, max, (x, y, z) => polygons.push(...polygonsOf(x, y, z)));
+    const joints = new Map();
+    for (const fan of fansAt(point, polygons)) {
+        if (fan.every(({ passing }) => passing)) continue;
+        const rounded = roundFan(point, fan, radius);
+        for (const corner of fan) {
+            const key = polygonKey(corner.polygon, point);
+            if (rounded.size > 0) joints.set(key, rounded.get(corner));
+            // An edge that runs past another polygon's corner is split there.
+            else if (corner.passing)
+                joints.set(key, {
+                    ribs: [[[0, 0, 0, 0, 0, 0]]],
+                    creaseOut: false,
+                    creaseBack: false,
+                });
+        }
+    }
+    return joints;
+}
+
+function hasPushNear(offsetAt, x, y, z) {
+    for (let at = z - 1; at <= z + 1; at++) {
+        for (let row = y - 1; row <= y + 1; row++) {
+            if (offsetAt(x - 1, row, at) | offsetAt(x, row, at) | offsetAt(x + 1, row, at))
+                return true;
+        }
+    }
+    return false;
+}
+
+function plainSurroundings(kindAt, x, y, z) {
+    let key = 0;
+    for (let cell = 0; cell < 8; cell++) {
+        key = key * 3 + kindAt(x - (cell & 1), y - ((cell >> 1) & 1), z - (cell >> 2));
+    }
+    return key;
+}
+
+function pushedSurroundings({ kindAt, offsetAt }, point) {
+    const { min, max } = cellsRound(point, 1);
+    const values = point.map((value) => value & (STEPS - 1));
+    forEachPlace(min, max, (x, y, z) => values.push(kindAt(x, y, z)));
+    forEachPlace(
+        min,
+        max.map((value) => value + 1),
+        (x, y, z) => values.push(offsetAt(x, y, z)),
+    );
+    return values.join();
+}
+
+/** Finds a region's junctions. `shared` maps surroundings to junctions, for this radius. */
+export function createJunctionFinder(region, polygonsOf, radius, shared) {
+    const byCorner = new Map();
+    const byPoint = new Map();
+
+    function share(surroundings, point, slack) {
+        if (!shared.has(surroundings)) {
+            const joints = findJoints(point, slack, polygonsOf, radius);
+            shared.set(surroundings, { serial: joints.size === 0 ? 0 : shared.size + 1, joints });
+        }
+        return shared.get(surroundings);
+    }
+
+    /** The junction at a lattice corner, or null if it or a corner next to it is pushed. */
+    function atPlainCorner(x, y, z) {
+        const key = placeKey(x, y, z);
+        let junction = byCorner.get(key);
+        if (junction !== undefined) return junction;
+        if (hasPushNear(region.offsetAt, x, y, z)) junction = null;
+        else {
+            const surroundings = radius > 0 ? plainSurroundings(region.kindAt, x, y, z) : 0;
+            junction =
+                shared.get(surroundings) ??
+                share(surroundings, [x * STEPS, y * STEPS, z * STEPS], 0);
+        }
+        byCorner.set(key, junction);
+        return junction;
+    }
+
+    function atPoint(point) {
+        const [x, y, z] = point;
+        const plain =
+            (x | y | z) % STEPS === 0 ? atPlainCorner(x / STEPS, y / STEPS, z / STEPS) : null;
+        if (plain !== null) return plain;
+        const key = point.join();
+        if (!byPoint.has(key)) byPoint.set(key, share(pushedSurroundings(region, point), point, 1));
+        return byPoint.get(key);
+    }
+
+    return { atPlainCorner, atPoint };
+}

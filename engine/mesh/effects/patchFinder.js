@@ -1,0 +1,105 @@
+'worklet';
+
+import { FACE_CORNERS, STEPS } from '../../project/lattice.js';
+import { length, subtract, times } from '../../vector.js';
+import { createJunctionFinder, forEachPlace, jointOf } from './junctions.js';
+import { buildPatch } from './patch.js';
+import { cornerPoint, createPolygonReader, liesBetween, samePoint } from './polygons.js';
+
+// Models repeat a few hundred shapes of face, so patches are remembered from chunk to chunk, for
+// the few settings in use. A full memory is dropped whole.
+const SETTINGS_KEPT = 4;
+const SHAPES_KEPT = 4000;
+
+const memories = new Map();
+
+function memoryFor(settings) {
+    const known = memories.get(settings);
+    if (known !== undefined && known.junctions.size + known.patches.size < SHAPES_KEPT)
+        return known;
+    memories.delete(settings);
+    if (memories.size === SETTINGS_KEPT) memories.delete(memories.keys().next().value);
+    memories.set(settings, { junctions: new Map(), patches: new Map() });
+    return memories.get(settings);
+}
+
+/** The points within a polygon's bounds that corners other than its own have come to. */
+function strayCorners(region, { points }) {
+    const low = [0, 1, 2].map((axis) => Math.min(...points.map((point) => point[axis])));
+    const high = [0, 1, 2].map((axis) => Math.max(...points.map((point) => point[axis])));
+    const min = low.map((value) => Math.ceil(value / STEPS) - 1);
+    const max = high.map((value) => Math.floor(value / STEPS) + 1);
+    const found = [...points];
+    forEachPlace(min, max, (x, y, z) => {
+        const at = cornerPoint(region, x, y, z);
+        if (at[0] < low[0] || at[1] < low[1] || at[2] < low[2]) return;
+        if (at[0] > high[0] || at[1] > high[1] || at[2] > high[2]) return;
+        if (!found.some((other) => samePoint(other, at))) found.push(at);
+    });
+    return found.slice(points.length);
+}
+
+/** The stops round a polygon: its own points, and those of others that split its edges. */
+function outlineOf(region, junctions, polygon) {
+    const { points } = polygon;
+    const strays = strayCorners(region, polygon);
+    const stopAt = (point) => {
+        const junction = junctions.atPoint(point);
+        return { point, serial: junction.serial, joint: jointOf(junction, polygon, point) };
+    };
+    const stops = [];
+    points.forEach((point, at) => {
+        const splits = strays
+            .filter((stray) => liesBetween(stray, point, points[(at + 1) % points.length]))
+            .sort((a, b) => length(subtract(a, point)) - length(subtract(b, point)))
+            .map(stopAt);
+        stops.push(stopAt(point), ...splits.filter(({ joint }) => joint !== undefined));
+    });
+    return { polygon, stops };
+}
+
+function describe({ polygon, stops }) {
+    const low = times(polygon.cell, STEPS);
+    const places = stops.map(({ point, serial }) => `${subtract(point, low)} ${serial}`);
+    return `${polygon.face} ${polygon.piece} ${polygon.inner} ${polygon.uvs} ${places}`;
+}
+
+/** Gives `patchAt(x, y, z, face)` for the exposed faces of a region; see `buildPatch`. */
+export function createPatchFinder(region, radius, subdivide) {
+    const memory = memoryFor(`${radius} ${subdivide}`);
+    const { patches } = memory;
+    const polygonsOf = createPolygonReader(region);
+    const junctions = createJunctionFinder(region, polygonsOf, radius, memory.junctions);
+    const { atPlainCorner } = junctions;
+
+    const outlinesOf = (x, y, z, face) =>
+        polygonsOf(x, y, z)
+            .filter((polygon) => polygon.face === face)
+            .map((polygon) => outlineOf(region, junctions, polygon));
+
+    /** Names a face with no push near it by its four junctions; any other gets null. */
+    function plainName(x, y, z, face) {
+        const corners = FACE_CORNERS[face];
+        let name = '' + face;
+        for (let at = 0; at < 4; at++) {
+            const corner = corners[at];
+            const junction = atPlainCorner(
+                x + (corner & 1),
+                y + ((corner >> 1) & 1),
+                z + (corner >> 2),
+            );
+            if (junction === null) return null;
+            name += ':' + junction.serial;
+        }
+        return name;
+    }
+
+    return (x, y, z, face) => {
+        let name = plainName(x, y, z, face);
+        const outlines = name === null ? outlinesOf(x, y, z, face) : null;
+        name ??= outlines.map(describe).join();
+        if (!patches.has(name))
+            patches.set(name, buildPatch(outlines ?? outlinesOf(x, y, z, face), subdivide));
+        return patches.get(name);
+    };
+}

@@ -1,0 +1,130 @@
+'worklet';
+
+import { FACE_CORNERS, FACE_NORMALS, offsetAlong, STEPS } from '../../project/lattice.js';
+import { faceShape } from '../../sculpt/faceShape.js';
+import { add, cross, dot, length, normalise, subtract, times } from '../../vector.js';
+
+// The surface before any effect, as flat convex polygons. Points are whole sixteenths from the
+// chunk's origin, so every test on them is exact.
+
+export const samePoint = (a, b) => a[0] === b[0] && a[1] === b[1] && a[2] === b[2];
+
+const parallel = (a, b) =>
+    a[1] * b[2] === a[2] * b[1] && a[2] * b[0] === a[0] * b[2] && a[0] * b[1] === a[1] * b[0];
+
+export const sameDirection = (a, b) => parallel(a, b) && dot(a, b) > 0;
+
+export const oppositeDirection = (a, b) => parallel(a, b) && dot(a, b) < 0;
+
+export const liesBetween = (point, a, b) =>
+    oppositeDirection(subtract(a, point), subtract(b, point));
+
+/** Where a lattice corner has been pushed to. */
+export function cornerPoint(region, x, y, z) {
+    const offset = region.offsetAt(x, y, z);
+    return [
+        x * STEPS + offsetAlong(offset, 0),
+        y * STEPS + offsetAlong(offset, 1),
+        z * STEPS + offsetAlong(offset, 2),
+    ];
+}
+
+/** The texel under a point of the polygon. */
+export function uvAt({ points: [a, b, c], uvs, normal }, point) {
+    const whole = dot(cross(subtract(b, a), subtract(c, a)), normal);
+    const towardB = dot(cross(subtract(point, a), subtract(c, a)), normal) / whole;
+    const towardC = dot(cross(subtract(b, a), subtract(point, a)), normal) / whole;
+    return uvs[0].map(
+        (at, axis) => at + towardB * (uvs[1][axis] - at) + towardC * (uvs[2][axis] - at),
+    );
+}
+
+/** A point well inside a polygon. In a triangle, it is the one furthest from all three edges. */
+export function centreOf({ points }) {
+    let sum = [0, 0, 0];
+    let total = 0;
+    points.forEach((point, at) => {
+        const weight =
+            points.length === 3 ? length(subtract(points[(at + 1) % 3], points[(at + 2) % 3])) : 1;
+        sum = add(sum, times(subtract(point, points[0]), weight));
+        total += weight;
+    });
+    return times(sum, 1 / total);
+}
+
+/** Two triangles act as one polygon if together they are flat, convex and evenly painted. */
+function isOneQuad(quad) {
+    const { points, uvs, normal } = quad;
+    const convex = points.every((point, at) => {
+        const turn = cross(
+            subtract(points[(at + 1) % 4], point),
+            subtract(points[(at + 3) % 4], point),
+        );
+        return sameDirection(turn, normal);
+    });
+    return (
+        convex &&
+        uvAt(quad, points[3]).every((value, axis) => Math.abs(value - uvs[3][axis]) < 1e-6)
+    );
+}
+
+function facePolygons(corners, cell, face, inner) {
+    const { points, uvs, triangles } = faceShape(corners, face);
+    const low = times(cell, STEPS);
+    const polygon = (indexes, normal, piece) => ({
+        cell,
+        face,
+        piece,
+        inner,
+        normal,
+        unitNormal: normalise(normal),
+        points: indexes.map((index) => add(low, points[index])),
+        uvs: indexes.map((index) => uvs[index]),
+    });
+    if (triangles.length === 2) {
+        const quad = polygon([0, 1, 2, 3], triangles[0].normal, 0);
+        if (isOneQuad(quad)) return [quad];
+    }
+    return triangles.map((triangle, piece) => polygon(triangle.corners, triangle.normal, piece));
+}
+
+function blockPolygons(region, x, y, z) {
+    const kind = region.kindAt(x, y, z);
+    const polygons = [];
+    if (kind === 0) return polygons;
+    const corners = new Array(24).fill(0);
+    for (let face = 0; face < 6; face++) {
+        const normal = FACE_NORMALS[face];
+        const facing = region.kindAt(x + normal[0], y + normal[1], z + normal[2]);
+        if (facing === kind) continue;
+        for (const corner of FACE_CORNERS[face]) {
+            const point = cornerPoint(
+                region,
+                x + (corner & 1),
+                y + ((corner >> 1) & 1),
+                z + (corner >> 2),
+            );
+            corners[corner * 3] = point[0] - x * STEPS;
+            corners[corner * 3 + 1] = point[1] - y * STEPS;
+            corners[corner * 3 + 2] = point[2] - z * STEPS;
+        }
+        polygons.push(...facePolygons(corners, [x, y, z], face, facing !== 0));
+    }
+    return polygons;
+}
+
+/** Names a cell or corner in or near the chunk. */
+export const placeKey = (x, y, z) => x + 8 + ((y + 8) << 6) + ((z + 8) << 12);
+
+/**
+ * Gives `polygonsOf(x, y, z)`, a block's exposed polygons. Those that are `inner` lie where glass
+ * meets solid; the others make up the outside of the whole.
+ */
+export function createPolygonReader(region) {
+    const known = new Map();
+    return (x, y, z) => {
+        const key = placeKey(x, y, z);
+        if (!known.has(key)) known.set(key, blockPolygons(region, x, y, z));
+        return known.get(key);
+    };
+}

@@ -1,0 +1,116 @@
+'worklet';
+
+import { STEPS } from '../../project/lattice.js';
+import { add, length, times } from '../../vector.js';
+import { POSITION_STEPS } from '../meshFormat.js';
+import { ringOf } from './fans.js';
+import { planSetback } from './setback.js';
+
+/*
+ * A bevel is a skin over ribs: arcs that run from the crown of a rounded edge or point down to a
+ * foot on the flat surface. A rib is a list of vertices `[x, y, z, restX, restY, restZ]`, in the
+ * mesh's steps from the point. The rest position is where that piece of paint lay before.
+ * Polygons that share a spoke take their vertices on it from the same rib, so no crack can open.
+ */
+
+export const STEPS_PER_SIXTEENTH = POSITION_STEPS / STEPS;
+
+// In sixteenths: the flat strip that is left between two bevels, and the narrowest bevel whose
+// facets the mesh's steps can still tell apart.
+const CLEARANCE = 1 / 16;
+const NARROWEST = 1 / 8;
+const ROOM_USED = 31 / 32;
+
+// A bevel narrower than this, in sixteenths, has two facets across; a wider one has four.
+const FINE_WIDTH = 1.5;
+
+/** The crown of the sphere round which these feet stand, and how far out its arcs are pulled. */
+function crownOver(feet) {
+    const mean = times(feet.reduce(add), 1 / feet.length);
+    const cosine = (length(mean) * feet.length) / feet.reduce((sum, at) => sum + length(at), 0);
+    const pull = 1 / (1 + Math.sqrt(Math.max(0, 1 - cosine * cosine)));
+    return { top: times(mean, pull), pull };
+}
+
+/** A rational quadratic from the crown over `base` to the foot: circular over an even edge. */
+function ribTo(foot, base, { top, pull }, { width, levels }) {
+    const scale = width * STEPS_PER_SIXTEENTH;
+    const weight = Math.sqrt(0.5 / pull);
+    const rib = [];
+    for (let level = 0; level <= levels; level++) {
+        const share = level / levels;
+        const early = (1 - share) * (1 - share);
+        const middle = 2 * weight * share * (1 - share);
+        const late = share * share;
+        const vertex = [0, 0, 0, 0, 0, 0];
+        for (let axis = 0; axis < 3; axis++) {
+            const reach = foot[axis] - base[axis];
+            const arc =
+                (early * top[axis] + (middle * pull + late) * reach) / (early + middle + late);
+            vertex[axis] = Math.round((base[axis] + arc) * scale);
+            vertex[axis + 3] = Math.round((base[axis] + share * reach) * scale);
+        }
+        rib.push(vertex);
+    }
+    return rib;
+}
+
+/** Gives each outside corner its joint, and each spoke the vertices that lie along it. */
+function raiseRibs(sectors, size, joints, paths) {
+    const crown = crownOver(sectors.map(({ middle }) => middle));
+    const fromPoint = (foot) => ribTo(foot, [0, 0, 0], crown, size);
+    const fromCrease = (section, foot) =>
+        ribTo(foot, section.base, crownOver(section.sideways), size);
+    const top = fromPoint(sectors[0].middle)[0];
+    sectors.forEach(({ spoke, section, parts }, at) => {
+        const next = sectors[(at + 1) % sectors.length];
+        paths.set(spoke, [top]);
+        for (const { corner, feet } of parts) {
+            const ribs = feet.map(fromPoint);
+            const creaseOut = corner.out === spoke;
+            const creaseBack = corner.back === next.spoke;
+            if (!creaseOut) paths.set(corner.out, ribs[0]);
+            if (creaseOut && section !== null) {
+                ribs.unshift(fromCrease(section, section.ahead));
+                paths.set(spoke, [top, ribs[0][0]]);
+            }
+            if (creaseBack && section !== null)
+                ribs.push(fromCrease(next.section, next.section.behind));
+            joints.set(corner, { ribs: ribs.reverse(), creaseOut, creaseBack });
+        }
+    });
+    return top;
+}
+
+/**
+ * Rounds one fan by `radius` blocks, or by as much as there is room for. It gives a map from each
+ * corner to its joint, `{ ribs, creaseBack, creaseOut }`, with the ribs in the order of the
+ * polygon's outline. The map is empty if the point stays as it is.
+ */
+export function roundFan(point, fan, radius) {
+    const joints = new Map();
+    const ring = radius > 0 ? ringOf(fan) : null;
+    const plan = ring && planSetback(point, ring);
+    if (plan === null) return joints;
+    const room = Math.min(plan.room * ROOM_USED, plan.room - CLEARANCE);
+    if (room < NARROWEST) return joints;
+    const width = Math.min(Math.max(radius * STEPS, NARROWEST), room);
+    const paths = new Map();
+    const top = raiseRibs(
+        plan.sectors,
+        { width, levels: width < FINE_WIDTH ? 1 : 2 },
+        joints,
+        paths,
+    );
+    // A face between glass and solid has no bevel of its own: its rim follows the outside.
+    for (const corner of fan) {
+        if (!corner.polygon.inner) continue;
+        const [back, out] = [corner.back, corner.out].map((spoke) => paths.get(spoke) ?? [top]);
+        const ribs = [...back]
+            .reverse()
+            .concat(out)
+            .map((vertex) => [vertex]);
+        joints.set(corner, { ribs, creaseOut: false, creaseBack: false });
+    }
+    return joints;
+}

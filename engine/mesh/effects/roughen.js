@@ -1,0 +1,79 @@
+'worklet';
+
+import { POSITION_STEPS } from '../meshFormat.js';
+
+// Roughen bends space itself, so that surfaces which meet go on meeting. The bend is set at nodes
+// half a block apart and is blended between them.
+
+const NODE_STEPS = POSITION_STEPS / 2;
+const NODE_SHIFT = Math.log2(NODE_STEPS);
+
+// Only the middle of a face rises and sinks by the whole amplitude. If edges and corners slid
+// that far, they could pass one another.
+const EDGE_SHARE = 0.55;
+
+function stir(hash, value) {
+    const mixed = Math.imul(hash ^ value, 0x2c1b3c6d);
+    const spread = Math.imul(mixed ^ (mixed >>> 15), 0x297a2d39);
+    return spread ^ (spread >>> 14);
+}
+
+/** From -1 to 1: the move along `axis` of a node that lies in one of that axis's lattice planes. */
+function planeMove(seed, axis, plane, a, b) {
+    const hash = stir(stir(stir(stir(stir(0x51ed27, seed), axis), plane), a), b);
+    return (hash / 2 ** 31) * (a & b & 1 ? 1 : EDGE_SHARE);
+}
+
+const nodeMove = (seed, axis, along, a, b) =>
+    along & 1
+        ? (planeMove(seed, axis, along - 1, a, b) + planeMove(seed, axis, along + 1, a, b)) / 2
+        : planeMove(seed, axis, along, a, b);
+
+/** Gives `roughen(point)`, which moves a point, in whole steps from the chunk's `origin`, in place. */
+export function createRoughener({ amplitude, seed }, origin) {
+    const size = amplitude * POSITION_STEPS;
+    const moves = new Map();
+
+    function addNode(key) {
+        const x = (key & 255) - 64 + 2 * origin[0];
+        const y = ((key >> 8) & 255) - 64 + 2 * origin[1];
+        const z = (key >> 16) - 64 + 2 * origin[2];
+        const move = [
+            nodeMove(seed, 0, x, y, z),
+            nodeMove(seed, 1, y, z, x),
+            nodeMove(seed, 2, z, x, y),
+        ];
+        moves.set(key, move);
+        return move;
+    }
+
+    return (point) => {
+        const x = point[0];
+        const y = point[1];
+        const z = point[2];
+        const first =
+            (x >> NODE_SHIFT) + ((y >> NODE_SHIFT) << 8) + ((z >> NODE_SHIFT) << 16) + 0x404040;
+        const farX = (x & (NODE_STEPS - 1)) / NODE_STEPS;
+        const farY = (y & (NODE_STEPS - 1)) / NODE_STEPS;
+        const farZ = (z & (NODE_STEPS - 1)) / NODE_STEPS;
+        let moveX = 0;
+        let moveY = 0;
+        let moveZ = 0;
+        for (let k = farZ > 0 ? 1 : 0; k >= 0; k--) {
+            for (let j = farY > 0 ? 1 : 0; j >= 0; j--) {
+                const share = (k ? farZ : 1 - farZ) * (j ? farY : 1 - farY);
+                for (let i = farX > 0 ? 1 : 0; i >= 0; i--) {
+                    const key = first + i + (j << 8) + (k << 16);
+                    const move = moves.get(key) ?? addNode(key);
+                    const weight = share * (i ? farX : 1 - farX);
+                    moveX += move[0] * weight;
+                    moveY += move[1] * weight;
+                    moveZ += move[2] * weight;
+                }
+            }
+        }
+        point[0] = x + Math.round(moveX * size);
+        point[1] = y + Math.round(moveY * size);
+        point[2] = z + Math.round(moveZ * size);
+    };
+}
