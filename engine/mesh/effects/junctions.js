@@ -1,8 +1,8 @@
 'worklet';
 
 import { STEPS } from '../../project/lattice.js';
+import { cornerKey } from '../neighbourhood.js';
 import { fansAt } from './fans.js';
-import { placeKey } from './polygons.js';
 import { roundFan } from './ribs.js';
 
 // A junction is what becomes of the surface at one point: `{ serial, joints }`. It is worked out
@@ -13,7 +13,7 @@ const cellOf = (sixteenths) => Math.floor(sixteenths / STEPS);
 
 /** Names a polygon by its place from a point that it touches. */
 const polygonKey = ({ cell, face, piece }, point) =>
-    placeKey(cell[0] - cellOf(point[0]), cell[1] - cellOf(point[1]), cell[2] - cellOf(point[2])) *
+    cornerKey(cell[0] - cellOf(point[0]), cell[1] - cellOf(point[1]), cell[2] - cellOf(point[2])) *
         12 +
     face * 2 +
     piece;
@@ -23,7 +23,7 @@ export const jointOf = (junction, polygon, point) =>
     junction.joints.get(polygonKey(polygon, point));
 
 /** The cells whose blocks touch a point, if their corners may have moved by `slack` blocks. */
-export const cellsRound = (point, slack) => ({
+const cellsRound = (point, slack) => ({
     min: point.map((value) => Math.ceil(value / STEPS) - 1 - slack),
     max: point.map((value) => cellOf(value) + slack),
 });
@@ -104,7 +104,7 @@ export function createJunctionFinder(region, polygonsOf, radius, shared) {
 
     /** The junction at a lattice corner, or null if it or a corner next to it is pushed. */
     function atPlainCorner(x, y, z) {
-        const key = placeKey(x, y, z);
+        const key = cornerKey(x, y, z);
         let junction = byCorner.get(key);
         if (junction !== undefined) return junction;
         if (hasPushNear(region.offsetAt, x, y, z)) junction = null;

@@ -3,6 +3,7 @@
 import { FACE_CORNERS, FACE_NORMALS, offsetAlong, STEPS } from '../../project/lattice.js';
 import { faceShape } from '../../sculpt/faceShape.js';
 import { add, cross, dot, length, normalise, subtract, times } from '../../vector.js';
+import { cornerKey } from '../neighbourhood.js';
 
 // The surface before any effect, as flat convex polygons. Points are whole sixteenths from the
 // chunk's origin, so every test on them is exact.
@@ -113,9 +114,6 @@ function blockPolygons(region, x, y, z) {
     return polygons;
 }
 
-/** Names a cell or corner in or near the chunk. */
-export const placeKey = (x, y, z) => x + 8 + ((y + 8) << 6) + ((z + 8) << 12);
-
 /**
  * Gives `polygonsOf(x, y, z)`, a block's exposed polygons. Those that are `inner` lie where glass
  * meets solid; the others make up the outside of the whole.
@@ -123,7 +121,7 @@ export const placeKey = (x, y, z) => x + 8 + ((y + 8) << 6) + ((z + 8) << 12);
 export function createPolygonReader(region) {
     const known = new Map();
     return (x, y, z) => {
-        const key = placeKey(x, y, z);
+        const key = cornerKey(x, y, z);
         if (!known.has(key)) known.set(key, blockPolygons(region, x, y, z));
         return known.get(key);
     };
