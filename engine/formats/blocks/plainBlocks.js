@@ -1,0 +1,90 @@
+import { asPart } from '../../jobs.js';
+import { cutSignature, rowsAfterCuts } from '../../mesh/cuts.js';
+import { boxBetween, chunkBounds, joinBoxes, volumeSummary } from '../../project/bounds.js';
+import { chunkRuns, createChunk, forEachBit, openChunk, writeCells } from '../../project/chunk.js';
+import { cellAt, tileCellIndex } from '../../project/lattice.js';
+import { volumeOf } from '../../project/project.js';
+import { cutShape } from '../../project/shape.js';
+import { toWorld, transformOf } from '../../project/transform.js';
+import { Refusal } from '../../Refusal.js';
+import { enlarge, shrink } from './resample.js';
+import { commonestColour } from './visibleColour.js';
+
+// VOX and SCHEM hold unit blocks of one colour each. An object in that form is a "solid":
+// `{ object, transform, chunks }`, whose transform has scale 1. Its chunks must not be written to.
+
+const PAINTED_BLOCKS_A_STEP = 32;
+
+/** A job that gives a chunk with its cuts made and its paint turned into block colours. */
+function* plainChunk(project, shape, chunk) {
+    const isCut = cutSignature(project, shape.objectId, chunk) !== '';
+    if (!isCut && chunk.tiles.size === 0) return chunk;
+    const { key, count, table } = chunk;
+    const copy = { ...createChunk(key), count, table: [...table], runs: chunkRuns(chunk) };
+    if (isCut) {
+        const left = rowsAfterCuts(project, shape.objectId, chunk);
+        const removed = openChunk(chunk).rows.map((bits, row) => bits & ~left[row]);
+        forEachBit(removed, (index) => writeCells(copy, index, 1, 0));
+    }
+    let done = 0;
+    for (const index of new Set([...chunk.tiles.keys()].map(tileCellIndex))) {
+        const [x, y, z] = cellAt(chunk.origin, index);
+        if (shape.has(x, y, z)) writeCells(copy, index, 1, commonestColour(shape, x, y, z));
+        if (++done % PAINTED_BLOCKS_A_STEP === 0) yield done / chunk.tiles.size;
+    }
+    return copy;
+}
+
+function* solidOf(project, object) {
+    const shape = cutShape(project, object.id);
+    const stored = [...volumeOf(project, object.id).chunks.values()];
+    const share = (object.scale === 1 ? 1 : 0.2) / stored.length;
+    let chunks = [];
+    for (const [done, chunk] of stored.entries()) {
+        const job = plainChunk(project, shape, chunk);
+        const plain = yield* asPart(job, done * share, (done + 1) * share);
+        if (plain.count > 0) chunks.push(plain);
+        yield (done + 1) * share;
+    }
+    if (object.scale > 1) chunks = yield* asPart(enlarge(chunks, object.scale), 0.2, 1);
+    if (object.scale < 1) chunks = yield* asPart(shrink(chunks, object.scale, shape), 0.2, 1);
+    return { object, transform: transformOf({ ...object, scale: 1 }), chunks };
+}
+
+/** The world box round some of a solid's chunks. */
+export function boxRound({ transform }, chunks) {
+    const { min, max } = chunks.map(chunkBounds).reduce(joinBoxes);
+    return boxBetween(toWorld(transform, min), toWorld(transform, max));
+}
+
+/** A job that gives the `solids` of those objects that have blocks left, with `warnings`. */
+export function* plainBlocks(project, objects, blockLimit) {
+    const checkCount = (count) => {
+        if (count > blockLimit) throw new Refusal('vox.exportTooManyBlocks', { limit: blockLimit });
+    };
+    const countOf = ({ id }) => volumeSummary(volumeOf(project, id)).count;
+    checkCount(objects.reduce((sum, object) => sum + countOf(object) * object.scale ** 3, 0));
+
+    const total = objects.reduce((sum, object) => sum + countOf(object), 0);
+    const solids = [];
+    let done = 0;
+    let made = 0;
+    for (const object of objects.filter(countOf)) {
+        const from = done / total;
+        done += countOf(object);
+        const solid = yield* asPart(solidOf(project, object), from, done / total);
+        for (const chunk of solid.chunks) {
+            // Packing is the slow part of what follows, and here it can yield.
+            chunkRuns(chunk);
+            checkCount((made += chunk.count));
+            yield done / total;
+        }
+        if (solid.chunks.length > 0) solids.push(solid);
+    }
+    if (solids.length === 0) throw new Refusal('vox.nothingLeft');
+    const warnings = [{ code: 'vox.blocksOnly', values: {} }];
+    if (solids.some(({ object }) => object.scale !== 1)) {
+        warnings.push({ code: 'vox.resampled', values: {} });
+    }
+    return { solids, warnings };
+}
