@@ -15,7 +15,7 @@ const setSaveState = (saveState) => useEditorStore.setState({ saveState });
 function present(handle) {
     const hide = showDocument(handle.document);
     setSaveState(handle.saveState());
-    if (handle.wasInterrupted) showToast('projects.interrupted');
+    if (handle.notice !== null) showToast(handle.notice);
     askToKeepStorage();
     const subscription = AppState.addEventListener('change', (state) => {
         if (state !== 'active') handle.flush();

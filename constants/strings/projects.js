@@ -19,7 +19,6 @@ export default {
     renameTitle: 'Rename project',
     name: 'Name',
     create: 'Create',
-    nameLength: 'Enter 1 to {{limit}} characters',
     nameTaken: 'That name is taken, so this will be "{{name}}"',
     copySuffix: ' copy',
     layerName: 'Layer',
@@ -43,5 +42,6 @@ export default {
     deleteFailed: 'Could not delete the project',
     gone: 'This project no longer exists',
     openElsewhere: 'This project is open in another tab. Close it there first',
+    historyDamaged: 'Part of the undo history was damaged and is gone. The model is whole',
     interrupted: 'The app stopped while saving, so the very last change is missing',
 };

@@ -5,8 +5,9 @@ const SMALL_PACK_BYTES = PACK_BYTES / 4;
 const SMALL_PACK_LIMIT = 8;
 
 /**
- * A pack is `{ number, checksum, keys, bytes, liveBytes }`. A place is `{ pack, bytes, copies }`,
- * where `copies` counts the packs that have the key, with a current value or an old one.
+ * A pack is `{ number, checksum, keys, bytes, liveBytes }`. A place is
+ * `{ pack, bytes, isDeletion, copies }`, where `copies` counts the packs that have the key, with a
+ * current value or an old one.
  */
 export const createCatalog = (nextPack) => ({ packs: new Set(), places: new Map(), nextPack });
 
@@ -17,10 +18,10 @@ export function addPack(catalog, number = catalog.nextPack++) {
 }
 
 /** Notes an entry in a pack, and tells whether it is current: it is unless another pack's is. */
-export function addEntry(catalog, pack, key, bytes) {
+export function addEntry(catalog, pack, key, value, bytes) {
     let place = catalog.places.get(key);
     if (place === undefined) {
-        place = { pack: null, bytes: 0, copies: 0 };
+        place = { pack: null, bytes: 0, isDeletion: false, copies: 0 };
         catalog.places.set(key, place);
     }
     place.copies++;
@@ -29,6 +30,7 @@ export function addEntry(catalog, pack, key, bytes) {
     if (place.pack !== null) return false;
     place.pack = pack;
     place.bytes = bytes;
+    place.isDeletion = value === null;
     pack.liveBytes += bytes;
     return true;
 }
@@ -39,6 +41,11 @@ export function outdate(catalog, key) {
     if (!place?.pack) return;
     place.pack.liveBytes -= place.bytes;
     place.pack = null;
+}
+
+/** A deletion that hides no older value any more need not be kept. */
+export function outdateIfSpent(catalog, place, key) {
+    if (place.isDeletion && place.copies === 1) outdate(catalog, key);
 }
 
 /** Has the pack that holds a key retired at the next chance, however full it is. */
@@ -80,6 +87,7 @@ export function retirePacks(catalog) {
                 place.pack = null;
             }
             if (--place.copies === 0) catalog.places.delete(key);
+            else outdateIfSpent(catalog, place, key);
         });
     }
     return homeless;

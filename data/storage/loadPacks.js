@@ -2,7 +2,7 @@ import { writeRecord } from '../../engine/history/patch.js';
 import { appendEntry } from '../../engine/project/palette.js';
 import { volumeOf } from '../../engine/project/project.js';
 import { shareTile } from '../../engine/project/tiles.js';
-import { addEntry, addPack } from './catalog.js';
+import { addEntry, addPack, outdateIfSpent } from './catalog.js';
 import { restoreChunk } from './format/entries.js';
 import { damaged } from './format/sealedFile.js';
 
@@ -37,11 +37,13 @@ export async function loadPacks(ledger, manifest, pacer, share) {
         pack.checksum = checksum;
         for (let at = 0; at < file.value.length; at++) {
             const entry = file.value[at];
-            const isCurrent = addEntry(catalog, pack, entry[0], entry[3]);
+            const isCurrent = addEntry(catalog, pack, entry[0], entry[1], entry[3]);
             if (isCurrent && entry[1] !== null) restore(entry[0], entry[1], file.arrayAt, entry[2]);
             if (pacer.isDue()) await pacer.rest((share * done) / packs.length);
         }
     }
+
+    catalog.places.forEach((place, key) => outdateIfSpent(catalog, place, key));
 
     for (const entry of palettePages.flat().slice(1)) appendEntry(project.palette, entry);
     ledger.packedColours = project.palette.entries.length;

@@ -25,10 +25,24 @@ async function readManifests(folder) {
     return manifests;
 }
 
+/** Restores the undo steps, as far as they can be read on each side of the cursor. */
+async function loadHistory({ history, stepOf }, manifest, read) {
+    const patches = [];
+    for (const number of manifest.history) {
+        const patch = (await read(number).catch(unlessDamaged))?.patch ?? null;
+        if (patch !== null) stepOf.set(patch, number);
+        patches.push(patch);
+    }
+    const first = patches.slice(0, manifest.undoCursor).lastIndexOf(null) + 1;
+    const end = [...patches, null].indexOf(null, manifest.undoCursor);
+    history.patches = patches.slice(first, end);
+    history.cursor = manifest.undoCursor - first;
+    return { isWhole: history.patches.length === patches.length };
+}
+
 async function loadFrom(folder, manifest, lastStep, pacer) {
     const project = { ...createProject(''), ...manifest.details, id: folder.id };
-    const history = createHistory();
-    const ledger = createLedger(folder, project, history);
+    const ledger = createLedger(folder, project, createHistory());
     await loadPacks(ledger, manifest, pacer, PACK_SHARE);
     ledger.step = manifest.step;
     ledger.loggedColours = manifest.loggedColours;
@@ -40,29 +54,25 @@ async function loadFrom(folder, manifest, lastStep, pacer) {
         done++;
         return readStep(folder, number, pacer);
     }
-    for (const number of manifest.history) {
-        const { patch } = await read(number);
-        history.patches.push(patch);
-        ledger.stepOf.set(patch, number);
-    }
-    history.cursor = manifest.undoCursor;
+    const { isWhole } = await loadHistory(ledger, manifest, read);
     while (ledger.step < lastStep) replayStep(ledger, await read(ledger.step + 1));
-    return ledger;
+    return { ledger, notice: isWhole ? null : 'projects.historyDamaged' };
 }
 
 /**
- * Gives the `ledger` of a project as it was after its last finished step, and `wasInterrupted` if a
- * later one was cut short. An older manifest is used only if the steps lead from it to that point.
+ * Gives the `ledger` of a project as it was after its last finished step, and a `notice` (a string
+ * key, or null) of anything lost. An older manifest is used only if the steps lead to that point.
  */
 export async function loadProject(folder, pacer) {
     const manifests = await readManifests(folder);
     const { last, wasInterrupted } = await findJournalEnd(folder);
     for (const [age, manifest] of manifests.entries()) {
-        const ledger = await loadFrom(folder, manifest, last, pacer).catch(unlessDamaged);
-        if (ledger === null) continue;
-        ledger.manifests = manifests.slice(age, age + 2);
-        if (wasInterrupted) await folder.remove('step', last + 1).catch(() => null);
-        return { ledger, wasInterrupted };
+        const loaded = await loadFrom(folder, manifest, last, pacer).catch(unlessDamaged);
+        if (loaded === null) continue;
+        loaded.ledger.manifests = manifests.slice(age, age + 2);
+        if (!wasInterrupted) return loaded;
+        await folder.remove('step', last + 1).catch(() => null);
+        return { ...loaded, notice: 'projects.interrupted' };
     }
     throw damaged();
 }

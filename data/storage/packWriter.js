@@ -16,7 +16,7 @@ export function createPackWriter(catalog, write) {
             const size = sizeOf(key, value, arrays);
             open.entries.push([key, value, open.arrays.length, size]);
             open.arrays.push(...arrays);
-            addEntry(catalog, open.pack, key, size);
+            addEntry(catalog, open.pack, key, value, size);
         },
         isFull: () => open !== null && open.pack.bytes >= PACK_BYTES,
         async flush() {

@@ -1,12 +1,5 @@
 import { NAME_LIMIT } from '../../engine/project/project.js';
 
-/** What was typed, on one line and trimmed, or null if that is empty or too long. */
-export function checkedName(typed) {
-    const name = typed.replace(/\s+/g, ' ').trim();
-    const { length } = [...name];
-    return length >= 1 && length <= NAME_LIMIT ? name : null;
-}
-
 /** `name` and `suffix`, numbered if that is among the `taken` names, and cut to fit the limit. */
 export function freeName(name, taken, suffix = '') {
     for (let number = 1; ; number++) {

@@ -8,12 +8,12 @@ import { loadProject } from './loadProject.js';
  * that work which could not be saved is still there, and still being retried, after leaving it.
  */
 export async function startSession(files, id, pacer, { onChange, onEnd }) {
-    const { ledger, wasInterrupted } = await loadProject(await openFolder(files, id), pacer);
+    const { ledger, notice } = await loadProject(await openFolder(files, id), pacer);
     const document = createDocument(ledger.project, ledger.history);
     const listeners = new Set();
     let users = 0;
     let isEnded = false;
-    let interruptionUntold = wasInterrupted;
+    let untoldNotice = notice;
 
     const autosave = startAutosave(document, ledger, () => {
         if (isEnded) return;
@@ -36,8 +36,8 @@ export async function startSession(files, id, pacer, { onChange, onEnd }) {
         const listener = (state) => onSaveState?.(state);
         const handle = {
             document,
-            /** The app was stopped while it wrote a step, and that one step is lost. */
-            wasInterrupted: interruptionUntold,
+            /** The string key of anything that opening found to be lost, or null. */
+            notice: untoldNotice,
             saveState: autosave.state,
             flush: autosave.flush,
             /** Leaves the project. Gives whether all is written; if not, saving goes on. */
@@ -48,7 +48,7 @@ export async function startSession(files, id, pacer, { onChange, onEnd }) {
             },
         };
         users++;
-        interruptionUntold = false;
+        untoldNotice = null;
         listeners.add(listener);
         return handle;
     }

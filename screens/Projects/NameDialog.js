@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import Dialog from '../../components/Dialog.js';
 import PixelText from '../../components/PixelText.js';
 import TextField from '../../components/TextField.js';
-import { checkedName, freeName } from '../../data/storage/projectNames.js';
-import { NAME_LIMIT } from '../../engine/project/project.js';
+import { freeName } from '../../data/storage/projectNames.js';
+import { checkedName } from '../../engine/tree/names.js';
 
 /** Asks for a project's name. It stays open, with the reason, if `onSubmit(name)` is refused. */
 export default function NameDialog({ title, action, initial = '', takenNames, onSubmit, onClose }) {
@@ -15,20 +15,18 @@ export default function NameDialog({ title, action, initial = '', takenNames, on
     // The list gains the new name while it is being stored.
     const [taken] = useState(takenNames);
     const [isBusy, setBusy] = useState(false);
-    const wanted = checkedName(typed);
-    const name = wanted && freeName(wanted, taken);
+    const isTaken = taken.includes(typed.trim());
 
-    function submit() {
+    async function submit() {
         if (isBusy) return;
-        if (name === null) {
-            setError(t('projects.nameLength', { limit: NAME_LIMIT }));
-            return;
-        }
         setBusy(true);
-        onSubmit(name).then(onClose, (refusal) => {
-            setError(t(refusal.code ?? 'common.saveFailed'));
+        try {
+            await onSubmit(freeName(checkedName(typed), taken));
+            onClose();
+        } catch (refusal) {
+            setError(t(refusal.code ?? 'common.saveFailed', refusal.values));
             setBusy(false);
-        });
+        }
     }
 
     function change(text) {
@@ -47,8 +45,10 @@ export default function NameDialog({ title, action, initial = '', takenNames, on
                 onChangeText={change}
                 onSubmitEditing={submit}
             />
-            {name !== wanted && (
-                <PixelText ink="muted">{t('projects.nameTaken', { name })}</PixelText>
+            {isTaken && (
+                <PixelText ink="muted">
+                    {t('projects.nameTaken', { name: freeName(typed.trim(), taken) })}
+                </PixelText>
             )}
         </Dialog>
     );

@@ -1,0 +1,42 @@
+import { setImmediate } from 'node:timers/promises';
+
+import { createLibrary } from '../../data/storage/library.js';
+import { createMemoryFiles } from '../../data/storage/memoryFiles.js';
+import { contentsOf } from './projects.js';
+
+/** Lets the journal be written, with no checkpoint. */
+export const settle = () => setImmediate();
+
+/** Starts the app on a copy of these files, as after a force quit, and opens a project. */
+export async function restart(contents, id, options) {
+    const files = createMemoryFiles(new Map(contents));
+    const library = createLibrary({ files, ...options });
+    const handle = await library.open(id);
+    const { document } = handle;
+    return { id, files, library, handle, document, project: document.project };
+}
+
+/** Stores a project in fresh files and opens it. */
+export async function storeAndOpen(project, options) {
+    const files = createMemoryFiles();
+    await createLibrary({ files }).add(project);
+    return restart(files.contents, project.id, options);
+}
+
+/** A document's work and its place in its history, as text. */
+export const stateOf = ({ project, history }) =>
+    JSON.stringify([project.name, contentsOf(project), history.cursor, history.patches.length]);
+
+export const bytesIn = (contents, kind = '') =>
+    [...contents].reduce((sum, [path, { length }]) => sum + (path.includes(kind) ? length : 0), 0);
+
+/** Calls `listener({ path, bytes? })` just before each write or removal. */
+export function watchChanges(files, listener) {
+    for (const method of ['write', 'remove']) {
+        const original = files[method];
+        files[method] = (path, bytes) => {
+            listener({ path, bytes });
+            return original(path, bytes);
+        };
+    }
+}
