@@ -5,22 +5,33 @@ import { CORNER, GAP, INK, PIXEL_FONT, TOUCH_SIZE, TYPE_SCALE } from '../constan
 import Caption from './Caption.js';
 import PixelText from './PixelText.js';
 
-/** `caption` shortens the visible label. Other props go to the TextInput. */
-export default function TextField({ label, caption = label, error, style, onBlur, ...input }) {
+/**
+ * `caption` shortens the visible label. `invalid` marks a field whose error is shown elsewhere.
+ * Other props go to the TextInput.
+ */
+export default function TextField({
+    label,
+    caption = label,
+    error,
+    invalid = Boolean(error),
+    style,
+    onBlur,
+    ...input
+}) {
     const [focused, setFocused] = useState(false);
     return (
         <View style={[styles.field, style]}>
             <Caption label={caption} />
             <TextInput
                 aria-label={label}
-                aria-invalid={Boolean(error)}
+                aria-invalid={invalid}
                 autoCorrect={false}
                 disableFullscreenUI
                 keyboardAppearance="dark"
                 returnKeyType="done"
                 placeholderTextColor={INK.track}
                 selectionColor={INK.yellow}
-                style={[styles.input, focused && styles.focused, Boolean(error) && styles.wrong]}
+                style={[styles.input, focused && styles.focused, invalid && styles.wrong]}
                 onFocus={() => setFocused(true)}
                 onBlur={(event) => {
                     setFocused(false);

@@ -8,6 +8,8 @@ export const INK = {
     panel: 'rgba(48, 48, 48, 0.85)',
     // For panels that lie over other text.
     densePanel: 'rgba(48, 48, 48, 0.97)',
+    // Sets a row or card apart within a panel.
+    band: '#484848',
     shade: 'rgba(0, 0, 0, 0.5)',
     field: '#1c1c1c',
     track: '#8a8a8a',

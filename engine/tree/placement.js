@@ -3,14 +3,20 @@ import { Refusal } from '../Refusal.js';
 import { add } from '../vector.js';
 import { changeObject } from './records.js';
 
-export const SCALE_LIMITS = { least: 0.001, most: 1000 };
+const SCALE_LIMITS = { least: 0.001, most: 1000 };
 
-export function setPosition(edit, id, position) {
+function setPosition(edit, id, position) {
     if (!position.every((value) => Math.abs(value) <= COORDINATE_LIMIT)) {
         throw new Refusal('layers.positionTooFar', { limit: COORDINATE_LIMIT });
     }
     if (!position.every(Number.isInteger)) throw new Refusal('layers.positionNotWhole');
     changeObject(edit, id, { position });
+}
+
+export function setCoordinate(edit, id, axis, value) {
+    const position = [...edit.project.objects.get(id).position];
+    position[axis] = value;
+    setPosition(edit, id, position);
 }
 
 /** Moves objects by whole blocks, from where they stand now. */

@@ -1,0 +1,77 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import Caption from '../../../components/Caption.js';
+import LabelButton from '../../../components/LabelButton.js';
+import NumberField from '../../../components/NumberField.js';
+import PixelText from '../../../components/PixelText.js';
+import { GAP } from '../../../constants/index.js';
+import { requireNumber } from '../../../engine/parseNumber.js';
+import { setCoordinate, setScale, turnObject } from '../../../engine/tree/placement.js';
+import { useCommittedText } from '../../../hooks/useCommittedText.js';
+import { runOnRecord, tryTreeEdit } from './treeEdits.js';
+
+const AXES = ['X', 'Y', 'Z'];
+
+const useCoordinate = ({ id, position }, axis) =>
+    useCommittedText(position[axis], (text) =>
+        runOnRecord(setCoordinate, id, axis, requireNumber(text)),
+    );
+
+/** An object's exact position, rotation and scale. */
+export default function PlacementFields({ object }) {
+    const { t } = useTranslation();
+    const coordinates = [
+        useCoordinate(object, 0),
+        useCoordinate(object, 1),
+        useCoordinate(object, 2),
+    ];
+    const positionError = coordinates.find(({ error }) => error)?.error;
+    const scale = useCommittedText(object.scale, (text) =>
+        runOnRecord(setScale, object.id, requireNumber(text)),
+    );
+
+    return (
+        <>
+            <View style={styles.row}>
+                {coordinates.map(({ error, ...field }, axis) => (
+                    <NumberField
+                        key={axis}
+                        signed
+                        label={t('layers.position', { axis: AXES[axis] })}
+                        caption={AXES[axis]}
+                        invalid={Boolean(error)}
+                        style={styles.third}
+                        {...field}
+                    />
+                ))}
+            </View>
+            {positionError && (
+                <PixelText ink="error" role="alert">
+                    {positionError}
+                </PixelText>
+            )}
+            <View style={styles.group}>
+                <Caption label={t('layers.rotation')} />
+                <View style={styles.row}>
+                    {object.rotation.map((turns, axis) => (
+                        <LabelButton
+                            key={axis}
+                            label={t('layers.turn', { axis: AXES[axis] })}
+                            text={t('layers.angle', { axis: AXES[axis], degrees: 90 * turns })}
+                            style={styles.third}
+                            onPress={() => tryTreeEdit(turnObject, object.id, axis)}
+                        />
+                    ))}
+                </View>
+            </View>
+            <NumberField label={t('layers.scale')} {...scale} />
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    group: { gap: GAP.tiny },
+    row: { flexDirection: 'row', gap: GAP.tiny },
+    third: { flex: 1 },
+});

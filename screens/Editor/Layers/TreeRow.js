@@ -1,0 +1,96 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import IconButton from '../../../components/IconButton.js';
+import PixelText from '../../../components/PixelText.js';
+import SpringButton from '../../../components/SpringButton.js';
+import { BORDER_WIDTH, CORNER, GAP, ICON_SIZE, INK } from '../../../constants/index.js';
+import { activateLayer, activateObject, useEditorStore } from '../../../data/store/editorStore.js';
+import { changeLayer, changeObject } from '../../../engine/tree/records.js';
+import { tryTreeEdit } from './treeEdits.js';
+
+function chooseObject(id) {
+    activateObject(id);
+    useEditorStore.setState({ selection: [id] });
+}
+
+const KINDS = {
+    layer: { change: changeLayer, choose: activateLayer },
+    object: { change: changeObject, choose: chooseObject },
+};
+
+/** A layer or an object. Its eye and padlock turn white while it is hidden or locked. */
+function TreeRow({ record, active, folded, onFold, onOpen }) {
+    const { t } = useTranslation();
+    const { id, name, visible, locked, isCutter } = record;
+    const isLayer = record.objectOrder !== undefined;
+    const kind = isLayer ? 'layer' : 'object';
+    const { change, choose } = KINDS[kind];
+    const button = (icon, action, onPress, light) => (
+        <IconButton
+            small
+            icon={icon}
+            light={light}
+            label={t(`layers.${kind}.${action}`)}
+            accessibilityHint={name}
+            onPress={onPress}
+        />
+    );
+    const flip = (field) => () => tryTreeEdit(change, id, { [field]: !record[field] });
+
+    return (
+        <View style={[styles.row, isLayer ? styles.layer : styles.object]}>
+            {isLayer &&
+                button(folded ? 'right' : 'down', folded ? 'unfold' : 'fold', () => onFold(id))}
+            <SpringButton
+                label={name}
+                selected={active}
+                style={styles.name}
+                faceStyle={[styles.nameFace, active && styles.active]}
+                onPress={() => choose(id)}
+            >
+                <PixelText numberOfLines={isCutter ? 1 : 2} ink={visible ? 'white' : 'muted'}>
+                    {name}
+                </PixelText>
+                {isCutter && (
+                    <PixelText numberOfLines={1} ink="muted">
+                        {t('layers.cuts', { count: record.cutTargets.length })}
+                    </PixelText>
+                )}
+            </SpringButton>
+            {button(
+                visible ? 'shown' : 'hidden',
+                visible ? 'hide' : 'show',
+                flip('visible'),
+                !visible,
+            )}
+            {button(
+                locked ? 'locked' : 'unlocked',
+                locked ? 'unlock' : 'lock',
+                flip('locked'),
+                locked,
+            )}
+            {button('settings', 'edit', () => onOpen(kind, id))}
+        </View>
+    );
+}
+
+export default memo(TreeRow);
+
+const styles = StyleSheet.create({
+    row: { flexDirection: 'row', alignItems: 'center' },
+    layer: { backgroundColor: INK.band, borderRadius: CORNER.panel },
+    object: { paddingLeft: GAP.large },
+    name: { flex: 1 },
+    nameFace: {
+        height: ICON_SIZE.phone.cell,
+        paddingHorizontal: GAP.tiny,
+        justifyContent: 'center',
+        overflow: 'hidden',
+        borderColor: INK.clear,
+        borderRadius: CORNER.control,
+        borderWidth: BORDER_WIDTH,
+    },
+    active: { borderColor: INK.yellow },
+});
