@@ -43,8 +43,11 @@ function sizeUp(file) {
     const branches = new Map();
     const reached = new Set();
 
+    const isDamaged = () => ['nTRN', 'nGRP', 'nSHP'].some((type) => file.invalid.has(type));
+
     function missing(from) {
-        file.invalid.add(from);
+        // A link to a node that was skipped is no fault of its own.
+        if (!isDamaged()) file.invalid.add(from);
         return branch(null, []);
     }
 
@@ -70,8 +73,7 @@ function sizeUp(file) {
 
     const root = visit(0, 'nTRN', 0);
     // The models that a damaged graph has let go of are kept, unmoved.
-    const damaged = ['nTRN', 'nGRP', 'nSHP'].some((type) => file.invalid.has(type));
-    const strays = damaged ? file.models.filter((model) => !reached.has(model)) : [];
+    const strays = isDamaged() ? file.models.filter((model) => !reached.has(model)) : [];
     return branch(null, [root, ...strays.map(leaf)]);
 }
 

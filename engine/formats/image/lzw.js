@@ -1,0 +1,82 @@
+// GIF's LZW over 8-bit symbols, with codes of 9 to 12 bits.
+
+export const MINIMUM_CODE_SIZE = 8;
+
+const CLEAR = 256;
+const END = 257;
+const FIRST_CODE = 258;
+const CODE_LIMIT = 4096;
+
+/** Encodes one image after another: `push` its symbols in any pieces, then `finish`. */
+export function createLzw(mostSymbols) {
+    // By `code << 8 | symbol`: the code of that longer string, or 0.
+    const longer = new Uint16Array(CODE_LIMIT * 256);
+    const keyByCode = new Int32Array(CODE_LIMIT);
+    const output = new Uint8Array(Math.ceil(mostSymbols * 1.51) + 8);
+    let nextCode = FIRST_CODE;
+    let codeSize = MINIMUM_CODE_SIZE + 1;
+    let current = -1;
+    let length = 0;
+    let bits = 0;
+    let bitCount = 0;
+
+    function write(code) {
+        bits |= code << bitCount;
+        for (bitCount += codeSize; bitCount >= 8; bitCount -= 8) {
+            output[length++] = bits;
+            bits >>= 8;
+        }
+    }
+
+    function forgetStrings() {
+        for (let code = FIRST_CODE; code < nextCode; code++) longer[keyByCode[code]] = 0;
+        nextCode = FIRST_CODE;
+        codeSize = MINIMUM_CODE_SIZE + 1;
+    }
+
+    function writeString(code) {
+        write(code);
+        if (nextCode === 1 << codeSize && nextCode < CODE_LIMIT) codeSize++;
+    }
+
+    function endString(key) {
+        writeString(key >> 8);
+        if (nextCode < CODE_LIMIT) {
+            keyByCode[nextCode] = key;
+            longer[key] = nextCode++;
+        } else {
+            write(CLEAR);
+            forgetStrings();
+        }
+        return key & 255;
+    }
+
+    function push(symbols, count) {
+        const table = longer;
+        let at = 0;
+        if (current < 0) {
+            write(CLEAR);
+            current = symbols[at++];
+        }
+        let code = current;
+        for (; at < count; at++) {
+            const key = (code << 8) | symbols[at];
+            code = table[key] || endString(key);
+        }
+        current = code;
+    }
+
+    /** The image's code stream, valid until the next push. */
+    function finish() {
+        writeString(current);
+        write(END);
+        if (bitCount > 0) output[length++] = bits;
+        const stream = output.subarray(0, length);
+        forgetStrings();
+        current = -1;
+        length = bits = bitCount = 0;
+        return stream;
+    }
+
+    return { push, finish };
+}
