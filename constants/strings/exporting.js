@@ -1,1 +1,33 @@
-export default {};
+export default {
+    title: 'Export {{name}}',
+    format: 'Format',
+    chooseFormat: 'Choose a format',
+    formats: { glb: 'GLB', obj: 'OBJ', vox: 'VOX', schem: 'SCHEM' },
+    about: {
+        glb: 'For game engines and Blender. Keeps slopes, paint and materials.',
+        obj: 'A zip with MTL and PNG, for modelling tools. Keeps slopes and paint.',
+        vox: 'For MagicaVoxel. Whole blocks in up to 255 colours.',
+        schem: 'For Minecraft, through WorldEdit, Litematica or Amulet.',
+    },
+    scope: 'Scope',
+    scopes: { project: 'Whole project', visible: 'Visible layers', selection: 'Selection' },
+    voxelSize: 'Voxel size',
+    voxelSizeCaption: 'Voxel size in metres',
+    axis: 'Axis preset',
+    axes: { y: 'Y-up', z: 'Z-up' },
+    glbIsYUp: 'GLB readers expect Y-up, and will show this on its side.',
+    unitsFixed: 'This format fixes its own scale and axes.',
+    measuring: 'Measuring…',
+    sizeInMetres: 'Size: {{x}} x {{y}} x {{z}} m',
+    render: 'Render',
+
+    emptyScope: {
+        project: 'Nothing to export. Place some blocks first.',
+        visible: 'Nothing to export. No visible object has blocks.',
+        selection: 'Nothing to export. Select an object that has blocks.',
+    },
+    allCutAway: 'Nothing to export. Cutters take away every block.',
+    voxelSizeRange: 'Enter a size from {{least}} to {{most}}',
+    tooManyTriangles: 'Too large: over {{limit, number}} triangles. Export it in parts.',
+    tooMuchPaint: 'Too large: over {{limit, number}} different painted faces. Export it in parts.',
+};

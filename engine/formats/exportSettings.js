@@ -1,0 +1,44 @@
+import { DEFAULT_VOXEL_SIZE_M, isShown, objectsInOrder, volumeOf } from '../project/project.js';
+import { Refusal } from '../Refusal.js';
+
+/** `isMesh` formats take a voxel size and an up axis. The others fix both. */
+export const FORMATS = {
+    glb: { extension: 'glb', mimeType: 'model/gltf-binary', isMesh: true },
+    obj: { extension: 'zip', mimeType: 'application/zip', isMesh: true },
+    vox: { extension: 'vox', mimeType: 'application/octet-stream', isMesh: false },
+    schem: { extension: 'schem', mimeType: 'application/octet-stream', isMesh: false },
+};
+
+export const SCOPES = {
+    project: () => true,
+    visible: (object, project) => isShown(project, object),
+    selection: (object, project, selected) => selected.has(object.id),
+};
+
+export const UP_AXES = ['y', 'z'];
+
+export const VOXEL_SIZE_RANGE = { least: 0.0001, most: 1000 };
+
+export const EXPORT_DEFAULTS = {
+    format: 'glb',
+    scope: 'project',
+    voxelSizeM: DEFAULT_VOXEL_SIZE_M,
+    upAxis: 'y',
+};
+
+export const isVoxelSize = (metres) =>
+    Number.isFinite(metres) && metres >= VOXEL_SIZE_RANGE.least && metres <= VOXEL_SIZE_RANGE.most;
+
+const hasBlocks = (project, { id }) =>
+    [...volumeOf(project, id).chunks.values()].some(({ count }) => count > 0);
+
+/** The objects that a scope exports. `selection` is a list of object ids. Cutters are never in it. */
+export function scopedObjects(project, scope, selection = []) {
+    const selected = new Set(selection);
+    return objectsInOrder(project).filter(
+        (object) =>
+            !object.isCutter && SCOPES[scope](object, project, selected) && hasBlocks(project, object),
+    );
+}
+
+export const emptyScope = (scope) => new Refusal(`exporting.emptyScope.${scope}`);

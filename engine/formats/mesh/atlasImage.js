@@ -1,0 +1,69 @@
+import { asPart } from '../../jobs.js';
+import { STEPS } from '../../project/lattice.js';
+import { clamp } from '../../vector.js';
+import { encodePng } from '../image/png.js';
+import { CELL_SIZE, PADDING, SWATCH_SIZE, UV_SCALE } from './atlas.js';
+import { inBatches, inTurn } from './batches.js';
+
+// For each pixel of a padded cell, top down, the texel that it shows.
+const CELL_TEXELS = Uint8Array.from({ length: CELL_SIZE ** 2 }, (_, pixel) => {
+    const u = clamp((pixel % CELL_SIZE) - PADDING, 0, STEPS - 1);
+    const down = clamp(Math.floor(pixel / CELL_SIZE) - PADDING, 0, STEPS - 1);
+    return u + STEPS * (STEPS - 1 - down);
+});
+
+function drawSpot(pixels, size, { x, y, colour, texels }, pixelByColour) {
+    const side = texels === null ? SWATCH_SIZE : CELL_SIZE;
+    for (let row = 0, from = 0; row < side; row++) {
+        for (let at = (y + row) * size + x, end = at + side; at < end; at++) {
+            pixels[at] = pixelByColour[texels === null ? colour : texels[CELL_TEXELS[from++]]];
+        }
+    }
+}
+
+/** A job giving the palette indexes that a material shows. */
+export function* coloursOf({ palette }, { spots }) {
+    const used = new Uint8Array(palette.entries.length);
+    const note = (from, to) => {
+        for (let at = from; at < to; at++) {
+            const { colour, texels } = spots[at];
+            if (texels === null) used[colour] = 1;
+            else for (let texel = 0; texel < texels.length; texel++) used[texels[texel]] = 1;
+        }
+    };
+    yield* inBatches(spots.length, note, 128);
+    const colours = [];
+    used.forEach((isUsed, colour) => isUsed && colours.push(colour));
+    return colours;
+}
+
+/** A job giving a PNG of a page, in which each of `colours` is `rgbaOf(palette entry)`. */
+export function* drawPage({ palette }, { size, materials }, colours, rgbaOf) {
+    const bytesByColour = new Uint8Array(palette.entries.length * 4);
+    for (const colour of colours) bytesByColour.set(rgbaOf(palette.entries[colour]), colour * 4);
+    const pixelByColour = new Int32Array(bytesByColour.buffer);
+    // Engines take an image with any alpha for a see-through one, so the unused part is opaque.
+    const [opaqueBlack] = new Int32Array(new Uint8Array([0, 0, 0, 255]).buffer);
+    const pixels = new Int32Array(size * size).fill(opaqueBlack);
+    const drawSpots = ({ spots }) => {
+        const drawSome = (from, to) => {
+            for (let at = from; at < to; at++) drawSpot(pixels, size, spots[at], pixelByColour);
+        };
+        return inBatches(spots.length, drawSome, 64);
+    };
+    yield* asPart(inTurn(materials, drawSpots), 0, 0.2);
+    return yield* asPart(encodePng(new Uint8Array(pixels.buffer), size, size), 0.2, 1);
+}
+
+/** A job giving each of the atlas's uvs as two shares of its page, from the top left. */
+export function* pageUvs({ pages, uvs: { values, count } }) {
+    const shares = new Float32Array(count * 2);
+    yield* inBatches(count, (from, to) => {
+        for (let id = from; id < to; id++) {
+            const side = pages[values[id * 3]].size * UV_SCALE;
+            shares[id * 2] = values[id * 3 + 1] / side;
+            shares[id * 2 + 1] = values[id * 3 + 2] / side;
+        }
+    });
+    return shares;
+}

@@ -1,0 +1,97 @@
+import { asPart } from '../../jobs.js';
+import { chunkJob } from '../../mesh/chunkJob.js';
+import { findFaces } from '../../mesh/meshChunk.js';
+import { PART_WORDS } from '../../mesh/meshFormat.js';
+import { volumeSummary } from '../../project/bounds.js';
+import { volumeOf } from '../../project/project.js';
+import { Refusal } from '../../Refusal.js';
+import { times } from '../../vector.js';
+import { createAtlas } from './atlas.js';
+import { inTurn } from './batches.js';
+import { markTurns, triangulateRegions } from './flatFaces.js';
+import { gatherChunk } from './gatherFaces.js';
+import { emitLoose, markCorners } from './looseFaces.js';
+import { overChunks } from './overChunks.js';
+import { placementOf, turnTriples } from './placement.js';
+import { createSurface, FINE, NORMAL_SCALE } from './surface.js';
+import { trimTriples } from './triples.js';
+
+/** Counted as the mesher makes them, before regions are joined. */
+export const TRIANGLE_LIMIT = 8000000;
+
+/** A scope with more blocks than this has its faces counted first, for a quick refusal. */
+const LARGE_SCOPE = 1500000;
+
+const blocksIn = (project, object) => volumeSummary(volumeOf(project, object.id)).count;
+
+function createBudget() {
+    let left = TRIANGLE_LIMIT;
+    return (triangles) => {
+        left -= triangles;
+        if (left < 0) throw new Refusal('exporting.tooManyTriangles', { limit: TRIANGLE_LIMIT });
+    };
+}
+
+function* refuseIfTooLarge(project, objects) {
+    if (objects.reduce((sum, object) => sum + blocksIn(project, object), 0) <= LARGE_SCOPE) return;
+    const spend = createBudget();
+    yield* inTurn(objects, (object) =>
+        overChunks(project, object, function* ({ key }) {
+            const lists = findFaces(chunkJob(project, object.id, key));
+            for (const quads of lists) spend((2 * quads.length) / PART_WORDS[0]);
+            yield 1;
+        }),
+    );
+}
+
+function* meshObject(project, object, options, atlas, spend) {
+    const surface = createSurface(atlas);
+    const gather = (chunk) => gatherChunk(surface, project, object.id, chunk, spend);
+    yield* asPart(overChunks(project, object, gather), 0, 0.5);
+
+    const needed = new Uint8Array(surface.points.count);
+    yield* asPart(markTurns(surface, needed), 0.5, 0.55);
+    const places = yield* asPart(markCorners(surface, needed), 0.55, 0.57);
+    yield* asPart(emitLoose(surface, needed, places), 0.57, 0.7);
+    yield* asPart(triangulateRegions(surface, needed), 0.7, 0.97);
+    if (surface.parts.size === 0) return null;
+
+    const { pivot, origin, axes, unit } = placementOf(project, object, options);
+    const points = turnTriples(surface.points, axes, times(pivot, FINE), unit);
+    const normals = turnTriples(surface.normals, axes, [0, 0, 0], 1 / NORMAL_SCALE);
+    return {
+        name: object.name,
+        origin,
+        unit,
+        points: yield* asPart(points, 0.97, 0.99),
+        normals: yield* asPart(normals, 0.99, 1),
+        parts: [...surface.parts.values()].map(({ material, glassShell, vertices, triangles }) => ({
+            material,
+            glassShell,
+            vertices: trimTriples(vertices),
+            triangles: trimTriples(triangles),
+        })),
+    };
+}
+
+/**
+ * A job giving `{ atlas, meshes }`, a closed mesh for each object that has a surface:
+ *
+ *   { name, origin, unit, points, normals, parts: [{ material, glassShell, vertices, triangles }] }
+ *
+ * `points` are in metres from `origin`, on a grid of `unit`. Each vertex is three ids, into
+ * `points`, `normals` and the atlas's `uvs`. Each triangle is three vertices, anticlockwise.
+ */
+export function* exportMeshes(project, objects, options) {
+    yield* asPart(refuseIfTooLarge(project, objects), 0, 0);
+    const atlas = createAtlas(project.palette);
+    const spend = createBudget();
+    const all = yield* inTurn(
+        objects,
+        (object) => meshObject(project, object, options, atlas, spend),
+        (object) => volumeOf(project, object.id).chunks.size,
+    );
+    const meshes = all.filter((mesh) => mesh !== null);
+    if (meshes.length === 0) throw new Refusal('exporting.allCutAway');
+    return { atlas, meshes };
+}

@@ -1,0 +1,147 @@
+import { STEPS } from '../../project/lattice.js';
+import { UV_SCALE } from './atlas.js';
+import { inBatches } from './batches.js';
+import { FINE_PER_STEP, NORMAL_SCALE, partOf, spotOf } from './surface.js';
+import { appendTriple, findTriple, shareTriple } from './triples.js';
+
+// Triangles that cannot merge: painted, pushed or shaped by an effect. Each takes three triples:
+// its points; their uvs, as `u | v << 16` in the atlas's units; its finish and two spares.
+
+const STRIDE = 9;
+const STEP_BITS = Math.log2(FINE_PER_STEP);
+
+export const packUv = (u, v) => Math.round(u * UV_SCALE) | (Math.round(v * UV_SCALE) << 16);
+
+/** `a`, `b` and `c` are point ids, anticlockwise from outside. */
+export function addTriangle({ loose }, a, b, c, uvA, uvB, uvC, finish) {
+    appendTriple(loose, a, b, c);
+    appendTriple(loose, uvA, uvB, uvC);
+    appendTriple(loose, finish, 0, 0);
+}
+
+/** Which of a block's 16³ step positions this is. The block's own corner is 0. */
+const placeInBlock = (x, y, z) =>
+    ((x >> STEP_BITS) & 15) | (((y >> STEP_BITS) & 15) << 4) | (((z >> STEP_BITS) & 15) << 8);
+
+/** A job that sets `needed` for the triangles' points, and gives the places in a block they use. */
+export function* markCorners({ loose, points }, needed) {
+    const places = { used: new Uint8Array(STEPS ** 3), onlyCorners: true };
+    places.used[0] = 1;
+    yield* inBatches(loose.count / 3, (from, to) => {
+        const { values } = points;
+        for (let at = from * STRIDE; at < to * STRIDE; at += STRIDE) {
+            for (let corner = 0; corner < 3; corner++) {
+                const point = loose.values[at + corner];
+                if (needed[point] === 1) continue;
+                needed[point] = 1;
+                const x = values[point * 3];
+                const y = values[point * 3 + 1];
+                const z = values[point * 3 + 2];
+                if (((x | y | z) & (FINE_PER_STEP - 1)) !== 0) continue;
+                const place = placeInBlock(x, y, z);
+                places.used[place] = 1;
+                if (place !== 0) places.onlyCorners = false;
+            }
+        }
+    });
+    return places;
+}
+
+function commonDivisor(first, second) {
+    let a = first < 0 ? -first : first;
+    let b = second < 0 ? -second : second;
+    while (b !== 0) {
+        const rest = a % b;
+        a = b;
+        b = rest;
+    }
+    return a;
+}
+
+/** A needed point strictly inside the edge from `a` to `b`, as `{ point, share }`, or null. */
+function pointWithin(points, needed, places, a, b) {
+    const { values } = points;
+    const x = values[a * 3];
+    const y = values[a * 3 + 1];
+    const z = values[a * 3 + 2];
+    const dx = values[b * 3] - x;
+    const dy = values[b * 3 + 1] - y;
+    const dz = values[b * 3 + 2] - z;
+    // Effects close their own seams, so only edges on the grid of push steps can pass a point.
+    if (((x | y | z | dx | dy | dz) & (FINE_PER_STEP - 1)) !== 0) return null;
+    const stops = commonDivisor(commonDivisor(dx, dy), dz) / FINE_PER_STEP;
+    const stride = places.onlyCorners ? STEPS : 1;
+    for (let stop = stride; stop < stops; stop += stride) {
+        const atX = x + (dx / stops) * stop;
+        const atY = y + (dy / stops) * stop;
+        const atZ = z + (dz / stops) * stop;
+        if (places.used[placeInBlock(atX, atY, atZ)] === 0) continue;
+        const point = findTriple(points, atX, atY, atZ);
+        if (point >= 0 && needed[point] === 1) return { point, share: stop / stops };
+    }
+    return null;
+}
+
+/** The id of a triangle's normal, or -1 if it has no area. */
+function normalOf({ points: { values }, normals }, a, b, c) {
+    const abX = values[b * 3] - values[a * 3];
+    const abY = values[b * 3 + 1] - values[a * 3 + 1];
+    const abZ = values[b * 3 + 2] - values[a * 3 + 2];
+    const acX = values[c * 3] - values[a * 3];
+    const acY = values[c * 3 + 1] - values[a * 3 + 1];
+    const acZ = values[c * 3 + 2] - values[a * 3 + 2];
+    const x = abY * acZ - abZ * acY;
+    const y = abZ * acX - abX * acZ;
+    const z = abX * acY - abY * acX;
+    if (x === 0 && y === 0 && z === 0) return -1;
+    const scale = NORMAL_SCALE / Math.sqrt(x * x + y * y + z * z);
+    return shareTriple(normals, Math.round(x * scale), Math.round(y * scale), Math.round(z * scale));
+}
+
+function mixUvs(from, to, share) {
+    const mix = (shift) => {
+        const start = (from >> shift) & 0xffff;
+        return Math.round(start + (((to >> shift) & 0xffff) - start) * share) << shift;
+    };
+    return mix(0) | mix(16);
+}
+
+/** A job that adds the triangles to their parts, each split wherever an edge passes a point. */
+export function* emitLoose(surface, needed, places) {
+    const { atlas, loose, points } = surface;
+    let part, spot, normal;
+
+    const vertexAt = (point, uv) =>
+        shareTriple(part.vertices, point, normal, atlas.uvAt(spot, uv & 0xffff, uv >> 16));
+
+    /** `unchecked` counts the edges, from that of a and b on, that may yet pass a point. */
+    function emit(a, b, c, uvA, uvB, uvC, unchecked) {
+        if (unchecked === 0) {
+            appendTriple(part.triangles, vertexAt(a, uvA), vertexAt(b, uvB), vertexAt(c, uvC));
+            return;
+        }
+        const within = pointWithin(points, needed, places, a, b);
+        if (within === null) {
+            emit(b, c, a, uvB, uvC, uvA, unchecked - 1);
+            return;
+        }
+        const uv = mixUvs(uvA, uvB, within.share);
+        emit(a, within.point, c, uvA, uv, uvC, 3);
+        emit(within.point, b, c, uv, uvB, uvC, 3);
+    }
+
+    const emitSome = (from, to) => {
+        const { values } = loose;
+        for (let at = from * STRIDE; at < to * STRIDE; at += STRIDE) {
+            const a = values[at];
+            const b = values[at + 1];
+            const c = values[at + 2];
+            normal = normalOf(surface, a, b, c);
+            if (normal < 0) continue;
+            part = partOf(surface, values[at + 6]);
+            spot = spotOf(surface, values[at + 6]);
+            emit(a, b, c, values[at + 3], values[at + 4], values[at + 5], 3);
+        }
+    };
+    yield* inBatches(loose.count / 3, emitSome, 256);
+}

@@ -1,0 +1,22 @@
+import { packChunk } from '../../project/chunk.js';
+import { volumeOf } from '../../project/project.js';
+import { inTurn } from './batches.js';
+
+const CHUNKS_BETWEEN_PACKING = 256;
+
+/**
+ * A job that runs `jobOf(chunk)` for each of an object's chunks that has blocks. Those that were
+ * packed are packed again, or a city would stay unpacked after its export.
+ */
+export function* overChunks(project, object, jobOf) {
+    const chunks = [...volumeOf(project, object.id).chunks.values()].filter(({ count }) => count);
+    const packed = chunks.filter(({ rows }) => rows === null);
+    try {
+        yield* inTurn(chunks, (chunk, index) => {
+            if (index % CHUNKS_BETWEEN_PACKING === 0) packed.forEach(packChunk);
+            return jobOf(chunk);
+        });
+    } finally {
+        packed.forEach(packChunk);
+    }
+}

@@ -1,0 +1,33 @@
+// What each paint material is in a physically based renderer.
+const FINISHES = {
+    matte: { opacity: 1, transmission: 0, metallic: 0, roughness: 1 },
+    glass: { opacity: 0.4, transmission: 1, metallic: 0, roughness: 0.05 },
+    metal: { opacity: 1, transmission: 0, metallic: 1, roughness: 0.35 },
+    emissive: { opacity: 1, transmission: 0, metallic: 0, roughness: 1 },
+};
+
+export const pbrOf = ({ material }) => FINISHES[material];
+
+export const toByte = (share) => Math.round(share * 255);
+
+const toLinear = (share) => (share <= 0.04045 ? share / 12.92 : ((share + 0.055) / 1.055) ** 2.4);
+
+const toSrgb = (light) => (light <= 0.0031308 ? light * 12.92 : 1.055 * light ** (1 / 2.4) - 0.055);
+
+const channelsOf = ({ rgb }) => [rgb >> 16, (rgb >> 8) & 255, rgb & 255];
+
+// Pixels for the maps, from palette entries. Colour and emission are sRGB; the others are linear.
+
+export const colourPixel = (entry) => [...channelsOf(entry), toByte(pbrOf(entry).opacity)];
+
+/** The light given off, as a share of the `fullStrength` that multiplies the map. */
+export function emissionPixel(entry, fullStrength) {
+    const share = Math.min(1, entry.emissiveStrength / fullStrength);
+    return [...channelsOf(entry).map((byte) => toByte(toSrgb(toLinear(byte / 255) * share))), 255];
+}
+
+/** A name for a material that no other in its atlas has. */
+export function materialName({ page, glass }) {
+    const kind = glass ? 'Glass' : 'Paint';
+    return page.id === 0 ? kind : `${kind}-${page.id + 1}`;
+}

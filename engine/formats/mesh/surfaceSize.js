@@ -1,0 +1,69 @@
+import { chunkJob } from '../../mesh/chunkJob.js';
+import { hasCuts } from '../../mesh/cuts.js';
+import { meshChunk } from '../../mesh/meshChunk.js';
+import { forEachQuad, forEachTriangle } from '../../mesh/meshFormat.js';
+import { boxBetween, chunkBounds, joinBoxes, worldBounds } from '../../project/bounds.js';
+import { volumeOf } from '../../project/project.js';
+import { toWorld, transformOf } from '../../project/transform.js';
+import { add, subtract } from '../../vector.js';
+import { inTurn } from './batches.js';
+import { overChunks } from './overChunks.js';
+
+/** No push or effect moves a point farther than this from its block. */
+const STRAY = [1.5, 1.5, 1.5];
+
+const holds = (outer, inner) =>
+    outer !== null &&
+    [0, 1, 2].every((axis) => outer.min[axis] <= inner.min[axis] && outer.max[axis] >= inner.max[axis]);
+
+const isPlain = (project, { id, layerId }) =>
+    !project.layers.get(layerId).effects.some(({ enabled }) => enabled) &&
+    !hasCuts(project, id) &&
+    [...volumeOf(project, id).chunks.values()].every(({ offsets }) => offsets.size === 0);
+
+/** The box round a chunk's mesh, from the chunk's origin, or null. */
+function meshBounds(mesh) {
+    const min = [Infinity, Infinity, Infinity];
+    const max = [-Infinity, -Infinity, -Infinity];
+    const reach = (axis, low, high) => {
+        if (low < min[axis]) min[axis] = low;
+        if (high > max[axis]) max[axis] = high;
+    };
+    forEachQuad(mesh, ({ cell, size, face }) => {
+        for (let axis = 0; axis < 3; axis++) {
+            const low = face === 2 * axis ? cell[axis] + 1 : cell[axis];
+            reach(axis, low, axis === face >> 1 ? low : low + size[axis]);
+        }
+    });
+    forEachTriangle(mesh, ({ points }) => {
+        for (let at = 0; at < 9; at++) {
+            const value = points[(at / 3) | 0][at % 3];
+            reach(at % 3, value, value);
+        }
+    });
+    return min[0] === Infinity ? null : { min, max };
+}
+
+/**
+ * A job giving the size in blocks, along the world's axes, of the surface that an export would
+ * hold, or null if there is none. It meshes only chunks that could widen what it has found so far.
+ */
+export function* surfaceSize(project, objects) {
+    const plain = new Set(objects.filter((object) => isPlain(project, object)));
+    let found = worldBounds(project, plain);
+    const shaped = objects.filter((object) => !plain.has(object));
+    yield* inTurn(shaped, (object) => {
+        const transform = transformOf(object);
+        const inWorld = (min, max) => boxBetween(toWorld(transform, min), toWorld(transform, max));
+        return overChunks(project, object, function* (chunk) {
+            const { min, max } = chunkBounds(chunk);
+            if (!holds(found, inWorld(subtract(min, STRAY), add(max, STRAY)))) {
+                const box = meshBounds(meshChunk(chunkJob(project, object.id, chunk.key)));
+                const placed = box && inWorld(add(chunk.origin, box.min), add(chunk.origin, box.max));
+                found = joinBoxes(found, placed);
+            }
+            yield 1;
+        });
+    });
+    return found && subtract(found.max, found.min);
+}

@@ -1,0 +1,76 @@
+import { asPart } from '../../jobs.js';
+import { coloursOf, drawPage } from '../mesh/atlasImage.js';
+import { inTurn } from '../mesh/batches.js';
+import { colourPixel, emissionPixel, materialName, pbrOf, toByte } from '../mesh/pbr.js';
+
+const grey = (share, alpha = 1) => [share, share, share, alpha].map(toByte);
+
+const isMetal = (entry) => pbrOf(entry).metallic > 0;
+const isMixed = (entries) =>
+    entries.some((entry) => pbrOf(entry).roughness !== pbrOf(entries[0]).roughness);
+
+// Each map, and which materials need it.
+const MAPS = [
+    { key: 'map_Kd', kind: 'colour', pixelOf: colourPixel, neededBy: () => true },
+    {
+        key: 'map_d',
+        kind: 'opacity',
+        // Some readers take a map's brightness and some its alpha.
+        pixelOf: (entry) => grey(pbrOf(entry).opacity, pbrOf(entry).opacity),
+        neededBy: (entries) => entries.some((entry) => pbrOf(entry).opacity < 1),
+    },
+    {
+        key: 'map_Ke',
+        kind: 'emission',
+        pixelOf: (entry) => emissionPixel(entry, 1),
+        neededBy: (entries) => entries.some((entry) => entry.emissiveStrength > 0),
+    },
+    {
+        key: 'map_Pm',
+        kind: 'metallic',
+        pixelOf: (entry) => grey(pbrOf(entry).metallic),
+        neededBy: (entries) => isMixed(entries) && entries.some(isMetal),
+    },
+    {
+        key: 'map_Pr',
+        kind: 'roughness',
+        pixelOf: (entry) => grey(pbrOf(entry).roughness),
+        neededBy: isMixed,
+    },
+];
+
+/** Values multiply their maps, so a value that has a map is 1. */
+function describe(material, entries, imageName) {
+    const maps = MAPS.filter(({ neededBy }) => neededBy(entries));
+    const has = (key) => maps.some((map) => map.key === key);
+    const { metallic, roughness } = pbrOf(entries[0]);
+    return [
+        `newmtl ${materialName(material)}`,
+        'Kd 1 1 1',
+        'Ks 0 0 0',
+        has('map_Ke') ? 'Ke 1 1 1' : 'Ke 0 0 0',
+        `Pm ${has('map_Pm') ? 1 : metallic}`,
+        `Pr ${has('map_Pr') ? 1 : roughness}`,
+        'd 1',
+        'illum 2',
+        ...maps.map(({ key, kind }) => `${key} ${imageName(kind)}`),
+        '',
+    ].join('\n');
+}
+
+/** A job that stores the atlas's images in `zip`, and gives the text of the MTL file. */
+export function* writeMaterials(zip, atlas, stem) {
+    const pages = yield* inTurn(atlas.pages, function* (page) {
+        const imageName = (kind) => `${stem}-${kind}${page.id === 0 ? '' : `-${page.id + 1}`}.png`;
+        const survey = inTurn(page.materials, (material) => coloursOf(atlas, material));
+        const colours = yield* asPart(survey, 0, 0.05);
+        const entries = colours.map((list) => list.map((colour) => atlas.palette.entries[colour]));
+        const wanted = MAPS.filter(({ neededBy }) => entries.some(neededBy));
+        const drawing = inTurn(wanted, function* ({ kind, pixelOf }) {
+            zip.store(imageName(kind), yield* drawPage(atlas, page, colours.flat(), pixelOf));
+        });
+        yield* asPart(drawing, 0.05, 1);
+        return page.materials.map((material, at) => describe(material, entries[at], imageName));
+    });
+    return pages.flat().join('\n');
+}
