@@ -1,7 +1,12 @@
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 
-import { EXPORT_DEFAULTS, FORMATS, isVoxelSize, UP_AXES } from '../../engine/formats/exportSettings.js';
+import {
+    EXPORT_DEFAULTS,
+    FORMATS,
+    isVoxelSize,
+    UP_AXES,
+} from '../../engine/formats/exportSettings.js';
 import { settingsStorage } from '../storage/settings.js';
 
 // The scope is not remembered: a narrow one would silently leave work out of the next project.
@@ -22,5 +27,9 @@ const soundSettings = (stored) =>
 
 /** `{ format, voxelSizeM, upAxis }`, as last chosen on the Export screen. */
 export const useExportStore = create(
-    persist(() => soundSettings(), { name: 'export', storage: settingsStorage, merge: soundSettings }),
+    persist(() => soundSettings(), {
+        name: 'export',
+        storage: settingsStorage,
+        merge: soundSettings,
+    }),
 );

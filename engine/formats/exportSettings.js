@@ -5,8 +5,8 @@ import { Refusal } from '../Refusal.js';
 export const FORMATS = {
     glb: { extension: 'glb', mimeType: 'model/gltf-binary', isMesh: true },
     obj: { extension: 'zip', mimeType: 'application/zip', isMesh: true },
-    vox: { extension: 'vox', mimeType: 'application/octet-stream', isMesh: false },
-    schem: { extension: 'schem', mimeType: 'application/octet-stream', isMesh: false },
+    vox: { extension: 'vox', mimeType: 'application/octet-stream', isMesh: false, upAxis: 'z' },
+    schem: { extension: 'schem', mimeType: 'application/octet-stream', isMesh: false, upAxis: 'y' },
 };
 
 export const SCOPES = {
@@ -37,7 +37,9 @@ export function scopedObjects(project, scope, selection = []) {
     const selected = new Set(selection);
     return objectsInOrder(project).filter(
         (object) =>
-            !object.isCutter && SCOPES[scope](object, project, selected) && hasBlocks(project, object),
+            !object.isCutter &&
+            SCOPES[scope](object, project, selected) &&
+            hasBlocks(project, object),
     );
 }
 

@@ -92,7 +92,9 @@ export function surfaceAt(triangles, point, normal) {
         if (Math.abs(dot(subtract(point, points[0]), normal)) > 1e-4) continue;
         const whole = dot(areaNormal(points), normal);
         const weights = [0, 1, 2].map(
-            (at) => dot(areaNormal([point, points[(at + 1) % 3], points[(at + 2) % 3]]), normal) / whole,
+            (at) =>
+                dot(areaNormal([point, points[(at + 1) % 3], points[(at + 2) % 3]]), normal) /
+                whole,
         );
         if (weights.some((weight) => weight < -1e-6)) continue;
         return { material, uv: uvs.map((uv, at) => times([...uv, 0], weights[at])).reduce(add) };

@@ -95,7 +95,12 @@ function normalOf({ points: { values }, normals }, a, b, c) {
     const z = abX * acY - abY * acX;
     if (x === 0 && y === 0 && z === 0) return -1;
     const scale = NORMAL_SCALE / Math.sqrt(x * x + y * y + z * z);
-    return shareTriple(normals, Math.round(x * scale), Math.round(y * scale), Math.round(z * scale));
+    return shareTriple(
+        normals,
+        Math.round(x * scale),
+        Math.round(y * scale),
+        Math.round(z * scale),
+    );
 }
 
 function mixUvs(from, to, share) {

@@ -14,7 +14,9 @@ const STRAY = [1.5, 1.5, 1.5];
 
 const holds = (outer, inner) =>
     outer !== null &&
-    [0, 1, 2].every((axis) => outer.min[axis] <= inner.min[axis] && outer.max[axis] >= inner.max[axis]);
+    [0, 1, 2].every(
+        (axis) => outer.min[axis] <= inner.min[axis] && outer.max[axis] >= inner.max[axis],
+    );
 
 const isPlain = (project, { id, layerId }) =>
     !project.layers.get(layerId).effects.some(({ enabled }) => enabled) &&
@@ -47,8 +49,10 @@ function meshBounds(mesh) {
 /**
  * A job giving the size in blocks, along the world's axes, of the surface that an export would
  * hold, or null if there is none. It meshes only chunks that could widen what it has found so far.
+ * With `wholeBlocks`, pushes and effects do not count.
  */
-export function* surfaceSize(project, objects) {
+export function* surfaceSize(project, objects, wholeBlocks = false) {
+    const shaping = wholeBlocks ? { plain: true, effects: [] } : {};
     const plain = new Set(objects.filter((object) => isPlain(project, object)));
     let found = worldBounds(project, plain);
     const shaped = objects.filter((object) => !plain.has(object));
@@ -58,8 +62,9 @@ export function* surfaceSize(project, objects) {
         return overChunks(project, object, function* (chunk) {
             const { min, max } = chunkBounds(chunk);
             if (!holds(found, inWorld(subtract(min, STRAY), add(max, STRAY)))) {
-                const box = meshBounds(meshChunk(chunkJob(project, object.id, chunk.key)));
-                const placed = box && inWorld(add(chunk.origin, box.min), add(chunk.origin, box.max));
+                const box = meshBounds(meshChunk(chunkJob(project, object.id, chunk.key, shaping)));
+                const placed =
+                    box && inWorld(add(chunk.origin, box.min), add(chunk.origin, box.max));
                 found = joinBoxes(found, placed);
             }
             yield 1;

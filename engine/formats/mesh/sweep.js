@@ -14,7 +14,15 @@ const EAST = -1;
 
 /** Gives `visit(point, u, v, northEast)`, where `northEast` is the finish there, or 0. */
 export function createSweep(surface, face) {
-    const first = { finish: 0, part: null, uv: 0, endU: Infinity, west: null, east: null, next: null };
+    const first = {
+        finish: 0,
+        part: null,
+        uv: 0,
+        endU: Infinity,
+        west: null,
+        east: null,
+        next: null,
+    };
     const winding = face & 1 ? EAST : WEST;
     let span = first;
     let lastV = NaN;

@@ -3,7 +3,12 @@
 
 const FIRST_SLOTS = 256;
 
-export const createTriples = () => ({ values: new Int32Array(48), count: 0, slots: null, known: 0 });
+export const createTriples = () => ({
+    values: new Int32Array(48),
+    count: 0,
+    slots: null,
+    known: 0,
+});
 
 /** Adds a triple with no look for an equal one, and gives its id. */
 export function appendTriple(list, a, b, c) {

@@ -74,7 +74,9 @@ function decorate(model, random) {
 }
 
 function cutRandomly({ document, project, objectId, grey, box }, random) {
-    const cutterId = document.run('add', (edit) => addObject(edit, project.layerOrder[0], 'Cutter'));
+    const cutterId = document.run('add', (edit) =>
+        addObject(edit, project.layerOrder[0], 'Cutter'),
+    );
     const cell = box.min.map((low) => low + random.between(0, 2));
     fillBox(volumeOf(project, cutterId), cell, add(cell, [1, 2, 1]), grey);
     document.run('cut', (edit) => toggleCutTarget(edit, cutterId, objectId));
@@ -143,7 +145,10 @@ test('blocks at the coordinate limit keep their sixteenths', () => {
 
 test('blocks a million cells apart in one object export at once', () => {
     const far = [2 ** 20 - 1, 0, 2 ** 20 - 1];
-    const model = openBoxes([times(far, -1), add(times(far, -1), [1, 1, 1])], [far, add(far, [1, 1, 1])]);
+    const model = openBoxes(
+        [times(far, -1), add(times(far, -1), [1, 1, 1])],
+        [far, add(far, [1, 1, 1])],
+    );
     const { triangles } = exportAndRead(model.project);
     assert.equal(triangles.length, 24);
     assertClosed(triangles);

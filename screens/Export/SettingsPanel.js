@@ -1,0 +1,79 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import Caption from '../../components/Caption.js';
+import ChoiceRow from '../../components/ChoiceRow.js';
+import LabelButton from '../../components/LabelButton.js';
+import NumberField from '../../components/NumberField.js';
+import Panel from '../../components/Panel.js';
+import { DISABLED_OPACITY, GAP } from '../../constants/index.js';
+import { FORMATS, SCOPES, UP_AXES, VOXEL_SIZE_RANGE } from '../../engine/formats/exportSettings.js';
+import { useActionMenu } from '../../hooks/useActionMenu.js';
+
+export default function SettingsPanel({ form, disabled, style }) {
+    const { t } = useTranslation();
+    const showMenu = useActionMenu();
+    const { format, scope, voxelSizeM, upAxis } = form.settings;
+    const { isMesh } = FORMATS[format];
+    const unitsFixed = disabled || !isMesh;
+
+    const chooseFormat = () =>
+        showMenu({
+            title: t('exporting.chooseFormat'),
+            actions: Object.keys(FORMATS).map((key) => ({
+                label: t(`exporting.formats.${key}`),
+                onPress: () => form.setFormat(key),
+            })),
+        });
+    const choices = (values, group, off) =>
+        values.map((value) => ({ value, label: t(`exporting.${group}.${value}`), disabled: off }));
+
+    return (
+        <Panel style={[styles.panel, style]}>
+            <View style={styles.format}>
+                <Caption label={t('exporting.format')} />
+                <LabelButton
+                    label={t('exporting.format')}
+                    text={t('exporting.chosenFormat', { name: t(`exporting.formats.${format}`) })}
+                    disabled={disabled}
+                    onPress={chooseFormat}
+                />
+            </View>
+            <ChoiceRow
+                label={t('exporting.scope')}
+                options={choices(Object.keys(SCOPES), 'scopes', disabled)}
+                value={scope}
+                onChange={form.setScope}
+            />
+            <View style={styles.row}>
+                <NumberField
+                    label={t('exporting.voxelSize')}
+                    caption={t('exporting.voxelSizeCaption')}
+                    value={form.voxelSizeText}
+                    error={
+                        isMesh &&
+                        voxelSizeM === null &&
+                        t('exporting.voxelSizeRange', VOXEL_SIZE_RANGE)
+                    }
+                    readOnly={unitsFixed}
+                    onChangeText={form.setVoxelSizeText}
+                    style={[styles.size, unitsFixed && styles.off]}
+                />
+                <ChoiceRow
+                    label={t('exporting.axis')}
+                    options={choices(UP_AXES, 'axes', unitsFixed)}
+                    value={upAxis}
+                    onChange={form.setUpAxis}
+                />
+            </View>
+        </Panel>
+    );
+}
+
+const styles = StyleSheet.create({
+    panel: { gap: GAP.medium },
+    format: { gap: GAP.tiny, alignItems: 'flex-start' },
+    row: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP.medium },
+    size: { flex: 1, minWidth: 200 },
+    off: { opacity: DISABLED_OPACITY },
+});

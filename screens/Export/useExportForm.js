@@ -1,0 +1,31 @@
+import { useState } from 'react';
+
+import { useExportStore } from '../../data/store/exportStore.js';
+import { EXPORT_DEFAULTS, isVoxelSize } from '../../engine/formats/exportSettings.js';
+import { parseNumber } from '../../engine/parseNumber.js';
+
+/** The Export screen's choices. `settings.voxelSizeM` is null while its text is no valid size. */
+export function useExportForm(onChange) {
+    const remembered = useExportStore();
+    const [scope, setScope] = useState(EXPORT_DEFAULTS.scope);
+    const [typedSize, setTypedSize] = useState(null);
+    const voxelSizeText = typedSize ?? String(remembered.voxelSizeM);
+    const voxelSizeM = isVoxelSize(parseNumber(voxelSizeText)) ? remembered.voxelSizeM : null;
+
+    const changing = (apply) => (value) => {
+        apply(value);
+        onChange();
+    };
+    return {
+        settings: { ...remembered, scope, voxelSizeM },
+        voxelSizeText,
+        setScope: changing(setScope),
+        setFormat: changing((format) => useExportStore.setState({ format })),
+        setUpAxis: changing((upAxis) => useExportStore.setState({ upAxis })),
+        setVoxelSizeText: changing((text) => {
+            setTypedSize(text);
+            const metres = parseNumber(text);
+            if (isVoxelSize(metres)) useExportStore.setState({ voxelSizeM: metres });
+        }),
+    };
+}
