@@ -24,6 +24,12 @@ export function joinBoxes(a, b) {
     return { min: boxBetween(a.min, b.min).min, max: boxBetween(a.max, b.max).max };
 }
 
+/** The box round a chunk's blocks, given a mask of the places in use along each axis. */
+export const boundsOfBits = (origin, used) => ({
+    min: used.map((bits, axis) => origin[axis] + 31 - Math.clz32(bits & -bits)),
+    max: used.map((bits, axis) => origin[axis] + 32 - Math.clz32(bits)),
+});
+
 export function chunkBounds(chunk) {
     if (chunk.count === 0 || chunk.bounds !== null) return chunk.bounds;
     const { rows, origin } = openChunk(chunk);
@@ -34,23 +40,26 @@ export function chunkBounds(chunk) {
         used[1] |= 1 << (row & 31);
         used[2] |= 1 << (row >> 5);
     }
-    chunk.bounds = {
-        min: used.map((bits, axis) => origin[axis] + 31 - Math.clz32(bits & -bits)),
-        max: used.map((bits, axis) => origin[axis] + 32 - Math.clz32(bits)),
-    };
+    chunk.bounds = boundsOfBits(origin, used);
     return chunk.bounds;
 }
 
 /** An object's stored blocks: their `count`, and their `bounds` in its own coordinates. */
 export function volumeSummary(volume) {
-    if (volume.summary?.revision !== volume.revision) {
-        const summary = { revision: volume.revision, count: 0, bounds: null };
-        for (const chunk of volume.chunks.values()) {
-            summary.count += chunk.count;
-            summary.bounds = joinBoxes(summary.bounds, chunkBounds(chunk));
+    if (volume.summary?.revision === volume.revision) return volume.summary;
+    const min = [Infinity, Infinity, Infinity];
+    const max = [-Infinity, -Infinity, -Infinity];
+    let count = 0;
+    volume.chunks.forEach((chunk) => {
+        if (chunk.count === 0) return;
+        count += chunk.count;
+        const box = chunk.bounds ?? chunkBounds(chunk);
+        for (let axis = 0; axis < 3; axis++) {
+            if (box.min[axis] < min[axis]) min[axis] = box.min[axis];
+            if (box.max[axis] > max[axis]) max[axis] = box.max[axis];
         }
-        volume.summary = summary;
-    }
+    });
+    volume.summary = { revision: volume.revision, count, bounds: count > 0 ? { min, max } : null };
     return volume.summary;
 }
 

@@ -1,0 +1,41 @@
+// Colours are 0xRRGGBB. Hue, saturation and value each run from 0 to 1.
+
+export const toHex = (rgb) => `#${rgb.toString(16).padStart(6, '0')}`;
+
+/** Reads "#ff8800", "FF8800" or "f80"; anything else gives null. */
+export function parseHex(text) {
+    const digits = /^#?([0-9a-f]{3}|[0-9a-f]{6})$/i.exec(text.trim())?.[1];
+    if (digits === undefined) return null;
+    return parseInt(digits.length === 3 ? digits.replace(/./g, '$&$&') : digits, 16);
+}
+
+export const channelsOf = (rgb) => [rgb >> 16, (rgb >> 8) & 255, rgb & 255];
+
+export function fromHsv({ hue, saturation, value }) {
+    const channel = (phase) => {
+        const sector = (phase + hue * 6) % 6;
+        const dip = Math.max(0, Math.min(sector, 4 - sector, 1));
+        return Math.round(255 * value * (1 - saturation * dip));
+    };
+    return (channel(5) << 16) | (channel(3) << 8) | channel(1);
+}
+
+export function toHsv(rgb) {
+    const channels = channelsOf(rgb);
+    const most = Math.max(...channels);
+    const range = most - Math.min(...channels);
+    if (range === 0) return { hue: 0, saturation: 0, value: most / 255 };
+    const lead = channels.indexOf(most);
+    const sector = 2 * lead + (channels[(lead + 1) % 3] - channels[(lead + 2) % 3]) / range;
+    return { hue: ((sector + 6) % 6) / 6, saturation: range / most, value: most / 255 };
+}
+
+/** The colours that the project's blocks have had, oldest first. */
+export function blockColours({ objects, volumes, palette }) {
+    const used = new Set();
+    for (const id of objects.keys()) {
+        volumes.get(id)?.chunks.forEach(({ table }) => table.forEach((index) => used.add(index)));
+    }
+    used.delete(0);
+    return [...new Set([...used].sort((a, b) => a - b).map((index) => palette.entries[index].rgb))];
+}
