@@ -7,6 +7,8 @@ const CLOSED = {
     // The open project; see engine/history/document.js. Blocks and texels stay inside it.
     document: null,
     tool: 'place',
+    // The panel open over the options bar: 'colour', 'paint' or null.
+    popover: null,
     activeLayerId: null,
     activeObjectId: null,
     // Object ids.
@@ -78,3 +80,8 @@ export function activateLayer(id) {
     const { objectOrder } = useEditorStore.getState().document.project.layers.get(id);
     useEditorStore.setState({ activeObjectId: objectOrder[0] ?? null, activeLayerId: id });
 }
+
+export const togglePopover = (name) =>
+    useEditorStore.setState(({ popover }) => ({ popover: popover === name ? null : name }));
+
+export const closePopover = () => useEditorStore.setState({ popover: null });

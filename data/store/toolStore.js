@@ -1,0 +1,57 @@
+import { create } from 'zustand';
+import { persist } from 'zustand/middleware';
+
+import { STARTER_COLOURS } from '../../constants/colours.js';
+import { settingsStorage } from '../storage/settings.js';
+
+const RECENT_LIMIT = 12;
+
+const REMEMBERED = {
+    rgb: STARTER_COLOURS.orange,
+    material: 'matte',
+    emissiveStrength: 2,
+    recentColours: [],
+    stylusOnly: true,
+};
+
+const PASSING = {
+    // null picks the face, edge or corner by nearness.
+    pushKind: null,
+    // 'one', 'all', or null for each kind's own: see `reachFor`.
+    pushReach: null,
+    lastPushed: 'edge',
+    // Forgotten on quitting, so that a mislaid stylus never locks the tools away.
+    stylusSeen: false,
+};
+
+export const useToolStore = create(
+    persist(() => ({ ...REMEMBERED, ...PASSING }), {
+        name: 'tools',
+        storage: settingsStorage,
+        partialize: (state) =>
+            Object.fromEntries(Object.keys(REMEMBERED).map((key) => [key, state[key]])),
+    }),
+);
+
+export function currentColour() {
+    const { rgb, material, emissiveStrength } = useToolStore.getState();
+    return { rgb, material, emissiveStrength };
+}
+
+export function noteColourUsed() {
+    const { rgb, recentColours } = useToolStore.getState();
+    if (recentColours[0] === rgb) return;
+    const others = recentColours.filter((recent) => recent !== rgb);
+    useToolStore.setState({ recentColours: [rgb, ...others].slice(0, RECENT_LIMIT) });
+}
+
+/** Whether this pointer may use a tool, rather than only move the camera. */
+export function mayUseTools({ kind }) {
+    const { stylusSeen, stylusOnly } = useToolStore.getState();
+    if (kind === 'pen' && !stylusSeen) useToolStore.setState({ stylusSeen: true });
+    return !(kind === 'touch' && stylusSeen && stylusOnly);
+}
+
+/** Until the user says otherwise a whole edge moves, so that a roof is one drag, but one face. */
+export const reachFor = (kind) =>
+    useToolStore.getState().pushReach ?? (kind === 'edge' ? 'all' : 'one');
