@@ -1,0 +1,13 @@
+import { StyleSheet } from 'react-native';
+
+import Panel from '../../../components/Panel.js';
+import { GAP } from '../../../constants/index.js';
+
+/** One group of controls in the bar under the viewport. */
+export default function OptionPanel({ style, ...rest }) {
+    return <Panel style={[styles.panel, style]} {...rest} />;
+}
+
+const styles = StyleSheet.create({
+    panel: { flexDirection: 'row', alignItems: 'center', padding: GAP.tiny, gap: GAP.tiny },
+});

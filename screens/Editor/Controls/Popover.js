@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import FormScroll from '../../../components/FormScroll.js';
+import IconButton from '../../../components/IconButton.js';
+import Panel from '../../../components/Panel.js';
+import { GAP, INK } from '../../../constants/index.js';
+import { closePopover } from '../../../data/store/editorStore.js';
+import { useKeyboardHeight } from '../../../hooks/useKeyboardHeight.js';
+import Stack from './Stack.js';
+
+/** A panel that rises from the options bar, or moves to the top while the keyboard is up. */
+export default function Popover({ width, children }) {
+    const { t } = useTranslation();
+    const isTyping = useKeyboardHeight() > 0;
+    return (
+        <Stack style={[styles.area, !isTyping && styles.low]}>
+            <Panel style={[styles.panel, { width }]}>
+                <FormScroll contentStyle={styles.content}>{children}</FormScroll>
+                <IconButton
+                    small
+                    icon="close"
+                    label={t('common.close')}
+                    style={styles.close}
+                    onPress={closePopover}
+                />
+            </Panel>
+        </Stack>
+    );
+}
+
+const styles = StyleSheet.create({
+    area: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, alignItems: 'flex-start' },
+    low: { justifyContent: 'flex-end' },
+    panel: {
+        maxWidth: '100%',
+        maxHeight: 400,
+        flexShrink: 1,
+        padding: 0,
+        backgroundColor: INK.densePanel,
+    },
+    content: { padding: GAP.medium },
+    close: { position: 'absolute', top: GAP.tiny, right: GAP.tiny },
+});

@@ -1,0 +1,64 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import Panel from '../../../components/Panel.js';
+import PixelText from '../../../components/PixelText.js';
+import ProgressBar from '../../../components/ProgressBar.js';
+import { GAP } from '../../../constants/index.js';
+import { useEditorStore } from '../../../data/store/editorStore.js';
+
+// An edit's own remesh is over sooner than this, and should not flash a bar.
+const SLOW_MS = 400;
+
+/** How far the meshes have come, once they have kept the user waiting; else null. */
+function useSlowProgress(scene) {
+    const [progress, setProgress] = useState(null);
+    useEffect(() => {
+        let since = null;
+        return scene.onProgress((share) => {
+            since = share < 1 ? (since ?? Date.now()) : null;
+            const isSlow = since !== null && Date.now() - since > SLOW_MS;
+            setProgress(isSlow ? Math.floor(share * 50) / 50 : null);
+        });
+    }, [scene]);
+    return progress;
+}
+
+export default function StatusLine({ stage }) {
+    const { t, i18n } = useTranslation();
+    const count = useEditorStore((state) => state.blockCount);
+    const saveState = useEditorStore((state) => state.saveState);
+    const progress = useSlowProgress(stage.scene);
+    const shown =
+        count < 1e7
+            ? count.toLocaleString(i18n.language)
+            : t('editor.millions', { count: Math.floor(count / 1e5) / 10 });
+    return (
+        <Panel style={styles.panel}>
+            <View style={styles.row}>
+                <PixelText numberOfLines={1} style={styles.name}>
+                    {stage.document.project.name}
+                </PixelText>
+                <PixelText ink="yellow">{t('editor.blocks', { count, shown })}</PixelText>
+                <PixelText
+                    ink={saveState === 'failed' ? 'error' : 'muted'}
+                    style={styles.saveState}
+                >
+                    {t(`editor.saveStates.${saveState}`)}
+                </PixelText>
+            </View>
+            {progress !== null && (
+                <ProgressBar label={t('editor.loadingDetail')} progress={progress} />
+            )}
+        </Panel>
+    );
+}
+
+const styles = StyleSheet.create({
+    panel: { maxWidth: '100%', paddingVertical: GAP.small, pointerEvents: 'none' },
+    row: { flexDirection: 'row', gap: GAP.large },
+    name: { flexShrink: 1 },
+    // As wide as "Saving…", so that the line holds still.
+    saveState: { minWidth: 84 },
+});

@@ -1,0 +1,65 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import IconButton from '../../../components/IconButton.js';
+import { GAP } from '../../../constants/index.js';
+import { useEditorStore } from '../../../data/store/editorStore.js';
+import { useSafePadding } from '../../../hooks/useSafePadding.js';
+import ColourPicker from '../Colour/ColourPicker.js';
+import Hint from './Hint.js';
+import HistoryButtons from './HistoryButtons.js';
+import OpenButtons from './OpenButtons.js';
+import Stack from './Stack.js';
+import StatusLine from './StatusLine.js';
+import StylusSwitch from './StylusSwitch.js';
+import ToolButtons from './ToolButtons.js';
+import ToolOptions from './ToolOptions.js';
+import ViewButton from './ViewButton.js';
+
+export default function TabletControls({ stage, sheet, onOpen, onBack }) {
+    const { t } = useTranslation();
+    const popover = useEditorStore((state) => state.popover);
+    const padding = useSafePadding(GAP.medium);
+    return (
+        <Stack grow style={[styles.gapped, padding]}>
+            <Stack row style={styles.top}>
+                <HistoryButtons document={stage.document} />
+                <Stack grow style={styles.status}>
+                    <StatusLine stage={stage} />
+                    <Hint stage={stage} />
+                </Stack>
+                <OpenButtons places={['layers', 'effects']} sheet={sheet} onOpen={onOpen} />
+            </Stack>
+            <Stack row grow style={styles.gapped}>
+                <Stack style={styles.tools}>
+                    <ToolButtons />
+                </Stack>
+                <Stack grow style={styles.low}>
+                    {popover === 'colour' && (
+                        <ColourPicker project={stage.document.project} withMaterials />
+                    )}
+                </Stack>
+                <Stack style={styles.low}>
+                    <StylusSwitch />
+                    <ViewButton stage={stage} />
+                </Stack>
+            </Stack>
+            <Stack row style={styles.bottom}>
+                <IconButton icon="back" label={t('common.back')} onPress={onBack} />
+                <Stack grow>
+                    <ToolOptions />
+                </Stack>
+                <OpenButtons places={['render', 'export']} onOpen={onOpen} />
+            </Stack>
+        </Stack>
+    );
+}
+
+const styles = StyleSheet.create({
+    gapped: { gap: GAP.tiny },
+    top: { height: 64, alignItems: 'flex-start' },
+    status: { alignItems: 'center', paddingHorizontal: GAP.small },
+    tools: { justifyContent: 'center' },
+    low: { justifyContent: 'flex-end' },
+    bottom: { alignItems: 'center', gap: GAP.tiny },
+});

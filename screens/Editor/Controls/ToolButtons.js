@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+
+import IconButton from '../../../components/IconButton.js';
+import { useEditorStore } from '../../../data/store/editorStore.js';
+import { TOOLS } from '../tools/index.js';
+
+export default function ToolButtons() {
+    const { t } = useTranslation();
+    const active = useEditorStore((state) => state.tool);
+
+    function choose(tool) {
+        useEditorStore.setState({ tool, popover: null });
+        TOOLS[tool].enter?.();
+    }
+
+    return Object.keys(TOOLS).map((tool) => (
+        <IconButton
+            key={tool}
+            icon={tool}
+            label={t(`editor.tools.${tool}`)}
+            selected={tool === active}
+            onPress={() => choose(tool)}
+        />
+    ));
+}

@@ -1,0 +1,43 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Animated } from 'react-native';
+
+import Icon from '../../../components/Icon.js';
+import PointerSurface from '../../../components/PointerSurface';
+import { useGestures } from '../../../hooks/gestures/useGestures.js';
+import { usePressSpring } from '../../../hooks/usePressSpring.js';
+import { useStageActions } from '../Stage/useStageActions.js';
+
+/** For when the model fills the screen: a drag from here orbits, and a tap frames the model. */
+export default function ViewButton({ stage }) {
+    const { t } = useTranslation();
+    const spring = usePressSpring();
+    const { onPressIn, onPressOut } = spring.handlers;
+
+    const startGesture = useCallback(() => {
+        onPressIn();
+        return {
+            drags: 'never',
+            cancel: onPressOut,
+            release() {
+                onPressOut();
+                stage.frameModel();
+            },
+        };
+    }, [stage, onPressIn, onPressOut]);
+
+    return (
+        <PointerSurface
+            accessible
+            role="button"
+            aria-label={t('editor.view')}
+            onAccessibilityTap={stage.frameModel}
+            onKeyDown={({ key }) => (key === 'Enter' || key === ' ') && stage.frameModel()}
+            onPointer={useGestures(startGesture, useStageActions(stage))}
+        >
+            <Animated.View style={spring.style}>
+                <Icon name="view" />
+            </Animated.View>
+        </PointerSurface>
+    );
+}

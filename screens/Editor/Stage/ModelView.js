@@ -1,0 +1,89 @@
+import { useCallback, useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+
+import PointerSurface from '../../../components/PointerSurface';
+import { closePopover, useEditorStore } from '../../../data/store/editorStore.js';
+import { mayUseTools } from '../../../data/store/toolStore.js';
+import { useGestures } from '../../../hooks/gestures/useGestures.js';
+import Viewport from '../../../viewport/Viewport.js';
+import { clearHighlight } from '../tools/highlight.js';
+import { TOOLS } from '../tools/index.js';
+import Marquee from './Marquee.js';
+import Selection from './Selection.js';
+import { useStageActions } from './useStageActions.js';
+
+/** The viewport, with the active tool and the camera under the pointer. */
+export default function ModelView({ stage }) {
+    const toolName = useEditorStore((state) => state.tool);
+    const tool = TOOLS[toolName];
+    const { size, camera, touched, pushDepth, loupe } = stage.shared;
+    const onAction = useStageActions(stage);
+
+    const touch = useCallback(
+        (pointer) => {
+            const hit = stage.pick(pointer, tool.targets(stage.document.project));
+            if (hit) touched.set(hit.world);
+            return hit;
+        },
+        [stage, tool, touched],
+    );
+
+    const startGesture = useCallback(
+        (pointer) => {
+            clearHighlight(stage);
+            closePopover();
+            const hit = touch(pointer);
+            return !pointer.button && mayUseTools(pointer) ? tool.press(stage, pointer, hit) : null;
+        },
+        [stage, tool, touch],
+    );
+
+    const onHover = useCallback(
+        (pointer) => {
+            clearHighlight(stage);
+            if (pointer === null || !tool.hover) return;
+            tool.hover(stage, pointer, stage.pick(pointer, tool.targets(stage.document.project)));
+        },
+        [stage, tool],
+    );
+
+    const onWheel = useCallback(
+        (focus, factor) => {
+            touch(focus);
+            onAction({ type: 'slide', dx: 0, dy: 0, focus, factor });
+        },
+        [touch, onAction],
+    );
+
+    useEffect(() => () => clearHighlight(stage), [stage, tool]);
+
+    return (
+        <PointerSurface
+            testID="viewport"
+            style={styles.fill}
+            onLayout={({ nativeEvent: { layout } }) =>
+                size.set({ width: layout.width, height: layout.height })
+            }
+            onPointer={useGestures(startGesture, onAction)}
+            onHover={onHover}
+            onWheel={onWheel}
+        >
+            <Viewport
+                scene={stage.scene}
+                camera={camera}
+                variant={pushDepth}
+                loupe={loupe}
+                style={[styles.fill, styles.inert]}
+            />
+            {(toolName === 'select' || toolName === 'cut') && (
+                <Selection stage={stage} movable={toolName === 'select'} />
+            )}
+            <Marquee />
+        </PointerSurface>
+    );
+}
+
+const styles = StyleSheet.create({
+    fill: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },
+    inert: { pointerEvents: 'none' },
+});

@@ -1,0 +1,46 @@
+import { useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
+
+import { pickBlock } from '../../../engine/picking/pickBlock.js';
+import { worldBounds } from '../../../engine/project/bounds.js';
+import { shownObjects } from '../../../engine/project/project.js';
+import { useScene } from '../../../hooks/useScene.js';
+import { frame, rayThrough } from '../../../viewport/camera.js';
+
+const framed = (project, size) => frame(worldBounds(project, shownObjects(project)), size);
+
+/** All that a tool needs of the viewport. `shared` holds the values that the UI thread reads. */
+export function useStage(document) {
+    const scene = useScene();
+    const { width, height } = useWindowDimensions();
+    const size = useSharedValue({ width, height });
+    const camera = useSharedValue(() => framed(document.project, { width, height }));
+    // The last point touched on the model, which the camera turns about.
+    const touched = useSharedValue(null);
+    const rail = useSharedValue(null);
+    const pushDepth = useSharedValue(0);
+    const loupe = useSharedValue(null);
+
+    return useMemo(() => {
+        const ray = (pointer) => rayThrough(camera.get(), size.get(), pointer);
+        return {
+            document,
+            scene,
+            shared: { size, camera, touched, rail, pushDepth, loupe },
+            camera: () => camera.get(),
+            size: () => size.get(),
+            ray,
+            pick: (pointer, objects) => pickBlock(document.project, ray(pointer), { objects }),
+            frameModel() {
+                touched.set(null);
+                camera.set(framed(document.project, size.get()));
+            },
+            /** Lets the UI thread pick the push preview as the pointer moves, until given null. */
+            followRail(next) {
+                if (next !== null) pushDepth.set(next.start);
+                rail.set(next);
+            },
+        };
+    }, [document, scene, size, camera, touched, rail, pushDepth, loupe]);
+}

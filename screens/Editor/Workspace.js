@@ -1,0 +1,56 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { INK } from '../../constants/index.js';
+import { useUndoKeys } from '../../hooks/useUndoKeys';
+import { useWindowSize } from '../../hooks/useWindowSize.js';
+import EffectsSheet from './Effects/EffectsSheet.js';
+import ImportWarnings from './ImportWarnings.js';
+import LayersSheet from './Layers/LayersSheet.js';
+import PhoneControls from './Controls/PhoneControls.js';
+import TabletControls from './Controls/TabletControls.js';
+import ModelView from './Stage/ModelView.js';
+import { useStage } from './Stage/useStage.js';
+import { useSaveOnLeaving } from './useSaveOnLeaving.js';
+import { useThumbnail } from './useThumbnail.js';
+
+/** The Editor once its project is open. */
+export default function Workspace({ document, saveThumbnail, save }) {
+    const navigation = useNavigation();
+    const isFocused = useIsFocused();
+    const { isPhone } = useWindowSize();
+    const stage = useStage(document);
+    const [sheet, setSheet] = useState(null);
+    const refreshThumbnail = useThumbnail(stage, saveThumbnail, isFocused);
+    useSaveOnLeaving(refreshThumbnail, save);
+    useUndoKeys(document, isFocused);
+
+    // Export and Render lie over this screen, which keeps its stage and gives up the GL surface.
+    if (!isFocused) return <View style={styles.screen} />;
+
+    function open(place) {
+        if (place === 'layers' || place === 'effects') {
+            setSheet(place === sheet ? null : place);
+        } else {
+            const { yaw, pitch } = stage.camera();
+            navigation.navigate(place === 'export' ? 'Export' : 'Render', { yaw, pitch });
+        }
+    }
+
+    const Controls = isPhone ? PhoneControls : TabletControls;
+    const closeSheet = () => setSheet(null);
+    return (
+        <View style={styles.screen}>
+            <ModelView stage={stage} />
+            <Controls stage={stage} sheet={sheet} onOpen={open} onBack={navigation.goBack} />
+            <ImportWarnings />
+            {sheet === 'layers' && <LayersSheet onClose={closeSheet} />}
+            {sheet === 'effects' && <EffectsSheet onClose={closeSheet} />}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    screen: { flex: 1, overflow: 'hidden', backgroundColor: INK.night },
+});

@@ -1,0 +1,35 @@
+import { useEditorStore } from '../../../data/store/editorStore.js';
+import { showToast } from '../../../data/store/toastStore.js';
+import { shownObjects } from '../../../engine/project/project.js';
+import { toggleCutTarget } from '../../../engine/tree/cutters.js';
+import { solidObjects } from './targets.js';
+
+// The chosen cutter is the selection, so that Select can move it straight afterwards.
+
+export const chosenCutter = ({ selection }) => (selection.length === 1 ? selection[0] : null);
+
+function cut({ document }, cutterId, targetId) {
+    const isCut = document.run('cut', (edit) => toggleCutTarget(edit, cutterId, targetId));
+    const { objects } = document.project;
+    showToast(isCut ? 'editor.cutMade' : 'editor.cutRemoved', {
+        cutter: objects.get(cutterId).name,
+        target: objects.get(targetId).name,
+    });
+}
+
+export default {
+    enter: () => useEditorStore.setState({ selection: [] }),
+    targets(project) {
+        const cutterId = chosenCutter(useEditorStore.getState());
+        if (cutterId === null) return shownObjects(project);
+        return solidObjects(project).filter(({ id }) => id !== cutterId);
+    },
+    press: (stage, pointer, hit) => ({
+        drags: 'never',
+        release() {
+            const cutterId = chosenCutter(useEditorStore.getState());
+            if (hit && cutterId) cut(stage, cutterId, hit.objectId);
+            else useEditorStore.setState({ selection: hit ? [hit.objectId] : [] });
+        },
+    }),
+};

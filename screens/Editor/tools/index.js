@@ -1,0 +1,15 @@
+import cut from './cut.js';
+import erase from './erase.js';
+import place from './place.js';
+import push from './push.js';
+import select from './select.js';
+
+/*
+ * Every tool has the same shape:
+ *
+ *   targets(project)              the objects that it can touch
+ *   press(stage, pointer, hit)    null, or a gesture (see hooks/gestures/toolDriver.js)
+ *   hover?(stage, pointer, hit)   shows what a press would touch
+ *   enter?()                      runs when the tool is chosen
+ */
+export const TOOLS = { place, erase, push, select, cut };

@@ -1,0 +1,109 @@
+import { useFeedbackStore } from '../../../data/store/feedbackStore.js';
+import { reachFor, useToolStore } from '../../../data/store/toolStore.js';
+import { checkObjectLock } from '../../../engine/history/locks.js';
+import { pickPart } from '../../../engine/picking/pickPart.js';
+import { STEPS } from '../../../engine/project/lattice.js';
+import { directionToWorld, transformOf } from '../../../engine/project/transform.js';
+import { partOutline } from '../../../engine/sculpt/partOutline.js';
+import { applyPush, planPush, pushAxes, shownDepth } from '../../../engine/sculpt/push.js';
+import { alongAxis } from '../../../engine/vector.js';
+import { clearHighlight, highlight } from './highlight.js';
+import { screenDirection, stepAlong } from './rail.js';
+import { solidObjects } from './targets.js';
+
+const LEAST_POINTS_PER_STEP = 6;
+const MOST_POINTS_PER_STEP = 14;
+// A drag this long shows which way it is going.
+const CLEAR_DRAG = 10;
+// Dragging down also drives a head-on axis, but an axis that really runs down the screen wins.
+const HEAD_ON_HANDICAP = 0.8;
+
+function touchedPart(stage, hit) {
+    const { project } = stage.document;
+    const part = pickPart(project, hit, useToolStore.getState().pushKind ?? undefined);
+    const reach = reachFor(part.kind);
+    const outline = partOutline(project, part, reach);
+    highlight(stage, { objectId: hit.objectId, ...outline, width: 4, onTop: true });
+    return { part, reach };
+}
+
+/** The plan for the axis that a drag of `dx`, `dy` follows best, inward or back out. */
+function followDrag(stage, hit, { part, reach }, dx, dy) {
+    const { project } = stage.document;
+    const transform = transformOf(project.objects.get(hit.objectId));
+    const choices = pushAxes(part).map(({ axis, sign }) => {
+        const step = directionToWorld(transform, alongAxis(axis, sign * transform.scale));
+        const direction = screenDirection(stage.camera(), stage.size(), hit.world, step);
+        const plan = planPush(project, part, reach, axis);
+        const along = dx * direction.x + dy * direction.y;
+        const canGo = along > 0 || plan.start > plan.least;
+        const fit = canGo ? Math.abs(along) * (direction.headOn ? HEAD_ON_HANDICAP : 1) : along;
+        return { plan, direction, fit };
+    });
+    return choices.reduce((best, choice) => (choice.fit > best.fit ? choice : best));
+}
+
+function press(stage, origin, hit) {
+    if (hit === null) return null;
+    const { document, scene } = stage;
+    checkObjectLock(document.project, document.project.objects.get(hit.objectId));
+    const touched = touchedPart(stage, hit);
+    useToolStore.setState({ lastPushed: touched.part.kind });
+    let plan = null;
+    let rail = null;
+
+    function start(dx, dy) {
+        const choice = followDrag(stage, hit, touched, dx, dy);
+        plan = choice.plan;
+        const natural = Math.min(choice.direction.points / STEPS, MOST_POINTS_PER_STEP);
+        const pointsPerStep = Math.max(LEAST_POINTS_PER_STEP, natural);
+        const { least, most } = plan;
+        rail = {
+            origin,
+            direction: choice.direction,
+            pointsPerStep,
+            start: plan.start,
+            least,
+            most,
+        };
+        scene.prepareVariants({ first: least, last: most, start: plan.start }, (edit, depth) =>
+            applyPush(edit, plan, depth),
+        );
+        stage.followRail(rail);
+    }
+
+    function move(pointer) {
+        const [dx, dy] = [pointer.x - origin.x, pointer.y - origin.y];
+        if (rail === null && Math.hypot(dx, dy) >= CLEAR_DRAG) start(dx, dy);
+        if (rail === null) return;
+        const depth = shownDepth(plan, stepAlong(rail, pointer));
+        useFeedbackStore.setState({ readout: `${depth}/${STEPS}` });
+    }
+
+    function finish() {
+        stage.followRail(null);
+        scene.clearVariants();
+        clearHighlight(stage);
+    }
+
+    return {
+        drags: 'now',
+        move,
+        release(pointer) {
+            move(pointer);
+            if (rail)
+                document.run('push', (edit) => applyPush(edit, plan, stepAlong(rail, pointer)));
+            finish();
+        },
+        cancel: finish,
+    };
+}
+
+export default {
+    enter: () => useToolStore.setState({ pushReach: null }),
+    targets: solidObjects,
+    hover(stage, pointer, hit) {
+        if (hit) touchedPart(stage, hit);
+    },
+    press,
+};
