@@ -1,0 +1,41 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { boxCorners } from '../../../engine/project/bounds.js';
+import { add, times } from '../../../engine/vector.js';
+import { moveCamera } from '../../../hooks/gestures/moveCamera.js';
+import { EMPTY_VIEW, frame, rayThrough, toScreen } from '../../../viewport/camera.js';
+import { seededRandom } from '../../support/random.js';
+
+const SIZE = { width: 1180, height: 820 };
+
+function assertAt(camera, point, { x, y }) {
+    const seen = toScreen(camera, SIZE, point);
+    assert.ok(Math.hypot(seen.x - x, seen.y - y) < 1e-4, `${seen.x}, ${seen.y} is not ${x}, ${y}`);
+}
+
+test('the touched point stays under the fingers through orbits, pans and zooms', () => {
+    const random = seededRandom(3);
+    let camera = EMPTY_VIEW;
+    for (let round = 0; round < 200; round++) {
+        const spot = { x: random.between(100, 1000), y: random.between(100, 700) };
+        const { origin, direction } = rayThrough(camera, SIZE, spot);
+        const touched = add(origin, times(direction, random.between(5, 40)));
+        const [dx, dy] = [random.between(-90, 90), random.between(-90, 90)];
+        camera = moveCamera(camera, SIZE, touched, { type: 'orbit', dx, dy });
+        assertAt(camera, touched, spot);
+        const focus = { x: spot.x + dx, y: spot.y + dy };
+        const factor = 0.5 + random.next();
+        camera = moveCamera(camera, SIZE, touched, { type: 'slide', dx, dy, focus, factor });
+        assertAt(camera, touched, focus);
+    }
+});
+
+test('a framed cube is centred and about two thirds of the viewport high', () => {
+    const box = { min: [100, 0, -20], max: [110, 10, -10] };
+    const camera = frame(box, SIZE);
+    assertAt(camera, [105, 5, -15], { x: 590, y: 410 });
+    const heights = boxCorners(box).map((corner) => toScreen(camera, SIZE, corner).y);
+    const share = (Math.max(...heights) - Math.min(...heights)) / SIZE.height;
+    assert.ok(share > 0.6 && share < 0.72, `${share}`);
+});
