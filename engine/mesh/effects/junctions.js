@@ -3,7 +3,7 @@
 import { STEPS } from '../../project/lattice.js';
 import { cornerKey } from '../neighbourhood.js';
 import { fansAt } from './fans.js';
-import { roundFan } from './ribs.js';
+import { roundFan, STILL_JOINT } from './ribs.js';
 
 // A junction is what becomes of the surface at one point: `{ serial, joints }`. It is worked out
 // from the blocks round the point alone, so every face and every chunk gets the same answer.
@@ -44,17 +44,11 @@ function findJoints(point, slack, polygonsOf, radius) {
     for (const fan of fansAt(point, polygons)) {
         if (fan.every(({ passing }) => passing)) continue;
         const rounded = roundFan(point, fan, radius);
-        for (const corner of fan) {
-            const key = polygonKey(corner.polygon, point);
-            if (rounded.size > 0) joints.set(key, rounded.get(corner));
-            // An edge that runs past another polygon's corner is split there.
-            else if (corner.passing)
-                joints.set(key, {
-                    ribs: [[[0, 0, 0, 0, 0, 0]]],
-                    creaseOut: false,
-                    creaseBack: false,
-                });
-        }
+        fan.forEach(({ polygon, passing }, at) => {
+            // Even at a point that stays, an edge that runs past another's corner is split.
+            if (rounded === null && !passing) return;
+            joints.set(polygonKey(polygon, point), rounded?.[at] ?? STILL_JOINT);
+        });
     }
     return joints;
 }

@@ -3,37 +3,19 @@
 import { STEPS } from '../../project/lattice.js';
 import { add, clamp, length, subtract, times } from '../../vector.js';
 import { POSITION_STEPS } from '../meshFormat.js';
-import { centreOf, samePoint, uvAt } from './polygons.js';
-import { STEPS_PER_SIXTEENTH } from './ribs.js';
+import { centreOf, uvAt } from './polygons.js';
+import { STEPS_PER_SIXTEENTH, STILL_JOINT } from './ribs.js';
+import { atLevel, skin, withoutRepeats } from './skin.js';
 import { fanOut, triangulate } from './triangulate.js';
 
 // For roughening, an edge longer than this is halved, and a plump face gets a middle vertex.
 const LONG_EDGE = 0.55 * POSITION_STEPS;
-const PLUMP = 4;
+const PLUMP = 3;
 const ANY_SHAPE = 1e9;
 
 const footOf = (rib) => rib[rib.length - 1];
 
 const midway = (a, b) => a.map((value, at) => Math.round((value + b[at]) / 2));
-
-/** A rib's vertex at a level. A rib with fewer levels stays at its foot. */
-const atLevel = (rib, level) => rib[Math.min(level, rib.length - 1)];
-
-const withoutRepeats = (points) =>
-    points.filter((point, at) => !samePoint(point, points[(at + 1) % points.length]));
-
-/** Skins the gap between two ribs that follow one another round a polygon. */
-function skin(first, second, normal, emit) {
-    for (let level = 0; level < Math.max(first.length, second.length) - 1; level++) {
-        const quad = [
-            atLevel(first, level),
-            atLevel(second, level),
-            atLevel(second, level + 1),
-            atLevel(first, level + 1),
-        ];
-        triangulate(withoutRepeats(quad), normal, emit);
-    }
-}
 
 /** The rib halfway along an edge, or null if it is short. Both sides of the edge agree on it. */
 function middleRib(first, second, creased) {
@@ -45,8 +27,7 @@ function middleRib(first, second, creased) {
 
 function placeRibs({ point, joint }, low) {
     const [x, y, z] = times(subtract(point, low), STEPS_PER_SIXTEENTH);
-    if (joint === undefined) return [[[x, y, z, x, y, z]]];
-    return joint.ribs.map((rib) =>
+    return (joint ?? STILL_JOINT).ribs.map((rib) =>
         rib.map((at) => [at[0] + x, at[1] + y, at[2] + z, at[3] + x, at[4] + y, at[5] + z]),
     );
 }

@@ -5,6 +5,7 @@ import { add, length, times } from '../../vector.js';
 import { POSITION_STEPS } from '../meshFormat.js';
 import { ringOf } from './fans.js';
 import { planSetback } from './setback.js';
+import { facesOutward } from './skin.js';
 
 /*
  * A bevel is a skin over ribs: arcs that run from the crown of a rounded edge or point down to a
@@ -15,6 +16,8 @@ import { planSetback } from './setback.js';
 
 export const STEPS_PER_SIXTEENTH = POSITION_STEPS / STEPS;
 
+export const STILL_JOINT = { ribs: [[[0, 0, 0, 0, 0, 0]]], creaseOut: false, creaseBack: false };
+
 // In sixteenths: the flat strip that is left between two bevels, and the narrowest bevel whose
 // facets the mesh's steps can still tell apart.
 const CLEARANCE = 1 / 16;
@@ -24,12 +27,18 @@ const ROOM_USED = 31 / 32;
 // A bevel narrower than this, in sixteenths, has two facets across; a wider one has four.
 const FINE_WIDTH = 1.5;
 
+// A true arc on a knife edge would be a blunt stub, with facets too small to stay in order.
+const MOST_PULL = 0.7;
+
+// A lopsided point would fold if it sank as far as an even one, so these shares are tried in turn.
+const SINKINGS = [1, 0.75, 0.5, 0.25, 0];
+
 /** The crown of the sphere round which these feet stand, and how far out its arcs are pulled. */
-function crownOver(feet) {
+function crownOver(feet, sinking) {
     const mean = times(feet.reduce(add), 1 / feet.length);
     const cosine = (length(mean) * feet.length) / feet.reduce((sum, at) => sum + length(at), 0);
-    const pull = 1 / (1 + Math.sqrt(Math.max(0, 1 - cosine * cosine)));
-    return { top: times(mean, pull), pull };
+    const pull = Math.min(MOST_PULL, 1 / (1 + Math.sqrt(Math.max(0, 1 - cosine * cosine))));
+    return { top: times(mean, pull * sinking), pull };
 }
 
 /** A rational quadratic from the crown over `base` to the foot: circular over an even edge. */
@@ -56,11 +65,16 @@ function ribTo(foot, base, { top, pull }, { width, levels }) {
 }
 
 /** Gives each outside corner its joint, and each spoke the vertices that lie along it. */
-function raiseRibs(sectors, size, joints, paths) {
-    const crown = crownOver(sectors.map(({ middle }) => middle));
+function raiseRibs(sectors, size, sinking) {
+    const joints = new Map();
+    const paths = new Map();
+    const crown = crownOver(
+        sectors.map(({ middle }) => middle),
+        sinking,
+    );
     const fromPoint = (foot) => ribTo(foot, [0, 0, 0], crown, size);
     const fromCrease = (section, foot) =>
-        ribTo(foot, section.base, crownOver(section.sideways), size);
+        ribTo(foot, section.base, crownOver(section.sideways, 1), size);
     const top = fromPoint(sectors[0].middle)[0];
     sectors.forEach(({ spoke, section, parts }, at) => {
         const next = sectors[(at + 1) % sectors.length];
@@ -79,38 +93,34 @@ function raiseRibs(sectors, size, joints, paths) {
             joints.set(corner, { ribs: ribs.reverse(), creaseOut, creaseBack });
         }
     });
-    return top;
+    return { joints, paths, top };
+}
+
+/** A face between glass and solid has no bevel of its own: its rim follows the outside. */
+function innerJoint({ back, out }, { paths, top }) {
+    const rim = [...(paths.get(back) ?? [top])].reverse().concat(paths.get(out) ?? [top]);
+    return { ribs: rim.map((vertex) => [vertex]), creaseOut: false, creaseBack: false };
 }
 
 /**
- * Rounds one fan by `radius` blocks, or by as much as there is room for. It gives a map from each
- * corner to its joint, `{ ribs, creaseBack, creaseOut }`, with the ribs in the order of the
- * polygon's outline. The map is empty if the point stays as it is.
+ * Rounds one fan by `radius` blocks, or by as much as there is room for. It gives the joint of
+ * each of its corners, `{ ribs, creaseBack, creaseOut }`, with the ribs in the order of the
+ * polygon's outline; or null if the point stays as it is.
  */
 export function roundFan(point, fan, radius) {
-    const joints = new Map();
     const ring = radius > 0 ? ringOf(fan) : null;
     const plan = ring && planSetback(point, ring);
-    if (plan === null) return joints;
+    if (plan === null) return null;
     const room = Math.min(plan.room * ROOM_USED, plan.room - CLEARANCE);
-    if (room < NARROWEST) return joints;
+    if (room < NARROWEST) return null;
     const width = Math.min(Math.max(radius * STEPS, NARROWEST), room);
-    const paths = new Map();
-    const top = raiseRibs(
-        plan.sectors,
-        { width, levels: width < FINE_WIDTH ? 1 : 2 },
-        joints,
-        paths,
-    );
-    // A face between glass and solid has no bevel of its own: its rim follows the outside.
-    for (const corner of fan) {
-        if (!corner.polygon.inner) continue;
-        const [back, out] = [corner.back, corner.out].map((spoke) => paths.get(spoke) ?? [top]);
-        const ribs = [...back]
-            .reverse()
-            .concat(out)
-            .map((vertex) => [vertex]);
-        joints.set(corner, { ribs, creaseOut: false, creaseBack: false });
+    const size = { width, levels: width < FINE_WIDTH ? 1 : 2 };
+    for (const sinking of SINKINGS) {
+        const raised = raiseRibs(plan.sectors, size, sinking);
+        const { joints } = raised;
+        if (ring.every((at) => facesOutward(joints.get(at).ribs, at.polygon.unitNormal))) {
+            return fan.map((corner) => joints.get(corner) ?? innerJoint(corner, raised));
+        }
     }
-    return joints;
+    return null;
 }

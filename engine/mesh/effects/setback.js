@@ -1,5 +1,6 @@
 'worklet';
 
+import { STEPS } from '../../project/lattice.js';
 import { add, cross, dot, length, normalise, subtract, times } from '../../vector.js';
 import { centreOf, oppositeDirection, sameDirection } from './polygons.js';
 
@@ -110,6 +111,14 @@ function roomInCorner(point, { polygon, out, back }, feet, creases) {
 }
 
 /**
+ * The room at the end of a one-block wedge as sharp as this straight crease. Keeping to it along
+ * the way stops a blade from being eaten hollow between its ends.
+ */
+function roomOnBlade([{ middle: left }, { middle: right }]) {
+    return ((STEPS / 2) * length(subtract(left, right))) / length(add(left, right));
+}
+
+/**
  * Plans the bevel of a ring of corners: `{ sectors, room }`, or null if there is nothing to round.
  * `room` is the greatest width, in sixteenths, that keeps clear of the bevels at other points.
  */
@@ -126,7 +135,7 @@ export function planSetback(point, ring) {
         sector.section = straight ? null : placeSection(sector, sectors[(at + count - 1) % count]);
     });
     const creases = sectors.map(({ spoke }) => spoke);
-    let room = Infinity;
+    let room = straight ? roomOnBlade(sectors) : Infinity;
     sectors.forEach(({ spoke, section, parts }, at) => {
         if (!straight) room = Math.min(room, length(spoke.vector) / 2 / length(section.base));
         for (const { corner, feet } of parts) {

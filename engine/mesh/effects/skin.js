@@ -1,0 +1,39 @@
+'worklet';
+
+import { cross, dot, length, subtract } from '../../vector.js';
+import { triangulate } from './triangulate.js';
+
+// The cosine of the furthest that a facet may turn from the face it was cut from.
+const LEAST_FACING = 0.15;
+
+/** A rib's vertex at a level. A rib with fewer levels stays at its foot. */
+export const atLevel = (rib, level) => rib[Math.min(level, rib.length - 1)];
+
+const sameVertex = (a, b) => a[0] === b[0] && a.every((value, at) => value === b[at]);
+
+export const withoutRepeats = (vertices) =>
+    vertices.filter((vertex, at) => !sameVertex(vertex, vertices[(at + 1) % vertices.length]));
+
+/** Fills the gap between two ribs that follow one another round a polygon. */
+export function skin(first, second, normal, emit) {
+    for (let level = 0; level < Math.max(first.length, second.length) - 1; level++) {
+        const quad = [
+            atLevel(first, level),
+            atLevel(second, level),
+            atLevel(second, level + 1),
+            atLevel(first, level + 1),
+        ];
+        triangulate(withoutRepeats(quad), normal, emit);
+    }
+}
+
+/** Whether the skin over a corner's ribs all faces the way that its polygon does. */
+export function facesOutward(ribs, normal) {
+    let sound = true;
+    const check = (a, b, c) => {
+        const facing = cross(subtract(b, a), subtract(c, a));
+        if (dot(facing, normal) <= LEAST_FACING * length(facing)) sound = false;
+    };
+    for (let at = 1; sound && at < ribs.length; at++) skin(ribs[at - 1], ribs[at], normal, check);
+    return sound;
+}
