@@ -1,0 +1,24 @@
+import { placeOn } from './surface/place.js';
+
+// An anchor is a place as plain data, which outlasts its view: `{ objectId, cell, face, uv, turn }`.
+// `turn` is the quarter turns, anticlockwise in the face's tile, that are upright there.
+
+export const anchorOf = ({ facet: { face }, u, v }, turn) => ({
+    objectId: face.surface.objectId,
+    cell: [face.x, face.y, face.z],
+    face: face.direction,
+    uv: [u, v],
+    turn,
+});
+
+/** The anchor under a point of a view, or null. */
+export function anchorAt(view, point) {
+    const place = view.locate(point);
+    return place && anchorOf(place, view.turnAt(place));
+}
+
+/** The place at `uv` on an anchor's face, or null if that face is gone. */
+export function placeOfAnchor(surface, { cell, face: direction }, uv) {
+    const face = surface.findFace(cell[0], cell[1], cell[2], direction);
+    return face && placeOn(face, uv[0], uv[1]);
+}

@@ -1,0 +1,80 @@
+import { STEPS, TILE_TEXELS } from '../../project/lattice.js';
+import { paletteIndex } from '../../project/palette.js';
+import { uprightTurn } from '../surface/place.js';
+import { platePoint } from '../surface/plate.js';
+import { forEachCentre } from '../surface/texelCover.js';
+import { patternOf, wrapped } from './patterns.js';
+
+/** In a face's ink, a texel that the stencil keeps paint off. */
+export const MASKED = -1;
+
+/** Where a texel of an upright picture lands on a tile when turned by quarters, anticlockwise. */
+export const turnTexel = (texel, turn) =>
+    turn === 0 ? texel : turnTexel((15 - (texel >> 4)) | ((texel & 15) << 4), turn - 1);
+
+function pickedTileInk(palette, { colours, texels }) {
+    const indexes = colours.map((colour) => paletteIndex(palette, colour));
+    const byTurn = [0, 1, 2, 3].map((turn) => {
+        const ink = new Int32Array(TILE_TEXELS);
+        texels.forEach((slot, texel) => (ink[turnTexel(texel, turn)] = indexes[slot]));
+        return ink;
+    });
+    return memoByForm(
+        (face) => face.surface.objectId,
+        (face) => byTurn[uprightTurn(face.facets[0])],
+    );
+}
+
+function memoByForm(keyOf, make) {
+    const byForm = new Map();
+    return (face) => {
+        if (!byForm.has(face.form)) byForm.set(face.form, new Map());
+        const known = byForm.get(face.form);
+        const key = keyOf(face);
+        if (!known.has(key)) known.set(key, make(face));
+        return known.get(key);
+    };
+}
+
+/** Under a mirror, the far half of a pattern is the near half's image. `span` is twice the plane. */
+export const folded = (coordinate, span) => Math.min(coordinate, span - 1 - coordinate);
+
+function patternInk({ period, covers }, index, mirror) {
+    function phaseOf(face, axis, block) {
+        if (mirror?.axis !== axis) return wrapped(block * STEPS, period);
+        const opposite = mirror.spanOf(face.surface.objectId) - 1 - block;
+        // A pushed face can reach into the next block, so those near the plane are told apart.
+        const side = Math.max(-4, Math.min(4, block - opposite));
+        return `${side}:${wrapped(Math.min(block, opposite) * STEPS, period)}`;
+    }
+    function inkOn(face) {
+        const ink = new Int32Array(TILE_TEXELS).fill(MASKED);
+        const span = mirror && mirror.spanOf(face.surface.objectId) * STEPS;
+        const corner = [face.x * STEPS, face.y * STEPS, face.z * STEPS];
+        forEachCentre(face.form, (texel, plate, u, v) => {
+            const under = platePoint(plate, u, v);
+            for (let axis = 0; axis < 3; axis++) {
+                under[axis] =
+                    corner[axis] + Math.floor(under[axis] - plate.normal[axis] / 2 + 1e-9);
+            }
+            if (mirror !== null) under[mirror.axis] = folded(under[mirror.axis], span);
+            if (covers(under[0], under[1], under[2], face.direction)) ink[texel] = index;
+        });
+        return ink;
+    }
+    const keyOf = (face) =>
+        `${phaseOf(face, 0, face.x)} ${phaseOf(face, 1, face.y)} ${phaseOf(face, 2, face.z)}`;
+    return memoByForm(keyOf, inkOn);
+}
+
+/**
+ * Gives the function from a face to its ink: for each texel, the palette index that full coverage
+ * leaves there (0 for the eraser), or MASKED. Faces that take the same ink get the same array.
+ */
+export function createInk(palette, { colour, stencil }, mirror) {
+    if (colour !== null && stencil?.kind === 'tile') return pickedTileInk(palette, stencil);
+    const index = colour === null ? 0 : paletteIndex(palette, colour);
+    if (colour !== null && stencil) return patternInk(patternOf(stencil, colour), index, mirror);
+    const ink = new Int32Array(TILE_TEXELS).fill(index);
+    return () => ink;
+}

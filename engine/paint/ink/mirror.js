@@ -1,0 +1,97 @@
+import { volumeSummary } from '../../project/bounds.js';
+import { STEPS, TILE_TEXELS } from '../../project/lattice.js';
+import { volumeOf } from '../../project/project.js';
+import { dot, subtract } from '../../vector.js';
+import { platePoint, plateUv, shareInside } from '../surface/plate.js';
+import { addTexel, forEachTexel, texelAt } from '../surface/rows.js';
+import { forEachCentre } from '../surface/texelCover.js';
+
+const boundsOf = (project, objectId) => volumeSummary(volumeOf(project, objectId)).bounds;
+
+/** The mirror's plane as four corners in the object's blocks, or null for an empty object. */
+export function mirrorPlane(project, objectId, axis, margin = 0.5) {
+    const bounds = boundsOf(project, objectId);
+    if (bounds === null) return null;
+    const edge = (along, high) => (high ? bounds.max[along] + margin : bounds.min[along] - margin);
+    return [0, 1, 3, 2].map((corner) => {
+        const point = [0, 0, 0];
+        point[axis] = (bounds.min[axis] + bounds.max[axis]) / 2;
+        point[(axis + 1) % 3] = edge((axis + 1) % 3, corner & 1);
+        point[(axis + 2) % 3] = edge((axis + 2) % 3, corner & 2);
+        return point;
+    });
+}
+
+const flipped = (vector, axis, about) => vector.map((at, on) => (on === axis ? about - at : at));
+
+/**
+ * For each texel of one form, the texels of another that lie at its mirror image; null if none do.
+ * It goes by position, since one slope can be pushed from either of two faces.
+ */
+function matchTexels(source, target, axis) {
+    const faces = (plate, other) => dot(flipped(plate.normal, axis, 0), other.normal) > 0.9;
+    if (!target.plates.some((plate) => source.plates.some((at) => faces(plate, at)))) return null;
+    let images = null;
+    forEachCentre(target, (texel, plate, u, v) => {
+        const point = flipped(platePoint(plate, u, v), axis, STEPS);
+        for (const other of source.plates) {
+            const height = dot(subtract(point, other.origin), other.normal);
+            if (!faces(plate, other) || Math.abs(height) > 0.5) continue;
+            const uv = plateUv(other, point);
+            if (shareInside(other, uv[0], uv[1]) < 1) continue;
+            images ??= new Array(TILE_TEXELS).fill(null);
+            (images[texelAt(uv[0], uv[1])] ??= []).push(texel);
+            return;
+        }
+    });
+    return images;
+}
+
+const matchesByAxis = [0, 1, 2].map(() => new WeakMap());
+
+function knownMatch(source, target, axis) {
+    const bySource = matchesByAxis[axis];
+    if (!bySource.has(source)) bySource.set(source, new WeakMap());
+    const byTarget = bySource.get(source);
+    if (!byTarget.has(target)) byTarget.set(target, matchTexels(source, target, axis));
+    return byTarget.get(target);
+}
+
+/** Mirrors about the centre of each object's blocks, along one of the object's own axes. */
+export function createMirror(project, axis) {
+    const spans = new Map();
+
+    /** Twice the plane's coordinate, in blocks. */
+    function spanOf(objectId) {
+        if (!spans.has(objectId)) {
+            const { min, max } = boundsOf(project, objectId);
+            spans.set(objectId, min[axis] + max[axis]);
+        }
+        return spans.get(objectId);
+    }
+
+    const cellOpposite = (objectId, cell) => flipped(cell, axis, spanOf(objectId) - 1);
+
+    /** The faces that paint on this one is mirrored to, as `{ face, images }`. */
+    function facesOpposite({ surface, x, y, z, form }) {
+        const cell = cellOpposite(surface.objectId, [x, y, z]);
+        const found = [];
+        for (let direction = 0; direction < 6; direction++) {
+            const face = surface.findFace(cell[0], cell[1], cell[2], direction);
+            const images = face && knownMatch(form, face.form, axis);
+            if (images !== null) found.push({ face, images });
+        }
+        return found;
+    }
+
+    return { axis, spanOf, cellOpposite, facesOpposite };
+}
+
+/** Adds the mirror image of `rows` to `into`. */
+export function reflectRows(images, rows, into) {
+    forEachTexel(rows, (texel) => {
+        const targets = images[texel];
+        for (let at = 0; targets !== null && at < targets.length; at++) addTexel(into, targets[at]);
+    });
+    return into;
+}

@@ -1,0 +1,123 @@
+import { createMarks } from '../brush/marks.js';
+import { ringCount } from '../brush/tip.js';
+import { blockColourOf } from '../surface/surface.js';
+import { createBlender } from './blend.js';
+import { createInk, MASKED } from './ink.js';
+import { createMirror, reflectRows } from './mirror.js';
+
+/**
+ * Writes marks into an open edit's draft tiles. A texel is always worked out from what it was
+ * before the edit and the greatest coverage it has now, so marks can also be taken back.
+ */
+export function createPainter(edit, settings) {
+    const { project } = edit;
+    const marks = createMarks(ringCount(settings));
+    const mirror = settings.mirror === null ? null : createMirror(project, settings.mirror);
+    const inkOn = createInk(project.palette, settings, mirror);
+    const blend = createBlender(project.palette);
+    let onlyFace = null;
+
+    const laidOf = (coat) =>
+        (coat.laid ??= {
+            // What the draft shows, and the marks mirrored onto this face.
+            shown: marks.blankRings(),
+            mirrored: mirror && marks.blankRings(),
+            opposites: null,
+            draft: null,
+            ink: null,
+        });
+
+    function openDraft({ face, laid }) {
+        laid.draft = edit.draftTile(face.surface.objectId, face.x, face.y, face.z, face.direction);
+        laid.ink = inkOn(face);
+    }
+
+    function thinly(face, before, ink, ring) {
+        const block = blockColourOf(face);
+        const mixed = blend(before || block, ink || block, ring);
+        return mixed === (before || block) ? before : mixed;
+    }
+
+    function layRow({ face, laid }, row, stale) {
+        const { shown, ink } = laid;
+        const { texels, before } = laid.draft;
+        const whole = shown[0][row];
+        for (let bits = stale; bits !== 0; bits &= bits - 1) {
+            const bit = bits & -bits;
+            const texel = (row << 4) | (31 - Math.clz32(bit));
+            if (ink[texel] === MASKED) continue;
+            if (whole & bit) {
+                texels[texel] = ink[texel];
+                continue;
+            }
+            const was = before === null ? 0 : before[texel];
+            let ring = 1;
+            while (ring < shown.length && (shown[ring][row] & bit) === 0) ring++;
+            texels[texel] = ring < shown.length ? thinly(face, was, ink[texel], ring) : was;
+        }
+    }
+
+    function lay(coat) {
+        const { rings, face } = coat;
+        const laid = laidOf(coat);
+        const { shown, mirrored } = laid;
+        const { visible } = face.form;
+        const allowed = onlyFace === null || onlyFace === face ? -1 : 0;
+        let touched = false;
+        for (let ring = 0; ring < rings.length; ring++) {
+            const own = rings[ring];
+            const showing = shown[ring];
+            const echo = mirrored === null ? null : mirrored[ring];
+            for (let row = 0; row < 16; row++) {
+                if (echo === null && own[row] === showing[row]) continue;
+                const bits =
+                    ((own[row] & allowed) | (echo === null ? 0 : echo[row])) & visible[row];
+                const stale = bits ^ showing[row];
+                if (stale === 0) continue;
+                if (laid.draft === null) openDraft(coat);
+                showing[row] = bits;
+                layRow(coat, row, stale);
+                touched = true;
+            }
+        }
+        if (touched) edit.touchDraft(laid.draft);
+    }
+
+    function reflect(coat) {
+        if (onlyFace !== null && onlyFace !== coat.face) return;
+        const laid = laidOf(coat);
+        laid.opposites ??= mirror.facesOpposite(coat.face);
+        for (const { face, images } of laid.opposites) {
+            const { mirrored } = laidOf(marks.coatOn(face));
+            coat.rings.forEach((rows, ring) => reflectRows(images, rows, mirrored[ring]));
+        }
+    }
+
+    return {
+        marks,
+        /** Says where the work begins, for the setting that keeps paint on that face. */
+        startOn(face) {
+            onlyFace = settings.keepToFace ? face : null;
+        },
+        /** Takes every mark back, for a preview that is about to be drawn afresh. */
+        clear() {
+            marks.coats.forEach(({ face, rings, laid }) => {
+                const marked = [...rings, ...(laid?.mirrored ?? [])].filter((at) =>
+                    at.some(Boolean),
+                );
+                for (const rows of marked) rows.fill(0);
+                if (marked.length > 0) marks.coatOn(face);
+            });
+        },
+        /** Brings the drafts up to date with the marks. */
+        flush() {
+            const { changed } = marks;
+            if (mirror !== null) changed.slice().forEach(reflect);
+            for (let at = 0; at < changed.length; at++) {
+                changed[at].changed = false;
+                lay(changed[at]);
+            }
+            marks.changed = [];
+        },
+    };
+}

@@ -1,0 +1,38 @@
+import { clamp } from '../../vector.js';
+import { gatesOf } from './edgeMap.js';
+import { pointAlong } from './gate.js';
+
+function exitOf(facet, u, v, du, dv) {
+    let exit = null;
+    let least = Infinity;
+    gatesOf(facet).forEach(({ near }, index) => {
+        const startSide = du * (near[1] - v) - dv * (near[0] - u);
+        const endSide = du * (near[3] - v) - dv * (near[2] - u);
+        const miss = Math.max(startSide, -endSide);
+        if (endSide <= startSide || miss >= least) return;
+        least = miss;
+        exit = { index, share: clamp(startSide / (startSide - endSide), 0, 1) };
+    });
+    return exit;
+}
+
+/**
+ * Walks along a row, column or diagonal of texels (du, dv), without end, and yields each leg with
+ * its direction. It keeps to such a line on every facet, slopes included.
+ */
+export function* march({ facet, u, v }, du, dv) {
+    for (;;) {
+        const { index, share } = exitOf(facet, u, v, du, dv);
+        const { near, far, byTexel } = facet.gates[index];
+        const [toU, toV] = pointAlong(near, share);
+        yield { facet, u, v, toU, toV, du, dv };
+        facet = facet.beyond[index];
+        [u, v] = pointAlong(far, share);
+        [du, dv] = [byTexel.cos * du - byTexel.sin * dv, byTexel.sin * du + byTexel.cos * dv];
+        // Where the grids do not fit, the line may have to bend an eighth of a turn to go on.
+        const [inU, inV] = [far[3] - far[1], far[0] - far[2]];
+        if (du * inU + dv * inV > 1e-9) continue;
+        const bend = du * inV - dv * inU > 0 ? 1 : -1;
+        [du, dv] = [Math.sign(du - bend * dv), Math.sign(dv + bend * du)];
+    }
+}

@@ -1,0 +1,42 @@
+import { STEPS } from '../../project/lattice.js';
+
+// A set of one face's texels is sixteen row masks: bit u of row v stands for texel (u, v).
+
+export const WHOLE_ROW = 0xffff;
+
+export const noRows = () => [0, 0, 0, 0, 0, 0, 0, 0, 0, 0, 0, 0, 0, 0, 0, 0];
+
+export const hasTexel = (rows, texel) => ((rows[texel >> 4] >> (texel & 15)) & 1) === 1;
+
+export function addTexel(rows, texel) {
+    rows[texel >> 4] |= 1 << (texel & 15);
+}
+
+export const joinRows = (a, b) => a.map((bits, row) => bits | b[row]);
+
+export function forEachTexel(rows, visit) {
+    for (let row = 0; row < STEPS; row++) {
+        for (let bits = rows[row]; bits !== 0; bits &= bits - 1) {
+            visit((row << 4) | (31 - Math.clz32(bits & -bits)));
+        }
+    }
+}
+
+const wholePart = (value) => (value <= 0 ? 0 : value >= STEPS ? STEPS - 1 : value | 0);
+
+/** The texel at, or nearest, a point of a tile. */
+export const texelAt = (u, v) => wholePart(u) | (wholePart(v) << 4);
+
+/** The texels of a row whose numbers lie from `low` to `high`. */
+export function bitsBetween(low, high) {
+    if (low > 15 || high < 0) return 0;
+    const above = low <= 0 ? WHOLE_ROW : WHOLE_ROW << (16 - ((16 - low) | 0));
+    return above & (high >= 15 ? WHOLE_ROW : (2 << high) - 1);
+}
+
+/** The texels u of a row for which `atFirst + u * perTexel` is not negative. */
+export function bitsAhead(atFirst, perTexel) {
+    if (perTexel > 0) return bitsBetween(-atFirst / perTexel, 15);
+    if (perTexel < 0) return bitsBetween(0, -atFirst / perTexel);
+    return atFirst >= 0 ? WHOLE_ROW : 0;
+}

@@ -1,0 +1,78 @@
+import { STEPS } from '../../project/lattice.js';
+import { clipToPlate, shareInside, turnOf } from './plate.js';
+import { addTexel, bitsAhead, forEachTexel, joinRows, noRows, WHOLE_ROW } from './rows.js';
+
+const SLACK = 1e-7;
+
+/** The texels that lie wholly on a plate, and those that have some area on it. */
+function rowsOn({ outline }) {
+    const whole = noRows().fill(WHOLE_ROW);
+    const touched = noRows().fill(WHOLE_ROW);
+    outline.forEach((from, at) => {
+        const to = outline[(at + 1) % outline.length];
+        const spread = (Math.abs(to[0] - from[0]) + Math.abs(to[1] - from[1])) / 2;
+        for (let row = 0; row < STEPS; row++) {
+            const side = turnOf(from, to, [0.5, row + 0.5]);
+            whole[row] &= bitsAhead(side - spread + SLACK, from[1] - to[1]);
+            touched[row] &= bitsAhead(side + spread - SLACK, from[1] - to[1]);
+        }
+    });
+    return { whole, touched };
+}
+
+function pieceOf(plate, texel) {
+    const [u, v] = [texel & 15, texel >> 4];
+    const corners = clipToPlate(plate, [
+        [u, v],
+        [u + 1, v],
+        [u + 1, v + 1],
+        [u, v + 1],
+    ]);
+    const piece = { plate, area: 0, u: 0, v: 0 };
+    for (let at = 2; at < corners.length; at++) {
+        const area = turnOf(corners[0], corners[at - 1], corners[at]) / 2;
+        piece.area += area;
+        piece.u += (area * (corners[0][0] + corners[at - 1][0] + corners[at][0])) / 3;
+        piece.v += (area * (corners[0][1] + corners[at - 1][1] + corners[at][1])) / 3;
+    }
+    return piece;
+}
+
+/** The centre of a texel's pieces, and the plate that it lies on. */
+function centreOf(pieces) {
+    const sum = (field) => pieces.reduce((total, piece) => total + piece[field], 0);
+    const u = sum('u') / sum('area');
+    const v = sum('v') / sum('area');
+    const holder = pieces.find(({ plate }) => shareInside(plate, u, v) === 1);
+    return holder ? { plate: holder.plate, u, v } : centreOf(pieces.slice(1));
+}
+
+/**
+ * Works out which texels show on a face's plates, and gives them as rows. Each plate gets the
+ * texels that it `touched`, and those whose visible part has its centre there: `centred` rows for
+ * whole texels, and an `offCentre` list of `{ texel, u, v }` for the ones that an edge cuts.
+ */
+export function coverPlates(plates) {
+    let cut = noRows();
+    for (const plate of plates) {
+        const { whole, touched } = rowsOn(plate);
+        Object.assign(plate, { centred: whole, touched: [...whole], offCentre: [] });
+        cut = cut.map((bits, row) => bits | (touched[row] & ~whole[row]));
+    }
+    forEachTexel(cut, (texel) => {
+        const pieces = plates.map((at) => pieceOf(at, texel)).filter(({ area }) => area > SLACK);
+        if (pieces.length === 0) return;
+        for (const { plate } of pieces) addTexel(plate.touched, texel);
+        const { plate, u, v } = centreOf(pieces);
+        plate.offCentre.push({ texel, u, v });
+    });
+    return plates.reduce((rows, plate) => joinRows(rows, plate.touched), noRows());
+}
+
+/** Calls `visit(texel, plate, u, v)` with the centre of each visible texel of a face's form. */
+export function forEachCentre({ plates }, visit) {
+    for (const plate of plates) {
+        forEachTexel(plate.centred, (at) => visit(at, plate, (at & 15) + 0.5, (at >> 4) + 0.5));
+        for (const { texel, u, v } of plate.offCentre) visit(texel, plate, u, v);
+    }
+}

@@ -1,0 +1,49 @@
+import { Refusal } from '../Refusal.js';
+import { placeOfAnchor } from './anchor.js';
+import { createPainter } from './ink/painter.js';
+import { withDefaults } from './settings.js';
+import { layOut } from './surface/layout.js';
+import { addTexel } from './surface/rows.js';
+import { createSurface } from './surface/surface.js';
+
+/** The largest lettering, in texels. */
+export const TEXT_LIMIT = { width: 1024, height: 128 };
+
+/**
+ * Starts lettering within an open edit. Each `show(mask, anchor, turns)` replaces the last. The
+ * mask is `{ width, height, bits }`, one entry a texel from the top left, non-zero for ink. It is
+ * centred on the anchor and turned from upright by quarters, anticlockwise. Lettering takes no
+ * stencil and no mirror, which would make it read backwards.
+ */
+export function beginText(edit, settings) {
+    const plain = { hardness: 1, stencil: null, mirror: null };
+    const painter = createPainter(edit, { ...withDefaults(settings), ...plain });
+    const surfaces = new Map();
+
+    function mark({ width, height, bits }, place, turn) {
+        const { windows, texels } = layOut(place, turn, width, height);
+        for (let cell = 0; cell < windows.length; cell++) {
+            if (!bits[cell] || windows[cell] === null) continue;
+            addTexel(painter.marks.coatOn(windows[cell].facet.face).rings[0], texels[cell]);
+        }
+    }
+
+    function show(mask, anchor, turns = 0) {
+        if (mask.width > TEXT_LIMIT.width || mask.height > TEXT_LIMIT.height) {
+            throw new Refusal('painting.textTooLarge');
+        }
+        const { objectId, uv } = anchor;
+        edit.claim(objectId);
+        if (!surfaces.has(objectId)) surfaces.set(objectId, createSurface(edit.project, objectId));
+        const centre = uv.map((value) => Math.floor(value) + 0.5);
+        const place = placeOfAnchor(surfaces.get(objectId), anchor, centre);
+        painter.clear();
+        if (place !== null) {
+            painter.startOn(place.facet.face);
+            mark(mask, place, anchor.turn + turns);
+        }
+        painter.flush();
+    }
+
+    return { show };
+}

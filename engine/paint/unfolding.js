@@ -1,0 +1,88 @@
+import { STEPS } from '../project/lattice.js';
+import { anchorOf, placeOfAnchor } from './anchor.js';
+import { QUARTER_TURNS } from './surface/gate.js';
+import { layOut } from './surface/layout.js';
+import { march } from './surface/march.js';
+import { placeInside } from './surface/place.js';
+import { blockColourOf, createSurface, tileOf } from './surface/surface.js';
+
+const MIDDLE = [STEPS / 2, STEPS / 2];
+const GLASS_ALPHA = 150;
+const ARROWS = ['right', 'up', 'left', 'down'];
+
+function bordersOf({ width: size, windows }) {
+    const faceAt = (x, y) =>
+        x < 0 || y < 0 || x >= size || y >= size
+            ? null
+            : (windows[x + y * size]?.facet.face ?? null);
+    const borders = [];
+    for (let line = 0; line <= size; line++) {
+        for (let at = 0, acrossFrom = -1, downFrom = -1; at <= size; at++) {
+            const across = faceAt(at, line - 1) !== faceAt(at, line);
+            const down = faceAt(line - 1, at) !== faceAt(line, at);
+            if (!across && acrossFrom >= 0) borders.push(acrossFrom, line, at, line);
+            if (!down && downFrom >= 0) borders.push(line, downFrom, line, at);
+            acrossFrom = !across ? -1 : acrossFrom < 0 ? at : acrossFrom;
+            downFrom = !down ? -1 : downFrom < 0 ? at : downFrom;
+        }
+    }
+    return borders;
+}
+
+function readPixels({ entries }, { windows, texels }) {
+    const pixels = new Uint8Array(windows.length * 4);
+    let face = null;
+    let tile, block;
+    for (let cell = 0; cell < windows.length; cell++) {
+        if (windows[cell] === null) continue;
+        if (windows[cell].facet.face !== face) {
+            face = windows[cell].facet.face;
+            tile = tileOf(face);
+            block = blockColourOf(face);
+        }
+        const entry = entries[(tile !== null && tile[texels[cell]]) || block];
+        if (entry === null) continue;
+        pixels[cell * 4] = entry.rgb >> 16;
+        pixels[cell * 4 + 1] = entry.rgb >> 8;
+        pixels[cell * 4 + 2] = entry.rgb;
+        pixels[cell * 4 + 3] = entry.material === 'glass' ? GLASS_ALPHA : 255;
+    }
+    return pixels;
+}
+
+function anchorBeside(place, turn, arrow) {
+    const { face } = place.facet;
+    const quarter = ARROWS.indexOf(arrow);
+    const [du, dv] = QUARTER_TURNS[(turn + quarter) & 3];
+    for (const leg of march(placeInside(face, place.u, place.v), du, dv)) {
+        const span = Math.abs(leg.toU - leg.u) + Math.abs(leg.toV - leg.v);
+        if (leg.facet.face === face || span < 0.01) continue;
+        const heading = Math.round(Math.atan2(leg.dv, leg.du) / (Math.PI / 2));
+        return anchorOf(leg, (heading - quarter) & 3);
+    }
+}
+
+/**
+ * The flat canvas: an anchor's face, upright in the middle of a `size` by `size` grid, with its
+ * neighbours unfolded round it. Gives null if that face is gone. It follows paint by itself, but
+ * must be made again after blocks, pushes or cuts change.
+ *
+ *   pixels()        fresh RGBA bytes from the top left, straight alpha; blank cells are clear
+ *   borders         the faces' borders, as a flat list of x1, y1, x2, y2 in cells
+ *   beside(arrow)   the anchor of the next face 'left', 'right', 'up' or 'down', the same way up
+ */
+export function unfold(project, anchor, size = 3 * STEPS) {
+    if (!project.objects.has(anchor.objectId)) return null;
+    const place = placeOfAnchor(createSurface(project, anchor.objectId), anchor, MIDDLE);
+    if (place === null) return null;
+    const layout = layOut(place, anchor.turn, size, size);
+    return {
+        project,
+        anchor,
+        size,
+        layout,
+        borders: bordersOf(layout),
+        pixels: () => readPixels(project.palette, layout),
+        beside: (arrow) => anchorBeside(place, anchor.turn, arrow),
+    };
+}

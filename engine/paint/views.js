@@ -1,0 +1,96 @@
+import { pickBlock } from '../picking/pickBlock.js';
+import { STEPS } from '../project/lattice.js';
+import { directionToLocal, toLocal } from '../project/transform.js';
+import { add, dot, subtract, times } from '../vector.js';
+import { QUARTER_TURNS } from './surface/gate.js';
+import { placeInside, positionOf, uprightTurn } from './surface/place.js';
+import { createSurface } from './surface/surface.js';
+
+/*
+ * A view is how a tool sees the surface, so that each works alike in the viewport and on the flat
+ * canvas. It lasts for one gesture. Points are `{ x, y }`, with y down.
+ *
+ *   locate(point)        the place under a point, or null
+ *   sight(from, to)      the direction of looking, in the object, between two nearby places
+ *   turnAt(place)        the quarter turns that stand a picture upright there
+ *   aim(start, point)    where in the object of the place `start` a point is, even off the model
+ *   pitch                how far apart the points of a stroke are taken
+ *   longestLeap          the longest unseen way, in sixteenths, that a stroke walks between them
+ */
+
+/** `rayAt(point)` gives the world ray of a fixed camera, whose up in the world is `screenUp`. */
+export function viewportView(project, rayAt, screenUp) {
+    const surfaces = new Map();
+
+    function locate(point) {
+        const ray = rayAt(point);
+        const hit = pickBlock(project, ray);
+        if (hit === null) return null;
+        const { objectId, cell, uv } = hit;
+        if (!surfaces.has(objectId)) surfaces.set(objectId, createSurface(project, objectId));
+        const face = surfaces.get(objectId).findFace(cell[0], cell[1], cell[2], hit.face);
+        return face && { ...placeInside(face, uv[0], uv[1]), ray };
+    }
+
+    function aim(start, point) {
+        const { surface } = start.facet.face;
+        const place = locate(point);
+        if (place?.facet.face.surface === surface) return positionOf(place.facet, place.u, place.v);
+        // Off the object, the pointer moves in the plane of the face where it began.
+        const ray = rayAt(point);
+        const origin = times(toLocal(surface.transform, ray.origin), STEPS);
+        const direction = directionToLocal(surface.transform, ray.direction);
+        const { normal } = start.facet.plate;
+        const height = dot(subtract(positionOf(start.facet, start.u, start.v), origin), normal);
+        const distance = height / dot(direction, normal);
+        return distance > 0 && distance < Infinity ? add(origin, times(direction, distance)) : null;
+    }
+
+    return {
+        project,
+        locate,
+        aim,
+        sight: ({ facet, ray }) => directionToLocal(facet.face.surface.transform, ray.direction),
+        turnAt: ({ facet }) => uprightTurn(facet, screenUp),
+        pitch: 3,
+        longestLeap: 3 * STEPS + 0.25,
+    };
+}
+
+/** The flat canvas. Its points are in cells, from 0 to the unfolding's size. */
+export function flatView({ project, size, layout }) {
+    function locate({ x, y }) {
+        if (!(x >= 0 && x < size && y >= 0 && y < size)) return null;
+        const cell = Math.floor(x) + Math.floor(y) * size;
+        if (layout.windows[cell] === null) return null;
+        const { facet, cos, sin } = layout.windows[cell];
+        const [right, up] = [(x % 1) - 0.5, 0.5 - (y % 1)];
+        const u = (layout.texels[cell] & 15) + 0.5 + cos * right - sin * up;
+        const v = (layout.texels[cell] >> 4) + 0.5 + sin * right + cos * up;
+        const turn = QUARTER_TURNS.findIndex((at) => at[0] === cos && at[1] === sin);
+        return { ...placeInside(facet.face, u, v), turn, x, y };
+    }
+
+    /** Over a blank, the aim falls back along the way to where it began. */
+    function aim(start, { x, y }) {
+        const steps = Math.min(4 * size, Math.ceil(2 * Math.hypot(x - start.x, y - start.y)));
+        for (let step = steps; step > 0; step--) {
+            const place = locate({
+                x: start.x + ((x - start.x) * step) / steps,
+                y: start.y + ((y - start.y) * step) / steps,
+            });
+            if (place !== null) return positionOf(place.facet, place.u, place.v);
+        }
+        return null;
+    }
+
+    return {
+        project,
+        locate,
+        aim,
+        sight: (from, to) => subtract(times(from.facet.plate.normal, -1.01), to.facet.plate.normal),
+        turnAt: ({ turn }) => turn,
+        pitch: 0.5,
+        longestLeap: 3,
+    };
+}
