@@ -1,4 +1,21 @@
 export default {
+    cottage: {
+        name: 'Cottage',
+        layers: { house: 'House', garden: 'Garden' },
+        objects: {
+            roof: 'Roof',
+            chimney: 'Chimney',
+            walls: 'Walls',
+            windowBoxes: 'Window boxes',
+            doorstep: 'Doorstep',
+            lantern: 'Lantern',
+            sign: 'Sign',
+            signPosts: 'Sign posts',
+            appleTree: 'Apple tree',
+            bushes: 'Rose bushes',
+            ground: 'Lawn',
+        },
+    },
     city: {
         name: 'City',
         layers: {

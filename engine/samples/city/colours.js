@@ -1,9 +1,8 @@
-const metal = (rgb) => ({ rgb, material: 'metal' });
-const glowing = (rgb, emissiveStrength) => ({ rgb, material: 'emissive', emissiveStrength });
+import { glass, glowing, metal } from '../drawTile.js';
 
 export const LIT_WINDOW = glowing(0xffd98a, 1);
 export const BEACON = glowing(0xff5040, 3);
-export const SKYLIGHT = { rgb: 0x9fd8ea, material: 'glass' };
+export const SKYLIGHT = glass(0x9fd8ea);
 export const STEEL = metal(0xb4bcc6);
 export const ROOF_FELT = 0x6f747c;
 export const DOOR = 0x4a3226;
