@@ -11,7 +11,7 @@ import PixelText from './PixelText.js';
 
 const WIDTH = { phone: 372, tablet: 400 };
 const SNAP_POINTS = ['100%'];
-const SLIDE = { duration: 160 };
+const SLIDE = { duration: 120 };
 
 function useHardwareBack(onBack) {
     useEffect(() => {
@@ -45,6 +45,9 @@ export default function Sheet({ title, leading, onClose, children }) {
                 accessibilityLabel={null}
                 snapPoints={SNAP_POINTS}
                 animationConfigs={SLIDE}
+                // Leaves the clipping to the dock.
+                detached
+                enableOverDrag={false}
                 enableDynamicSizing={false}
                 // Drags inside belong to the lists and sliders.
                 enableContentPanningGesture={false}
@@ -81,7 +84,13 @@ const Grip = () => (
 );
 
 const styles = StyleSheet.create({
-    dock: { position: 'absolute', bottom: 0, pointerEvents: 'box-none' },
+    dock: {
+        position: 'absolute',
+        bottom: 0,
+        pointerEvents: 'box-none',
+        // A browser scrolls a 'hidden' box to reach a focused control that is still sliding in.
+        overflow: Platform.OS === 'web' ? 'clip' : 'hidden',
+    },
     sheet: {
         backgroundColor: INK.densePanel,
         borderTopLeftRadius: CORNER.panel,

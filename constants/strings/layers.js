@@ -30,7 +30,7 @@ export default {
     pages: {
         layer: 'Layer: {{name}}',
         object: 'Object: {{name}}',
-        targets: 'What {{name}} cuts',
+        targets: 'Targets of {{name}}',
         home: 'Layer of {{name}}',
     },
     previous: 'Previous page',
