@@ -10,7 +10,7 @@ import NameDialog from './Projects/NameDialog.js';
 import ProjectGrid from './Projects/ProjectGrid.js';
 import StartButtons, { STARTS } from './Projects/StartButtons.js';
 import TaskDialog from './Projects/TaskDialog.js';
-import { useProjectActions } from './Projects/useProjectActions.js';
+import { SAMPLES, useProjectActions } from './Projects/useProjectActions.js';
 import { useProjectIndex } from './Projects/useProjectIndex.js';
 
 export default function ProjectsScreen() {
@@ -43,11 +43,21 @@ export default function ProjectsScreen() {
         });
     }
 
+    const showSamplesMenu = () =>
+        showMenu({
+            title: t('projects.samplesTitle'),
+            actions: Object.keys(SAMPLES).map((sample) => ({
+                label: t(`projects.${sample}`),
+                onPress: () => actions.makeSample(sample),
+            })),
+        });
+
     const buttons = (
         <StartButtons
             onPress={{
                 new: () => setDialog({ kind: 'new' }),
                 import: actions.importVox,
+                samples: showSamplesMenu,
             }}
         />
     );

@@ -20,7 +20,8 @@ export async function loadPacks(ledger, manifest, pacer, share) {
             volumeOf(project, id).chunks.set(chunk.key, chunk);
             if (tilePairs.length > 0) painted.push({ key, chunk, tilePairs });
         } else if (kind === 'tile') {
-            tilesById.set(Number(id), shareTile(arrayAt(first, Uint16Array)));
+            const texels = shareTile(arrayAt(first, Uint16Array));
+            tilesById.set(Number(id), tiles.add(texels, Number(id)));
         } else if (kind === 'palette') {
             palettePages[Number(id)] = value;
         } else {
@@ -48,7 +49,6 @@ export async function loadPacks(ledger, manifest, pacer, share) {
     for (const entry of palettePages.flat().slice(1)) appendEntry(project.palette, entry);
     ledger.packedColours = project.palette.entries.length;
 
-    tilesById.forEach((texels, id) => tilesById.set(id, tiles.add(texels, id)));
     for (const { key, chunk, tilePairs } of painted) {
         const used = [];
         for (let at = 0; at < tilePairs.length; at += 2) {

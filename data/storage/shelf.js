@@ -86,5 +86,6 @@ export const writeThumbnail = (files, id, png) =>
 export const readThumbnail = (files, id) =>
     files
         .read(thumbnailPath(id))
-        .then((bytes) => (bytes && unsealFile(bytes)?.arrayAt(0, Uint8Array)) ?? null)
+        .then((bytes) => bytes && unsealFile(bytes))
+        .then((file) => file && file.arrayAt(0, Uint8Array))
         .catch(() => null);

@@ -10,11 +10,13 @@ import { useWindowSize } from '../../hooks/useWindowSize.js';
 export default function EmptyState({ children }) {
     const { t } = useTranslation();
     const { isPhone } = useWindowSize();
-    const side = isPhone ? 96 : 192;
+    const side = isPhone ? 128 : 256;
+    // The emblem has a wide clear margin of its own.
+    const emblemSize = { width: side, height: side, marginVertical: -side / 5 };
     return (
         <ScrollView contentContainerStyle={styles.page}>
             <Panel style={[styles.panel, !isPhone && styles.roomy]}>
-                <Image source={emblem} style={{ width: side, height: side }} aria-hidden />
+                <Image source={emblem} style={emblemSize} aria-hidden />
                 <PixelText size="large">{t('projects.empty')}</PixelText>
                 <PixelText ink="muted" style={styles.hint}>
                     {t('projects.emptyHint')}

@@ -1,14 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 
-import emblem from '../../assets/emblem.png';
+import Icon from '../../components/Icon.js';
 import IconButton from '../../components/IconButton.js';
 import PixelText from '../../components/PixelText.js';
 import SpringButton from '../../components/SpringButton.js';
-import { BORDER_WIDTH, CORNER, GAP, INK } from '../../constants/index.js';
+import { BORDER_WIDTH, CORNER, DISABLED_OPACITY, GAP, INK } from '../../constants/index.js';
+import { useWindowSize } from '../../hooks/useWindowSize.js';
 import { useThumbnail } from './useThumbnail.js';
 
-const PICTURE_ASPECT = 4 / 3;
+// A phone's is lower, so that the next row shows.
+const PICTURE_ASPECT = { tablet: 4 / 3, phone: 16 / 9 };
 
 function editedText(t, updatedAt) {
     const date = new Date(updatedAt);
@@ -19,6 +21,7 @@ function editedText(t, updatedAt) {
 export default function ProjectCard({ project, width, selected, onOpen, onMenu }) {
     const { t } = useTranslation();
     const { id, name, updatedAt, problem } = project;
+    const aspectRatio = PICTURE_ASPECT[useWindowSize().isPhone ? 'phone' : 'tablet'];
     const uri = useThumbnail(id);
     return (
         <View style={{ width }}>
@@ -28,9 +31,13 @@ export default function ProjectCard({ project, width, selected, onOpen, onMenu }
                 onPress={onOpen}
                 onLongPress={onMenu}
             >
-                <View style={[styles.picture, { height: width / PICTURE_ASPECT }]} aria-hidden>
+                <View style={[styles.picture, { aspectRatio }]} aria-hidden>
                     {uri && <Image source={{ uri }} resizeMode="cover" style={styles.thumbnail} />}
-                    {uri === null && <Image source={emblem} style={styles.emblem} />}
+                    {uri === null && (
+                        <View style={styles.standIn}>
+                            <Icon name="place" />
+                        </View>
+                    )}
                 </View>
                 <View style={styles.caption}>
                     <PixelText numberOfLines={1}>{name}</PixelText>
@@ -60,8 +67,8 @@ const styles = StyleSheet.create({
     },
     selected: { borderColor: INK.yellow },
     picture: { alignItems: 'center', justifyContent: 'center', backgroundColor: INK.night },
-    thumbnail: { width: '100%', height: '100%' },
-    emblem: { width: 96, height: 96, opacity: 0.35 },
+    thumbnail: { position: 'absolute', width: '100%', height: '100%' },
+    standIn: { opacity: DISABLED_OPACITY },
     caption: { padding: GAP.small, gap: GAP.tiny },
     menu: { position: 'absolute', top: GAP.small, right: GAP.small },
 });

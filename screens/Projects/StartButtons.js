@@ -6,8 +6,10 @@ import PixelText from '../../components/PixelText.js';
 import SpringButton from '../../components/SpringButton.js';
 import { CORNER, GAP, INK } from '../../constants/index.js';
 
-/** The ways to begin a project, each an icon's name and a string key. The main one is last. */
-export const STARTS = ['samples', 'import', 'new'];
+const ICON_OF = { samples: 'samples', import: 'import', new: 'plus' };
+
+/** The ways to begin a project, by string key. The main one is last. */
+export const STARTS = Object.keys(ICON_OF);
 
 /** `onPress` has a function for each of STARTS. */
 export default function StartButtons({ onPress }) {
@@ -21,7 +23,7 @@ export default function StartButtons({ onPress }) {
                     faceStyle={styles.button}
                     onPress={onPress[start]}
                 >
-                    <Icon small light={start === 'new'} name={start} />
+                    <Icon small name={ICON_OF[start]} />
                     <PixelText>{t(`projects.${start}`)}</PixelText>
                 </SpringButton>
             ))}

@@ -9,10 +9,14 @@ import { readVox, VOX_FILE_LIMIT } from '../../engine/formats/vox/readVox.js';
 import { runInSlices } from '../../engine/jobs.js';
 import { createStarterProject } from '../../engine/project/project.js';
 import { Refusal } from '../../engine/Refusal.js';
+import { buildCity } from '../../engine/samples/buildCity.js';
+import { buildCottage } from '../../engine/samples/buildCottage.js';
 import { useTask } from './useTask.js';
 
 // The share of the progress bar that building a project takes; the rest is for storing it.
 const BUILD_SHARE = 0.8;
+
+export const SAMPLES = { cottage: buildCottage, city: buildCity };
 
 const refuse = (code, values) => Promise.reject(new Refusal(code, values));
 
@@ -60,6 +64,12 @@ export function useProjectActions(takenNames) {
             const title = t('projects.importing', { name: file.name });
             await run(title, (options) => importPicked(file, options));
             file.discard();
+        },
+        makeSample(sample) {
+            const title = t('projects.building', { name: t(`samples.${sample}.name`) });
+            run(title, async (options) =>
+                open(await store(await build(SAMPLES[sample](t), options), options)),
+            );
         },
         duplicate({ id, name }) {
             const copyName = freeName(name, takenNames, t('projects.copySuffix'));

@@ -1,6 +1,7 @@
 import { strFromU8, strToU8 } from 'fflate';
 
 import { Refusal } from '../../../engine/Refusal.js';
+import { createPacer } from '../pacer.js';
 import { FORMAT_VERSION, upgrade } from './version.js';
 
 // Every project file is a header of 32-bit words, then JSON, then typed arrays.
@@ -8,20 +9,32 @@ import { FORMAT_VERSION, upgrade } from './version.js';
 const MAGIC = 0x4c584f56;
 const WORD = { magic: 0, sum: 1, mix: 2, length: 3, notLength: 4, version: 5, textLength: 6 };
 const HEADER_BYTES = 28;
+const SLICE_WORDS = 2 ** 18;
 
 const padded = (length) => (length + 3) & ~3;
 
 export const damaged = () => new Refusal('projects.damaged');
 
+const startChecksums = () => ({ sum: 1, mix: 0, at: WORD.length });
+
 // Works a word at a time: a CRC table costs several times as much with no JIT.
-function checksums(words) {
-    let sum = 1;
-    let mix = 0;
-    for (let at = WORD.length, end = words.length; at < end; at++) {
+function advance(checksums, words, end) {
+    let { sum, mix, at } = checksums;
+    for (; at < end; at++) {
         sum = (sum + words[at]) | 0;
         mix = (((mix << 7) | (mix >>> 25)) + sum) | 0;
     }
-    return { sum, mix };
+    return { sum, mix, at };
+}
+
+async function checksumsInSlices(words) {
+    const pacer = createPacer();
+    let checksums = startChecksums();
+    while (checksums.at < words.length) {
+        if (pacer.isDue()) await pacer.rest();
+        checksums = advance(checksums, words, Math.min(words.length, checksums.at + SLICE_WORDS));
+    }
+    return checksums;
 }
 
 /** Gives the `bytes` of a file holding a JSON `value` and typed `arrays`, and its `checksum`. */
@@ -37,7 +50,8 @@ export function sealFile(value, arrays = [], version = FORMAT_VERSION) {
     });
     const words = new Int32Array(bytes.buffer);
     words.set([MAGIC, 0, 0, bytes.length, ~bytes.length, version, text.length]);
-    const { sum, mix } = checksums(words);
+    // Never sliced, since timers can stop in the background, just when a step must get out.
+    const { sum, mix } = advance(startChecksums(), words, words.length);
     words[WORD.sum] = sum;
     words[WORD.mix] = mix;
     return { bytes, checksum: mix };
@@ -47,7 +61,7 @@ export function sealFile(value, arrays = [], version = FORMAT_VERSION) {
  * Gives a file's `{ value, arrayAt(index, Type), checksum }`, or null if its writing never
  * finished. Any other flaw is refused.
  */
-export function unsealFile(stored) {
+export async function unsealFile(stored) {
     if (stored.length < HEADER_BYTES) return null;
     const bytes = stored.byteOffset === 0 ? stored : new Uint8Array(stored);
     const words = new Int32Array(bytes.buffer, 0, bytes.length >> 2);
@@ -56,7 +70,7 @@ export function unsealFile(stored) {
     const length = words[WORD.length];
     if (words[WORD.magic] !== MAGIC || words[WORD.notLength] !== ~length) throw damaged();
     if (bytes.length < length) return null;
-    const { sum, mix } = checksums(words);
+    const { sum, mix } = await checksumsInSlices(words);
     if (bytes.length > length || sum !== words[WORD.sum] || mix !== words[WORD.mix])
         throw damaged();
 
