@@ -1,3 +1,4 @@
+import { UV_STEPS } from '../../mesh/meshFormat.js';
 import { isGlassColour, tileHasGlass } from '../../project/glass.js';
 import { STEPS, TILE_TEXELS } from '../../project/lattice.js';
 import { sameTile, tileHash } from '../../project/tiles.js';
@@ -16,9 +17,6 @@ const SWATCHES_ACROSS = CELL_SIZE / SWATCH_SIZE;
 const PAGE_SIZE = 2048;
 const PAGE_CELLS = Math.floor(PAGE_SIZE / CELL_SIZE) ** 2;
 export const TILE_LIMIT = 300000;
-
-/** Uvs count in whole 1/1024 pixels from a page's top left. */
-export const UV_SCALE = 1024;
 
 /** Takes the next cell. Cells fill a growing square, so the page can end at any size. */
 function takeCell(page) {
@@ -50,7 +48,7 @@ export function createAtlas(palette) {
     const pages = [];
     const materials = [];
     const spots = [null];
-    // Triples of page, x and y.
+    // Triples of page, x and y from the top left, in UV_STEPS to a pixel.
     const uvs = createTriples();
     const swatches = [];
     const tilesByHash = new Map();
@@ -87,7 +85,7 @@ export function createAtlas(palette) {
         const y = swatchCell.y + Math.floor(place / SWATCHES_ACROSS) * SWATCH_SIZE;
         const spot = addSpot(page, isGlassColour(palette, colour), x, y, colour, null);
         const middle = SWATCH_SIZE / 2;
-        spot.uv = shareTriple(uvs, page.id, (x + middle) * UV_SCALE, (y + middle) * UV_SCALE);
+        spot.uv = shareTriple(uvs, page.id, (x + middle) * UV_STEPS, (y + middle) * UV_STEPS);
         return spot;
     }
 
@@ -121,8 +119,8 @@ export function createAtlas(palette) {
     /** The id of the uv that shows a face's u and v. A tile's v runs up, and a page's y down. */
     function uvAt(spot, u, v) {
         if (spot.texels === null) return spot.uv;
-        const left = (spot.x + PADDING) * UV_SCALE;
-        const bottom = (spot.y + PADDING + STEPS) * UV_SCALE;
+        const left = (spot.x + PADDING) * UV_STEPS;
+        const bottom = (spot.y + PADDING + STEPS) * UV_STEPS;
         return shareTriple(uvs, spot.material.page.id, left + u, bottom - v);
     }
 

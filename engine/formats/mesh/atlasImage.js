@@ -1,8 +1,9 @@
 import { asPart } from '../../jobs.js';
+import { UV_STEPS } from '../../mesh/meshFormat.js';
 import { STEPS } from '../../project/lattice.js';
 import { clamp } from '../../vector.js';
 import { encodePng } from '../image/png.js';
-import { CELL_SIZE, PADDING, SWATCH_SIZE, UV_SCALE } from './atlas.js';
+import { CELL_SIZE, PADDING, SWATCH_SIZE } from './atlas.js';
 import { inBatches, inTurn } from './batches.js';
 
 // For each pixel of a padded cell, top down, the texel that it shows.
@@ -60,7 +61,7 @@ export function* pageUvs({ pages, uvs: { values, count } }) {
     const shares = new Float32Array(count * 2);
     yield* inBatches(count, (from, to) => {
         for (let id = from; id < to; id++) {
-            const side = pages[values[id * 3]].size * UV_SCALE;
+            const side = pages[values[id * 3]].size * UV_STEPS;
             shares[id * 2] = values[id * 3 + 1] / side;
             shares[id * 2 + 1] = values[id * 3 + 2] / side;
         }

@@ -8,13 +8,14 @@ import { Refusal } from '../../Refusal.js';
 import { times } from '../../vector.js';
 import { createAtlas } from './atlas.js';
 import { inTurn } from './batches.js';
+import { createScratch } from './chunkCorners.js';
 import { markTurns, triangulateRegions } from './flatFaces.js';
 import { gatherChunk } from './gatherFaces.js';
 import { emitLoose, markCorners } from './looseFaces.js';
-import { overChunks } from './overChunks.js';
+import { isUnshaped, overChunks, someChunkHas } from './overChunks.js';
 import { placementOf, turnTriples } from './placement.js';
 import { createSurface, FINE, NORMAL_SCALE } from './surface.js';
-import { trimTriples } from './triples.js';
+import { usedValues } from './triples.js';
 
 /** Counted as the mesher makes them, before regions are joined. */
 export const TRIANGLE_LIMIT = 8000000;
@@ -44,8 +45,9 @@ function* refuseIfTooLarge(project, objects) {
     );
 }
 
-function* meshObject(project, object, options, atlas, spend) {
-    const surface = createSurface(atlas);
+function* meshObject(project, object, options, { atlas, scratch, spend }) {
+    const onlyPlain = isUnshaped(project, object) && !someChunkHas(project, object, 'tiles');
+    const surface = createSurface(atlas, scratch, onlyPlain);
     const gather = (chunk) => gatherChunk(surface, project, object.id, chunk, spend);
     yield* asPart(overChunks(project, object, gather), 0, 0.5);
 
@@ -54,7 +56,7 @@ function* meshObject(project, object, options, atlas, spend) {
     const places = yield* asPart(markCorners(surface, needed), 0.55, 0.57);
     yield* asPart(emitLoose(surface, needed, places), 0.57, 0.7);
     yield* asPart(triangulateRegions(surface, needed), 0.7, 0.97);
-    if (surface.parts.size === 0) return null;
+    if (surface.parts.length === 0) return null;
 
     const { pivot, origin, axes, unit } = placementOf(project, object, options);
     const points = turnTriples(surface.points, axes, times(pivot, FINE), unit);
@@ -65,12 +67,14 @@ function* meshObject(project, object, options, atlas, spend) {
         unit,
         points: yield* asPart(points, 0.97, 0.99),
         normals: yield* asPart(normals, 0.99, 1),
-        parts: [...surface.parts.values()].map(({ material, glassShell, vertices, triangles }) => ({
-            material,
-            glassShell,
-            vertices: trimTriples(vertices),
-            triangles: trimTriples(triangles),
-        })),
+        parts: surface.parts
+            .filter(Boolean)
+            .map(({ material, glassShell, vertices, triangles }) => ({
+                material,
+                glassShell,
+                vertices: usedValues(vertices),
+                triangles: usedValues(triangles),
+            })),
     };
 }
 
@@ -85,10 +89,10 @@ function* meshObject(project, object, options, atlas, spend) {
 export function* exportMeshes(project, objects, options) {
     yield* asPart(refuseIfTooLarge(project, objects), 0, 0);
     const atlas = createAtlas(project.palette);
-    const spend = createBudget();
+    const shared = { atlas, scratch: createScratch(), spend: createBudget() };
     const all = yield* inTurn(
         objects,
-        (object) => meshObject(project, object, options, atlas, spend),
+        (object) => meshObject(project, object, options, shared),
         (object) => volumeOf(project, object.id).chunks.size,
     );
     const meshes = all.filter((mesh) => mesh !== null);

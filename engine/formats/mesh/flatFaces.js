@@ -1,9 +1,10 @@
 import { asPart } from '../../jobs.js';
 import { inBatches, inTurn } from './batches.js';
+import { CORNER_STRIDES, cornerAt, cornerOfCell } from './chunkCorners.js';
 import { rangesOf, sortAlong } from './sortPoints.js';
-import { FINE, FINE_BITS, FINE_PER_STEP } from './surface.js';
-import { createSweep } from './sweep.js';
-import { appendTriple, shareTriple } from './triples.js';
+import { FINE_BITS, FINE_PER_STEP, STEP_BITS } from './surface.js';
+import { createSweep, sweepPoint } from './sweep.js';
+import { appendTriple } from './triples.js';
 
 // Plain faces of one colour. The mesher's rectangles are joined into regions, over chunk borders
 // too, and only the points where some region really turns become vertices.
@@ -14,27 +15,37 @@ import { appendTriple, shareTriple } from './triples.js';
 const STRIDE = 6;
 const [AT_00, AT_10, AT_01, AT_11, AT_FINISH] = [0, 1, 2, 3, 4];
 
-export const uAxisOf = (face) => ((face >> 1) + 1) % 3;
-export const vAxisOf = (face) => ((face >> 1) + 2) % 3;
+export const U_AXES = [1, 1, 2, 2, 0, 0];
+export const V_AXES = [2, 2, 0, 0, 1, 1];
 
-/** Adds `width` by `height` faces, along u and v, from that of the cell at x, y, z. */
-export function addRectangle(surface, face, cellX, cellY, cellZ, width, height, finish) {
-    const { points } = surface;
-    const axis = face >> 1;
-    const x = (face === 0 ? cellX + 1 : cellX) * FINE;
-    const y = (face === 2 ? cellY + 1 : cellY) * FINE;
-    const z = (face === 4 ? cellZ + 1 : cellZ) * FINE;
-    const ux = axis === 2 ? width * FINE : 0;
-    const uy = axis === 0 ? width * FINE : 0;
-    const uz = axis === 1 ? width * FINE : 0;
-    const vx = axis === 1 ? height * FINE : 0;
-    const vy = axis === 2 ? height * FINE : 0;
-    const vz = axis === 0 ? height * FINE : 0;
+/** Adds `width` by `height` faces, along u and v, from that of a cell in the chunk of `corners`. */
+export function addRectangle(surface, corners, face, index, width, height, finish) {
+    const low = cornerOfCell(index) + (face & 1 ? 0 : CORNER_STRIDES[face >> 1]);
+    const alongU = width * CORNER_STRIDES[U_AXES[face]];
+    const alongV = height * CORNER_STRIDES[V_AXES[face]];
     const list = surface.rectangles[face];
-    const low = shareTriple(points, x, y, z);
-    const alongU = shareTriple(points, x + ux, y + uy, z + uz);
-    appendTriple(list, low, alongU, shareTriple(points, x + vx, y + vy, z + vz));
-    appendTriple(list, shareTriple(points, x + ux + vx, y + uy + vy, z + uz + vz), finish, 0);
+    const first = cornerAt(corners, low);
+    appendTriple(list, first, cornerAt(corners, low + alongU), cornerAt(corners, low + alongV));
+    appendTriple(list, cornerAt(corners, low + alongU + alongV), finish, 0);
+}
+
+function weighCorners(rectangles, sums, squares, from, to) {
+    for (let at = from * STRIDE; at < to * STRIDE; at += STRIDE) {
+        const finish = rectangles[at + AT_FINISH];
+        for (let corner = AT_00; corner <= AT_11; corner++) {
+            const signed = corner === AT_10 || corner === AT_01 ? -finish : finish;
+            sums[rectangles[at + corner]] += signed;
+            squares[rectangles[at + corner]] += signed * finish;
+        }
+    }
+}
+
+function settleCorners(needed, sums, squares, from, to) {
+    for (let point = from; point < to; point++) {
+        if (sums[point] === 0 && squares[point] === 0) continue;
+        needed[point] = 1;
+        sums[point] = squares[point] = 0;
+    }
 }
 
 /**
@@ -45,70 +56,69 @@ export function* markTurns(surface, needed) {
     const sums = new Int32Array(needed.length);
     const squares = new Float64Array(needed.length);
     yield* inTurn(surface.rectangles, function* ({ values, count }) {
-        const weigh = (from, to) => {
-            for (let at = from * STRIDE; at < to * STRIDE; at += STRIDE) {
-                const finish = values[at + AT_FINISH];
-                for (let corner = AT_00; corner <= AT_11; corner++) {
-                    const signed = corner === AT_10 || corner === AT_01 ? -finish : finish;
-                    sums[values[at + corner]] += signed;
-                    squares[values[at + corner]] += signed * finish;
-                }
-            }
-        };
-        const settle = (from, to) => {
-            for (let point = from; point < to; point++) {
-                if (sums[point] === 0 && squares[point] === 0) continue;
-                needed[point] = 1;
-                sums[point] = squares[point] = 0;
-            }
-        };
+        const weigh = (from, to) => weighCorners(values, sums, squares, from, to);
+        const settle = (from, to) => settleCorners(needed, sums, squares, from, to);
         yield* asPart(inBatches(count / 2, weigh), 0, 0.5);
         yield* asPart(inBatches(needed.length, settle), 0.5, 1);
     });
 }
 
+// `startingAt` and `latestInColumn` hold the place of a rectangle's AT_11, which is never 0.
+
+function noteStarts(rectangles, startingAt, from, to) {
+    for (let at = from * STRIDE; at < to * STRIDE; at += STRIDE) {
+        startingAt[rectangles[at + AT_00]] = at + AT_11;
+    }
+}
+
+/** Hands points to the sweep, each with the finish of the rectangle to its north-east. */
+function sweepPoints(sweep, scan, from, to) {
+    const { order, needed, points, rectangles, startingAt, latestInColumn, firstColumn } = scan;
+    const { face, first } = sweep;
+    const axis = face >> 1;
+    const uAxis = U_AXES[face];
+    const vAxis = V_AXES[face];
+    for (let at = from; at < to; at++) {
+        const point = order[at];
+        const starting = startingAt[point];
+        if (starting === 0 && first.next === null) continue;
+        const u = points[point * 3 + uAxis];
+        const column = (u >> FINE_BITS) - firstColumn;
+        if (starting !== 0) {
+            const end = (points[rectangles[starting] * 3 + uAxis] >> FINE_BITS) - firstColumn;
+            for (let next = column; next < end; next++) latestInColumn[next] = starting;
+        }
+        if (needed[point] === 0) continue;
+        const v = points[point * 3 + vAxis];
+        const latest = latestInColumn[column];
+        const far = rectangles[latest] * 3;
+        const covers =
+            latest !== 0 &&
+            points[far + axis] === points[point * 3 + axis] &&
+            points[far + vAxis] > v;
+        const northEast = covers ? rectangles[latest - AT_11 + AT_FINISH] : 0;
+        sweepPoint(sweep, point, u >> STEP_BITS, v >> STEP_BITS, northEast);
+    }
+}
+
 /** Sweeps every plane that has faces in one direction. `order` is by plane, then v, then u. */
 function* sweepPlanes(surface, face, order, needed, ranges) {
     const { values: rectangles, count } = surface.rectangles[face];
-    const points = surface.points.values;
-    const [axis, uAxis, vAxis] = [face >> 1, uAxisOf(face), vAxisOf(face)];
-    // Both hold the place of a rectangle's AT_11, which is never 0.
-    const startingAt = new Int32Array(needed.length);
-    const firstColumn = ranges[uAxis].low >> FINE_BITS;
-    const latestInColumn = new Int32Array((ranges[uAxis].high >> FINE_BITS) - firstColumn + 1);
-    let plane = NaN;
-    let visit = null;
-
-    const noteStarts = (from, to) => {
-        for (let at = from * STRIDE; at < to * STRIDE; at += STRIDE) {
-            startingAt[rectangles[at + AT_00]] = at + AT_11;
-        }
+    const { low, high } = ranges[U_AXES[face]];
+    const scan = {
+        order,
+        needed,
+        points: surface.points.values,
+        rectangles,
+        startingAt: new Int32Array(needed.length),
+        firstColumn: low >> FINE_BITS,
+        latestInColumn: new Int32Array((high >> FINE_BITS) - (low >> FINE_BITS) + 1),
     };
-    const sweep = (from, to) => {
-        for (let at = from; at < to; at++) {
-            const point = order[at];
-            const starting = startingAt[point];
-            if (points[point * 3 + axis] !== plane) {
-                if (starting === 0) continue;
-                plane = points[point * 3 + axis];
-                visit = createSweep(surface, face);
-            }
-            const u = points[point * 3 + uAxis];
-            const column = (u >> FINE_BITS) - firstColumn;
-            if (starting !== 0) {
-                const end = (points[rectangles[starting] * 3 + uAxis] >> FINE_BITS) - firstColumn;
-                for (let next = column; next < end; next++) latestInColumn[next] = starting;
-            }
-            if (needed[point] === 0) continue;
-            const v = points[point * 3 + vAxis];
-            const latest = latestInColumn[column];
-            const far = rectangles[latest] * 3;
-            const covers = latest !== 0 && points[far + axis] === plane && points[far + vAxis] > v;
-            visit(point, u, v, covers ? rectangles[latest - AT_11 + AT_FINISH] : 0);
-        }
-    };
-    yield* asPart(inBatches(count / 2, noteStarts), 0, 0.05);
-    yield* asPart(inBatches(order.length, sweep), 0.05, 1);
+    const sweep = createSweep(surface, face);
+    const note = (from, to) => noteStarts(rectangles, scan.startingAt, from, to);
+    const sweepSome = (from, to) => sweepPoints(sweep, scan, from, to);
+    yield* asPart(inBatches(count / 2, note), 0, 0.05);
+    yield* asPart(inBatches(order.length, sweepSome), 0.05, 1);
 }
 
 /** A job giving the points on the grid of push steps. Others never lie on a plain face's edge. */

@@ -1,108 +1,165 @@
 import { asPart } from '../../jobs.js';
 import { chunkJob } from '../../mesh/chunkJob.js';
 import { meshChunk } from '../../mesh/meshChunk.js';
-import { forEachQuad, forEachTriangle } from '../../mesh/meshFormat.js';
-import { cellIndex, FACE_CORNERS, STEPS, tileKey } from '../../project/lattice.js';
+import {
+    PART_WORDS,
+    partStart,
+    POSITION_BIAS,
+    UV_STEPS,
+    WIDTH_AXES,
+} from '../../mesh/meshFormat.js';
+import { FACE_CORNERS, STEPS, tileKey } from '../../project/lattice.js';
 import { inBatches } from './batches.js';
-import { addRectangle, uAxisOf, vAxisOf } from './flatFaces.js';
-import { addTriangle, packUv } from './looseFaces.js';
+import { CORNER_STRIDES, cornerAt, cornerOfCell, createCorners } from './chunkCorners.js';
+import { addRectangle, U_AXES, V_AXES } from './flatFaces.js';
+import { addTriangle } from './looseFaces.js';
 import { FINE, finishOf } from './surface.js';
 import { shareTriple } from './triples.js';
 
-// Takes the mesher's quads and triangles, and looks up the paint that they show.
+// Takes the mesher's quads and triangles, and looks up the paint that they show. It reads their
+// words as meshFormat.js lays them out: an object for each would cost more than all the rest.
 
-const TILE_UVS = [packUv(0, 0), packUv(STEPS, 0), packUv(STEPS, STEPS), packUv(0, STEPS)];
+const QUAD_WORDS = PART_WORDS[0];
+const TRIANGLE_WORDS = PART_WORDS[1];
+const VERTEX_WORDS = TRIANGLE_WORDS / 3;
 
-function spotAt({ atlas }, { tiles }, cell, face, colour) {
-    const texels = tiles.get(tileKey(cellIndex(cell[0], cell[1], cell[2]), face));
-    return texels === undefined ? atlas.swatch(colour) : atlas.tile(texels, colour);
+const CELL_STRIDES = [1, 32, 1024];
+const TILE_END = STEPS * UV_STEPS;
+const TILE_UVS = [0, TILE_END, TILE_END | (TILE_END << 16), TILE_END << 16];
+const FACE_CORNER_PLACES = FACE_CORNERS.map((corners) =>
+    corners.map((corner) =>
+        CORNER_STRIDES.reduce((sum, stride, axis) => sum + ((corner >> axis) & 1) * stride, 0),
+    ),
+);
+
+function spotAt({ surface, tiles }, index, face, colour) {
+    const texels = tiles.get(tileKey(index, face));
+    return texels === undefined ? surface.atlas.swatch(colour) : surface.atlas.tile(texels, colour);
 }
 
-function addPlain(surface, { origin }, face, cell, width, height, finish) {
-    const x = origin[0] + cell[0];
-    addRectangle(surface, face, x, origin[1] + cell[1], origin[2] + cell[2], width, height, finish);
+function addPainted({ surface, corners }, index, face, finish) {
+    const low = cornerOfCell(index);
+    const places = FACE_CORNER_PLACES[face];
+    const a = cornerAt(corners, low + places[0]);
+    const b = cornerAt(corners, low + places[1]);
+    const c = cornerAt(corners, low + places[2]);
+    const d = cornerAt(corners, low + places[3]);
+    addTriangle(surface, a, b, c, TILE_UVS[0], TILE_UVS[1], TILE_UVS[2], finish);
+    addTriangle(surface, a, c, d, TILE_UVS[0], TILE_UVS[2], TILE_UVS[3], finish);
 }
 
-function addPainted(surface, { origin }, face, cell, finish) {
-    const ids = FACE_CORNERS[face].map((corner) =>
-        shareTriple(
-            surface.points,
-            (origin[0] + cell[0] + (corner & 1)) * FINE,
-            (origin[1] + cell[1] + ((corner >> 1) & 1)) * FINE,
-            (origin[2] + cell[2] + (corner >> 2)) * FINE,
-        ),
-    );
-    addTriangle(surface, ids[0], ids[1], ids[2], TILE_UVS[0], TILE_UVS[1], TILE_UVS[2], finish);
-    addTriangle(surface, ids[0], ids[2], ids[3], TILE_UVS[0], TILE_UVS[2], TILE_UVS[3], finish);
+/** One row of a quad: its tiles stand alone, and the runs between them stay plain. */
+function addRow(source, first, face, width, colour, glass) {
+    const stride = CELL_STRIDES[U_AXES[face]];
+    for (let start = 0, stop = 0; start < width; start = stop) {
+        const index = first + start * stride;
+        const spot = spotAt(source, index, face, colour);
+        const finish = finishOf(spot, glass);
+        stop = start + 1;
+        if (spot.texels !== null) {
+            addPainted(source, index, face, finish);
+            continue;
+        }
+        while (stop < width && spotAt(source, first + stop * stride, face, colour) === spot) stop++;
+        addRectangle(source.surface, source.corners, face, index, stop - start, 1, finish);
+    }
 }
 
-/** Goes through a quad row by row: tiles stand alone, and the runs between them stay plain. */
-function addQuadWithTiles(surface, chunk, { cell, size, face, colour, glass }) {
-    const uAxis = uAxisOf(face);
-    const vAxis = vAxisOf(face);
-    const end = cell[uAxis] + size[uAxis];
-    const at = [cell[0], cell[1], cell[2]];
-    for (; at[vAxis] < cell[vAxis] + size[vAxis]; at[vAxis]++) {
-        for (let start = cell[uAxis], stop; start < end; start = stop) {
-            at[uAxis] = start;
-            const spot = spotAt(surface, chunk, at, face, colour);
-            const isPlain = spot.texels === null;
-            for (stop = start + 1; isPlain && stop < end; stop++) {
-                at[uAxis] = stop;
-                if (spotAt(surface, chunk, at, face, colour) !== spot) break;
-            }
-            at[uAxis] = start;
-            if (isPlain) addPlain(surface, chunk, face, at, stop - start, 1, finishOf(spot, glass));
-            else addPainted(surface, chunk, face, at, finishOf(spot, glass));
+function addQuads(source, start, glass, from, to) {
+    const { surface, corners, mesh, tiles } = source;
+    for (let at = start + from * QUAD_WORDS; at < start + to * QUAD_WORDS; at += QUAD_WORDS) {
+        const word = mesh[at];
+        const index = word & 0x7fff;
+        const face = (word >> 25) & 7;
+        const widthIsU = WIDTH_AXES[face >> 1] === U_AXES[face];
+        const alongU = ((word >> (widthIsU ? 15 : 20)) & 31) + 1;
+        const alongV = ((word >> (widthIsU ? 20 : 15)) & 31) + 1;
+        if (tiles.size === 0) {
+            const finish = finishOf(surface.atlas.swatch(mesh[at + 1]), glass);
+            addRectangle(surface, corners, face, index, alongU, alongV, finish);
+            continue;
+        }
+        for (let row = 0; row < alongV; row++) {
+            const first = index + row * CELL_STRIDES[V_AXES[face]];
+            addRow(source, first, face, alongU, mesh[at + 1], glass);
         }
     }
 }
 
-function addQuad(surface, chunk, quad) {
-    if (chunk.tiles.size > 0) {
-        addQuadWithTiles(surface, chunk, quad);
-        return;
+const pointAt = ({ surface, corners, mesh }, at) =>
+    shareTriple(
+        surface.points,
+        (corners.x - POSITION_BIAS) * FINE + (mesh[at] & 0xffff),
+        (corners.y - POSITION_BIAS) * FINE + (mesh[at] >>> 16),
+        (corners.z - POSITION_BIAS) * FINE + (mesh[at + 1] & 0xffff),
+    );
+
+/** Whether a face's triangles, from `at` to `end`, are just its square, as inside a bevelled wall. */
+function isWholeSquare(mesh, at, end, index, face) {
+    if (end - at !== 2 * TRIANGLE_WORDS) return false;
+    let found = 0;
+    for (let vertex = at; vertex < end; vertex += VERTEX_WORDS) {
+        const x = (mesh[vertex] & 0xffff) / FINE - POSITION_BIAS - (index & 31);
+        const y = (mesh[vertex] >>> 16) / FINE - POSITION_BIAS - ((index >> 5) & 31);
+        const z = (mesh[vertex + 1] & 0xffff) / FINE - POSITION_BIAS - (index >> 10);
+        if (x !== (x & 1) || y !== (y & 1) || z !== (z & 1)) return false;
+        found |= 1 << (x + 2 * y + 4 * z);
     }
-    const { cell, size, face } = quad;
-    const finish = finishOf(surface.atlas.swatch(quad.colour), quad.glass);
-    addPlain(surface, chunk, face, cell, size[uAxisOf(face)], size[vAxisOf(face)], finish);
+    return FACE_CORNERS[face].reduce((bits, corner) => bits | (1 << corner), 0) === found;
 }
 
-const pointAt = ({ points }, { origin }, point) =>
-    shareTriple(
-        points,
-        (origin[0] + point[0]) * FINE,
-        (origin[1] + point[1]) * FINE,
-        (origin[2] + point[2]) * FINE,
-    );
-
-function addShaped(surface, chunk, { points, uvs, cell, face, colour, glass }) {
-    addTriangle(
-        surface,
-        pointAt(surface, chunk, points[0]),
-        pointAt(surface, chunk, points[1]),
-        pointAt(surface, chunk, points[2]),
-        packUv(uvs[0][0], uvs[0][1]),
-        packUv(uvs[1][0], uvs[1][1]),
-        packUv(uvs[2][0], uvs[2][1]),
-        finishOf(spotAt(surface, chunk, cell, face, colour), glass),
-    );
+/** Adds the faces whose first triangle is among these. A face's triangles stand together. */
+function addShapedFaces(source, start, count, glass, from, to) {
+    const { surface, corners, mesh } = source;
+    const last = start + count * TRIANGLE_WORDS;
+    let at = start + from * TRIANGLE_WORDS;
+    while (at > start && at < last && mesh[at + 3] === mesh[at + 3 - TRIANGLE_WORDS]) {
+        at += TRIANGLE_WORDS;
+    }
+    for (let end = at; at < start + to * TRIANGLE_WORDS; at = end) {
+        const word = mesh[at + 3];
+        while (end < last && mesh[end + 3] === word) end += TRIANGLE_WORDS;
+        const index = word & 0x7fff;
+        const face = (word >> 25) & 7;
+        const spot = spotAt(source, index, face, mesh[at + 1] >>> 16);
+        const finish = finishOf(spot, glass);
+        if (spot.texels === null && isWholeSquare(mesh, at, end, index, face)) {
+            addRectangle(surface, corners, face, index, 1, 1, finish);
+            continue;
+        }
+        for (let a = at; a < end; a += TRIANGLE_WORDS) {
+            const b = a + VERTEX_WORDS;
+            const c = b + VERTEX_WORDS;
+            addTriangle(
+                surface,
+                pointAt(source, a),
+                pointAt(source, b),
+                pointAt(source, c),
+                mesh[a + 2],
+                mesh[b + 2],
+                mesh[c + 2],
+                finish,
+            );
+        }
+    }
 }
 
 /** A job that adds one chunk's faces to its object's surface. `spend(triangles)` may refuse. */
-export function* gatherChunk(surface, project, objectId, chunk, spend) {
-    const mesh = meshChunk(chunkJob(project, objectId, chunk.key));
+export function* gatherChunk(surface, project, objectId, { key, origin, tiles }, spend) {
+    const mesh = meshChunk(chunkJob(project, objectId, key));
+    const source = { surface, mesh, tiles, corners: createCorners(surface, origin) };
     yield 0;
-    for (const [forEach, add, triangles] of [
-        [forEachQuad, addQuad, 2],
-        [forEachTriangle, addShaped, 1],
-    ]) {
-        const items = [];
-        forEach(mesh, (item) => items.push(item));
-        spend(items.length * triangles);
-        const addSome = (from, to) => {
-            for (let at = from; at < to; at++) add(surface, chunk, items[at]);
-        };
-        yield* asPart(inBatches(items.length, addSome, chunk.tiles.size > 0 ? 16 : 512), 0, 0);
+    for (let part = 0; part < PART_WORDS.length; part++) {
+        const count = mesh[part];
+        if (count === 0) continue;
+        const start = partStart(mesh, part);
+        const glass = part >= 2;
+        const isQuads = PART_WORDS[part] === QUAD_WORDS;
+        spend(isQuads ? 2 * count : count);
+        const addSome = isQuads
+            ? (from, to) => addQuads(source, start, glass, from, to)
+            : (from, to) => addShapedFaces(source, start, count, glass, from, to);
+        // One painted quad can hold a thousand tiles.
+        yield* asPart(inBatches(count, addSome, isQuads && tiles.size > 0 ? 4 : 512), 0, 0);
     }
 }

@@ -1,16 +1,12 @@
 import { STEPS } from '../../project/lattice.js';
-import { UV_SCALE } from './atlas.js';
 import { inBatches } from './batches.js';
-import { FINE_PER_STEP, NORMAL_SCALE, partOf, spotOf } from './surface.js';
+import { FINE_PER_STEP, NORMAL_SCALE, partOf, spotOf, STEP_BITS } from './surface.js';
 import { appendTriple, findTriple, shareTriple } from './triples.js';
 
 // Triangles that cannot merge: painted, pushed or shaped by an effect. Each takes three triples:
-// its points; their uvs, as `u | v << 16` in the atlas's units; its finish and two spares.
+// its points; their uvs, packed as the mesher's are; its finish and two spares.
 
 const STRIDE = 9;
-const STEP_BITS = Math.log2(FINE_PER_STEP);
-
-export const packUv = (u, v) => Math.round(u * UV_SCALE) | (Math.round(v * UV_SCALE) << 16);
 
 /** `a`, `b` and `c` are point ids, anticlockwise from outside. */
 export function addTriangle({ loose }, a, b, c, uvA, uvB, uvC, finish) {
@@ -117,7 +113,7 @@ export function* emitLoose(surface, needed, places) {
     let part, spot, normal;
 
     const vertexAt = (point, uv) =>
-        shareTriple(part.vertices, point, normal, atlas.uvAt(spot, uv & 0xffff, uv >> 16));
+        shareTriple(part.vertices, point, normal, atlas.uvAt(spot, uv & 0xffff, uv >>> 16));
 
     /** `unchecked` counts the edges, from that of a and b on, that may yet pass a point. */
     function emit(a, b, c, uvA, uvB, uvC, unchecked) {

@@ -20,3 +20,12 @@ export function* overChunks(project, object, jobOf) {
         packed.forEach(packChunk);
     }
 }
+
+/** `map` is 'offsets' or 'tiles'. */
+export const someChunkHas = (project, { id }, map) =>
+    [...volumeOf(project, id).chunks.values()].some((chunk) => chunk[map].size > 0);
+
+/** Whether all of an object's blocks are cubes: no push, and no effect on its layer. */
+export const isUnshaped = (project, object) =>
+    !project.layers.get(object.layerId).effects.some(({ enabled }) => enabled) &&
+    !someChunkHas(project, object, 'offsets');

@@ -1,15 +1,17 @@
+import { POSITION_STEPS } from '../../mesh/meshFormat.js';
 import { FACE_NORMALS, STEPS } from '../../project/lattice.js';
 import { createTriples, shareTriple } from './triples.js';
 
-/** Export meshes count in whole 1/1024 blocks, so equal points are found exactly. */
-export const FINE_BITS = 10;
-export const FINE = 1 << FINE_BITS;
+/** Export meshes count in the mesher's whole fine steps, so equal points are found exactly. */
+export const FINE = POSITION_STEPS;
+export const FINE_BITS = 31 - Math.clz32(FINE);
 export const FINE_PER_STEP = FINE / STEPS;
+export const STEP_BITS = 31 - Math.clz32(FINE_PER_STEP);
 
 export const NORMAL_SCALE = 2 ** 20;
 
 /** One object's surface while it is built, in the object's own coordinates. */
-export function createSurface(atlas) {
+export function createSurface(atlas, scratch, onlyPlain) {
     const normals = createTriples();
     // So a plain face's number is also the id of its normal.
     for (const [x, y, z] of FACE_NORMALS) {
@@ -17,13 +19,17 @@ export function createSurface(atlas) {
     }
     return {
         atlas,
+        // Both are for chunkCorners.js.
+        scratch,
+        onlyPlain,
         points: createTriples(),
         normals,
         // By face direction: plain rectangles of one colour. See flatFaces.js.
         rectangles: FACE_NORMALS.map(createTriples),
         // Painted and pushed triangles. See looseFaces.js.
         loose: createTriples(),
-        parts: new Map(),
+        // By material and shell, with gaps.
+        parts: [],
     };
 }
 
@@ -36,11 +42,11 @@ export const spotOf = (surface, finish) => surface.atlas.spots[finish >> 1];
 export function partOf(surface, finish) {
     const { material } = spotOf(surface, finish);
     const key = material.id * 2 + (finish & 1);
-    let part = surface.parts.get(key);
+    let part = surface.parts[key];
     if (part === undefined) {
         const glassShell = (finish & 1) === 1;
         part = { material, glassShell, vertices: createTriples(), triangles: createTriples() };
-        surface.parts.set(key, part);
+        surface.parts[key] = part;
     }
     return part;
 }

@@ -3,11 +3,10 @@ import { hasCuts } from '../../mesh/cuts.js';
 import { meshChunk } from '../../mesh/meshChunk.js';
 import { forEachQuad, forEachTriangle } from '../../mesh/meshFormat.js';
 import { boxBetween, chunkBounds, joinBoxes, worldBounds } from '../../project/bounds.js';
-import { volumeOf } from '../../project/project.js';
 import { toWorld, transformOf } from '../../project/transform.js';
 import { add, subtract } from '../../vector.js';
 import { inTurn } from './batches.js';
-import { overChunks } from './overChunks.js';
+import { isUnshaped, overChunks } from './overChunks.js';
 
 /** No push or effect moves a point farther than this from its block. */
 const STRAY = [1.5, 1.5, 1.5];
@@ -17,11 +16,6 @@ const holds = (outer, inner) =>
     [0, 1, 2].every(
         (axis) => outer.min[axis] <= inner.min[axis] && outer.max[axis] >= inner.max[axis],
     );
-
-const isPlain = (project, { id, layerId }) =>
-    !project.layers.get(layerId).effects.some(({ enabled }) => enabled) &&
-    !hasCuts(project, id) &&
-    [...volumeOf(project, id).chunks.values()].every(({ offsets }) => offsets.size === 0);
 
 /** The box round a chunk's mesh, from the chunk's origin, or null. */
 function meshBounds(mesh) {
@@ -53,7 +47,9 @@ function meshBounds(mesh) {
  */
 export function* surfaceSize(project, objects, wholeBlocks = false) {
     const shaping = wholeBlocks ? { plain: true, effects: [] } : {};
-    const plain = new Set(objects.filter((object) => isPlain(project, object)));
+    const isPlain = (object) =>
+        (wholeBlocks || isUnshaped(project, object)) && !hasCuts(project, object.id);
+    const plain = new Set(objects.filter(isPlain));
     let found = worldBounds(project, plain);
     const shaped = objects.filter((object) => !plain.has(object));
     yield* inTurn(shaped, (object) => {

@@ -4,89 +4,131 @@ import { appendTriple } from './triples.js';
 // Triangulates the regions of equal finish in a plane, holes and all, with no vertex but those it
 // is given. Points arrive in reading order, by v and then u; north is +v and east is +u.
 //
-// The sweep's front is a list of spans, west to east, one for each region or gap it crosses.
-// A span keeps the vertices that still lack triangles as two chains, which hang west and east from
-// its latest vertex. A new point cuts off every ear that it can see, so no triangle is flat, and no
+// The sweep's front is a list of spans, west to east, one for each region or gap that it crosses.
+// A span keeps its latest vertex, and those that still lack triangles as two chains that hang west
+// and east from it. A new point cuts off every ear that it can see, so no triangle is flat and no
 // point is left in the middle of an edge.
 
 const WEST = 1;
 const EAST = -1;
 
-/** Gives `visit(point, u, v, northEast)`, where `northEast` is the finish there, or 0. */
+// Beyond any coordinate, yet a small integer: Infinity would box every span's number.
+const FAR = 2 ** 29;
+
+const createSpan = (finish, part, uv, u, v, vertex, next) => ({
+    finish,
+    part,
+    uv,
+    u,
+    v,
+    vertex,
+    west: null,
+    east: null,
+    // Where the edge that bounds it to the east stands.
+    endU: FAR,
+    next,
+});
+
+/** A sweep ends each plane as it began, so one serves all the planes of a face direction. */
 export function createSweep(surface, face) {
-    const first = {
-        finish: 0,
-        part: null,
-        uv: 0,
-        endU: Infinity,
-        west: null,
-        east: null,
-        next: null,
+    const first = createSpan(0, null, 0, 0, 0, 0, null);
+    return {
+        surface,
+        face,
+        winding: face & 1 ? EAST : WEST,
+        first,
+        current: first,
+        // Whether an edge runs east from the last point, and so reaches the next.
+        edgeArrives: false,
+        // The point at hand.
+        point: 0,
+        u: 0,
+        v: FAR,
     };
-    const winding = face & 1 ? EAST : WEST;
-    let span = first;
-    let lastV = NaN;
-    // Whether an edge runs east from the last point, and so reaches the next.
-    let edgeArrives = false;
+}
 
-    /** Cuts ears from one chain of a span, and gives what is left of the chain. */
-    function cutEars(part, chain, side, vertex, u, v) {
-        let near = chain;
-        for (let far = near.next; far !== null; near = far, far = far.next) {
-            const turn = (near.u - far.u) * (v - far.v) - (near.v - far.v) * (u - far.u);
-            if (turn * side <= 0) break;
-            if (side === winding) appendTriple(part.triangles, far.vertex, near.vertex, vertex);
-            else appendTriple(part.triangles, near.vertex, far.vertex, vertex);
-        }
-        return near;
+/** Cuts ears from one chain of a span. Gives the link at which it stopped, or null for none cut. */
+function cutEars({ u, v, winding }, span, chain, side, vertex) {
+    let stop = null;
+    let nearU = span.u;
+    let nearV = span.v;
+    let near = span.vertex;
+    for (let far = chain; far !== null; far = far.next) {
+        const ahead = (nearU - far.u) * (v - far.v);
+        const behind = (nearV - far.v) * (u - far.u);
+        if (side === WEST ? ahead <= behind : ahead >= behind) break;
+        if (side === winding) appendTriple(span.part.triangles, far.vertex, near, vertex);
+        else appendTriple(span.part.triangles, near, far.vertex, vertex);
+        stop = far;
+        nearU = far.u;
+        nearV = far.v;
+        near = far.vertex;
+    }
+    return stop;
+}
+
+const linkTo = ({ u, v, vertex }, next) => ({ u, v, vertex, next });
+
+/** Makes the point a span's latest. `shared` is its vertex, or -1 if it has none there yet. */
+function join(sweep, span, shared, keepWest, keepEast) {
+    const vertex =
+        shared < 0 ? appendTriple(span.part.vertices, sweep.point, sweep.face, span.uv) : shared;
+    const west = span.west && cutEars(sweep, span, span.west, WEST, vertex);
+    const east = span.east && cutEars(sweep, span, span.east, EAST, vertex);
+    span.west = keepWest ? (west ?? linkTo(span, span.west)) : null;
+    span.east = keepEast ? (east ?? linkTo(span, span.east)) : null;
+    span.u = sweep.u;
+    span.v = sweep.v;
+    span.vertex = vertex;
+}
+
+function openSpan({ surface, face, point, u, v }, finish, next) {
+    if (finish === 0) return createSpan(0, null, 0, u, v, 0, next);
+    const part = partOf(surface, finish);
+    const { uv } = spotOf(surface, finish);
+    return createSpan(finish, part, uv, u, v, appendTriple(part.vertices, point, face, uv), next);
+}
+
+/** Splits off the part of a span east of its latest vertex. */
+function splitSpan(span) {
+    const { finish, part, uv, u, v, vertex, next } = span;
+    const east = createSpan(finish, part, uv, u, v, vertex, next);
+    east.east = span.east;
+    east.endU = span.endU;
+    span.east = null;
+    return east;
+}
+
+/** Takes the next point. `northEast` is the finish on that side of it, or 0. */
+export function sweepPoint(sweep, point, u, v, northEast) {
+    let left = v === sweep.v && u > sweep.u ? sweep.current : sweep.first;
+    if (!sweep.edgeArrives) while (left.endU < u) left = left.next;
+    const southWest = sweep.edgeArrives ? left.next : left;
+    let right = southWest.endU === u ? southWest.next : southWest;
+    const edgeNorth = left.finish !== northEast;
+    const edgeEast = right.finish !== northEast;
+    sweep.point = point;
+    sweep.u = u;
+    sweep.v = v;
+    sweep.current = left;
+    sweep.edgeArrives = edgeEast;
+
+    if (left.finish !== 0) join(sweep, left, -1, true, right === left);
+    if (southWest !== left && southWest !== right && southWest.finish !== 0) {
+        join(sweep, southWest, -1, false, false);
+    }
+    if (right !== left && right.finish !== 0) {
+        join(sweep, right, right.finish === left.finish ? left.vertex : -1, false, true);
     }
 
-    /** Makes a point the top of both chains of a span. `shared` is its vertex, if it has one yet. */
-    function join(region, point, u, v, shared) {
-        const part = region.part;
-        const vertex = shared < 0 ? appendTriple(part.vertices, point, face, region.uv) : shared;
-        region.west = { u, v, vertex, next: cutEars(part, region.west, WEST, vertex, u, v) };
-        region.east = { u, v, vertex, next: cutEars(part, region.east, EAST, vertex, u, v) };
+    if (!edgeNorth && !edgeEast) {
+        left.east = right.east;
+        left.endU = right.endU;
+        left.next = right.next;
+        return;
     }
-
-    function open(finish, point, u, v, next) {
-        const region = { finish, part: null, uv: 0, endU: Infinity, west: null, east: null, next };
-        if (finish !== 0) {
-            region.part = partOf(surface, finish);
-            region.uv = spotOf(surface, finish).uv;
-            const vertex = appendTriple(region.part.vertices, point, face, region.uv);
-            region.west = region.east = { u, v, vertex, next: null };
-        }
-        return region;
-    }
-
-    return function visit(point, u, v, northEast) {
-        if (v !== lastV) span = first;
-        lastV = v;
-        if (!edgeArrives) while (span.endU < u) span = span.next;
-        const left = span;
-        const southWest = edgeArrives ? left.next : left;
-        let right = southWest.endU === u ? southWest.next : southWest;
-
-        if (left.finish !== 0) join(left, point, u, v, -1);
-        if (southWest !== left && southWest.finish !== 0) join(southWest, point, u, v, -1);
-        if (right !== southWest && right.finish !== 0) {
-            join(right, point, u, v, right.finish === left.finish ? left.west.vertex : -1);
-        }
-
-        const edgeNorth = left.finish !== northEast;
-        edgeArrives = right.finish !== northEast;
-        if (!edgeNorth && !edgeArrives) {
-            left.east = right.east;
-            left.endU = right.endU;
-            left.next = right.next;
-            return;
-        }
-        if (right === left) right = { ...left };
-        if (left.finish !== 0) left.east = { u, v, vertex: left.west.vertex, next: null };
-        if (right.finish !== 0) right.west = { u, v, vertex: right.east.vertex, next: null };
-        if (edgeNorth) left.endU = u;
-        left.next = right;
-        if (edgeNorth && edgeArrives) span = left.next = open(northEast, point, u, v, right);
-    };
+    if (right === left) right = splitSpan(left);
+    if (edgeNorth) left.endU = u;
+    left.next = right;
+    if (edgeNorth && edgeEast) sweep.current = left.next = openSpan(sweep, northEast, right);
 }

@@ -63,5 +63,4 @@ export function shareTriple(list, a, b, c) {
 /** The id of a shared triple, or -1. */
 export const findTriple = ({ values, slots }, a, b, c) => slots[slotOf(values, slots, a, b, c)] - 1;
 
-/** A finished list's values, without the room it kept for growing. */
-export const trimTriples = ({ values, count }) => new Int32Array(values.subarray(0, count * 3));
+export const usedValues = ({ values, count }) => values.subarray(0, count * 3);

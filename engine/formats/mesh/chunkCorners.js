@@ -1,0 +1,44 @@
+import { CHUNK_SIZE } from '../../project/lattice.js';
+import { FINE } from './surface.js';
+import { appendTriple, shareTriple } from './triples.js';
+
+// The ids of one chunk's lattice corners, so that each is looked up once however many faces meet.
+
+const SIDE = CHUNK_SIZE + 1;
+
+/** A corner's place is the sum of its coordinates in the chunk times these. */
+export const CORNER_STRIDES = [1, SIDE, SIDE * SIDE];
+
+/** The place of the corner at the low end of the cell with this index. */
+export const cornerOfCell = (index) =>
+    (index & 31) + ((index >> 5) & 31) * SIDE + (index >> 10) * SIDE * SIDE;
+
+/** Room for one chunk's corners at a time. */
+export const createScratch = () => new Int32Array(SIDE ** 3);
+
+export const createCorners = ({ points, onlyPlain, scratch }, [x, y, z]) => ({
+    points,
+    x,
+    y,
+    z,
+    onlyPlain,
+    // Ids plus one.
+    known: scratch.fill(0),
+});
+
+function addCorner(corners, place) {
+    const x = place % SIDE;
+    const y = ((place / SIDE) | 0) % SIDE;
+    const z = (place / (SIDE * SIDE)) | 0;
+    const fineX = (corners.x + x) * FINE;
+    const fineY = (corners.y + y) * FINE;
+    const fineZ = (corners.z + z) * FINE;
+    // If the object has only plain faces, nothing else can reach a corner inside this chunk.
+    const isAlone = corners.onlyPlain && (x & 31) !== 0 && (y & 31) !== 0 && (z & 31) !== 0;
+    const id = isAlone
+        ? appendTriple(corners.points, fineX, fineY, fineZ)
+        : shareTriple(corners.points, fineX, fineY, fineZ);
+    return (corners.known[place] = id + 1);
+}
+
+export const cornerAt = (corners, place) => (corners.known[place] || addCorner(corners, place)) - 1;
