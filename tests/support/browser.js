@@ -20,6 +20,7 @@ export const WINDOWS = {
 const FOLDER = '/editor/';
 // Chromium's software renderer says this of any readPixels.
 const DRIVER_NOTE = /GPU stall due to ReadPixels/;
+const PATIENCE_MS = 30000;
 
 async function serveBuild() {
     const server = createServer((request, response) => {
@@ -52,7 +53,23 @@ function createActions(app, touch) {
     const press = (name) => (touch ? button(name).first().tap() : button(name).first().click());
     const perform = (action) => (typeof action === 'string' ? press(action) : action());
     const field = (name) => app.page.getByRole('textbox', { name, exact: true });
+
+    /** The window's pixels. With a `path`, the picture is also saved there. */
+    const screenshot = async (path) => readPixels(await app.page.screenshot({ path }));
+
+    /** Gives the first screenshot for which `isWanted(pixels)` holds, since meshes arrive late. */
+    async function seePixels(isWanted) {
+        const deadline = Date.now() + PATIENCE_MS;
+        for (;;) {
+            const pixels = await screenshot();
+            if (isWanted(pixels)) return pixels;
+            assert.ok(Date.now() < deadline, `The screen never showed: ${isWanted}`);
+        }
+    }
+
     return {
+        screenshot,
+        seePixels,
         button,
         press,
         field,
@@ -64,8 +81,6 @@ function createActions(app, touch) {
                 .filter({ visible: true })
                 .first()
                 .waitFor(options),
-        /** The window's pixels. With a `path`, the picture is also saved there. */
-        screenshot: async (path) => readPixels(await app.page.screenshot({ path })),
         /** Presses the named button, or runs a function, and gives the file that it delivers. */
         async download(action) {
             const [file] = await Promise.all([app.page.waitForEvent('download'), perform(action)]);
