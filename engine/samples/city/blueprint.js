@@ -1,4 +1,3 @@
-import { chunkFrom, measured } from '../../formats/vox/packedChunk.js';
 import { writeOffset, writeTile } from '../../project/chunk.js';
 import {
     cellIndex,
@@ -11,7 +10,7 @@ import {
 import { chunkForWriting } from '../../project/volume.js';
 import { indexOfColour } from '../drawTile.js';
 import { span } from './spans.js';
-import { stampedRuns } from './stampChunk.js';
+import { stampChunk } from './stampChunk.js';
 
 const PUSHED_DOWN = packOffset(0, -STEPS, 0);
 
@@ -26,8 +25,7 @@ function packedChunk(stamps, x, y, z) {
     }
     if (inside.length === 0) return null;
     const key = chunkKeyAt(x * CHUNK_SIZE, y * CHUNK_SIZE, z * CHUNK_SIZE);
-    const packed = measured({ key, table, runs: stampedRuns(inside) });
-    return packed.count > 0 ? chunkFrom(packed) : null;
+    return stampChunk(key, table, inside);
 }
 
 function forEachIn([x0, y0, z0], [x1, y1, z1], volume, visit) {

@@ -1,64 +1,77 @@
+import { boundsOfBits } from '../../project/bounds.js';
+import { createChunk } from '../../project/chunk.js';
 import { CHUNK_CELLS, CHUNK_SIZE } from '../../project/lattice.js';
+import { spanMask } from '../../project/runs.js';
 
 // Packs a chunk straight from stamps `{ x, y, z, slot }`, whose masks cross to cover its cells.
 // Slices and rows that the same stamps cover are alike, so each kind is worked out only once.
+// A row, slice or chunk is a piece: its `runs`, its `count` of blocks, and where they are `used`.
 
-const chunkRuns = new Uint16Array(2 * CHUNK_CELLS);
-const rowSlots = new Uint8Array(CHUNK_SIZE);
+const scratch = new Uint16Array(2 * CHUNK_CELLS);
 
-/** `build(covering stamps)` for each of the 32 places along an axis, called once for each kind. */
+const lowestBit = (bits) => 31 - Math.clz32(bits & -bits);
+
+/** Joins 32 pieces along an axis, 1 or 2, calling `build(covering stamps)` once for each kind. */
 function buildAlong(stamps, axis, build) {
-    const built = new Array(CHUNK_SIZE);
+    const pieces = new Array(CHUNK_SIZE);
+    const used = [0, 0, 0];
     for (let left = -1; left !== 0;) {
         const lowest = left & -left;
         const covering = [];
         let alike = left;
         for (let at = 0; at < stamps.length; at++) {
-            const mask = stamps[at][axis];
+            const mask = axis === 1 ? stamps[at].y : stamps[at].z;
             if (mask & lowest) covering.push(stamps[at]);
             alike &= mask & lowest ? mask : ~mask;
         }
-        const runs = build(covering);
+        const piece = build(covering);
+        used[0] |= piece.used[0];
+        used[1] |= piece.used[1];
+        if (piece.count > 0) used[axis] |= alike;
         left &= ~alike;
-        for (; alike !== 0; alike &= alike - 1) built[31 - Math.clz32(alike & -alike)] = runs;
+        for (; alike !== 0; alike &= alike - 1) pieces[31 - Math.clz32(alike & -alike)] = piece;
     }
-    return built;
-}
-
-function rowRuns(stamps) {
-    rowSlots.fill(0);
-    // Later stamps cover earlier ones.
-    for (let at = stamps.length - 1, left = -1; at >= 0 && left !== 0; at--) {
-        const { x, slot } = stamps[at];
-        if (x === -1 && left === -1) return [CHUNK_SIZE, slot];
-        for (let bits = x & left; bits !== 0; bits &= bits - 1) {
-            rowSlots[31 - Math.clz32(bits & -bits)] = slot;
-        }
-        left &= ~x;
-    }
-    const runs = [];
-    for (let start = 0, end = 1; end <= CHUNK_SIZE; end++) {
-        if (end < CHUNK_SIZE && rowSlots[end] === rowSlots[start]) continue;
-        runs.push(end - start, rowSlots[start]);
-        start = end;
-    }
-    return runs;
-}
-
-function joinRuns(pieces) {
     let length = 0;
-    for (let piece = 0; piece < CHUNK_SIZE; piece++) {
-        const runs = pieces[piece];
+    let count = 0;
+    for (let at = 0; at < CHUNK_SIZE; at++) {
+        const { runs } = pieces[at];
         // A first run that goes on from the last one takes its place.
-        const carried = length > 0 && chunkRuns[length - 1] === runs[1] ? chunkRuns[length - 2] : 0;
+        const carried = length > 0 && scratch[length - 1] === runs[1] ? scratch[length - 2] : 0;
         if (carried > 0) length -= 2;
-        chunkRuns.set(runs, length);
-        chunkRuns[length] += carried;
+        scratch.set(runs, length);
+        scratch[length] += carried;
         length += runs.length;
+        count += pieces[at].count;
     }
-    return new Uint16Array(chunkRuns.subarray(0, length));
+    return { runs: new Uint16Array(scratch.subarray(0, length)), count, used };
 }
 
-const sliceRuns = (stamps) => joinRuns(buildAlong(stamps, 'y', rowRuns));
+function buildRow(stamps) {
+    const row = { runs: [], count: 0, used: [0, 0, 0] };
+    const { runs } = row;
+    for (let start = 0, end; start < CHUNK_SIZE; start = end) {
+        // The last stamp on a cell wins, until it stops or a later one starts.
+        let top = stamps.length - 1;
+        let stops = 0;
+        while (top >= 0 && ((stamps[top].x >> start) & 1) === 0) stops |= stamps[top--].x;
+        const slot = top < 0 ? 0 : stamps[top].slot;
+        stops = (top < 0 ? stops : stops | ~stamps[top].x) & (-1 << start);
+        end = stops === 0 ? CHUNK_SIZE : lowestBit(stops);
+        if (start > 0 && runs[runs.length - 1] === slot) runs[runs.length - 2] += end - start;
+        else runs.push(end - start, slot);
+        if (slot === 0) continue;
+        row.count += end - start;
+        row.used[0] |= spanMask(start, end);
+    }
+    return row;
+}
 
-export const stampedRuns = (stamps) => joinRuns(buildAlong(stamps, 'z', sliceRuns));
+const buildSlice = (stamps) => buildAlong(stamps, 1, buildRow);
+
+/** A packed chunk with its bounds known, or null if the stamps leave it empty. */
+export function stampChunk(key, table, stamps) {
+    const { runs, count, used } = buildAlong(stamps, 2, buildSlice);
+    if (count === 0) return null;
+    const chunk = createChunk(key);
+    return Object.assign(chunk, { table, runs, count, bounds: boundsOfBits(chunk.origin, used) });
+}

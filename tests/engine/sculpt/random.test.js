@@ -1,0 +1,60 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { FACE_CORNERS, packOffset } from '../../../engine/project/lattice.js';
+import { blockForm, BROKEN, FLAT, SOUND } from '../../../engine/sculpt/blockForm.js';
+import { faceShape } from '../../../engine/sculpt/faceShape.js';
+import { cross, dot, subtract } from '../../../engine/vector.js';
+import { seededRandom } from '../../support/random.js';
+import { checkSculptSequence } from '../../support/sculptSequence.js';
+
+test('random edits keep the surface closed and unflipped, and undo and redo exactly', () => {
+    for (let seed = 0; seed < 50; seed++) checkSculptSequence(seed, 25);
+});
+
+/** The rules read straight off the drawn triangles. */
+function formByTheRules(points) {
+    const runsBackwards = points.some((point, at) =>
+        [0, 1, 2].some((axis) => point[axis] > points[at | (1 << axis)][axis]),
+    );
+    const isDented = FACE_CORNERS.some((_, face) => {
+        const shape = faceShape(points.flat(), face);
+        return shape.triangles.some(({ corners, normal }) =>
+            points.some((point) => dot(normal, subtract(point, shape.points[corners[0]])) > 0),
+        );
+    });
+    if (runsBackwards || isDented) return BROKEN;
+    let bothFolds = 0;
+    for (const [a, b, c, d] of FACE_CORNERS.map((ring) => ring.map((at) => points[at]))) {
+        bothFolds += dot(a, cross(b, c)) + dot(a, cross(c, d));
+        bothFolds += dot(a, cross(b, d)) + dot(b, cross(c, d));
+    }
+    return bothFolds > 0 ? SOUND : FLAT;
+}
+
+test('a block is judged sound, flat or broken as its drawn triangles show it', () => {
+    const random = seededRandom(3);
+    const seen = { [SOUND]: 0, [FLAT]: 0, [BROKEN]: 0 };
+    for (let round = 0; round < 8000; round++) {
+        const depths = random.pick([
+            [0, 0, 0, 16],
+            [0, 0, 0, 0, 8, 16],
+            [0, 0, 0, 0, 0, 3, -5, 11],
+        ]);
+        const homes = Array.from({ length: 8 }, (_, at) =>
+            [0, 1, 2].map((axis) => ((at >> axis) & 1) * 16),
+        );
+        const points = homes.map((home) =>
+            home.map((at) => at + (at ? -1 : 1) * random.pick(depths)),
+        );
+        const form = blockForm(
+            points.map((point, at) => packOffset(...subtract(point, homes[at]))),
+        );
+        assert.equal(form, formByTheRules(points), JSON.stringify(points));
+        seen[form]++;
+    }
+    assert.ok(
+        Object.values(seen).every((count) => count > 5),
+        JSON.stringify(seen),
+    );
+});
