@@ -1,10 +1,10 @@
 import { strToU8 } from 'fflate';
 
+import { channelsOf } from '../../project/colour.js';
 import { joinBytes } from '../compress.js';
-import { CLEAR_INDEX, mapPixels } from './gifPalette.js';
+import { CLEAR_INDEX, forEachRun, indexOfPixel } from './gifPalette.js';
 import { createLzw, MINIMUM_CODE_SIZE } from './lzw.js';
 
-const PIXELS_A_STEP = 16384;
 const SUB_BLOCK = 255;
 
 const GLOBAL_TABLE_OF_256 = 0xf7;
@@ -17,7 +17,7 @@ const short = (value) => [value & 255, value >> 8];
 
 function fileHeader(width, height, colours) {
     const table = new Uint8Array(256 * 3);
-    colours.forEach((rgb, at) => table.set([rgb >> 16, (rgb >> 8) & 255, rgb & 255], at * 3));
+    colours.forEach((rgb, at) => table.set(channelsOf(rgb), at * 3));
     const screen = [...short(width), ...short(height), GLOBAL_TABLE_OF_256, CLEAR_INDEX, 0];
     const loopForever = [0x21, 0xff, 11, ...strToU8('NETSCAPE2.0'), 3, 1, ...short(0), 0];
     return joinBytes([strToU8('GIF89a'), screen, table, loopForever]);
@@ -46,16 +46,11 @@ function subBlocks(stream) {
 export function createGifWriter({ width, height, palette, delay, transparent }) {
     const parts = [fileHeader(width, height, palette.colours)];
     const lzw = createLzw(width * height);
-    const indexes = new Uint8Array(PIXELS_A_STEP);
+    const addRun = (pixel, count) => lzw.pushRun(indexOfPixel(palette, pixel), count);
     return {
         /** A job that adds top-down, straight-alpha RGBA bytes as the next frame. */
         *addFrame(rgba) {
-            for (let at = 0; at < rgba.length; at += 4 * PIXELS_A_STEP) {
-                const piece = rgba.subarray(at, at + 4 * PIXELS_A_STEP);
-                mapPixels(palette, piece, indexes);
-                lzw.push(indexes, piece.length / 4);
-                yield at / rgba.length;
-            }
+            yield* forEachRun(rgba, addRun);
             parts.push(frameHeader(width, height, delay, transparent), subBlocks(lzw.finish()));
         },
         finish: () => joinBytes([...parts, TRAILER]),

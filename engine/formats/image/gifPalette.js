@@ -4,7 +4,7 @@ import { quantise } from '../quantise.js';
 // animation, so a colour that holds still cannot flicker.
 
 const BINS = 2 ** 18;
-const PIXELS_A_STEP = 32768;
+const PIXELS_A_STEP = 8192;
 
 /** GIF has no partial transparency. The bar is low so that glass stays in the picture. */
 const LEAST_ALPHA = 48;
@@ -13,32 +13,41 @@ const LEAST_ALPHA = 48;
 export const CLEAR_INDEX = 0;
 
 // A pixel is four RGBA bytes read as one little-endian integer.
-const pixelsOf = (rgba) => new Int32Array(rgba.buffer, rgba.byteOffset, rgba.length / 4);
+const isClear = (pixel) => pixel >>> 24 < LEAST_ALPHA;
 const swapRedAndBlue = (value) => ((value & 255) << 16) | (value & 0xff00) | ((value >> 16) & 255);
 const binOf = (pixel) => ((pixel >> 2) & 63) | ((pixel >> 4) & 0xfc0) | ((pixel >> 6) & 0x3f000);
 
 export const createCensus = () => ({ counts: new Uint32Array(BINS), samples: [] });
 
-function countPixels({ counts, samples }, pixels, from, to) {
-    for (let at = from; at < to;) {
-        const start = at;
-        const pixel = pixels[at++];
-        while (at < to && pixels[at] === pixel) at++;
-        if (pixel >>> 24 < LEAST_ALPHA) continue;
-        const bin = binOf(pixel);
-        if (counts[bin] === 0) samples.push({ bin, rgb: swapRedAndBlue(pixel), weight: 0 });
-        counts[bin] += at - start;
+function visitRuns(pixels, from, to, visit) {
+    let start = from;
+    let pixel = pixels[from];
+    for (let at = from + 1; at < to; at++) {
+        if (pixels[at] === pixel) continue;
+        visit(pixel, at - start);
+        start = at;
+        pixel = pixels[at];
+    }
+    visit(pixel, to - start);
+}
+
+/** A job that calls `visit(pixel, count)` for each run of equal pixels in a picture. */
+export function* forEachRun(rgba, visit) {
+    const pixels = new Int32Array(rgba.buffer, rgba.byteOffset, rgba.length / 4);
+    for (let at = 0; at < pixels.length; at += PIXELS_A_STEP) {
+        visitRuns(pixels, at, Math.min(pixels.length, at + PIXELS_A_STEP), visit);
+        yield at / pixels.length;
     }
 }
 
 /** A job that adds a picture's colours to a census. */
-export function* takeCensus(census, rgba) {
-    const pixels = pixelsOf(rgba);
-    for (let at = 0; at < pixels.length; at += PIXELS_A_STEP) {
-        countPixels(census, pixels, at, Math.min(pixels.length, at + PIXELS_A_STEP));
-        yield at / pixels.length;
-    }
-}
+export const takeCensus = ({ counts, samples }, rgba) =>
+    forEachRun(rgba, (pixel, count) => {
+        if (isClear(pixel)) return;
+        const bin = binOf(pixel);
+        if (counts[bin] === 0) samples.push({ bin, rgb: swapRedAndBlue(pixel), weight: 0 });
+        counts[bin] += count;
+    });
 
 /** A job that gives the palette for a census. A `background` colour is kept exactly. */
 export function* choosePalette({ counts, samples }, background) {
@@ -85,18 +94,7 @@ function nearestIndex({ byGreen, firstByGreen }, pixel) {
     return nearest;
 }
 
-/** Writes the palette index of each pixel of `rgba` to `indexes`. */
-export function mapPixels(palette, rgba, indexes) {
-    const pixels = pixelsOf(rgba);
-    const indexByBin = palette.indexByBin;
-    let last = 0;
-    let index = CLEAR_INDEX;
-    for (let at = 0, end = pixels.length; at < end; at++) {
-        if (pixels[at] !== last) {
-            last = pixels[at];
-            if (last >>> 24 < LEAST_ALPHA) index = CLEAR_INDEX;
-            else index = indexByBin[binOf(last)] ||= nearestIndex(palette, last);
-        }
-        indexes[at] = index;
-    }
+export function indexOfPixel(palette, pixel) {
+    if (isClear(pixel)) return CLEAR_INDEX;
+    return (palette.indexByBin[binOf(pixel)] ||= nearestIndex(palette, pixel));
 }

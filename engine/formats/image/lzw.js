@@ -7,11 +7,13 @@ const END = 257;
 const FIRST_CODE = 258;
 const CODE_LIMIT = 4096;
 
-/** Encodes one image after another: `push` its symbols in any pieces, then `finish`. */
+/** Encodes one image after another: `pushRun` its symbols in order, then `finish`. */
 export function createLzw(mostSymbols) {
     // By `code << 8 | symbol`: the code of that longer string, or 0.
     const longer = new Uint16Array(CODE_LIMIT * 256);
     const keyByCode = new Int32Array(CODE_LIMIT);
+    // By symbol: the codes of that symbol once, twice, three times and so on.
+    const repeats = Array.from({ length: 256 }, (_, symbol) => [symbol]);
     const output = new Uint8Array(Math.ceil(mostSymbols * 1.51) + 8);
     let nextCode = FIRST_CODE;
     let codeSize = MINIMUM_CODE_SIZE + 1;
@@ -30,6 +32,7 @@ export function createLzw(mostSymbols) {
 
     function forgetStrings() {
         for (let code = FIRST_CODE; code < nextCode; code++) longer[keyByCode[code]] = 0;
+        for (const codes of repeats) codes.length = 1;
         nextCode = FIRST_CODE;
         codeSize = MINIMUM_CODE_SIZE + 1;
     }
@@ -42,6 +45,8 @@ export function createLzw(mostSymbols) {
     function endString(key) {
         writeString(key >> 8);
         if (nextCode < CODE_LIMIT) {
+            const codes = repeats[key & 255];
+            if (codes[codes.length - 1] === key >> 8) codes.push(nextCode);
             keyByCode[nextCode] = key;
             longer[key] = nextCode++;
         } else {
@@ -51,17 +56,24 @@ export function createLzw(mostSymbols) {
         return key & 255;
     }
 
-    function push(symbols, count) {
-        const table = longer;
-        let at = 0;
-        if (current < 0) {
-            write(CLEAR);
-            current = symbols[at++];
-        }
+    function pushRun(symbol, count) {
         let code = current;
-        for (; at < count; at++) {
-            const key = (code << 8) | symbols[at];
-            code = table[key] || endString(key);
+        let left = count;
+        if (code < 0) {
+            write(CLEAR);
+            code = symbol;
+            left--;
+        }
+        for (; left > 0; left--) {
+            // Renders are mostly flat colour, so leaping over the known repeats saves most look-ups.
+            if (code === symbol && left > 1) {
+                const known = repeats[symbol].length;
+                const leap = (known < left ? known : left) - 1;
+                code = repeats[symbol][leap];
+                left -= leap;
+            }
+            const key = (code << 8) | symbol;
+            code = longer[key] || endString(key);
         }
         current = code;
     }
@@ -78,5 +90,5 @@ export function createLzw(mostSymbols) {
         return stream;
     }
 
-    return { push, finish };
+    return { pushRun, finish };
 }

@@ -23,10 +23,13 @@ const readers = {
 
     XYZI(file, { int, take }) {
         // Shapes name a model by its place in the file, so a bad one keeps its place.
-        const model = { size: file.size, records: new Uint8Array(0) };
+        const model = { size: file.size, records: new Int32Array(0) };
         file.models.push(model);
         check(model.size !== null);
-        model.records = take(int() * 4);
+        const bytes = take(int() * 4);
+        // A record is x, y, z and a colour index. Read as one integer, it must be aligned.
+        const { buffer, byteOffset } = bytes.byteOffset % 4 === 0 ? bytes : new Uint8Array(bytes);
+        model.records = new Int32Array(buffer, byteOffset, bytes.length / 4);
     },
 
     RGBA(file, { take }) {

@@ -1,5 +1,6 @@
 import { strToU8 } from 'fflate';
 
+import { channelsOf } from '../../project/colour.js';
 import { joinBytes } from '../compress.js';
 import { materialFields } from './colours.js';
 
@@ -64,7 +65,7 @@ export const layerChunk = (layer, layerId) =>
 /** RGBA entry i is colour index i + 1, while a material's id is the colour index itself. */
 export function paletteChunks(entries) {
     const rgba = new Uint8Array(256 * 4).map((_, at) => (at % 4 === 3 ? 255 : 0));
-    entries.forEach(({ rgb }, at) => rgba.set([rgb >> 16, (rgb >> 8) & 255, rgb & 255], at * 4));
+    entries.forEach(({ rgb }, at) => rgba.set(channelsOf(rgb), at * 4));
     const materials = entries.map((entry, at) =>
         chunk('MATL', ints([at + 1]), dictionary(materialFields(entry))),
     );

@@ -2,28 +2,43 @@ import { CHUNK_CELLS, CHUNK_ROWS, CHUNK_SIZE, chunkKeyAt } from '../../project/l
 import { MODEL_SIDE } from './limits.js';
 import { measured } from './packedChunk.js';
 
-const BYTES_A_STEP = 4 * 32768;
+const RECORDS_A_STEP = 32768;
 const OUTSIDE = -(2 ** 28);
 const WORDS_A_ROW = CHUNK_SIZE / 4;
 
-function markUsed(records, from, to, xs, ys, zs) {
-    for (let at = from; at < to; at += 4) {
-        xs[records[at]] = ys[records[at + 1]] = zs[records[at + 2]] = 1;
+/** Widens `ranges` to hold some records. Those that are no blocks widen nothing. */
+function widenRanges(ranges, records, from, to, size) {
+    let [[x0, x1], [y0, y1], [z0, z1]] = ranges;
+    for (let at = from; at < to; at++) {
+        const record = records[at];
+        const x = record & 255;
+        const y = (record >> 8) & 255;
+        const z = (record >> 16) & 255;
+        if (x >= x0 && x <= x1 && y >= y0 && y <= y1 && z >= z0 && z <= z1) continue;
+        if (record >> 24 === 0 || x >= size[0] || y >= size[1] || z >= size[2]) continue;
+        if (x < x0) x0 = x;
+        if (x > x1) x1 = x;
+        if (y < y0) y0 = y;
+        if (y > y1) y1 = y;
+        if (z < z0) z0 = z;
+        if (z > z1) z1 = z;
     }
+    return [
+        [x0, x1],
+        [y0, y1],
+        [z0, z1],
+    ];
 }
 
 /** A job that gives the first and last coordinate in use on each of a model's axes, or null. */
 export function* usedRanges({ records, size }) {
-    const used = size.map(() => new Uint8Array(MODEL_SIDE));
-    for (let at = 0; at < records.length; at += BYTES_A_STEP) {
-        markUsed(records, at, Math.min(records.length, at + BYTES_A_STEP), ...used);
+    let ranges = size.map(() => [MODEL_SIDE, -1]);
+    for (let at = 0; at < records.length; at += RECORDS_A_STEP) {
+        const to = Math.min(records.length, at + RECORDS_A_STEP);
+        ranges = widenRanges(ranges, records, at, to, size);
         yield at / records.length;
     }
-    const ranges = used.map((flags, axis) => {
-        const inside = flags.subarray(0, size[axis]);
-        return [inside.indexOf(1), inside.lastIndexOf(1)];
-    });
-    return ranges.some(([first]) => first < 0) ? null : ranges;
+    return ranges[0][1] < 0 ? null : ranges;
 }
 
 /** For each of the model's axes, what a coordinate adds to a cell's place among the chunks. */
@@ -43,10 +58,11 @@ function placeTables(ranges, { columns, signs }, counts) {
 }
 
 function scatter(records, from, to, cells, usedRows, xs, ys, zs) {
-    for (let at = from; at < to; at += 4) {
-        const place = xs[records[at]] + ys[records[at + 1]] + zs[records[at + 2]];
+    for (let at = from; at < to; at++) {
+        const record = records[at];
+        const place = xs[record & 255] + ys[(record >> 8) & 255] + zs[(record >> 16) & 255];
         if (place < 0) continue;
-        cells[place] = records[at + 3];
+        cells[place] = record >> 24;
         usedRows[place >> 5] = 1;
     }
 }
@@ -125,8 +141,8 @@ export function* modelChunks({ records }, ranges, placement, workspace, paletteI
     const chunkCount = counts[0] * counts[1] * counts[2];
     const tables = placeTables(ranges, placement, counts);
     makeRoom(workspace, chunkCount);
-    for (let at = 0; at < records.length; at += BYTES_A_STEP) {
-        const to = Math.min(records.length, at + BYTES_A_STEP);
+    for (let at = 0; at < records.length; at += RECORDS_A_STEP) {
+        const to = Math.min(records.length, at + RECORDS_A_STEP);
         scatter(records, at, to, workspace.cells, workspace.usedRows, ...tables);
         yield to / records.length / 2;
     }

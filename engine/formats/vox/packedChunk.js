@@ -1,3 +1,4 @@
+import { boundsOfBits } from '../../project/bounds.js';
 import { createChunk } from '../../project/chunk.js';
 import { chunkOrigin } from '../../project/lattice.js';
 
@@ -16,10 +17,7 @@ export function measured({ key, runs, table }) {
         ys |= first >> 10 === last >> 10 ? (1 << (first >> 5)) | (1 << (last >> 5)) : -1;
         zs |= (1 << (first >> 10)) | (1 << (last >> 10));
     }
-    const origin = chunkOrigin(key);
-    const min = [xs, ys, zs].map((bits, axis) => origin[axis] + 31 - Math.clz32(bits & -bits));
-    const max = [xs, ys, zs].map((bits, axis) => origin[axis] + 32 - Math.clz32(bits));
-    return { key, runs, table, count, bounds: { min, max } };
+    return { key, runs, table, count, bounds: boundsOfBits(chunkOrigin(key), [xs, ys, zs]) };
 }
 
 /** Instances share their runs, which an edit replaces and never writes to. */

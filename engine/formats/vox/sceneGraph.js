@@ -19,7 +19,7 @@ const chunksAlong = (side) => Math.ceil(Math.min(side, MODEL_SIDE) / CHUNK_SIZE)
 // A branch is a node with its `children` and the totals of all that it places.
 
 function leaf(model) {
-    const blocks = model.records.length / 4;
+    const blocks = model.records.length;
     if (blocks === 0) return branch(null, []);
     const room = model.size.reduce((product, side) => product * chunksAlong(side), 1);
     return { model, instances: 1, blocks, chunks: Math.min(blocks, room), depth: 1 };

@@ -50,6 +50,10 @@ test('a few colours come back exactly, at sizes either side of every code width'
         const frames = [216, 2, 1].map((count) =>
             picture(width, height, () => colours[random.between(0, count - 1)]),
         );
+        let held = colours[0];
+        const streaks = () =>
+            random.next() < 0.2 ? (held = random.pick(colours.slice(0, 40))) : held;
+        frames.push(picture(width, height, streaks));
         const { decoded } = roundTrip(width, height, frames, 0x336699);
         assert.deepEqual(decoded, frames, `${width}x${height}`);
     }

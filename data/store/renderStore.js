@@ -1,0 +1,45 @@
+import { create } from 'zustand';
+import { persist } from 'zustand/middleware';
+
+import { settingsStorage } from '../storage/settings.js';
+
+export const RENDER_KINDS = ['still', 'turntable'];
+
+/** The whole numbers that each setting may be. `size` is a turntable's side. */
+export const RENDER_RANGES = {
+    width: { min: 16, max: 4096 },
+    height: { min: 16, max: 4096 },
+    size: { min: 16, max: 1024 },
+    frames: { min: 24, max: 120 },
+    colour: { min: 0, max: 0xffffff },
+};
+
+const DEFAULTS = {
+    kind: 'still',
+    width: 1024,
+    height: 1024,
+    size: 512,
+    frames: 48,
+    colour: 0x9cc8f0,
+    transparent: false,
+};
+
+export function isSoundSetting(key, value) {
+    if (key === 'kind') return RENDER_KINDS.includes(value);
+    if (key === 'transparent') return typeof value === 'boolean';
+    const { min, max } = RENDER_RANGES[key];
+    return Number.isInteger(value) && value >= min && value <= max;
+}
+
+const soundSettings = (stored) =>
+    Object.fromEntries(
+        Object.entries(DEFAULTS).map(([key, value]) => [
+            key,
+            isSoundSetting(key, stored?.[key]) ? stored[key] : value,
+        ]),
+    );
+
+/** The settings as last chosen on the Render screen. */
+export const useRenderStore = create(
+    persist(() => DEFAULTS, { name: 'render', storage: settingsStorage, merge: soundSettings }),
+);

@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import ChoiceRow from '../../components/ChoiceRow.js';
+import FormScroll from '../../components/FormScroll.js';
+import Panel from '../../components/Panel.js';
+import { GAP } from '../../constants/index.js';
+import { RENDER_KINDS } from '../../data/store/renderStore.js';
+import { useWindowSize } from '../../hooks/useWindowSize.js';
+import BackgroundFields from './BackgroundFields.js';
+import SizeFields from './SizeFields.js';
+
+/** `form` comes from useTypedSettings. */
+export default function Settings({ form, disabled }) {
+    const { t } = useTranslation();
+    const { isPhone } = useWindowSize();
+    return (
+        <Panel style={styles.panel}>
+            <FormScroll contentStyle={{ gap: isPhone ? GAP.small : GAP.large }}>
+                <ChoiceRow
+                    options={RENDER_KINDS.map((value) => ({
+                        value,
+                        label: t(`render.${value}`),
+                        disabled,
+                    }))}
+                    value={form.settings.kind}
+                    onChange={(kind) => form.choose('kind', kind)}
+                />
+                <SizeFields form={form} disabled={disabled} />
+                <BackgroundFields form={form} disabled={disabled} />
+            </FormScroll>
+        </Panel>
+    );
+}
+
+const styles = StyleSheet.create({
+    panel: { width: 400, maxWidth: '60%', maxHeight: '100%', alignSelf: 'center' },
+});
