@@ -88,3 +88,34 @@ test('a kill while adding, copying, renaming or deleting leaves only whole proje
     }
     assert.deepEqual([...seen], ['', 'Test', 'Test,Copy', 'Renamed,Copy', 'Copy']);
 });
+
+test('slow and failing writes, with edits going on among them, never tear a project', async () => {
+    const random = seededRandom(7);
+    const app = await storeAndOpen(smallProject());
+    const { write } = app.files;
+    const states = [stateOf(app.document)];
+    let writtenStep = 0;
+    app.document.subscribe(({ type }) => type === 'cancel' || states.push(stateOf(app.document)));
+    app.files.fault = (path, { length }) =>
+        random.next() < 0.1 ? random.between(-1, length - 1) : null;
+    app.files.write = async (path, bytes) => {
+        while (random.next() < 0.5) await settle();
+        await write(path, bytes);
+        if (path.includes('step-')) writtenStep++;
+    };
+    for (let round = 0; round < 250; round++) {
+        randomAction(app.document, random);
+        if (random.next() < 0.5) app.handle.flush();
+        const unfinished = app.document.begin('tree');
+        unfinished.edit.setLayerOrder([]);
+        for (let wait = random.between(0, 6); wait > 0; wait--) await settle();
+        const expected = states[writtenStep];
+        const reopening = round % 3 === 0 && restart(app.files.contents, app.id);
+        unfinished.cancel();
+        if (reopening)
+            assert.equal(stateOf((await reopening).document), expected, `round ${round}`);
+    }
+    app.files.fault = null;
+    assert.ok(await app.handle.close());
+    assert.equal(stateOf((await restart(app.files.contents, app.id)).document), states.pop());
+});

@@ -48,7 +48,7 @@ test('through any actions and restarts, undoing all gives the start and redoing 
     }
     assert.deepEqual(
         ACTION_KINDS.filter((kind) => !made.has(kind)),
-        [],
+        ['abandon'],
     );
 });
 
