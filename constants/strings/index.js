@@ -8,6 +8,7 @@ import projects from './projects.js';
 import render from './render.js';
 import samples from './samples.js';
 import sculpt from './sculpt.js';
+import viewport from './viewport.js';
 import vox from './vox.js';
 
 /** English, by area: the key 'common.locked' is `locked` in common.js. */
@@ -22,5 +23,6 @@ export default {
     render,
     samples,
     sculpt,
+    viewport,
     vox,
 };

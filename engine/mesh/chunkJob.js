@@ -3,7 +3,15 @@ import { glassRows } from '../project/glass.js';
 import { CHUNK_SIZE, chunkKeyAt, chunkOrigin } from '../project/lattice.js';
 import { volumeOf } from '../project/project.js';
 import { rowsAfterCuts } from './cuts.js';
+import { activeEffects, EFFECT_REACH } from './effects/shaper.js';
 import { cornerKey } from './neighbourhood.js';
+
+/** Copies of the effects that shape an object. */
+export const effectsOn = ({ layers, objects }, objectId) =>
+    activeEffects(layers.get(objects.get(objectId).layerId).effects).map(({ type, params }) => ({
+        type,
+        params: { ...params },
+    }));
 
 function collectCorners(chunk, dx, dy, dz, reach, corners) {
     const last = CHUNK_SIZE + reach;
@@ -18,15 +26,14 @@ function collectCorners(chunk, dx, dy, dz, reach, corners) {
 
 /**
  * Copies all that meshing one chunk needs into plain data, which any thread can take; null if the
- * chunk has no blocks. `effects` defaults to the layer's. With `plain`, every block is a solid
- * cube, as a cutter's are.
+ * chunk has no blocks. With `plain`, every block is a solid cube, as a cutter's are.
  */
-export function chunkJob(project, objectId, chunkKey, { effects, plain = false } = {}) {
+export function chunkJob(project, objectId, chunkKey, { withEffects = true, plain = false } = {}) {
     const { chunks } = volumeOf(project, objectId);
     const chunk = chunks.get(chunkKey);
     if (chunk === undefined || chunk.count === 0) return null;
-    const active = [];
-    const reach = 0;
+    const active = plain || !withEffects ? [] : effectsOn(project, objectId);
+    const reach = active.length > 0 ? EFFECT_REACH : 0;
     const origin = chunkOrigin(chunkKey);
     const rows = new Array(27).fill(null);
     const glass = new Array(27).fill(null);

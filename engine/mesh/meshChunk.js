@@ -1,11 +1,12 @@
 'worklet';
 
 import { CHUNK_ROWS } from '../project/lattice.js';
+import { createEffectShaper } from './effects/shaper.js';
 import { exposeFaces } from './exposedFaces.js';
 import { mergeFaces, takeSingleFaces } from './mergeFaces.js';
 import { packMesh } from './meshFormat.js';
 import { FACING_PLACES, MIDDLE, pushedFaceRows, regionOf, shellRows } from './neighbourhood.js';
-import { pushedTriangles } from './shapeFaces.js';
+import { effectTriangles, pushedTriangles } from './shapeFaces.js';
 
 /**
  * Every exposed face of a job as lists of quads, in the order of a mesh's parts: for the solid
@@ -35,6 +36,8 @@ export function meshChunk(job, faces) {
     const lists = faces ?? findFaces(job);
     if (lists[1].length + lists[3].length === 0) return packMesh(lists);
     const region = regionOf(job);
-    const shape = (singles) => pushedTriangles(singles, region);
+    const shapeFace = job.effects.length > 0 ? createEffectShaper(region, job.effects) : null;
+    const shape = (singles) =>
+        shapeFace === null ? pushedTriangles(singles, region) : effectTriangles(singles, shapeFace);
     return packMesh([lists[0], shape(lists[1]), lists[2], shape(lists[3])]);
 }

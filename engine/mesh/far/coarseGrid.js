@@ -1,0 +1,110 @@
+'worklet';
+
+import { spanMask } from '../../project/runs.js';
+import { HEIGHT_AXES, WIDTH_AXES } from '../meshFormat.js';
+
+// A grid is `{ level, rows, bounds, open }`: a chunk in cells of 2^level blocks, where a cell is
+// full if any of its blocks is. Cut back to the blocks' `bounds`, it still encloses them, so a
+// chunk at any level covers all that its neighbours' faces leave to it.
+//
+// For each face, `open` has rows of the border cells that the next chunk's solid blocks do not
+// wholly cover, by height with a bit along the width; or null where all are open.
+
+function halveBits(bits) {
+    let half = (bits | (bits >>> 1)) & 0x55555555;
+    half = (half | (half >>> 1)) & 0x33333333;
+    half = (half | (half >>> 2)) & 0x0f0f0f0f;
+    half = (half | (half >>> 4)) & 0x00ff00ff;
+    return (half | (half >>> 8)) & 0xffff;
+}
+
+/** The box round a chunk's blocks, from the bits used along each axis. */
+export const boundsOfBits = (used) => ({
+    min: used.map((bits) => 31 - Math.clz32(bits & -bits)),
+    max: used.map((bits) => 32 - Math.clz32(bits)),
+});
+
+function boundsOfRows(rows) {
+    let [xs, ys, zs] = [0, 0, 0];
+    for (let row = 0; row < 1024; row++) {
+        if (rows[row] === 0) continue;
+        xs |= rows[row];
+        ys |= 1 << (row & 31);
+        zs |= 1 << (row >> 5);
+    }
+    return boundsOfBits([xs, ys, zs]);
+}
+
+function openBorder({ min, max }, beyond, face) {
+    const axis = face >> 1;
+    if (beyond === null || (face & 1 ? min[axis] > 0 : max[axis] < 32)) return null;
+    const depth = face & 1 ? 31 : 0;
+    const inside = spanMask(min[WIDTH_AXES[axis]], max[WIDTH_AXES[axis]]);
+    const open = new Int32Array(32);
+    for (let height = min[HEIGHT_AXES[axis]]; height < max[HEIGHT_AXES[axis]]; height++) {
+        let covered = 0;
+        if (axis === 1) covered = beyond[depth | (height << 5)];
+        else if (axis === 2) covered = beyond[height | (depth << 5)];
+        else
+            for (let y = 0; y < 32; y++)
+                covered |= ((beyond[y | (height << 5)] >>> depth) & 1) << y;
+        open[height] = inside & ~covered;
+    }
+    return open;
+}
+
+/** Level 0, from a chunk's rows and the solid rows of the chunk beyond each face. */
+export function blockGrid(rows, beyondFaces) {
+    const bounds = boundsOfRows(rows);
+    const open = beyondFaces.map((beyond, face) => openBorder(bounds, beyond, face));
+    return { level: 0, rows, bounds, open };
+}
+
+export function halveGrid(grid) {
+    const side = 16 >> grid.level;
+    const fine = grid.rows;
+    const rows = new Int32Array(side * side);
+    for (let z = 0; z < side; z++) {
+        for (let y = 0; y < side; y++) {
+            const at = 2 * y + 4 * side * z;
+            const bits = fine[at] | fine[at + 1] | fine[at + 2 * side] | fine[at + 2 * side + 1];
+            if (bits !== 0) rows[y + side * z] = halveBits(bits);
+        }
+    }
+    const open = grid.open.map((border) => {
+        if (border === null) return null;
+        const half = new Int32Array(side);
+        for (let at = 0; at < side; at++) half[at] = halveBits(border[2 * at] | border[2 * at + 1]);
+        return half;
+    });
+    return { level: grid.level + 1, rows, bounds: grid.bounds, open };
+}
+
+/** Row masks of a grid's cells that show a face, written to `masks`. */
+export function exposeCells(masks, grid, face) {
+    const { rows } = grid;
+    const shift = 5 - grid.level;
+    const last = (1 << shift) - 1;
+    const open = grid.open[face];
+    const edge = face & 1 ? 0 : last;
+    const step = (face < 4 ? 1 : last + 1) * (face & 1 ? -1 : 1);
+    for (let row = 0; row < rows.length; row++) {
+        const cells = rows[row];
+        let front = 0;
+        if (cells === 0) {
+            masks[row] = 0;
+            continue;
+        }
+        const y = row & last;
+        const z = row >> shift;
+        if (face < 2) {
+            front = face === 0 ? cells >>> 1 : cells << 1;
+            if (open !== null && ((open[z] >> y) & 1) === 0) front |= 1 << edge;
+        } else if ((face < 4 ? y : z) !== edge) {
+            front = rows[row + step];
+        } else if (open !== null) {
+            front = ~open[face < 4 ? z : y];
+        }
+        masks[row] = cells & ~front;
+    }
+}

@@ -1,0 +1,128 @@
+'worklet';
+
+import { FACE_NORMALS, TILE_TEXELS } from '../../project/lattice.js';
+import { HEIGHT_AXES, packMesh, WIDTH_AXES } from '../meshFormat.js';
+import { FACING_PLACES, MIDDLE, regionOf, shellRows } from '../neighbourhood.js';
+import { blockGrid, exposeCells, halveGrid } from './coarseGrid.js';
+import { mergeCoarseFaces, packTint } from './coarseQuads.js';
+
+// A coarse face takes the mean colour of the finer surface that it stands for. That surface is
+// given as patches, a list for each face, of triples: a quad's first word, a tint and a weight.
+
+const SUM_WORDS = 5;
+
+function blockPatches(job, faces, { tints, paint }) {
+    const tintByColour = new Map();
+    job.table.forEach((colour, slot) => tintByColour.set(colour, tints[slot]));
+    const patches = [[], [], [], [], [], []];
+    for (const quads of faces) {
+        for (let at = 0; at < quads.length; at += 2) {
+            patches[quads[at] >> 25].push(quads[at], tintByColour.get(quads[at + 1]), 1);
+        }
+    }
+    if (paint.length === 0) return patches;
+    const { kindAt } = regionOf(job);
+    for (let at = 0; at < paint.length; at += 3) {
+        const index = paint[at] >> 3;
+        const face = paint[at] & 7;
+        const normal = FACE_NORMALS[face];
+        const x = index & 31;
+        const y = (index >> 5) & 31;
+        const z = index >> 10;
+        const kind = kindAt(x, y, z);
+        if (kind === 0 || kind === kindAt(x + normal[0], y + normal[1], z + normal[2])) continue;
+        // Paint takes the place of as much of the block's own colour.
+        const share = paint[at + 2] / TILE_TEXELS;
+        patches[face].push(index, paint[at + 1], share, index, tints[job.slots[index]], -share);
+    }
+    return patches;
+}
+
+function addPatches(sums, level, masks, patches, face) {
+    const shift = 5 - level;
+    const last = (1 << shift) - 1;
+    const size = 1 << level;
+    const axis = face >> 1;
+    const widthAxis = WIDTH_AXES[axis];
+    const heightAxis = HEIGHT_AXES[axis];
+    const outward = (face & 1 ? -1 : 1) << (shift * axis);
+    for (let at = 0; at < patches.length; at += 3) {
+        const word = patches[at];
+        const tint = patches[at + 1];
+        const depth = ((word >> (5 * axis)) & 31) >> level;
+        const left = (word >> (5 * widthAxis)) & 31;
+        const right = left + ((word >> 15) & 31) + 1;
+        const bottom = (word >> (5 * heightAxis)) & 31;
+        const top = bottom + ((word >> 20) & 31) + 1;
+        for (let b = bottom, nextB; b < top; b = nextB) {
+            nextB = (b | (size - 1)) + 1;
+            const rowWeight = ((nextB < top ? nextB : top) - b) * patches[at + 2];
+            const line = (depth << (shift * axis)) | ((b >> level) << (shift * heightAxis));
+            for (let a = left, nextA; a < right; a = nextA) {
+                nextA = (a | (size - 1)) + 1;
+                let cell = line | ((a >> level) << (shift * widthAxis));
+                if (((masks[cell >> shift] >> (cell & last)) & 1) === 0) {
+                    // The back of a recess shows on the cell in front of it.
+                    if (depth === (face & 1 ? 0 : last)) continue;
+                    cell += outward;
+                    if (((masks[cell >> shift] >> (cell & last)) & 1) === 0) continue;
+                }
+                const weight = ((nextA < right ? nextA : right) - a) * rowWeight;
+                const sum = cell * SUM_WORDS;
+                sums[sum] += ((tint >> 16) & 255) * weight;
+                sums[sum + 1] += ((tint >> 8) & 255) * weight;
+                sums[sum + 2] += (tint & 255) * weight;
+                sums[sum + 3] += (tint >>> 24) * weight;
+                sums[sum + 4] += weight;
+            }
+        }
+    }
+}
+
+/** Turns sums into tints and clears them. A face with no surface behind it copies the last. */
+function takeMeans(sums, grid, masks, tints, firstTint) {
+    let tint = firstTint;
+    for (let row = 0; row < grid.rows.length; row++) {
+        for (let bits = masks[row]; bits !== 0; bits &= bits - 1) {
+            const cell = (row << (5 - grid.level)) | (31 - Math.clz32(bits & -bits));
+            const at = cell * SUM_WORDS;
+            if (sums[at + 4] > 0) {
+                tint = packTint(sums[at], sums[at + 1], sums[at + 2], sums[at + 3], sums[at + 4]);
+                sums[at] = sums[at + 1] = sums[at + 2] = sums[at + 3] = sums[at + 4] = 0;
+            }
+            tints[cell] = tint;
+        }
+    }
+}
+
+/**
+ * The meshes of levels 1 to 3 for a job and its `findFaces`. `colours` is `{ tints, paint }`; see
+ * tint.js. Far off, glass is opaque, and pushes and effects are left out.
+ */
+export function farLevels(job, faces, colours) {
+    if (faces.every((quads) => quads.length === 0)) return [];
+    const beyond = FACING_PLACES.map((place) => shellRows(job, place, false));
+    const masks = new Int32Array(16 * 16);
+    const tints = new Int32Array(16 ** 3);
+    const sums = new Float32Array(16 ** 3 * SUM_WORDS);
+    const patches = blockPatches(job, faces, colours);
+    const meshes = [];
+    let grid = blockGrid(job.rows[MIDDLE], beyond);
+    while (grid.level < 3) {
+        grid = halveGrid(grid);
+        const quads = [];
+        for (let face = 0; face < 6; face++) {
+            const start = quads.length;
+            exposeCells(masks, grid, face);
+            addPatches(sums, grid.level, masks, patches[face], face);
+            takeMeans(sums, grid, masks, tints, patches[face][1] ?? colours.tints[1]);
+            mergeCoarseFaces(grid, masks, tints, face, quads);
+            patches[face] = [];
+            for (let at = start; at < quads.length; at += 2) {
+                patches[face].push(quads[at], quads[at + 1], 1);
+            }
+        }
+        meshes.push(packMesh([quads, [], [], []]));
+    }
+    return meshes;
+}

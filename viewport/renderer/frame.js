@@ -1,0 +1,112 @@
+'worklet';
+
+import { chooseCaptureLevels, chooseLevels, missingDetail, piecesInView } from './detail.js';
+import { drawGrid, drawOverlays } from './drawGuides.js';
+import { drawCutters, drawGlass, drawOpaque, drawVertices } from './drawSurfaces.js';
+import { uploadPageList } from './pageList.js';
+import { uploadRecords } from './pieces.js';
+import { chooseProgram } from './programs.js';
+import { gpuBytes } from './renderer.js';
+import { backgroundUniform, bindTarget, readFromTarget } from './target.js';
+import { showNearestVariant } from './variants.js';
+import { createView } from './view.js';
+
+// Finer screens than this are drawn at this density and stretched.
+const MOST_DENSITY = 2;
+const CAPTURE_DENSITY = 2;
+const MOST_MISSING = { frame: 16, capture: 1024 };
+
+function drawLoupe(renderer, { width, height, density }, { focus, centre, radius, zoom }) {
+    const { gl } = renderer;
+    const reach = radius / zoom;
+    const [x, y, side] = [centre.x - radius, height - centre.y - radius, 2 * radius].map((points) =>
+        Math.round(points * density),
+    );
+    gl.viewport(x, y, side, side);
+    gl.enable(gl.BLEND);
+    chooseProgram(renderer, 'loupe', {
+        uBackground: backgroundUniform(renderer.display.background),
+        uFocus: [focus.x / width, 1 - focus.y / height, reach / width, reach / height],
+        uRadius: radius,
+    });
+    drawVertices(renderer, gl.TRIANGLES, 3);
+}
+
+/**
+ * Draws one frame on a screen of `size`, `{ width, height, density }` in points, and gives the
+ * report that the scene steers by.
+ */
+export function drawFrame(renderer, size, { camera, variant, loupe }) {
+    const { gl, display } = renderer;
+    const density = Math.min(size.density, MOST_DENSITY);
+    const view = createView(camera, size, { x: 0, y: 0, ...size }, density);
+    const [width, height] = [size.width, size.height].map((side) => Math.ceil(side * density));
+    renderer.draws = renderer.triangles = 0;
+    uploadRecords(renderer);
+    showNearestVariant(renderer, variant);
+    const seen = piecesInView(renderer, view, true);
+    chooseLevels(renderer, seen);
+    const lists = uploadPageList(renderer, seen);
+
+    bindTarget(renderer, 'screen', width, height);
+    drawOpaque(renderer, view, lists, display);
+    if (display.grid) drawGrid(renderer, view);
+    drawGlass(renderer, view, lists, display);
+    drawCutters(renderer, view, lists);
+    drawOverlays(renderer, view);
+
+    // A blit would be refused by iOS's multisampled screen.
+    gl.bindFramebuffer(gl.FRAMEBUFFER, null);
+    gl.viewport(
+        0,
+        0,
+        Math.round(size.width * size.density),
+        Math.round(size.height * size.density),
+    );
+    readFromTarget(renderer, 'screen');
+    chooseProgram(renderer, 'present', {
+        uBackground: backgroundUniform(display.background),
+        uTexel: [1 / width, 1 / height],
+    });
+    drawVertices(renderer, gl.TRIANGLES, 3);
+    if (loupe) drawLoupe(renderer, size, loupe);
+    gl.endFrameEXP();
+
+    return {
+        type: 'frame',
+        eye: view.eye,
+        variant,
+        missing: missingDetail(seen, MOST_MISSING.frame),
+        draws: renderer.draws,
+        triangles: renderer.triangles,
+        bytes: gpuBytes(renderer),
+    };
+}
+
+/**
+ * Draws the `part` of a picture and reads it back. Unless `asItIs`, a part that lacks evicted
+ * meshes is not drawn, and the report names them in place of giving pixels.
+ */
+export function captureTile(renderer, { camera, size, part, background, isDraft, asItIs }) {
+    const { gl } = renderer;
+    const view = createView(camera, size, part, CAPTURE_DENSITY);
+    uploadRecords(renderer);
+    const seen = piecesInView(renderer, view, false);
+    chooseCaptureLevels(seen, isDraft);
+    const missing = asItIs ? [] : missingDetail(seen, MOST_MISSING.capture);
+    if (missing.length > 0) return { type: 'tile', missing, pixels: null };
+    const lists = uploadPageList(renderer, seen);
+    const plain = { blockLines: false, texelGrid: false };
+
+    bindTarget(renderer, 'samples', part.width * CAPTURE_DENSITY, part.height * CAPTURE_DENSITY);
+    drawOpaque(renderer, view, lists, plain);
+    drawGlass(renderer, view, lists, plain);
+
+    bindTarget(renderer, 'tile', part.width, part.height);
+    readFromTarget(renderer, 'samples');
+    chooseProgram(renderer, 'capture', { uBackground: backgroundUniform(background) });
+    drawVertices(renderer, gl.TRIANGLES, 3);
+    const pixels = new Uint8Array(4 * part.width * part.height);
+    gl.readPixels(0, 0, part.width, part.height, gl.RGBA, gl.UNSIGNED_BYTE, pixels);
+    return { type: 'tile', missing, pixels };
+}

@@ -1,0 +1,160 @@
+import { clamp } from '../../engine/vector.js';
+import { createBacklog } from './backlog.js';
+
+// Decides what the mesh worker does next: edits, then the push preview, then sketches of all that
+// has no mesh yet, then the backlog, nearest first, and last the far levels of new paint.
+
+/** An edit of up to this many chunks is shown in one frame; a larger one fills in. */
+const MOST_AT_ONCE = 128;
+const MOST_RENEWED_AT_ONCE = 8;
+// Background batches are sized to take about this long, as an edit has to wait for one.
+const BATCH_MS = 40;
+const PREPARE_MS = 10;
+const MOST_IN_BATCH = 512;
+
+export function createBuilder({ stock, outbox, residency, tasks, variants }, options) {
+    const { mesh, log, onChange } = options;
+    const edits = new Set();
+    const sketches = new Set();
+    const repaints = new Set();
+    const backlog = createBacklog(stock);
+    const batchSizes = { sketch: 64, background: 1, repaint: 1 };
+    const counts = { rebuilds: 0, repaints: 0 };
+    let backlogDone = 0;
+    let running = null;
+    let isStopped = false;
+
+    async function run(orders) {
+        const sent = orders.filter(({ task }) => task !== null);
+        const results = sent.length > 0 ? await mesh(sent.map(({ task }) => task)) : [];
+        sent.forEach((order, at) => (order.result = results[at]));
+        return isStopped ? [] : orders;
+    }
+
+    function record(kind, { length }) {
+        counts[kind === 'repaint' ? 'repaints' : 'rebuilds'] += length;
+        log(kind === 'repaint' ? 'far levels repainted' : 'mesh rebuild', kind, length);
+    }
+
+    function defer(pieces) {
+        for (const piece of pieces) {
+            edits.delete(piece);
+            backlog.add(piece);
+            if (piece.bounds === null) sketches.add(piece);
+        }
+    }
+
+    async function runEdits() {
+        const pieces = [...edits];
+        edits.clear();
+        for (const piece of pieces) forget(piece);
+        record('edit', pieces);
+        (await run(pieces.map(tasks.edit))).forEach(tasks.accept);
+    }
+
+    async function runPreview() {
+        const variant = variants.rehearseNext();
+        record('preview', variant.orders);
+        variants.show(variant, await run(variant.orders));
+    }
+
+    async function runBatch(kind, take, remaining) {
+        const start = Date.now();
+        const orders = [];
+        do orders.push(tasks[kind](take()));
+        while (
+            remaining() > 0 &&
+            orders.length < batchSizes[kind] &&
+            Date.now() < start + PREPARE_MS
+        );
+        record(kind, orders);
+        const done = await run(orders);
+        outbox.lazily(() => done.forEach(tasks.accept));
+        const fitting = (orders.length * BATCH_MS) / Math.max(1, Date.now() - start);
+        batchSizes[kind] = clamp(
+            Math.floor(fitting),
+            1,
+            Math.min(MOST_IN_BATCH, 2 * orders.length),
+        );
+        if (kind === 'background') backlogDone += orders.length;
+        if (remaining() === 0) outbox.flush();
+    }
+
+    function runFrom(kind, set) {
+        const pieces = set.values();
+        const take = () => {
+            const { value } = pieces.next();
+            set.delete(value);
+            return value;
+        };
+        return runBatch(kind, take, () => set.size);
+    }
+
+    function nextStep() {
+        if (edits.size > MOST_AT_ONCE) defer([...edits]);
+        if (edits.size > 0) return ['edit', runEdits];
+        variants.dropEnded();
+        if (variants.hasWork()) return ['preview', runPreview];
+        if (sketches.size > 0) return ['sketch', () => runFrom('sketch', sketches)];
+        if (backlog.size() > 0)
+            return ['background', () => runBatch('background', backlog.take, backlog.size)];
+        return repaints.size > 0 ? ['repaint', () => runFrom('repaint', repaints)] : null;
+    }
+
+    async function work() {
+        try {
+            for (let step = nextStep(); step !== null && !isStopped; step = nextStep()) {
+                running = step[0];
+                await step[1]();
+                await residency.trim();
+                onChange();
+            }
+        } finally {
+            running = null;
+            backlogDone = 0;
+            onChange();
+        }
+    }
+
+    function wake() {
+        if (running !== null) return;
+        running = 'edit';
+        Promise.resolve().then(work);
+    }
+
+    function forget(piece) {
+        for (const queue of [edits, sketches, repaints, backlog]) queue.delete(piece);
+    }
+
+    function edited(pieces) {
+        for (const piece of pieces) edits.add(piece);
+        if (pieces.length > 0) wake();
+    }
+
+    return {
+        counts,
+        wake,
+        edited,
+        /** For all the pieces of a model that is new, or has to be meshed another way. */
+        renew(pieces) {
+            pieces.forEach(tasks.forgetEffects);
+            if (pieces.length > MOST_RENEWED_AT_ONCE) defer(pieces);
+            else edited(pieces);
+            wake();
+        },
+        repainted(piece) {
+            if (!backlog.has(piece)) repaints.add(piece);
+            wake();
+        },
+        drop(piece) {
+            forget(piece);
+            tasks.drop(piece);
+        },
+        isIdle: () => running === null,
+        /** Whether everything has some mesh, if only a sketch, and every edit is shown. */
+        hasWholeView: () =>
+            edits.size + sketches.size === 0 && !['edit', 'sketch'].includes(running),
+        progress: () => (backlog.size() === 0 ? 1 : backlogDone / (backlogDone + backlog.size())),
+        stop: () => (isStopped = true),
+    };
+}

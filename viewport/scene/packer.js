@@ -1,0 +1,29 @@
+import { packChunk } from '../../engine/project/chunk.js';
+
+// Whatever opens chunks (meshing, picking, export), the oldest are packed again past this many.
+const MOST_OPEN = 768;
+const SLICE_MS = 8;
+const SWEEP_MS = 250;
+
+export function startPacker(document) {
+    // In the order that they were first seen open.
+    let open = new Set();
+
+    function sweep() {
+        if (document.openEdit() !== null) return;
+        const now = new Set();
+        document.project.volumes.forEach(({ chunks }) =>
+            chunks.forEach((chunk) => chunk.rows !== null && now.add(chunk)),
+        );
+        open = new Set([...[...open].filter((chunk) => now.has(chunk)), ...now]);
+        const deadline = Date.now() + SLICE_MS;
+        for (const chunk of open) {
+            if (open.size <= MOST_OPEN || Date.now() > deadline) break;
+            packChunk(chunk);
+            open.delete(chunk);
+        }
+    }
+
+    const timer = setInterval(sweep, SWEEP_MS);
+    return { stop: () => clearInterval(timer) };
+}

@@ -1,0 +1,77 @@
+import { PRELUDE } from './common.js';
+
+// The scene is drawn, premultiplied, on nothing. These put it on the screen or in a capture.
+
+export const SCREEN_VERTEX = `${PRELUDE}
+out vec2 vPlace;
+
+void main() {
+    vPlace = vec2(gl_VertexID & 1, gl_VertexID >> 1) * 2.0;
+    gl_Position = vec4(vPlace * 2.0 - 1.0, 0.0, 1.0);
+}
+`;
+
+const HEAD = `${PRELUDE}
+uniform sampler2D uFrame;
+// A plain background, or alpha 0 for none.
+uniform vec4 uBackground;
+in vec2 vPlace;
+out vec4 colour;
+`;
+
+const BACKDROP = `
+vec4 overBackdrop(vec4 scene, vec2 place) {
+    vec2 fromGlow = (place - vec2(0.5, 0.6)) * vec2(1.15, 1.3);
+    vec3 dusk = mix(vec3(0.216, 0.255, 0.337), vec3(0.106, 0.125, 0.18), dot(fromGlow, fromGlow));
+    // Half a step of noise hides the gradient's bands.
+    dusk += (fract(dot(gl_FragCoord.xy, vec2(0.7549, 0.5698))) - 0.5) / 255.0;
+    return vec4(scene.rgb + mix(dusk, uBackground.rgb, uBackground.a) * (1.0 - scene.a), 1.0);
+}
+`;
+
+/** Smooths edges by blending along them, found from the four corners of the pixel. */
+export const PRESENT_FRAGMENT = `${HEAD}${BACKDROP}
+uniform vec2 uTexel;
+
+float weightAt(float x, float y) {
+    vec4 scene = textureLod(uFrame, vPlace + vec2(x, y) * uTexel, 0.0);
+    return dot(scene, vec4(0.35, 0.5, 0.15, -0.2));
+}
+
+void main() {
+    float rising = weightAt(0.5, 0.5) - weightAt(-0.5, -0.5);
+    float falling = weightAt(0.5, -0.5) - weightAt(-0.5, 0.5);
+    vec2 edge = vec2(falling - rising, rising + falling);
+    vec2 size = abs(edge);
+    vec2 reach = clamp(edge / (min(size.x, size.y) + 0.012), -2.0, 2.0) * 0.4 * uTexel;
+    reach *= smoothstep(0.02, 0.06, max(size.x, size.y));
+    vec4 scene = textureLod(uFrame, vPlace + reach, 0.0) + textureLod(uFrame, vPlace - reach, 0.0);
+    colour = overBackdrop(0.5 * scene, vPlace);
+}
+`;
+
+export const LOUPE_FRAGMENT = `${HEAD}${BACKDROP}
+// The magnified place in the frame, and how far the loupe's radius reaches from it.
+uniform vec4 uFocus;
+// In points.
+uniform float uRadius;
+
+void main() {
+    vec2 arm = vPlace * 2.0 - 1.0;
+    vec2 place = uFocus.xy + arm * uFocus.zw;
+    float away = length(arm) * uRadius;
+    vec4 shown = overBackdrop(textureLod(uFrame, place, 0.0), place);
+    shown.rgb = mix(shown.rgb, vec3(1.0), smoothstep(uRadius - 5.5, uRadius - 4.5, away));
+    shown.rgb *= 1.0 - smoothstep(uRadius - 2.5, uRadius - 1.5, away);
+    colour = shown * (1.0 - smoothstep(uRadius - 1.0, uRadius, away));
+}
+`;
+
+/** Averages four samples into each pixel, turns the rows top-down and makes alpha straight. */
+export const CAPTURE_FRAGMENT = `${HEAD}
+void main() {
+    vec4 scene = textureLod(uFrame, vec2(vPlace.x, 1.0 - vPlace.y), 0.0);
+    scene += vec4(uBackground.rgb, 1.0) * uBackground.a * (1.0 - scene.a);
+    colour = vec4(scene.rgb / max(scene.a, 0.001), scene.a);
+}
+`;

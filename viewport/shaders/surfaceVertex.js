@@ -1,0 +1,161 @@
+import {
+    FAR_QUAD,
+    PAGE_SIZE,
+    POSITION_BIAS,
+    POSITION_STEPS,
+    UV_STEPS,
+} from '../../engine/mesh/meshFormat.js';
+import { FACE_NORMALS, FACE_U, FACE_V, STEPS } from '../../engine/project/lattice.js';
+import { PRELUDE, PROJECTION } from './common.js';
+
+// There are no vertex buffers. A vertex finds its page in the frame's page list, and through that
+// its words in the mesh memory and its chunk's record, so one draw covers any number of chunks.
+
+const vectors = (list) => `vec3[6](${list.map((vector) => `vec3(${vector.join()})`).join()})`;
+
+export const SURFACE_VARYINGS = (way) => `
+// Blocks along the face's u and v, from the corner of the quad.
+${way} vec2 vPlace;
+${way} vec3 vOffset;
+// Where streaks of light lie on metal and glass.
+${way} float vStreak;
+// The normal, and the light that falls on it.
+flat ${way} vec4 vFacing;
+// The block's tint and shares, and the first texel and index mask of the chunk's paint table.
+flat ${way} ivec4 vLook;
+// The tile key at the quad's corner, its steps along u and v, and the quad's size less one.
+flat ${way} ivec4 vTiles;
+`;
+
+const SHARED = `${PRELUDE}${PROJECTION}${SURFACE_VARYINGS('out')}
+uniform isampler2D uPages;
+uniform isampler2D uMemory;
+uniform isampler2D uRecords;
+uniform isampler2D uPalette;
+uniform int uFirstPage;
+uniform ivec3 uEyeCell;
+uniform vec3 uEyeRest;
+uniform vec3 uKeyLight;
+// Pixels by which faces overlap their neighbours, which closes the cracks of T-junctions.
+uniform float uOverlap;
+uniform float uLift;
+
+const vec3 DIRECTIONS[6] = ${vectors(FACE_NORMALS)};
+
+struct Chunk { mat3 turn; float scale; vec3 cell; vec3 rest; ivec2 paint; };
+
+// The first texel of this item's page, and its chunk's slot.
+ivec2 pageOf(int item) {
+    int page = uFirstPage + item / ${PAGE_SIZE};
+    ivec4 pair = fetch(uPages, page >> 1);
+    return (page & 1) == 0 ? pair.xy : pair.zw;
+}
+
+Chunk chunkAt(int slot) {
+    ivec4 whole = fetch(uRecords, 3 * slot);
+    vec4 rest = intBitsToFloat(fetch(uRecords, 3 * slot + 1));
+    ivec4 more = fetch(uRecords, 3 * slot + 2);
+    vec3 x = DIRECTIONS[more.x];
+    vec3 y = DIRECTIONS[more.y];
+    vec3 cell = vec3(whole.xyz - uEyeCell);
+    return Chunk(mat3(x, y, cross(x, y)), rest.w, cell, rest.xyz - uEyeRest, more.zw);
+}
+
+vec3 offsetOf(Chunk chunk, vec3 local) {
+    return (chunk.cell + chunk.turn * local * chunk.scale) + chunk.rest;
+}
+
+// The overlap in blocks, which grows as a face turns edge on.
+float overlapAt(Chunk chunk, vec3 local, vec3 normal) {
+    vec3 offset = offsetOf(chunk, local);
+    float range = length(offset);
+    float facing = abs(dot(offset, chunk.turn * normal)) / range;
+    return uOverlap * uPixel * range / (max(facing, 0.2) * chunk.scale);
+}
+
+// Light grows evenly with the angle of tilt, so every slope differs from both wall and top.
+float lightOn(vec3 normal) {
+    float tilt = asin(clamp(normal.y, -1.0, 1.0)) / 1.5708;
+    return 0.64 + 0.15 * dot(normal, uKeyLight) + tilt * (tilt > 0.0 ? 0.3 : 0.08);
+}
+
+void emit(Chunk chunk, vec3 local, vec3 normal, ivec2 look) {
+    vec3 facing = chunk.turn * normal;
+    vOffset = offsetOf(chunk, local);
+    vStreak = (local.x + local.y + local.z) * 0.75;
+    vFacing = vec4(facing, lightOn(facing));
+    vLook = ivec4(look, chunk.paint);
+    gl_Position = project(vOffset * mix(1.0, LIFT, uLift));
+}
+
+const vec4 NOWHERE = vec4(2.0, 2.0, 2.0, 1.0);
+`;
+
+export const QUAD_VERTEX = `${SHARED}
+const vec3 US[6] = ${vectors(FACE_U)};
+const vec3 VS[6] = ${vectors(FACE_V)};
+const vec3 KEY_STEPS = vec3(8, 256, 8192);
+
+void main() {
+    int quad = gl_VertexID >> 2;
+    ivec2 page = pageOf(quad);
+    ivec4 pair = fetch(uMemory, page.x + (quad % ${PAGE_SIZE}) / 2);
+    ivec2 words = (quad & 1) == 0 ? pair.xy : pair.zw;
+    Chunk chunk = chunkAt(page.y);
+    int face = (words.x >> 25) & 7;
+    vec3 cell = vec3((ivec3(words.x) >> ivec3(0, 5, 10)) & 31);
+    vec2 extra = vec2((ivec2(words.x) >> ivec2(15, 20)) & 31);
+    vec3 more = face < 2 ? vec3(0, extra) : face < 4 ? vec3(extra.x, 0, extra.y) : vec3(extra, 0);
+    vec3 normal = DIRECTIONS[face];
+    vec3 u = US[face];
+    vec3 v = VS[face];
+    vec3 backward = max(-u, 0.0) + max(-v, 0.0);
+    vec3 firstCell = cell + backward * more;
+    vec3 start = firstCell + backward + max(normal, 0.0);
+    vec2 size = vec2(dot(abs(u), more), dot(abs(v), more));
+    vec2 corner = vec2(gl_VertexID & 1, (gl_VertexID >> 1) & 1);
+    vec2 place = corner * (size + 1.0);
+    place += (2.0 * corner - 1.0) * overlapAt(chunk, start + u * place.x + v * place.y, normal);
+
+    bool isFar = (words.x & ${FAR_QUAD}) != 0;
+    ivec2 look = isFar ? ivec2(words.y, 0) : fetch(uPalette, words.y).xy;
+    if (isFar) chunk.paint = ivec2(0);
+    vPlace = place;
+    vTiles = ivec4(
+        int(dot(firstCell, KEY_STEPS)) + face,
+        dot(u, KEY_STEPS),
+        dot(v, KEY_STEPS),
+        size.x + 32.0 * size.y);
+    emit(chunk, start + u * place.x + v * place.y, normal, look);
+    if (words == ivec2(0)) gl_Position = NOWHERE;
+}
+`;
+
+export const TRIANGLE_VERTEX = `${SHARED}
+vec3 pointOf(ivec4 words) {
+    ivec3 stored = ivec3(words.x, words.x >> 16, words.y) & 0xffff;
+    return vec3(stored) / ${POSITION_STEPS}.0 - ${POSITION_BIAS}.0;
+}
+
+void main() {
+    int triangle = gl_VertexID / 3;
+    int corner = gl_VertexID - 3 * triangle;
+    ivec2 page = pageOf(triangle);
+    int first = page.x + 3 * (triangle % ${PAGE_SIZE});
+    ivec4 words = fetch(uMemory, first + corner);
+    Chunk chunk = chunkAt(page.y);
+    vec3 local = pointOf(words);
+    vec3 next = pointOf(fetch(uMemory, first + (corner + 1) % 3)) - local;
+    vec3 last = pointOf(fetch(uMemory, first + (corner + 2) % 3)) - local;
+    vec3 area = cross(next, last);
+    vec3 normal = normalize(area);
+    float sine = length(area) / (length(next) * length(last));
+    vec3 outward = -(normalize(next) + normalize(last)) / max(sine, 0.25);
+
+    vPlace = vec2(ivec2(words.z, words.z >> 16) & 0xffff) / ${UV_STEPS * STEPS}.0;
+    vTiles = ivec4(((words.w & 0x7fff) << 3) | (words.w >> 25), 0, 0, 0);
+    local += outward * overlapAt(chunk, local, normal);
+    emit(chunk, local, normal, fetch(uPalette, (words.y >> 16) & 0xffff).xy);
+    if (area == vec3(0.0)) gl_Position = NOWHERE;
+}
+`;

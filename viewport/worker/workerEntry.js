@@ -1,0 +1,3 @@
+import { runMeshTasks } from './meshTasks.js';
+
+self.onmessage = ({ data }) => self.postMessage(runMeshTasks(data));
