@@ -14,6 +14,7 @@ import { createSurface } from './surface/surface.js';
  *   sight(from, to)      the direction of looking, in the object, between two nearby places
  *   turnAt(place)        the quarter turns that stand a picture upright there
  *   aim(start, point)    where in the object of the place `start` a point is, even off the model
+ *   unfolded             whether that aim is in the plane of `start`, as if the surface lay flat
  *   pitch                how far apart the points of a stroke are taken
  *   longestLeap          the longest unseen way, in sixteenths, that a stroke walks between them
  */
@@ -52,6 +53,7 @@ export function viewportView(project, rayAt, screenUp) {
         aim,
         sight: ({ facet, ray }) => directionToLocal(facet.face.surface.transform, ray.direction),
         turnAt: ({ facet }) => uprightTurn(facet, screenUp),
+        unfolded: false,
         pitch: 3,
         longestLeap: 3 * STEPS + 0.25,
     };
@@ -71,17 +73,11 @@ export function flatView({ project, size, layout }) {
         return { ...placeInside(facet.face, u, v), turn, x, y };
     }
 
-    /** Over a blank, the aim falls back along the way to where it began. */
     function aim(start, { x, y }) {
-        const steps = Math.min(4 * size, Math.ceil(2 * Math.hypot(x - start.x, y - start.y)));
-        for (let step = steps; step > 0; step--) {
-            const place = locate({
-                x: start.x + ((x - start.x) * step) / steps,
-                y: start.y + ((y - start.y) * step) / steps,
-            });
-            if (place !== null) return positionOf(place.facet, place.u, place.v);
-        }
-        return null;
+        const [cos, sin] = QUARTER_TURNS[start.turn];
+        const [right, up] = [x - start.x, start.y - y];
+        const [u, v] = [start.u + cos * right - sin * up, start.v + sin * right + cos * up];
+        return positionOf(start.facet, u, v);
     }
 
     return {
@@ -90,6 +86,7 @@ export function flatView({ project, size, layout }) {
         aim,
         sight: (from, to) => subtract(times(from.facet.plate.normal, -1.01), to.facet.plate.normal),
         turnAt: ({ turn }) => turn,
+        unfolded: true,
         pitch: 0.5,
         longestLeap: 3,
     };

@@ -1,0 +1,239 @@
+import assert from 'node:assert/strict';
+import test from 'node:test';
+
+import { anchorOf } from '../../../engine/paint/anchor.js';
+import {
+    anchorAt,
+    beginLine,
+    beginText,
+    brushOutline,
+    flatView,
+    pickColour,
+    unfold,
+} from '../../../engine/paint/index.js';
+import { placeOn } from '../../../engine/paint/surface/place.js';
+import { FACE_NORMALS } from '../../../engine/project/lattice.js';
+import { changeObject } from '../../../engine/tree/records.js';
+import { add, times } from '../../../engine/vector.js';
+import {
+    at,
+    boxes,
+    CENTRE,
+    countsByFace,
+    drag,
+    facesOf,
+    fillAt,
+    fromAbove,
+    fromFront,
+    lookAt,
+    paintedNames,
+    RED,
+} from '../../support/painting.js';
+import { contentsOf } from '../../support/projects.js';
+import { cellBox, erase, push, randomPushedModel } from '../../support/pushes.js';
+
+const F = ['####', '#...', '###.', '#...', '#...', '#...'];
+const maskOf = (rows) => ({
+    width: rows[0].length,
+    height: rows.length,
+    bits: Uint8Array.from(rows.join(''), (letter) => letter === '#'),
+});
+
+const letter = ({ document }, mask, anchor, turns) =>
+    document.run('text', (edit) => beginText(edit, { colour: RED }).show(mask, anchor, turns));
+
+/** The red that a view shows near its middle, cropped, as rows of text. */
+function reading(view) {
+    const offsets = Array.from({ length: 14 }, (_, step) => step - 6.5);
+    const isRed = (x, y) => pickColour(view, at(x, -y))?.rgb === RED.rgb;
+    const columns = offsets.filter((x) => offsets.some((y) => isRed(x, y)));
+    return offsets
+        .map((y) => columns.map((x) => (isRed(x, y) ? '#' : '.')).join(''))
+        .filter((row) => row.includes('#'));
+}
+
+const redCells = (unfolding) => {
+    const pixels = unfolding.pixels();
+    const cells = Array.from({ length: unfolding.size ** 2 }, (_, cell) => cell);
+    return cells.filter((cell) => pixels[cell * 4] === 255);
+};
+
+const topOfCube = (model) =>
+    unfold(model.project, anchorAt(fromAbove(model.project, [0.5, 1, 0.5]), CENTRE));
+
+test('text reads the right way on all six sides, however the object is turned', () => {
+    for (const rotation of [
+        [0, 0, 0],
+        [1, 0, 0],
+        [0, 3, 1],
+        [2, 1, 0],
+    ]) {
+        const model = boxes('-1,-1,-1 1,1,1');
+        model.document.run('turn', (edit) => changeObject(edit, model.objectId, { rotation }));
+        for (const normal of FACE_NORMALS) {
+            for (const up of normal[1] === 0
+                ? [[0, 1, 0]]
+                : [
+                      [1, 0, 0],
+                      [0, 0, 1],
+                  ]) {
+                const view = lookAt(model.project, normal, normal, up);
+                letter(model, maskOf(F), anchorAt(view, at(0.3, 0.3)));
+                assert.deepEqual(reading(view), F, `${rotation} ${normal} ${up}`);
+                model.document.undo();
+            }
+        }
+    }
+});
+
+test('text stands uphill on slopes, a texel to a dot, from wherever it is seen', () => {
+    for (const [edge, out] of [
+        ['+x+y', [1, 0, 0]],
+        ['-x+y', [-1, 0, 0]],
+        ['+y+z', [0, 0, 1]],
+        ['+y-z', [0, 0, -1]],
+    ]) {
+        const model = boxes('0,0,0 1,1,1');
+        push(model, [0, 0, 0], `${edge} y16`);
+        letter(model, maskOf(F), anchorAt(fromAbove(model.project, [0.51, 1, 0.51]), CENTRE));
+        assert.deepEqual(reading(lookAt(model.project, [0.5, 0.5, 0.5], out)), F);
+    }
+});
+
+test('text turns, runs whole over edges, and each preview replaces the last', () => {
+    const model = boxes('0,0,0 2,1,2');
+    const view = fromFront(model.project, [1.5, 0.5, 2]);
+    model.document.run('text', (edit) => {
+        const text = beginText(edit, { colour: RED });
+        text.show(maskOf(F), anchorAt(view, at(-20, 6)));
+        text.show(maskOf(F), anchorAt(view, CENTRE), 1);
+    });
+    assert.deepEqual(reading(view), ['#.....', '#.#...', '#.#...', '######']);
+    assert.equal(paintedNames(model).length, 11);
+    model.document.undo();
+    letter(model, maskOf(Array(8).fill('#'.repeat(100))), anchorAt(view, CENTRE));
+    assert.equal(paintedNames(model).length, 800);
+    const huge = { width: 5000, height: 8, bits: [] };
+    assert.throws(() => letter(model, huge, anchorAt(view, CENTRE)), {
+        code: 'painting.textTooLarge',
+    });
+});
+
+test("a 48x48 canvas on a lone cube's top shows 1,280 texels, in a cross", () => {
+    const unfolding = topOfCube(boxes('0,0,0 1,1,1'));
+    const pixels = unfolding.pixels();
+    const middle = (value) => value >= 16 && value < 32;
+    for (let cell = 0; cell < 48 * 48; cell++) {
+        assert.equal(pixels[cell * 4 + 3], middle(cell % 48) || middle(cell / 48) ? 255 : 0);
+    }
+    assert.equal(unfolding.borders.length / 4, 8);
+});
+
+test('on random pushed models the canvas shows its own face whole and no texel twice', () => {
+    for (let seed = 0; seed < Number(process.env.SEEDS ?? 12); seed++) {
+        const model = randomPushedModel(seed);
+        facesOf(model).forEach((face, index) => {
+            if (index % 4 !== 0) return;
+            const unfolding = unfold(model.project, anchorOf(placeOn(face, 8, 8), seed & 3));
+            const { windows, texels } = unfolding.layout;
+            const nameOf = ({ x, y, z, direction }) => `${x},${y},${z} ${direction}`;
+            const names = windows.flatMap((it, cell) =>
+                it ? [`${nameOf(it.facet.face)} ${texels[cell]}`] : [],
+            );
+            assert.equal(new Set(names).size, names.length);
+            const visible = face.form.visible
+                .map((bits) => bits.toString(2))
+                .join('')
+                .replaceAll('0', '');
+            const own = names.filter((name) => name.startsWith(`${nameOf(face)} `));
+            assert.equal(own.length, visible.length, `seed ${seed}: ${nameOf(face)}`);
+            assert.ok(unfold(model.project, unfolding.beside('left')));
+        });
+    }
+});
+
+test('the arrows walk right round a box and come home the same way up', () => {
+    const model = boxes('0,0,0 2,1,3');
+    const start = anchorAt(fromFront(model.project, [0.5, 0.5, 3]), CENTRE);
+    for (const [arrow, count] of Object.entries({ left: 10, right: 10, up: 8, down: 8 })) {
+        const visited = [];
+        for (let anchor = start; visited.length < count;) {
+            anchor = unfold(model.project, anchor).beside(arrow);
+            visited.push(`${anchor.cell} ${anchor.face} ${anchor.turn}`);
+        }
+        assert.equal(new Set(visited).size, count);
+        assert.equal(visited.at(-1), '0,0,2 4 0');
+    }
+    assert.deepEqual(unfold(model.project, start).beside('right').cell, [1, 0, 2]);
+    assert.equal(unfold(model.project, start).beside('up').face, 2);
+    erase(model, cellBox([0, 0, 2]));
+    assert.equal(unfold(model.project, start), null);
+});
+
+test('every tool works on the flat canvas, and shows there where it was used', () => {
+    const model = boxes('0,0,0 1,1,1');
+    const start = contentsOf(model.project);
+    const unfolding = topOfCube(model);
+    const view = flatView(unfolding);
+    const row = Array.from({ length: 44 }, (_, step) => 20 * 48 + 2 + step);
+    const after = (act) => {
+        act();
+        const cells = redCells(unfolding);
+        model.document.undo();
+        return cells;
+    };
+    const ends = [
+        { x: 2.5, y: 20.5 },
+        { x: 45.5, y: 20.5 },
+    ];
+    assert.deepEqual(
+        after(() => drag(model, view, { size: 1 }, ends)),
+        row,
+    );
+    const askew = [ends[0], { x: 45.5, y: 23 }];
+    assert.deepEqual(
+        after(() => drag(model, view, { size: 1 }, askew, beginLine)),
+        row,
+    );
+    assert.equal(after(() => fillAt(model, view, { fillMode: 'face' }, ends[0])).length, 256);
+    const dots = after(() => letter(model, maskOf(F), anchorAt(view, ends[0])));
+    const offsets = [0, 1, 2, 3, 48, 96, 97, 98, 144, 192, 240];
+    assert.deepEqual(
+        dots.map((cell) => cell - dots[0]),
+        offsets,
+    );
+    drag(model, view, { size: 1 }, [
+        { x: 4.5, y: 20.5 },
+        { x: 20.5, y: 4.5 },
+    ]);
+    assert.deepEqual(countsByFace(paintedNames(model)), [5, 5]);
+    assert.equal(pickColour(view, { x: 1, y: 1 }), null);
+    model.document.undo();
+    assert.deepEqual(contentsOf(model.project), start);
+});
+
+test('the brush outline is a closed loop that bends over edges', () => {
+    const model = boxes('0,0,0 2,1,1');
+    push(model, [1, 0, 0], '+x+y y16');
+    for (const [target, sides] of [
+        [[0.5, 1, 0.5], 32],
+        [[1, 1, 0.5], 30],
+        [[0.01, 1, 0.99], 24],
+        [[1.5, 1, 0.9]],
+    ]) {
+        const { objectId, lines } = brushOutline(
+            fromAbove(model.project, target),
+            { size: 8 },
+            CENTRE,
+        );
+        assert.equal(objectId, model.objectId);
+        if (sides) assert.equal(lines.length / 6, sides);
+        const loose = new Set();
+        for (let from = 0; from < lines.length; from += 3) {
+            const name = `${add(times(lines.slice(from, from + 3), 16), [9, 9, 9]).map((it) => it.toFixed(4))}`;
+            if (!loose.delete(name)) loose.add(name);
+        }
+        assert.deepEqual([...loose], []);
+    }
+    assert.equal(brushOutline(fromAbove(model.project, [9, 9, 9]), {}, CENTRE), null);
+});

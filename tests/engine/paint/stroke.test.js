@@ -1,0 +1,258 @@
+import assert from 'node:assert/strict';
+import test from 'node:test';
+
+import { beginStroke, pickColour, viewportView } from '../../../engine/paint/index.js';
+import { boxCentre, blockCount } from '../../../engine/project/bounds.js';
+import { FACE_NORMALS, FACE_U, FACE_V } from '../../../engine/project/lattice.js';
+import { toWorld, directionToWorld, transformOf } from '../../../engine/project/transform.js';
+import { placeBlocks } from '../../../engine/sculpt/place.js';
+import { addObject } from '../../../engine/tree/objects.js';
+import { changeObject } from '../../../engine/tree/records.js';
+import { add, dot, times } from '../../../engine/vector.js';
+import { rayThrough } from '../../../viewport/camera.js';
+import {
+    at,
+    BLUE,
+    boxes,
+    CENTRE,
+    countsByFace,
+    drag,
+    fromAbove,
+    fromFront,
+    lookAt,
+    paintedCentres,
+    paintedNames,
+    paintedTexels,
+    RED,
+} from '../../support/painting.js';
+import { contentsOf } from '../../support/projects.js';
+import { cellBox, erase, push, randomPushedModel } from '../../support/pushes.js';
+import { seededRandom } from '../../support/random.js';
+
+const sampled = (from, to, count) =>
+    Array.from({ length: count }, (_, step) => {
+        const mixed = (field) => from[field] + ((to[field] - from[field]) * step) / (count - 1);
+        return { x: mixed('x'), y: mixed('y'), pressure: mixed('pressure') };
+    });
+
+test('size 4 between tread centres over a step covers 38+64+38, from either side', () => {
+    for (const back of [
+        [0, 1, 0],
+        [-0.3, 1, 0],
+        [0.6, 1, 0],
+    ]) {
+        for (const reversed of [false, true]) {
+            const model = boxes('0,0,0 2,1,1', '0,1,0 1,2,1');
+            const view = lookAt(model.project, [1, 1.5, 0.5], back, [0, 0, -1]);
+            const reach = (8 + 8 * back[0]) / Math.hypot(...back);
+            const ends = [at(-reach, 0), at(reach, 0)];
+            drag(model, view, { size: 4 }, reversed ? ends.reverse() : ends);
+            assert.deepEqual(countsByFace(paintedNames(model)), [64, 38, 38], `${back}`);
+            assert.equal(blockCount(model.project), 3);
+        }
+    }
+});
+
+test('a hidden riser is walked up to three blocks, and lifted over beyond that', () => {
+    const onRiser = (height) => {
+        const model = boxes('0,0,0 2,1,1', `0,1,0 1,${height + 1},1`);
+        drag(model, fromAbove(model.project, [1, 0, 0.5]), { size: 1 }, [
+            at(-8.5, 0.5),
+            at(8.5, 0.5),
+        ]);
+        assert.equal(paintedTexels(model).filter(({ face }) => face === 2).length, 18);
+        return paintedTexels(model).filter(({ face }) => face === 0).length;
+    };
+    assert.deepEqual([1, 3, 4].map(onRiser), [16, 48, 0]);
+});
+
+test('size 1 draws a thin, unbroken line at any angle', () => {
+    for (let rise = -40; rise <= 40; rise += 5) {
+        const model = boxes('0,0,0 6,6,1');
+        const ends = [at(-19.5, 0.5), at(20.5, 0.5 + rise)];
+        drag(model, fromFront(model.project, [3, 3, 1]), { size: 1 }, ends);
+        const centres = paintedCentres(model).sort((a, b) => a[0] - b[0]);
+        assert.equal(centres.length, 41, `rise ${rise}`);
+        centres.forEach(([x, y], step) => {
+            assert.equal(x, 28.5 + step);
+            assert.ok(Math.abs(y - 48.5 - (rise * step) / 40) <= 0.501);
+        });
+    }
+});
+
+test('a drag of 2 samples and of 200 paints the same texels on random pushed models', () => {
+    const screen = { width: 400, height: 400 };
+    let painted = 0;
+    for (let seed = 0; seed < Number(process.env.SEEDS ?? 30); seed++) {
+        const random = seededRandom(seed);
+        const model = randomPushedModel(seed, { origin: [-2, 30, 0] });
+        const camera = {
+            target: boxCentre(model.box),
+            yaw: random.pick([0, Math.PI / 4, random.next() * 7]),
+            pitch: random.pick([0, random.next() * 3 - 1.5]),
+            distance: random.pick([10, 10, 40]),
+        };
+        const settings = {
+            size: random.pick([1, 2, 5, 16]),
+            shape: random.pick(['round', 'square']),
+            hardness: random.pick([1, 1, 0.3]),
+            pressure: random.pick([false, true]),
+            mirror: random.pick([null, 0]),
+        };
+        const from = {
+            x: random.between(20, 190),
+            y: random.pick([200, 170, 231.3]),
+            pressure: 0.2,
+        };
+        const to = { x: random.between(210, 380), y: random.pick([200, 230, 99.7]), pressure: 1 };
+        const results = [2, 200].map((count) => {
+            const view = viewportView(model.project, (point) => rayThrough(camera, screen, point));
+            const steps = model.document.history.cursor;
+            drag(model, view, settings, sampled(from, to, count));
+            const texels = paintedTexels(model).map(({ name, colour }) => `${name} ${colour.rgb}`);
+            if (model.document.history.cursor > steps) model.document.undo();
+            return texels.join();
+        });
+        assert.ok(results[0] === results[1], `seed ${seed}`);
+        if (results[0] !== '') painted++;
+    }
+    assert.ok(painted > 20);
+});
+
+test('all six face directions behave alike, also on a moved, turned and scaled object', () => {
+    const results = new Set();
+    for (const fields of [{}, { position: [2 ** 19, -7, 40], rotation: [1, 2, 3], scale: 2.5 }]) {
+        FACE_NORMALS.forEach((normal, face) => {
+            const model = boxes('-1,-1,-1 1,1,1');
+            model.document.run('move', (edit) => changeObject(edit, model.objectId, fields));
+            const transform = transformOf(model.project.objects.get(model.objectId));
+            const axes = [FACE_U[face], FACE_V[face], normal];
+            const back = add(add(times(axes[0], 0.8), times(axes[1], 0.5)), normal);
+            const [worldBack, up] = [back, axes[1]].map((way) => directionToWorld(transform, way));
+            const view = lookAt(model.project, toWorld(transform, [0, 0, 0]), worldBack, up);
+            const path = [
+                [-15.2, -3.1],
+                [14.3, 2.2],
+                [1.4, 17.3],
+            ].map(([x, y]) => at(x * transform.scale, y * transform.scale));
+            drag(model, { ...view, pitch: view.pitch * transform.scale }, { size: 7 }, path);
+            const seen = paintedCentres(model).map((point) => axes.map((axis) => dot(axis, point)));
+            assert.equal(new Set(paintedTexels(model).map((texel) => texel.face)).size, 3);
+            results.add(seen.map(String).sort().join(' '));
+        });
+    }
+    assert.equal(results.size, 1);
+});
+
+test('a stroke may leave the model and come back, and paints each unlocked object it meets', () => {
+    const model = boxes('0,0,0 1,1,1', '2,0,0 3,1,1');
+    const [second, locked] = [4, 6].map((x) =>
+        model.document.run('add', (edit) => {
+            const id = addObject(edit, model.project.layerOrder[0], `At ${x}`);
+            placeBlocks(edit, id, cellBox([x, 0, 0]), model.grey);
+            changeObject(edit, id, { locked: x === 6 });
+            return id;
+        }),
+    );
+    const view = () => fromFront(model.project, [0, 0.5, 1]);
+    drag(model, view(), { size: 1 }, [at(-20, 0.5), at(140, 0.5)]);
+    assert.deepEqual(countsByFace(paintedNames(model)), [16, 16]);
+    assert.equal(paintedNames({ ...model, objectId: second }).length, 16);
+    assert.equal(paintedNames({ ...model, objectId: locked }).length, 0);
+    const before = contentsOf(model.project);
+    assert.throws(() => drag(model, view(), {}, [at(100, 0), at(0, 0)]), { code: 'common.locked' });
+    assert.deepEqual(contentsOf(model.project), before);
+});
+
+test('pressure scales the size only when it is switched on', () => {
+    const count = (pressure) => {
+        const model = boxes('0,0,0 2,2,1');
+        drag(model, fromFront(model.project, [1, 1, 1]), { size: 16, pressure }, [at(0, 0, 0.25)]);
+        return paintedNames(model).length;
+    };
+    assert.deepEqual([true, false].map(count), [12, 208]);
+});
+
+test('soft paint takes the greatest coverage, in a few steps, and its material from half', () => {
+    const model = boxes('0,0,0 4,2,1');
+    const view = () => fromFront(model.project, [2, 1, 1]);
+    const settings = { colour: { rgb: 0xff0000, material: 'metal' }, size: 16, hardness: 0 };
+    drag(model, view(), settings, [at(-10, 0), at(10, 0)]);
+    const once = contentsOf(model.project);
+    const across = [0.5, 2.5, 4.5, 7.5, 8.5].map((up) => pickColour(view(), at(0.5, up)));
+    assert.deepEqual(
+        across.map(({ rgb, material }) => `${rgb.toString(16)} ${material}`),
+        ['ff0000 metal', 'df2020 metal', 'c04040 metal', 'a06060 matte', '808080 matte'],
+    );
+    model.document.undo();
+    drag(model, view(), settings, [at(-10, 0), at(10, 0), at(-10, 0), at(10, 0)]);
+    assert.deepEqual(contentsOf(model.project), once);
+    assert.equal(model.project.palette.entries.length, 6);
+});
+
+test('the eraser goes back to the block and leaves no tile, whatever the stencil', () => {
+    const model = boxes('0,0,0 2,2,1');
+    const start = contentsOf(model.project);
+    const view = () => fromFront(model.project, [1, 1, 1]);
+    drag(model, view(), { size: 4 }, [at(-5, 0), at(5, 0)]);
+    const stencil = { kind: 'speckle', density: 0.2 };
+    drag(model, view(), { colour: null, size: 6, stencil }, [at(-5, 0), at(5, 0)]);
+    assert.deepEqual(contentsOf(model.project), start);
+});
+
+test('paint can be kept to the face where the stroke began', () => {
+    const model = boxes('0,0,0 2,2,1');
+    const settings = { size: 16, keepToFace: true };
+    drag(model, fromFront(model.project, [1, 1, 1]), settings, [at(-8, -8), at(12, 12)]);
+    assert.equal(countsByFace(paintedNames(model)).length, 1);
+});
+
+test('a stroke is one undo step, shows as it goes, and a cancelled one leaves nothing', () => {
+    const model = boxes('0,0,0 3,1,1');
+    const { document, project } = model;
+    const start = contentsOf(project);
+    const shown = [];
+    document.subscribe((event) => event.type === 'draft' && shown.push(event.drafts.length));
+    const handle = document.begin('paint');
+    const view = fromFront(project, [0.5, 0.5, 1]);
+    const stroke = beginStroke(handle.edit, view, { colour: BLUE }, CENTRE);
+    handle.show();
+    for (const sample of [{ x: NaN, y: 0 }, { x: 1e300, y: 0 }, at(32, 0)]) stroke.move(sample);
+    handle.show();
+    assert.deepEqual(shown, [1, 3]);
+    handle.cancel();
+    assert.deepEqual(contentsOf(project), start);
+    drag(model, view, {}, [CENTRE, at(16, 3), at(32, 0)]);
+    assert.equal(document.history.patches.length, 1);
+    document.undo();
+    assert.deepEqual(contentsOf(project), start);
+});
+
+test('paint survives pushes, and comes back when an erase or a collapse is undone', () => {
+    const model = boxes('0,0,0 1,1,1');
+    const view = () => fromFront(model.project, [0.5, 0.5, 1]);
+    drag(model, view(), { size: 16, shape: 'square' }, [CENTRE]);
+    const painted = contentsOf(model.project);
+    push(model, [0, 0, 0], '+y y10');
+    assert.deepEqual(pickColour(view(), at(0, -5)), RED);
+    push(model, [0, 0, 0], '+y y0');
+    assert.deepEqual(contentsOf(model.project), painted);
+    for (const remove of [
+        () => push(model, [0, 0, 0], '+y y16'),
+        () => erase(model, cellBox([0, 0, 0])),
+    ]) {
+        remove();
+        assert.deepEqual(paintedNames(model), []);
+        model.document.undo();
+        assert.deepEqual(contentsOf(model.project), painted);
+    }
+});
+
+test('the smallest brushes leave a mark on the most stretched faces', () => {
+    for (const size of [1, 2]) {
+        const model = boxes('0,0,0 1,1,1', '0,1,0 1,2,1');
+        push(model, [0, 1, 0], '+x+y x15');
+        drag(model, lookAt(model.project, [0.53, 1.5, 0.52], [1, 1, 0]), { size }, [CENTRE]);
+        assert.equal(paintedNames(model).length, size * size);
+    }
+});

@@ -1,0 +1,124 @@
+import { createMarks } from '../../engine/paint/brush/marks.js';
+import { tipsFor } from '../../engine/paint/brush/tip.js';
+import { createTrail } from '../../engine/paint/brush/trail.js';
+import { beginStroke, fill, viewportView } from '../../engine/paint/index.js';
+import { withDefaults } from '../../engine/paint/settings.js';
+import { placeOn } from '../../engine/paint/surface/place.js';
+import { forEachTexel } from '../../engine/paint/surface/rows.js';
+import { createSurface } from '../../engine/paint/surface/surface.js';
+import { runToEnd } from '../../engine/jobs.js';
+import { cellAt, FACE_NORMALS, FACE_U, FACE_V } from '../../engine/project/lattice.js';
+import { volumeOf } from '../../engine/project/project.js';
+import { add, cross, normalise, times } from '../../engine/vector.js';
+import { openBoxes } from './projects.js';
+import { storedCells } from './pushedSurface.js';
+
+// A `model` is what openBoxes gives. A texel's name is 'x,y,z face texel'.
+
+export const RED = { rgb: 0xff0000, material: 'matte', emissiveStrength: 0 };
+export const BLUE = { rgb: 0x0000ff, material: 'matte', emissiveStrength: 0 };
+
+/** A model of boxes written like '0,0,0 2,1,1'. */
+export const boxes = (...names) =>
+    openBoxes(...names.map((name) => name.split(' ').map((end) => end.split(',').map(Number))));
+
+/** Screen points to a texel in `lookAt`'s views. */
+export const ZOOM = 4;
+export const CENTRE = { x: 0, y: 0 };
+
+/** The screen point that is so many texels right of and above the middle. */
+export const at = (right, up, pressure) => ({ x: right * ZOOM, y: -up * ZOOM, pressure });
+
+/** A parallel view from the direction `back`, with the world point `target` at CENTRE. */
+export function lookAt(project, target, back, screenUp = [0, 1, 0]) {
+    const right = normalise(cross(screenUp, back));
+    const up = normalise(cross(back, right));
+    const rayAt = ({ x, y }) => ({
+        origin: [
+            times(normalise(back), 1000),
+            times(right, x / ZOOM / 16),
+            times(up, -y / ZOOM / 16),
+        ].reduce(add, target),
+        direction: times(normalise(back), -1),
+    });
+    return viewportView(project, rayAt, up);
+}
+
+export const fromAbove = (project, target) => lookAt(project, target, [0, 1, 0], [0, 0, -1]);
+export const fromFront = (project, target) => lookAt(project, target, [0, 0, 1]);
+
+export function drag({ document }, view, settings, samples, begin = beginStroke) {
+    document.run('paint', (edit) => {
+        const tool = begin(edit, view, { colour: RED, ...settings }, samples[0]);
+        samples.slice(1).forEach((sample) => tool.move(sample));
+        tool.end();
+    });
+}
+
+export const fillAt = ({ document }, view, settings, point = CENTRE) =>
+    document.run('fill', (edit) => runToEnd(fill(edit, view, { colour: RED, ...settings }, point)));
+
+/** The centre of a texel of an unpushed face, in sixteenths. */
+export const plainCentre = (cell, face, texel) =>
+    [
+        times(cell, 16),
+        times(FACE_NORMALS[face], 8),
+        times(FACE_U[face], (texel & 15) - 7.5),
+        times(FACE_V[face], (texel >> 4) - 7.5),
+    ].reduce(add, [8, 8, 8]);
+
+/** Every painted texel of an object, as `{ name, cell, face, texel, colour }`, sorted by name. */
+export function paintedTexels({ project, objectId }) {
+    const found = [];
+    for (const { origin, tiles } of volumeOf(project, objectId).chunks.values()) {
+        for (const [key, texels] of tiles) {
+            const [cell, face] = [cellAt(origin, key >> 3), key & 7];
+            texels.forEach((index, texel) => {
+                if (index === 0) return;
+                const colour = project.palette.entries[index];
+                found.push({ name: `${cell} ${face} ${texel}`, cell, face, texel, colour });
+            });
+        }
+    }
+    return found.sort((a, b) => (a.name < b.name ? -1 : 1));
+}
+
+export const paintedNames = (model) => paintedTexels(model).map(({ name }) => name);
+
+/** The centres of the painted texels of unpushed faces. */
+export const paintedCentres = (model) =>
+    paintedTexels(model).map(({ cell, face, texel }) => plainCentre(cell, face, texel));
+
+/** How many of these texel names each face has, most first. */
+export function countsByFace(names) {
+    const counts = new Map();
+    for (const name of names) {
+        const face = name.slice(0, name.lastIndexOf(' '));
+        counts.set(face, (counts.get(face) ?? 0) + 1);
+    }
+    return [...counts.values()].sort((a, b) => b - a);
+}
+
+export const surfaceOf = ({ project, objectId }) => createSurface(project, objectId);
+
+export const facesOf = (model, surface = surfaceOf(model)) =>
+    storedCells(model)
+        .flatMap((cell) => FACE_NORMALS.map((_, direction) => surface.findFace(...cell, direction)))
+        .filter((face) => face !== null);
+
+export function markedNames(marks, ring = 0) {
+    const names = [];
+    for (const [{ x, y, z, direction }, { rings }] of marks.coats) {
+        forEachTexel(rings[ring], (texel) => names.push(`${x},${y},${z} ${direction} ${texel}`));
+    }
+    return names.sort();
+}
+
+export const tipOf = (settings) => tipsFor(withDefaults(settings))();
+
+/** The names of the texels that one tap on a face covers. */
+export function tapOn(face, u, v, settings) {
+    const marks = createMarks(1);
+    createTrail(marks).dab(tipOf(settings), placeOn(face, u, v));
+    return markedNames(marks);
+}
