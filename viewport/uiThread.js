@@ -10,7 +10,7 @@ function openOnUI(id, contextId, values, onReport) {
     if (gl) openHost(id, gl, values, (report) => scheduleOnRN(onReport, report));
 }
 
-export const SURFACE_PROPS = { enableExperimentalWorkletSupport: true, msaaSamples: 0 };
+export const SURFACE_PROPS = { enableExperimentalWorkletSupport: true };
 
 /** Starts a renderer for this context on the UI runtime, and gives the way to reach it. */
 export function startRenderer(id, gl, values, onReport) {

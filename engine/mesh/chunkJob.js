@@ -26,13 +26,14 @@ function collectCorners(chunk, dx, dy, dz, reach, corners) {
 
 /**
  * Copies all that meshing one chunk needs into plain data, which any thread can take; null if the
- * chunk has no blocks. With `plain`, every block is a solid cube, as a cutter's are.
+ * chunk has no blocks. `effects` stand in for the layer's active ones. With `plain`, every block
+ * is a solid cube, as a cutter's are.
  */
-export function chunkJob(project, objectId, chunkKey, { withEffects = true, plain = false } = {}) {
+export function chunkJob(project, objectId, chunkKey, { effects, plain = false } = {}) {
     const { chunks } = volumeOf(project, objectId);
     const chunk = chunks.get(chunkKey);
     if (chunk === undefined || chunk.count === 0) return null;
-    const active = plain || !withEffects ? [] : effectsOn(project, objectId);
+    const active = plain ? [] : (effects ?? effectsOn(project, objectId));
     const reach = active.length > 0 ? EFFECT_REACH : 0;
     const origin = chunkOrigin(chunkKey);
     const rows = new Array(27).fill(null);

@@ -105,10 +105,12 @@ export function createScene(document, { mesh, files, onNotice, log = console.deb
             outbox.connect(send);
             return own;
         },
-        /** Merges in any of `{ grid, blockLines, texelGrid, cutters, background }`. */
+        /** Merges in any of `{ grid, blockLines, texelGrid, cutters, background }`; gives the old. */
         setDisplay(changes) {
-            stock.display = { ...stock.display, ...changes };
+            const before = stock.display;
+            stock.display = { ...before, ...changes };
             outbox.display();
+            return before;
         },
         /** `overlay` is `{ objectId?, lines?, triangles?, points?, colour, width?, onTop? }`. */
         setOverlay(name, overlay) {

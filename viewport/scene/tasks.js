@@ -18,7 +18,10 @@ export function createTasks({ stock, outbox, paint, residency }, { effectBytes, 
     }
 
     const jobFor = ({ model, key }, withEffects) =>
-        chunkJob(project, model.id, key, { withEffects, plain: model.isCutter });
+        chunkJob(project, model.id, key, {
+            effects: withEffects ? null : [],
+            plain: model.isCutter,
+        });
 
     const coloursOf = (chunk) => ({
         tints: slotTints(project.palette, chunk),

@@ -1,0 +1,60 @@
+// Runs in Chromium: the scene and the renderer on a bare canvas, for tests that read pixels.
+import { createMemoryFiles } from '../../data/storage/memoryFiles.js';
+import { worldBounds } from '../../engine/project/bounds.js';
+import { paletteIndex } from '../../engine/project/palette.js';
+import { shownObjects } from '../../engine/project/project.js';
+import { frame, toScreen } from '../../viewport/camera.js';
+import { redrawHost } from '../../viewport/renderer/host.js';
+import { createScene } from '../../viewport/scene/createScene.js';
+import { startRenderer } from '../../viewport/uiThread.web.js';
+
+const canvas = document.querySelector('canvas');
+const size = { width: canvas.width, height: canvas.height, density: 1 };
+const gl = canvas.getContext('webgl2', { alpha: false, antialias: false, depth: false });
+gl.endFrameEXP = () => {};
+
+const worker = new Worker('/viewport/worker/workerEntry.js', { type: 'module' });
+const waiting = [];
+worker.onmessage = ({ data }) => waiting.shift()(data);
+
+function mesh(tasks) {
+    worker.postMessage(tasks);
+    return new Promise((resolve) => waiting.push(resolve));
+}
+
+const nextFrame = () => new Promise(requestAnimationFrame);
+
+/** Shows a document, in place of the last one, framed and with no guides. */
+export async function show(opened, budgets) {
+    globalThis.shown?.scene.dispose();
+    const { project } = opened;
+    const scene = createScene(opened, { mesh, files: createMemoryFiles(), log() {}, budgets });
+    const camera = frame(worldBounds(project, shownObjects(project)), size);
+    const values = { camera: { value: camera }, variant: { value: 0 }, loupe: { value: null } };
+    const renderer = startRenderer('stage', gl, values, (report) => link.onReport(report));
+    const link = scene.attach(renderer.send);
+    renderer.send([{ type: 'size', size }]);
+    scene.setDisplay({ grid: false, blockLines: false });
+    const stage = {
+        scene,
+        values,
+        document: opened,
+        nextFrame,
+        colour: (rgb, material, emissiveStrength) =>
+            paletteIndex(project.palette, { rgb, material, emissiveStrength }),
+        toScreen: (point) => toScreen(values.camera.value, size, point),
+        async settle() {
+            redrawHost('stage');
+            await scene.settled();
+            await nextFrame();
+            await nextFrame();
+        },
+        look(changes) {
+            values.camera.value = { ...values.camera.value, ...changes };
+            return stage.settle();
+        },
+    };
+    globalThis.shown = stage;
+    await stage.settle();
+    return stage;
+}
