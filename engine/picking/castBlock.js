@@ -79,20 +79,21 @@ export function castBlock(cast, x, y, z) {
         castCube(cast, x, y, z);
         return;
     }
-    shape.corners(x, y, z, corners);
     const cell = [x, y, z];
     for (let axis = 0; axis < 3; axis++) {
-        let low = corners[axis];
-        let high = low;
-        for (let at = axis + 3; at < 24; at += 3) {
-            if (corners[at] < low) low = corners[at];
-            if (corners[at] > high) high = corners[at];
+        let low = STEPS;
+        let high = 0;
+        for (let at = 0; at < 8; at++) {
+            const value = ((at >> axis) & 1) * STEPS + ((offsets[at] << (24 - 8 * axis)) >> 24);
+            if (value < low) low = value;
+            if (value > high) high = value;
         }
         hullMin[axis] = cell[axis] + low / STEPS;
         hullMax[axis] = cell[axis] + high / STEPS;
     }
     const span = rayBox(ray, hullMin, hullMax, SEAM);
     if (span === null || span.enter >= cast.nearest.distance) return;
+    shape.corners(x, y, z, corners);
     const from = cell.map((start, axis) => (ray.origin[axis] - start) * STEPS);
     for (let face = 0; face < 6; face++) {
         if (isExposed(shape, x, y, z, face)) castFace(cast, from, cell, face);

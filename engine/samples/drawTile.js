@@ -13,9 +13,12 @@ export const indexOfColour = (palette, colour) =>
 /** A finished tile from `colourAt(u, v)`, which gives null to leave a texel as in `under`. */
 export function drawTile(palette, colourAt, under = null) {
     const texels = new Uint16Array(under ?? TILE_TEXELS);
+    const indexes = new Map();
     for (let at = 0; at < TILE_TEXELS; at++) {
         const colour = colourAt(at % STEPS, Math.floor(at / STEPS));
-        if (colour !== null) texels[at] = indexOfColour(palette, colour);
+        if (colour === null) continue;
+        if (!indexes.has(colour)) indexes.set(colour, indexOfColour(palette, colour));
+        texels[at] = indexes.get(colour);
     }
     return shareTile(texels);
 }

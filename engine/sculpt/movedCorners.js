@@ -23,7 +23,7 @@ function meetingOffset(offset, axis, step) {
  */
 export function movedCorners(project, part, reach, axis) {
     const cells = cellsInReach(project, part, reach, axis);
-    if (cells === null) throw new Refusal('sculpt.pushTooLarge', { limit: REACH_LIMIT });
+    if (cells.size > REACH_LIMIT) throw new Refusal('sculpt.pushTooLarge', { limit: REACH_LIMIT });
     const shape = storedShape(project, part.objectId);
     const { first, second, locate } = latticePlane(part.cell, axis);
     const { level, steps } = cornersOfPart(part, axis);

@@ -18,6 +18,7 @@ export function latticePlane(cell, axis) {
     return {
         first,
         second,
+        keyOf: (other) => other[first] - firstStart + (other[second] - secondStart) * ROW,
         /** The x, y, z of a key at a `level` along the axis, in an array that each call reuses. */
         locate(key, level) {
             const rows = Math.round(key / ROW) | 0;

@@ -52,14 +52,13 @@ function unbrokenCrease({ has }, { cell, sides }, axis) {
 }
 
 /**
- * The cells whose `part` a push moves, as keys in the plane square to `axis`, or null past the
- * limit. They are read from the blocks that show, whatever their offsets.
+ * The cells whose `part` a push moves, as keys in the plane square to `axis`. They are read from
+ * the blocks that show, whatever their offsets. The search ends just past the limit.
  */
 export function cellsInReach(project, part, reach, axis) {
     if (reach === 'one' || part.kind === 'corner') return new Set([0]);
     const find = part.kind === 'face' ? exposedFaces : unbrokenCrease;
-    const found = find(cutShape(project, part.objectId), part, axis);
-    return found.size > REACH_LIMIT ? null : found;
+    return find(cutShape(project, part.objectId), part, axis);
 }
 
 /** The part's 4, 2 or 1 corners: their `level` along the axis, and `steps` from a cell's key. */

@@ -147,3 +147,15 @@ test('the outline lies on the pushed surface, round all that will move', () => {
         [4 * 6, 6 * 6],
     );
 });
+
+test('the outline follows the pointer to another plane, and follows an edit', () => {
+    const model = openSpans([0, 0, 0, 2, 1, 1], [5, 0, 0, 6, 1, 1]);
+    const linesAt = (x) =>
+        partOutline(model.project, namedPart(model, [x, 0, 0], '+y'), 'all').lines;
+    assert.deepEqual(
+        [0, 1, 5, 1].map((x) => linesAt(x).length / 6),
+        [6, 6, 4, 6],
+    );
+    push(model, ORIGIN, '+y y8', 'all');
+    assert.equal(linesAt(1)[1], 0.5);
+});
