@@ -9,7 +9,7 @@ const read = (key, text) => (key === 'colour' ? parseHex(text) : parseNumber(tex
 const write = (key, value) => (key === 'colour' ? toHex(value).toUpperCase() : String(value));
 
 /** The remembered `settings`, with what is being typed. Only sound text reaches the settings. */
-export function useTypedSettings() {
+export function useTypedSettings(onChange) {
     const settings = useRenderStore();
     const [typed, setTyped] = useState({});
     const isWrong = (key) =>
@@ -22,11 +22,13 @@ export function useTypedSettings() {
         isSound: !sizeKeys.some(isWrong) && (settings.transparent || !isWrong('colour')),
         textOf: (key) => typed[key] ?? write(key, settings[key]),
         type(key, text) {
+            onChange();
             setTyped({ ...typed, [key]: text });
             const value = read(key, text);
             if (isSoundSetting(key, value)) useRenderStore.setState({ [key]: value });
         },
         choose(key, value) {
+            onChange();
             setTyped({ ...typed, [key]: undefined });
             useRenderStore.setState({ [key]: value });
         },
