@@ -30,15 +30,32 @@ function neighboursOf({ points }, point) {
 const onOneBlock = ({ corner: { polygon: a } }, { corner: { polygon: b } }) =>
     !a.inner && !b.inner && samePoint(a.cell, b.cell);
 
-/** Of the edges that run one way, a block's own two pair off, and all the rest are one spoke. */
+const endToEnd = (a, b) => samePoint(a.start, b.start) && samePoint(a.vector, b.vector);
+
+/** Whether, in each shell, as many of these edges leave the point as come back to it. */
+function closeUp(edges) {
+    const balance = [0, 0, 0];
+    for (const { corner, end } of edges) balance[corner.polygon.kind] += end === 'out' ? 1 : -1;
+    return balance.every((sum) => sum === 0);
+}
+
+const closedGroup = (edges, belongTogether) =>
+    edges
+        .map((edge) => edges.filter((other) => belongTogether(edge, other)))
+        .find((group) => group.length > 0 && closeUp(group));
+
+/**
+ * Makes spokes of the edges that run one way. A block's own two go together, then those that
+ * match from end to end, then all the rest.
+ */
 function joinEdges(edges) {
     let left = edges;
     while (left.length > 0) {
         const along = left.filter(({ vector }) => sameDirection(vector, left[0].vector));
-        const own = along
-            .map((edge) => along.filter((other) => onOneBlock(edge, other)))
-            .find((pair) => pair.length === 2 && pair[0].end !== pair[1].end);
-        const joined = own ?? along;
+        const joined =
+            along.length === 2
+                ? along
+                : (closedGroup(along, onOneBlock) ?? closedGroup(along, endToEnd) ?? along);
         const spoke = { vector: joined[0].vector, sides: [] };
         for (const { corner, end, vector } of joined) {
             if (length(vector) < length(spoke.vector)) spoke.vector = vector;
@@ -55,10 +72,21 @@ export function fansAt(point, polygons) {
     for (const polygon of polygons) {
         const found = neighboursOf(polygon, point);
         if (found === null) continue;
-        const corner = { polygon, passing: found.passing, out: null, back: null };
+        const { next, previous, passing } = found;
+        const corner = { polygon, passing, out: null, back: null };
         corners.push(corner);
-        edges.push({ corner, end: 'out', vector: subtract(found.next, point) });
-        edges.push({ corner, end: 'back', vector: subtract(found.previous, point) });
+        edges.push({
+            corner,
+            end: 'out',
+            start: passing ? previous : point,
+            vector: subtract(next, point),
+        });
+        edges.push({
+            corner,
+            end: 'back',
+            start: passing ? next : point,
+            vector: subtract(previous, point),
+        });
     }
     joinEdges(edges);
     const fans = [];

@@ -69,13 +69,14 @@ function isOneQuad(quad) {
     );
 }
 
-function facePolygons(corners, cell, face, inner) {
+function facePolygons(corners, cell, face, kind, inner) {
     const { points, uvs, triangles } = faceShape(corners, face);
     const low = times(cell, STEPS);
     const polygon = (indexes, normal, piece) => ({
         cell,
         face,
         piece,
+        kind,
         inner,
         normal,
         unitNormal: normalise(normal),
@@ -109,7 +110,7 @@ function blockPolygons(region, x, y, z) {
             corners[corner * 3 + 1] = point[1] - y * STEPS;
             corners[corner * 3 + 2] = point[2] - z * STEPS;
         }
-        polygons.push(...facePolygons(corners, [x, y, z], face, facing !== 0));
+        polygons.push(...facePolygons(corners, [x, y, z], face, kind, facing !== 0));
     }
     return polygons;
 }
