@@ -66,6 +66,18 @@ function joinEdges(edges) {
     }
 }
 
+/** A block with a face collapsed to a line can have a corner part of the way along its own edge. */
+function endAtOwnCorner(spoke, point, { cell }, polygons) {
+    for (const polygon of polygons) {
+        if (!samePoint(polygon.cell, cell)) continue;
+        for (const other of polygon.points) {
+            const vector = subtract(other, point);
+            if (sameDirection(vector, spoke.vector) && length(vector) < length(spoke.vector))
+                spoke.vector = vector;
+        }
+    }
+}
+
 export function fansAt(point, polygons) {
     const corners = [];
     const edges = [];
@@ -89,6 +101,8 @@ export function fansAt(point, polygons) {
         });
     }
     joinEdges(edges);
+    for (const { corner, end } of edges)
+        endAtOwnCorner(corner[end], point, corner.polygon, polygons);
     const fans = [];
     for (const first of corners) {
         if (fans.some((fan) => fan.includes(first))) continue;

@@ -1,9 +1,9 @@
 'worklet';
 
 import { STEPS } from '../../project/lattice.js';
-import { add, clamp, length, subtract, times } from '../../vector.js';
+import { clamp, length, subtract, times } from '../../vector.js';
 import { POSITION_STEPS } from '../meshFormat.js';
-import { centreOf, uvAt } from './polygons.js';
+import { centreFrom, uvAt } from './polygons.js';
 import { STEPS_PER_SIXTEENTH, STILL_JOINT } from './ribs.js';
 import { atLevel, skin, withoutRepeats } from './skin.js';
 import { fanOut, triangulate } from './triangulate.js';
@@ -51,15 +51,12 @@ function shapeRim({ unitNormal }, stops, low, subdivide, emit) {
 }
 
 function shapePolygon({ polygon, stops }, low, subdivide, emit) {
-    const { points, inner, unitNormal } = polygon;
+    const { inner, unitNormal } = polygon;
     const flat = shapeRim(polygon, stops, low, subdivide, emit);
     // The two faces between glass and solid must bend alike, so both fan out from their centre.
     const bends = subdivide || (inner && stops.some(({ joint }) => joint !== undefined));
     if (bends) {
-        const centre = times(
-            add(subtract(points[0], low), centreOf(polygon)),
-            STEPS_PER_SIXTEENTH,
-        ).map(Math.round);
+        const centre = times(centreFrom(low, polygon), STEPS_PER_SIXTEENTH).map(Math.round);
         if (fanOut(flat, centre.concat(centre), unitNormal, inner ? ANY_SHAPE : PLUMP, emit))
             return;
     }

@@ -40,14 +40,14 @@ export function uvAt({ points: [a, b, c], uvs, normal }, point) {
     );
 }
 
-/** A point well inside a polygon. In a triangle, it is the one furthest from all three edges. */
-export function centreOf({ points }) {
+/** The way from `origin` to a polygon's middle: in a triangle, the point furthest from its edges. */
+export function centreFrom(origin, { points }) {
     let sum = [0, 0, 0];
     let total = 0;
     points.forEach((point, at) => {
         const weight =
             points.length === 3 ? length(subtract(points[(at + 1) % 3], points[(at + 2) % 3])) : 1;
-        sum = add(sum, times(subtract(point, points[0]), weight));
+        sum = add(sum, times(subtract(point, origin), weight));
         total += weight;
     });
     return times(sum, 1 / total);

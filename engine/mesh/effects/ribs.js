@@ -4,6 +4,7 @@ import { STEPS } from '../../project/lattice.js';
 import { add, length, times } from '../../vector.js';
 import { POSITION_STEPS } from '../meshFormat.js';
 import { ringOf } from './fans.js';
+import { centreFrom } from './polygons.js';
 import { planSetback } from './setback.js';
 import { facesOutward } from './skin.js';
 
@@ -102,6 +103,15 @@ function innerJoint({ back, out }, { paths, top }) {
     return { ribs: rim.map((vertex) => [vertex]), creaseOut: false, creaseBack: false };
 }
 
+/** Whether nothing folds at a corner. An inner face's rim is tried as a fan from its centre. */
+function isSound(point, { polygon, back, out }, { ribs }) {
+    if (!polygon.inner) return facesOutward(ribs, polygon.unitNormal);
+    const centre = times(centreFrom(point, polygon), STEPS_PER_SIXTEENTH);
+    const halfway = ({ vector }) => [times(vector, STEPS_PER_SIXTEENTH / 2)];
+    const spokes = [halfway(back), ...ribs, halfway(out)].map(([vertex]) => [vertex, centre]);
+    return facesOutward(spokes, polygon.unitNormal);
+}
+
 /**
  * Rounds one fan by `radius` blocks, or by as much as there is room for. It gives the joint of
  * each of its corners, `{ ribs, creaseBack, creaseOut }`, with the ribs in the order of the
@@ -112,14 +122,15 @@ export function roundFan(point, fan, radius) {
     const plan = ring && planSetback(point, ring);
     if (plan === null) return null;
     const room = Math.min(plan.room * ROOM_USED, plan.room - CLEARANCE);
-    if (room < NARROWEST) return null;
-    const width = Math.min(Math.max(radius * STEPS, NARROWEST), room);
-    const size = { width, levels: width < FINE_WIDTH ? 1 : 2 };
-    for (const sinking of SINKINGS) {
-        const raised = raiseRibs(plan.sectors, size, sinking);
-        const { joints } = raised;
-        if (ring.every((at) => facesOutward(joints.get(at).ribs, at.polygon.unitNormal))) {
-            return fan.map((corner) => joints.get(corner) ?? innerJoint(corner, raised));
+    const widest = Math.min(Math.max(radius * STEPS, NARROWEST), room);
+    for (let width = widest; width >= NARROWEST; width /= 2) {
+        const size = { width, levels: width < FINE_WIDTH ? 1 : 2 };
+        for (const sinking of SINKINGS) {
+            const raised = raiseRibs(plan.sectors, size, sinking);
+            const joints = fan.map(
+                (corner) => raised.joints.get(corner) ?? innerJoint(corner, raised),
+            );
+            if (fan.every((corner, at) => isSound(point, corner, joints[at]))) return joints;
         }
     }
     return null;

@@ -2,7 +2,7 @@
 
 import { STEPS } from '../../project/lattice.js';
 import { add, cross, dot, length, normalise, subtract, times } from '../../vector.js';
-import { centreOf, oppositeDirection, sameDirection } from './polygons.js';
+import { centreFrom, oppositeDirection, sameDirection } from './polygons.js';
 
 /*
  * Where the flat surface ends round one point, for a bevel of width 1.
@@ -94,7 +94,7 @@ function placeSection(sector, previous) {
 
 /** The widest bevel that keeps these feet in the corner's own share of its polygon. */
 function roomInCorner(point, { polygon, out, back }, feet, creases) {
-    const centre = add(subtract(polygon.points[0], point), centreOf(polygon));
+    const centre = centreFrom(point, polygon);
     let room = Infinity;
     for (const spoke of [out, back]) {
         const middle = times(spoke.vector, 0.5);
@@ -137,7 +137,7 @@ export function planSetback(point, ring) {
     const creases = sectors.map(({ spoke }) => spoke);
     let room = straight ? roomOnBlade(sectors) : Infinity;
     sectors.forEach(({ spoke, section, parts }, at) => {
-        if (!straight) room = Math.min(room, length(spoke.vector) / 2 / length(section.base));
+        room = Math.min(room, length(spoke.vector) / 2 / (straight ? 1 : length(section.base)));
         for (const { corner, feet } of parts) {
             const next = sectors[(at + 1) % count];
             const all = [...feet];

@@ -1,0 +1,153 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { paletteIndex } from '../../../engine/project/palette.js';
+import { add, dot, length, subtract } from '../../../engine/vector.js';
+import { bevel, openEdges, roughen, shapedTriangles } from '../../support/effectSurface.js';
+import { openBoxes } from '../../support/projects.js';
+import { storedCells, surfaceTriangles } from '../../support/pushedSurface.js';
+import { push, randomPushedModel } from '../../support/pushes.js';
+import { seededRandom } from '../../support/random.js';
+
+// Every model here straddles three chunk borders, two of them at negative coordinates.
+const ORIGIN = [-1, 31, -34];
+const BEVELS = [[bevel(0.02)], [bevel(0.15)], [bevel(0.5)]];
+const STACKS = [
+    ...BEVELS,
+    [roughen(0.25)],
+    [bevel(0.15), roughen(0.08)],
+    [roughen(0.25), bevel(0.5)],
+    [roughen(0.08, 2), bevel(0.3), roughen(0.08, 3), bevel(0.1)],
+];
+
+function glaze(model, random) {
+    const glass = paletteIndex(model.project.palette, { rgb: 0x88ccff, material: 'glass' });
+    const cells = storedCells(model).filter(() => random.next() < 0.4);
+    model.document.run('fill', (edit) =>
+        cells.forEach((cell) => edit.setBlock(model.objectId, ...cell, glass)),
+    );
+    return model;
+}
+
+function scatteredBlocks(random) {
+    const cells = Array.from({ length: random.between(4, 30) }, () =>
+        ORIGIN.map((low) => low + random.between(0, 2)),
+    );
+    return openBoxes(...cells.map((cell) => [cell, add(cell, [1, 1, 1])]));
+}
+
+function assertClosed(triangles, message) {
+    // The outside being closed by itself means that no gap opens between glass and solid.
+    const shells = [({ kind }) => kind === 1, ({ kind }) => kind === 2, ({ inner }) => !inner];
+    const glazed = triangles.some(shells[1]);
+    for (const shell of glazed ? shells : [shells[0]])
+        assert.deepEqual(openEdges(triangles.filter(shell)), [], message);
+    assert.ok(
+        triangles.every(({ normal }) => length(normal) > 0),
+        `no area, ${message}`,
+    );
+}
+
+function assertFacingOut(model, triangles, message) {
+    const normals = new Map();
+    for (const { cell, face, normal } of surfaceTriangles(model)) {
+        normals.set(`${cell} ${face}`, [...(normals.get(`${cell} ${face}`) ?? []), normal]);
+    }
+    const facesOut = ({ cell, face, normal }) =>
+        normals.get(`${cell} ${face}`).some((before) => dot(before, normal) > 0);
+    assert.ok(triangles.every(facesOut), `flipped, ${message}`);
+}
+
+function checkStacks(model, stacks, name) {
+    for (const effects of stacks) {
+        const triangles = shapedTriangles(model, effects);
+        const message = `${name}, ${JSON.stringify(effects)}`;
+        assertClosed(triangles, message);
+        if (BEVELS.includes(effects)) assertFacingOut(model, triangles, message);
+    }
+}
+
+const someStacks = (seed) => [STACKS[seed % 3], STACKS[3 + (seed % 4)]];
+
+test('random pushed models stay closed under each effect and both orders', () => {
+    for (let seed = 1; seed <= 36; seed++) {
+        checkStacks(
+            randomPushedModel(seed, { origin: ORIGIN, size: 2 + (seed & 1) }),
+            someStacks(seed),
+            `seed ${seed}`,
+        );
+    }
+});
+
+test('glass and solid stay closed, each and together, and so do blocks that only touch', () => {
+    for (let seed = 1; seed <= 12; seed++) {
+        const random = seededRandom(seed);
+        checkStacks(glaze(scatteredBlocks(random), random), someStacks(seed), `blocks ${seed}`);
+        checkStacks(
+            glaze(randomPushedModel(seed, { origin: ORIGIN }), random),
+            someStacks(seed),
+            `pushes ${seed}`,
+        );
+    }
+});
+
+test('slivers, wedges, pyramids and collapsed faces stay closed', () => {
+    for (const drags of [
+        '+y y15',
+        '+x+y y16',
+        '+y y15, +x+y y16',
+        '+x+y x8, -x+y x8, +y+z z8, +y-z z8',
+        '+x+y x16, +y+z z16, +x-y+z x16',
+        '+x+y+z y8, +x+z x16',
+        '+y+z y8, +x+z x16, +y+z z16',
+        '+x-y+z x10, -x+y x16, +y-z z16, -x+y y15',
+    ]) {
+        const model = openBoxes([
+            [31, -1, 0],
+            [32, 0, 1],
+        ]);
+        push(model, [31, -1, 0], drags);
+        checkStacks(model, STACKS, drags);
+    }
+});
+
+test('a bevel stops short of a corner that lies part of the way along an edge', () => {
+    checkStacks(
+        randomPushedModel(748, { origin: [-1, 31, -2], size: 2, edits: 58 }),
+        BEVELS,
+        'pinched blocks',
+    );
+});
+
+test('a model gets the same bevel wherever it lies among the chunks', () => {
+    const shapeAt = (seed, origin) =>
+        shapedTriangles(randomPushedModel(seed, { origin }), [bevel(0.3)])
+            .map(
+                ({ points, uvs }) =>
+                    `${points.map((point) => subtract(point, origin))} ${uvs.flat().map((at) => at.toFixed(6))}`,
+            )
+            .sort();
+    for (let seed = 1; seed <= 6; seed++) {
+        const inside = shapeAt(seed, [10, 10, 10]);
+        assert.deepEqual(shapeAt(seed, ORIGIN), inside);
+        assert.deepEqual(shapeAt(seed, [2 ** 20 - 34, -(2 ** 20) + 30, 30]), inside);
+    }
+});
+
+test('making some blocks glass leaves the bevelled outside as it was', () => {
+    for (let seed = 1; seed <= 8; seed++) {
+        const random = seededRandom(seed);
+        const column = (at) => [
+            [at % 3, 0, Math.floor(at / 3)],
+            [(at % 3) + 1, random.between(1, 3), Math.floor(at / 3) + 1],
+        ];
+        const model = openBoxes(...Array.from({ length: 9 }, (_, at) => column(at)));
+        const outside = () =>
+            shapedTriangles(model, BEVELS[1 + (seed & 1)])
+                .filter(({ inner }) => !inner)
+                .map(({ points }) => points)
+                .join(' ');
+        const before = outside();
+        glaze(model, random);
+        assert.ok(outside() === before, `seed ${seed}`);
+    }
+});
