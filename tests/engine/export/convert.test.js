@@ -1,0 +1,85 @@
+import assert from 'node:assert/strict';
+import { spawnSync } from 'node:child_process';
+import { mkdirSync, mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { test } from 'node:test';
+import { fileURLToPath } from 'node:url';
+
+import { Schematic } from 'prismarine-schematic';
+
+import { assertNear, assertValidGlb, boxRound } from '../../support/exportChecks.js';
+import { readGlb, readObjZip } from '../../support/exportReaders.js';
+import {
+    chunk,
+    fromCorner,
+    importVox,
+    ints,
+    model,
+    voxFile,
+    worldBlocks,
+} from '../../support/voxFiles.js';
+
+const SCRIPT = fileURLToPath(new URL('../../../scripts/convert.js', import.meta.url));
+const CORNERS = model([2, 3, 5], [[0, 0, 0, 1], [1, 2, 4, 2]]); // prettier-ignore
+
+/** A folder holding these files, in which `convert` runs. */
+function folderWith(t, files) {
+    const cwd = mkdtempSync(join(tmpdir(), 'convert-'));
+    t.after(() => rmSync(cwd, { recursive: true }));
+    for (const [name, bytes] of Object.entries(files)) writeFileSync(join(cwd, name), bytes);
+    return {
+        cwd,
+        read: (name) => readFileSync(join(cwd, name)),
+        convert: (...args) =>
+            spawnSync(process.execPath, [SCRIPT, ...args], { cwd, encoding: 'utf8' }),
+    };
+}
+
+test('convert writes each format with the defaults, and prints warnings', async (t) => {
+    const input = voxFile(CORNERS, chunk('WHAT', ints(1)));
+    const { convert, read } = folderWith(t, { 'in.vox': input });
+    for (const name of ['out.GLB', 'out.zip', 'out.vox', 'out.schem']) {
+        const { status, stderr } = convert('in.vox', name);
+        assert.equal(status, 0);
+        assert.match(stderr, /^Warning: .*WHAT/);
+        if (name === 'out.schem') assert.match(stderr, /paint and slopes are lost/);
+    }
+    await assertValidGlb(read('out.GLB'));
+    const [glb, obj] = [readGlb(read('out.GLB')), readObjZip(read('out.zip'))].map(({ objects }) =>
+        boxRound(objects[0].triangles),
+    );
+    assertNear(glb.size, [0.2, 0.5, 0.3]);
+    assertNear([obj.min, obj.max], [glb.min, glb.max]);
+    const blocksOf = (bytes) => fromCorner(worldBlocks(importVox(bytes).project));
+    assert.deepEqual(blocksOf(read('out.vox')), blocksOf(input));
+    assert.deepEqual((await Schematic.read(read('out.schem'))).size.toArray(), [2, 5, 3]);
+});
+
+test('a failed conversion prints one line, exits non-zero and writes nothing', (t) => {
+    const good = voxFile(CORNERS);
+    const { cwd, convert, read } = folderWith(t, {
+        'good.vox': good,
+        'cut.vox': good.subarray(0, 50),
+        'none.vox': voxFile(),
+        'old.glb': 'earlier work',
+    });
+    mkdirSync(join(cwd, 'folder.glb'));
+    const before = readdirSync(cwd);
+    for (const [args, message] of [
+        [['good.vox'], /^Usage/],
+        [['good.vox', 'out.fbx'], /use \.glb/],
+        [['missing.vox', 'out.glb'], /^Could not read missing.vox: no such file/],
+        [['cut.vox', 'old.glb'], /cut off/],
+        [['none.vox', 'out.glb'], /^File has no models/],
+        [['good.vox', 'nowhere/out.glb'], /^Could not write/],
+        [['good.vox', 'good.vox/out.glb'], /^Could not write/],
+        [['good.vox', 'folder.glb'], /^Could not write folder.glb: it is a folder/],
+    ]) {
+        const { status, stdout, stderr } = convert(...args);
+        assert.match(stderr, message);
+        assert.deepEqual([status, stdout, stderr.trimEnd().split('\n').length], [1, '', 1]);
+    }
+    assert.deepEqual(readdirSync(cwd), before);
+    assert.equal(read('old.glb').toString(), 'earlier work');
+});
