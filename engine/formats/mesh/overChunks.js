@@ -1,3 +1,4 @@
+import { effectsOn } from '../../mesh/chunkJob.js';
 import { packChunk } from '../../project/chunk.js';
 import { volumeOf } from '../../project/project.js';
 import { inTurn } from './batches.js';
@@ -27,5 +28,4 @@ export const someChunkHas = (project, { id }, map) =>
 
 /** Whether all of an object's blocks are cubes: no push, and no effect on its layer. */
 export const isUnshaped = (project, object) =>
-    !project.layers.get(object.layerId).effects.some(({ enabled }) => enabled) &&
-    !someChunkHas(project, object, 'offsets');
+    effectsOn(project, object.id).length === 0 && !someChunkHas(project, object, 'offsets');

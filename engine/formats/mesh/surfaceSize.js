@@ -46,7 +46,6 @@ function meshBounds(mesh) {
  * With `wholeBlocks`, pushes and effects do not count.
  */
 export function* surfaceSize(project, objects, wholeBlocks = false) {
-    const shaping = wholeBlocks ? { plain: true, effects: [] } : {};
     const isPlain = (object) =>
         (wholeBlocks || isUnshaped(project, object)) && !hasCuts(project, object.id);
     const plain = new Set(objects.filter(isPlain));
@@ -58,7 +57,9 @@ export function* surfaceSize(project, objects, wholeBlocks = false) {
         return overChunks(project, object, function* (chunk) {
             const { min, max } = chunkBounds(chunk);
             if (!holds(found, inWorld(subtract(min, STRAY), add(max, STRAY)))) {
-                const box = meshBounds(meshChunk(chunkJob(project, object.id, chunk.key, shaping)));
+                const box = meshBounds(
+                    meshChunk(chunkJob(project, object.id, chunk.key, { plain: wholeBlocks })),
+                );
                 const placed =
                     box && inWorld(add(chunk.origin, box.min), add(chunk.origin, box.max));
                 found = joinBoxes(found, placed);

@@ -3,6 +3,7 @@ import { test } from 'node:test';
 
 import { exportProject } from '../../../engine/formats/exportProject.js';
 import { FORMATS } from '../../../engine/formats/exportSettings.js';
+import { blockCount } from '../../../engine/project/bounds.js';
 import { createChunk, packChunk } from '../../../engine/project/chunk.js';
 import { chunkKeyAt } from '../../../engine/project/lattice.js';
 import { paletteIndex } from '../../../engine/project/palette.js';
@@ -194,6 +195,8 @@ test('too many triangles are refused before any mesh is built', () => {
 test('progress only rises, and packed chunks are packed again', () => {
     const { project, objectId } = openBoxes([CORNER, [70, 40, 3]], [CORNER, [3, 3, 50]]);
     const chunks = [...volumeOf(project, objectId).chunks.values()];
+    // As the Editor does on opening, which leaves each chunk's bounds known.
+    blockCount(project);
     for (const format of MESH_FORMATS) {
         chunks.forEach(packChunk);
         const steps = [...exportProject(project, { format })];

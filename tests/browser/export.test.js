@@ -1,0 +1,91 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { openApp } from '../support/browser.js';
+import { assertNear, assertValidGlb, boxRound } from '../support/exportChecks.js';
+import { readGlb, readObjZip } from '../support/exportReaders.js';
+import {
+    fromCorner,
+    importVox,
+    model,
+    palette,
+    voxFile,
+    worldBlocks,
+} from '../support/voxFiles.js';
+
+// The action sheet ignores presses while it slides in.
+const SHEET_OPENING_MS = 400;
+
+/** A full box in three colours. */
+function boxFile(size) {
+    const [width, depth, height] = size;
+    const voxels = Array.from({ length: width * depth * height }, (_, at) => [
+        at % width,
+        Math.floor(at / width) % depth,
+        Math.floor(at / width / depth),
+        1 + ((at % 7) % 3),
+    ]);
+    return voxFile(model(size, voxels), palette([0xc02010, 0x808080, 0x1040e0]));
+}
+
+async function openExport(options, bytes) {
+    const app = await openApp(options);
+    await app.chooseFile('Import .vox', { name: 'Crate.vox', bytes });
+    await app.press('Export');
+    return app;
+}
+
+async function chooseFormat(app, name) {
+    await app.press('Format');
+    await app.button(name).waitFor();
+    await app.page.waitForTimeout(SHEET_OPENING_MS);
+    await app.press(name);
+    await app.see(`${name} (change)`);
+}
+
+const sizeOf = ({ objects }) => boxRound(objects[0].triangles).size;
+
+test('a 10-block cube exports as a GLB of one metre, and settings are remembered', async (t) => {
+    const app = await openExport({ test: t }, boxFile([10, 10, 10]));
+    await app.see('Size: 1 x 1 x 1 m');
+    const glb = await app.download('Save file');
+    assert.equal(glb.name, 'Crate.glb');
+    await assertValidGlb(glb.bytes);
+    assertNear(sizeOf(readGlb(glb.bytes)), [1, 1, 1]);
+    assert.match(readGlb(glb.bytes).json.asset.generator, / \d+\.\d+\.\d+$/);
+
+    await app.press('Selection');
+    await app.see('Nothing to export. Select an object that has blocks.');
+    await app.press('Whole project');
+    await app.fill('Voxel size', '0');
+    await app.see('Enter a size from 0.0001 to 1000');
+    await app.fill('Voxel size', '0,25');
+    await app.see('Size: 2.5 x 2.5 x 2.5 m');
+    await chooseFormat(app, 'OBJ');
+    await app.press('Z-up');
+    await app.press('Back');
+    await app.button('Place').waitFor();
+
+    await app.reload();
+    await app.press('Crate');
+    await app.press('Export');
+    const obj = readObjZip((await app.download('Save file')).bytes);
+    const { min, max } = boxRound(obj.objects[0].triangles);
+    assertNear([min, max], [-1.25, -1.25, 0, 1.25, 1.25, 2.5]);
+});
+
+test('a .vox of three colours comes back the same, by touch on a phone', async (t) => {
+    const input = boxFile([2, 3, 5]);
+    const app = await openExport({ test: t, size: 'phone', touch: true }, input);
+    await chooseFormat(app, 'VOX');
+    await app.see('Size: 2 x 3 x 5 blocks');
+    const { name, bytes } = await app.download('Save file');
+    assert.equal(name, 'Crate.vox');
+    const at = bytes.indexOf('SIZE') + 12;
+    assert.deepEqual(
+        [0, 4, 8].map((offset) => bytes.readInt32LE(at + offset)),
+        [2, 3, 5],
+    );
+    const blocksOf = (file) => fromCorner(worldBlocks(importVox(file).project));
+    assert.deepEqual(blocksOf(bytes), blocksOf(input));
+});
