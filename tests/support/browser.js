@@ -10,6 +10,7 @@ import { ensureChromium } from '../../scripts/support/chromium.js';
 import { DIST, ensureWebBuild } from '../../scripts/support/webBuild.js';
 import { createFingers, createPointer } from './browserInput.js';
 import { readPixels } from './browserPixels.js';
+import { refuseWhatDevicesLack } from './deviceGl.js';
 
 export const WINDOWS = {
     tablet: { width: 1180, height: 820 },
@@ -131,7 +132,8 @@ export async function openApp({ test, size = 'tablet', touch = false, initScript
 
     const context = await browser.newContext({ viewport: WINDOWS[size], hasTouch: touch });
     await watchForProblems(context, url, app);
-    for (const script of initScripts) await context.addInitScript(script);
+    for (const script of [refuseWhatDevicesLack, ...initScripts])
+        await context.addInitScript(script);
 
     const started = () => app.page.getByRole('button').first().waitFor();
 
