@@ -23,7 +23,7 @@ async function choose(app, opener, action) {
     await app.button(action).waitFor();
     await app.page.waitForTimeout(MENU_MS);
     await app.press(action);
-    await app.page.waitForTimeout(MENU_MS);
+    await app.page.getByText(/^(Project: |Make a sample)/).waitFor({ state: 'detached' });
 }
 
 const buttonNames = (app) =>

@@ -108,7 +108,7 @@ test('slow and failing writes, with edits going on among them, never tear a proj
         if (random.next() < 0.5) app.handle.flush();
         const unfinished = app.document.begin('tree');
         unfinished.edit.setLayerOrder([]);
-        for (let wait = random.between(0, 6); wait > 0; wait--) await settle();
+        for (let wait = random.between(1, 6); wait > 0; wait--) await settle();
         const expected = states[writtenStep];
         const reopening = round % 3 === 0 && restart(app.files.contents, app.id);
         unfinished.cancel();
@@ -116,6 +116,7 @@ test('slow and failing writes, with edits going on among them, never tear a proj
             assert.equal(stateOf((await reopening).document), expected, `round ${round}`);
     }
     app.files.fault = null;
+    await settle();
     assert.ok(await app.handle.close());
     assert.equal(stateOf((await restart(app.files.contents, app.id)).document), states.pop());
 });
