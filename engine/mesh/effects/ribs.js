@@ -1,7 +1,7 @@
 'worklet';
 
 import { STEPS } from '../../project/lattice.js';
-import { add, length, times } from '../../vector.js';
+import { add, dot, length, times } from '../../vector.js';
 import { POSITION_STEPS } from '../meshFormat.js';
 import { ringOf } from './fans.js';
 import { centreFrom } from './polygons.js';
@@ -107,8 +107,12 @@ function innerJoint({ back, out }, { paths, top }) {
 function isSound(point, { polygon, back, out }, { ribs }) {
     if (!polygon.inner) return facesOutward(ribs, polygon.unitNormal);
     const centre = times(centreFrom(point, polygon), STEPS_PER_SIXTEENTH);
-    const halfway = ({ vector }) => [times(vector, STEPS_PER_SIXTEENTH / 2)];
-    const spokes = [halfway(back), ...ribs, halfway(out)].map(([vertex]) => [vertex, centre]);
+    const onToHalfway = ([end], { vector }) => {
+        const share = STEPS_PER_SIXTEENTH / 2 - dot(end, vector) / dot(vector, vector);
+        return [add(end, times(vector, share))];
+    };
+    const rim = [onToHalfway(ribs[0], back), ...ribs, onToHalfway(ribs[ribs.length - 1], out)];
+    const spokes = rim.map(([vertex]) => [vertex, centre]);
     return facesOutward(spokes, polygon.unitNormal);
 }
 
