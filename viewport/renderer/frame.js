@@ -11,8 +11,6 @@ import { backgroundUniform, bindTarget, readFromTarget } from './target.js';
 import { showNearestVariant } from './variants.js';
 import { createView } from './view.js';
 
-// Finer screens than this are drawn at this density and stretched.
-const MOST_DENSITY = 2;
 const CAPTURE_DENSITY = 2;
 const MOST_MISSING = { frame: 16, capture: 1024 };
 
@@ -38,9 +36,9 @@ function drawLoupe(renderer, { width, height, density }, { focus, centre, radius
  */
 export function drawFrame(renderer, size, { camera, variant, loupe }) {
     const { gl, display } = renderer;
-    const density = Math.min(size.density, MOST_DENSITY);
+    const { density } = size;
     const view = createView(camera, size, { x: 0, y: 0, ...size }, density);
-    const [width, height] = [size.width, size.height].map((side) => Math.ceil(side * density));
+    const [width, height] = [size.width, size.height].map((side) => Math.round(side * density));
     renderer.draws = renderer.triangles = 0;
     uploadRecords(renderer);
     showNearestVariant(renderer, variant);
@@ -57,12 +55,6 @@ export function drawFrame(renderer, size, { camera, variant, loupe }) {
 
     // A blit would be refused by iOS's multisampled screen.
     gl.bindFramebuffer(gl.FRAMEBUFFER, null);
-    gl.viewport(
-        0,
-        0,
-        Math.round(size.width * size.density),
-        Math.round(size.height * size.density),
-    );
     readFromTarget(renderer, 'screen');
     chooseProgram(renderer, 'present', {
         uBackground: backgroundUniform(display.background),

@@ -29,24 +29,36 @@ vec4 overBackdrop(vec4 scene, vec2 place) {
 }
 `;
 
-/** Smooths edges by blending along them, found from the four corners of the pixel. */
 export const PRESENT_FRAGMENT = `${HEAD}${BACKDROP}
 uniform vec2 uTexel;
 
-float weightAt(float x, float y) {
-    vec4 scene = textureLod(uFrame, vPlace + vec2(x, y) * uTexel, 0.0);
-    return dot(scene, vec4(0.35, 0.5, 0.15, -0.2));
+const vec4 WEIGHTS = vec4(0.35, 0.5, 0.15, -0.2);
+// Only the ground grid is fainter, and it is smooth already.
+const float LEAST_SURFACE_ALPHA = 0.39;
+
+vec4 sceneAt(vec2 pixels) {
+    return textureLod(uFrame, vPlace + pixels * uTexel, 0.0);
 }
 
-void main() {
-    float rising = weightAt(0.5, 0.5) - weightAt(-0.5, -0.5);
-    float falling = weightAt(0.5, -0.5) - weightAt(-0.5, 0.5);
+// Blends along the edge that the four corners of the pixel show.
+vec4 smoothed() {
+    float rising = dot(sceneAt(vec2(0.5)) - sceneAt(vec2(-0.5)), WEIGHTS);
+    float falling = dot(sceneAt(vec2(0.5, -0.5)) - sceneAt(vec2(-0.5, 0.5)), WEIGHTS);
     vec2 edge = vec2(falling - rising, rising + falling);
-    vec2 size = abs(edge);
-    vec2 reach = clamp(edge / (min(size.x, size.y) + 0.012), -2.0, 2.0) * 0.4 * uTexel;
-    reach *= smoothstep(0.02, 0.06, max(size.x, size.y));
-    vec4 scene = textureLod(uFrame, vPlace + reach, 0.0) + textureLod(uFrame, vPlace - reach, 0.0);
-    colour = overBackdrop(0.5 * scene, vPlace);
+    vec2 reach = 0.4 * clamp(edge / (min(abs(edge.x), abs(edge.y)) + 0.012), -2.0, 2.0);
+    return 0.5 * (sceneAt(reach) + sceneAt(-reach));
+}
+
+// Derivatives find edges inside each 2x2 of pixels, and one more read those between them.
+void main() {
+    ivec2 pixel = ivec2(gl_FragCoord.xy);
+    ivec2 last = textureSize(uFrame, 0) - 1;
+    vec4 scene = texelFetch(uFrame, min(pixel, last), 0);
+    vec4 outer = texelFetch(uFrame, clamp(pixel + 2 * (pixel & 1) - 1, ivec2(0), last), 0);
+    float contrast = max(fwidth(dot(scene, WEIGHTS)), abs(dot(scene - outer, WEIGHTS)));
+    float alpha = max(max(scene.a, outer.a), fwidth(scene.a) * 0.5);
+    if (contrast > 0.03 && alpha > LEAST_SURFACE_ALPHA) scene = smoothed();
+    colour = overBackdrop(scene, vPlace);
 }
 `;
 

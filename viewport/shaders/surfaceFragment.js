@@ -77,21 +77,21 @@ float streak(vec3 view, float blocksPerPixel) {
 
 vec3 opaqueColour(Look look, float shine) {
     vec3 base = look.tint.rgb;
-    float glint = smoothstep(0.72, 0.92, shine);
-    vec3 metal = base * vFacing.w * (0.5 + 0.65 * shine) + (0.25 + 0.3 * base) * glint;
+    float glint = smoothstep(0.8, 0.95, shine);
+    vec3 metal = base * vFacing.w * (0.55 + 0.55 * shine) + (0.25 + 0.3 * base) * glint;
     vec3 lit = mix(base * vFacing.w, metal, look.shares.y);
     float strength = look.tint.a * ${MAX_EMISSIVE_STRENGTH}.0;
     float peak = max(base.r, max(base.g, base.b));
-    vec3 glowing = base * (1.12 + 0.04 * strength) + peak * (0.05 + 0.04 * strength);
+    vec3 glowing = base * (1.12 + 0.04 * strength) + peak * (0.08 + 0.04 * strength);
     return mix(lit, glowing, min(strength, 1.0));
 }
 
 // Premultiplied.
 vec4 glassColour(Look look, vec3 view, float shine) {
     float graze = 1.0 - abs(dot(view, vFacing.xyz));
-    float alpha = 0.36 + 0.3 * graze * graze * graze;
-    vec4 pane = vec4(look.tint.rgb * (0.55 + 0.45 * vFacing.w), 1.0) * alpha;
-    return mix(pane, vec4(1.0), 0.16 * smoothstep(0.8, 0.9, shine));
+    float alpha = 0.4 + 0.3 * graze * graze * graze;
+    vec4 pane = vec4(mix(look.tint.rgb, vec3(1.0), 0.12) * (0.6 + 0.4 * vFacing.w), 1.0) * alpha;
+    return mix(pane, vec4(1.0), 0.16 * smoothstep(0.87, 0.93, shine));
 }
 
 // Lines darken light colours and lighten dark ones, and fade before they crowd.
@@ -99,7 +99,7 @@ vec4 withLines(vec4 shown, vec2 perPixel) {
     float blocksPerPoint = max(perPixel.x, perPixel.y) * uDensity;
     float blocks = onLines(vPlace, perPixel, uDensity) * (1.0 - smoothstep(0.05, 0.2, blocksPerPoint));
     float texels = onLines(vPlace * 16.0, perPixel * 16.0, uDensity);
-    texels *= 1.0 - smoothstep(0.005, 0.011, blocksPerPoint);
+    texels *= 1.0 - smoothstep(0.008, 0.014, blocksPerPoint);
     float ink = dot(shown.rgb, vec3(0.3, 0.5, 0.2)) < 0.13 * shown.a ? 0.55 : 0.0;
     return mix(shown, vec4(vec3(ink), 1.0), max(blocks * uLines.x, texels * uLines.y));
 }

@@ -76,13 +76,14 @@ float overlapAt(Chunk chunk, vec3 local, vec3 normal) {
 // Light grows evenly with the angle of tilt, so every slope differs from both wall and top.
 float lightOn(vec3 normal) {
     float tilt = asin(clamp(normal.y, -1.0, 1.0)) / 1.5708;
-    return 0.64 + 0.15 * dot(normal, uKeyLight) + tilt * (tilt > 0.0 ? 0.3 : 0.08);
+    float wall = 0.65 + 0.15 * dot(normal, uKeyLight) / max(length(normal.xz), 0.001);
+    return mix(wall, tilt > 0.0 ? 1.0 : 0.55, abs(tilt));
 }
 
 void emit(Chunk chunk, vec3 local, vec3 normal, ivec2 look) {
     vec3 facing = chunk.turn * normal;
     vOffset = offsetOf(chunk, local);
-    vStreak = (local.x + local.y + local.z) * 0.75;
+    vStreak = (local.x + local.y + local.z) * 0.5;
     vFacing = vec4(facing, lightOn(facing));
     vLook = ivec4(look, chunk.paint);
     gl_Position = project(vOffset * mix(1.0, LIFT, uLift));
