@@ -12,6 +12,7 @@ export default {
     },
     scope: 'Scope',
     scopes: { project: 'Whole project', visible: 'Visible layers', selection: 'Selection' },
+    shortScopes: { project: 'Project', visible: 'Visible', selection: 'Selection' },
     voxelSize: 'Voxel size',
     voxelSizeCaption: 'Voxel size (m)',
     axis: 'Axis preset',

@@ -9,10 +9,12 @@ import Panel from '../../components/Panel.js';
 import { DISABLED_OPACITY, GAP } from '../../constants/index.js';
 import { FORMATS, SCOPES, UP_AXES, VOXEL_SIZE_RANGE } from '../../engine/formats/exportSettings.js';
 import { useActionMenu } from '../../hooks/useActionMenu.js';
+import { useWindowSize } from '../../hooks/useWindowSize.js';
 
 export default function SettingsPanel({ form, disabled, style }) {
     const { t } = useTranslation();
     const showMenu = useActionMenu();
+    const { isPhone } = useWindowSize();
     const { format, scope, voxelSizeM, upAxis } = form.settings;
     const { isMesh } = FORMATS[format];
     const unitsFixed = disabled || !isMesh;
@@ -25,8 +27,17 @@ export default function SettingsPanel({ form, disabled, style }) {
                 onPress: () => form.setFormat(key),
             })),
         });
-    const choices = (values, group, off) =>
-        values.map((value) => ({ value, label: t(`exporting.${group}.${value}`), disabled: off }));
+    const scopes = Object.keys(SCOPES).map((value) => ({
+        value,
+        label: t(`exporting.scopes.${value}`),
+        text: isPhone ? t(`exporting.shortScopes.${value}`) : undefined,
+        disabled,
+    }));
+    const axes = UP_AXES.map((value) => ({
+        value,
+        label: t(`exporting.axes.${value}`),
+        disabled: unitsFixed,
+    }));
 
     return (
         <Panel style={[styles.panel, style]}>
@@ -41,7 +52,7 @@ export default function SettingsPanel({ form, disabled, style }) {
             </View>
             <ChoiceRow
                 label={t('exporting.scope')}
-                options={choices(Object.keys(SCOPES), 'scopes', disabled)}
+                options={scopes}
                 value={scope}
                 onChange={form.setScope}
             />
@@ -61,7 +72,7 @@ export default function SettingsPanel({ form, disabled, style }) {
                 />
                 <ChoiceRow
                     label={t('exporting.axis')}
-                    options={choices(UP_AXES, 'axes', unitsFixed)}
+                    options={axes}
                     value={upAxis}
                     onChange={form.setUpAxis}
                 />

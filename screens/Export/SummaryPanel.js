@@ -15,8 +15,7 @@ function sizeText(t, size, { format, scope, voxelSizeM, upAxis }) {
     if (size === null) return t(`exporting.emptyScope.${scope}`);
     const inMetres = FORMATS[format].isMesh && voxelSizeM !== null;
     const [x, up, depth] = size.map((blocks) => rounded(inMetres ? blocks * voxelSizeM : blocks));
-    const isZUp = (FORMATS[format].upAxis ?? upAxis) === 'z';
-    const sides = isZUp ? { x, y: depth, z: up } : { x, y: up, z: depth };
+    const sides = upAxis === 'z' ? { x, y: depth, z: up } : { x, y: up, z: depth };
     return t(inMetres ? 'exporting.sizeInMetres' : 'exporting.sizeInBlocks', sides);
 }
 

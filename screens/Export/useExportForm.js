@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { useExportStore } from '../../data/store/exportStore.js';
-import { EXPORT_DEFAULTS, isVoxelSize } from '../../engine/formats/exportSettings.js';
+import { EXPORT_DEFAULTS, FORMATS, isVoxelSize } from '../../engine/formats/exportSettings.js';
 import { parseNumber } from '../../engine/parseNumber.js';
 
 /** The Export screen's choices. `settings.voxelSizeM` is null while its text is no valid size. */
@@ -11,17 +11,21 @@ export function useExportForm(onChange) {
     const [typedSize, setTypedSize] = useState(null);
     const voxelSizeText = typedSize ?? String(remembered.voxelSizeM);
     const voxelSizeM = isVoxelSize(parseNumber(voxelSizeText)) ? remembered.voxelSizeM : null;
+    const upAxis = FORMATS[remembered.format].upAxis ?? remembered.upAxis;
 
     const changing = (apply) => (value) => {
         apply(value);
         onChange();
     };
     return {
-        settings: { ...remembered, scope, voxelSizeM },
+        settings: { ...remembered, scope, voxelSizeM, upAxis },
         voxelSizeText,
         setScope: changing(setScope),
-        setFormat: changing((format) => useExportStore.setState({ format })),
-        setUpAxis: changing((upAxis) => useExportStore.setState({ upAxis })),
+        setFormat: changing((format) =>
+            // A Z-up left over from an OBJ would lay the GLB on its side.
+            useExportStore.setState(format === 'glb' ? { format, upAxis: 'y' } : { format }),
+        ),
+        setUpAxis: changing((axis) => useExportStore.setState({ upAxis: axis })),
         setVoxelSizeText: changing((text) => {
             setTypedSize(text);
             const metres = parseNumber(text);

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { readVoxPlainly } from '../support/blockReaders.js';
 import { openApp } from '../support/browser.js';
 import { assertNear, assertValidGlb, boxRound } from '../support/exportChecks.js';
 import { readGlb, readObjZip } from '../support/exportReaders.js';
@@ -72,6 +73,9 @@ test('a 10-block cube exports as a GLB of one metre, and settings are remembered
     const obj = readObjZip((await app.download('Save file')).bytes);
     const { min, max } = boxRound(obj.objects[0].triangles);
     assertNear([min, max], [-1.25, -1.25, 0, 1.25, 1.25, 2.5]);
+
+    await chooseFormat(app, 'GLB');
+    assert.equal(await app.button('Y-up').getAttribute('aria-pressed'), 'true');
 });
 
 test('a .vox of three colours comes back the same, by touch on a phone', async (t) => {
@@ -81,11 +85,7 @@ test('a .vox of three colours comes back the same, by touch on a phone', async (
     await app.see('Size: 2 x 3 x 5 blocks');
     const { name, bytes } = await app.download('Save file');
     assert.equal(name, 'Crate.vox');
-    const at = bytes.indexOf('SIZE') + 12;
-    assert.deepEqual(
-        [0, 4, 8].map((offset) => bytes.readInt32LE(at + offset)),
-        [2, 3, 5],
-    );
-    const blocksOf = (file) => fromCorner(worldBlocks(importVox(file).project));
-    assert.deepEqual(blocksOf(bytes), blocksOf(input));
+    const { sizes, blocks } = readVoxPlainly(bytes);
+    assert.deepEqual(sizes, [[2, 3, 5]]);
+    assert.deepEqual(fromCorner(blocks), fromCorner(worldBlocks(importVox(input).project)));
 });
