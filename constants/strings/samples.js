@@ -6,6 +6,7 @@ export default {
             roof: 'Roof',
             chimney: 'Chimney',
             walls: 'Walls',
+            weathervane: 'Weathervane',
             windowBoxes: 'Window boxes',
             doorstep: 'Doorstep',
             lantern: 'Lantern',

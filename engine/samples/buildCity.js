@@ -11,7 +11,7 @@ import { subtract } from '../vector.js';
 import { createBlueprint } from './city/blueprint.js';
 import { BUILDINGS } from './city/buildings.js';
 import { drawCityTiles } from './city/cityTiles.js';
-import { lawns, pavement, streets, trees } from './city/ground.js';
+import { gardens, lawns, pavement, streets, trees } from './city/ground.js';
 import { CITY_SIDE, GROUND_SCALE, PAVEMENT_TOP, planSquares } from './city/layout.js';
 import { createDice } from './dice.js';
 
@@ -37,10 +37,8 @@ function buildingPiece({ kind, height, width, depth, turns, x, z }) {
 function squarePieces({ x, z, lots }) {
     const fields = { position: [x, PAVEMENT_TOP - GROUND_SCALE, z], scale: GROUND_SCALE };
     if (lots.length > 0) {
-        return [
-            { kind: 'pavement', layer: 'streets', fields, draw: pavement },
-            ...lots.map(buildingPiece),
-        ];
+        const draw = lots.some(({ kind }) => kind === 'house') ? gardens : pavement;
+        return [{ kind: 'pavement', layer: 'streets', fields, draw }, ...lots.map(buildingPiece)];
     }
     return [
         { kind: 'park', layer: 'parks', fields, draw: lawns },

@@ -1,18 +1,27 @@
 import { createEdit } from '../history/edit.js';
 import { createLayer, createObject, createProject, seedLayer } from '../project/project.js';
 import { appleTree, bushes, ground, lantern, sign, signPosts } from './cottage/garden.js';
-import { chimney, doorstep, roof, walls, windowBoxes } from './cottage/house.js';
+import {
+    chimney,
+    doorstep,
+    roof,
+    VANE_SCALE,
+    walls,
+    weathervane,
+    windowBoxes,
+} from './cottage/house.js';
 import { createWorkbench } from './cottage/workbench.js';
 import { createDice } from './dice.js';
 
 // Each object's maker, by layer. The keys name them in the strings.
 const LAYERS = {
-    house: { roof, chimney, walls, windowBoxes, doorstep },
+    house: { walls, roof, chimney, weathervane, windowBoxes, doorstep },
     garden: { lantern, sign, signPosts, appleTree, bushes, ground },
 };
 
 // The house is centred on the origin, on a lawn one block thick.
 const POSITION = [-4, 1, -3];
+const SCALES = { weathervane: VANE_SCALE };
 
 /** A job that gives the painted cottage. `names(key)` gives the strings under `samples`. */
 export function* buildCottage(names) {
@@ -22,7 +31,10 @@ export function* buildCottage(names) {
     const work = Object.entries(LAYERS).flatMap(([layerKey, makers]) => {
         const layer = createLayer(names(`samples.cottage.layers.${layerKey}`));
         const objects = Object.keys(makers).map((key) =>
-            createObject(names(`samples.cottage.objects.${key}`), layer.id, { position: POSITION }),
+            createObject(names(`samples.cottage.objects.${key}`), layer.id, {
+                position: POSITION,
+                scale: SCALES[key] ?? 1,
+            }),
         );
         seedLayer(project, layer, objects);
         return Object.values(makers).map((make, at) => ({ make, objectId: objects[at].id }));

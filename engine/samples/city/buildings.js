@@ -33,6 +33,15 @@ function chimneys(site, { x0, x1, z0, z1 }, y, scheme) {
     }
 }
 
+/** Recolours a gable roof's two end walls. */
+function gableEnds(site, roof, y, courses, colour) {
+    for (let course = 0; course < courses; course++) {
+        for (const x of [roof.x0, roof.x1 - 1]) {
+            slab(site, { ...inset(roof, 0, course), x0: x, x1: x + 1 }, y + course, 1, colour);
+        }
+    }
+}
+
 function house(site, whole, height) {
     const { dice } = site;
     const plot = inset({ ...whole, z0: whole.z1 - 2 * dice.between(19, 23) }, 1);
@@ -50,6 +59,7 @@ function house(site, whole, height) {
     const isGable = dice.chance(0.6);
     const courses = ((roof.z1 - roof.z0) >> 1) - 3;
     const ridge = pitchedRoof(site, roof, base, dice.pick(TILED_ROOFS), { courses, isGable });
+    if (isGable) gableEnds(site, roof, base, courses, scheme[1]);
     chimneys(site, isGable ? plot : inset(plot, 12, 0), ridge, scheme);
     const wing = { x0: plot.x0 + 4, x1: plot.x0 + dice.between(26, 40), z0: whole.z0, z1: plot.z0 };
     if (wing.z1 - wing.z0 >= 12) terrace(site, wing, storeys(site, wing, 0, 2, style), scheme[1]);

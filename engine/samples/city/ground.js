@@ -39,6 +39,12 @@ export function streets({ blueprint, tiles }) {
 /** The pavement of one square, in ground blocks. */
 export const pavement = (site) => slab(site, WHOLE_SQUARE, 0, 1, PAVING);
 
+/** A square of houses, with back gardens in the middle, in ground blocks. */
+export function gardens(site) {
+    pavement(site);
+    slab(site, inset(WHOLE_SQUARE, 7), 0, 1, GRASS);
+}
+
 /** A square of lawns with two paths that meet at a pond, in ground blocks. */
 export function lawns(site) {
     pavement(site);

@@ -1,6 +1,6 @@
 import { FACE_U } from '../../project/lattice.js';
 import { subtract } from '../../vector.js';
-import { glass, glowing } from '../drawTile.js';
+import { glass } from '../drawTile.js';
 import {
     BRICK,
     bricks,
@@ -15,12 +15,12 @@ import {
     TIMBER,
     WOOD,
 } from './patterns.js';
-import { door, flue, gableEnd, shutters, windowFrame } from './pictures.js';
+import { BRASS, door, flue, gableEnd, shutters, windowFrame } from './pictures.js';
 import { BACK, blockOn, BOTTOM, FRONT, LEFT, RIGHT, SIDES, TOP } from './workbench.js';
 
 // The house is 8 by 6 blocks, with its ridge along x and its door towards +z.
 
-const LAMPLIGHT = glowing(0xf5a94e, 1);
+const WALLPAPER = 0x4d5f80;
 
 // Each window's wall, its lower left block as seen from outside, and its box.
 const WINDOWS = [
@@ -47,16 +47,16 @@ export function walls(bench) {
     erase([1, 1, 1], [7, 4, 5]);
     for (const [, , min, max] of WINDOWS) {
         erase(min, max);
-        place(min, max, glass(0x5fa8d3));
+        place(min, max, glass(0x7cc8f2));
     }
-    // Every face indoors is lamplit; the outer ones are then painted over.
+    // Every wall is papered; the outer ones are then painted over.
     const brickwork = [
         [FRONT, [0, 0, 5], [8, 4, 6]],
         [BACK, [0, 0, 0], [8, 4, 1]],
         [RIGHT, [7, 0, 0], [8, 4, 6]],
         [LEFT, [0, 0, 0], [1, 4, 6]],
     ];
-    cover([0, 1, 0], [8, 4, 6], SIDES, () => LAMPLIGHT);
+    cover([0, 1, 0], [8, 4, 6], SIDES, () => WALLPAPER);
     cover([0, 0, 0], [8, 1, 6], [TOP], planks);
     for (const [face, min, max] of brickwork) {
         cover(min, max, [face], bricks);
@@ -74,7 +74,7 @@ export function walls(bench) {
 }
 
 const backTiles = (u, v, variant) => roofTiles(u, 15 - v, variant);
-const ridgeTiles = (u, v) => (v < 12 ? null : u % 8 === 0 || v === 12 ? 0x2f566e : 0x86b4c0);
+const ridgeTiles = (u, v) => (v < 12 ? null : u % 8 === 0 || v === 12 ? 0x356c84 : 0x9fd4dc);
 
 /** A sloping shell that rests on the gables and overhangs the walls. */
 export function roof(bench) {
@@ -130,4 +130,34 @@ export function doorstep({ place, push, cover }) {
     push([3, 0, 6], [TOP], 14);
     push([3, 0, 6], [FRONT], 6);
     cover([3, 0, 6], [5, 1, 7], [TOP], stones);
+}
+
+/** The weathervane's blocks are this much smaller than the house's. */
+export const VANE_SCALE = 1 / 8;
+
+const COCKEREL = [
+    '.##......##..',
+    '####....####.',
+    '#.###...##...',
+    '..########...',
+    '...#######...',
+    '....#####....',
+    '......#......',
+    '#.....#....#.',
+    '.############',
+    '#.....#....#.',
+    '......#......',
+    '......#......',
+    '......#......',
+];
+
+/** It stands on the ridge, near the right gable. */
+export function weathervane({ place }) {
+    const [left, foot, z] = [50, 63, 24];
+    COCKEREL.forEach((line, down) => {
+        const y = foot + COCKEREL.length - 1 - down;
+        for (const { 0: run, index } of line.matchAll(/#+/g)) {
+            place([left + index, y, z], [left + index + run.length, y + 1, z + 1], BRASS);
+        }
+    });
 }

@@ -2,16 +2,16 @@ import { createDice } from '../dice.js';
 
 // Patterns give the colour of texel (u, v) in one of a few variants. Any two variants join up.
 
-export const BRICK = 0xb85c45;
-export const PLASTER = 0xf1e4c6;
-export const TIMBER = 0x5e3d2a;
-export const WOOD = 0x9a6638;
+export const BRICK = 0xd46f50;
+export const PLASTER = 0xfff4d8;
+export const TIMBER = 0x7d5134;
+export const WOOD = 0xb87c44;
 export const STONE = 0xa9a59b;
 export const GRASS = 0x74b04e;
-export const LEAF = 0x3f8f4a;
-export const SOIL = 0x7a5638;
+export const LEAF = 0x4ca552;
+export const SOIL = 0x93683f;
 
-const MORTAR = 0xdcc3a4;
+const MORTAR = 0xf0d6b4;
 
 /** One of `items`, always the same for the same numbers. */
 export function scatter(items, a, b, c = 0) {
@@ -35,7 +35,7 @@ function coursed(u, v, variant, [wide, high], shades) {
 }
 
 export function bricks(u, v, variant) {
-    const { x, y, shade } = coursed(u, v, variant, [8, 4], [BRICK, BRICK, 0xc46a4e, 0xa9513e]);
+    const { x, y, shade } = coursed(u, v, variant, [8, 4], [BRICK, BRICK, 0xe0805a, 0xc46048]);
     return x === 0 || y === 0 ? MORTAR : shade;
 }
 
@@ -51,21 +51,21 @@ export function roofTiles(u, v, variant) {
         v,
         variant,
         [8, 4],
-        [0x4a7f96, 0x4a7f96, 0x548ca2, 0x42738c],
+        [0x54a0b4, 0x54a0b4, 0x60aec0, 0x4a92a8],
     );
     const fromEdge = Math.min(x, 7 - x);
-    if (x === 0 || (y === 0 && fromEdge < 2)) return 0x2f566e;
-    if (y === 3) return 0x3a667f;
-    return y === 0 ? 0x6ba3b4 : shade;
+    if (x === 0 || (y === 0 && fromEdge < 2)) return 0x356c84;
+    if (y === 3) return 0x428298;
+    return y === 0 ? 0x7cc4cf : shade;
 }
 
 export function planks(u, v, variant) {
-    if (u % 4 === 0) return 0x6f4526;
-    return scatter([WOOD, WOOD, WOOD, 0xa87240, 0x8c5a30], u, (v + u * 3) >> 2, variant);
+    if (u % 4 === 0) return 0x85552e;
+    return scatter([WOOD, WOOD, WOOD, 0xc4894e, 0xaa703c], u, (v + u * 3) >> 2, variant);
 }
 
 export const grain = (u, v, variant) =>
-    scatter([TIMBER, TIMBER, 0x6b4730, 0x543524], u, (v + u * 2) >> 2, variant);
+    scatter([TIMBER, TIMBER, 0x8a5c3c, 0x70472d], u, (v + u * 2) >> 2, variant);
 
 export function lawn(u, v, variant) {
     const isDaisy = variant === 0 && Math.abs(u - 5) + Math.abs(v - 10) <= 1;
@@ -80,7 +80,7 @@ export function lawn(u, v, variant) {
 
 export function turfEdge(u, v, variant) {
     if (v > scatter([9, 10, 11], u >> 1, 0, variant)) return 0x5f9a42;
-    return scatter([SOIL, SOIL, SOIL, 0x6a4930, 0x8a6644], u >> 1, v >> 1, variant);
+    return scatter([SOIL, SOIL, SOIL, 0x825a37, 0xa37a4e], u >> 1, v >> 1, variant);
 }
 
 export function cobbles(u, v, variant) {
@@ -89,7 +89,7 @@ export function cobbles(u, v, variant) {
 }
 
 export const leaves = (u, v, variant) =>
-    scatter([LEAF, LEAF, LEAF, 0x4fa253, 0x347d43], u >> 1, v >> 1, variant);
+    scatter([LEAF, LEAF, LEAF, 0x62b85a, 0x3f924c], u >> 1, v >> 1, variant);
 
 /** Leaves with two-texel spots of these colours, one in about `rarity` places. */
 export const leavesWith = (colours, rarity) => (u, v, variant) => {

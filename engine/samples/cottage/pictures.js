@@ -18,7 +18,7 @@ export function door(u, v) {
     if (Math.hypot(u - 23, v - 18) < 1.6) return BRASS;
     const fromStrap = Math.min(Math.abs(v - 7.5), Math.abs(v - 27.5));
     if ((fromStrap < 1 && u < 19) || (fromStrap < 2 && (u === 16 || u === 17))) return IRON;
-    if (Math.abs(u - 15.5) + Math.abs(v - 35.5) < 4) return glowing(0xffd27a, 1);
+    if (Math.abs(u - 15.5) + Math.abs(v - 35.5) < 4) return glowing(0xffb84d, 1);
     return planks(u, v, 0);
 }
 
@@ -34,7 +34,7 @@ export const shutters = (wide) => (u, v) => {
     if (v >= 32) return v < 36 && outside <= 2 ? LINTEL : null;
     if (outside < 1 || outside > 7) return null;
     const isStile = outside === 1 || outside === 7 || v < 2 || v >= 30;
-    return isStile || v % 3 !== 0 ? 0x3f8f7a : 0x2c6b5c;
+    return isStile || v % 3 !== 0 ? 0x45a88c : 0x2c7a66;
 };
 
 /** Six blocks by three: half-timbering round a lit attic window. */
@@ -42,7 +42,7 @@ export function gableEnd(u, v) {
     const fromMiddle = Math.abs(u - 47.5);
     const fromWindow = Math.hypot(fromMiddle, v - 16.5);
     if (fromWindow < 7)
-        return fromMiddle < 1 || v === 16 || v === 17 ? TIMBER : glowing(0xffd27a, 1);
+        return fromMiddle < 1 || v === 16 || v === 17 ? TIMBER : glowing(0xffb84d, 1);
     const isPost = fromMiddle < 2 || Math.abs(fromMiddle - 16) < 2;
     const isBrace = fromMiddle > 16 && Math.abs(34 - fromMiddle - v) < 2;
     return fromWindow < 9.5 || v < 4 || isPost || isBrace ? TIMBER : PLASTER;
@@ -55,7 +55,7 @@ export const flue = (u, v) =>
 /** The lantern's head shows texels 3 to 12 across and 0 to 11 up. */
 export function lanternPane(u, v) {
     if (u < 4 || u > 11 || v < 1 || v > 10) return null;
-    return Math.hypot(u - 7.5, (v - 5) * 0.7) < 2.4 ? glowing(0xfff3c4, 4) : glowing(0xffc04d, 2);
+    return Math.hypot(u - 7.5, (v - 5) * 0.7) < 2.4 ? glowing(0xfff3c4, 4) : glowing(0xffa62e, 1);
 }
 
 const LETTERING = [
@@ -72,5 +72,5 @@ const LETTERING = [
 export function signBoard(u, v) {
     if (u < 1 || u > 46 || v < 1 || v > 14) return TIMBER;
     if ((u === 2 || u === 45) && (v === 2 || v === 13)) return BRASS;
-    return LETTERING[11 - v]?.[u - 5] === '#' ? WHITE : 0x2c6b5c;
+    return LETTERING[11 - v]?.[u - 5] === '#' ? WHITE : 0x2c7a66;
 }
