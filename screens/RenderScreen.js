@@ -19,14 +19,14 @@ import { frameShot } from './Render/framing.js';
 import { renderStill, renderTurntable, shotOf } from './Render/pictures.js';
 import Preview from './Render/Preview.js';
 import Settings from './Render/Settings.js';
-import { subjectBox } from './Render/subject.js';
+import { subjectOf } from './Render/subject.js';
 import { useTypedSettings } from './Render/useTypedSettings.js';
 
 export default function RenderScreen({ navigation, route }) {
     const { t } = useTranslation();
     const { yaw, pitch } = { ...EMPTY_VIEW, ...route.params };
     const project = useEditorStore((state) => state.document?.project);
-    const box = useMemo(() => (project ? subjectBox(project) : null), [project]);
+    const subject = useMemo(() => (project ? subjectOf(project) : null), [project]);
     const scene = useScene();
     const view = useSharedValue({ yaw, pitch });
     const job = useFileJob();
@@ -35,11 +35,12 @@ export default function RenderScreen({ navigation, route }) {
     const isRunning = job.state === 'running';
 
     async function makeFile(task) {
-        const camera = frameShot(box, view.get(), shot);
+        const start = view.get();
+        const cameraAt = (turn) => frameShot(subject, { ...start, yaw: start.yaw - turn }, shot);
         const type = shot.turns ? 'gif' : 'png';
         const bytes = shot.turns
-            ? await renderTurntable(scene, camera, shot, task, createCompositor)
-            : await renderStill(scene, camera, shot, task);
+            ? await renderTurntable(scene, cameraAt, shot, task, createCompositor)
+            : await renderStill(scene, cameraAt(0), shot, task);
         return { name: fileName(project.name, type), mimeType: `image/${type}`, bytes };
     }
 
@@ -51,18 +52,24 @@ export default function RenderScreen({ navigation, route }) {
             action={
                 <LabelButton
                     label={t('render.job.save')}
-                    disabled={box === null || isRunning || !form.isSound}
+                    disabled={subject === null || isRunning || !form.isSound}
                     onPress={() => job.save(makeFile)}
                 />
             }
         >
-            {box === null ? (
+            {subject === null ? (
                 <Panel style={styles.empty}>
                     <PixelText role="alert">{t('render.empty')}</PixelText>
                 </Panel>
             ) : (
                 <View style={styles.row}>
-                    <Preview scene={scene} box={box} view={view} shot={shot} disabled={isRunning} />
+                    <Preview
+                        scene={scene}
+                        subject={subject}
+                        view={view}
+                        shot={shot}
+                        disabled={isRunning}
+                    />
                     <Settings form={form} disabled={isRunning} />
                 </View>
             )}

@@ -15,11 +15,11 @@ const STANDS_FOR_TRANSPARENT = 0x606060;
 const BORDER = 2;
 
 /** Shows what the picture will hold. A drag changes `view`, a shared `{ yaw, pitch }`. */
-export default function Preview({ scene, box, view, shot, disabled }) {
+export default function Preview({ scene, subject, view, shot, disabled }) {
     const { t } = useTranslation();
     const [room, setRoom] = useState(null);
     const { width, height, turns, background } = shot;
-    const camera = useDerivedValue(() => frameShot(box, view.get(), { width, height, turns }));
+    const camera = useDerivedValue(() => frameShot(subject, view.get(), { width, height, turns }));
 
     useEffect(() => {
         const before = scene.setDisplay({

@@ -1,42 +1,49 @@
 'worklet';
 
-import { add, dot, subtract, times } from '../../engine/vector.js';
+import { add, dot, times } from '../../engine/vector.js';
 import { cameraBasis, HALF_VIEW } from '../../viewport/camera.js';
 
 const FILLED_SHARE = 0.92;
-const RIM_POINTS = 48;
+const RIM_POINTS = 24;
 
-/** Points round a box's centre that must stay in frame: its corners, or the rims they sweep. */
-function outline([x, y, z], turns, yaw) {
-    const radius = Math.hypot(x, z);
-    const rim = Array.from({ length: RIM_POINTS }, (_, at) => {
-        const angle = yaw + (2 * Math.PI * at) / RIM_POINTS;
-        return [radius * Math.sin(angle), radius * Math.cos(angle)];
-    });
-    const plan = turns
-        ? rim
-        : [x, -x].flatMap((across) => [
-              [across, z],
-              [across, -z],
-          ]);
-    return plan.flatMap(([across, along]) => [
-        [across, y, along],
-        [across, -y, along],
-    ]);
+/** The points that must stay in frame: each tier's corners, or the rims that they sweep. */
+function outline(tiers, turns, yaw) {
+    const points = [];
+    for (const { min, max } of tiers) {
+        const radius = Math.hypot(Math.max(-min[0], max[0]), Math.max(-min[2], max[2]));
+        for (let at = 0; at < (turns ? RIM_POINTS : 4); at++) {
+            const angle = yaw + (2 * Math.PI * at) / RIM_POINTS;
+            const x = turns ? radius * Math.sin(angle) : (at & 1 ? max : min)[0];
+            const z = turns ? radius * Math.cos(angle) : (at & 2 ? max : min)[2];
+            points.push([x, min[1], z], [x, max[1], z]);
+        }
+    }
+    return points;
+}
+
+/** The nearest `distance` from which the points fit along `side`, and the `shift` that centres them. */
+function fit(points, back, side, slope) {
+    let high = -Infinity;
+    let low = Infinity;
+    for (const point of points) {
+        const along = dot(point, side);
+        const nearness = slope * dot(point, back);
+        high = Math.max(high, along + nearness);
+        low = Math.min(low, along - nearness);
+    }
+    return { distance: (high - low) / (2 * slope), shift: times(side, (high + low) / 2) };
 }
 
 /**
- * The camera that shows all of `box` from `yaw` and `pitch` in a `shot`, which is
- * `{ width, height, turns }`. If the shot turns, the same distance suits every yaw.
+ * The camera that shows all of a subject from `yaw` and `pitch` in a `shot`, which is
+ * `{ width, height, turns }`. If the shot turns, the subject's axis holds still as the yaw changes.
  */
-export function frameShot(box, { yaw, pitch }, { width, height, turns }) {
-    const half = times(subtract(box.max, box.min), 0.5);
-    const camera = { target: add(box.min, half), yaw, pitch, distance: 0 };
-    const { right, up, back } = cameraBasis(camera);
-    const distances = outline(half, turns, yaw).map((point) => {
-        const across = (Math.abs(dot(point, right)) * height) / width;
-        const reach = Math.max(across, Math.abs(dot(point, up)));
-        return dot(point, back) + reach / (HALF_VIEW * FILLED_SHARE);
-    });
-    return { ...camera, distance: Math.max(...distances) };
+export function frameShot({ centre, tiers }, { yaw, pitch }, { width, height, turns }) {
+    const { right, up, back } = cameraBasis({ target: centre, yaw, pitch, distance: 0 });
+    const points = outline(tiers, turns, yaw);
+    const slope = HALF_VIEW * FILLED_SHARE;
+    const across = fit(points, back, right, (slope * width) / height);
+    const upward = fit(points, back, up, slope);
+    const target = add(centre, add(across.shift, upward.shift));
+    return { target, yaw, pitch, distance: Math.max(across.distance, upward.distance) };
 }

@@ -32,10 +32,10 @@ export async function renderStill(scene, camera, { width, height, background }, 
     return runInSlices(encodePng(rgba, width, height), part(CAPTURE_SHARE, 1 - CAPTURE_SHARE));
 }
 
-/** Gives a GIF file's bytes. It holds one frame at a time. */
+/** Gives a GIF file's bytes. `cameraAt` takes the radians turned. It holds one frame at a time. */
 export async function renderTurntable(
     scene,
-    camera,
+    cameraAt,
     shot,
     { signal, onProgress },
     createCompositor,
@@ -47,10 +47,10 @@ export async function renderTurntable(
         const size = { width: side, height: side };
         try {
             for (let frame = 0; frame < count; frame++) {
-                const turned = { ...camera, yaw: camera.yaw - (2 * Math.PI * frame) / count };
+                const camera = cameraAt((2 * Math.PI * frame) / count);
                 const model = await scene.capture({
                     ...size,
-                    camera: turned,
+                    camera,
                     background: null,
                     signal,
                 });

@@ -1,7 +1,10 @@
-import { boxBetween, joinBoxes, volumeSummary } from '../../engine/project/bounds.js';
+import { boxBetween, boxCentre, joinBoxes, volumeSummary } from '../../engine/project/bounds.js';
 import { offsetAlong, STEPS } from '../../engine/project/lattice.js';
 import { shownObjects, volumeOf } from '../../engine/project/project.js';
 import { toWorld, transformOf } from '../../engine/project/transform.js';
+import { subtract } from '../../engine/vector.js';
+
+const TIERS = 8;
 
 function roughness({ effects }) {
     const enabled = effects.filter((effect) => effect.enabled);
@@ -33,8 +36,30 @@ function objectBox(project, object) {
     return boxBetween(widened(min, -margin), widened(max, margin));
 }
 
-/** The world box round all that a picture shows, pushes and roughening included, or null. */
-export const subjectBox = (project) =>
-    shownObjects(project)
+/**
+ * Where all that a picture shows lies, pushes and roughening included, or null if there is nothing.
+ * Its `tiers` are a stack of boxes about `centre`, which hug a house on a lawn as one box cannot.
+ */
+export function subjectOf(project) {
+    const boxes = shownObjects(project)
         .filter(({ isCutter }) => !isCutter)
-        .reduce((box, object) => joinBoxes(box, objectBox(project, object)), null);
+        .map((object) => objectBox(project, object))
+        .filter((box) => box !== null);
+    if (boxes.length === 0) return null;
+    const whole = boxes.reduce(joinBoxes);
+    const centre = boxCentre(whole);
+    const level = (tier) => whole.min[1] + ((whole.max[1] - whole.min[1]) * tier) / TIERS;
+    const tiers = [];
+    for (let tier = 0; tier < TIERS; tier++) {
+        const inside = boxes.filter(
+            ({ min, max }) => min[1] < level(tier + 1) && max[1] > level(tier),
+        );
+        if (inside.length === 0) continue;
+        const { min, max } = inside.reduce(joinBoxes);
+        tiers.push({
+            min: subtract([min[0], level(tier), min[2]], centre),
+            max: subtract([max[0], level(tier + 1), max[2]], centre),
+        });
+    }
+    return { centre, tiers };
+}
