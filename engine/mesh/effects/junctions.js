@@ -28,18 +28,14 @@ const cellsRound = (point, slack) => ({
     max: point.map((value) => cellOf(value) + slack),
 });
 
-export function forEachPlace(min, max, visit) {
-    for (let z = min[2]; z <= max[2]; z++) {
-        for (let y = min[1]; y <= max[1]; y++) {
-            for (let x = min[0]; x <= max[0]; x++) visit(x, y, z);
-        }
-    }
-}
-
 function findJoints(point, slack, polygonsOf, radius) {
     const { min, max } = cellsRound(point, slack);
     const polygons = [];
-    forEachPlace(min, max, (x, y, z) => polygons.push(...polygonsOf(x, y, z)));
+    for (let z = min[2]; z <= max[2]; z++) {
+        for (let y = min[1]; y <= max[1]; y++) {
+            for (let x = min[0]; x <= max[0]; x++) polygons.push(...polygonsOf(x, y, z));
+        }
+    }
     const joints = new Map();
     for (const fan of fansAt(point, polygons)) {
         if (fan.every(({ passing }) => passing)) continue;
@@ -71,15 +67,23 @@ function plainSurroundings(kindAt, x, y, z) {
     return key;
 }
 
+/** Each row's pushed corners, marked by a place below zero, and then its kinds of block. */
 function pushedSurroundings({ kindAt, offsetAt }, point) {
     const { min, max } = cellsRound(point, 1);
     const values = point.map((value) => value & (STEPS - 1));
-    forEachPlace(min, max, (x, y, z) => values.push(kindAt(x, y, z)));
-    forEachPlace(
-        min,
-        max.map((value) => value + 1),
-        (x, y, z) => values.push(offsetAt(x, y, z)),
-    );
+    const [lowX, lowY, lowZ] = min;
+    const [highX, highY, highZ] = max;
+    for (let z = lowZ; z <= highZ + 1; z++) {
+        for (let y = lowY; y <= highY + 1; y++) {
+            let kinds = 0;
+            for (let x = lowX; x <= highX + 1; x++) {
+                const offset = offsetAt(x, y, z);
+                if (offset !== 0) values.push(lowX - x - 1, offset);
+                if (x <= highX && y <= highY && z <= highZ) kinds = kinds * 3 + kindAt(x, y, z);
+            }
+            values.push(kinds);
+        }
+    }
     return values.join();
 }
 

@@ -1,10 +1,10 @@
 'worklet';
 
-import { FACE_CORNERS, STEPS } from '../../project/lattice.js';
+import { FACE_CORNERS, offsetAlong, STEPS } from '../../project/lattice.js';
 import { length, subtract, times } from '../../vector.js';
-import { createJunctionFinder, forEachPlace, jointOf } from './junctions.js';
+import { createJunctionFinder, jointOf } from './junctions.js';
 import { buildPatch } from './patch.js';
-import { cornerPoint, createPolygonReader, liesBetween, samePoint } from './polygons.js';
+import { createPolygonReader, liesBetween, samePoint } from './polygons.js';
 
 // Models repeat a few hundred shapes of face, so patches are remembered from chunk to chunk, for
 // the few settings in use. A full memory is dropped whole.
@@ -24,18 +24,34 @@ function memoryFor(settings) {
 }
 
 /** The points within a polygon's bounds that corners other than its own have come to. */
-function strayCorners(region, { points }) {
-    const low = [0, 1, 2].map((axis) => Math.min(...points.map((point) => point[axis])));
-    const high = [0, 1, 2].map((axis) => Math.max(...points.map((point) => point[axis])));
-    const min = low.map((value) => Math.ceil(value / STEPS) - 1);
-    const max = high.map((value) => Math.floor(value / STEPS) + 1);
+function strayCorners({ offsetAt }, { points }) {
+    const bound = (pick, axis) => pick(...points.map((point) => point[axis]));
+    const [lowX, lowY, lowZ] = [0, 1, 2].map((axis) => bound(Math.min, axis));
+    const [highX, highY, highZ] = [0, 1, 2].map((axis) => bound(Math.max, axis));
     const found = [...points];
-    forEachPlace(min, max, (x, y, z) => {
-        const at = cornerPoint(region, x, y, z);
-        if (at[0] < low[0] || at[1] < low[1] || at[2] < low[2]) return;
-        if (at[0] > high[0] || at[1] > high[1] || at[2] > high[2]) return;
-        if (!found.some((other) => samePoint(other, at))) found.push(at);
-    });
+    const firstX = Math.ceil(lowX / STEPS) - 1;
+    const firstY = Math.ceil(lowY / STEPS) - 1;
+    for (let z = Math.ceil(lowZ / STEPS) - 1; (z - 1) * STEPS <= highZ; z++) {
+        for (let y = firstY; (y - 1) * STEPS <= highY; y++) {
+            for (let x = firstX; (x - 1) * STEPS <= highX; x++) {
+                const offset = offsetAt(x, y, z);
+                const atX = x * STEPS + (offset && offsetAlong(offset, 0));
+                const atY = y * STEPS + (offset && offsetAlong(offset, 1));
+                const atZ = z * STEPS + (offset && offsetAlong(offset, 2));
+                if (
+                    atX < lowX ||
+                    atY < lowY ||
+                    atZ < lowZ ||
+                    atX > highX ||
+                    atY > highY ||
+                    atZ > highZ
+                )
+                    continue;
+                const at = [atX, atY, atZ];
+                if (!found.some((other) => samePoint(other, at))) found.push(at);
+            }
+        }
+    }
     return found.slice(points.length);
 }
 

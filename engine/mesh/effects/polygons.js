@@ -18,17 +18,10 @@ export const sameDirection = (a, b) => parallel(a, b) && dot(a, b) > 0;
 export const oppositeDirection = (a, b) => parallel(a, b) && dot(a, b) < 0;
 
 export const liesBetween = (point, a, b) =>
-    oppositeDirection(subtract(a, point), subtract(b, point));
-
-/** Where a lattice corner has been pushed to. */
-export function cornerPoint(region, x, y, z) {
-    const offset = region.offsetAt(x, y, z);
-    return [
-        x * STEPS + offsetAlong(offset, 0),
-        y * STEPS + offsetAlong(offset, 1),
-        z * STEPS + offsetAlong(offset, 2),
-    ];
-}
+    (a[0] - point[0]) * (b[0] - point[0]) +
+        (a[1] - point[1]) * (b[1] - point[1]) +
+        (a[2] - point[2]) * (b[2] - point[2]) <
+        0 && parallel(subtract(a, point), subtract(b, point));
 
 /** The texel under a point of the polygon. */
 export function uvAt({ points: [a, b, c], uvs, normal }, point) {
@@ -100,15 +93,15 @@ function blockPolygons(region, x, y, z) {
         const facing = region.kindAt(x + normal[0], y + normal[1], z + normal[2]);
         if (facing === kind) continue;
         for (const corner of FACE_CORNERS[face]) {
-            const point = cornerPoint(
-                region,
+            const offset = region.offsetAt(
                 x + (corner & 1),
                 y + ((corner >> 1) & 1),
                 z + (corner >> 2),
             );
-            corners[corner * 3] = point[0] - x * STEPS;
-            corners[corner * 3 + 1] = point[1] - y * STEPS;
-            corners[corner * 3 + 2] = point[2] - z * STEPS;
+            for (let axis = 0; axis < 3; axis++) {
+                corners[corner * 3 + axis] =
+                    ((corner >> axis) & 1) * STEPS + offsetAlong(offset, axis);
+            }
         }
         polygons.push(...facePolygons(corners, [x, y, z], face, kind, facing !== 0));
     }

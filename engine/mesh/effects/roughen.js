@@ -18,20 +18,21 @@ function stir(hash, value) {
     return spread ^ (spread >>> 14);
 }
 
-/** From -1 to 1: the move along `axis` of a node that lies in one of that axis's lattice planes. */
-function planeMove(seed, axis, plane, a, b) {
-    const hash = stir(stir(stir(stir(stir(0x51ed27, seed), axis), plane), a), b);
+/** From -1 to 1: the move along one axis of a node that lies in one of that axis's lattice planes. */
+function planeMove(seed, plane, a, b) {
+    const hash = stir(stir(stir(seed, plane), a), b);
     return (hash / 2 ** 31) * (a & b & 1 ? 1 : EDGE_SHARE);
 }
 
-const nodeMove = (seed, axis, along, a, b) =>
+const nodeMove = (seed, along, a, b) =>
     along & 1
-        ? (planeMove(seed, axis, along - 1, a, b) + planeMove(seed, axis, along + 1, a, b)) / 2
-        : planeMove(seed, axis, along, a, b);
+        ? (planeMove(seed, along - 1, a, b) + planeMove(seed, along + 1, a, b)) / 2
+        : planeMove(seed, along, a, b);
 
 /** Gives `roughen(point)`, which moves a point, in whole steps from the chunk's `origin`, in place. */
 export function createRoughener({ amplitude, seed }, origin) {
     const size = amplitude * POSITION_STEPS;
+    const seeds = [0, 1, 2].map((axis) => stir(stir(0x51ed27, seed), axis));
     const moves = new Map();
 
     function addNode(key) {
@@ -39,9 +40,9 @@ export function createRoughener({ amplitude, seed }, origin) {
         const y = ((key >> 8) & 255) - 64 + 2 * origin[1];
         const z = (key >> 16) - 64 + 2 * origin[2];
         const move = [
-            nodeMove(seed, 0, x, y, z),
-            nodeMove(seed, 1, y, z, x),
-            nodeMove(seed, 2, z, x, y),
+            nodeMove(seeds[0], x, y, z),
+            nodeMove(seeds[1], y, z, x),
+            nodeMove(seeds[2], z, x, y),
         ];
         moves.set(key, move);
         return move;

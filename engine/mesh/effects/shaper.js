@@ -37,44 +37,36 @@ export function createEffectShaper(region, effects) {
     const before = rougheners(effects.slice(0, bevelAt));
     const after = rougheners(effects.slice(bevelAt));
     const patchAt = createPatchFinder(region, radius, before.length + after.length > 0);
+    const roughFirst = before.length > 0;
     const point = [0, 0, 0];
-
-    function placeVertex(vertices, at, x, y, z) {
-        point[0] = vertices[at + 3] + x;
-        point[1] = vertices[at + 4] + y;
-        point[2] = vertices[at + 5] + z;
-        for (let step = 0; step < before.length; step++) before[step](point);
-        point[0] += vertices[at] - vertices[at + 3];
-        point[1] += vertices[at + 1] - vertices[at + 4];
-        point[2] += vertices[at + 2] - vertices[at + 5];
-        for (let step = 0; step < after.length; step++) after[step](point);
-        return [
-            point[0] / POSITION_STEPS,
-            point[1] / POSITION_STEPS,
-            point[2] / POSITION_STEPS,
-            vertices[at + 6],
-            vertices[at + 7],
-        ];
-    }
 
     return (x, y, z, face, emit) => {
         const { vertices, triangles } = patchAt(x, y, z, face);
         const placed = [];
-        for (let at = 0; at < vertices.length; at += 8) {
-            placed.push(
-                placeVertex(
-                    vertices,
-                    at,
-                    x * POSITION_STEPS,
-                    y * POSITION_STEPS,
-                    z * POSITION_STEPS,
-                ),
-            );
+        for (let at = 0, end = vertices.length; at < end; at += 8) {
+            const from = roughFirst ? at + 3 : at;
+            point[0] = vertices[from] + x * POSITION_STEPS;
+            point[1] = vertices[from + 1] + y * POSITION_STEPS;
+            point[2] = vertices[from + 2] + z * POSITION_STEPS;
+            if (roughFirst) {
+                for (let step = 0; step < before.length; step++) before[step](point);
+                for (let axis = 0; axis < 3; axis++)
+                    point[axis] += vertices[at + axis] - vertices[from + axis];
+            }
+            for (let step = 0; step < after.length; step++) after[step](point);
+            placed.push([
+                point[0] / POSITION_STEPS,
+                point[1] / POSITION_STEPS,
+                point[2] / POSITION_STEPS,
+                vertices[at + 6],
+                vertices[at + 7],
+            ]);
         }
-        for (let at = 0; at < triangles.length; at += 3) {
+        for (let at = 0, end = triangles.length; at < end; at += 3) {
             const a = placed[triangles[at]];
             const b = placed[triangles[at + 1]];
             const c = placed[triangles[at + 2]];
+            // Rounding to whole steps can bring two vertices together.
             if (!samePoint(a, b) && !samePoint(b, c) && !samePoint(c, a)) emit(a, b, c);
         }
     };
