@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
-import { DISABLED_OPACITY, INK, TOUCH_SIZE } from '../constants/index.js';
+import { DISABLED_OPACITY, GAP, INK, TOUCH_SIZE } from '../constants/index.js';
 import Caption from './Caption.js';
 
 const KNOB_WIDTH = 16;
@@ -11,7 +11,8 @@ const ACTIONS = Object.keys(STEPS_BY_ACTION).map((name) => ({ name }));
 
 /**
  * Every drag, tap or key press calls `onStart()`, then `onChange(value)` for each new value, then
- * `onEnd(value)`. `valueText` is how the value reads in the caption.
+ * `onEnd(value)`. `valueText` is how the value reads in the caption, which `inline` puts
+ * beside the track.
  */
 export default function Slider({
     label,
@@ -22,6 +23,7 @@ export default function Slider({
     max,
     step = 1,
     disabled,
+    inline,
     onStart,
     onChange,
     onEnd,
@@ -64,7 +66,7 @@ export default function Slider({
     }
 
     return (
-        <View style={[style, disabled && styles.disabled]}>
+        <View style={[inline && styles.inline, style, disabled && styles.disabled]}>
             <Caption label={caption} value={valueText} />
             <View
                 accessible
@@ -89,7 +91,7 @@ export default function Slider({
                 onResponderMove={follow}
                 onResponderRelease={release}
                 onResponderTerminate={release}
-                style={styles.touchArea}
+                style={[styles.touchArea, inline && styles.inlineTrack]}
             >
                 <View style={styles.track}>
                     <View style={[styles.filled, { width: share }]} />
@@ -102,6 +104,9 @@ export default function Slider({
 
 const styles = StyleSheet.create({
     disabled: { opacity: DISABLED_OPACITY },
+    inline: { width: 236, flexDirection: 'row', alignItems: 'center', paddingLeft: GAP.tiny },
+    // The track keeps its place as the caption grows.
+    inlineTrack: { width: 128, marginLeft: 'auto' },
     touchArea: {
         height: TOUCH_SIZE,
         minWidth: 2 * TOUCH_SIZE,

@@ -7,7 +7,7 @@ const CLOSED = {
     // The open project; see engine/history/document.js. Blocks and texels stay inside it.
     document: null,
     tool: 'place',
-    // The panel open over the options bar: 'colour', 'paint' or null.
+    // The panel open over the options bar: 'colour', 'brush', 'stencil', 'lettering' or null.
     popover: null,
     activeLayerId: null,
     activeObjectId: null,

@@ -7,13 +7,18 @@ export const useToastStore = create(() => ({ toast: null }));
 
 export const showToast = (code, values = {}) => useToastStore.setState({ toast: { code, values } });
 
+/** Says why the engine refused. Any other error is a fault, and is thrown again. */
+export function explain(error) {
+    if (!(error instanceof Refusal)) throw error;
+    showToast(error.code, error.values);
+}
+
 /** Gives the result of `action`. If the engine refuses it, says why and gives undefined. */
 export function attempt(action) {
     try {
         return action();
     } catch (error) {
-        if (!(error instanceof Refusal)) throw error;
-        showToast(error.code, error.values);
+        explain(error);
         return undefined;
     }
 }

@@ -1,8 +1,7 @@
 import { create } from 'zustand';
-import { persist } from 'zustand/middleware';
 
 import { STARTER_COLOURS } from '../../constants/colours.js';
-import { settingsStorage } from '../storage/settings.js';
+import { remembering } from './remembering.js';
 
 const RECENT_LIMIT = 12;
 
@@ -24,14 +23,7 @@ const PASSING = {
     stylusSeen: false,
 };
 
-export const useToolStore = create(
-    persist(() => ({ ...REMEMBERED, ...PASSING }), {
-        name: 'tools',
-        storage: settingsStorage,
-        partialize: (state) =>
-            Object.fromEntries(Object.keys(REMEMBERED).map((key) => [key, state[key]])),
-    }),
-);
+export const useToolStore = create(remembering('tools', REMEMBERED, PASSING));
 
 export function currentColour() {
     const { rgb, material, emissiveStrength } = useToolStore.getState();

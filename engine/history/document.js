@@ -34,10 +34,11 @@ export function createDocument(project, history = createHistory()) {
 
     /**
      * Starts an edit that lasts for a gesture. `show` draws its drafts and records so far; `finish`
-     * makes it one undo step and `cancel` takes it back. Starting another finishes this one.
+     * makes it one undo step and `cancel` takes it back. `settle` is for when something else cannot
+     * wait: it finishes the edit, unless that is a `tentative` one such as a preview.
      */
-    function begin(kind) {
-        open?.finish();
+    function begin(kind, { tentative = false } = {}) {
+        open?.settle();
         const edit = createEdit(project, kind);
         const ending = (settle) => () => {
             if (open !== handle) return null;
@@ -51,6 +52,8 @@ export function createDocument(project, history = createHistory()) {
         };
         const handle = {
             edit,
+            tentative,
+            settle: () => (tentative ? handle.cancel() : handle.finish()),
             isOpen: () => open === handle,
             show: () => announce({ type: 'draft', ...edit.takeFresh() }),
             cancel: ending(takeBack),
@@ -91,7 +94,10 @@ export function createDocument(project, history = createHistory()) {
     }
 
     function travel(type, side, step) {
-        open?.finish();
+        // Undo takes back a preview and leaves the step before it.
+        const wasPreview = open?.tentative;
+        open?.settle();
+        if (wasPreview && type === 'undo') return true;
         const patch = history.patches[Math.min(history.cursor, history.cursor + step)];
         if (patch === undefined) return false;
         history.cursor += step;

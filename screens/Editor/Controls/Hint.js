@@ -5,9 +5,15 @@ import PixelText from '../../../components/PixelText.js';
 import { GAP } from '../../../constants/index.js';
 import { useEditorStore } from '../../../data/store/editorStore.js';
 import { useFeedbackStore } from '../../../data/store/feedbackStore.js';
+import { usePaintStore } from '../../../data/store/paintStore.js';
 import { chosenCutter } from '../tools/cut.js';
 
 const NAME_LENGTH = 10;
+
+function paintHint({ paintTool, wrap, fillMode }) {
+    if (paintTool === 'fill') return `paint.hints.${fillMode}`;
+    return `paint.hints.${paintTool === 'line' && wrap ? 'wrap' : paintTool}`;
+}
 
 function hintFor(project, editor) {
     const naming = (id) => {
@@ -30,12 +36,15 @@ function hintFor(project, editor) {
 export default function Hint({ stage }) {
     const { t } = useTranslation();
     const editor = useEditorStore();
+    const paintKey = usePaintStore(paintHint);
     const readout = useFeedbackStore((state) => state.readout);
     return (
         <View style={styles.line}>
             {readout === null ? (
                 <PixelText shadow style={styles.text}>
-                    {t(...hintFor(stage.document.project, editor))}
+                    {editor.tool === 'paint'
+                        ? t(paintKey)
+                        : t(...hintFor(stage.document.project, editor))}
                 </PixelText>
             ) : (
                 <PixelText shadow size="heading" ink="yellow">

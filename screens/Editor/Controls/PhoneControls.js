@@ -4,11 +4,15 @@ import { StyleSheet } from 'react-native';
 import IconButton from '../../../components/IconButton.js';
 import { GAP } from '../../../constants/index.js';
 import { useEditorStore } from '../../../data/store/editorStore.js';
+import { usePaintStore } from '../../../data/store/paintStore.js';
 import { useSafePadding } from '../../../hooks/useSafePadding.js';
-import ColourPicker from '../Colour/ColourPicker.js';
+import PaintToolButtons from '../Paint/PaintToolButtons.js';
+import PhoneCanvas from '../Paint/PhoneCanvas.js';
+import { chooseTool } from '../tools/index.js';
 import Hint from './Hint.js';
 import HistoryButtons from './HistoryButtons.js';
 import OpenButtons from './OpenButtons.js';
+import Popovers from './Popovers.js';
 import Stack from './Stack.js';
 import StatusLine from './StatusLine.js';
 import StylusSwitch from './StylusSwitch.js';
@@ -18,23 +22,32 @@ import ViewButton from './ViewButton.js';
 
 export default function PhoneControls({ stage, sheet, onOpen, onBack }) {
     const { t } = useTranslation();
-    const popover = useEditorStore((state) => state.popover);
+    const isPainting = useEditorStore((state) => state.tool === 'paint');
+    const canvasShown = usePaintStore((state) => state.canvasShown);
     const padding = useSafePadding(GAP.tiny);
     return (
         <Stack row grow style={[styles.gapped, padding]}>
+            {canvasShown && <PhoneCanvas stage={stage} />}
             <Stack spread>
-                <ToolButtons />
-                <IconButton icon="back" label={t('common.back')} onPress={onBack} />
+                {isPainting ? <PaintToolButtons /> : <ToolButtons />}
+                {isPainting ? (
+                    <IconButton
+                        light
+                        icon="done"
+                        label={t('paint.done')}
+                        onPress={() => chooseTool('place')}
+                    />
+                ) : (
+                    <IconButton icon="back" label={t('common.back')} onPress={onBack} />
+                )}
             </Stack>
             <Stack grow style={styles.gapped}>
                 <Stack grow style={styles.middle}>
-                    <StatusLine stage={stage} />
-                    <Hint stage={stage} />
-                    {popover === 'colour' && (
-                        <ColourPicker project={stage.document.project} withMaterials />
-                    )}
+                    {!canvasShown && <StatusLine stage={stage} />}
+                    {!canvasShown && <Hint stage={stage} />}
+                    <Popovers project={stage.document.project} />
                 </Stack>
-                <ToolOptions />
+                <ToolOptions document={stage.document} />
             </Stack>
             <Stack spread>
                 <HistoryButtons document={stage.document} />

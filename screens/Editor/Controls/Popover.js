@@ -10,13 +10,15 @@ import { useKeyboardHeight } from '../../../hooks/useKeyboardHeight.js';
 import Stack from './Stack.js';
 
 /** A panel that rises from the options bar, or moves to the top while the keyboard is up. */
-export default function Popover({ width, children }) {
+export default function Popover({ width, clearOfClose, children }) {
     const { t } = useTranslation();
     const isTyping = useKeyboardHeight() > 0;
     return (
         <Stack style={[styles.area, !isTyping && styles.low]}>
             <Panel style={[styles.panel, { width }]}>
-                <FormScroll contentStyle={styles.content}>{children}</FormScroll>
+                <FormScroll contentStyle={[styles.content, clearOfClose && styles.narrow]}>
+                    {children}
+                </FormScroll>
                 <IconButton
                     small
                     icon="close"
@@ -40,5 +42,6 @@ const styles = StyleSheet.create({
         backgroundColor: INK.densePanel,
     },
     content: { padding: GAP.medium },
+    narrow: { paddingRight: 56 },
     close: { position: 'absolute', top: GAP.tiny, right: GAP.tiny },
 });

@@ -5,10 +5,11 @@ import IconButton from '../../../components/IconButton.js';
 import { GAP } from '../../../constants/index.js';
 import { useEditorStore } from '../../../data/store/editorStore.js';
 import { useSafePadding } from '../../../hooks/useSafePadding.js';
-import ColourPicker from '../Colour/ColourPicker.js';
+import PaintPanel from '../Paint/PaintPanel.js';
 import Hint from './Hint.js';
 import HistoryButtons from './HistoryButtons.js';
 import OpenButtons from './OpenButtons.js';
+import Popovers from './Popovers.js';
 import Stack from './Stack.js';
 import StatusLine from './StatusLine.js';
 import StylusSwitch from './StylusSwitch.js';
@@ -18,7 +19,7 @@ import ViewButton from './ViewButton.js';
 
 export default function TabletControls({ stage, sheet, onOpen, onBack }) {
     const { t } = useTranslation();
-    const popover = useEditorStore((state) => state.popover);
+    const isPainting = useEditorStore((state) => state.tool === 'paint');
     const padding = useSafePadding(GAP.medium);
     return (
         <Stack grow style={[styles.gapped, padding]}>
@@ -35,19 +36,18 @@ export default function TabletControls({ stage, sheet, onOpen, onBack }) {
                     <ToolButtons />
                 </Stack>
                 <Stack grow style={styles.low}>
-                    {popover === 'colour' && (
-                        <ColourPicker project={stage.document.project} withMaterials />
-                    )}
+                    <Popovers project={stage.document.project} />
                 </Stack>
                 <Stack style={styles.low}>
                     <StylusSwitch />
                     <ViewButton stage={stage} />
                 </Stack>
+                {isPainting && <PaintPanel stage={stage} />}
             </Stack>
             <Stack row style={styles.bottom}>
                 <IconButton icon="back" label={t('common.back')} onPress={onBack} />
                 <Stack grow>
-                    <ToolOptions />
+                    <ToolOptions document={stage.document} />
                 </Stack>
                 <OpenButtons places={['render', 'export']} onOpen={onOpen} />
             </Stack>

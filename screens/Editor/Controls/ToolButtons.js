@@ -2,16 +2,11 @@ import { useTranslation } from 'react-i18next';
 
 import IconButton from '../../../components/IconButton.js';
 import { useEditorStore } from '../../../data/store/editorStore.js';
-import { TOOLS } from '../tools/index.js';
+import { chooseTool, TOOLS } from '../tools/index.js';
 
 export default function ToolButtons() {
     const { t } = useTranslation();
     const active = useEditorStore((state) => state.tool);
-
-    function choose(tool) {
-        useEditorStore.setState({ tool, popover: null });
-        TOOLS[tool].enter?.();
-    }
 
     return Object.keys(TOOLS).map((tool) => (
         <IconButton
@@ -19,7 +14,7 @@ export default function ToolButtons() {
             icon={tool}
             label={t(`editor.tools.${tool}`)}
             selected={tool === active}
-            onPress={() => choose(tool)}
+            onPress={() => chooseTool(tool)}
         />
     ));
 }

@@ -6,6 +6,7 @@ import { closePopover, useEditorStore } from '../../../data/store/editorStore.js
 import { mayUseTools } from '../../../data/store/toolStore.js';
 import { useGestures } from '../../../hooks/gestures/useGestures.js';
 import Viewport from '../../../viewport/Viewport.js';
+import PaintGuides from '../Paint/PaintGuides.js';
 import { clearHighlight } from '../tools/highlight.js';
 import { TOOLS } from '../tools/index.js';
 import Marquee from './Marquee.js';
@@ -78,6 +79,7 @@ export default function ModelView({ stage }) {
             {(toolName === 'select' || toolName === 'cut') && (
                 <Selection stage={stage} movable={toolName === 'select'} />
             )}
+            {toolName === 'paint' && <PaintGuides stage={stage} />}
             <Marquee />
         </PointerSurface>
     );

@@ -1,5 +1,7 @@
+import { useEditorStore } from '../../../data/store/editorStore.js';
 import cut from './cut.js';
 import erase from './erase.js';
+import paint from './paint/index.js';
 import place from './place.js';
 import push from './push.js';
 import select from './select.js';
@@ -12,4 +14,9 @@ import select from './select.js';
  *   hover?(stage, pointer, hit)   shows what a press would touch
  *   enter?()                      runs when the tool is chosen
  */
-export const TOOLS = { place, erase, push, select, cut };
+export const TOOLS = { place, erase, push, select, paint, cut };
+
+export function chooseTool(tool) {
+    useEditorStore.setState({ tool, popover: null });
+    TOOLS[tool].enter?.();
+}

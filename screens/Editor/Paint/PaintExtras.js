@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+
+import IconButton from '../../../components/IconButton.js';
+import { togglePopover, useEditorStore } from '../../../data/store/editorStore.js';
+import { usePaintStore } from '../../../data/store/paintStore.js';
+import PaintToolButtons from './PaintToolButtons.js';
+
+const TILE_PICKER = ['tile'];
+
+/** The tile picker, and the buttons that open the stencil and the brush's settings. */
+export default function PaintExtras() {
+    const { t } = useTranslation();
+    const popover = useEditorStore((state) => state.popover);
+    const hasStencil = usePaintStore((state) => state.stencilKind !== null);
+    return (
+        <>
+            <PaintToolButtons tools={TILE_PICKER} />
+            <IconButton
+                small
+                icon="stencil"
+                label={t('paint.stencil')}
+                light={hasStencil}
+                selected={hasStencil || popover === 'stencil'}
+                onPress={() => togglePopover('stencil')}
+            />
+            <IconButton
+                small
+                icon="settings"
+                label={t('paint.settings')}
+                selected={popover === 'brush'}
+                onPress={() => togglePopover('brush')}
+            />
+        </>
+    );
+}

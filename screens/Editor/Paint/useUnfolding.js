@@ -1,0 +1,32 @@
+import { useEffect, useMemo, useState } from 'react';
+
+import { usePaintStore } from '../../../data/store/paintStore.js';
+import { unfold } from '../../../engine/paint/index.js';
+import { isShown } from '../../../engine/project/project.js';
+
+export const CELLS = { whole: 48, zoomed: 24 };
+
+function unfoldShown(project, anchor, cells) {
+    const object = anchor && project.objects.get(anchor.objectId);
+    const isDrawn = object && isShown(project, object) && !object.isCutter;
+    return isDrawn ? unfold(project, anchor, cells) : null;
+}
+
+const changesShape = ({ patch, records = patch.records }) =>
+    records.length > 0 ||
+    patch?.chunks.some(({ cells, offsets }) => cells.length + offsets.length > 0);
+
+/** The touched face with its neighbours laid flat, or null. It is remade when the shape changes. */
+export function useUnfolding(document) {
+    const anchor = usePaintStore((state) => state.anchor);
+    const cells = usePaintStore((state) => (state.canvasZoomed ? CELLS.zoomed : CELLS.whole));
+    const [shape, setShape] = useState({ project: document.project });
+    useEffect(
+        () =>
+            document.subscribe(
+                (event) => changesShape(event) && setShape({ project: document.project }),
+            ),
+        [document],
+    );
+    return useMemo(() => unfoldShown(shape.project, anchor, cells), [shape, anchor, cells]);
+}

@@ -1,0 +1,62 @@
+import { paintSettings, usePaintStore } from '../../../../data/store/paintStore.js';
+import { noteColourUsed } from '../../../../data/store/toolStore.js';
+import { beginLine, beginStroke, brushOutline } from '../../../../engine/paint/index.js';
+import { clearHighlight, highlight, WHITE } from '../highlight.js';
+
+export function showOutline({ stage, view, sample }, pointer) {
+    const outline = brushOutline(view, paintSettings(), sample(pointer));
+    if (outline === null) clearHighlight(stage);
+    else highlight(stage, { ...outline, colour: WHITE, width: 1.5 });
+}
+
+/** Brush, Eraser and Line. */
+export function drawGesture(easel, firstPointer) {
+    const { stage, view, sample } = easel;
+    const begin = usePaintStore.getState().paintTool === 'line' ? beginLine : beginStroke;
+    const settings = paintSettings();
+    const handle = stage.document.begin('paint');
+    let last = firstPointer;
+    let stroke;
+    let frame = null;
+
+    // Samples can come several to a frame, and one outline is all that would be seen.
+    function show() {
+        handle.show();
+        frame ??= requestAnimationFrame(() => {
+            frame = null;
+            showOutline(easel, last);
+        });
+    }
+
+    function stop() {
+        cancelAnimationFrame(frame);
+        clearHighlight(stage);
+        handle.cancel();
+    }
+
+    try {
+        stroke = begin(handle.edit, view, settings, sample(firstPointer));
+    } catch (error) {
+        stop();
+        throw error;
+    }
+    show();
+
+    return {
+        drags: 'now',
+        move(pointer) {
+            last = pointer;
+            stroke.move(sample(pointer));
+            show();
+        },
+        release(pointer) {
+            // A lifted stylus reports no pressure.
+            const hasMoved = pointer.x !== last.x || pointer.y !== last.y;
+            if (hasMoved) stroke.move(sample({ ...pointer, pressure: last.pressure }));
+            stroke.end();
+            if (handle.finish() && settings.colour) noteColourUsed();
+            stop();
+        },
+        cancel: stop,
+    };
+}
