@@ -1,0 +1,97 @@
+import { expect, jest, test } from '@jest/globals';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler, DeviceEventEmitter, Platform } from 'react-native';
+
+import { useEditorStore } from '../../data/store/editorStore.js';
+import {
+    control,
+    eventually,
+    fill,
+    press,
+    see,
+    startWithBlock,
+    touchViewport,
+    windowCentre,
+} from './support/app.js';
+import { glCalls } from './support/glStandIn.js';
+
+const openDocument = () => useEditorStore.getState().document;
+const firstOf = (table) => [...openDocument().project[table].values()][0];
+
+test.each(['tablet', 'phone'])(
+    'on a %s, a block is drawn, erased, and kept with its history',
+    async (size) => {
+        glCalls.clear();
+        await startWithBlock(size);
+        await eventually(() => expect(glCalls.get('drawElements')).toBeGreaterThan(0));
+        expect(glCalls.get('endFrameEXP')).toBeGreaterThan(0);
+
+        await press('View');
+        await press('Erase');
+        await touchViewport(windowCentre());
+        await see('0 blocks');
+        await see('Saved');
+        await press('Back');
+        await press('Hut');
+        await press('Undo');
+        await see('1 block');
+    },
+);
+
+test('a sheet commits typed text when it closes without a blur', async () => {
+    await startWithBlock();
+    await press('Layers');
+    await press('Edit object');
+    await fill('Position X', '12');
+    await fill('Scale', '0');
+    await press('Close');
+    await see('The scale must be more than 0');
+    expect(firstOf('objects')).toMatchObject({ position: [12, 0, 0], scale: 1 });
+});
+
+test('a screen reader steps an effect slider, and a lock refuses it', async () => {
+    await startWithBlock();
+    const stepUp = async () => {
+        const slider = await control('slider', 'Radius');
+        const event = { nativeEvent: { actionName: 'increment' } };
+        await act(async () => fireEvent(slider, 'accessibilityAction', event));
+    };
+    await press('Effects');
+    await press('Add Bevel');
+    await stepUp();
+    await see('Radius: 0.16');
+
+    await press('Layers');
+    await press('Lock layer');
+    await press('Effects');
+    await stepUp();
+    await see('Layer 1 is locked');
+    expect(firstOf('layers').effects[0].params).toEqual({ radius: 0.16 });
+    expect(openDocument().openEdit()).toBe(null);
+});
+
+test('the inspector makes room for the keyboard', async () => {
+    await startWithBlock('phone');
+    await press('Layers');
+    await press('Edit object');
+    await act(async () =>
+        DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 200 } }),
+    );
+    let form = screen.getByLabelText('Scale');
+    while (form.type !== 'RCTScrollView') form = form.parent;
+    if (Platform.OS === 'ios') expect(form.props.automaticallyAdjustKeyboardInsets).toBe(true);
+    else expect(form).toHaveStyle({ marginBottom: 200 });
+});
+
+if (Platform.OS === 'android') {
+    test('the back button closes a sheet before it leaves the Editor', async () => {
+        const listen = jest.spyOn(BackHandler, 'addEventListener');
+        await startWithBlock();
+        await press('Layers');
+        // Android asks the newest listener first.
+        const [, newest] = listen.mock.lastCall;
+        await act(async () => expect(newest()).toBe(true));
+        expect(screen.queryByText('Layers and objects')).toBe(null);
+        await see('1 block');
+    });
+}

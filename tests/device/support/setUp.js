@@ -1,0 +1,29 @@
+import { afterEach, beforeEach, expect, jest } from '@jest/globals';
+
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock('@gorhom/bottom-sheet', () => ({
+    __esModule: true,
+    ...require('@gorhom/bottom-sheet/mock'),
+}));
+jest.mock('@react-native-async-storage/async-storage', () =>
+    require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock(
+    'react-native-safe-area-context',
+    () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('expo-gl', () => require('./glStandIn.js'));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+
+let problems = [];
+
+beforeEach(() => {
+    problems = [];
+    const note = (...parts) => problems.push(parts.join(' '));
+    jest.spyOn(console, 'error').mockImplementation(note);
+    jest.spyOn(console, 'warn').mockImplementation(note);
+    jest.spyOn(console, 'debug').mockImplementation(() => {});
+});
+
+afterEach(() => expect(problems).toEqual([]));
