@@ -1,7 +1,7 @@
 import { asPart } from '../../jobs.js';
 
 /** A job that calls `work(from, to)` over `count` items, a few milliseconds' worth at a time. */
-export function* inBatches(count, work, size = 2048) {
+export function* inBatches(count, work, size = 4096) {
     for (let from = 0; from < count; from += size) {
         work(from, Math.min(count, from + size));
         yield from / count;

@@ -1,6 +1,5 @@
 import { asPart } from '../../jobs.js';
 import { chunkJob } from '../../mesh/chunkJob.js';
-import { meshChunk } from '../../mesh/meshChunk.js';
 import {
     PART_WORDS,
     partStart,
@@ -13,6 +12,7 @@ import { inBatches } from './batches.js';
 import { CORNER_STRIDES, cornerAt, cornerOfCell, createCorners } from './chunkCorners.js';
 import { addRectangle, U_AXES, V_AXES } from './flatFaces.js';
 import { addTriangle } from './looseFaces.js';
+import { overMeshPieces } from './meshPieces.js';
 import { FINE, finishOf } from './surface.js';
 import { shareTriple } from './triples.js';
 
@@ -108,15 +108,11 @@ function isWholeSquare(mesh, at, end, index, face) {
     return FACE_CORNERS[face].reduce((bits, corner) => bits | (1 << corner), 0) === found;
 }
 
-/** Adds the faces whose first triangle is among these. A face's triangles stand together. */
-function addShapedFaces(source, start, count, glass, from, to) {
+/** A face's triangles stand together, and end in the same word. */
+function addShapedFaces(source, start, count, glass) {
     const { surface, corners, mesh } = source;
     const last = start + count * TRIANGLE_WORDS;
-    let at = start + from * TRIANGLE_WORDS;
-    while (at > start && at < last && mesh[at + 3] === mesh[at + 3 - TRIANGLE_WORDS]) {
-        at += TRIANGLE_WORDS;
-    }
-    for (let end = at; at < start + to * TRIANGLE_WORDS; at = end) {
+    for (let at = start, end = start; at < last; at = end) {
         const word = mesh[at + 3];
         while (end < last && mesh[end + 3] === word) end += TRIANGLE_WORDS;
         const index = word & 0x7fff;
@@ -144,22 +140,30 @@ function addShapedFaces(source, start, count, glass, from, to) {
     }
 }
 
-/** A job that adds one chunk's faces to its object's surface. `spend(triangles)` may refuse. */
-export function* gatherChunk(surface, project, objectId, { key, origin, tiles }, spend) {
-    const mesh = meshChunk(chunkJob(project, objectId, key));
-    const source = { surface, mesh, tiles, corners: createCorners(surface, origin) };
-    yield 0;
+function* addMesh(source, spend) {
+    const { mesh, tiles } = source;
     for (let part = 0; part < PART_WORDS.length; part++) {
         const count = mesh[part];
         if (count === 0) continue;
         const start = partStart(mesh, part);
         const glass = part >= 2;
-        const isQuads = PART_WORDS[part] === QUAD_WORDS;
-        spend(isQuads ? 2 * count : count);
-        const addSome = isQuads
-            ? (from, to) => addQuads(source, start, glass, from, to)
-            : (from, to) => addShapedFaces(source, start, count, glass, from, to);
-        // One painted quad can hold a thousand tiles.
-        yield* asPart(inBatches(count, addSome, isQuads && tiles.size > 0 ? 4 : 512), 0, 0);
+        if (PART_WORDS[part] === QUAD_WORDS) {
+            spend(2 * count);
+            const addSome = (from, to) => addQuads(source, start, glass, from, to);
+            // One painted quad can hold a thousand tiles.
+            yield* asPart(inBatches(count, addSome, tiles.size > 0 ? 4 : 2048), 0, 0);
+        } else {
+            spend(count);
+            addShapedFaces(source, start, count, glass);
+            yield 0;
+        }
     }
+}
+
+/** A job that adds one chunk's faces to its object's surface. `spend(triangles)` may refuse. */
+export function gatherChunk(surface, project, objectId, { key, origin, tiles }, spend) {
+    const corners = createCorners(surface, origin);
+    return overMeshPieces(chunkJob(project, objectId, key), (mesh) =>
+        addMesh({ surface, corners, mesh, tiles }, spend),
+    );
 }

@@ -1,11 +1,11 @@
 import { chunkJob } from '../../mesh/chunkJob.js';
 import { hasCuts } from '../../mesh/cuts.js';
-import { meshChunk } from '../../mesh/meshChunk.js';
 import { forEachQuad, forEachTriangle } from '../../mesh/meshFormat.js';
 import { boxBetween, chunkBounds, joinBoxes, worldBounds } from '../../project/bounds.js';
 import { toWorld, transformOf } from '../../project/transform.js';
 import { add, subtract } from '../../vector.js';
 import { inTurn } from './batches.js';
+import { overMeshPieces } from './meshPieces.js';
 import { isUnshaped, overChunks } from './overChunks.js';
 
 /** No push or effect moves a point farther than this from its block. */
@@ -56,15 +56,15 @@ export function* surfaceSize(project, objects, wholeBlocks = false) {
         const inWorld = (min, max) => boxBetween(toWorld(transform, min), toWorld(transform, max));
         return overChunks(project, object, function* (chunk) {
             const { min, max } = chunkBounds(chunk);
-            if (!holds(found, inWorld(subtract(min, STRAY), add(max, STRAY)))) {
-                const box = meshBounds(
-                    meshChunk(chunkJob(project, object.id, chunk.key, { plain: wholeBlocks })),
-                );
-                const placed =
-                    box && inWorld(add(chunk.origin, box.min), add(chunk.origin, box.max));
+            yield 0;
+            if (holds(found, inWorld(subtract(min, STRAY), add(max, STRAY)))) return;
+            const job = chunkJob(project, object.id, chunk.key, { plain: wholeBlocks });
+            yield* overMeshPieces(job, function* (mesh) {
+                const box = meshBounds(mesh);
+                const placed = box && inWorld(add(job.origin, box.min), add(job.origin, box.max));
                 found = joinBoxes(found, placed);
-            }
-            yield 1;
+                yield 1;
+            });
         });
     });
     return found && subtract(found.max, found.min);
