@@ -62,8 +62,12 @@ useToolStore.subscribe((now, before) => {
 const PICKERS = ['eyedropper', 'tile'];
 
 export function choosePaintTool(paintTool) {
-    const lastTool = PICKERS.includes(paintTool) ? usePaintStore.getState().lastTool : paintTool;
-    usePaintStore.setState({ paintTool, lastTool, textAnchor: null });
+    usePaintStore.setState(({ lastTool, anchor }) => ({
+        paintTool,
+        lastTool: PICKERS.includes(paintTool) ? lastTool : paintTool,
+        // Lettering shows as it is typed, on the face last touched.
+        textAnchor: paintTool === 'text' ? anchor : null,
+    }));
 }
 
 export const changeStencil = (kind, fields) =>

@@ -11,6 +11,7 @@ import LayersSheet from './Layers/LayersSheet.js';
 import PhoneControls from './Controls/PhoneControls.js';
 import TabletControls from './Controls/TabletControls.js';
 import ModelView from './Stage/ModelView.js';
+import { useRoomForSheet } from './Stage/useRoomForSheet.js';
 import { useStage } from './Stage/useStage.js';
 import { useSaveOnLeaving } from './useSaveOnLeaving.js';
 import { useThumbnail } from './useThumbnail.js';
@@ -24,6 +25,7 @@ export default function Workspace({ document, saveThumbnail, save }) {
     const [sheet, setSheet] = useState(null);
     const refreshThumbnail = useThumbnail(stage, saveThumbnail, isFocused);
     useSaveOnLeaving(refreshThumbnail, save);
+    useRoomForSheet(stage, isPhone && sheet !== null);
     useUndoKeys(document, isFocused);
 
     // Export and Render lie over this screen, which keeps its stage and gives up the GL surface.

@@ -7,14 +7,16 @@ import Panel from '../../../components/Panel.js';
 import { GAP, INK } from '../../../constants/index.js';
 import { closePopover } from '../../../data/store/editorStore.js';
 import { useKeyboardHeight } from '../../../hooks/useKeyboardHeight.js';
+import { useHasPaintPanel } from '../Paint/useHasPaintPanel.js';
 import Stack from './Stack.js';
 
-/** A panel that rises from the options bar, or moves to the top while the keyboard is up. */
-export default function Popover({ width, clearOfClose, children }) {
+/** A panel that rises from the options bar, or stands at the top if `high` or typed in. */
+export default function Popover({ width, clearOfClose, high, children }) {
     const { t } = useTranslation();
+    const hasPanel = useHasPaintPanel();
     const isTyping = useKeyboardHeight() > 0;
     return (
-        <Stack style={[styles.area, !isTyping && styles.low]}>
+        <Stack style={[styles.area, !isTyping && !high && styles.low, hasPanel && styles.right]}>
             <Panel style={[styles.panel, { width }]}>
                 <FormScroll contentStyle={[styles.content, clearOfClose && styles.narrow]}>
                     {children}
@@ -33,6 +35,7 @@ export default function Popover({ width, clearOfClose, children }) {
 
 const styles = StyleSheet.create({
     area: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, alignItems: 'flex-start' },
+    right: { alignItems: 'flex-end' },
     low: { justifyContent: 'flex-end' },
     panel: {
         maxWidth: '100%',

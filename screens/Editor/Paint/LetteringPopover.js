@@ -13,7 +13,7 @@ export default function LetteringPopover() {
     const words = usePaintStore((state) => state.words);
     const { missing } = useLettering();
     return (
-        <Popover width={400} clearOfClose>
+        <Popover width={400} clearOfClose high>
             <TextField
                 autoFocus
                 label={t('paint.lettering')}

@@ -22,9 +22,14 @@ function touchedPart(stage, hit) {
     const { project } = stage.document;
     const part = pickPart(project, hit, useToolStore.getState().pushKind ?? undefined);
     const reach = reachFor(part.kind);
-    const outline = partOutline(project, part, reach);
-    highlight(stage, { objectId: hit.objectId, ...outline, width: 4, onTop: true });
-    return { part, reach };
+    return { part, reach, outline: partOutline(project, part, reach) };
+}
+
+/** Shows what will move, `shift` blocks from where it stands. */
+function showPart(stage, { part, outline }, shift = [0, 0, 0]) {
+    const shifted = (values) => values.map((value, at) => value + shift[at % 3]);
+    const [lines, points] = [shifted(outline.lines), shifted(outline.points)];
+    highlight(stage, { objectId: part.objectId, lines, points, width: 4, onTop: true });
 }
 
 /** The plan for the axis that a drag of `dx`, `dy` follows best, inward or back out. */
@@ -48,9 +53,11 @@ function press(stage, origin, hit) {
     const { document, scene } = stage;
     checkObjectLock(document.project, document.project.objects.get(hit.objectId));
     const touched = touchedPart(stage, hit);
+    showPart(stage, touched);
     useToolStore.setState({ lastPushed: touched.part.kind });
     let plan = null;
     let rail = null;
+    let depth = null;
 
     function start(dx, dy) {
         const choice = followDrag(stage, hit, touched, dx, dy);
@@ -75,9 +82,10 @@ function press(stage, origin, hit) {
     function move(pointer) {
         const [dx, dy] = [pointer.x - origin.x, pointer.y - origin.y];
         if (rail === null && Math.hypot(dx, dy) >= CLEAR_DRAG) start(dx, dy);
-        if (rail === null) return;
-        const depth = shownDepth(plan, stepAlong(rail, pointer));
-        useFeedbackStore.setState({ readout: `${depth}/${STEPS}` });
+        if (rail === null || stepAlong(rail, pointer) === depth) return;
+        depth = stepAlong(rail, pointer);
+        showPart(stage, touched, alongAxis(plan.axis, (plan.sign * (depth - plan.start)) / STEPS));
+        useFeedbackStore.setState({ readout: `${shownDepth(plan, depth)}/${STEPS}` });
     }
 
     function finish() {
@@ -91,8 +99,7 @@ function press(stage, origin, hit) {
         move,
         release(pointer) {
             move(pointer);
-            if (rail)
-                document.run('push', (edit) => applyPush(edit, plan, stepAlong(rail, pointer)));
+            if (rail) document.run('push', (edit) => applyPush(edit, plan, depth));
             finish();
         },
         cancel: finish,
@@ -103,7 +110,7 @@ export default {
     enter: () => useToolStore.setState({ pushReach: null }),
     targets: solidObjects,
     hover(stage, pointer, hit) {
-        if (hit) touchedPart(stage, hit);
+        if (hit) showPart(stage, touchedPart(stage, hit));
     },
     press,
 };
