@@ -1,7 +1,4 @@
-import { create } from 'zustand';
-import { persist } from 'zustand/middleware';
-
-import { settingsStorage } from '../storage/settings.js';
+import { createSettingsStore } from './settingsStore.js';
 
 export const RENDER_KINDS = ['still', 'turntable'];
 
@@ -31,15 +28,5 @@ export function isSoundSetting(key, value) {
     return Number.isInteger(value) && value >= min && value <= max;
 }
 
-const soundSettings = (stored) =>
-    Object.fromEntries(
-        Object.entries(DEFAULTS).map(([key, value]) => [
-            key,
-            isSoundSetting(key, stored?.[key]) ? stored[key] : value,
-        ]),
-    );
-
 /** The settings as last chosen on the Render screen. */
-export const useRenderStore = create(
-    persist(() => DEFAULTS, { name: 'render', storage: settingsStorage, merge: soundSettings }),
-);
+export const useRenderStore = createSettingsStore('render', DEFAULTS, isSoundSetting);
