@@ -84,9 +84,8 @@ export function followDocument(document, { stock, outbox, paint, builder }) {
         const piece = model.pieces.get(part.key);
         if (piece === undefined) return;
         if (part.cells.length > 0) piece.cut.rows = null;
-        if (!piece.isMeshed || part.tiles.length === 0) return;
-        for (const { key } of part.tiles) paint.syncKey(piece, key);
-        builder.repainted(piece);
+        if (piece.isMeshed) for (const { key } of part.tiles) paint.syncKey(piece, key);
+        if (part.tiles.length > 0) builder.repainted(piece);
     }
 
     function showDraft({ objectId, chunkKey, key, texels }) {

@@ -2,6 +2,7 @@ import { chunkJob } from '../../engine/mesh/chunkJob.js';
 import { paintTints, slotTints } from '../../engine/mesh/far/tint.js';
 import { chunkBounds } from '../../engine/project/bounds.js';
 import { chunkRuns } from '../../engine/project/chunk.js';
+import { subtract } from '../../engine/vector.js';
 
 // Makes the mesh worker's tasks for pieces, and takes in their results. An order is
 // `{ piece, task, bounds }`; it has no task when the chunk has no blocks left.
@@ -13,7 +14,7 @@ export function createTasks({ stock, outbox, paint, residency }, { effectBytes, 
 
     function order(piece, makeTask) {
         const chunk = stock.chunkOf(piece);
-        if (!chunk?.count) return { piece, task: null };
+        if (piece.isDropped || !chunk?.count) return { piece, task: null };
         return { piece, task: makeTask(chunk), bounds: chunkBounds(chunk) };
     }
 
@@ -23,8 +24,16 @@ export function createTasks({ stock, outbox, paint, residency }, { effectBytes, 
             plain: model.isCutter,
         });
 
-    const coloursOf = (chunk) => ({
-        tints: slotTints(project.palette, chunk),
+    function basicsOf(chunk) {
+        const { min, max } = chunkBounds(chunk);
+        return {
+            tints: slotTints(project.palette, chunk),
+            bounds: { min: subtract(min, chunk.origin), max: subtract(max, chunk.origin) },
+        };
+    }
+
+    const outlineOf = (chunk) => ({
+        ...basicsOf(chunk),
         paint: paintTints(project.palette, chunk),
     });
 
@@ -53,7 +62,7 @@ export function createTasks({ stock, outbox, paint, residency }, { effectBytes, 
         order(piece, (chunk) => ({
             job: jobFor(piece, withEffects),
             wantsFine: true,
-            colours: coloursOf(chunk),
+            outline: outlineOf(chunk),
         }));
 
     return {
@@ -63,13 +72,10 @@ export function createTasks({ stock, outbox, paint, residency }, { effectBytes, 
         background: (piece) => whole(piece, hasRoomForEffects(piece)),
         preview: (piece) => order(piece, () => ({ job: jobFor(piece, true), wantsFine: true })),
         repaint: (piece) =>
-            order(piece, (chunk) => ({ job: jobFor(piece, false), colours: coloursOf(chunk) })),
+            order(piece, (chunk) => ({ job: jobFor(piece, false), outline: outlineOf(chunk) })),
         sketch: (piece) =>
             order(piece, (chunk) => ({
-                sketch: {
-                    runs: new Uint16Array(chunkRuns(chunk)),
-                    tints: slotTints(project.palette, chunk),
-                },
+                sketch: { ...basicsOf(chunk), runs: new Uint16Array(chunkRuns(chunk)) },
             })),
 
         accept({ piece, task, bounds, result }) {

@@ -51,7 +51,7 @@ Look surfaceLook(vec2 across, vec2 down, float texelsPerPixel) {
     ivec2 cell = clamp(ivec2(vPlace), ivec2(0), ivec2(vTiles.w & 31, vTiles.w >> 5));
     ivec4 entry = paintEntry(vTiles.x + cell.x * vTiles.y + cell.y * vTiles.z);
     Look mean = blend(look, unpack(entry.zw), float(entry.w >> 16) / 256.0);
-    float blur = smoothstep(1.5, 5.0, texelsPerPixel);
+    float blur = smoothstep(2.0, 5.0, texelsPerPixel);
     if (entry.y == 0 || blur == 1.0) return mean;
     int taps = texelsPerPixel > 0.4 ? 4 : 1;
     vec2 arm = taps == 1 ? vec2(0.0) : vec2(0.375, 0.125);
@@ -111,7 +111,7 @@ void main() {
     vec2 down = dFdy(vPlace);
     vec2 perPixel = sqrt(across * across + down * down);
     float blocksPerPixel = max(perPixel.x, perPixel.y);
-    Look look = surfaceLook(across, down, 16.0 * blocksPerPixel);
+    Look look = surfaceLook(across, down, 16.0 * sqrt(perPixel.x * perPixel.y));
     vec3 view = normalize(vOffset);
     float shine = streak(view, blocksPerPixel);
     ${ending}

@@ -1,6 +1,7 @@
 import {
     FAR_QUAD,
     PAGE_SIZE,
+    PLUG_QUAD,
     POSITION_BIAS,
     POSITION_STEPS,
     UV_STEPS,
@@ -116,7 +117,9 @@ void main() {
     vec2 size = vec2(dot(abs(u), more), dot(abs(v), more));
     vec2 corner = vec2(gl_VertexID & 1, (gl_VertexID >> 1) & 1);
     vec2 place = corner * (size + 1.0);
-    place += (2.0 * corner - 1.0) * overlapAt(chunk, start + u * place.x + v * place.y, normal);
+    float overlap = overlapAt(chunk, start + u * place.x + v * place.y, normal);
+    // A plug that overlapped would poke through the surface that buries it.
+    place += (2.0 * corner - 1.0) * ((words.x & ${PLUG_QUAD}) == 0 ? overlap : -0.5 * overlap);
 
     bool isFar = (words.x & ${FAR_QUAD}) != 0;
     ivec2 look = isFar ? ivec2(words.y, 0) : fetch(uPalette, words.y).xy;

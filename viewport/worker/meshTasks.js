@@ -15,17 +15,17 @@ function joinMeshes(meshes) {
 }
 
 /**
- * All that the mesh worker does. A task is `{ sketch }`, or `{ job, wantsFine, colours }` where
- * `colours` asks for the far levels. Its result is `{ fine, far }`, each null unless asked for;
+ * All that the mesh worker does. A task is `{ sketch }`, or `{ job, wantsFine, outline }` where
+ * `outline` asks for the far levels. Its result is `{ fine, far }`, each null unless asked for;
  * `far` holds its meshes end to end, the coarsest last.
  */
 export function runMeshTasks(tasks) {
-    return tasks.map(({ sketch, job, wantsFine, colours }) => {
+    return tasks.map(({ sketch, job, wantsFine, outline }) => {
         if (sketch) return { fine: null, far: sketchChunk(sketch) };
         const faces = findFaces(job);
         return {
             fine: wantsFine ? meshChunk(job, faces) : null,
-            far: colours ? joinMeshes(farLevels(job, faces, colours)) : null,
+            far: outline ? joinMeshes(farLevels(job, faces, outline)) : null,
         };
     });
 }

@@ -18,23 +18,6 @@ function halveBits(bits) {
     return (half | (half >>> 8)) & 0xffff;
 }
 
-/** The box round a chunk's blocks, from the bits used along each axis. */
-export const boundsOfBits = (used) => ({
-    min: used.map((bits) => 31 - Math.clz32(bits & -bits)),
-    max: used.map((bits) => 32 - Math.clz32(bits)),
-});
-
-function boundsOfRows(rows) {
-    let [xs, ys, zs] = [0, 0, 0];
-    for (let row = 0; row < 1024; row++) {
-        if (rows[row] === 0) continue;
-        xs |= rows[row];
-        ys |= 1 << (row & 31);
-        zs |= 1 << (row >> 5);
-    }
-    return boundsOfBits([xs, ys, zs]);
-}
-
 function openBorder({ min, max }, beyond, face) {
     const axis = face >> 1;
     if (beyond === null || (face & 1 ? min[axis] > 0 : max[axis] < 32)) return null;
@@ -54,8 +37,7 @@ function openBorder({ min, max }, beyond, face) {
 }
 
 /** Level 0, from a chunk's rows and the solid rows of the chunk beyond each face. */
-export function blockGrid(rows, beyondFaces) {
-    const bounds = boundsOfRows(rows);
+export function blockGrid(rows, bounds, beyondFaces) {
     const open = beyondFaces.map((beyond, face) => openBorder(bounds, beyond, face));
     return { level: 0, rows, bounds, open };
 }

@@ -1,7 +1,7 @@
 'worklet';
 
 import { FACE_NORMALS, TILE_TEXELS } from '../../project/lattice.js';
-import { HEIGHT_AXES, packMesh, WIDTH_AXES } from '../meshFormat.js';
+import { HEIGHT_AXES, packMesh, PLUG_QUAD, WIDTH_AXES } from '../meshFormat.js';
 import { FACING_PLACES, MIDDLE, regionOf, shellRows } from '../neighbourhood.js';
 import { blockGrid, exposeCells, halveGrid } from './coarseGrid.js';
 import { mergeCoarseFaces, packTint } from './coarseQuads.js';
@@ -79,35 +79,46 @@ function addPatches(sums, level, masks, patches, face) {
     }
 }
 
-/** Turns sums into tints and clears them. A face with no surface behind it copies the last. */
-function takeMeans(sums, grid, masks, tints, firstTint) {
-    let tint = firstTint;
+/** Turns sums into tints and clears them. Faces with no surface behind them move to `plugs`. */
+function takeMeans(sums, grid, masks, plugs, tints, plugTint) {
     for (let row = 0; row < grid.rows.length; row++) {
         for (let bits = masks[row]; bits !== 0; bits &= bits - 1) {
             const cell = (row << (5 - grid.level)) | (31 - Math.clz32(bits & -bits));
             const at = cell * SUM_WORDS;
             if (sums[at + 4] > 0) {
-                tint = packTint(sums[at], sums[at + 1], sums[at + 2], sums[at + 3], sums[at + 4]);
+                tints[cell] = packTint(
+                    sums[at],
+                    sums[at + 1],
+                    sums[at + 2],
+                    sums[at + 3],
+                    sums[at + 4],
+                );
                 sums[at] = sums[at + 1] = sums[at + 2] = sums[at + 3] = sums[at + 4] = 0;
+            } else {
+                tints[cell] = plugTint;
+                plugs[row] |= bits & -bits;
+                masks[row] ^= bits & -bits;
             }
-            tints[cell] = tint;
         }
     }
 }
 
 /**
- * The meshes of levels 1 to 3 for a job and its `findFaces`. `colours` is `{ tints, paint }`; see
- * tint.js. Far off, glass is opaque, and pushes and effects are left out.
+ * The meshes of levels 1 to 3 for a job and its `findFaces`. `outline` has the `tints` and
+ * `paint` of tint.js, and the `bounds` of the blocks within the chunk.
+ * Far off, glass is opaque, and pushes and effects are left out.
  */
-export function farLevels(job, faces, colours) {
+export function farLevels(job, faces, outline) {
     if (faces.every((quads) => quads.length === 0)) return [];
     const beyond = FACING_PLACES.map((place) => shellRows(job, place, false));
     const masks = new Int32Array(16 * 16);
+    const plugs = new Int32Array(16 * 16);
     const tints = new Int32Array(16 ** 3);
     const sums = new Float32Array(16 ** 3 * SUM_WORDS);
-    const patches = blockPatches(job, faces, colours);
+    const patches = blockPatches(job, faces, outline);
+    const plugTint = patches.find((list) => list.length > 0)[1];
     const meshes = [];
-    let grid = blockGrid(job.rows[MIDDLE], beyond);
+    let grid = blockGrid(job.rows[MIDDLE], outline.bounds, beyond);
     while (grid.level < 3) {
         grid = halveGrid(grid);
         const quads = [];
@@ -115,12 +126,15 @@ export function farLevels(job, faces, colours) {
             const start = quads.length;
             exposeCells(masks, grid, face);
             addPatches(sums, grid.level, masks, patches[face], face);
-            takeMeans(sums, grid, masks, tints, patches[face][1] ?? colours.tints[1]);
+            takeMeans(sums, grid, masks, plugs, tints, plugTint);
             mergeCoarseFaces(grid, masks, tints, face, quads);
             patches[face] = [];
             for (let at = start; at < quads.length; at += 2) {
                 patches[face].push(quads[at], quads[at + 1], 1);
             }
+            const firstPlug = quads.length;
+            mergeCoarseFaces(grid, plugs, tints, face, quads);
+            for (let plug = firstPlug; plug < quads.length; plug += 2) quads[plug] |= PLUG_QUAD;
         }
         meshes.push(packMesh([quads, [], [], []]));
     }

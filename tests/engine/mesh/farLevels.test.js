@@ -1,0 +1,114 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { chunkJob } from '../../../engine/mesh/chunkJob.js';
+import { farLevels } from '../../../engine/mesh/far/farLevels.js';
+import { sketchChunk } from '../../../engine/mesh/far/sketch.js';
+import { paintTints, slotTints } from '../../../engine/mesh/far/tint.js';
+import { findFaces, meshChunk } from '../../../engine/mesh/meshChunk.js';
+import { forEachQuad } from '../../../engine/mesh/meshFormat.js';
+import { chunkBounds } from '../../../engine/project/bounds.js';
+import { chunkRuns } from '../../../engine/project/chunk.js';
+import { paletteIndex } from '../../../engine/project/palette.js';
+import { volumeOf } from '../../../engine/project/project.js';
+import { add, subtract } from '../../../engine/vector.js';
+import { openBoxes } from '../../support/projects.js';
+import { seededRandom } from '../../support/random.js';
+
+/** For each chunk, the quads of its levels 0 to 3 and of its sketch, in the object's cells. */
+function quadsByLevel({ project, objectId }) {
+    return [...volumeOf(project, objectId).chunks.values()].map((chunk) => {
+        const job = chunkJob(project, objectId, chunk.key);
+        const { min, max } = chunkBounds(chunk);
+        const outline = {
+            tints: slotTints(project.palette, chunk),
+            paint: paintTints(project.palette, chunk),
+            bounds: { min: subtract(min, chunk.origin), max: subtract(max, chunk.origin) },
+        };
+        const sketch = sketchChunk({ ...outline, runs: chunkRuns(chunk) });
+        return [meshChunk(job), ...farLevels(job, findFaces(job), outline), sketch].map((mesh) => {
+            const quads = [];
+            forEachQuad(mesh, (quad) => quads.push({ ...quad, cell: add(quad.cell, job.origin) }));
+            return quads;
+        });
+    });
+}
+
+/** Looking at faces of this direction from afar: how far out the first one is, in each column. */
+function heightsSeen(quads, face) {
+    const axis = face >> 1;
+    const [a, b] = [(axis + 1) % 3, (axis + 2) % 3];
+    const heights = new Map();
+    for (const { cell, size } of quads.filter((quad) => quad.face === face)) {
+        for (let u = cell[a]; u < cell[a] + size[a]; u++) {
+            for (let v = cell[b]; v < cell[b] + size[b]; v++) {
+                const height = face & 1 ? -cell[axis] : cell[axis];
+                heights.set(u * 1000 + v, Math.max(height, heights.get(u * 1000 + v) ?? -Infinity));
+            }
+        }
+    }
+    return heights;
+}
+
+test('any mix of levels covers all that full detail does, and stays within a cell of it', () => {
+    for (let seed = 0; seed < 6; seed++) {
+        const random = seededRandom(seed);
+        const boxes = Array.from({ length: 12 }, () => {
+            const min = [0, 0, 0].map(() => random.between(-22, 8));
+            return [min, min.map((low) => low + random.between(1, 20))];
+        });
+        const chunks = quadsByLevel(openBoxes(...boxes));
+        for (let mix = 0; mix < 4; mix++) {
+            const mixed = chunks.flatMap((levels) => random.pick(levels));
+            for (let face = 0; face < 6; face++) {
+                const seen = heightsSeen(mixed, face);
+                const fine = heightsSeen(
+                    chunks.flatMap(([quads]) => quads),
+                    face,
+                );
+                fine.forEach((height, column) => assert.ok(seen.get(column) >= height));
+                assert.equal(Math.max(...seen.values()), Math.max(...fine.values()));
+            }
+        }
+    }
+});
+
+test('a box keeps its exact size at every level, with no faces between its chunks', () => {
+    const chunks = quadsByLevel(
+        openBoxes([
+            [-3, 1, 2],
+            [7, 6, 13],
+        ]),
+    );
+    for (let level = 0; level < 4; level++) {
+        const quads = chunks.flatMap((levels) => levels[level]);
+        const area = quads.reduce((sum, { size }) => sum + size[0] * size[1] * size[2], 0);
+        assert.equal(area, 2 * (10 * 5 + 10 * 11 + 5 * 11));
+    }
+});
+
+test('far levels keep the mean colour of blocks and paint', () => {
+    const model = openBoxes([
+        [0, 0, 0],
+        [16, 16, 1],
+    ]);
+    const { project, objectId, document } = model;
+    const [red, blue] = [0xff0000, 0x0000ff].map((rgb) => paletteIndex(project.palette, { rgb }));
+    const quarterRed = new Uint16Array(256).fill(red, 0, 64);
+    document.run('paint', (edit) => {
+        for (let at = 0; at < 256; at++) {
+            const [x, y] = [at & 15, at >> 4];
+            if (x % 2 === 0) edit.setBlock(objectId, x, y, 0, blue);
+            edit.setTile(objectId, x, y, 0, 4, quarterRed);
+        }
+    });
+    // A quarter red; of the rest, half blue and half grey.
+    const expected = [64 + 48, 48, 96 + 48];
+    for (const quads of quadsByLevel(model)[0].slice(1, 4)) {
+        const [{ colour, size }] = quads.filter(({ face }) => face === 4);
+        assert.deepEqual(size, [16, 16, 1]);
+        [colour >> 16, (colour >> 8) & 255, colour & 255].forEach((value, channel) =>
+            assert.ok(Math.abs(value - expected[channel]) <= 1, colour.toString(16)),
+        );
+    }
+});
