@@ -1,3 +1,4 @@
+import { isShown } from '../project/project.js';
 import { placeOn } from './surface/place.js';
 
 // An anchor is a place as plain data, which outlasts its view: `{ objectId, cell, face, uv, turn }`.
@@ -15,6 +16,12 @@ export const anchorOf = ({ facet: { face }, u, v }, turn) => ({
 export function anchorAt(view, point) {
     const place = view.locate(point);
     return place && anchorOf(place, view.turnAt(place));
+}
+
+/** Whether an anchor's object is still there to be seen. */
+export function isPaintable(project, { objectId }) {
+    const object = project.objects.get(objectId);
+    return object !== undefined && !object.isCutter && isShown(project, object);
 }
 
 /** The place at `uv` on an anchor's face, or null if that face is gone. */

@@ -1,4 +1,6 @@
+import { volumeSummary } from '../project/bounds.js';
 import { STEPS } from '../project/lattice.js';
+import { volumeOf } from '../project/project.js';
 import { add, clamp, dot, length, subtract, times } from '../vector.js';
 import { march } from './surface/march.js';
 import { positionOf } from './surface/place.js';
@@ -45,12 +47,21 @@ export function lineInPlane(start, target) {
     }
 }
 
+/** How far a target is outside the object, even allowing for pushes. No line can end nearer. */
+function leastMiss({ project, objectId }, target) {
+    const { min, max } = volumeSummary(volumeOf(project, objectId)).bounds;
+    return length(
+        target.map((at, axis) => at - clamp(at, (min[axis] - 1) * STEPS, (max[axis] + 1) * STEPS)),
+    );
+}
+
 /** The line along one heading that stops nearest `target`, if it costs less than `bound`. */
 function nearestPass(start, { du, dv }, target, bound) {
     const legs = [];
     let best = null;
     let walked = 0;
     let nearing = false;
+    const outside = leastMiss(start.facet.face.surface, target);
     for (const leg of march(start, du, dv)) {
         if (legs.push(leg) > MOST_LEGS) break;
         const from = positionOf(leg.facet, leg.u, leg.v);
@@ -58,7 +69,8 @@ function nearestPass(start, { du, dv }, target, bound) {
         const span = length(run);
         if (span < 0.01) continue;
         const toTarget = subtract(target, from);
-        if ((walked + length(toTarget)) * WINDING_COST > bound) break;
+        const toCome = outside + (length(toTarget) - outside) * WINDING_COST;
+        if (walked * WINDING_COST + toCome > bound) break;
         const foot = dot(toTarget, run) / (span * span);
         const share = clamp(foot, 0, 1);
         const miss = length(add(toTarget, times(run, -share)));

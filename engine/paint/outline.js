@@ -14,7 +14,7 @@ function traceWithin({ face, plate }, rows, draw) {
     const { visible, plain } = face.form;
     const drawClipped = (...ends) => {
         const kept = plain ? ends : clipToPlate(plate, ends);
-        if (kept.length > 1) draw(kept[0], kept[kept.length > 2 && kept[0] !== ends[0] ? 2 : 1]);
+        if (kept.length > 1) draw(kept[0], kept[1]);
     };
     const parting = (row, bits, shown) => (rows[row] ^ bits) & visible[row] & shown;
     const toRight = rows.map((bits, row) => parting(row, bits >> 1, visible[row] >> 1));

@@ -1,5 +1,6 @@
+import { STEPS } from '../project/lattice.js';
 import { Refusal } from '../Refusal.js';
-import { placeOfAnchor } from './anchor.js';
+import { isPaintable, placeOfAnchor } from './anchor.js';
 import { createPainter } from './ink/painter.js';
 import { withDefaults } from './settings.js';
 import { layOut } from './surface/layout.js';
@@ -28,15 +29,20 @@ export function beginText(edit, settings) {
         }
     }
 
+    function placeOf(anchor) {
+        const { objectId, uv } = anchor;
+        if (!isPaintable(edit.project, anchor)) return null;
+        edit.claim(objectId);
+        if (!surfaces.has(objectId)) surfaces.set(objectId, createSurface(edit.project, objectId));
+        const centre = uv.map((value) => Math.min(STEPS - 1, Math.floor(value)) + 0.5);
+        return placeOfAnchor(surfaces.get(objectId), anchor, centre);
+    }
+
     function show(mask, anchor, turns = 0) {
         if (mask.width > TEXT_LIMIT.width || mask.height > TEXT_LIMIT.height) {
             throw new Refusal('painting.textTooLarge');
         }
-        const { objectId, uv } = anchor;
-        edit.claim(objectId);
-        if (!surfaces.has(objectId)) surfaces.set(objectId, createSurface(edit.project, objectId));
-        const centre = uv.map((value) => Math.floor(value) + 0.5);
-        const place = placeOfAnchor(surfaces.get(objectId), anchor, centre);
+        const place = placeOf(anchor);
         painter.clear();
         if (place !== null) {
             painter.startOn(place.facet.face);

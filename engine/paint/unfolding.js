@@ -1,6 +1,6 @@
 import { STEPS } from '../project/lattice.js';
-import { anchorOf, placeOfAnchor } from './anchor.js';
-import { QUARTER_TURNS } from './surface/gate.js';
+import { anchorOf, isPaintable, placeOfAnchor } from './anchor.js';
+import { QUARTER_TURNS, quartersOf } from './surface/gate.js';
 import { layOut } from './surface/layout.js';
 import { march } from './surface/march.js';
 import { placeInside } from './surface/place.js';
@@ -9,6 +9,27 @@ import { blockColourOf, createSurface, tileOf } from './surface/surface.js';
 const MIDDLE = [STEPS / 2, STEPS / 2];
 const GLASS_ALPHA = 150;
 const ARROWS = ['right', 'up', 'left', 'down'];
+
+/** Blanks the scraps that tearing leaves with no cells joining them to the middle face. */
+function dropScraps({ width: size, windows }, face) {
+    const joined = new Uint8Array(windows.length);
+    const queue = [];
+    function join(cell) {
+        if (joined[cell] !== 0 || windows[cell] === null) return;
+        joined[cell] = 1;
+        queue.push(cell);
+    }
+    for (let cell = 0; cell < windows.length; cell++)
+        if (windows[cell]?.facet.face === face) join(cell);
+    for (let next = 0; next < queue.length; next++) {
+        const cell = queue[next];
+        if (cell % size > 0) join(cell - 1);
+        if (cell % size < size - 1) join(cell + 1);
+        if (cell >= size) join(cell - size);
+        if (cell < windows.length - size) join(cell + size);
+    }
+    for (let cell = 0; cell < windows.length; cell++) if (joined[cell] === 0) windows[cell] = null;
+}
 
 function bordersOf({ width: size, windows }) {
     const faceAt = (x, y) =>
@@ -57,14 +78,14 @@ function anchorBeside(place, turn, arrow) {
     for (const leg of march(placeInside(face, place.u, place.v), du, dv)) {
         const span = Math.abs(leg.toU - leg.u) + Math.abs(leg.toV - leg.v);
         if (leg.facet.face === face || span < 0.01) continue;
-        const heading = Math.round(Math.atan2(leg.dv, leg.du) / (Math.PI / 2));
+        const heading = quartersOf(leg.du, leg.dv);
         return anchorOf(leg, (heading - quarter) & 3);
     }
 }
 
 /**
  * The flat canvas: an anchor's face, upright in the middle of a `size` by `size` grid, with its
- * neighbours unfolded round it. Gives null if that face is gone. It follows paint by itself, but
+ * neighbours unfolded round it. Gives null if that face is gone or hidden. It follows paint by itself, but
  * must be made again after blocks, pushes or cuts change.
  *
  *   pixels()        fresh RGBA bytes from the top left, straight alpha; blank cells are clear
@@ -72,10 +93,11 @@ function anchorBeside(place, turn, arrow) {
  *   beside(arrow)   the anchor of the next face 'left', 'right', 'up' or 'down', the same way up
  */
 export function unfold(project, anchor, size = 3 * STEPS) {
-    if (!project.objects.has(anchor.objectId)) return null;
+    if (!isPaintable(project, anchor)) return null;
     const place = placeOfAnchor(createSurface(project, anchor.objectId), anchor, MIDDLE);
     if (place === null) return null;
     const layout = layOut(place, anchor.turn, size, size);
+    dropScraps(layout, place.facet.face);
     return {
         project,
         anchor,

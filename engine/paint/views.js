@@ -2,7 +2,8 @@ import { pickBlock } from '../picking/pickBlock.js';
 import { STEPS } from '../project/lattice.js';
 import { directionToLocal, toLocal } from '../project/transform.js';
 import { add, dot, subtract, times } from '../vector.js';
-import { QUARTER_TURNS } from './surface/gate.js';
+import { isUsable } from './brush/resample.js';
+import { QUARTER_TURNS, quartersOf } from './surface/gate.js';
 import { placeInside, positionOf, uprightTurn } from './surface/place.js';
 import { createSurface } from './surface/surface.js';
 
@@ -24,6 +25,7 @@ export function viewportView(project, rayAt, screenUp) {
     const surfaces = new Map();
 
     function locate(point) {
+        if (!isUsable(point)) return null;
         const ray = rayAt(point);
         const hit = pickBlock(project, ray);
         if (hit === null) return null;
@@ -69,7 +71,7 @@ export function flatView({ project, size, layout }) {
         const [right, up] = [(x % 1) - 0.5, 0.5 - (y % 1)];
         const u = (layout.texels[cell] & 15) + 0.5 + cos * right - sin * up;
         const v = (layout.texels[cell] >> 4) + 0.5 + sin * right + cos * up;
-        const turn = QUARTER_TURNS.findIndex((at) => at[0] === cos && at[1] === sin);
+        const turn = quartersOf(cos, sin);
         return { ...placeInside(facet.face, u, v), turn, x, y };
     }
 

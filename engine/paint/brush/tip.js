@@ -34,7 +34,7 @@ export function tipsFor(settings) {
     const tips = [];
     return (pressure = 1) => {
         const share = settings.pressure && pressure >= 0 ? Math.min(1, pressure) : 1;
-        const size = clamp(Math.ceil(settings.size * share - 1e-6), 1, LARGEST_SIZE);
+        const size = clamp(Math.round(settings.size * share), 1, LARGEST_SIZE);
         return (tips[size] ??= createTip(size, settings));
     };
 }

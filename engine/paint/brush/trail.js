@@ -1,8 +1,20 @@
 import { placeOn } from '../surface/place.js';
-import { addTexel, hasTexel, texelAt } from '../surface/rows.js';
+import { addTexel, bitsBetween, hasTexel, texelAt } from '../surface/rows.js';
 import { sweepDab } from './dab.js';
 import { stampPlain } from './stamp.js';
 import { snap } from './tip.js';
+
+/** Marks every texel that a leg passes over, since dabs can miss a stretched one. */
+function markUnder(rows, u, v, toU, toV) {
+    const low = Math.min(v, toV);
+    const high = Math.max(v, toV);
+    const perRow = high - low < 1e-9 ? 0 : (toU - u) / (toV - v);
+    for (let row = texelAt(0, low) >> 4; row <= texelAt(0, high) >> 4; row++) {
+        const a = u + (Math.max(low, row) - v) * perRow;
+        const b = perRow === 0 ? toU : u + (Math.min(high, row + 1) - v) * perRow;
+        rows[row] |= bitsBetween(Math.floor(Math.min(a, b)), Math.max(a, b));
+    }
+}
 
 /** Turns places and legs into dabs on `marks`. */
 export function createTrail(marks) {
@@ -53,6 +65,7 @@ export function createTrail(marks) {
             dab(tip, facet, byU ? along : across, byU ? across : along);
         }
         if (facet.face.form.plain) return;
+        if (tip.size > 1) markUnder(marks.coatOn(facet.face).rings[0], u, v, toU, toV);
         // A texel that an edge cuts may have no diamond to enter.
         dabIfCut(tip, facet, u, v);
         dabIfCut(tip, facet, toU, toV);

@@ -5,6 +5,10 @@ import { createBlender } from './blend.js';
 import { createInk, MASKED } from './ink.js';
 import { createMirror, reflectRows } from './mirror.js';
 
+// A lone bit's number, by its remainder after 19, which differs for the 17 lowest bits.
+const BIT_NUMBERS = new Array(19).fill(0);
+for (let bit = 0; bit <= 16; bit++) BIT_NUMBERS[(1 << bit) % 19] = bit;
+
 /**
  * Writes marks into an open edit's draft tiles. A texel is always worked out from what it was
  * before the edit and the greatest coverage it has now, so marks can also be taken back.
@@ -16,6 +20,7 @@ export function createPainter(edit, settings) {
     const inkOn = createInk(project.palette, settings, mirror);
     const blend = createBlender(project.palette);
     let onlyFace = null;
+    let solid = ringCount(settings) === 1 && !settings.stencil && !mirror && !settings.keepToFace;
 
     const laidOf = (coat) =>
         (coat.laid ??= {
@@ -44,7 +49,7 @@ export function createPainter(edit, settings) {
         const whole = shown[0][row];
         for (let bits = stale; bits !== 0; bits &= bits - 1) {
             const bit = bits & -bits;
-            const texel = (row << 4) | (31 - Math.clz32(bit));
+            const texel = (row << 4) | BIT_NUMBERS[bit % 19];
             if (ink[texel] === MASKED) continue;
             if (whole & bit) {
                 texels[texel] = ink[texel];
@@ -83,6 +88,36 @@ export function createPainter(edit, settings) {
         if (touched) edit.touchDraft(laid.draft);
     }
 
+    /** The same, made quick for the usual stroke: hard, of one colour, and only ever added to. */
+    function laySolid(coat) {
+        const laid = laidOf(coat);
+        const own = coat.rings[0];
+        const showing = laid.shown[0];
+        const { visible } = coat.face.form;
+        let texels = null;
+        let index = 0;
+        for (let row = 0; row < 16; row++) {
+            if (own[row] === showing[row]) continue;
+            let fresh = own[row] & ~showing[row] & visible[row];
+            showing[row] |= fresh;
+            if (texels === null) {
+                if (laid.draft === null) openDraft(coat);
+                edit.touchDraft(laid.draft);
+                texels = laid.draft.texels;
+                index = laid.ink[0];
+            }
+            while (fresh !== 0) {
+                // Adding a run's lowest bit carries to the bit just past that run.
+                const lowest = fresh & -fresh;
+                const carried = fresh + lowest;
+                const end = (row << 4) + BIT_NUMBERS[(carried & -carried) % 19];
+                for (let at = (row << 4) + BIT_NUMBERS[lowest % 19]; at < end; at++)
+                    texels[at] = index;
+                fresh &= carried;
+            }
+        }
+    }
+
     function reflect(coat) {
         if (onlyFace !== null && onlyFace !== coat.face) return;
         const laid = laidOf(coat);
@@ -101,6 +136,7 @@ export function createPainter(edit, settings) {
         },
         /** Takes every mark back, for a preview that is about to be drawn afresh. */
         clear() {
+            solid &&= marks.coats.size === 0;
             marks.coats.forEach(({ face, rings, laid }) => {
                 const marked = [...rings, ...(laid?.mirrored ?? [])].filter((at) =>
                     at.some(Boolean),
@@ -115,7 +151,8 @@ export function createPainter(edit, settings) {
             if (mirror !== null) changed.slice().forEach(reflect);
             for (let at = 0; at < changed.length; at++) {
                 changed[at].changed = false;
-                lay(changed[at]);
+                if (solid) laySolid(changed[at]);
+                else lay(changed[at]);
             }
             marks.changed = [];
         },

@@ -10,29 +10,29 @@ const SIDE_DIRECTIONS = FACE_NORMALS.map((_, direction) => {
     return [up ^ 1, right, up, right ^ 1];
 });
 
-const SIDE_TOWARDS = SIDE_DIRECTIONS.map((sides) => FACE_NORMALS.map((_, to) => sides.indexOf(to)));
-
-// The side by which the face that `faceBeside` last gave is entered.
-let enteredSide = 0;
-
-/** The face over one side. Blocks that share only an edge are never joined. */
+/** The face over one side: level with it, else round an outer edge, else up an inner one. */
 function faceBeside({ surface, x, y, z, direction }, side) {
     const sideways = SIDE_DIRECTIONS[direction][side];
     const step = FACE_NORMALS[sideways];
-    const nextX = x + step[0];
-    const nextY = y + step[1];
-    const nextZ = z + step[2];
-    if (!surface.shape.has(nextX, nextY, nextZ)) {
-        enteredSide = SIDE_TOWARDS[sideways][direction];
-        return surface.faceAt(x, y, z, sideways);
-    }
     const out = FACE_NORMALS[direction];
-    if (!surface.shape.has(nextX + out[0], nextY + out[1], nextZ + out[2])) {
-        enteredSide = side ^ 2;
-        return surface.faceAt(nextX, nextY, nextZ, direction);
-    }
-    enteredSide = SIDE_TOWARDS[sideways ^ 1][direction ^ 1];
-    return surface.faceAt(nextX + out[0], nextY + out[1], nextZ + out[2], sideways ^ 1);
+    return (
+        surface.faceAt(x + step[0], y + step[1], z + step[2], direction) ??
+        // This comes before the inner edge, so blocks that share only an edge are never joined.
+        surface.faceAt(x, y, z, sideways) ??
+        surface.faceAt(
+            x + step[0] + out[0],
+            y + step[1] + out[1],
+            z + step[2] + out[2],
+            sideways ^ 1,
+        )
+    );
+}
+
+/** The side by which the face beside is entered. */
+function sideEntered({ direction }, side, next) {
+    if (next.direction === direction) return side ^ 2;
+    const isOuter = next.direction === SIDE_DIRECTIONS[direction][side];
+    return SIDE_DIRECTIONS[next.direction].indexOf(isOuter ? direction : direction ^ 1);
 }
 
 /** What takes a point from one face's cell to another's. */
@@ -63,8 +63,9 @@ function partBeyond(face, part, at) {
         return { face, part: face.form.parts.find((other) => other !== part) };
     }
     const next = faceBeside(face, corner);
+    const entered = sideEntered(face, corner, next);
     const hasSide = ({ corners }) =>
-        corners.includes(enteredSide) && corners.includes((enteredSide + 1) & 3);
+        corners.includes(entered) && corners.includes((entered + 1) & 3);
     return { face: next, part: next.form.parts.find(hasSide) };
 }
 
@@ -93,12 +94,44 @@ function addGatesOnto(facet, { face, part }, start, end) {
         .forEach(({ at, from, to }) => addGatesOnto(facet, partBeyond(face, part, at), from, to));
 }
 
+// Between plain faces, a gate depends only on their two directions and the side.
+const plainGates = new Array(6 * 4 * 6).fill(null);
+
+function plainGate(face, side, next) {
+    const { plates, points } = face.form;
+    return (plainGates[(face.direction * 4 + side) * 6 + next.direction] ??= createGate(
+        plates[0],
+        next.form.plates[0],
+        points[side],
+        points[(side + 1) & 3],
+        shiftBetween(face, next),
+    ));
+}
+
+/** The usual case, made quick: a plain facet among plain ones. Gives false for any other. */
+function linkPlain(facet) {
+    const { face } = facet;
+    const a = faceBeside(face, 0);
+    const b = faceBeside(face, 1);
+    const c = faceBeside(face, 2);
+    const d = faceBeside(face, 3);
+    if (!(a.form.plain && b.form.plain && c.form.plain && d.form.plain)) return false;
+    facet.beyond = [a.facets[0], b.facets[0], c.facets[0], d.facets[0]];
+    facet.gates = [
+        plainGate(face, 0, a),
+        plainGate(face, 1, b),
+        plainGate(face, 2, c),
+        plainGate(face, 3, d),
+    ];
+    return true;
+}
+
 /**
  * A facet's gates, anticlockwise round its whole border. `facet.beyond` then holds the facet that
  * each leads to.
  */
 export function gatesOf(facet) {
-    if (facet.gates !== null) return facet.gates;
+    if (facet.gates !== null || (facet.face.form.plain && linkPlain(facet))) return facet.gates;
     facet.gates = [];
     facet.beyond = [];
     const { face } = facet;
@@ -109,7 +142,7 @@ export function gatesOf(facet) {
         const end = points[cornerAfter(part, at)];
         const next = parts.length === 1 ? faceBeside(face, at) : null;
         if (next !== null && next.form.parts.length === 1 && next.facets.length === 1) {
-            addGate(facet, next.facets[0], at * 4 + enteredSide, start, end);
+            addGate(facet, next.facets[0], at * 6 + next.direction, start, end);
         } else {
             addGatesOnto(facet, partBeyond(face, part, at), start, end);
         }

@@ -59,7 +59,7 @@ function createForm(direction, offsets) {
     };
 }
 
-const PLAIN_FORMS = FACE_CORNERS.map((_, direction) => createForm(direction, [0, 0, 0, 0]));
+export const PLAIN_FORMS = FACE_CORNERS.map((_, direction) => createForm(direction, [0, 0, 0, 0]));
 const pushedForms = new Map();
 
 /** The form of a face whose four corners have these packed offsets. */

@@ -50,14 +50,26 @@ function crossByLength(plate, other, near, far) {
     return crossing(here, there, cos / size, sin / size);
 }
 
-function crossByTexel(plate, other, near, far) {
-    const uphill = ({ alongU, alongV }) => [0, 0, alongU[1], alongV[1]];
+/** The index in QUARTER_TURNS that is nearest a direction. */
+export const quartersOf = (cos, sin) => Math.round(Math.atan2(sin, cos) / (Math.PI / 2)) & 3;
+
+const nearestQuarter = ([cos, sin]) => QUARTER_TURNS[quartersOf(cos, sin)];
+
+/** The quarter turn that lines the edge up. If none does, one that keeps level rows level. */
+function texelTurn(plate, other, near, far) {
     const along = turnBetween(near, far);
-    // Over a diagonal edge two turns fit equally well; the better one keeps level rows level.
+    const fit = ([cos, sin]) => (cos * along[0] + sin * along[1]) / Math.hypot(...along);
+    const uphill = ({ alongU, alongV }) => [0, 0, alongU[1], alongV[1]];
     const level = turnBetween(uphill(plate), uphill(other));
-    const fit = ([cos, sin]) =>
-        cos * (along[0] + level[0] * 1e-4) + sin * (along[1] + level[1] * 1e-4);
-    const [cos, sin] = QUARTER_TURNS.reduce((best, turn) => (fit(turn) > fit(best) ? turn : best));
+    const keepsLevel =
+        fit(nearestQuarter(along)) < 1 - 1e-9 &&
+        Math.hypot(...level) > 1e-9 &&
+        fit(nearestQuarter(level)) > 0.5;
+    return nearestQuarter(keepsLevel ? level : along);
+}
+
+function crossByTexel(plate, other, near, far) {
+    const [cos, sin] = texelTurn(plate, other, near, far);
     const over = crossing(near, far, cos, sin);
     over.fits &&= Number.isInteger(over.x) && Number.isInteger(over.y);
     return over;

@@ -2,6 +2,7 @@ import { STEPS } from '../../project/lattice.js';
 import { directionToLocal } from '../../project/transform.js';
 import { dot, normalise } from '../../vector.js';
 import { platePoint, shareInside } from './plate.js';
+import { texelAt } from './rows.js';
 
 // A place is a point of the surface: `{ facet, u, v }`.
 
@@ -25,9 +26,22 @@ export function placeOn(face, u, v) {
     return share === 1 ? { facet, u, v } : towardsHeart(facet, u, v, share);
 }
 
-/** The same, a hair clear of every edge and texel line, so that a walk from it meets no ties. */
+/** The centre of what shows of a texel that an edge cuts, if this is one. */
+function centreOfCut(face, texel) {
+    for (const facet of face.facets) {
+        const centre = facet.plate.offCentre.find((cut) => cut.texel === texel);
+        if (centre !== undefined) return { facet, u: centre.u, v: centre.v };
+    }
+    return null;
+}
+
+/**
+ * The same, but still in that point's texel if any of it shows, and a hair clear of every edge and
+ * texel line, so that a walk from it meets no ties.
+ */
 export function placeInside(face, u, v) {
-    const place = placeOn(face, u, v);
+    let place = placeOn(face, u, v);
+    if (place.u !== u || place.v !== v) place = centreOfCut(face, texelAt(u, v)) ?? place;
     return towardsHeart(place.facet, place.u, place.v, JUST_INSIDE);
 }
 

@@ -7,6 +7,9 @@ export const EDGE_SLACK = 1e-7;
 // Only a solid a few texels across, wrapped many times over, comes near this.
 const MOST_WINDOWS = 20000;
 
+// A walk can lose ground where two grids do not fit, so it crosses only so many such edges.
+const MOST_SLIPS = 5;
+
 /**
  * Follows every straight walk of up to `reach` from a point, unfolding the surface as it goes with
  * each gate's `chart` crossing ('byLength' or 'byTexel'). `visit(window)` hears of each facet once
@@ -16,7 +19,7 @@ const MOST_WINDOWS = 20000;
  */
 export function sweep(facet, x, y, cos, sin, chart, reach, visit) {
     const windows = [
-        { facet, x, y, cos, sin, rightX: 0, rightY: 0, leftX: 0, leftY: 0, all: true },
+        { facet, x, y, cos, sin, rightX: 0, rightY: 0, leftX: 0, leftY: 0, all: true, slips: 0 },
     ];
     const holdingStart = [facet];
     const reachSquared = reach * reach;
@@ -32,7 +35,7 @@ export function sweep(facet, x, y, cos, sin, chart, reach, visit) {
             let bx = over.bx - x;
             let by = over.by - y;
             const facing = ax * by - ay * bx;
-            if (facing < -EDGE_SLACK) continue;
+            if (facing < -EDGE_SLACK || (!over.fits && window.slips === MOST_SLIPS)) continue;
             const runX = bx - ax;
             const runY = by - ay;
             const runSquared = runX * runX + runY * runY;
@@ -82,6 +85,7 @@ export function sweep(facet, x, y, cos, sin, chart, reach, visit) {
                 leftX: turnCos * bx - turnSin * by,
                 leftY: turnSin * bx + turnCos * by,
                 all,
+                slips: over.fits ? window.slips : window.slips + 1,
             });
         }
     }
