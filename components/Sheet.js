@@ -33,7 +33,8 @@ export default function Sheet({ title, leading, onClose, children }) {
     const { width, isPhone, icon } = useWindowSize();
     const insets = useSafeAreaInsets();
     useHardwareBack(onClose);
-    const right = Math.max(insets.right, GAP.small);
+    // Undo stays in reach: in the top bar of a tablet, and in the right rail of a phone.
+    const right = Math.max(insets.right, GAP.tiny) + (isPhone ? icon.cell + GAP.tiny : 0);
     const left = Math.max(0, width - right - (isPhone ? WIDTH.phone : WIDTH.tablet));
     const top = insets.top + (isPhone ? GAP.tiny : icon.cell + GAP.large);
 

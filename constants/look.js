@@ -7,7 +7,7 @@ export const INK = {
     error: '#ffb4a8',
     panel: 'rgba(48, 48, 48, 0.85)',
     // For panels that lie over other text.
-    densePanel: 'rgba(48, 48, 48, 0.97)',
+    densePanel: '#303030',
     // Sets a row or card apart within a panel.
     band: '#484848',
     shade: 'rgba(0, 0, 0, 0.5)',

@@ -21,6 +21,10 @@
             #root {
                 display: flex;
             }
+            /* The pixel font would squeeze "fi" into one cell. */
+            * {
+                font-variant-ligatures: none !important;
+            }
         </style>
     </head>
     <body>
