@@ -1,0 +1,72 @@
+import { expect, jest, test } from '@jest/globals';
+import { act } from '@testing-library/react-native';
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import { AppState } from 'react-native';
+
+import { cacheFiles, documentFiles } from '../../data/storage/files';
+import { useEditorStore } from '../../data/store/editorStore.js';
+import { VOX_FILE_LIMIT } from '../../engine/formats/vox/readVox.js';
+import { blockCount } from '../../engine/project/bounds.js';
+import { restart } from '../support/storage.js';
+import { model, voxFile } from '../support/voxFiles.js';
+import { eventually, press, see, startApp, startWithBlock } from './support/app.js';
+
+function offerFile(bytes) {
+    const copy = new File(Paths.cache, 'picked.vox');
+    copy.write(bytes);
+    getDocumentAsync.mockResolvedValue({
+        canceled: false,
+        assets: [{ name: 'Dot.vox', uri: copy.uri }],
+    });
+    return copy;
+}
+
+test("the file interface works over Expo's file classes", async () => {
+    await cacheFiles.write('a/b/one', new Uint8Array([1, 2, 3]));
+    await cacheFiles.write('a/b/one', new Uint8Array([4]));
+    await cacheFiles.write('a/two', new Uint8Array([5]));
+    expect([...(await cacheFiles.read('a/b/one'))]).toEqual([4]);
+    expect((await cacheFiles.list('a')).sort()).toEqual(['b', 'two']);
+    for (const path of ['a/b', 'a/two', 'a/none']) await cacheFiles.remove(path);
+    expect(await cacheFiles.read('a/b/one')).toBe(null);
+    expect([await cacheFiles.list('a'), await cacheFiles.list('none')]).toEqual([[], []]);
+});
+
+test("a picked file is imported unless it is too large, and the picker's copy is deleted", async () => {
+    const bytes = voxFile(model([1, 1, 1], [[0, 0, 0, 1]]));
+    await startApp();
+    getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
+    await press('Import .vox');
+
+    offerFile(bytes);
+    const size = jest.spyOn(Object.getPrototypeOf(File.prototype), 'size', 'get');
+    size.mockReturnValueOnce(VOX_FILE_LIMIT + 1);
+    await press('Import .vox');
+    await see('The file is larger than 256 MB');
+    size.mockRestore();
+
+    const copy = offerFile(bytes);
+    await press('Import .vox');
+    await see('1 block');
+    await eventually(() => expect(copy.exists).toBe(false));
+});
+
+test('going to the background finishes an open edit and saves it at once', async () => {
+    AppState.addEventListener.mockClear();
+    await startWithBlock();
+    const { document, activeObjectId } = useEditorStore.getState();
+    document.begin('place').edit.setBlock(activeObjectId, 9, 0, 0, 1);
+    await act(async () => {
+        for (const [event, listener] of AppState.addEventListener.mock.calls) {
+            if (event === 'change') listener('background');
+        }
+    });
+
+    const folder = `projects/${document.project.id}`;
+    const contents = new Map();
+    for (const name of await documentFiles.list(folder)) {
+        contents.set(`${folder}/${name}`, await documentFiles.read(`${folder}/${name}`));
+    }
+    expect(blockCount((await restart(contents, document.project.id)).project)).toBe(2);
+});
