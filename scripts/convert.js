@@ -3,8 +3,8 @@
 import { readFileSync, renameSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { basename, dirname, extname, join, parse } from 'node:path';
 
-import { exportProject } from '../engine/formats/exportProject.js';
 import { FORMATS } from '../engine/formats/exportSettings.js';
+import { exportWith } from '../engine/formats/exportWith.js';
 import { readVox, VOX_FILE_LIMIT } from '../engine/formats/vox/readVox.js';
 import { runToEnd } from '../engine/jobs.js';
 import { Refusal } from '../engine/Refusal.js';
@@ -19,7 +19,14 @@ const REASONS = {
     ENOSPC: 'the disk is full',
 };
 
-// Loaded only when there is something to say, since start-up is much of a conversion's time.
+// Start-up is much of a conversion's time, so only the writer and the words it needs are loaded.
+const LOAD_WRITER = {
+    glb: async () => (await import('../engine/formats/glb/writeGlb.js')).writeGlb,
+    obj: async () => (await import('../engine/formats/obj/writeObj.js')).writeObj,
+    vox: async () => (await import('../engine/formats/vox/writeVox.js')).writeVox,
+    schem: async () => (await import('../engine/formats/schem/writeSchem.js')).writeSchem,
+};
+
 async function inEnglish({ code, values }) {
     const { i18n } = await import('../constants/i18n.js');
     return i18n.t(code, values);
@@ -53,7 +60,7 @@ function writeWhole(path, bytes) {
 }
 
 /** Gives the warnings. */
-function convert([input, output, ...rest]) {
+async function convert([input, output, ...rest]) {
     if (output === undefined || rest.length > 0) throw new Error(USAGE);
     const extension = extname(output).slice(1).toLowerCase();
     const format = Object.keys(FORMATS).find((key) => FORMATS[key].extension === extension);
@@ -61,16 +68,17 @@ function convert([input, output, ...rest]) {
         throw new Error(`Cannot write ${basename(output)}: use .glb, .zip, .vox or .schem`);
     }
     const { version } = JSON.parse(readFileSync(new URL('../package.json', import.meta.url)));
-    const names = { name: parse(input).name, layerName: 'Layer 1', objectName: 'Object 1' };
+    const names = { name: parse(input).name, layerName: 'Layer', objectName: 'Object' };
+    const writers = { [format]: await LOAD_WRITER[format]() };
     const bytes = onFile('read', input, () => readInput(input));
     const { project, warnings } = runToEnd(readVox(bytes, names));
-    const file = runToEnd(exportProject(project, { format, version }));
+    const file = runToEnd(exportWith(writers, project, { format, version }));
     onFile('write', output, () => writeWhole(output, file.bytes));
     return [...warnings, ...file.warnings];
 }
 
 try {
-    for (const warning of convert(process.argv.slice(2))) {
+    for (const warning of await convert(process.argv.slice(2))) {
         console.warn(`Warning: ${await inEnglish(warning)}`);
     }
 } catch (error) {

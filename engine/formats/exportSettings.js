@@ -1,5 +1,4 @@
 import { DEFAULT_VOXEL_SIZE_M, isShown, objectsInOrder, volumeOf } from '../project/project.js';
-import { Refusal } from '../Refusal.js';
 
 /** `isMesh` formats take a voxel size and an up axis. The others fix both. */
 export const FORMATS = {
@@ -42,5 +41,3 @@ export function scopedObjects(project, scope, selection = []) {
             hasBlocks(project, object),
     );
 }
-
-export const emptyScope = (scope) => new Refusal(`exporting.emptyScope.${scope}`);
