@@ -6,6 +6,8 @@ import { createBacklog } from './backlog.js';
 
 /** An edit of up to this many chunks is shown in one frame; a larger one fills in. */
 const MOST_AT_ONCE = 128;
+// A chunk with effects counts as this many.
+const EFFECT_WEIGHT = 4;
 const MOST_RENEWED_AT_ONCE = 8;
 // Background batches are sized to take about this long, as an edit has to wait for one.
 const BATCH_MS = 40;
@@ -91,7 +93,8 @@ export function createBuilder({ stock, outbox, residency, tasks, variants }, opt
     }
 
     function nextStep() {
-        if (edits.size > MOST_AT_ONCE) defer([...edits]);
+        const weigh = (sum, { model }) => sum + (model.hasEffects ? EFFECT_WEIGHT : 1);
+        if ([...edits].reduce(weigh, 0) > MOST_AT_ONCE) defer([...edits]);
         if (edits.size > 0) return ['edit', runEdits];
         variants.dropEnded();
         if (variants.hasWork()) return ['preview', runPreview];
