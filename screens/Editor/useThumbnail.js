@@ -8,6 +8,8 @@ import { solidObjects } from './tools/targets.js';
 
 const SIZE = { width: 480, height: 360 };
 const BACKGROUND = 0x2b3045;
+// A card has no toolbars to leave room for.
+const NEARER = 0.85;
 const IDLE_MS = 4000;
 
 function encode(rgba) {
@@ -27,7 +29,8 @@ export function useThumbnail({ document, scene }, saveThumbnail, isShowing) {
         if (!isStale.current || document.openEdit() !== null) return;
         isStale.current = false;
         const { project } = document;
-        const camera = frame(worldBounds(project, solidObjects(project)), SIZE);
+        const framed = frame(worldBounds(project, solidObjects(project)), SIZE);
+        const camera = { ...framed, distance: framed.distance * NEARER };
         try {
             const rgba = await scene.capture({
                 ...SIZE,

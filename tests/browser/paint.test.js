@@ -1,0 +1,168 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { STARTER_COLOURS } from '../../constants/colours.js';
+import { channelsOf } from '../../engine/project/colour.js';
+import { isBlue, isOrange, openArtist } from '../support/artist.js';
+import { assertValidGlb, colourAt, surfaceAt } from '../support/exportChecks.js';
+
+const { blue: BLUE, orange: ORANGE } = STARTER_COLOURS;
+const FRONT = [0, 0, 1];
+// The middle of a texel, so that reading a colour never falls on a border.
+const MIDDLE = 8.5 / 16;
+
+/** A wall of `width` blocks along x, framed, with Paint and blue in hand. */
+async function openWall(width, options) {
+    const artist = await openArtist(options);
+    await artist.cover([0.5, 0, 0.5], [width - 0.5, 0, 0.5]);
+    await artist.frame([0, 0, 0], [width, 1, 1]);
+    await artist.press('Blue');
+    await artist.press('Paint');
+    return artist;
+}
+
+async function canvasPoints({ app }) {
+    const { x, y, width } = await app.page.getByTestId('flat-canvas').boundingBox();
+    return (across, down) => ({ x: x + (across * width) / 48, y: y + (down * width) / 48 });
+}
+
+test('check 7: one stroke over a step paints every face on its way, as one undo step', async (t) => {
+    const artist = await openArtist({ test: t, touch: true });
+    const { app } = artist;
+    await artist.cover([0.5, 0, 0.5], [0.5, 0, 1.5]);
+    await artist.tap([0.5, 1, 0.5]);
+    await artist.frame([0, 0, 0], [1, 2, 2]);
+    await artist.press('Paint');
+    await artist.press('Blue');
+    const way = [
+        [0.5, 2, 0.4],
+        [0.5, 2, 1],
+        [0.5, 1.5, 1],
+        [0.5, 1, 1],
+        [0.5, 1, 1.6],
+    ];
+    await artist.drag(...way);
+    const faces = [way[0], way[2], way[4]];
+    for (const point of faces) await artist.seeAt(point, isBlue);
+    await app.see('3 blocks');
+
+    // A second finger takes back the stroke that the first began.
+    const side = [1, 0.5, 1.5];
+    await app.fingers.down(artist.at([1, 0.5, 0.5]));
+    await app.fingers.move(artist.at(side));
+    await artist.seeAt(side, isBlue);
+    await app.fingers.down([artist.at(side), { x: 200, y: 600 }]);
+    await app.fingers.up();
+    await artist.seeAt(side, isOrange);
+
+    await artist.press('Undo');
+    for (const point of faces) await artist.seeAt(point, isOrange);
+    await app.see('3 blocks');
+});
+
+test('check 8: glass and emissive halves of one face, on screen and in the GLB', async (t) => {
+    const artist = await openWall(1, { test: t });
+    const { app } = artist;
+    await artist.tap([0.5, 0.5, 1]);
+    await artist.press('Undo');
+    const cell = await canvasPoints(artist);
+    await artist.press('Brush settings');
+    await artist.press('Square');
+    await app.page.getByRole('switch', { name: 'Stay on one face' }).click();
+    await artist.slide('Size', 7 / 15);
+    for (const [material, across] of [
+        ['Glass', 20],
+        ['Emissive', 28],
+    ]) {
+        await artist.press(material);
+        await artist.drag(cell(across, 17), cell(across, 31));
+    }
+    const [glass, glow] = [
+        [0.25, MIDDLE, 1],
+        [0.75, MIDDLE, 1],
+    ];
+    const pixels = await artist.seeAt(glow, ([, , blue]) => blue >= channelsOf(BLUE)[2]);
+    // The block's orange inside shows through the blue glass.
+    assert.ok(pixels.at(artist.at(glass))[2] < pixels.at(artist.at(glow))[2] - 40);
+
+    const file = await artist.exported();
+    await assertValidGlb(file.bytes);
+    const [clear, lit] = [glass, glow].map((point) => surfaceAt(file.triangles, point, FRONT));
+    assert.ok(clear.material.extensions.KHR_materials_transmission.transmissionFactor > 0);
+    assert.equal(clear.material.alphaMode, 'BLEND');
+    assert.ok(file.colourMap(clear.material)(clear.uv)[3] < 255);
+    assert.ok(file.texture(lit.material.emissiveTexture)(lit.uv)[2] > 0);
+    assert.equal(file.colourMap(lit.material)(lit.uv)[3], 255);
+});
+
+test('a wrapped line bands the hidden sides, and a picked tile covers a wall', async (t) => {
+    const artist = await openWall(3, { test: t });
+    await artist.press('Line');
+    await artist.press('Wrap');
+    await artist.drag([MIDDLE, 0.3, 1], [MIDDLE, 0.7, 1]);
+    await artist.press('Pick tile');
+    await artist.tap([0.2, 0.5, 1]);
+    await artist.tap([2.2, 0.5, 1]);
+    await artist.seeAt([2 + MIDDLE, 0.5, 1], isBlue);
+
+    const file = await artist.exported();
+    assert.equal(colourAt(file, [MIDDLE, MIDDLE, 0], [0, 0, -1]), BLUE);
+    assert.equal(colourAt(file, [MIDDLE, 0, MIDDLE], [0, -1, 0]), BLUE);
+    assert.equal(colourAt(file, [1 + MIDDLE, MIDDLE, 1], FRONT), BLUE);
+    assert.equal(colourAt(file, [1.1, MIDDLE, 1], FRONT), ORANGE);
+});
+
+test('lettering is a preview until applied, and says what the font lacks', async (t) => {
+    const artist = await openWall(3, { test: t });
+    const { app } = artist;
+    await artist.press('Text');
+    await artist.type('Lettering', 'L木');
+    await app.see('The font lacks 木');
+    await artist.type('Lettering', 'L');
+    await artist.press('16 texels high');
+    await artist.tap([1 + MIDDLE, MIDDLE, 1]);
+    // An L's stem is on its left and its foot below.
+    const [stem, foot, gap] = [
+        [1.22, 0.8, 1],
+        [1.75, 0.16, 1],
+        [1.75, 0.8, 1],
+    ];
+    await artist.seeAt(stem, isBlue);
+    await artist.press('Brush');
+    await artist.seeAt(stem, isOrange);
+
+    await artist.press('Text');
+    await artist.tap([1 + MIDDLE, MIDDLE, 1]);
+    await artist.press('Apply');
+    const file = await artist.exported();
+    assert.deepEqual(
+        [stem, foot, gap].map((point) => colourAt(file, point, FRONT)),
+        [BLUE, BLUE, ORANGE],
+    );
+});
+
+test("a phone's flat canvas walks to the back, shows true colours, and settings are remembered", async (t) => {
+    const artist = await openWall(1, { test: t, size: 'phone', touch: true, name: 'Die' });
+    const { app } = artist;
+    await artist.press('Eyedropper');
+    await artist.tap([0.5, 0.5, 1]);
+    await artist.press('Colour picker');
+    assert.equal(await app.field('Hex colour').inputValue(), '#E8913A');
+    await artist.type('Hex colour', '10c020');
+    await artist.press('Flat canvas');
+    await artist.press('Close');
+    await artist.press('Face to the right');
+    await artist.press('Face to the right');
+    await artist.slide('Size', 1 / 3);
+    const cell = await canvasPoints(artist);
+    await artist.tap(cell(24, 24));
+    await app.seePixels((pixels) => pixels.at(cell(24.5, 24.5)).join() === '16,192,32,255');
+
+    await artist.press('Done');
+    await app.see('Saved');
+    await app.reload();
+    await app.press('Die');
+    await app.press('Paint');
+    await app.see('Size: 6');
+    assert.equal(colourAt(await artist.exported(), [MIDDLE, MIDDLE, 0], [0, 0, -1]), 0x10c020);
+});
