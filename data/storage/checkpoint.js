@@ -17,8 +17,8 @@ export async function prepareCheckpoint({ project, dirty }, pacer) {
     }
 }
 
-/** Takes all that has changed. No edit may be open. */
-export function captureCheckpoint(ledger) {
+/** Lists what to write. It is read as it is written, so this alone suits only a closed project. */
+export function planCheckpoint(ledger) {
     const { project, history, catalog, dirty, tiles } = ledger;
     releaseLostSteps(ledger);
     const colours = project.palette.entries.length;
@@ -31,7 +31,7 @@ export function captureCheckpoint(ledger) {
         if (tiles.withKey(key)) movedTiles.push(key);
         else dirty.add(key);
     }
-    const entries = [...dirty].map((key) => ({ key, ...captureEntry(project, key) }));
+    const keys = [...dirty];
     dirty.clear();
 
     const { name, createdAt, updatedAt, voxelSizeM } = project;
@@ -42,7 +42,14 @@ export function captureCheckpoint(ledger) {
         history: history.patches.map((patch) => ledger.stepOf.get(patch)),
         undoCursor: history.cursor,
     };
-    return { entries, movedTiles, manifest };
+    return { keys, entryAt: (at) => captureEntry(project, keys[at]), movedTiles, manifest };
+}
+
+/** A plan that holds its own copy of all that has changed. No edit may be open. */
+export function captureCheckpoint(ledger) {
+    const plan = planCheckpoint(ledger);
+    const entries = plan.keys.map((key, at) => plan.entryAt(at));
+    return { ...plan, entryAt: (at) => entries[at] };
 }
 
 /** Gives a chunk's tiles as pairs of tile key and tile id, and adds the new ones to the pack. */
@@ -63,18 +70,19 @@ function storeTiles(store, packs, chunkKey, { keys, texels }) {
 }
 
 /** Writes the packs, then the manifest that commits them. Its steps must be written already. */
-export async function writeCheckpoint(ledger, { entries, movedTiles, manifest }, write, pacer) {
+export async function writeCheckpoint(ledger, plan, write, pacer) {
+    const { keys, entryAt, movedTiles, manifest } = plan;
     const { catalog, tiles } = ledger;
     const packs = createPackWriter(catalog, write);
-    let done = 0;
-    for (const { key, value, arrays, tiles: faces } of entries) {
+    for (let at = 0; at < keys.length; at++) {
+        const key = keys[at];
+        const { value, arrays, tiles: faces } = entryAt(at);
         if (faces) arrays.push(storeTiles(tiles, packs, key, faces));
         else tiles.assign(key, []);
         // A deletion needs recording only while some pack still has the key.
         if (value !== null || catalog.places.has(key)) packs.add(key, value, arrays);
-        done++;
         if (packs.isFull()) await packs.flush();
-        if (pacer.isDue()) await pacer.rest((1 + done / entries.length) / 2);
+        if (pacer.isDue()) await pacer.rest((1 + at / keys.length) / 2);
     }
     for (const key of movedTiles) {
         const tile = tiles.withKey(key);

@@ -1,6 +1,6 @@
 import { createHistory } from '../../engine/history/document.js';
 import { Refusal } from '../../engine/Refusal.js';
-import { captureCheckpoint, prepareCheckpoint, writeCheckpoint } from './checkpoint.js';
+import { planCheckpoint, prepareCheckpoint, writeCheckpoint } from './checkpoint.js';
 import { openFolder, projectPath, PROJECTS_FOLDER } from './folder.js';
 import { sealFile, unsealFile } from './format/sealedFile.js';
 import { encodeStep } from './format/stepFile.js';
@@ -53,7 +53,7 @@ export const writeNewFolder = (files, project, pacer) =>
         const ledger = createLedger(folder, project, createHistory());
         markAllDirty(ledger);
         await prepareCheckpoint(ledger, pacer);
-        await writeCheckpoint(ledger, captureCheckpoint(ledger), folder.write, pacer);
+        await writeCheckpoint(ledger, planCheckpoint(ledger), folder.write, pacer);
     });
 
 /** A new name is a step like any other, so that either manifest leads to it. */
