@@ -8,7 +8,7 @@ const POINTS_PER_SIXTEENTH = 6;
 
 const greatestDivisor = (a, b) => (b === 0 ? Math.abs(a) : greatestDivisor(b, a % b));
 const sideOf = (a, b, c) => (b[0] - a[0]) * (c[1] - a[1]) - (b[1] - a[1]) * (c[0] - a[0]);
-const distance = (a, b) => Math.hypot(a[0] - b[0], a[1] - b[1], a[2] - b[2]);
+const distance = (a, b) => Math.sqrt((a[0] - b[0]) ** 2 + (a[1] - b[1]) ** 2 + (a[2] - b[2]) ** 2);
 
 /** The point of a triangle at a tile position, or null if that is outside it. */
 export function pointAtUv({ points, uvs }, uv) {
@@ -73,7 +73,8 @@ function edgePoints({ points }) {
 
 const keyOf = (point) => point.map((value) => Math.round(value * 1e5 + 0.123)).join();
 
-function comesWithin({ points, normal }, point, reach) {
+/** False only if the triangle is surely out of reach. */
+export function comesWithin({ points, normal }, point, reach) {
     const outside = (axis) =>
         points.every((corner) => corner[axis] > point[axis] + reach) ||
         points.every((corner) => corner[axis] < point[axis] - reach);
@@ -131,8 +132,10 @@ export function shortestWays(triangles, start, reach) {
     }
     const waiting = new Set(nodes.values());
     for (let node = { point: start.point, way: 0, on: [start.triangle] }; node.way <= reach;) {
-        for (const other of node.on.flatMap((triangle) => nodesOn.get(triangle))) {
-            other.way = Math.min(other.way, node.way + distance(node.point, other.point));
+        for (const triangle of node.on) {
+            for (const other of nodesOn.get(triangle)) {
+                other.way = Math.min(other.way, node.way + distance(node.point, other.point));
+            }
         }
         node = { way: Infinity };
         for (const candidate of waiting) if (candidate.way < node.way) node = candidate;

@@ -16,8 +16,9 @@ function markWithin(rows, window, square, radius) {
     const { x, y, cos, sin, all } = window;
     const { wide, lean, tall, centred, offCentre } = window.facet.plate;
     const span = square ? radius * Math.SQRT2 : radius;
-    const last = Math.min(15, Math.floor((y + span) / tall - 0.5));
-    for (let row = Math.max(0, Math.ceil((y - span) / tall - 0.5)); row <= last; row++) {
+    const first = y - span <= 0 ? 0 : ((y - span) / tall + 0.5) | 0;
+    const last = (y + span) / tall - 0.5;
+    for (let row = first; row <= last && row < 16; row++) {
         let bits = centred[row] & ~rows[row];
         if (bits === 0) continue;
         const firstX = wide / 2 + (row + 0.5) * lean - x;
@@ -26,7 +27,8 @@ function markWithin(rows, window, square, radius) {
             bits &= bitsInBand(cos * firstX + sin * rowY, cos * wide, radius);
             bits &= bitsInBand(cos * rowY - sin * firstX, -sin * wide, radius);
         } else {
-            const half = Math.sqrt(radius * radius - rowY * rowY) || 0;
+            const half = Math.sqrt(radius * radius - rowY * rowY);
+            if (!(half >= 0)) continue;
             bits &= bitsBetween((-half - firstX) / wide, (half - firstX) / wide);
         }
         if (bits !== 0) rows[row] |= all ? bits : bits & bitsInWindow(window, firstX, rowY, wide);
@@ -41,6 +43,9 @@ function markWithin(rows, window, square, radius) {
     }
 }
 
+const isReached = (saddles, fan, way) =>
+    saddles.some((known) => known.fan === fan && known.way <= way + EDGE_SLACK);
+
 /**
  * Marks every texel whose shortest way from a place is within the tip. Such a way is straight but
  * where it bends at a saddle, so each saddle in reach starts a sweep of its own with what is left.
@@ -48,21 +53,23 @@ function markWithin(rows, window, square, radius) {
 export function sweepDab(marks, tip, { facet, u, v }) {
     const { radii } = tip;
     const outer = radii[radii.length - 1];
+    const reach = tip.square ? outer * Math.SQRT2 : outer;
     const saddles = [];
     let square = tip.square;
     let spent = 0;
 
     function noteSaddles(window) {
         const gates = gatesOf(window.facet);
+        const { fans } = window.facet;
         for (let at = 0; at < gates.length; at++) {
-            if (window.facet.fans?.[at]?.saddle === false) continue;
+            if (fans !== null && fans[at]?.saddle === false) continue;
             const x = gates[at].byLength.ax - window.x;
             const y = gates[at].byLength.ay - window.y;
+            if (x * x + y * y > reach * reach) continue;
             const way = spent + distanceIn(window, square, x, y);
             if (way >= outer || way < spent + EDGE_SLACK || !isInWindow(window, x, y)) continue;
             const fan = fanAt(window.facet, at);
-            const bettered = (known) => known.fan === fan && known.way <= way + EDGE_SLACK;
-            if (fan.saddle && !saddles.some(bettered)) saddles.push({ fan, way });
+            if (fan.saddle && !isReached(saddles, fan, way)) saddles.push({ fan, way });
         }
     }
 
@@ -76,7 +83,6 @@ export function sweepDab(marks, tip, { facet, u, v }) {
     }
 
     const { wide, lean, tall } = facet.plate;
-    const reach = square ? outer * Math.SQRT2 : outer;
     sweep(facet, u * wide + v * lean, v * tall, 1, 0, 'byLength', reach, visit);
     square = false;
     for (let at = 0; at < saddles.length; at++) {

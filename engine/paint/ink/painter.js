@@ -1,13 +1,10 @@
 import { createMarks } from '../brush/marks.js';
 import { ringCount } from '../brush/tip.js';
+import { BIT_NUMBERS, fillTexels } from '../surface/rows.js';
 import { blockColourOf } from '../surface/surface.js';
 import { createBlender } from './blend.js';
 import { createInk, MASKED } from './ink.js';
 import { createMirror, reflectRows } from './mirror.js';
-
-// A lone bit's number, by its remainder after 19, which differs for the 17 lowest bits.
-const BIT_NUMBERS = new Array(19).fill(0);
-for (let bit = 0; bit <= 16; bit++) BIT_NUMBERS[(1 << bit) % 19] = bit;
 
 /**
  * Writes marks into an open edit's draft tiles. A texel is always worked out from what it was
@@ -98,7 +95,7 @@ export function createPainter(edit, settings) {
         let index = 0;
         for (let row = 0; row < 16; row++) {
             if (own[row] === showing[row]) continue;
-            let fresh = own[row] & ~showing[row] & visible[row];
+            const fresh = own[row] & ~showing[row] & visible[row];
             showing[row] |= fresh;
             if (texels === null) {
                 if (laid.draft === null) openDraft(coat);
@@ -106,15 +103,7 @@ export function createPainter(edit, settings) {
                 texels = laid.draft.texels;
                 index = laid.ink[0];
             }
-            while (fresh !== 0) {
-                // Adding a run's lowest bit carries to the bit just past that run.
-                const lowest = fresh & -fresh;
-                const carried = fresh + lowest;
-                const end = (row << 4) + BIT_NUMBERS[(carried & -carried) % 19];
-                for (let at = (row << 4) + BIT_NUMBERS[lowest % 19]; at < end; at++)
-                    texels[at] = index;
-                fresh &= carried;
-            }
+            fillTexels(texels, row, fresh, index);
         }
     }
 

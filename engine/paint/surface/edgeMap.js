@@ -69,10 +69,16 @@ function partBeyond(face, part, at) {
     return { face: next, part: next.form.parts.find(hasSide) };
 }
 
+// Points lie within a block of their cell, and faces that meet within three blocks of each other.
+const pointKey = (point) => ((point[0] + 32) << 14) | ((point[1] + 32) << 7) | (point[2] + 32);
+const stretchKey = (start, end, shift) =>
+    (pointKey(start) * 2 ** 21 + pointKey(end)) * 512 +
+    (shift[0] * 64 + shift[1] * 8 + shift[2]) / STEPS;
+
 /** Follows the stretch of border from `start` to `end` through any parts that have no area. */
 function addGatesOnto(facet, { face, part }, start, end) {
     if (part.plate >= 0) {
-        const key = `${start} ${end} ${shiftBetween(facet.face, face)}`;
+        const key = stretchKey(start, end, shiftBetween(facet.face, face));
         addGate(facet, face.facets[part.plate], key, start, end);
         return;
     }

@@ -14,11 +14,27 @@ export function addTexel(rows, texel) {
 
 export const joinRows = (a, b) => a.map((bits, row) => bits | b[row]);
 
+// `BIT_NUMBERS[bit % 19]` is a lone bit's number: the 17 lowest leave different remainders.
+export const BIT_NUMBERS = new Array(19).fill(0);
+for (let bit = 0; bit <= 16; bit++) BIT_NUMBERS[(1 << bit) % 19] = bit;
+
 export function forEachTexel(rows, visit) {
     for (let row = 0; row < STEPS; row++) {
         for (let bits = rows[row]; bits !== 0; bits &= bits - 1) {
-            visit((row << 4) | (31 - Math.clz32(bits & -bits)));
+            visit((row << 4) | BIT_NUMBERS[(bits & -bits) % 19]);
         }
+    }
+}
+
+/** Sets some texels of one row of a tile to a palette index. */
+export function fillTexels(texels, row, bits, index) {
+    while (bits !== 0) {
+        // Adding a run's lowest bit carries to the bit just past that run.
+        const lowest = bits & -bits;
+        const carried = bits + lowest;
+        const end = (row << 4) + BIT_NUMBERS[(carried & -carried) % 19];
+        for (let at = (row << 4) + BIT_NUMBERS[lowest % 19]; at < end; at++) texels[at] = index;
+        bits &= carried;
     }
 }
 
