@@ -66,8 +66,16 @@ export function beginStroke(edit, view, chosenSettings, firstSample) {
     if (firstPlace !== null) edit.claim(firstPlace.facet.face.surface.objectId);
     let pointer = firstSample;
     let reached = stopAt(firstSample, firstPlace);
+    // The first stop, for as long as the pointer stays near enough to make this a tap.
+    let tap = reached;
     touch(reached);
     painter.flush();
+
+    /** A stylus lands lightly and then presses, so a tap grows to its greatest pressure. */
+    function pressTap({ x, y, pressure }) {
+        if (Math.hypot(x - firstSample.x, y - firstSample.y) > view.pitch) tap = null;
+        else if (pressure > tap.sample.pressure) tap = { ...tap, sample: { x, y, pressure } };
+    }
 
     function advanceTo(sample) {
         const next = stopAt(sample);
@@ -79,6 +87,7 @@ export function beginStroke(edit, view, chosenSettings, firstSample) {
         move(sample) {
             if (!isUsable(sample)) return;
             if (isUsable(pointer)) gridCrossings(pointer, sample, view.pitch).forEach(advanceTo);
+            if (tap !== null) pressTap(sample);
             pointer = sample;
             painter.flush();
         },
@@ -86,6 +95,7 @@ export function beginStroke(edit, view, chosenSettings, firstSample) {
             if (pointer === firstSample) return;
             advanceTo(pointer);
             touch(reached);
+            if (tap !== null) touch(tap);
             painter.flush();
         },
     };

@@ -6,7 +6,7 @@ import { WORLD_UP } from './surface/place.js';
 import { sliceBetween } from './surface/slice.js';
 
 /** The longest band, in blocks. */
-export const WRAP_LIMIT = 2048;
+const WRAP_LIMIT = 2048;
 
 /**
  * A band lies in a plane square to one of the object's axes, which is why it always closes. This

@@ -11,8 +11,8 @@ import { fillBlocks } from './fillBlocks.js';
 import { addToRegion, flood, inPlaneOf } from './flood.js';
 
 /** The most faces that one fill floods, and the most different tiles that it makes. */
-export const FILL_FACE_LIMIT = 200000;
-export const FILL_TILE_LIMIT = 32768;
+const FILL_FACE_LIMIT = 200000;
+const FILL_TILE_LIMIT = 32768;
 
 const FACES_A_TURN = 64;
 

@@ -5,7 +5,7 @@ import { folded } from '../ink/ink.js';
 import { patternOf } from '../ink/patterns.js';
 
 /** The most blocks that one fill recolours, not counting their mirror images. */
-export const FILL_BLOCK_LIMIT = 2 ** 19;
+const FILL_BLOCK_LIMIT = 2 ** 19;
 
 const BLOCKS_A_TURN = 512;
 

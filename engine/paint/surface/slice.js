@@ -5,7 +5,7 @@ import { platePoint } from './plate.js';
 
 // A way over the surface is a list of legs, `{ facet, u, v, toU, toV }`, each straight on its facet.
 
-export function legLength({ facet: { plate }, u, v, toU, toV }) {
+function legLength({ facet: { plate }, u, v, toU, toV }) {
     const x = (toU - u) * plate.wide + (toV - v) * plate.lean;
     const y = (toV - v) * plate.tall;
     return Math.sqrt(x * x + y * y);
