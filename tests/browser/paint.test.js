@@ -21,11 +21,6 @@ async function openWall(width, options) {
     return artist;
 }
 
-async function canvasPoints({ app }) {
-    const { x, y, width } = await app.page.getByTestId('flat-canvas').boundingBox();
-    return (across, down) => ({ x: x + (across * width) / 48, y: y + (down * width) / 48 });
-}
-
 test('check 7: one stroke over a step paints every face on its way, as one undo step', async (t) => {
     const artist = await openArtist({ test: t, touch: true });
     const { app } = artist;
@@ -65,7 +60,7 @@ test('check 8: glass and emissive halves of one face, on screen and in the GLB',
     const { app } = artist;
     await artist.tap([0.5, 0.5, 1]);
     await artist.press('Undo');
-    const cell = await canvasPoints(artist);
+    const cell = await artist.canvasPoints();
     await artist.press('Brush settings');
     await artist.press('Square');
     await app.page.getByRole('switch', { name: 'Stay on one face' }).click();
@@ -154,7 +149,7 @@ test("a phone's flat canvas walks to the back, shows true colours, and settings 
     await artist.press('Face to the right');
     await artist.press('Face to the right');
     await artist.slide('Size', 1 / 3);
-    const cell = await canvasPoints(artist);
+    const cell = await artist.canvasPoints();
     await artist.tap(cell(24, 24));
     await app.seePixels((pixels) => pixels.at(cell(24.5, 24.5)).join() === '16,192,32,255');
 

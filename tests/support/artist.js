@@ -39,14 +39,18 @@ export async function openArtist({ name = 'Test', size = 'tablet', vox, ...optio
         tap: counted((point) => app.pointer.tap(at(point))),
         drag: counted((...points) => app.pointer.drag(points.map(at))),
         cover: counted((from, to) => app.pointer.drag([at(from), at(to)], { holdMs: HOLD_MS })),
-        /** Drags from a point of the model far enough along `direction` to push it all the way. */
-        push: counted((point, direction) => {
+        /** Drags from a point of the model along `direction`, all the way or until it reads `depth`. */
+        push: counted(async (point, direction, depth = 16) => {
             const from = at(point);
             const toward = at(point.map((value, axis) => value + direction[axis] / 100));
-            const reach = 240 / Math.hypot(toward.x - from.x, toward.y - from.y);
-            const along = (side) => from[side] + (toward[side] - from[side]) * reach;
-            const to = { x: along('x'), y: along('y') };
-            return app.pointer.drag([from, to]);
+            const stride = 5 / Math.hypot(toward.x - from.x, toward.y - from.y);
+            const readout = app.page.getByText(`${depth}/16`, { exact: true });
+            await app.pointer.down(from);
+            for (let step = depth; step < 60 && !(await readout.isVisible()); step++) {
+                const along = (side) => from[side] + (toward[side] - from[side]) * stride * step;
+                await app.pointer.move({ x: along('x'), y: along('y') });
+            }
+            await app.pointer.up();
         }),
         slide: counted(async (label, share) => {
             const slider = app.page.getByRole('slider', { name: label, exact: true });
@@ -72,6 +76,11 @@ export async function openArtist({ name = 'Test', size = 'tablet', vox, ...optio
                 bytes,
                 triangles: read.objects.flatMap(({ triangles }) => triangles),
             };
+        },
+        /** Gives a function from the flat canvas's 48 by 48 cells to points on screen. */
+        async canvasPoints() {
+            const { x, y, width } = await app.page.getByTestId('flat-canvas').boundingBox();
+            return (across, down) => ({ x: x + (across * width) / 48, y: y + (down * width) / 48 });
         },
         /** Waits until the pixel at a point of the world passes `isWanted`. */
         seeAt: (point, isWanted) => app.seePixels((pixels) => isWanted(pixels.at(at(point)))),
