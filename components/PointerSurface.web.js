@@ -39,6 +39,8 @@ export default function PointerSurface({ onPointer, onHover, onWheel, style, ...
             pointerup: (event) => forward('up', event),
             pointercancel: (event) => forward('cancel', event),
             pointerleave: () => onHover?.(null),
+            // Otherwise Chrome takes a quick drag for a fling, and swallows the tap that follows.
+            touchmove: (event) => event.preventDefault(),
             contextmenu: (event) => event.preventDefault(),
             wheel(event) {
                 event.preventDefault();

@@ -1,7 +1,5 @@
-import { create } from 'zustand';
-
 import { DEFAULT_SETTINGS } from '../../engine/paint/index.js';
-import { remembering } from './remembering.js';
+import { createSettingsStore } from './settingsStore.js';
 import { currentColour, useToolStore } from './toolStore.js';
 
 const { size, shape, hardness, pressure, keepToFace, wrap, fillMode } = DEFAULT_SETTINGS;
@@ -45,7 +43,7 @@ const PASSING = {
     canvasZoomed: false,
 };
 
-export const usePaintStore = create(remembering('paint', REMEMBERED, PASSING));
+export const usePaintStore = createSettingsStore('paint', REMEMBERED, { passing: PASSING });
 
 // A tile brings its own colours, so choosing a colour means that the tile is done with.
 useToolStore.subscribe((now, before) => {

@@ -29,4 +29,4 @@ export function isSoundSetting(key, value) {
 }
 
 /** The settings as last chosen on the Render screen. */
-export const useRenderStore = createSettingsStore('render', DEFAULTS, isSoundSetting);
+export const useRenderStore = createSettingsStore('render', DEFAULTS, { isSound: isSoundSetting });

@@ -3,14 +3,25 @@ import { persist } from 'zustand/middleware';
 
 import { settingsStorage } from '../storage/settings.js';
 
-/** A remembered store. A stored value that fails `isSound(key, value)` gives way to its default. */
-export function createSettingsStore(name, defaults, isSound) {
-    const merge = (stored) =>
+const isPresent = (key, value) => value !== undefined;
+
+/**
+ * A store whose `defaults` are remembered across restarts, and whose `passing` fields are not.
+ * A stored value that fails `isSound(key, value)` gives way to its default.
+ */
+export function createSettingsStore(name, defaults, { isSound = isPresent, passing } = {}) {
+    const soundPart = (values) =>
         Object.fromEntries(
-            Object.entries(defaults).map(([key, value]) => [
-                key,
-                isSound(key, stored?.[key]) ? stored[key] : value,
-            ]),
+            Object.keys(defaults)
+                .filter((key) => isSound(key, values?.[key]))
+                .map((key) => [key, values[key]]),
         );
-    return create(persist(() => defaults, { name, storage: settingsStorage, merge }));
+    return create(
+        persist(() => ({ ...defaults, ...passing }), {
+            name,
+            storage: settingsStorage,
+            partialize: soundPart,
+            merge: (stored, current) => ({ ...current, ...soundPart(stored) }),
+        }),
+    );
 }

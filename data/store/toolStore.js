@@ -1,7 +1,5 @@
-import { create } from 'zustand';
-
 import { STARTER_COLOURS } from '../../constants/colours.js';
-import { remembering } from './remembering.js';
+import { createSettingsStore } from './settingsStore.js';
 
 const RECENT_LIMIT = 12;
 
@@ -23,7 +21,7 @@ const PASSING = {
     stylusSeen: false,
 };
 
-export const useToolStore = create(remembering('tools', REMEMBERED, PASSING));
+export const useToolStore = createSettingsStore('tools', REMEMBERED, { passing: PASSING });
 
 export function currentColour() {
     const { rgb, material, emissiveStrength } = useToolStore.getState();

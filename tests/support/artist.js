@@ -85,7 +85,7 @@ export async function openArtist({ name = 'Test', size = 'tablet', vox, ...optio
         /** Waits until the pixel at a point of the world passes `isWanted`. */
         seeAt: (point, isWanted) => app.seePixels((pixels) => isWanted(pixels.at(at(point)))),
         expectFramed: (min, max) => (camera = frame({ min, max }, window)),
-        /** Drags from View by `dx` and `dy`. Frame first, so that it turns about the middle. */
+        /** Drags from View by `dx` and `dy`. */
         orbit: counted(async (dx, dy) => {
             const from = await centreOf(app.button('View'));
             await app.pointer.drag([from, { x: from.x + dx, y: from.y + dy }]);

@@ -16,6 +16,8 @@ export default function ViewButton({ stage }) {
 
     const startGesture = useCallback(() => {
         onPressIn();
+        // The button is no point on the model, so it turns about the middle of the view.
+        stage.shared.touched.set(null);
         return {
             drags: 'never',
             cancel: onPressOut,
