@@ -20,7 +20,9 @@ function runFrame(host) {
     host.renderer ??= createRenderer(host.gl);
     for (const message of host.inbox.splice(0)) {
         if (message.type === 'capture') {
-            host.report({ ...captureTile(host.renderer, message), ticket: message.ticket });
+            const tile = captureTile(host.renderer, message);
+            // A context that Android has dropped answers nothing, and has read back no pixels.
+            if (host.gl.getError() !== undefined) host.report({ ...tile, ticket: message.ticket });
         } else if (message.type === 'size') {
             host.size = message.size;
             host.framesOwed = FRAMES_AFTER_RESIZE;

@@ -51,7 +51,8 @@ function link(gl, name) {
         return shader;
     });
     gl.linkProgram(handle);
-    if (!gl.getProgramParameter(handle, gl.LINK_STATUS) && !gl.isContextLost()) {
+    // A context that has gone answers with neither true nor false.
+    if (gl.getProgramParameter(handle, gl.LINK_STATUS) === false) {
         const logs = shaders.map((shader) => gl.getShaderInfoLog(shader));
         throw new Error(`Shader ${name}: ${logs.join(' ')} ${gl.getProgramInfoLog(handle)}`);
     }

@@ -13,6 +13,8 @@ const MOST_RENEWED_AT_ONCE = 8;
 const BATCH_MS = 40;
 const PREPARE_MS = 10;
 const MOST_IN_BATCH = 512;
+// What each kind of background work counts for in the progress.
+const SHARES = { sketch: 0.125, background: 1, repaint: 0 };
 
 export function createBuilder({ stock, outbox, residency, tasks, variants }, options) {
     const { mesh, log, onChange } = options;
@@ -21,21 +23,28 @@ export function createBuilder({ stock, outbox, residency, tasks, variants }, opt
     const repaints = new Set();
     const backlog = createBacklog(stock);
     const batchSizes = { sketch: 64, background: 1, repaint: 1 };
-    const counts = { rebuilds: 0, repaints: 0 };
-    let backlogDone = 0;
+    const counts = { builds: 0, rebuilds: 0, repaints: 0 };
+    let workDone = 0;
     let running = null;
     let isStopped = false;
 
-    async function run(orders) {
+    async function run(cause, orders) {
+        record(cause, orders);
         const sent = orders.filter(({ task }) => task !== null);
         const results = sent.length > 0 ? await mesh(sent.map(({ task }) => task)) : [];
         sent.forEach((order, at) => (order.result = results[at]));
         return isStopped ? [] : orders;
     }
 
-    function record(kind, { length }) {
-        counts[kind === 'repaint' ? 'repaints' : 'rebuilds'] += length;
-        log(kind === 'repaint' ? 'far levels repainted' : 'mesh rebuild', kind, length);
+    /** A chunk's first mesh is a build, and any later one a rebuild. */
+    function record(cause, orders) {
+        const again = orders.filter(({ piece }) => piece.isMeshed).length;
+        const first = orders.length - again;
+        if (first > 0) log('mesh build', cause, first);
+        if (again > 0)
+            log(cause === 'repaint' ? 'far levels repainted' : 'mesh rebuild', cause, again);
+        counts.builds += first;
+        counts[cause === 'repaint' ? 'repaints' : 'rebuilds'] += again;
     }
 
     function defer(pieces) {
@@ -50,14 +59,12 @@ export function createBuilder({ stock, outbox, residency, tasks, variants }, opt
         const pieces = [...edits];
         edits.clear();
         for (const piece of pieces) forget(piece);
-        record('edit', pieces);
-        (await run(pieces.map(tasks.edit))).forEach(tasks.accept);
+        (await run('edit', pieces.map(tasks.edit))).forEach(tasks.accept);
     }
 
     async function runPreview() {
         const variant = variants.rehearseNext();
-        record('preview', variant.orders);
-        variants.show(variant, await run(variant.orders));
+        variants.show(variant, await run('preview', variant.orders));
     }
 
     async function runBatch(kind, take, remaining) {
@@ -69,8 +76,7 @@ export function createBuilder({ stock, outbox, residency, tasks, variants }, opt
             orders.length < batchSizes[kind] &&
             Date.now() < start + PREPARE_MS
         );
-        record(kind, orders);
-        const done = await run(orders);
+        const done = await run(kind, orders);
         outbox.lazily(() => done.forEach(tasks.accept));
         const fitting = (orders.length * BATCH_MS) / Math.max(1, Date.now() - start);
         batchSizes[kind] = clamp(
@@ -78,7 +84,7 @@ export function createBuilder({ stock, outbox, residency, tasks, variants }, opt
             1,
             Math.min(MOST_IN_BATCH, 2 * orders.length),
         );
-        if (kind === 'background') backlogDone += orders.length;
+        workDone += orders.length * SHARES[kind];
         if (remaining() === 0) outbox.flush();
     }
 
@@ -114,7 +120,7 @@ export function createBuilder({ stock, outbox, residency, tasks, variants }, opt
             }
         } finally {
             running = null;
-            backlogDone = 0;
+            workDone = 0;
             onChange();
         }
     }
@@ -157,7 +163,10 @@ export function createBuilder({ stock, outbox, residency, tasks, variants }, opt
         /** Whether everything has some mesh, if only a sketch, and every edit is shown. */
         hasWholeView: () =>
             edits.size + sketches.size === 0 && !['edit', 'sketch'].includes(running),
-        progress: () => (backlog.size() === 0 ? 1 : backlogDone / (backlogDone + backlog.size())),
+        progress() {
+            const left = backlog.size() + sketches.size * SHARES.sketch;
+            return left === 0 ? 1 : workDone / (workDone + left);
+        },
         stop: () => (isStopped = true),
     };
 }
