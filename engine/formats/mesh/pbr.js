@@ -1,7 +1,8 @@
 // What each paint material is in a physically based renderer.
 const FINISHES = {
     matte: { opacity: 1, transmission: 0, metallic: 0, roughness: 1 },
-    glass: { opacity: 0.4, transmission: 1, metallic: 0, roughness: 0.05 },
+    // Fully transmissive glass has no colour of its own, and is black in front of a dark room.
+    glass: { opacity: 0.5, transmission: 0.5, metallic: 0, roughness: 0.05 },
     metal: { opacity: 1, transmission: 0, metallic: 1, roughness: 0.35 },
     emissive: { opacity: 1, transmission: 0, metallic: 0, roughness: 1 },
 };

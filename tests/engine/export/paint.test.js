@@ -164,7 +164,7 @@ test('each texel of a GLB has its own material, and glass needs no extension to 
             red && material.emissiveFactor[0] * strength * ((red + 0.055) / 1.055) ** 2.4,
         ];
     };
-    const [glass, bright, dim, metal, matte] = [[1, 1, 0, 0], [0, 0, 0, 4], [0, 0, 0, 1], [0, 0, 1, 0], [0, 0, 0, 0]]; // prettier-ignore
+    const [glass, bright, dim, metal, matte] = [[1, 0.5, 0, 0], [0, 0, 0, 4], [0, 0, 0, 1], [0, 0, 1, 0], [0, 0, 0, 0]]; // prettier-ignore
     assertNear([0, 1, 2, 3, 4].map(read), [glass, bright, dim, metal, matte], 0.02);
     assertNear([32, 33, 34, 35, 36].map(read), [matte, bright, dim, metal, matte], 0.02);
     assert.equal(
