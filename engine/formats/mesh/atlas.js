@@ -16,7 +16,7 @@ const SWATCHES_ACROSS = CELL_SIZE / SWATCH_SIZE;
 /** Unity shrinks anything larger on import, and some phones take no more. */
 const PAGE_SIZE = 2048;
 const PAGE_CELLS = Math.floor(PAGE_SIZE / CELL_SIZE) ** 2;
-export const TILE_LIMIT = 300000;
+const TILE_LIMIT = 300000;
 
 /** Takes the next cell. Cells fill a growing square, so the page can end at any size. */
 function takeCell(page) {
@@ -71,7 +71,17 @@ export function createAtlas(palette) {
             materials.push(material);
             page.materials.push(material);
         }
-        const spot = { id: spots.length, material, x, y, colour, texels, uv: -1 };
+        const spot = {
+            id: spots.length,
+            material,
+            x,
+            y,
+            colour,
+            texels,
+            uv: -1,
+            panes: null,
+            twin: null,
+        };
         spots.push(spot);
         material.spots.push(spot);
         return spot;
@@ -116,6 +126,10 @@ export function createAtlas(palette) {
         return byColour.get(colour);
     }
 
+    /** The same pixels as a tile with glass, in the page's opaque material. */
+    const opaqueTwin = (spot) =>
+        (spot.twin ??= addSpot(spot.material.page, false, spot.x, spot.y, 0, spot.texels));
+
     /** The id of the uv that shows a face's u and v. A tile's v runs up, and a page's y down. */
     function uvAt(spot, u, v) {
         if (spot.texels === null) return spot.uv;
@@ -124,5 +138,5 @@ export function createAtlas(palette) {
         return shareTriple(uvs, spot.material.page.id, left + u, bottom - v);
     }
 
-    return { palette, pages, materials, spots, uvs, swatch, tile, uvAt };
+    return { palette, pages, materials, spots, uvs, swatch, tile, opaqueTwin, uvAt };
 }

@@ -1,5 +1,6 @@
 import { asPart } from '../../jobs.js';
 import { UV_STEPS } from '../../mesh/meshFormat.js';
+import { isGlassColour } from '../../project/glass.js';
 import { STEPS } from '../../project/lattice.js';
 import { clamp } from '../../vector.js';
 import { encodePng } from '../image/png.js';
@@ -23,7 +24,7 @@ function drawSpot(pixels, size, { x, y, colour, texels }, pixelByColour) {
 }
 
 /** A job giving the palette indexes that a material shows. */
-export function* coloursOf({ palette }, { spots }) {
+export function* coloursOf({ palette }, { spots, glass }) {
     const used = new Uint8Array(palette.entries.length);
     const note = (from, to) => {
         for (let at = from; at < to; at++) {
@@ -34,7 +35,9 @@ export function* coloursOf({ palette }, { spots }) {
     };
     yield* inBatches(spots.length, note, 128);
     const colours = [];
-    used.forEach((isUsed, colour) => isUsed && colours.push(colour));
+    used.forEach((isUsed, colour) => {
+        if (isUsed && (glass || !isGlassColour(palette, colour))) colours.push(colour);
+    });
     return colours;
 }
 

@@ -18,7 +18,7 @@ import { createSurface, FINE, NORMAL_SCALE } from './surface.js';
 import { usedValues } from './triples.js';
 
 /** Counted as the mesher makes them, before regions are joined. */
-export const TRIANGLE_LIMIT = 8000000;
+const TRIANGLE_LIMIT = 8000000;
 
 /** A scope with more blocks than this has its faces counted first, for a quick refusal. */
 const LARGE_SCOPE = 1500000;

@@ -1,19 +1,14 @@
 import { asPart } from '../../jobs.js';
 import { chunkJob } from '../../mesh/chunkJob.js';
-import {
-    PART_WORDS,
-    partStart,
-    POSITION_BIAS,
-    UV_STEPS,
-    WIDTH_AXES,
-} from '../../mesh/meshFormat.js';
-import { FACE_CORNERS, STEPS, tileKey } from '../../project/lattice.js';
+import { PART_WORDS, partStart, POSITION_BIAS, WIDTH_AXES } from '../../mesh/meshFormat.js';
+import { FACE_CORNERS, tileKey } from '../../project/lattice.js';
 import { inBatches } from './batches.js';
-import { CORNER_STRIDES, cornerAt, cornerOfCell, createCorners } from './chunkCorners.js';
+import { createCorners } from './chunkCorners.js';
 import { addRectangle, U_AXES, V_AXES } from './flatFaces.js';
 import { addTriangle } from './looseFaces.js';
 import { overMeshPieces } from './meshPieces.js';
-import { FINE, finishOf } from './surface.js';
+import { addPaintedFace } from './paintedFaces.js';
+import { FINE, finishOf, triangleCount } from './surface.js';
 import { shareTriple } from './triples.js';
 
 // Takes the mesher's quads and triangles, and looks up the paint that they show. It reads their
@@ -24,28 +19,10 @@ const TRIANGLE_WORDS = PART_WORDS[1];
 const VERTEX_WORDS = TRIANGLE_WORDS / 3;
 
 const CELL_STRIDES = [1, 32, 1024];
-const TILE_END = STEPS * UV_STEPS;
-const TILE_UVS = [0, TILE_END, TILE_END | (TILE_END << 16), TILE_END << 16];
-const FACE_CORNER_PLACES = FACE_CORNERS.map((corners) =>
-    corners.map((corner) =>
-        CORNER_STRIDES.reduce((sum, stride, axis) => sum + ((corner >> axis) & 1) * stride, 0),
-    ),
-);
 
 function spotAt({ surface, tiles }, index, face, colour) {
     const texels = tiles.get(tileKey(index, face));
     return texels === undefined ? surface.atlas.swatch(colour) : surface.atlas.tile(texels, colour);
-}
-
-function addPainted({ surface, corners }, index, face, finish) {
-    const low = cornerOfCell(index);
-    const places = FACE_CORNER_PLACES[face];
-    const a = cornerAt(corners, low + places[0]);
-    const b = cornerAt(corners, low + places[1]);
-    const c = cornerAt(corners, low + places[2]);
-    const d = cornerAt(corners, low + places[3]);
-    addTriangle(surface, a, b, c, TILE_UVS[0], TILE_UVS[1], TILE_UVS[2], finish);
-    addTriangle(surface, a, c, d, TILE_UVS[0], TILE_UVS[2], TILE_UVS[3], finish);
 }
 
 /** One row of a quad: its tiles stand alone, and the runs between them stay plain. */
@@ -54,13 +31,13 @@ function addRow(source, first, face, width, colour, glass) {
     for (let start = 0, stop = 0; start < width; start = stop) {
         const index = first + start * stride;
         const spot = spotAt(source, index, face, colour);
-        const finish = finishOf(spot, glass);
         stop = start + 1;
         if (spot.texels !== null) {
-            addPainted(source, index, face, finish);
+            addPaintedFace(source.surface, source.corners, index, face, spot, glass);
             continue;
         }
         while (stop < width && spotAt(source, first + stop * stride, face, colour) === spot) stop++;
+        const finish = finishOf(spot, glass);
         addRectangle(source.surface, source.corners, face, index, stop - start, 1, finish);
     }
 }
@@ -119,8 +96,9 @@ function addShapedFaces(source, start, count, glass) {
         const face = (word >> 25) & 7;
         const spot = spotAt(source, index, face, mesh[at + 1] >>> 16);
         const finish = finishOf(spot, glass);
-        if (spot.texels === null && isWholeSquare(mesh, at, end, index, face)) {
-            addRectangle(surface, corners, face, index, 1, 1, finish);
+        if (isWholeSquare(mesh, at, end, index, face)) {
+            if (spot.texels === null) addRectangle(surface, corners, face, index, 1, 1, finish);
+            else addPaintedFace(surface, corners, index, face, spot, glass);
             continue;
         }
         for (let a = at; a < end; a += TRIANGLE_WORDS) {
@@ -141,23 +119,23 @@ function addShapedFaces(source, start, count, glass) {
 }
 
 function* addMesh(source, spend) {
-    const { mesh, tiles } = source;
+    const { surface, mesh, tiles } = source;
+    const before = triangleCount(surface);
     for (let part = 0; part < PART_WORDS.length; part++) {
         const count = mesh[part];
         if (count === 0) continue;
         const start = partStart(mesh, part);
         const glass = part >= 2;
         if (PART_WORDS[part] === QUAD_WORDS) {
-            spend(2 * count);
             const addSome = (from, to) => addQuads(source, start, glass, from, to);
             // One painted quad can hold a thousand tiles.
             yield* asPart(inBatches(count, addSome, tiles.size > 0 ? 4 : 2048), 0, 0);
         } else {
-            spend(count);
             addShapedFaces(source, start, count, glass);
             yield 0;
         }
     }
+    spend(triangleCount(surface) - before);
 }
 
 /** A job that adds one chunk's faces to its object's surface. `spend(triangles)` may refuse. */

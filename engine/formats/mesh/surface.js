@@ -33,6 +33,10 @@ export function createSurface(atlas, scratch, onlyPlain) {
     };
 }
 
+/** The triangles gathered so far: a rectangle is two triples, and a loose triangle three. */
+export const triangleCount = ({ rectangles, loose }) =>
+    rectangles.reduce((sum, { count }) => sum + count, loose.count / 3);
+
 /** A finish is what a face wears, an atlas spot, with the shell it belongs to. It is never 0. */
 export const finishOf = (spot, glassShell) => spot.id * 2 + (glassShell ? 1 : 0);
 

@@ -71,7 +71,7 @@ function randomBoxes(seed, side, boxes) {
 function decorate(model, random) {
     const { document, project, objectId } = model;
     const colours = COLOURS.map((colour) => paletteIndex(project.palette, colour));
-    const tile = new Uint16Array(256).fill(colours[0], 0, 100);
+    const tile = new Uint16Array(256).fill(random.pick(colours), 0, 100);
     document.run('paint', (edit) => {
         for (const cell of storedCells(model)) {
             if (random.next() < 0.2) edit.setBlock(objectId, ...cell, random.pick(colours));
