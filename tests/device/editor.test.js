@@ -7,6 +7,7 @@ import {
     control,
     eventually,
     fill,
+    layOut,
     press,
     see,
     startWithBlock,
@@ -17,6 +18,12 @@ import { glCalls } from './support/glStandIn.js';
 
 const openDocument = () => useEditorStore.getState().document;
 const firstOf = (table) => [...openDocument().project[table].values()][0];
+const firstChunk = () => [...firstOf('volumes').chunks.values()][0];
+
+async function frameModel() {
+    const view = await control('button', 'View');
+    await act(async () => fireEvent(view, 'accessibilityTap'));
+}
 
 test.each(['tablet', 'phone'])(
     'on a %s, a block is drawn, erased, and kept with its history',
@@ -26,7 +33,7 @@ test.each(['tablet', 'phone'])(
         await eventually(() => expect(glCalls.get('drawElements')).toBeGreaterThan(0));
         expect(glCalls.get('endFrameEXP')).toBeGreaterThan(0);
 
-        await press('View');
+        await frameModel();
         await press('Erase');
         await touchViewport(windowCentre());
         await see('0 blocks');
@@ -37,6 +44,32 @@ test.each(['tablet', 'phone'])(
         await see('1 block');
     },
 );
+
+/** A short drag down from the top face of the one block, once it is framed. */
+async function dragOnBlock() {
+    const { x, y } = windowCentre();
+    await touchViewport(...[0, 15, 30, 45].map((down) => ({ x, y: y * 0.75 + down })));
+}
+
+test.each(['tablet', 'phone'])('on a %s, a drag pushes and a drag paints', async (size) => {
+    await startWithBlock(size);
+    await frameModel();
+    await press('Push');
+    await dragOnBlock();
+    await eventually(() => expect(firstChunk().offsets.size).toBeGreaterThan(0));
+    await press('Undo');
+
+    await press('Place');
+    await press('Green');
+    await press('Paint');
+    await layOut();
+    await dragOnBlock();
+    await eventually(() => expect(firstChunk().tiles.size).toBeGreaterThan(0));
+    for (const tool of ['Eraser', 'Line', 'Fill', 'Eyedropper', 'Text', 'Brush']) {
+        await press(tool);
+        expect(await control('button', tool)).toBeSelected();
+    }
+});
 
 test('a sheet commits typed text when it closes without a blur', async () => {
     await startWithBlock();
