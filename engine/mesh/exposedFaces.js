@@ -3,8 +3,8 @@
 // Row masks of the cells that show one face: those of `rows` with nothing in front of them.
 // `beyond` holds the rows of the chunk that the face looks at, or null.
 
-function exposeAlongX(masks, rows, beyond, face) {
-    for (let row = 0; row < 1024; row++) {
+function exposeAlongX({ masks, firstRow, endRow }, rows, beyond, face) {
+    for (let row = firstRow; row < endRow; row++) {
         const cells = rows[row];
         if (cells === 0) continue;
         const next = beyond === null ? 0 : beyond[row];
@@ -13,12 +13,12 @@ function exposeAlongX(masks, rows, beyond, face) {
     }
 }
 
-function exposeAcrossRows(masks, rows, beyond, face) {
+function exposeAcrossRows({ masks, firstRow, endRow }, rows, beyond, face) {
     const stride = face < 4 ? 1 : 32;
     const field = 31 * stride;
     const step = face & 1 ? -stride : stride;
     const edge = face & 1 ? 0 : field;
-    for (let row = 0; row < 1024; row++) {
+    for (let row = firstRow; row < endRow; row++) {
         const cells = rows[row];
         if (cells === 0) continue;
         if ((row & field) !== edge) masks[row] = cells & ~rows[row + step];
@@ -26,8 +26,8 @@ function exposeAcrossRows(masks, rows, beyond, face) {
     }
 }
 
-/** Writes to `masks`, which must be all zero. */
-export function exposeFaces(masks, rows, beyond, face) {
-    if (face < 2) exposeAlongX(masks, rows, beyond, face);
-    else exposeAcrossRows(masks, rows, beyond, face);
+/** Writes to the sheet's masks, which must be all zero. */
+export function exposeFaces(sheet, rows, beyond, face) {
+    if (face < 2) exposeAlongX(sheet, rows, beyond, face);
+    else exposeAcrossRows(sheet, rows, beyond, face);
 }

@@ -4,11 +4,11 @@
 // cost where there is no JIT, so they make no calls but the one that finds a bit.
 
 /** Faces of x: each lies in its own row, so a quad grows through rows along y and then z. */
-function mergeAcrossRows(masks, slots, table, face, quads) {
+function mergeAcrossRows({ masks, slots, table, firstRow, endRow }, face, quads) {
     const { clz32 } = Math;
     const faceBits = face << 25;
     let length = quads.length;
-    for (let row = 0; row < 1024; row++) {
+    for (let row = firstRow; row < endRow; row++) {
         let bits = masks[row];
         if (bits === 0) continue;
         masks[row] = 0;
@@ -39,14 +39,14 @@ function mergeAcrossRows(masks, slots, table, face, quads) {
 }
 
 /** Faces of y and z: a quad is a span of one row, repeated in the rows that follow. */
-function mergeAlongRows(masks, slots, table, face, quads) {
+function mergeAlongRows({ masks, slots, table, firstRow, endRow }, face, quads) {
     const { clz32 } = Math;
     const faceBits = face << 25;
     const stride = face < 4 ? 32 : 1;
     const field = 31 * stride;
     const isMixed = table.length > 2;
     let length = quads.length;
-    for (let row = 0; row < 1024; row++) {
+    for (let row = firstRow; row < endRow; row++) {
         let bits = masks[row];
         if (bits === 0) continue;
         masks[row] = 0;
@@ -83,15 +83,15 @@ function mergeAlongRows(masks, slots, table, face, quads) {
     }
 }
 
-/** Appends quads that cover `masks`, and leaves the masks all zero. */
-export function mergeFaces(masks, { slots, table }, face, quads) {
-    if (face < 2) mergeAcrossRows(masks, slots, table, face, quads);
-    else mergeAlongRows(masks, slots, table, face, quads);
+/** Appends quads that cover the sheet's masks, and leaves those all zero. */
+export function mergeFaces(sheet, face, quads) {
+    if (face < 2) mergeAcrossRows(sheet, face, quads);
+    else mergeAlongRows(sheet, face, quads);
 }
 
-/** Moves the faces in `chosen`, or all for null, from `masks` to `quads`, one quad each. */
-export function takeSingleFaces(masks, chosen, { slots, table }, face, quads) {
-    for (let row = 0; row < 1024; row++) {
+/** Moves the faces in `chosen`, or all for null, from the masks to `quads`, one quad each. */
+export function takeSingleFaces({ masks, slots, table, firstRow, endRow }, chosen, face, quads) {
+    for (let row = firstRow; row < endRow; row++) {
         let bits = chosen === null ? masks[row] : masks[row] & chosen[row];
         if (bits === 0) continue;
         masks[row] ^= bits;

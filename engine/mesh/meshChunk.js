@@ -8,24 +8,34 @@ import { packMesh } from './meshFormat.js';
 import { FACING_PLACES, MIDDLE, pushedFaceRows, regionOf, shellRows } from './neighbourhood.js';
 import { effectTriangles, pushedTriangles } from './shapeFaces.js';
 
+/** Row masks of the faces being worked on, with the chunk's colours and the rows that it uses. */
+function createSheet({ rows, slots, table }) {
+    let firstRow = 0;
+    let endRow = CHUNK_ROWS;
+    const own = rows[MIDDLE];
+    while (firstRow < endRow && own[firstRow] === 0) firstRow++;
+    while (firstRow < endRow && own[endRow - 1] === 0) endRow--;
+    return { masks: new Int32Array(CHUNK_ROWS), slots, table, firstRow, endRow };
+}
+
 /**
  * Every exposed face of a job as lists of quads, in the order of a mesh's parts: for the solid
  * shell and then the glass one, those that are merged and those that still have to be shaped.
  */
 export function findFaces(job) {
     const lists = [[], [], [], []];
-    const masks = new Int32Array(CHUNK_ROWS);
+    const sheet = createSheet(job);
     const hasEffects = job.effects.length > 0;
     const pushed = hasEffects ? null : pushedFaceRows(job);
     for (let shell = 0; shell < 2; shell++) {
         const rows = shellRows(job, MIDDLE, shell === 1);
         if (rows === null) continue;
         for (let face = 0; face < 6; face++) {
-            exposeFaces(masks, rows, shellRows(job, FACING_PLACES[face], shell === 1), face);
+            exposeFaces(sheet, rows, shellRows(job, FACING_PLACES[face], shell === 1), face);
             if (hasEffects || pushed !== null) {
-                takeSingleFaces(masks, pushed && pushed[face], job, face, lists[2 * shell + 1]);
+                takeSingleFaces(sheet, pushed && pushed[face], face, lists[2 * shell + 1]);
             }
-            mergeFaces(masks, job, face, lists[2 * shell]);
+            mergeFaces(sheet, face, lists[2 * shell]);
         }
     }
     return lists;

@@ -124,25 +124,11 @@ test('every texel of a turned object is where its tile says, on all six faces', 
     for (const [yaw, pitch] of FACES) {
         const samples = await stage.run(
             async (angles) => {
-                const { pickBlock } = await import('/engine/picking/pickBlock.js');
-                const { storedShape } = await import('/engine/project/shape.js');
-                const { worldBounds, boxCentre } = await import('/engine/project/bounds.js');
-                const { rayThrough } = await import('/viewport/camera.js');
-                const { project } = shown.document;
-                const target = boxCentre(worldBounds(project, project.objects.values()));
-                await shown.look({ ...angles, target, distance: 7.5 });
+                await shown.look({ ...angles, target: shown.centre(), distance: 7.5 });
                 return Array.from({ length: 900 }, (_, at) => {
                     const point = { x: 90.5 + 10 * (at % 30), y: 30.5 + 10 * Math.floor(at / 30) };
-                    const size = { width: innerWidth, height: innerHeight };
-                    const { objectId, cell, face, uv } = pickBlock(
-                        project,
-                        rayThrough(shown.values.camera.value, size, point),
-                    );
-                    if (uv.some((along) => Math.abs((along % 1) - 0.5) > 0.3)) return [];
-                    const texel = Math.floor(uv[0]) + 16 * Math.floor(uv[1]);
-                    const index = storedShape(project, objectId).tile(...cell, face)[texel];
-                    return { point, rgb: project.palette.entries[index].rgb };
-                }).flat();
+                    return { point, ...shown.texelUnder(point) };
+                }).filter(({ uv }) => uv.every((along) => Math.abs((along % 1) - 0.5) < 0.3));
             },
             { yaw, pitch },
         );
@@ -165,7 +151,7 @@ test('a 256x256 wall with every tile different draws each, and their mean from a
         const [red, blue] = [0xff0000, 0x0000ff].map((rgb) => colour(rgb, 'emissive'));
         document.run('paint', (edit) => {
             for (let number = 0; number < 65536; number++) {
-                // The two lower quarters of the tile spell its number in binary, and its inverse.
+                // The lower half spells the tile's number in binary, and the upper its inverse.
                 const texels = new Uint16Array(256).map((_, texel) =>
                     ((number >> (texel & 15)) ^ (texel >> 7)) & 1 ? red : blue,
                 );

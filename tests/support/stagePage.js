@@ -1,9 +1,11 @@
 // Runs in Chromium: the scene and the renderer on a bare canvas, for tests that read pixels.
 import { createMemoryFiles } from '../../data/storage/memoryFiles.js';
-import { worldBounds } from '../../engine/project/bounds.js';
+import { pickBlock } from '../../engine/picking/pickBlock.js';
+import { boxCentre, worldBounds } from '../../engine/project/bounds.js';
 import { paletteIndex } from '../../engine/project/palette.js';
 import { shownObjects } from '../../engine/project/project.js';
-import { frame, toScreen } from '../../viewport/camera.js';
+import { storedShape } from '../../engine/project/shape.js';
+import { frame, rayThrough, toScreen } from '../../viewport/camera.js';
 import { redrawHost } from '../../viewport/renderer/host.js';
 import { createScene } from '../../viewport/scene/createScene.js';
 import { startRenderer } from '../../viewport/uiThread.web.js';
@@ -43,6 +45,15 @@ export async function show(opened, budgets) {
         colour: (rgb, material, emissiveStrength) =>
             paletteIndex(project.palette, { rgb, material, emissiveStrength }),
         toScreen: (point) => toScreen(values.camera.value, size, point),
+        centre: () => boxCentre(worldBounds(project, shownObjects(project))),
+        /** The painted texel that picking finds under a point. */
+        texelUnder(point) {
+            const ray = rayThrough(values.camera.value, size, point);
+            const { objectId, cell, face, uv } = pickBlock(project, ray);
+            const texels = storedShape(project, objectId).tile(...cell, face);
+            const index = texels[Math.floor(uv[0]) + 16 * Math.floor(uv[1])];
+            return { uv, rgb: project.palette.entries[index]?.rgb };
+        },
         async settle() {
             redrawHost('stage');
             await scene.settled();

@@ -6,7 +6,9 @@
 const TRIANGLE_BUDGET = 490000;
 const RELAX_BELOW = 0.8;
 const STEP_FACTOR = 1.25;
-const MOST_STEPS = 9;
+const MOST_STEPS = 10;
+// Whatever the budget, a block of over about four points is drawn in full.
+const FULL_DETAIL_BELOW = 0.24;
 // A piece keeps its level until it is this far past a threshold.
 const HYSTERESIS = 1.12;
 
@@ -47,6 +49,7 @@ function levelPieces(seen, step, commit) {
         let { level } = piece;
         while (level < 3 && smallness * toCoarser >= 1 << level) level++;
         while (level > 0 && smallness * toFiner < 1 << (level - 1)) level--;
+        if (smallness * (piece.level === 0 ? 1 : HYSTERESIS) < FULL_DETAIL_BELOW) level = 0;
         triangles += (levels[level] ?? levels[1]).triangles;
         if (commit) piece.level = level;
     }
@@ -56,8 +59,14 @@ function levelPieces(seen, step, commit) {
 /** Sets the level of each piece for a frame on screen, within the triangle budget. */
 export function chooseLevels(renderer, seen) {
     let step = renderer.coarseStep;
-    while (step > 0 && levelPieces(seen, step - 1, false) < TRIANGLE_BUDGET * RELAX_BELOW) step--;
-    while (levelPieces(seen, step, true) > TRIANGLE_BUDGET && step < MOST_STEPS) step++;
+    let triangles = levelPieces(seen, step, true);
+    const roomy = TRIANGLE_BUDGET * RELAX_BELOW;
+    while (step > 0 && triangles < roomy && levelPieces(seen, step - 1, false) < roomy) {
+        triangles = levelPieces(seen, --step, true);
+    }
+    while (triangles > TRIANGLE_BUDGET && step < MOST_STEPS) {
+        triangles = levelPieces(seen, ++step, true);
+    }
     renderer.coarseStep = step;
 }
 

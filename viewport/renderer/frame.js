@@ -3,7 +3,7 @@
 import { chooseCaptureLevels, chooseLevels, missingDetail, piecesInView } from './detail.js';
 import { drawGrid, drawOverlays } from './drawGuides.js';
 import { drawCutters, drawGlass, drawOpaque, drawVertices } from './drawSurfaces.js';
-import { uploadPageList } from './pageList.js';
+import { uploadPageLists } from './pageList.js';
 import { uploadRecords } from './pieces.js';
 import { chooseProgram } from './programs.js';
 import { gpuBytes } from './renderer.js';
@@ -44,7 +44,7 @@ export function drawFrame(renderer, size, { camera, variant, loupe }) {
     showNearestVariant(renderer, variant);
     const seen = piecesInView(renderer, view, true);
     chooseLevels(renderer, seen);
-    const lists = uploadPageList(renderer, seen);
+    const lists = uploadPageLists(renderer, seen);
 
     bindTarget(renderer, 'screen', width, height);
     drawOpaque(renderer, view, lists, display);
@@ -87,7 +87,7 @@ export function captureTile(renderer, { camera, size, part, background, isDraft,
     chooseCaptureLevels(seen, isDraft);
     const missing = asItIs ? [] : missingDetail(seen, MOST_MISSING.capture);
     if (missing.length > 0) return { type: 'tile', missing, pixels: null };
-    const lists = uploadPageList(renderer, seen);
+    const lists = uploadPageLists(renderer, seen);
     const plain = { blockLines: false, texelGrid: false };
 
     bindTarget(renderer, 'samples', part.width * CAPTURE_DENSITY, part.height * CAPTURE_DENSITY);

@@ -1,49 +1,56 @@
 'worklet';
 
-import { PAGE_SIZE, PART_WORDS } from '../../engine/mesh/meshFormat.js';
 import { writeWords } from './wordTexture.js';
+
+// A frame draws lists of pages, each page a pair of first texel and slot. This is what batches
+// chunks: a list is drawn whole, whatever it holds.
 
 /** The lists are a mesh's four parts, and then the quads of cutters. */
 export const CUTTER_LIST = 4;
 
-/**
- * Uploads the pages that a frame draws, as pairs of first texel and slot, and gives each list's
- * `{ first, count }`. This is what batches chunks: a list is drawn whole, whatever it holds.
- */
-export function uploadPageList(renderer, seen) {
-    const counts = [0, 0, 0, 0, 0];
-    const meshes = seen.map((piece) => {
-        const mesh = piece.preview ?? piece.levels[piece.level] ?? piece.levels[1];
-        const { pages } = mesh;
-        counts[piece.object.isCutter ? CUTTER_LIST : 0] += pages[0];
-        counts[1] += pages[1];
-        counts[2] += pages[2];
-        counts[3] += pages[3];
-        return mesh;
-    });
-    let total = 0;
-    const lists = counts.map((count) => ({ first: (total += count) - count, count }));
-    const length = 4 * Math.ceil(total / 2);
-    if (length > renderer.pageWords.length) renderer.pageWords = new Int32Array(2 * length);
-    const words = renderer.pageWords;
-    const cursors = lists.map(({ first }) => 2 * first);
-    const strides = PART_WORDS.map((size) => (size * PAGE_SIZE) / 4);
+export const createPageLists = () =>
+    [0, 1, 2, 3, 4].map(() => ({ words: new Int32Array(4), length: 0 }));
+
+/** A part's pages are listed when it is first drawn, and copied from then on. */
+function listPages(part, slot) {
+    const words = new Int32Array(2 * part.pages);
+    for (let at = 0, texel = part.start; at < words.length; at += 2, texel += part.pageTexels) {
+        words[at] = texel;
+        words[at + 1] = slot;
+    }
+    part.words = words;
+    return words;
+}
+
+function grow(list, length) {
+    const larger = new Int32Array(4 * length);
+    larger.set(list.words);
+    list.words = larger;
+}
+
+/** Uploads the pages of these pieces, and gives each list's `{ first, count }`. */
+export function uploadPageLists({ gl, pages, pageLists }, seen) {
+    for (const list of pageLists) list.length = 0;
     for (let at = 0; at < seen.length; at++) {
-        const { pages, starts } = meshes[at];
-        const { slot, object } = seen[at];
-        for (let part = 0; part < 4; part++) {
-            if (pages[part] === 0) continue;
-            const list = part === 0 && object.isCutter ? CUTTER_LIST : part;
-            const stride = strides[part];
-            let cursor = cursors[list];
-            const end = cursor + 2 * pages[part];
-            for (let texel = starts[part]; cursor < end; texel += stride) {
-                words[cursor++] = texel;
-                words[cursor++] = slot;
-            }
-            cursors[list] = end;
+        const piece = seen[at];
+        const { parts } = piece.preview ?? piece.levels[piece.level] ?? piece.levels[1];
+        for (let next = 0; next < parts.length; next++) {
+            const part = parts[next];
+            const words = part.words ?? listPages(part, piece.slot);
+            const list =
+                pageLists[part.kind === 0 && piece.object.isCutter ? CUTTER_LIST : part.kind];
+            const end = list.length + words.length;
+            if (end > list.words.length) grow(list, end);
+            list.words.set(words, list.length);
+            list.length = end;
         }
     }
-    writeWords(renderer.gl, renderer.pages, 0, words.subarray(0, length));
-    return lists;
+    let texel = 0;
+    return pageLists.map(({ words, length }) => {
+        const first = 2 * texel;
+        const texels = Math.ceil(length / 4);
+        if (texels > 0) writeWords(gl, pages, texel, words.subarray(0, 4 * texels));
+        texel += texels;
+        return { first, count: length / 2 };
+    });
 }

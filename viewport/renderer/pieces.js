@@ -1,16 +1,19 @@
 'worklet';
 
-import { PAGE_SIZE, pageCount, partStart } from '../../engine/mesh/meshFormat.js';
+import { PAGE_SIZE, pageCount, PART_WORDS, partStart } from '../../engine/mesh/meshFormat.js';
 import { toWorld } from '../../engine/project/transform.js';
 import { add, length, subtract, times } from '../../engine/vector.js';
 import { allocate, release } from './heap.js';
 import { writeWords } from './wordTexture.js';
 
 // A piece is one chunk of one object as the renderer holds it, found by its slot. Its `levels`
-// are four `{ starts, pages, triangles }`, with the first texel and page count of each part.
+// are four `{ parts, triangles }`, where each part that is not empty says where its pages lie.
 
 const RECORD_WORDS = 12;
-export const NO_MESH = { starts: [0, 0, 0, 0], pages: [0, 0, 0, 0], triangles: 0 };
+export const NO_MESH = { parts: [], triangles: 0 };
+
+// Glass is drawn twice: its opaque texels, and then the rest.
+const TRIANGLES_BY_PART = [2, 1, 4, 2];
 
 /** Copies words to the mesh memory and gives their span, or null if there is no room. */
 export function upload(renderer, words) {
@@ -24,13 +27,16 @@ export function levelsAt(span, words) {
     const levels = [];
     for (let at = 0; span !== null && at < words.length;) {
         const counts = [words[at], words[at + 1], words[at + 2], words[at + 3]];
-        const starts = [];
-        for (let part = 0; part < 4; part++)
-            starts.push(span.start + (at + partStart(counts, part)) / 4);
-        const pages = counts.map(pageCount);
-        // Glass is drawn twice: its opaque texels, and then the rest.
-        const triangles = PAGE_SIZE * (2 * pages[0] + pages[1] + 4 * pages[2] + 2 * pages[3]);
-        levels.push({ starts, pages, triangles });
+        const level = { parts: [], triangles: 0 };
+        for (let kind = 0; kind < 4; kind++) {
+            const pages = pageCount(counts[kind]);
+            if (pages === 0) continue;
+            const start = span.start + (at + partStart(counts, kind)) / 4;
+            const pageTexels = (PAGE_SIZE * PART_WORDS[kind]) / 4;
+            level.parts.push({ kind, start, pages, pageTexels, words: null });
+            level.triangles += PAGE_SIZE * pages * TRIANGLES_BY_PART[kind];
+        }
+        levels.push(level);
         at += partStart(counts, 4);
     }
     return levels;

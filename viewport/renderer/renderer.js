@@ -2,6 +2,7 @@
 
 import { bindQuadIndexes } from './drawSurfaces.js';
 import { createHeap, release } from './heap.js';
+import { createPageLists } from './pageList.js';
 import { dropPiece, placePiece, updatePiece, upload } from './pieces.js';
 import { UNITS } from './programs.js';
 import { addVariant, createVariants, dropVariants } from './variants.js';
@@ -33,7 +34,7 @@ export function createRenderer(gl) {
         recordWords: new Int32Array(0),
         staleRecords: [Infinity, 0],
         pages: createWordTexture(gl, UNITS.uPages),
-        pageWords: new Int32Array(0),
+        pageLists: createPageLists(),
         palette: createWordTexture(gl, UNITS.uPalette),
         atlas: createWordTexture(gl, UNITS.uAtlas),
         display: null,

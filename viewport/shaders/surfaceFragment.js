@@ -77,12 +77,12 @@ float streak(vec3 view, float blocksPerPixel) {
 
 vec3 opaqueColour(Look look, float shine) {
     vec3 base = look.tint.rgb;
-    float glint = smoothstep(0.8, 0.95, shine);
-    vec3 metal = base * vFacing.w * (0.55 + 0.55 * shine) + (0.25 + 0.3 * base) * glint;
+    float glint = smoothstep(0.68, 1.0, shine);
+    vec3 metal = base * vFacing.w * (0.62 + 0.45 * shine) + (0.2 + 0.14 * base) * glint;
     vec3 lit = mix(base * vFacing.w, metal, look.shares.y);
     float strength = look.tint.a * ${MAX_EMISSIVE_STRENGTH}.0;
     float peak = max(base.r, max(base.g, base.b));
-    vec3 glowing = base * (1.12 + 0.04 * strength) + peak * (0.08 + 0.04 * strength);
+    vec3 glowing = base * (1.13 + 0.03 * strength) + peak * (0.09 + 0.025 * strength);
     return mix(lit, glowing, min(strength, 1.0));
 }
 

@@ -18,6 +18,16 @@ function halveBits(bits) {
     return (half | (half >>> 8)) & 0xffff;
 }
 
+/** `firstRow` and `endRow` enclose the rows that are not empty. */
+export const createGrid = (level, rows, bounds, open) => ({
+    level,
+    rows,
+    bounds,
+    open,
+    firstRow: (bounds.min[2] >> level) << (5 - level),
+    endRow: (((bounds.max[2] - 1) >> level) + 1) << (5 - level),
+});
+
 function openBorder({ min, max }, beyond, face) {
     const axis = face >> 1;
     if (beyond === null || (face & 1 ? min[axis] > 0 : max[axis] < 32)) return null;
@@ -39,7 +49,7 @@ function openBorder({ min, max }, beyond, face) {
 /** Level 0, from a chunk's rows and the solid rows of the chunk beyond each face. */
 export function blockGrid(rows, bounds, beyondFaces) {
     const open = beyondFaces.map((beyond, face) => openBorder(bounds, beyond, face));
-    return { level: 0, rows, bounds, open };
+    return createGrid(0, rows, bounds, open);
 }
 
 export function halveGrid(grid) {
@@ -59,10 +69,10 @@ export function halveGrid(grid) {
         for (let at = 0; at < side; at++) half[at] = halveBits(border[2 * at] | border[2 * at + 1]);
         return half;
     });
-    return { level: grid.level + 1, rows, bounds: grid.bounds, open };
+    return createGrid(grid.level + 1, rows, grid.bounds, open);
 }
 
-/** Row masks of a grid's cells that show a face, written to `masks`. */
+/** Row masks of a grid's cells that show a face, written to `masks`, which must be zero. */
 export function exposeCells(masks, grid, face) {
     const { rows } = grid;
     const shift = 5 - grid.level;
@@ -70,13 +80,10 @@ export function exposeCells(masks, grid, face) {
     const open = grid.open[face];
     const edge = face & 1 ? 0 : last;
     const step = (face < 4 ? 1 : last + 1) * (face & 1 ? -1 : 1);
-    for (let row = 0; row < rows.length; row++) {
+    for (let row = grid.firstRow; row < grid.endRow; row++) {
         const cells = rows[row];
+        if (cells === 0) continue;
         let front = 0;
-        if (cells === 0) {
-            masks[row] = 0;
-            continue;
-        }
         const y = row & last;
         const z = row >> shift;
         if (face < 2) {

@@ -59,7 +59,7 @@ export function mergeCoarseFaces(grid, masks, tints, face, quads) {
         return count;
     };
 
-    for (let row = 0; row < grid.rows.length; row++) {
+    for (let row = grid.firstRow, { endRow } = grid; row < endRow; row++) {
         while (masks[row] !== 0) {
             const cell = (row << shift) | (31 - Math.clz32(masks[row] & -masks[row]));
             const width = runFrom(cell, last + 1 - ((cell >> widthShift) & last), tints[cell]);

@@ -79,9 +79,13 @@ function addPatches(sums, level, masks, patches, face) {
     }
 }
 
-/** Turns sums into tints and clears them. Faces with no surface behind them move to `plugs`. */
+/**
+ * Turns sums into tints and clears them. Faces with no surface behind them move to `plugs`, and it
+ * tells whether there were any.
+ */
 function takeMeans(sums, grid, masks, plugs, tints, plugTint) {
-    for (let row = 0; row < grid.rows.length; row++) {
+    let hasPlugs = false;
+    for (let row = grid.firstRow, { endRow } = grid; row < endRow; row++) {
         for (let bits = masks[row]; bits !== 0; bits &= bits - 1) {
             const cell = (row << (5 - grid.level)) | (31 - Math.clz32(bits & -bits));
             const at = cell * SUM_WORDS;
@@ -98,9 +102,11 @@ function takeMeans(sums, grid, masks, plugs, tints, plugTint) {
                 tints[cell] = plugTint;
                 plugs[row] |= bits & -bits;
                 masks[row] ^= bits & -bits;
+                hasPlugs = true;
             }
         }
     }
+    return hasPlugs;
 }
 
 /**
@@ -126,12 +132,13 @@ export function farLevels(job, faces, outline) {
             const start = quads.length;
             exposeCells(masks, grid, face);
             addPatches(sums, grid.level, masks, patches[face], face);
-            takeMeans(sums, grid, masks, plugs, tints, plugTint);
+            const hasPlugs = takeMeans(sums, grid, masks, plugs, tints, plugTint);
             mergeCoarseFaces(grid, masks, tints, face, quads);
             patches[face] = [];
             for (let at = start; at < quads.length; at += 2) {
                 patches[face].push(quads[at], quads[at + 1], 1);
             }
+            if (!hasPlugs) continue;
             const firstPlug = quads.length;
             mergeCoarseFaces(grid, plugs, tints, face, quads);
             for (let plug = firstPlug; plug < quads.length; plug += 2) quads[plug] |= PLUG_QUAD;

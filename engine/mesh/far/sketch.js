@@ -1,7 +1,7 @@
 'worklet';
 
 import { packMesh } from '../meshFormat.js';
-import { exposeCells } from './coarseGrid.js';
+import { createGrid, exposeCells } from './coarseGrid.js';
 import { mergeCoarseFaces } from './coarseQuads.js';
 
 /**
@@ -36,7 +36,7 @@ export function sketchChunk({ runs, tints, bounds }) {
         cellTints[cell] = cellTints[cell & ~3];
     }
     const open = [null, null, null, null, null, null];
-    const grid = { level: 3, rows, bounds, open };
+    const grid = createGrid(3, rows, bounds, open);
     const masks = new Int32Array(16);
     const quads = [];
     for (let face = 0; face < 6; face++) {

@@ -50,7 +50,7 @@ function heightsSeen(quads, face) {
     return heights;
 }
 
-test('any mix of levels covers all that full detail does, and stays within a cell of it', () => {
+test('any mix of levels covers all that full detail does, and keeps to its bounds', () => {
     for (let seed = 0; seed < 6; seed++) {
         const random = seededRandom(seed);
         const boxes = Array.from({ length: 12 }, () => {
