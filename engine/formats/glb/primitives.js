@@ -6,44 +6,46 @@ const UNSIGNED_INT = 5125;
 const ARRAY_BUFFER = 34962;
 const ELEMENT_ARRAY_BUFFER = 34963;
 
-/** A job that copies `width` floats for each vertex, from where its id number `which` points. */
-function copyFloats(target, vertices, which, source, width) {
-    return inBatches(vertices.length / 3, (from, to) => {
-        for (let vertex = from, at = from * width; vertex < to; vertex++, at += width) {
-            const start = vertices[vertex * 3 + which] * width;
-            target[at] = source[start];
-            target[at + 1] = source[start + 1];
-            if (width === 3) target[at + 2] = source[start + 2];
+/** Copies `width` floats for each vertex, from where its id number `which` points. */
+function copyFloats(target, vertices, which, source, width, from, to) {
+    for (let vertex = from, at = from * width; vertex < to; vertex++, at += width) {
+        const start = vertices[vertex * 3 + which] * width;
+        target[at] = source[start];
+        target[at + 1] = source[start + 1];
+        if (width === 3) target[at + 2] = source[start + 2];
+    }
+}
+
+function widen(min, max, points, vertices, from, to) {
+    for (let vertex = from; vertex < to; vertex++) {
+        const start = vertices[vertex * 3] * 3;
+        for (let axis = 0; axis < 3; axis++) {
+            const value = points[start + axis];
+            if (value < min[axis]) min[axis] = value;
+            if (value > max[axis]) max[axis] = value;
         }
-    });
+    }
 }
 
 /** A job giving the box round a part's points, exactly as 32-bit floats will hold them. */
 function* boundsOf(points, vertices) {
-    const min = [Infinity, Infinity, Infinity];
-    const max = [-Infinity, -Infinity, -Infinity];
-    yield* inBatches(vertices.length / 3, (from, to) => {
-        for (let axis = 0; axis < 3; axis++) {
-            let low = min[axis];
-            let high = max[axis];
-            for (let at = from * 3; at < to * 3; at += 3) {
-                const value = points[vertices[at] * 3 + axis];
-                if (value < low) low = value;
-                if (value > high) high = value;
-            }
-            min[axis] = low;
-            max[axis] = high;
-        }
-    });
-    return { min: min.map(Math.fround), max: max.map(Math.fround) };
+    const min = new Float64Array(3).fill(Infinity);
+    const max = new Float64Array(3).fill(-Infinity);
+    yield* inBatches(vertices.length / 3, (from, to) =>
+        widen(min, max, points, vertices, from, to),
+    );
+    return { min: Array.from(min, Math.fround), max: Array.from(max, Math.fround) };
 }
 
 /** A job that reserves a part's data in the `container`, and gives its glTF primitive. */
 export function* addPrimitive(container, mesh, { material, vertices, triangles }, uvs) {
     const count = vertices.length / 3;
     const attribute = (which, source, width, bounds) => {
-        const fill = (buffer, offset) =>
-            copyFloats(new Float32Array(buffer, offset), vertices, which, source, width);
+        const fill = (buffer, offset) => {
+            const target = new Float32Array(buffer, offset, count * width);
+            const copy = (from, to) => copyFloats(target, vertices, which, source, width, from, to);
+            return inBatches(count, copy);
+        };
         const bufferView = container.addView(count * width * 4, fill, ARRAY_BUFFER);
         const type = `VEC${width}`;
         return container.addAccessor({ bufferView, componentType: FLOAT, type, count, ...bounds });

@@ -61,7 +61,7 @@ export function* drawPage({ palette }, { size, materials }, colours, rgbaOf) {
 
 /** A job giving each of the atlas's uvs as two shares of its page, from the top left. */
 export function* pageUvs({ pages, uvs: { values, count } }) {
-    const shares = new Float32Array(count * 2);
+    const shares = new Float64Array(count * 2);
     yield* inBatches(count, (from, to) => {
         for (let id = from; id < to; id++) {
             const side = pages[values[id * 3]].size * UV_STEPS;

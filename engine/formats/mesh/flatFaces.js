@@ -1,8 +1,8 @@
 import { asPart } from '../../jobs.js';
 import { inBatches, inTurn } from './batches.js';
 import { CORNER_STRIDES, cornerAt, cornerOfCell } from './chunkCorners.js';
-import { rangesOf, sortAlong } from './sortPoints.js';
-import { FINE_BITS, FINE_PER_STEP, STEP_BITS } from './surface.js';
+import { gridPoints, sortAlong } from './sortPoints.js';
+import { FINE_BITS, STEP_BITS } from './surface.js';
 import { createSweep, sweepPoint } from './sweep.js';
 import { appendTriple } from './triples.js';
 
@@ -102,9 +102,10 @@ function sweepPoints(sweep, scan, from, to) {
 }
 
 /** Sweeps every plane that has faces in one direction. `order` is by plane, then v, then u. */
-function* sweepPlanes(surface, face, order, needed, ranges) {
+function* sweepPlanes(surface, face, order, needed, grid) {
     const { values: rectangles, count } = surface.rectangles[face];
-    const { low, high } = ranges[U_AXES[face]];
+    const low = grid.low[U_AXES[face]];
+    const high = grid.high[U_AXES[face]];
     const scan = {
         order,
         needed,
@@ -121,32 +122,18 @@ function* sweepPlanes(surface, face, order, needed, ranges) {
     yield* asPart(inBatches(order.length, sweepSome), 0.05, 1);
 }
 
-/** A job giving the points on the grid of push steps. Others never lie on a plain face's edge. */
-function* gridPoints({ values, count }) {
-    const ids = new Int32Array(count);
-    let found = 0;
-    yield* inBatches(count, (from, to) => {
-        for (let point = from; point < to; point++) {
-            const bits = values[point * 3] | values[point * 3 + 1] | values[point * 3 + 2];
-            if ((bits & (FINE_PER_STEP - 1)) === 0) ids[found++] = point;
-        }
-    });
-    return ids.subarray(0, found);
-}
-
 /** A job that triangulates the regions, with a vertex at each `needed` point that lies on one. */
 export function* triangulateRegions(surface, needed) {
     if (surface.rectangles.every(({ count }) => count === 0)) return;
-    const { values } = surface.points;
-    let order = yield* asPart(gridPoints(surface.points), 0, 0);
-    const ranges = yield* asPart(rangesOf(order, values), 0, 0);
+    const grid = yield* asPart(gridPoints(surface.points), 0, 0);
+    let order = grid.ids;
     for (const axis of [1, 2]) {
-        order = yield* asPart(sortAlong(order, values, axis, ranges[axis]), 0, 0);
+        order = yield* asPart(sortAlong(order, grid, surface.points, axis), 0, 0);
     }
     // Each sort keeps the last two as its tie-breaks, which are just the plane's v and u.
     yield* inTurn([0, 1, 2], function* (axis) {
-        order = yield* asPart(sortAlong(order, values, axis, ranges[axis]), 0, 0);
+        order = yield* asPart(sortAlong(order, grid, surface.points, axis), 0, 0);
         const faces = [2 * axis, 2 * axis + 1];
-        yield* inTurn(faces, (face) => sweepPlanes(surface, face, order, needed, ranges));
+        yield* inTurn(faces, (face) => sweepPlanes(surface, face, order, needed, grid));
     });
 }

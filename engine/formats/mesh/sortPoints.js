@@ -1,51 +1,74 @@
 import { inBatches } from './batches.js';
+import { FINE_PER_STEP } from './surface.js';
 
 const DIGIT_BITS = 11;
 const DIGITS = 1 << DIGIT_BITS;
 
-function* sortByDigit(order, values, axis, low, shift, digits) {
-    const starts = new Int32Array(digits + 1);
-    const sorted = new Int32Array(order.length);
-    yield* inBatches(order.length, (from, to) => {
-        for (let at = from; at < to; at++) {
-            starts[(((values[order[at] * 3 + axis] - low) >>> shift) & (DIGITS - 1)) + 1]++;
-        }
-    });
-    for (let digit = 1; digit < digits; digit++) starts[digit] += starts[digit - 1];
-    yield* inBatches(order.length, (from, to) => {
-        for (let at = from; at < to; at++) {
-            const point = order[at];
-            sorted[starts[((values[point * 3 + axis] - low) >>> shift) & (DIGITS - 1)]++] = point;
-        }
-    });
-    return sorted;
-}
+// These loops do little for each point.
+const BATCH = 16384;
 
-/** A job giving each axis's `low` and `high` over these points, and the `bits` that any sets. */
-export function* rangesOf(order, values) {
-    const ranges = [0, 1, 2].map(() => ({ low: Infinity, high: -Infinity, bits: 0 }));
-    yield* inBatches(order.length, (from, to) => {
+function listOnGrid(grid, values, from, to) {
+    const { ids, low, high, bits } = grid;
+    let count = grid.count;
+    for (let point = from, at = from * 3; point < to; point++, at += 3) {
+        if (((values[at] | values[at + 1] | values[at + 2]) & (FINE_PER_STEP - 1)) !== 0) continue;
+        ids[count++] = point;
         for (let axis = 0; axis < 3; axis++) {
-            let { low, high, bits } = ranges[axis];
-            for (let at = from; at < to; at++) {
-                const value = values[order[at] * 3 + axis];
-                if (value < low) low = value;
-                if (value > high) high = value;
-                bits |= value;
-            }
-            ranges[axis] = { low, high, bits };
+            const value = values[at + axis];
+            if (value < low[axis]) low[axis] = value;
+            if (value > high[axis]) high[axis] = value;
+            bits[axis] |= value;
         }
-    });
-    return ranges;
+    }
+    grid.count = count;
 }
 
-/** A job that sorts point ids along one axis, keeping the order of equals: a radix sort. */
-export function* sortAlong(order, values, axis, { low, high, bits }) {
+/**
+ * A job giving the `ids` of the points on the grid of push steps; no other can lie on a plain
+ * face's edge. For each axis it also gives their `low`, their `high` and the `bits` that any sets.
+ */
+export function* gridPoints({ values, count }) {
+    const grid = {
+        ids: new Int32Array(count),
+        count: 0,
+        low: new Int32Array(3).fill(2 ** 31 - 1),
+        high: new Int32Array(3).fill(-(2 ** 31)),
+        bits: new Int32Array(3),
+    };
+    yield* inBatches(count, (from, to) => listOnGrid(grid, values, from, to), BATCH);
+    return { ...grid, ids: grid.ids.subarray(0, grid.count) };
+}
+
+/** The order does not matter for counting, so it goes through the points as they lie in memory. */
+function countDigits(starts, digitOf, ids, values, axis, low, shift, from, to) {
+    for (let at = from; at < to; at++) {
+        const digit = ((values[ids[at] * 3 + axis] - low) >>> shift) & (DIGITS - 1);
+        digitOf[ids[at]] = digit;
+        starts[digit + 1]++;
+    }
+}
+
+function placeByDigit(starts, digitOf, order, sorted, from, to) {
+    for (let at = from; at < to; at++) sorted[starts[digitOf[order[at]]]++] = order[at];
+}
+
+/** A job that sorts `order`, the ids of `grid`, along one axis. Equals keep their order. */
+export function* sortAlong(order, { ids, low, high, bits }, { values, count }, axis) {
+    const span = high[axis] - low[axis];
+    const lowestBit = Math.max(0, 31 - Math.clz32(bits[axis] & -bits[axis]));
+    const digitOf = new Uint16Array(count);
     let sorted = order;
-    const lowestBit = Math.max(0, 31 - Math.clz32(bits & -bits));
-    for (let shift = lowestBit; high - low >= 2 ** shift; shift += DIGIT_BITS) {
-        const digits = Math.min(DIGITS, ((high - low) >>> shift) + 1);
-        sorted = yield* sortByDigit(sorted, values, axis, low, shift, digits);
+    for (let shift = lowestBit; span >= 2 ** shift; shift += DIGIT_BITS) {
+        const digits = Math.min(DIGITS, (span >>> shift) + 1);
+        const starts = new Int32Array(digits + 1);
+        const [before, after] = [sorted, new Int32Array(ids.length)];
+        const tally = (from, to) =>
+            countDigits(starts, digitOf, ids, values, axis, low[axis], shift, from, to);
+        const place = (from, to) => placeByDigit(starts, digitOf, before, after, from, to);
+        yield* inBatches(ids.length, tally, BATCH);
+        for (let digit = 1; digit < digits; digit++) starts[digit] += starts[digit - 1];
+        yield* inBatches(ids.length, place, BATCH);
+        sorted = after;
     }
     return sorted;
 }
