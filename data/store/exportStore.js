@@ -19,5 +19,5 @@ const CHECKS = {
 export const useExportStore = createSettingsStore(
     'export',
     { format, voxelSizeM, upAxis },
-    (key, value) => CHECKS[key](value),
+    { isSound: (key, value) => CHECKS[key](value) },
 );
