@@ -16,7 +16,7 @@ const MOST_IN_BATCH = 512;
 // What each kind of background work counts for in the progress.
 const SHARES = { sketch: 0.125, background: 1, repaint: 0 };
 
-export function createBuilder({ stock, outbox, residency, tasks, variants }, options) {
+export function createBuilder({ stock, outbox, paint, residency, tasks, variants }, options) {
     const { mesh, log, onChange } = options;
     const edits = new Set();
     const sketches = new Set();
@@ -62,6 +62,11 @@ export function createBuilder({ stock, outbox, residency, tasks, variants }, opt
         (await run('edit', pieces.map(tasks.edit))).forEach(tasks.accept);
     }
 
+    async function runPaint() {
+        await new Promise((resolve) => setTimeout(resolve));
+        paint.catchUp();
+    }
+
     async function runPreview() {
         const variant = variants.rehearseNext();
         variants.show(variant, await run('preview', variant.orders));
@@ -103,6 +108,7 @@ export function createBuilder({ stock, outbox, residency, tasks, variants }, opt
         if ([...edits].reduce(weigh, 0) > MOST_AT_ONCE) defer([...edits]);
         if (edits.size > 0) return ['edit', runEdits];
         variants.dropEnded();
+        if (paint.isBehind()) return ['edit', runPaint];
         if (variants.hasWork()) return ['preview', runPreview];
         if (sketches.size > 0) return ['sketch', () => runFrom('sketch', sketches)];
         if (backlog.size() > 0)

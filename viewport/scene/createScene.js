@@ -40,7 +40,7 @@ export function createScene(document, { mesh, files, onNotice, log = console.deb
     const tasks = createTasks({ stock, outbox, paint, residency }, { effectBytes, onNotice });
     const variants = createVariants(document, { stock, outbox, tasks });
     const builder = createBuilder(
-        { stock, outbox, residency, tasks, variants },
+        { stock, outbox, paint, residency, tasks, variants },
         { mesh, log, onChange },
     );
     const capturer = createCapturer({ stock, outbox, residency, builder }, until);

@@ -84,8 +84,9 @@ export function followDocument(document, { stock, outbox, paint, builder }) {
         const piece = model.pieces.get(part.key);
         if (piece === undefined) return;
         if (part.cells.length > 0) piece.cut.rows = null;
-        if (piece.isMeshed) for (const { key } of part.tiles) paint.syncKey(piece, key);
-        if (part.tiles.length > 0) builder.repainted(piece);
+        if (part.tiles.length === 0) return;
+        if (piece.isMeshed) paint.changed(piece, part.tiles);
+        builder.repainted(piece);
     }
 
     function showDraft({ objectId, chunkKey, key, texels }) {
@@ -102,6 +103,7 @@ export function followDocument(document, { stock, outbox, paint, builder }) {
         syncRecords(records);
         if (patch) patch.chunks.forEach(syncChunk);
         else drafts.forEach(showDraft);
+        if (patch) paint.catchUp();
         if (patch || records.length > 0) syncCuts();
     });
 }

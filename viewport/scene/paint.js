@@ -9,6 +9,7 @@ const UNPAINTED = { tint: 0, shares: 0, painted: 0 };
 // Nearer paint takes the places of paint that is this much further off.
 const SWAP_MARGIN = 1.3;
 const SWAPS_AT_ONCE = 4;
+const SLICE_MS = 8;
 
 export function createPaint(stock, outbox, atlasTiles) {
     const { palette } = stock.project;
@@ -17,6 +18,8 @@ export function createPaint(stock, outbox, atlasTiles) {
     // Pieces with faces that the atlas had no room for.
     const starved = new Set();
     let drafted = [];
+    // A large fill is taken in over several frames: `{ piece, tiles, done }` for each chunk.
+    const behind = [];
 
     function hold(texels, isDraft) {
         if (!atlas.has(texels)) {
@@ -56,7 +59,20 @@ export function createPaint(stock, outbox, atlasTiles) {
         }
     }
 
-    const syncKey = (piece, key) => syncFace(piece, key, stock.chunkOf(piece)?.tiles.get(key));
+    function syncKey(piece, key) {
+        const chunk = stock.chunkOf(piece);
+        if (!chunk?.drafts?.has(key)) syncFace(piece, key, chunk?.tiles.get(key));
+    }
+
+    function catchUp() {
+        const deadline = Date.now() + SLICE_MS;
+        while (behind.length > 0 && Date.now() < deadline) {
+            const work = behind[behind.length - 1];
+            const end = work.piece.isDropped ? 0 : Math.min(work.tiles.length, work.done + 64);
+            while (work.done < end) syncKey(work.piece, work.tiles[work.done++].key);
+            if (end === 0 || end === work.tiles.length) behind.pop();
+        }
+    }
 
     function showDraft(piece, key, texels) {
         if (piece.held.get(key) !== texels) {
@@ -72,9 +88,7 @@ export function createPaint(stock, outbox, atlasTiles) {
     function load(piece) {
         const chunk = stock.chunkOf(piece);
         starved.delete(piece);
-        chunk?.tiles.forEach(
-            (texels, key) => chunk.drafts?.has(key) || syncFace(piece, key, texels),
-        );
+        chunk?.tiles.forEach((_, key) => syncKey(piece, key));
         chunk?.drafts?.forEach(({ texels }, key) => showDraft(piece, key, texels));
     }
 
@@ -88,7 +102,10 @@ export function createPaint(stock, outbox, atlasTiles) {
 
     return {
         load,
-        syncKey,
+        /** Notes a patch's tile changes in one piece, for `catchUp` to take in. */
+        changed: (piece, tiles) => behind.push({ piece, tiles, done: 0 }),
+        catchUp,
+        isBehind: () => behind.length > 0,
         showDraft,
         /** A draft's array may have become a finished tile, so all are let go before any is held. */
         endDrafts() {
