@@ -10,6 +10,10 @@ const ORBIT_MS = 10000;
 const LOADING = { timeout: 300000 };
 const BLOCK_TOP = [0.5, 1, 0.5];
 
+// Set CITY_PICTURES to a folder to keep the views from far and near.
+const picturePath = (name) =>
+    process.env.CITY_PICTURES && `${process.env.CITY_PICTURES}/${name}.png`;
+
 const meshings = (app) => app.logs.filter((line) => /^(mesh (re)?build|far levels)/.test(line));
 
 async function openWithBlock(t) {
@@ -63,9 +67,7 @@ test('acceptance 12: orbiting and zooming a city of 100 million blocks rebuilds 
     await progress.waitFor({ state: 'detached', ...LOADING });
     const before = meshings(app).length;
     assert.ok(before > 0);
-    const far = await app.screenshot(
-        process.env.CITY_PICTURES && `${process.env.CITY_PICTURES}/far.png`,
-    );
+    const far = await app.screenshot(picturePath('far'));
 
     const middle = { x: WINDOWS.phone.width / 2, y: WINDOWS.phone.height / 2 };
     for (let turns = 0, end = Date.now() + ORBIT_MS; turns < 6 || Date.now() < end; turns++) {
@@ -75,9 +77,7 @@ test('acceptance 12: orbiting and zooming a city of 100 million blocks rebuilds 
         });
         if (turns < 6) await app.mouse.wheel(middle, -300);
     }
-    const near = await app.screenshot(
-        process.env.CITY_PICTURES && `${process.env.CITY_PICTURES}/near.png`,
-    );
+    const near = await app.screenshot(picturePath('near'));
     assert.ok(near.differences(far, undefined, 20).length > 50000);
     assert.deepEqual(meshings(app).slice(before), []);
 });

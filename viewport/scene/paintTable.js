@@ -3,7 +3,7 @@
 // shares with the count of painted texels above them. Collisions move to the next entry.
 
 // Small enough that no product overflows, which shaders need not survive.
-export const PAINT_HASH = { multiplier: 5779, shift: 7 };
+export const PAINT_HASH = { multiplier: 5779, lowShift: 7, highShift: 17 };
 
 const LEAST_ENTRIES = 16;
 
@@ -16,7 +16,8 @@ export const createPaintTable = () => ({
 
 function indexOf(words, key) {
     const mask = words.length / 4 - 1;
-    let index = ((key * PAINT_HASH.multiplier) >> PAINT_HASH.shift) & mask;
+    const product = key * PAINT_HASH.multiplier;
+    let index = ((product >> PAINT_HASH.lowShift) ^ (product >> PAINT_HASH.highShift)) & mask;
     while (words[4 * index] !== 0 && words[4 * index] !== key + 1) index = (index + 1) & mask;
     return index;
 }

@@ -28,7 +28,8 @@ Look blend(Look from, Look to, float amount) {
 
 // The face's entry in its chunk's paint table, or zeros.
 ivec4 paintEntry(int key) {
-    int at = (key * ${PAINT_HASH.multiplier}) >> ${PAINT_HASH.shift};
+    int product = key * ${PAINT_HASH.multiplier};
+    int at = (product >> ${PAINT_HASH.lowShift}) ^ (product >> ${PAINT_HASH.highShift});
     ivec4 entry;
     do {
         entry = fetch(uMemory, vLook.z + (at++ & vLook.w));
