@@ -1,4 +1,4 @@
-import { pickBlock } from '../picking/pickBlock.js';
+import { nearbyPicker } from '../picking/nearbyPicker.js';
 import { STEPS } from '../project/lattice.js';
 import { directionToLocal, toLocal } from '../project/transform.js';
 import { add, dot, subtract, times } from '../vector.js';
@@ -23,11 +23,12 @@ import { createSurface } from './surface/surface.js';
 /** `rayAt(point)` gives the world ray of a fixed camera, whose up in the world is `screenUp`. */
 export function viewportView(project, rayAt, screenUp) {
     const surfaces = new Map();
+    const pick = nearbyPicker(project);
 
     function locate(point) {
         if (!isUsable(point)) return null;
         const ray = rayAt(point);
-        const hit = pickBlock(project, ray);
+        const hit = pick(ray);
         if (hit === null) return null;
         const { objectId, cell, uv } = hit;
         if (!surfaces.has(objectId)) surfaces.set(objectId, createSurface(project, objectId));

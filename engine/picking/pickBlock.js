@@ -20,7 +20,7 @@ const LOOKUPS_PER_BLOCK = 1 / 4;
 const placements = new WeakMap();
 
 /** An object's transform and its box in the world, kept until either changes. */
-function placementOf(project, object) {
+export function placementOf(project, object) {
     const { bounds } = volumeSummary(volumeOf(project, object.id));
     if (bounds === null) return null;
     let placement = placements.get(object);
