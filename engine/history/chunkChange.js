@@ -4,6 +4,9 @@ import { sameTile, shareTile } from '../project/tiles.js';
 
 // What one edit does to one chunk. Writes go straight to the chunk; the maps keep what was there.
 
+// Finished tiles are shared, so a stroke that outlives its edit is left to write in this.
+const SCRAP_TEXELS = new Uint16Array(TILE_TEXELS);
+
 export const createChunkChange = (objectId, volume, chunk) => ({
     objectId,
     volume,
@@ -56,7 +59,10 @@ function triples(befores, readNow) {
 /** Finishes the drafts and gives this chunk's part of the patch, or null if it is as it was. */
 export function closeChunkChange(change) {
     const { objectId, chunk } = change;
-    chunk.drafts?.forEach(({ texels }, key) => changeTile(change, key, shareTile(texels)));
+    chunk.drafts?.forEach((draft, key) => {
+        changeTile(change, key, shareTile(draft.texels));
+        draft.texels = SCRAP_TEXELS;
+    });
     chunk.drafts = null;
     const cells = new Uint16Array(triples(change.cells, (index) => readCell(chunk, index)));
     const offsets = new Int32Array(triples(change.offsets, (at) => chunk.offsets.get(at) ?? 0));

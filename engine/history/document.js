@@ -32,18 +32,23 @@ export function createDocument(project, history = createHistory()) {
         announce({ type, patch });
     }
 
+    /** Ends the open edit for something that cannot wait, and any that a listener then begins. */
+    function settle() {
+        while (open !== null) open.settle();
+    }
+
     /**
      * Starts an edit that lasts for a gesture. `show` draws its drafts and records so far; `finish`
-     * makes it one undo step and `cancel` takes it back. `settle` is for when something else cannot
-     * wait: it finishes the edit, unless that is a `tentative` one such as a preview.
+     * makes it one undo step and `cancel` takes it back. Settling finishes it, but cancels a
+     * `tentative` one such as a preview, unless that has a `hurry()` to bring it to its end.
      */
-    function begin(kind, { tentative = false } = {}) {
-        open?.settle();
+    function begin(kind, { tentative = false, hurry } = {}) {
+        settle();
         const edit = createEdit(project, kind);
-        const ending = (settle) => () => {
+        const ending = (end) => () => {
             if (open !== handle) return null;
             open = null;
-            return settle(edit.close());
+            return end(edit.close());
         };
         const takeBack = (patch) => {
             applyPatch(project, patch, 'before');
@@ -53,9 +58,9 @@ export function createDocument(project, history = createHistory()) {
         const handle = {
             edit,
             tentative,
-            settle: () => (tentative ? handle.cancel() : handle.finish()),
+            settle: hurry ?? (() => (tentative ? handle.cancel() : handle.finish())),
             isOpen: () => open === handle,
-            show: () => announce({ type: 'draft', ...edit.takeFresh() }),
+            show: () => open === handle && announce({ type: 'draft', ...edit.takeFresh() }),
             cancel: ending(takeBack),
             finish: ending((patch) => {
                 if (isEmptyPatch(patch)) return takeBack(patch);
@@ -94,10 +99,12 @@ export function createDocument(project, history = createHistory()) {
     }
 
     function travel(type, side, step) {
-        // Undo takes back a preview and leaves the step before it.
-        const wasPreview = open?.tentative;
-        open?.settle();
-        if (wasPreview && type === 'undo') return true;
+        // Undo takes back a preview or an unfinished job, and leaves the step before it.
+        if (type === 'undo' && open?.tentative) {
+            open.cancel();
+            return true;
+        }
+        settle();
         const patch = history.patches[Math.min(history.cursor, history.cursor + step)];
         if (patch === undefined) return false;
         history.cursor += step;
@@ -112,6 +119,7 @@ export function createDocument(project, history = createHistory()) {
         begin,
         run,
         rehearse,
+        settle,
         undo: () => travel('undo', 'before', -1),
         redo: () => travel('redo', 'after', 1),
         /** The edit in progress, or null. While there is one, the project holds unfinished work. */

@@ -2,6 +2,7 @@ import { cellIndex, chunkKeyAt, tileKey } from '../project/lattice.js';
 import { volumeOf } from '../project/project.js';
 import { shareTile } from '../project/tiles.js';
 import { chunkForWriting } from '../project/volume.js';
+import { Refusal } from '../Refusal.js';
 import {
     changeCell,
     changeOffset,
@@ -17,15 +18,22 @@ const sameRecord = (a, b) => a === b || JSON.stringify(a) === JSON.stringify(b);
 
 /**
  * The only way to change an open project. Writes take effect at once, so a command reads its own
- * work, and `close` turns them into a patch. A write to something locked throws a Refusal.
+ * work, and `close` turns them into a patch. A write to something locked throws a Refusal, and so
+ * does any write after `close`, which no undo step or file would hold.
  */
 export function createEdit(project, kind) {
     const records = new Map();
     const changesByObject = new Map();
     const fresh = { records: new Set(), drafts: new Set() };
+    let isClosed = false;
+
+    function refuseIfClosed() {
+        if (isClosed) throw new Refusal('common.cancelled');
+    }
 
     function claim(objectId) {
         if (!changesByObject.has(objectId)) {
+            refuseIfClosed();
             checkObjectLock(project, project.objects.get(objectId));
             changesByObject.set(objectId, new Map());
         }
@@ -47,6 +55,7 @@ export function createEdit(project, kind) {
     }
 
     function setRecord(table, id, after, { upkeep = false } = {}) {
+        refuseIfClosed();
         const current = readRecord(project, table, id);
         if (!upkeep) checkRecordLock(project, table, current, after);
         const key = `${table}/${id}`;
@@ -65,6 +74,8 @@ export function createEdit(project, kind) {
                 dropIfBlank(change.volume, change.chunk);
             }
         }
+        changesByObject.clear();
+        isClosed = true;
         project.revision++;
         const changed = [...records.values()].filter((at) => !sameRecord(at.before, at.after));
         return { kind, at: Date.now(), records: changed, chunks };

@@ -24,7 +24,7 @@ export default function Workspace({ document, saveThumbnail, save }) {
     const stage = useStage(document);
     const [sheet, setSheet] = useState(null);
     const refreshThumbnail = useThumbnail(stage, saveThumbnail, isFocused);
-    useSaveOnLeaving(refreshThumbnail, save);
+    useSaveOnLeaving(document, refreshThumbnail, save);
     useRoomForSheet(stage, isPhone && sheet !== null);
     useUndoKeys(document, isFocused);
 
@@ -35,6 +35,7 @@ export default function Workspace({ document, saveThumbnail, save }) {
         if (place === 'layers' || place === 'effects') {
             setSheet(place === sheet ? null : place);
         } else {
+            document.settle();
             const { yaw, pitch } = stage.camera();
             navigation.navigate(place === 'export' ? 'Export' : 'Render', { yaw, pitch });
         }

@@ -3,7 +3,7 @@ import { useFeedbackStore } from '../../../../data/store/feedbackStore.js';
 import { paintSettings } from '../../../../data/store/paintStore.js';
 import { explain } from '../../../../data/store/toastStore.js';
 import { noteColourUsed } from '../../../../data/store/toolStore.js';
-import { runInSlices } from '../../../../engine/jobs.js';
+import { runSlicedEdit } from '../../../../engine/history/slicedEdit.js';
 import { fill } from '../../../../engine/paint/index.js';
 import { clearHighlight } from '../highlight.js';
 
@@ -13,19 +13,10 @@ const onProgress = (share) =>
     });
 
 async function fillAt({ stage, view }, point) {
-    const handle = stage.document.begin('fill', { tentative: true });
-    // Any other edit, or an undo, takes a long fill back, and the job must not write after that.
-    const signal = {
-        get aborted() {
-            return !handle.isOpen();
-        },
-    };
+    const command = (edit) => fill(edit, view, paintSettings(), point);
     try {
-        const job = fill(handle.edit, view, paintSettings(), point);
-        await runInSlices(job, { signal, onProgress });
-        if (handle.finish()) noteColourUsed();
+        if (await runSlicedEdit(stage.document, 'fill', command, onProgress)) noteColourUsed();
     } catch (error) {
-        handle.cancel();
         explain(error);
     } finally {
         clearHighlight(stage);

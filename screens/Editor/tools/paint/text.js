@@ -27,6 +27,8 @@ export function previewLettering(document, mask) {
     }
 
     function redraw() {
+        // Another listener can get here first, when the edit has just been ended.
+        if (handle !== null && !handle.isOpen()) return;
         const { textAnchor, textTurns } = usePaintStore.getState();
         if (textAnchor === null || !document.project.objects.has(textAnchor.objectId))
             return drop();
