@@ -57,10 +57,26 @@ export const isBlank = (chunk) =>
 
 export const readCell = (chunk, index) => chunk.table[openChunk(chunk).slots[index]];
 
+/** Drops the colours that no cell has any more, and leaves room in the slots for one more. */
+function tidyTable(chunk) {
+    const { slots, table } = chunk;
+    const moved = new Uint16Array(table.length);
+    const kept = [0];
+    for (let index = 0; index < CHUNK_CELLS; index++) moved[slots[index]] = 1;
+    moved[0] = 0;
+    for (let slot = 1; slot < table.length; slot++) {
+        if (moved[slot] !== 0) moved[slot] = kept.push(table[slot]) - 1;
+    }
+    const tidied = kept.length < 256 ? new Uint8Array(CHUNK_CELLS) : new Uint16Array(CHUNK_CELLS);
+    for (let index = 0; index < CHUNK_CELLS; index++) tidied[index] = moved[slots[index]];
+    chunk.slots = tidied;
+    chunk.table = kept;
+}
+
 function slotFor(chunk, colour) {
     const known = chunk.table.indexOf(colour);
     if (known >= 0) return known;
-    if (chunk.table.length === 256) chunk.slots = new Uint16Array(chunk.slots);
+    if (chunk.table.length % 256 === 0) tidyTable(chunk);
     return chunk.table.push(colour) - 1;
 }
 
