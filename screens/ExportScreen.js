@@ -22,7 +22,7 @@ export default function ExportScreen({ navigation, route }) {
     const [{ document, selection }] = useState(useEditorStore.getState);
     const { project } = document;
     const job = useFileJob();
-    const form = useExportForm(job.reset);
+    const form = useExportForm(project, job.reset);
     const settings = { ...form.settings, selection, version: Constants.expoConfig.version };
     const isRunning = job.state === 'running';
 

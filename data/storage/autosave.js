@@ -1,6 +1,6 @@
 import { captureCheckpoint, prepareCheckpoint, sweep, writeCheckpoint } from './checkpoint.js';
 import { encodeStep } from './format/stepFile.js';
-import { recordStep } from './journal.js';
+import { recordDetails, recordStep } from './journal.js';
 import { createPacer } from './pacer.js';
 import { createRetrier } from './retrier.js';
 
@@ -69,7 +69,7 @@ export function startAutosave(document, ledger, onChange) {
 
     /** Finishes any open edit and saves. It resolves when that is done, however long it takes. */
     function save() {
-        document.openEdit()?.settle();
+        document.settle();
         retrier.retryNow();
         return saveNow().then(() => journal);
     }
@@ -80,6 +80,7 @@ export function startAutosave(document, ledger, onChange) {
         save,
         /** The same, but gives false as soon as a write fails, and true otherwise. */
         flush: () => retrier.succeeds(save),
+        setDetails: (details) => append(recordDetails(ledger, details)),
         isCommitted,
         hasUnwrittenSteps,
         state() {

@@ -16,12 +16,19 @@ export function recordStep(ledger, { type, patch }) {
     return { ...step, patch, colours: { from, entries: palette.entries.slice(from) } };
 }
 
+/** The step for a change to the project's own `details`, which is no undo step. */
+export function recordDetails(ledger, details) {
+    const { name, updatedAt } = Object.assign(ledger.project, details);
+    return { number: ++ledger.step, type: 'details', name, updatedAt, details };
+}
+
 /** Does again what a stored step did. */
 export function replayStep(ledger, step) {
     const { project, history } = ledger;
     project.name = step.name;
     project.updatedAt = step.updatedAt;
-    if (step.type === 'rename') {
+    if (step.type === 'details') {
+        Object.assign(project, step.details);
         ledger.step++;
         return;
     }

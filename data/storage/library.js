@@ -137,7 +137,12 @@ export function createLibrary({ files, lock = async () => () => null, onSaveFail
             }),
 
         rename: (id, name) =>
-            whileClosed(id, () => refuseIfGone(id).then(() => shelf.renameFolder(files, id, name))),
+            whileClosed(id, () =>
+                refuseIfGone(id).then(() => shelf.writeDetails(files, id, { name })),
+            ),
+
+        /** For a project that is open. It is saved as an edit is, but is no undo step. */
+        setVoxelSize: (id, voxelSizeM) => sessions.get(id).autosave.setDetails({ voxelSizeM }),
 
         async duplicate(id, name, options) {
             const copyId = createId();

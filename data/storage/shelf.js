@@ -56,11 +56,12 @@ export const writeNewFolder = (files, project, pacer) =>
         await writeCheckpoint(ledger, planCheckpoint(ledger), folder.write, pacer);
     });
 
-/** A new name is a step like any other, so that either manifest leads to it. */
-export async function renameFolder(files, id, name, now) {
+/** New details, such as a name, are a step like any other, so that either manifest leads to them. */
+export async function writeDetails(files, id, details) {
     const folder = await openFolder(files, id);
-    const { lastStep, updatedAt } = await readSummary(folder);
-    const step = { number: lastStep + 1, type: 'rename', name, updatedAt: now ?? updatedAt };
+    const { lastStep, ...summary } = await readSummary(folder);
+    const { name, updatedAt } = { ...summary, ...details };
+    const step = { number: lastStep + 1, type: 'details', name, updatedAt, details };
     await folder.write('step', step.number, encodeStep(step)).catch(async (error) => {
         await folder.remove('step', step.number).catch(() => null);
         refuseToSave(error);
@@ -76,7 +77,8 @@ export const copyFolder = (files, id, copyId, name, pacer) =>
             await files.write(`${projectPath(copyId)}/${file}`, bytes);
             if (pacer.isDue()) await pacer.rest(done / names.length);
         }
-        await renameFolder(files, copyId, name, Date.now());
+        const now = Date.now();
+        await writeDetails(files, copyId, { name, createdAt: now, updatedAt: now });
     });
 
 export const writeThumbnail = (files, id, png) =>

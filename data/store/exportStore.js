@@ -15,7 +15,7 @@ const CHECKS = {
     upAxis: (value) => UP_AXES.includes(value),
 };
 
-/** The choices last made on the Export screen. */
+/** The choices last made on the Export screen. Its voxel size is the one for new projects. */
 export const useExportStore = createSettingsStore(
     'export',
     { format, voxelSizeM, upAxis },

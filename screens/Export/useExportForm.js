@@ -1,16 +1,16 @@
 import { useState } from 'react';
 
+import { projects } from '../../data/storage/projects.js';
 import { useExportStore } from '../../data/store/exportStore.js';
 import { EXPORT_DEFAULTS, FORMATS, isVoxelSize } from '../../engine/formats/exportSettings.js';
 import { parseNumber } from '../../engine/parseNumber.js';
 
 /** The Export screen's choices. `settings.voxelSizeM` is null while its text is no valid size. */
-export function useExportForm(onChange) {
+export function useExportForm(project, onChange) {
     const remembered = useExportStore();
     const [scope, setScope] = useState(EXPORT_DEFAULTS.scope);
-    const [typedSize, setTypedSize] = useState(null);
-    const voxelSizeText = typedSize ?? String(remembered.voxelSizeM);
-    const voxelSizeM = isVoxelSize(parseNumber(voxelSizeText)) ? remembered.voxelSizeM : null;
+    const [voxelSizeText, setTypedSize] = useState(String(project.voxelSizeM));
+    const voxelSizeM = isVoxelSize(parseNumber(voxelSizeText)) ? parseNumber(voxelSizeText) : null;
     const upAxis = FORMATS[remembered.format].upAxis ?? remembered.upAxis;
 
     const changing = (apply) => (value) => {
@@ -29,7 +29,9 @@ export function useExportForm(onChange) {
         setVoxelSizeText: changing((text) => {
             setTypedSize(text);
             const metres = parseNumber(text);
-            if (isVoxelSize(metres)) useExportStore.setState({ voxelSizeM: metres });
+            if (!isVoxelSize(metres)) return;
+            projects.setVoxelSize(project.id, metres);
+            useExportStore.setState({ voxelSizeM: metres });
         }),
     };
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { pickFile } from '../../data/storage/pickFile';
 import { freeName } from '../../data/storage/projectNames.js';
 import { projects } from '../../data/storage/projects.js';
+import { useExportStore } from '../../data/store/exportStore.js';
 import { showToast } from '../../data/store/toastStore.js';
 import { readVox, VOX_FILE_LIMIT } from '../../engine/formats/vox/readVox.js';
 import { runInSlices } from '../../engine/jobs.js';
@@ -19,6 +20,11 @@ const BUILD_SHARE = 0.8;
 export const SAMPLES = { cottage: buildCottage, city: buildCity };
 
 const refuse = (code, values) => Promise.reject(new Refusal(code, values));
+
+function add(project, options) {
+    project.voxelSizeM = useExportStore.getState().voxelSizeM;
+    return projects.add(project, options);
+}
 
 /** What the Projects screen can do. `takenNames` are those that a new project may not have. */
 export function useProjectActions(takenNames) {
@@ -36,7 +42,7 @@ export function useProjectActions(takenNames) {
     function store(project, { signal, onProgress }) {
         project.name = freeName(project.name, takenNames);
         const onStoring = (done) => onProgress(BUILD_SHARE + done * (1 - BUILD_SHARE));
-        return projects.add(project, { signal, onProgress: onStoring });
+        return add(project, { signal, onProgress: onStoring });
     }
 
     async function importPicked(file, options) {
@@ -54,9 +60,7 @@ export function useProjectActions(takenNames) {
         task,
         open,
         async create(name) {
-            open(
-                await projects.add(createStarterProject(name, `${layerName} 1`, `${objectName} 1`)),
-            );
+            open(await add(createStarterProject(name, `${layerName} 1`, `${objectName} 1`)));
         },
         async importVox() {
             const file = await pickFile('.vox').catch(() => showToast('projects.fileUnreadable'));

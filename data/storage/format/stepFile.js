@@ -2,8 +2,9 @@ import { shareTile } from '../../../engine/project/tiles.js';
 import { damaged, sealFile } from './sealedFile.js';
 import { createTileSet } from './tileSet.js';
 
-// A step is `{ number, type: 'edit' | 'undo' | 'redo' | 'rename', name, updatedAt }`. An edit also
+// A step is `{ number, type: 'edit' | 'undo' | 'redo' | 'details', name, updatedAt }`. An edit also
 // has its `patch`, and `colours: { from, entries }`, the palette entries that are new to the journal.
+// A change of details has those `details`.
 
 const NO_TILE = -1;
 

@@ -33,6 +33,26 @@ test('a duplicate has the work, history and picture of its original, and its own
     assert.deepEqual(await names(library), ['Original', 'Copy']);
 });
 
+test('a voxel size is kept through a force quit, an undo and a copy, which is dated anew', async () => {
+    const { project, objectId, grey } = openBoxes();
+    project.createdAt = 1000;
+    const { id, files, library, handle, document } = await storeAndOpen(project);
+    document.run('place', (edit) => edit.setBlock(objectId, 5, 0, 0, grey));
+    library.setVoxelSize(id, 0.25);
+    document.undo();
+    await settle();
+    const killed = await restart(files.contents, id);
+    assert.deepEqual([killed.project.voxelSizeM, killed.document.history.cursor], [0.25, 0]);
+
+    await handle.close();
+    const before = Date.now();
+    const copyId = await library.duplicate(id, 'Copy');
+    const copy = (await restart(files.contents, copyId)).project;
+    const original = (await restart(files.contents, id)).project;
+    assert.deepEqual([original.voxelSizeM, original.createdAt], [0.25, 1000]);
+    assert.deepEqual([copy.voxelSizeM, copy.createdAt >= before], [0.25, true]);
+});
+
 test('adding that fails at any write, or is cancelled, leaves nothing', async () => {
     const files = createMemoryFiles();
     const library = createLibrary({ files });
