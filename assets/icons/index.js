@@ -21,7 +21,6 @@ export const ICONS = {
     export: { dark: require('./dark/export.png'), light: require('./light/export.png') },
     render: { dark: require('./dark/render.png'), light: require('./light/render.png') },
     view: { dark: require('./dark/view.png'), light: require('./light/view.png') },
-    save: { dark: require('./dark/save.png'), light: require('./light/save.png') },
     brush: { dark: require('./dark/brush.png'), light: require('./light/brush.png') },
     eraser: { dark: require('./dark/eraser.png'), light: require('./light/eraser.png') },
     line: { dark: require('./dark/line.png'), light: require('./light/line.png') },
