@@ -30,13 +30,15 @@ function useHardwareBack(onBack) {
  */
 export default function Sheet({ title, leading, onClose, children }) {
     const { t } = useTranslation();
-    const { width, isPhone, icon } = useWindowSize();
+    const { width, height, isPhone, icon } = useWindowSize();
     const insets = useSafeAreaInsets();
     useHardwareBack(onClose);
     // Undo stays in reach: in the top bar of a tablet, and in the right rail of a phone.
     const right = Math.max(insets.right, GAP.tiny) + (isPhone ? icon.cell + GAP.tiny : 0);
     const left = Math.max(0, width - right - (isPhone ? WIDTH.phone : WIDTH.tablet));
     const top = insets.top + (isPhone ? GAP.tiny : icon.cell + GAP.large);
+    // Until the sheet has measured itself it sets no height, and a list would mount every row.
+    const fit = { maxHeight: height - top, paddingBottom: Math.max(insets.bottom, GAP.small) };
 
     return (
         <View style={[styles.dock, { top, left, right }]}>
@@ -58,7 +60,7 @@ export default function Sheet({ title, leading, onClose, children }) {
                 style={styles.sheet}
                 onClose={onClose}
             >
-                <View style={[styles.body, { paddingBottom: Math.max(insets.bottom, GAP.small) }]}>
+                <View style={[styles.body, fit]}>
                     <View style={styles.header}>
                         {leading}
                         <PixelText role="heading" numberOfLines={2} style={styles.title}>

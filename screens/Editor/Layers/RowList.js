@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import PixelText from '../../../components/PixelText.js';
@@ -8,12 +8,24 @@ const ROW_HEIGHT = ICON_SIZE.phone.cell + GAP.tiny;
 
 // Enough to fill a tablet's sheet.
 const FIRST_ROWS = 16;
+// As many as show on a phone.
+const ROWS_IN_SIGHT = 5;
 
 const rowLayout = (_, index) => ({ length: ROW_HEIGHT, offset: ROW_HEIGHT * index, index });
 
 /** Rows of one height, mounted only near the view. It opens with row `startAt` in sight. */
-export default function RowList({ records, renderRow, emptyText, startAt = 0, ...list }) {
-    const [firstRow] = useState(records.length > FIRST_ROWS ? Math.max(0, startAt - 2) : 0);
+export default function RowList({ records, renderRow, emptyText, startAt }) {
+    const list = useRef(null);
+    const hasStarted = useRef(false);
+
+    // With initialScrollIndex, a browser's list stays blank after a jump to its very top.
+    function scrollToStart() {
+        if (!hasStarted.current && startAt >= ROWS_IN_SIGHT) {
+            list.current.scrollToIndex({ index: startAt - 2, animated: false });
+        }
+        hasStarted.current = true;
+    }
+
     if (records.length === 0) {
         return (
             <PixelText ink="muted" style={styles.empty}>
@@ -23,6 +35,7 @@ export default function RowList({ records, renderRow, emptyText, startAt = 0, ..
     }
     return (
         <FlatList
+            ref={list}
             data={records}
             renderItem={({ item }) => (
                 <View role="listitem" style={styles.row}>
@@ -32,11 +45,10 @@ export default function RowList({ records, renderRow, emptyText, startAt = 0, ..
             role="list"
             getItemLayout={rowLayout}
             initialNumToRender={FIRST_ROWS}
-            initialScrollIndex={firstRow}
+            onContentSizeChange={scrollToStart}
             windowSize={3}
             indicatorStyle="white"
             style={styles.list}
-            {...list}
         />
     );
 }

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -27,18 +27,10 @@ export default function TreeList({ startId, folded, onFold, onOpen }) {
     const project = useProjectTree();
     const activeLayerId = useEditorStore((state) => state.activeLayerId);
     const activeObjectId = useEditorStore((state) => state.activeObjectId);
-    const list = useRef(null);
-    const addedToId = useRef(null);
+    // The list starts again at each new thing, which may be far out of sight.
+    const [addedId, setAddedId] = useState(null);
     const rows = rowsOf(project, folded);
-    const rowOf = (id) => rows.findIndex((record) => record.id === id);
-
-    // New things come first in their list, which may be out of sight.
-    useEffect(() => {
-        const index = rowOf(addedToId.current);
-        if (index < 0) return;
-        addedToId.current = null;
-        list.current.scrollToIndex({ index, animated: false });
-    });
+    const wantedId = addedId ?? startId ?? activeObjectId;
 
     const toggleFold = useCallback(
         (id) => onFold((ids) => (ids.includes(id) ? without(ids, id) : [...ids, id])),
@@ -49,8 +41,9 @@ export default function TreeList({ startId, folded, onFold, onOpen }) {
     const addNamedLayer = (edit) => addLayer(edit, nextName(project.layers, 'layers.layerName'));
 
     function createLayer() {
-        addedToId.current = tryTreeEdit(addNamedLayer);
-        activateLayer(addedToId.current);
+        const id = tryTreeEdit(addNamedLayer);
+        setAddedId(id);
+        activateLayer(id);
     }
 
     function createObject() {
@@ -59,17 +52,17 @@ export default function TreeList({ startId, folded, onFold, onOpen }) {
             addObject(edit, activeLayerId ?? addNamedLayer(edit), name),
         );
         if (id === undefined) return;
-        addedToId.current = project.objects.get(id).layerId;
-        onFold(without(folded, addedToId.current));
+        onFold(without(folded, project.objects.get(id).layerId));
+        setAddedId(id);
         activateObject(id);
     }
 
     return (
         <>
             <RowList
-                ref={list}
+                key={addedId}
                 records={rows}
-                startAt={rowOf(startId ?? activeObjectId)}
+                startAt={rows.findIndex(({ id }) => id === wantedId)}
                 emptyText={t('layers.empty')}
                 renderRow={(record) => (
                     <TreeRow
