@@ -1,0 +1,112 @@
+// Fills the undo history in Chromium, then goes round every tool and screen again and again.
+// It prints what the page holds after each round, and fails if any of that keeps growing.
+//   node tests/soak/growth.js [ROUNDS]
+import assert from 'node:assert/strict';
+
+import { UNDO_LIMIT } from '../../engine/history/document.js';
+import { openArtist } from '../support/artist.js';
+import { PROBE_SCRIPT } from '../support/monkey/probe.js';
+import { countGlObjects, measureUsage } from '../support/monkey/usage.js';
+import { model, voxFile } from '../support/voxFiles.js';
+
+const [rounds = 12] = process.argv.slice(2).map(Number);
+// The first rounds load code and fill caches.
+const WARM_ROUNDS = 3;
+const THUMBNAIL_MS = 5000;
+const ALLOWED_A_ROUND = {
+    heapKB: 150,
+    buffersKB: 50,
+    skiaKB: 10,
+    glContexts: 0,
+    glObjects: 0.5,
+    nodes: 1,
+    listeners: 1,
+    diskKB: 10,
+};
+
+const cells = Array.from({ length: 32 }, (_, at) => [at & 3, (at >> 2) & 3, at >> 4, 1]);
+const vox = voxFile(model([4, 4, 2], cells));
+const artist = await openArtist({ vox, initScripts: [PROBE_SCRIPT, countGlObjects] });
+const { app, tap, drag } = artist;
+artist.expectFramed([-2, 0, -2], [2, 2, 2]);
+
+async function press(...names) {
+    for (const name of names) await app.press(name);
+}
+
+async function dab(count) {
+    await press('Paint', 'Brush');
+    for (let at = 0; at < count; at++) {
+        if (at % 16 === 0) await press(at % 32 === 0 ? 'Red' : 'Blue');
+        await tap([(at & 3) - 1.5, 2, ((at >> 2) & 3) - 1.5]);
+    }
+}
+
+async function useEveryTool() {
+    await dab(32);
+    await drag([-1, 2, 1], [1, 1, 2]);
+    await press('Undo', 'Fill');
+    await tap([0.5, 0.5, 2]);
+    await press('Undo', 'Text');
+    if (!(await app.field('Lettering').isVisible())) await press('Edit lettering');
+    for (const words of ['H', 'Hi']) await app.fill('Lettering', words);
+    await drag([0, 1, 2], [0.5, 1, 2]);
+    await press('Apply', 'Undo', 'Brush', 'Place');
+    await tap([0.5, 2, 0.5]);
+    await press('Erase');
+    await tap([0.5, 3, 0.5]);
+    await press('Push');
+    await artist.push([0.5, 2, 0.5], [0, -1, 0], 8);
+    await press('Undo', 'Select');
+    await tap([0.5, 2, 0.5]);
+    await press('Effects', 'Add Bevel', 'Remove Bevel', 'Close');
+    await press('Layers', 'Hide layer', 'Show layer', 'Close');
+}
+
+async function useEveryScreen() {
+    await press('Export');
+    await app.download('Save file');
+    await press('Render', 'Turntable GIF');
+    await app.fill('Size', '32');
+    await app.fill('Frames', '24');
+    await app.download('Save file');
+    await press('Still');
+    for (const side of ['Width', 'Height']) await app.fill(side, '64');
+    await app.download('Save file');
+    await press('Back', 'Back');
+}
+
+const reopen = () => press('Back', 'Test', 'Place');
+
+/** Reopening could hide a leak within the Editor, so each kind of round has a series to itself. */
+async function assertSteady(title, count, round) {
+    const rows = [];
+    for (let done = 0; done < WARM_ROUNDS + count; done++) {
+        await round();
+        await app.see('Saved');
+        await app.page.evaluate(() => window.probe.look());
+        rows.push(await measureUsage(app));
+    }
+    console.log(title);
+    console.table(rows);
+    const growing = Object.entries(ALLOWED_A_ROUND).filter(
+        ([key, allowed]) => rows.at(-1)[key] - rows[WARM_ROUNDS - 1][key] > allowed * count,
+    );
+    if (growing.length === 0) return;
+    process.exitCode = 1;
+    console.error(`Still growing: ${growing.map(([key]) => key).join(', ')}`);
+}
+
+try {
+    await dab(UNDO_LIMIT + 12);
+    const steps = await app.page.evaluate(() => window.probe.stage().document.history.cursor);
+    assert.equal(steps, UNDO_LIMIT);
+    await assertSteady('Every tool', rounds, async () => {
+        await useEveryTool();
+        await app.page.waitForTimeout(THUMBNAIL_MS);
+    });
+    await assertSteady('Export and Render', rounds, useEveryScreen);
+    await assertSteady('Leaving and reopening', rounds, reopen);
+} finally {
+    await app.close();
+}

@@ -1,0 +1,130 @@
+/** A hash of all that an artist could lose. It reads the arrays itself, in Node or in a page. */
+export function digestOf(project) {
+    let hash = 0;
+    const mix = (value) => (hash = (Math.imul(hash ^ value, 0x01000193) + (hash >>> 15)) | 0);
+    const mixText = (value) => [...JSON.stringify(value)].forEach((at) => mix(at.codePointAt(0)));
+    const sorted = (map) => [...map].sort((a, b) => a[0] - b[0]);
+    function mixColour(index) {
+        const entry = project.palette.entries[index];
+        mix(entry ? entry.rgb + entry.material.charCodeAt(1) * 2 ** 24 : -1);
+        mix(entry ? entry.emissiveStrength * 100 : -1);
+    }
+    function mixChunk([key, { slots, runs, table, offsets, tiles }]) {
+        const cells = slots ?? new Uint16Array(32 ** 3);
+        for (let at = 0, start = 0; slots === null && at < runs.length; at += 2) {
+            cells.fill(runs[at + 1], start, (start += runs[at]));
+        }
+        mixText([key, sorted(offsets)]);
+        for (let index = 0; index < cells.length; index++) {
+            if (cells[index] === 0) continue;
+            mix(index);
+            mixColour(table[cells[index]]);
+        }
+        for (const [face, texels] of sorted(tiles)) {
+            mix(face);
+            texels.forEach(mixColour);
+        }
+    }
+    for (const layer of project.layerOrder.map((id) => project.layers.get(id))) {
+        mixText(layer);
+        for (const id of layer.objectOrder) {
+            mixText(project.objects.get(id));
+            sorted(project.volumes.get(id)?.chunks ?? []).forEach(mixChunk);
+        }
+    }
+    return hash;
+}
+
+/** Gives the page a `probe`, which watches the app from outside and can make its writes fail. */
+function installProbe(digest) {
+    const seen = new WeakSet();
+    const probe = { events: [], failingShare: 0, isHidden: false };
+    window.probe = probe;
+
+    const { put } = IDBObjectStore.prototype;
+    let writes = 0;
+    IDBObjectStore.prototype.put = function (...args) {
+        const fails = (++writes * 0.618) % 1 < probe.failingShare;
+        if (fails) throw new DOMException('Full', 'QuotaExceededError');
+        return put.apply(this, args);
+    };
+
+    Object.defineProperty(document, 'visibilityState', {
+        get: () => (probe.isHidden ? 'hidden' : 'visible'),
+    });
+    probe.hide = (isHidden) => {
+        probe.isHidden = isHidden;
+        document.dispatchEvent(new Event('visibilitychange'));
+    };
+
+    /** The Editor's stage, which React holds as a property above the viewport. */
+    probe.stage = () => {
+        const view = document.querySelector('[data-testid=viewport]');
+        let fiber = view?.[Object.keys(view).find((key) => key.startsWith('__reactFiber'))];
+        while (fiber && !fiber.memoizedProps?.stage) fiber = fiber.return;
+        return fiber?.memoizedProps.stage ?? null;
+    };
+    probe.digest = () => digest(probe.stage().document.project);
+
+    function watch(opened) {
+        if (seen.has(opened)) return;
+        seen.add(opened);
+        const { project, history } = opened;
+        const note = (type) => {
+            const place = `${history.cursor}/${history.patches.length}`;
+            probe.events.push({ type, id: project.id, digest: digest(project), place });
+        };
+        note('open');
+        opened.subscribe(({ type }) => type !== 'draft' && type !== 'cancel' && note(type));
+    }
+    const watchEditor = () => probe.stage() && watch(probe.stage().document);
+    new MutationObserver(watchEditor).observe(document, { childList: true, subtree: true });
+
+    /** The controls that a finger could reach, with their boxes. */
+    probe.controls = () =>
+        [...document.querySelectorAll('button, input, [tabindex="0"], [role=button]')].flatMap(
+            (element) => {
+                const { x, y, width, height } = element.getBoundingClientRect();
+                const centre = { x: x + width / 2, y: y + height / 2 };
+                const isReachable = element.contains(document.elementFromPoint(centre.x, centre.y));
+                const isMenu = element.querySelector('[role=button]') !== null;
+                if (!isReachable || isMenu || element.ariaDisabled === 'true') return [];
+                const name = element.ariaLabel ?? element.textContent;
+                const role = element.tagName === 'INPUT' ? 'input' : element.role;
+                return [{ element, name, role, centre, width }];
+            },
+        );
+
+    function hasStrayDrafts({ project, openEdit }) {
+        const hasDrafts = ({ chunks }) => [...chunks.values()].some(({ drafts }) => drafts);
+        return openEdit() === null && [...project.volumes.values()].some(hasDrafts);
+    }
+
+    probe.look = () => {
+        const stage = probe.stage();
+        const canvas = document.querySelector('[data-testid=flat-canvas]');
+        const status = [...document.querySelectorAll('[dir=auto]')].map((at) => at.textContent);
+        return {
+            events: probe.events.splice(0),
+            controls: probe.controls().map(({ element, ...control }) => control),
+            projectId: stage?.document.project.id ?? null,
+            hasStrayDrafts: stage !== null && hasStrayDrafts(stage.document),
+            isSaved: status.includes('Saved'),
+            canvas: canvas?.getBoundingClientRect().toJSON() ?? null,
+        };
+    };
+
+    /** Every `[path, bytes]` of one of the app's two stores. */
+    probe.files = async (name) => {
+        const done = (request) =>
+            new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+        if (!(await indexedDB.databases()).some((known) => known.name === name)) return [];
+        const database = await done(indexedDB.open(name));
+        const files = database.transaction('files').objectStore('files');
+        const [paths, contents] = await Promise.all([files.getAllKeys(), files.getAll()].map(done));
+        database.close();
+        return paths.map((path, at) => [path, contents[at]]);
+    };
+}
+
+export const PROBE_SCRIPT = `(${installProbe})(${digestOf})`;
