@@ -1,8 +1,9 @@
-import { readCell, writeCells, writeOffset, writeTile } from '../project/chunk.js';
-import { TILE_TEXELS, tileKey } from '../project/lattice.js';
+import { openChunk, writeCellTriples, writeOffsetTriples, writeTile } from '../project/chunk.js';
+import { CHUNK_ROWS, TILE_TEXELS, tileCellIndex } from '../project/lattice.js';
 import { sameTile, shareTile } from '../project/tiles.js';
 
-// What one edit does to one chunk. Writes go straight to the chunk; the maps keep what was there.
+// What one edit does to one chunk. Writes go straight to the chunk, and what was there is kept:
+// `cells` and `offsets` list every change as a patch's triple, and `tiles` has each first `before`.
 
 // Finished tiles are shared, so a stroke that outlives its edit is left to write in this.
 const SCRAP_TEXELS = new Uint16Array(TILE_TEXELS);
@@ -11,8 +12,8 @@ export const createChunkChange = (objectId, volume, chunk) => ({
     objectId,
     volume,
     chunk,
-    cells: new Map(),
-    offsets: new Map(),
+    cells: [],
+    offsets: [],
     tiles: new Map(),
 });
 
@@ -21,19 +22,30 @@ export function changeTile({ chunk, tiles }, key, texels) {
     writeTile(chunk, key, texels);
 }
 
-export function changeCell(change, index, colour) {
+export function changeCells(change, indexes, colour) {
     const { chunk, cells } = change;
-    if (!cells.has(index)) cells.set(index, readCell(chunk, index));
-    writeCells(chunk, index, 1, colour);
-    if (colour !== 0 || chunk.tiles.size === 0) return;
-    for (let face = 0; face < 6; face++) {
-        if (chunk.tiles.has(tileKey(index, face))) changeTile(change, tileKey(index, face), null);
+    const { rows, slots, table } = openChunk(chunk);
+    const from = cells.length;
+    for (let at = 0, end = indexes.length; at < end; at++) {
+        const before = table[slots[indexes[at]]];
+        if (before !== colour) cells.push(indexes[at], before, colour);
     }
+    writeCellTriples(chunk, cells, 2, from);
+    if (colour !== 0) return;
+    chunk.tiles.forEach((_, key) => {
+        const index = tileCellIndex(key);
+        if ((rows[index >> 5] & (1 << (index & 31))) === 0) changeTile(change, key, null);
+    });
 }
 
-export function changeOffset({ chunk, offsets }, index, offset) {
-    if (!offsets.has(index)) offsets.set(index, chunk.offsets.get(index) ?? 0);
-    writeOffset(chunk, index, offset);
+export function changeOffsets({ chunk, offsets }, indexes, values) {
+    const known = chunk.offsets.size > 0 ? chunk.offsets : null;
+    const from = offsets.length;
+    for (let at = 0, end = indexes.length; at < end; at++) {
+        const before = known?.get(indexes[at]) ?? 0;
+        if (before !== values[at]) offsets.push(indexes[at], before, values[at]);
+    }
+    writeOffsetTriples(chunk, offsets, 2, from);
 }
 
 export function draftTile(change, key) {
@@ -47,13 +59,27 @@ export function draftTile(change, key) {
     return chunk.drafts.get(key);
 }
 
-function triples(befores, readNow) {
-    const values = [];
-    befores.forEach((before, index) => {
-        const after = readNow(index);
-        if (after !== before) values.push(index, before, after);
+/** One triple for each place that differs from its first `before`, from a list of writes. */
+function netChanges(writes, Triples) {
+    if (writes.length === 0) return new Triples(0);
+    const seen = new Int32Array(CHUNK_ROWS);
+    let isNet = true;
+    for (let at = 0, end = writes.length; at < end && isNet; at += 3) {
+        const index = writes[at];
+        isNet = (seen[index >> 5] & (1 << (index & 31))) === 0;
+        seen[index >> 5] |= 1 << (index & 31);
+    }
+    if (isNet) return new Triples(writes);
+    const firsts = new Map();
+    for (let at = 0; at < writes.length; at += 3) {
+        if (firsts.has(writes[at])) writes[firsts.get(writes[at]) + 2] = writes[at + 2];
+        else firsts.set(writes[at], at);
+    }
+    const net = [];
+    firsts.forEach((at, index) => {
+        if (writes[at + 1] !== writes[at + 2]) net.push(index, writes[at + 1], writes[at + 2]);
     });
-    return values;
+    return new Triples(net);
 }
 
 /** Finishes the drafts and gives this chunk's part of the patch, or null if it is as it was. */
@@ -64,8 +90,8 @@ export function closeChunkChange(change) {
         draft.texels = SCRAP_TEXELS;
     });
     chunk.drafts = null;
-    const cells = new Uint16Array(triples(change.cells, (index) => readCell(chunk, index)));
-    const offsets = new Int32Array(triples(change.offsets, (at) => chunk.offsets.get(at) ?? 0));
+    const cells = netChanges(change.cells, Uint16Array);
+    const offsets = netChanges(change.offsets, Int32Array);
     const tiles = [];
     change.tiles.forEach((before, key) => {
         const after = chunk.tiles.get(key) ?? null;

@@ -4,8 +4,8 @@ import { shareTile } from '../project/tiles.js';
 import { chunkForWriting } from '../project/volume.js';
 import { Refusal } from '../Refusal.js';
 import {
-    changeCell,
-    changeOffset,
+    changeCells,
+    changeOffsets,
     changeTile,
     closeChunkChange,
     createChunkChange,
@@ -40,9 +40,8 @@ export function createEdit(project, kind) {
         return changesByObject.get(objectId);
     }
 
-    function changeAt(objectId, x, y, z) {
+    function changeIn(objectId, key) {
         const changes = claim(objectId);
-        const key = chunkKeyAt(x, y, z);
         let change = changes.get(key);
         if (change === undefined) {
             const volume = volumeOf(project, objectId);
@@ -53,6 +52,8 @@ export function createEdit(project, kind) {
         project.revision++;
         return change;
     }
+
+    const changeAt = (objectId, x, y, z) => changeIn(objectId, chunkKeyAt(x, y, z));
 
     function setRecord(table, id, after, { upkeep = false } = {}) {
         refuseIfClosed();
@@ -103,9 +104,14 @@ export function createEdit(project, kind) {
         claim,
         /** Sets a block's palette index. 0 removes the block and its tiles. */
         setBlock: (objectId, x, y, z, colour) =>
-            changeCell(changeAt(objectId, x, y, z), cellIndex(x, y, z), colour),
+            changeCells(changeAt(objectId, x, y, z), [cellIndex(x, y, z)], colour),
         setOffset: (objectId, x, y, z, offset) =>
-            changeOffset(changeAt(objectId, x, y, z), cellIndex(x, y, z), offset),
+            changeOffsets(changeAt(objectId, x, y, z), [cellIndex(x, y, z)], [offset]),
+        /** The same two for many places in one chunk, by their indexes in it. */
+        setBlocks: (objectId, chunkKey, indexes, colour) =>
+            changeCells(changeIn(objectId, chunkKey), indexes, colour),
+        setOffsets: (objectId, chunkKey, indexes, offsets) =>
+            changeOffsets(changeIn(objectId, chunkKey), indexes, offsets),
         /** Gives a face finished texels, which must not be written to again, or null. */
         setTile: (objectId, x, y, z, face, texels) =>
             changeTile(

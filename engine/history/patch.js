@@ -1,4 +1,4 @@
-import { isBlank, writeCells, writeOffset, writeTile } from '../project/chunk.js';
+import { isBlank, writeCellTriples, writeOffsetTriples, writeTile } from '../project/chunk.js';
 import { volumeOf } from '../project/project.js';
 import { chunkForWriting } from '../project/volume.js';
 
@@ -37,12 +37,8 @@ export function applyPatch(project, patch, side) {
     for (const { objectId, key, cells, offsets, tiles } of patch.chunks) {
         const volume = volumeOf(project, objectId);
         const chunk = chunkForWriting(volume, key);
-        for (let at = 0; at < cells.length; at += 3) {
-            writeCells(chunk, cells[at], 1, cells[at + column]);
-        }
-        for (let at = 0; at < offsets.length; at += 3) {
-            writeOffset(chunk, offsets[at], offsets[at + column]);
-        }
+        writeCellTriples(chunk, cells, column);
+        writeOffsetTriples(chunk, offsets, column);
         for (const change of tiles) writeTile(chunk, change.key, change[side]);
         dropIfBlank(volume, chunk);
     }

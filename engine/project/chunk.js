@@ -86,6 +86,13 @@ export function countBits(word) {
     return Math.imul((nibbles + (nibbles >>> 4)) & 0x0f0f0f0f, 0x01010101) >>> 24;
 }
 
+function noteCellsChanged(chunk) {
+    chunk.runs = null;
+    chunk.bounds = null;
+    chunk.glass = undefined;
+    chunk.revision++;
+}
+
 /** Sets `length` cells along x, within one row, to a palette index; 0 empties them. */
 export function writeCells(chunk, index, length, colour) {
     const slot = slotFor(openChunk(chunk), colour);
@@ -97,15 +104,43 @@ export function writeCells(chunk, index, length, colour) {
     chunk.count += countBits(after) - countBits(before);
     if (length === 1) chunk.slots[index] = slot;
     else chunk.slots.fill(slot, index, index + length);
-    chunk.runs = null;
-    chunk.bounds = null;
-    chunk.glass = undefined;
-    chunk.revision++;
+    noteCellsChanged(chunk);
+}
+
+/** Sets cells from a patch's triples, starting at `from`, to the colours in `column` 1 or 2. */
+export function writeCellTriples(chunk, triples, column, from = 0) {
+    const end = triples.length;
+    if (from === end) return;
+    const { rows } = openChunk(chunk);
+    let { slots, count } = chunk;
+    for (let at = from, colour = -1, slot = 0; at < end; at += 3) {
+        if (triples[at + column] !== colour) {
+            colour = triples[at + column];
+            slot = slotFor(chunk, colour);
+            slots = chunk.slots;
+        }
+        const index = triples[at];
+        if ((slots[index] === 0) !== (slot === 0)) {
+            rows[index >> 5] ^= 1 << (index & 31);
+            count += slot === 0 ? -1 : 1;
+        }
+        slots[index] = slot;
+    }
+    chunk.count = count;
+    noteCellsChanged(chunk);
 }
 
 export function writeOffset(chunk, index, offset) {
     if (offset === 0) chunk.offsets.delete(index);
     else chunk.offsets.set(index, offset);
+}
+
+/** The same as writeCellTriples, for corners. */
+export function writeOffsetTriples({ offsets }, triples, column, from = 0) {
+    for (let at = from, end = triples.length; at < end; at += 3) {
+        if (triples[at + column] === 0) offsets.delete(triples[at]);
+        else offsets.set(triples[at], triples[at + column]);
+    }
 }
 
 export function writeTile(chunk, key, texels) {

@@ -24,6 +24,17 @@ export function packRuns(rows, slots) {
 /** Bits `from` up to, but not including, `to` of a row. */
 export const spanMask = (from, to) => (-1 >>> (32 - to + from)) << from;
 
+/** The runs of set bits in `room` that `seeds` touch. */
+export function runsTouching(seeds, room) {
+    let bits = seeds & room;
+    for (let reach = 1, up = room, down = room; reach < 32; reach <<= 1) {
+        bits |= ((bits << reach) & up) | ((bits >>> reach) & down);
+        up &= up << reach;
+        down &= down >>> reach;
+    }
+    return bits;
+}
+
 export function unpackRuns(runs, tableLength) {
     const rows = new Int32Array(CHUNK_ROWS);
     const slots = tableLength > 256 ? new Uint16Array(CHUNK_CELLS) : new Uint8Array(CHUNK_CELLS);

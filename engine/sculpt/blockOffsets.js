@@ -1,5 +1,10 @@
 import { cellIndex, chunkKeyAt } from '../project/lattice.js';
 
+/** From a chunk's key to its own and those of the seven chunks that meet its high corner. */
+export const KEYS_ONWARD = [0, 1, 2, 3, 4, 5, 6, 7].map((at) =>
+    chunkKeyAt((at & 1) << 5, (at & 2) << 4, (at & 4) << 3),
+);
+
 const offsetAt = (chunks, x, y, z) =>
     chunks.get(chunkKeyAt(x, y, z))?.offsets.get(cellIndex(x, y, z)) ?? 0;
 

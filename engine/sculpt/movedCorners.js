@@ -3,8 +3,9 @@ import { storedShape } from '../project/shape.js';
 import { Refusal } from '../Refusal.js';
 import { alongAxis } from '../vector.js';
 import { someCellAround } from './blockOffsets.js';
-import { KEY_STEPS, latticePlane } from './plane.js';
+import { SIDE_STEPS } from './plane.js';
 import { cellsInReach, cornersOfPart, REACH_LIMIT } from './reach.js';
+import { addPlace, bitsBeside, forEachPlace, hasPlace, stepped } from './sheet.js';
 
 /** The offset that puts the corner one step along `axis` at the same point as this one. */
 function meetingOffset(offset, axis, step) {
@@ -16,38 +17,46 @@ function meetingOffset(offset, axis, step) {
     );
 }
 
+/** A flat a, b list of the places that have a neighbour outside the sheet. */
+function rimOf(sheet) {
+    const rim = [];
+    sheet.forEach((bits, key) => {
+        let inner = bits;
+        for (let side = 0; side < 4; side++) inner &= bitsBeside(sheet, key, SIDE_STEPS[side]);
+        forEachPlace(key, bits & ~inner, (a, b) => rim.push(a, b));
+    });
+    return rim;
+}
+
 /**
- * The corners that a push moves: the `level` of their plane, and their `offsets` by key in it.
+ * The corners that a push moves: the `level` of their plane, and their `sheet` in it.
  * Neighbours at the same point come too. Those joined along the axis are in another plane, so
  * they stay, which is what lets a collapsed face be opened again.
  */
-export function movedCorners(project, part, reach, axis) {
-    const cells = cellsInReach(project, part, reach, axis);
-    if (cells.size > REACH_LIMIT) throw new Refusal('sculpt.pushTooLarge', { limit: REACH_LIMIT });
+export function movedCorners(project, part, reach, plane) {
+    const cells = cellsInReach(project, part, reach, plane);
+    if (cells === null) throw new Refusal('sculpt.pushTooLarge', { limit: REACH_LIMIT });
     const shape = storedShape(project, part.objectId);
-    const { first, second, locate } = latticePlane(part.cell, axis);
-    const { level, steps } = cornersOfPart(part, axis);
-    const offsets = new Map();
-    cells.forEach((cell) => {
-        for (let corner = 0; corner < steps.length; corner++) {
-            const key = cell + steps[corner];
-            if (offsets.has(key)) continue;
-            const at = locate(key, level);
-            offsets.set(key, shape.offset(at[0], at[1], at[2]));
-        }
-    });
-    // A Map's forEach also visits the entries added on the way.
-    offsets.forEach((offset, from) => {
-        for (let step = 0; step < 4; step++) {
-            const key = from + KEY_STEPS[step];
-            if (offsets.has(key)) continue;
-            const at = locate(key, level);
+    const { first, second, locate } = plane;
+    const { level, steps } = cornersOfPart(part, plane);
+    const sheet = stepped(cells, steps);
+    const rim = rimOf(sheet);
+    for (let next = 0; next < rim.length; next += 2) {
+        const from = locate(rim[next], rim[next + 1], level);
+        const offset = shape.offset(from[0], from[1], from[2]);
+        for (let side = 0; side < 4; side++) {
+            const a = rim[next] + SIDE_STEPS[side][0];
+            const b = rim[next + 1] + SIDE_STEPS[side][1];
+            if (hasPlace(sheet, a, b)) continue;
+            const at = locate(a, b, level);
             const found = shape.offset(at[0], at[1], at[2]);
             if ((found | offset) === 0) continue;
             const meets =
-                found === meetingOffset(offset, step < 2 ? first : second, step & 1 ? -1 : 1);
-            if (meets && someCellAround(at[0], at[1], at[2], shape.has)) offsets.set(key, found);
+                found === meetingOffset(offset, side < 2 ? first : second, side & 1 ? 1 : -1);
+            if (!meets || !someCellAround(at[0], at[1], at[2], shape.has)) continue;
+            addPlace(sheet, a, b);
+            rim.push(a, b);
         }
-    });
-    return { level, offsets };
+    }
+    return { level, sheet };
 }

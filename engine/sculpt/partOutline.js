@@ -1,44 +1,46 @@
 import { offsetAlong, STEPS } from '../project/lattice.js';
 import { storedShape } from '../project/shape.js';
-import { latticePlane, ROW } from './plane.js';
-import { cellsInReach, cornersOfPart, REACH_LIMIT } from './reach.js';
+import { latticePlane, SIDE_STEPS, SQUARE } from './plane.js';
+import { cellsInReach, cornersOfPart } from './reach.js';
+import { bitsBeside, forEachPlace, hasPlace } from './sheet.js';
 
-// For each side of a square: the step to the cell beyond it, then its two corners.
-const BORDERS = [
-    [-1, 0, ROW],
-    [1, 1, ROW + 1],
-    [-ROW, 0, 1],
-    [ROW, ROW, ROW + 1],
-];
+// The two corners of a square's side, in the order of SIDE_STEPS.
+const SIDE_ENDS = [
+    [0, 2],
+    [1, 3],
+    [0, 1],
+    [2, 3],
+].map((ends) => ends.map((corner) => SQUARE[corner]));
 
 // A hovering pointer asks about the same plane again and again, so the last answer is kept.
 const lastByProject = new WeakMap();
 
-function traceOutline(project, part, axis, cells) {
+function traceOutline(project, part, plane, cells) {
     const shape = storedShape(project, part.objectId);
-    const { locate } = latticePlane(part.cell, axis);
-    const { level, steps } = cornersOfPart(part, axis);
+    const { level, steps } = cornersOfPart(part, plane);
     const outline = { lines: [], points: [] };
+    const list = part.kind === 'corner' ? outline.points : outline.lines;
 
-    function addCorner(list, key) {
-        const at = locate(key, level);
-        const offset = shape.offset(at[0], at[1], at[2]);
-        at.forEach((value, along) => list.push(value + offsetAlong(offset, along) / STEPS));
+    const tracing = (corners) => (a, b) => {
+        for (let corner = 0; corner < corners.length; corner++) {
+            const at = plane.locate(a + corners[corner][0], b + corners[corner][1], level);
+            const offset = shape.offset(at[0], at[1], at[2]);
+            for (let axis = 0; axis < 3; axis++) {
+                list.push(at[axis] + offsetAlong(offset, axis) / STEPS);
+            }
+        }
+    };
+
+    if (part.kind === 'face') {
+        SIDE_STEPS.forEach((step, side) => {
+            const trace = tracing(SIDE_ENDS[side]);
+            cells.forEach((bits, key) =>
+                forEachPlace(key, bits & ~bitsBeside(cells, key, step), trace),
+            );
+        });
+    } else {
+        cells.forEach((bits, key) => forEachPlace(key, bits, tracing(steps)));
     }
-
-    if (cells.size > REACH_LIMIT) return outline;
-    cells.forEach((key) => {
-        if (part.kind !== 'face') {
-            const list = part.kind === 'edge' ? outline.lines : outline.points;
-            steps.forEach((step) => addCorner(list, key + step));
-            return;
-        }
-        for (let side = 0; side < 4; side++) {
-            if (cells.has(key + BORDERS[side][0])) continue;
-            addCorner(outline.lines, key + BORDERS[side][1]);
-            addCorner(outline.lines, key + BORDERS[side][2]);
-        }
-    });
     return outline;
 }
 
@@ -51,10 +53,16 @@ export function partOutline(project, part, reach) {
     const { objectId, cell, sides } = part;
     const axis = part.face >> 1;
     const question = `${project.revision} ${objectId} ${reach} ${sides} ${axis} ${cell[axis]}`;
+    const plane = latticePlane(axis);
     const last = lastByProject.get(project);
-    if (last?.question === question && last.cells.has(last.keyOf(cell))) return last.outline;
-    const cells = cellsInReach(project, part, reach, axis);
-    const outline = traceOutline(project, part, axis, cells);
-    lastByProject.set(project, { question, cells, outline, keyOf: latticePlane(cell, axis).keyOf });
+    if (
+        last?.question === question &&
+        hasPlace(last.cells, cell[plane.first], cell[plane.second])
+    ) {
+        return last.outline;
+    }
+    const cells = cellsInReach(project, part, reach, plane) ?? new Map();
+    const outline = traceOutline(project, part, plane, cells);
+    lastByProject.set(project, { question, cells, outline });
     return outline;
 }

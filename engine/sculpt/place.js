@@ -1,14 +1,40 @@
+import { chunkOrigin } from '../project/lattice.js';
 import { volumeOf } from '../project/project.js';
 import { storedShape } from '../project/shape.js';
 import { Refusal } from '../Refusal.js';
 import { blockForm, SOUND } from './blockForm.js';
-import { readOffsets, someCellAround } from './blockOffsets.js';
+import { KEYS_ONWARD, readOffsets, someCellAround } from './blockOffsets.js';
 import { boxCells } from './boxCells.js';
+import { countListed } from './chunkLists.js';
 
 const offsets = new Int32Array(8);
 
-const isSound = (chunks, x, y, z) =>
-    !readOffsets(chunks, x, y, z, offsets) || blockForm(offsets) === SOUND;
+// Blocks along a slope are mostly alike, so the last verdict is kept.
+const judged = { offsets: new Int32Array(8), isSound: true };
+
+function isSound(chunks, x, y, z) {
+    if (!readOffsets(chunks, x, y, z, offsets)) return true;
+    for (let at = 0; at < 8; at++) {
+        if (offsets[at] === judged.offsets[at]) continue;
+        judged.offsets.set(offsets);
+        judged.isSound = blockForm(offsets) === SOUND;
+    }
+    return judged.isSound;
+}
+
+/** A flat x, y, z list of the listed cells, less those in chunks that touch no pushed corner. */
+function cellsNearPushes(chunks, lists) {
+    const cells = [];
+    lists.forEach((indexes, key) => {
+        if (!KEYS_ONWARD.some((step) => chunks.get(key + step)?.offsets.size)) return;
+        const [x, y, z] = chunkOrigin(key);
+        for (let at = 0; at < indexes.length; at++) {
+            const index = indexes[at];
+            cells.push(x + (index & 31), y + ((index >> 5) & 31), z + (index >> 10));
+        }
+    });
+    return cells;
+}
 
 /**
  * Resets the corners of each empty cell of the box whose block would not be sound. A reset can
@@ -51,13 +77,10 @@ function resetCorners(edit, objectId, { min, max }, cells) {
  */
 export function placeBlocks(edit, objectId, box, colour) {
     edit.claim(objectId);
-    const { has } = storedShape(edit.project, objectId);
     const { chunks } = volumeOf(edit.project, objectId);
-    const cells = boxCells(box, (x, y, z) => !has(x, y, z));
-    const reshaped = resetCorners(edit, objectId, box, cells);
+    const lists = boxCells(chunks, box, false);
+    const reshaped = resetCorners(edit, objectId, box, cellsNearPushes(chunks, lists));
     if (!reshaped.every((cell) => isSound(chunks, ...cell))) throw new Refusal('sculpt.noRoom');
-    for (let at = 0; at < cells.length; at += 3) {
-        edit.setBlock(objectId, cells[at], cells[at + 1], cells[at + 2], colour);
-    }
-    return cells.length / 3;
+    lists.forEach((indexes, key) => edit.setBlocks(objectId, key, indexes, colour));
+    return countListed(lists);
 }

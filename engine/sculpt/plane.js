@@ -1,31 +1,60 @@
-// Every corner that one push moves lies in a single lattice plane, square to its axis. So cells
-// and corners are known by one number: their two steps across that plane from the touched cell.
+import { cellIndex, chunkKeyAt } from '../project/lattice.js';
+import { wordRow, wordStart } from './sheet.js';
 
-/** What a step along the plane's second axis adds to a key. A step along its first adds 1. */
-export const ROW = 2 ** 20;
+// Every corner that one push moves lies in a single lattice plane, square to its axis. A place in
+// it is `a` along its first axis, `b` along its second, and a `level` along the axis itself.
 
-export const KEY_STEPS = [1, -1, ROW, -ROW];
+export const SIDE_STEPS = [
+    [-1, 0],
+    [1, 0],
+    [0, -1],
+    [0, 1],
+];
 
-/** The keys of a cell's four corners in the plane, less its own. */
-export const SQUARE = [0, 1, ROW, ROW + 1];
+/** From a cell to its four corners in the plane. */
+export const SQUARE = [
+    [0, 0],
+    [1, 0],
+    [0, 1],
+    [1, 1],
+];
 
-export function latticePlane(cell, axis) {
-    const first = (axis + 1) % 3;
-    const second = (axis + 2) % 3;
-    const firstStart = cell[first];
-    const secondStart = cell[second];
+export function latticePlane(axis) {
+    // Where it can, a word runs along x as a chunk's rows do.
+    const first = axis === 0 ? 1 : 0;
+    const second = axis === 2 ? 1 : 2;
     const point = [0, 0, 0];
-    return {
-        first,
-        second,
-        keyOf: (other) => other[first] - firstStart + (other[second] - secondStart) * ROW,
-        /** The x, y, z of a key at a `level` along the axis, in an array that each call reuses. */
-        locate(key, level) {
-            const rows = Math.round(key / ROW) | 0;
-            point[axis] = level;
-            point[first] = firstStart + key - rows * ROW;
-            point[second] = secondStart + rows;
-            return point;
-        },
-    };
+
+    /** The x, y, z of a place, in an array that each call reuses. */
+    function locate(a, b, level) {
+        point[axis] = level;
+        point[first] = a;
+        point[second] = b;
+        return point;
+    }
+
+    /** A word's `chunkKey`, and the `index` in that chunk of its first place. */
+    function wordAt(key, level) {
+        locate(wordStart(key), wordRow(key), level);
+        return {
+            chunkKey: chunkKeyAt(point[0], point[1], point[2]),
+            index: cellIndex(point[0], point[1], point[2]),
+        };
+    }
+
+    /** Which of a word's cells are filled, where `rowsOf(chunk)` gives a chunk's rows. */
+    function filledBits(chunks, rowsOf, key, level) {
+        const { chunkKey, index } = wordAt(key, level);
+        const chunk = chunks.get(chunkKey);
+        if (chunk === undefined || chunk.count === 0) return 0;
+        const rows = rowsOf(chunk);
+        const row = index >> 5;
+        if (first === 0) return rows[row];
+        let bits = 0;
+        for (let y = 0, x = index & 31; y < 32; y++) bits |= ((rows[row + y] >>> x) & 1) << y;
+        return bits;
+    }
+
+    // `indexShift` turns a bit's number into a step in a chunk's indexes.
+    return { axis, first, second, indexShift: 5 * first, locate, wordAt, filledBits };
 }

@@ -1,9 +1,11 @@
 import { offsetAlong, STEPS } from '../project/lattice.js';
+import { volumeOf } from '../project/project.js';
 import { clamp } from '../vector.js';
 import { blockForm, BROKEN, FLAT } from './blockForm.js';
+import { listBits } from './chunkLists.js';
 import { movedCorners } from './movedCorners.js';
 import { latticePlane } from './plane.js';
-import { removeBlocks } from './removeBlocks.js';
+import { cornerUse, removeBlocks } from './removeBlocks.js';
 import { reshapedBlocks } from './reshapedBlocks.js';
 
 // A drag's `depth` starts at the plan's `start`, the depth of the least-pushed corner. Each step
@@ -52,15 +54,19 @@ function lastGoodDepth(plan, end) {
  */
 export function planPush(project, part, reach, axis) {
     const sign = -part.sides[axis];
-    const corners = movedCorners(project, part, reach, axis);
+    const plane = latticePlane(axis);
+    const corners = movedCorners(project, part, reach, plane);
+    const groups = reshapedBlocks(project, part.objectId, plane, corners);
     let start = STEPS;
     let deepest = 0;
-    corners.offsets.forEach((offset) => {
-        const depth = (offsetAlong(offset, axis) * sign) | 0;
-        if (depth < start) start = depth;
-        if (depth > deepest) deepest = depth;
-    });
-    const groups = reshapedBlocks(project, part, axis, corners);
+    for (const { offsets, moved } of groups) {
+        for (let at = 0; at < 8; at++) {
+            if ((moved & (1 << at)) === 0) continue;
+            const depth = (offsetAlong(offsets[at], axis) * sign) | 0;
+            if (depth < start) start = depth;
+            if (depth > deepest) deepest = depth;
+        }
+    }
     const plan = { part, axis, sign, corners, groups, start, deepest };
     return {
         ...plan,
@@ -69,23 +75,45 @@ export function planPush(project, part, reach, axis) {
     };
 }
 
+/** Lists by chunk the places of each `{ level, sheet }`. */
+function listSheets(axis, sheets) {
+    const { wordAt, indexShift } = latticePlane(axis);
+    const lists = new Map();
+    for (const { level, sheet } of sheets) {
+        sheet.forEach((bits, key) => {
+            const { chunkKey, index } = wordAt(key, level);
+            listBits(lists, chunkKey, index, bits, indexShift);
+        });
+    }
+    return lists;
+}
+
+function moveCorners(edit, plan, depth, chunkKey, indexes) {
+    const { objectId } = plan.part;
+    const known = volumeOf(edit.project, objectId).chunks.get(chunkKey)?.offsets;
+    const moving = [];
+    const offsets = [];
+    const isPlain = !known?.size;
+    for (let at = 0, last = -1, after = 0; at < indexes.length; at++) {
+        const before = isPlain ? 0 : (known.get(indexes[at]) ?? 0);
+        if (before !== last) after = offsetAtDepth(plan, (last = before), depth);
+        if (after === before) continue;
+        moving.push(indexes[at]);
+        offsets.push(after);
+    }
+    if (moving.length > 0) edit.setOffsets(objectId, chunkKey, moving, offsets);
+}
+
 /** Moves the plan's corners to a depth, kept within its range, and removes the blocks left flat. */
 export function applyPush(edit, plan, wantedDepth) {
-    const { objectId, cell } = plan.part;
+    const { objectId } = plan.part;
     edit.claim(objectId);
     const depth = clamp(Math.round(wantedDepth), plan.least, plan.most);
-    const { locate } = latticePlane(cell, plan.axis);
-    const { level, offsets } = plan.corners;
-    offsets.forEach((before, key) => {
-        const after = offsetAtDepth(plan, before, depth);
-        if (after === before) return;
-        const at = locate(key, level);
-        edit.setOffset(objectId, at[0], at[1], at[2], after);
-    });
     const flat = plan.groups.filter((group) => formAtDepth(plan, group, depth) === FLAT);
-    removeBlocks(
-        edit,
-        objectId,
-        flat.flatMap((group) => group.cells),
-    );
+    removeBlocks(edit, objectId, listSheets(plan.axis, flat));
+    const { chunks } = volumeOf(edit.project, objectId);
+    listSheets(plan.axis, [plan.corners]).forEach((indexes, key) => {
+        const used = flat.length > 0 ? indexes.filter(cornerUse(chunks, key)) : indexes;
+        moveCorners(edit, plan, depth, key, used);
+    });
 }

@@ -1,39 +1,52 @@
+import { rowsAfterCuts } from '../mesh/cuts.js';
+import { countBits } from '../project/chunk.js';
+import { volumeOf } from '../project/project.js';
+import { runsTouching } from '../project/runs.js';
 import { cutShape } from '../project/shape.js';
 import { add, alongAxis } from '../vector.js';
-import { KEY_STEPS, latticePlane, ROW, SQUARE } from './plane.js';
+import { SQUARE } from './plane.js';
+import { addBits, addPlace, ROW, sheetOf, wordKey } from './sheet.js';
 
 /** The most faces or edges that one push moves. */
 export const REACH_LIMIT = 2 ** 17;
 
-function exposedFaces({ has }, { cell, sides }, axis) {
-    const { locate } = latticePlane(cell, axis);
-    const level = cell[axis];
-    const [outX, outY, outZ] = sides;
-    const found = new Set([0]);
-    const waiting = [0];
-    while (waiting.length > 0 && found.size <= REACH_LIMIT) {
-        const from = waiting.pop();
-        for (let step = 0; step < 4; step++) {
-            const key = from + KEY_STEPS[step];
-            if (found.has(key)) continue;
-            const at = locate(key, level);
-            if (!has(at[0], at[1], at[2]) || has(at[0] + outX, at[1] + outY, at[2] + outZ))
-                continue;
-            found.add(key);
-            waiting.push(key);
-        }
+function exposedFaces(project, { objectId, cell, sides }, { axis, first, second, filledBits }) {
+    const { chunks } = volumeOf(project, objectId);
+    const rowsOf = (chunk) => rowsAfterCuts(project, objectId, chunk);
+    const found = new Map();
+    const unfound = new Map();
+    const start = wordKey(cell[first], cell[second]);
+    const touched = 1 << (cell[first] & 31);
+    const exposed = (key) =>
+        (filledBits(chunks, rowsOf, key, cell[axis]) &
+            ~filledBits(chunks, rowsOf, key, cell[axis] + sides[axis])) |
+        (key === start ? touched : 0);
+    const waiting = [start, touched];
+    for (let count = 0; waiting.length > 0;) {
+        const seeds = waiting.pop();
+        const key = waiting.pop();
+        if (!unfound.has(key)) unfound.set(key, exposed(key));
+        const room = unfound.get(key);
+        if ((seeds & room) === 0) continue;
+        const bits = runsTouching(seeds, room);
+        count += countBits(bits);
+        if (count > REACH_LIMIT) return null;
+        unfound.set(key, room & ~bits);
+        addBits(found, key, bits);
+        waiting.push(key - ROW, bits, key + ROW, bits);
+        if (bits & 1) waiting.push(key - 1, 1 << 31);
+        if (bits < 0) waiting.push(key + 1, 1);
     }
     return found;
 }
 
-function unbrokenCrease({ has }, { cell, sides }, axis) {
-    const { first, locate } = latticePlane(cell, axis);
+function unbrokenCrease(project, { objectId, cell, sides }, { first, second }) {
+    const { has } = cutShape(project, objectId);
     const [one, other] = sides.flatMap((side, across) => (side ? [alongAxis(across, side)] : []));
     const diagonal = add(one, other);
 
     // Which of the four cells round the edge are filled.
-    function pattern(key) {
-        const at = locate(key, cell[axis]);
+    function pattern(at) {
         const filled = (step) => (has(at[0] + step[0], at[1] + step[1], at[2] + step[2]) ? 1 : 0);
         if (!has(at[0], at[1], at[2])) return -1;
         const beside = filled(one) + 2 * filled(other);
@@ -41,34 +54,36 @@ function unbrokenCrease({ has }, { cell, sides }, axis) {
         return beside === 0 ? 0 : beside + 4 * filled(diagonal);
     }
 
-    const touched = pattern(0);
-    const found = new Set([0]);
-    for (const step of sides[first] === 0 ? [1, -1] : [ROW, -ROW]) {
-        for (let key = step; found.size <= REACH_LIMIT && pattern(key) === touched; key += step) {
-            found.add(key);
+    const touched = pattern(cell);
+    const along = sides.indexOf(0);
+    const found = sheetOf(cell[first], cell[second]);
+    let count = 1;
+    for (const step of [1, -1]) {
+        const at = [...cell];
+        for (at[along] += step; pattern(at) === touched; at[along] += step) {
+            if (++count > REACH_LIMIT) return null;
+            addPlace(found, at[first], at[second]);
         }
     }
     return found;
 }
 
 /**
- * The cells whose `part` a push moves, as keys in the plane square to `axis`. They are read from
- * the blocks that show, whatever their offsets. The search ends just past the limit.
+ * The sheet of cells whose `part` a push moves, or null past the limit. They are read from the
+ * blocks that show, whatever their offsets.
  */
-export function cellsInReach(project, part, reach, axis) {
-    if (reach === 'one' || part.kind === 'corner') return new Set([0]);
-    const find = part.kind === 'face' ? exposedFaces : unbrokenCrease;
-    return find(cutShape(project, part.objectId), part, axis);
+export function cellsInReach(project, part, reach, plane) {
+    if (reach === 'one' || part.kind === 'corner') {
+        return sheetOf(part.cell[plane.first], part.cell[plane.second]);
+    }
+    return (part.kind === 'face' ? exposedFaces : unbrokenCrease)(project, part, plane);
 }
 
-/** The part's 4, 2 or 1 corners: their `level` along the axis, and `steps` from a cell's key. */
-export function cornersOfPart({ cell, sides }, axis) {
-    const { first, second } = latticePlane(cell, axis);
-    const isOn = (side, high) => side === 0 || side > 0 === high;
+/** The part's 4, 2 or 1 corners: their `level` along the axis, and `steps` from its cell. */
+export function cornersOfPart({ cell, sides }, { axis, first, second }) {
+    const isOn = (side, step) => side === 0 || side > 0 === step > 0;
     return {
         level: cell[axis] + (sides[axis] > 0 ? 1 : 0),
-        steps: SQUARE.filter(
-            (_, at) => isOn(sides[first], at % 2 === 1) && isOn(sides[second], at > 1),
-        ),
+        steps: SQUARE.filter(([da, db]) => isOn(sides[first], da) && isOn(sides[second], db)),
     };
 }

@@ -1,23 +1,54 @@
+import { openChunk } from '../project/chunk.js';
+import { CHUNK_ROWS } from '../project/lattice.js';
 import { volumeOf } from '../project/project.js';
-import { storedShape } from '../project/shape.js';
-import { readOffsets, someCellAround } from './blockOffsets.js';
+import { KEYS_ONWARD } from './blockOffsets.js';
 
-/** Removes the blocks of a flat x, y, z list, and drops the offsets that no block uses now. */
-export function removeBlocks(edit, objectId, cells) {
-    for (let at = 0; at < cells.length; at += 3) {
-        edit.setBlock(objectId, cells[at], cells[at + 1], cells[at + 2], 0);
-    }
-    const { has } = storedShape(edit.project, objectId);
-    const { chunks } = volumeOf(edit.project, objectId);
-    const offsets = new Int32Array(8);
-    for (let at = 0; at < cells.length; at += 3) {
-        if (!readOffsets(chunks, cells[at], cells[at + 1], cells[at + 2], offsets)) continue;
-        for (let corner = 0; corner < 8; corner++) {
-            if (offsets[corner] === 0) continue;
-            const x = cells[at] + (corner & 1);
-            const y = cells[at + 1] + ((corner >> 1) & 1);
-            const z = cells[at + 2] + (corner >> 2);
-            if (!someCellAround(x, y, z, has)) edit.setOffset(objectId, x, y, z, 0);
+const NO_ROWS = new Int32Array(CHUNK_ROWS);
+
+/** Gives the function that tells whether any block uses a corner of a chunk, by its index. */
+export function cornerUse(chunks, chunkKey) {
+    const around = KEYS_ONWARD.map((step) => {
+        const chunk = chunks.get(chunkKey - step);
+        return chunk?.count ? openChunk(chunk).rows : NO_ROWS;
+    });
+    let knownRow = -1;
+    let used = 0;
+    return (index) => {
+        if (index >> 5 !== knownRow) {
+            knownRow = index >> 5;
+            used = 0;
+            for (let side = 0; side < 4; side++) {
+                const y = (knownRow & 31) - (side & 1);
+                const z = (knownRow >> 5) - (side >> 1);
+                const place = (y < 0 ? 2 : 0) | (z < 0 ? 4 : 0);
+                const row = (y & 31) | ((z & 31) << 5);
+                const cells = around[place][row];
+                used |= cells | (cells << 1) | (around[place | 1][row] >>> 31);
+            }
         }
+        return (used & (1 << (index & 31))) !== 0;
+    };
+}
+
+/** Removes blocks listed by chunk, and drops the offsets that no block uses now. */
+export function removeBlocks(edit, objectId, lists) {
+    const { chunks } = volumeOf(edit.project, objectId);
+    const reached = new Set();
+    lists.forEach((indexes, key) => {
+        edit.setBlocks(objectId, key, indexes, 0);
+        for (const step of KEYS_ONWARD) reached.add(key + step);
+    });
+    for (const key of reached) {
+        const offsets = chunks.get(key)?.offsets;
+        if (!offsets?.size) continue;
+        const isUsed = cornerUse(chunks, key);
+        const unused = [...offsets.keys()].filter((index) => !isUsed(index));
+        if (unused.length > 0)
+            edit.setOffsets(
+                objectId,
+                key,
+                unused,
+                unused.map(() => 0),
+            );
     }
 }

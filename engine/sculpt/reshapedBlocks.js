@@ -1,58 +1,96 @@
+import { openChunk } from '../project/chunk.js';
 import { volumeOf } from '../project/project.js';
-import { storedShape } from '../project/shape.js';
-import { readOffsets } from './blockOffsets.js';
-import { latticePlane, SQUARE } from './plane.js';
+import { SQUARE } from './plane.js';
+import { addBits, bitsBeside, lowestBit, ROW, stepped } from './sheet.js';
+
+const UNPUSHED = new Int32Array(33);
+const CORNER_TO_CELLS = SQUARE.map(([da, db]) => [-da, -db]);
+
+const storedRows = (chunk) => openChunk(chunk).rows;
+
+/** Gives the function from a word's key to its 32 corners' offsets at a level, and the next one's. */
+function offsetReader(chunks, { wordAt, indexShift }, level) {
+    const known = new Map();
+
+    function read(key) {
+        const own = wordAt(key, level);
+        const next = wordAt(key + 1, level);
+        const offsets = chunks.get(own.chunkKey)?.offsets;
+        const last = chunks.get(next.chunkKey)?.offsets.get(next.index) ?? 0;
+        if (!offsets?.size && last === 0) return UNPUSHED;
+        const row = new Int32Array(33);
+        let pushed = (row[32] = last);
+        for (let bit = offsets?.size ? 0 : 32, { index } = own; bit < 32; bit++) {
+            pushed |= row[bit] = offsets.get(index + (bit << indexShift)) ?? 0;
+        }
+        return pushed === 0 ? UNPUSHED : row;
+    }
+
+    /** `changes` has a bit for each cell whose two corners differ from those of the cell before. */
+    function describe(row) {
+        let steps = 0;
+        for (let bit = row === UNPUSHED ? 32 : 0; bit < 32; bit++) {
+            if (row[bit + 1] !== row[bit]) steps |= 1 << bit;
+        }
+        return { row, changes: steps | (steps << 1) };
+    }
+
+    return (key) => {
+        if (!known.has(key)) known.set(key, describe(read(key)));
+        return known.get(key);
+    };
+}
 
 /**
  * The blocks that share a moved corner, grouped by shape so that a wide push has few to judge.
- * A group is `{ offsets, moved, cells }`: eight offsets, a bit for each corner that moves, and a
- * flat x, y, z list.
+ * A group is `{ offsets, moved, level, sheet }`: eight offsets, a bit for each corner that moves,
+ * and its cells at that level.
  */
-export function reshapedBlocks(project, { objectId, cell }, axis, corners) {
-    const { first, second, locate } = latticePlane(cell, axis);
+export function reshapedBlocks(project, objectId, plane, corners) {
+    const { axis, first, second, filledBits } = plane;
     const { chunks } = volumeOf(project, objectId);
-    const { has } = storedShape(project, objectId);
-    const cornerBits = [0, 1 << first, 1 << second, (1 << first) | (1 << second)].map(
-        (at) => 1 << at,
-    );
-
-    // For each cell on the plane's high side, which of its corners move.
-    const columns = new Map();
-    corners.offsets.forEach((_, key) => {
-        for (let at = 0; at < 4; at++) {
-            const column = key - SQUARE[at];
-            columns.set(column, (columns.get(column) ?? 0) | cornerBits[at]);
-        }
-    });
-
+    const readers = [-1, 0, 1].map((step) => offsetReader(chunks, plane, corners.level + step));
     const groups = new Map();
     const offsets = [0, 0, 0, 0, 0, 0, 0, 0];
-    let group = null;
 
-    function groupOf(isPushed, moved) {
-        let isSame = group !== null && group.moved === moved && group.isPushed === isPushed;
-        for (let at = 0; at < 8 && isSame && isPushed; at++)
-            isSame = group.offsets[at] === offsets[at];
-        if (isSame) return group;
-        const name = isPushed ? `${moved} ${offsets.join()}` : moved;
+    /** `edges` are the offsets along a word's four long edges, and `moves` its moving corners. */
+    function groupAt(bit, below, edges, moves) {
+        let moved = 0;
+        for (let at = 0; at < 4; at++) {
+            const corner = ((at >> 1) << axis) | ((at & 1) << second);
+            offsets[corner] = edges[at].row[bit];
+            offsets[corner | (1 << first)] = edges[at].row[bit + 1];
+            if (((moves[at] >>> bit) & 1) === 0) continue;
+            moved |= 1 << (((at & 1) << first) | ((at >> 1) << second) | (below << axis));
+        }
+        const name = `${moved} ${offsets.join()}`;
         if (!groups.has(name)) {
-            const own = offsets.map((offset) => (isPushed ? offset : 0));
-            groups.set(name, { offsets: own, isPushed, moved, cells: [] });
+            const level = corners.level - below;
+            groups.set(name, { offsets: offsets.slice(), moved, level, sheet: new Map() });
         }
         return groups.get(name);
     }
 
-    for (const below of [0, 1]) {
-        const level = corners.level - below;
-        columns.forEach((bits, key) => {
-            const at = locate(key, level);
-            if (!has(at[0], at[1], at[2])) return;
-            group = groupOf(
-                readOffsets(chunks, at[0], at[1], at[2], offsets),
-                bits << (below << axis),
-            );
-            group.cells.push(at[0], at[1], at[2]);
-        });
-    }
+    stepped(corners.sheet, CORNER_TO_CELLS).forEach((columns, key) => {
+        const moves = SQUARE.map((step) => bitsBeside(corners.sheet, key, step));
+        for (let below = 0; below < 2; below++) {
+            let left = columns & filledBits(chunks, storedRows, key, corners.level - below);
+            if (left === 0) continue;
+            const low = readers[1 - below];
+            const high = readers[2 - below];
+            const edges = [low(key), low(key + ROW), high(key), high(key + ROW)];
+            // Blocks in a row are alike until an offset, or which corners move, changes.
+            let changes = 0;
+            for (let at = 0; at < 4; at++) {
+                changes |= edges[at].changes | (moves[at] ^ (moves[at] << 1));
+            }
+            while (left !== 0) {
+                const later = changes & -((left & -left) << 1);
+                const alike = left & ((later & -later) - 1);
+                addBits(groupAt(lowestBit(left), below, edges, moves).sheet, key, alike);
+                left ^= alike;
+            }
+        }
+    });
     return [...groups.values()];
 }

@@ -1,5 +1,6 @@
 import { partAt } from '../../picking/pickPart.js';
-import { FACE_NORMALS, FACE_U, FACE_V, STEPS } from '../../project/lattice.js';
+import { cellAt, chunkOrigin, FACE_NORMALS, FACE_U, FACE_V, STEPS } from '../../project/lattice.js';
+import { volumeOf } from '../../project/project.js';
 import { storedShape } from '../../project/shape.js';
 import { boxCells } from '../../sculpt/boxCells.js';
 import { eraseBlocks } from '../../sculpt/erase.js';
@@ -46,9 +47,11 @@ export function createWorkbench(edit, objectId, dice) {
 
         /** Tiles the showing `faces` of a box with a few variants of `pattern(u, v, variant)`. */
         cover(min, max, faces, pattern) {
-            const cells = boxCells({ min, max }, shape.has);
-            for (let at = 0; at < cells.length; at += 3) {
-                const cell = cells.slice(at, at + 3);
+            const lists = boxCells(volumeOf(project, objectId).chunks, { min, max }, true);
+            const cells = [...lists].flatMap(([key, indexes]) =>
+                indexes.map((index) => cellAt(chunkOrigin(key), index)),
+            );
+            for (const cell of cells) {
                 for (const face of faces) {
                     if (shape.kind(...add(cell, FACE_NORMALS[face])) === shape.kind(...cell))
                         continue;

@@ -1,0 +1,59 @@
+import { countBits } from '../project/chunk.js';
+
+// A sheet is a set of cells or corners in one lattice plane: a Map from a word's key to 32 places
+// along the plane's first axis, a bit each. Every word lies within one chunk.
+
+/** What a step along the plane's second axis adds to a word's key. The next word along adds 1. */
+export const ROW = 2 ** 17;
+
+export const wordKey = (a, b) => (a >> 5) + b * ROW;
+export const wordRow = (key) => Math.round(key / ROW) | 0;
+export const wordStart = (key) => (key - wordRow(key) * ROW) << 5;
+
+export const lowestBit = (bits) => 31 - Math.clz32(bits & -bits);
+
+export function addBits(sheet, key, bits) {
+    if (bits !== 0) sheet.set(key, (sheet.get(key) ?? 0) | bits);
+}
+
+export const addPlace = (sheet, a, b) => addBits(sheet, wordKey(a, b), 1 << (a & 31));
+
+export const hasPlace = (sheet, a, b) => ((sheet.get(wordKey(a, b)) ?? 0) & (1 << (a & 31))) !== 0;
+
+export const sheetOf = (a, b) => new Map([[wordKey(a, b), 1 << (a & 31)]]);
+
+export function countPlaces(sheet) {
+    let count = 0;
+    sheet.forEach((bits) => (count += countBits(bits)));
+    return count;
+}
+
+/** Of a word's places, those from which a step `[da, db]`, each -1 to 1, lands in the sheet. */
+export function bitsBeside(sheet, key, step) {
+    const row = key + step[1] * ROW;
+    const bits = sheet.get(row) ?? 0;
+    if (step[0] === 0) return bits;
+    const next = sheet.get(row + step[0]) ?? 0;
+    return step[0] > 0 ? (bits >>> 1) | (next << 31) : (bits << 1) | (next >>> 31);
+}
+
+/** All the places that any of these steps leads to from the sheet. */
+export function stepped(sheet, steps) {
+    const reached = new Map();
+    for (const [da, db] of steps) {
+        sheet.forEach((bits, key) => {
+            const row = key + db * ROW;
+            addBits(reached, row, da === 0 ? bits : da > 0 ? bits << 1 : bits >>> 1);
+            if (da !== 0) addBits(reached, row + da, da > 0 ? bits >>> 31 : bits << 31);
+        });
+    }
+    return reached;
+}
+
+/** Calls `visit(a, b)` for each of a word's places. */
+export function forEachPlace(key, bits, visit) {
+    if (bits === 0) return;
+    const start = wordStart(key);
+    const b = wordRow(key);
+    for (let left = bits; left !== 0; left &= left - 1) visit(start + lowestBit(left), b);
+}
