@@ -1,13 +1,17 @@
 // Converts a .vox file with the app's own engine and export defaults.
 //   node scripts/convert.js IN.vox OUT.glb   (or OUT.zip, OUT.vox, OUT.schem)
 import { readFileSync, renameSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import { basename, dirname, extname, join, parse } from 'node:path';
 
-import { FORMATS } from '../engine/formats/exportSettings.js';
-import { exportWith } from '../engine/formats/exportWith.js';
-import { readVox, VOX_FILE_LIMIT } from '../engine/formats/vox/readVox.js';
-import { runToEnd } from '../engine/jobs.js';
-import { Refusal } from '../engine/Refusal.js';
+// Start-up is much of a conversion's time. So only the writer and the words that it needs are
+// loaded, and by `require`, which spares each module a round of asynchronous reads.
+const require = createRequire(import.meta.url);
+const { FORMATS } = require('../engine/formats/exportSettings.js');
+const { exportWith } = require('../engine/formats/exportWith.js');
+const { readVox, VOX_FILE_LIMIT } = require('../engine/formats/vox/readVox.js');
+const { runToEnd } = require('../engine/jobs.js');
+const { Refusal } = require('../engine/Refusal.js');
 
 const USAGE = 'Usage: node scripts/convert.js IN.vox OUT.glb (or .zip, .vox, .schem)';
 
@@ -19,18 +23,14 @@ const REASONS = {
     ENOSPC: 'the disk is full',
 };
 
-// Start-up is much of a conversion's time, so only the writer and the words it needs are loaded.
 const LOAD_WRITER = {
-    glb: async () => (await import('../engine/formats/glb/writeGlb.js')).writeGlb,
-    obj: async () => (await import('../engine/formats/obj/writeObj.js')).writeObj,
-    vox: async () => (await import('../engine/formats/vox/writeVox.js')).writeVox,
-    schem: async () => (await import('../engine/formats/schem/writeSchem.js')).writeSchem,
+    glb: () => require('../engine/formats/glb/writeGlb.js').writeGlb,
+    obj: () => require('../engine/formats/obj/writeObj.js').writeObj,
+    vox: () => require('../engine/formats/vox/writeVox.js').writeVox,
+    schem: () => require('../engine/formats/schem/writeSchem.js').writeSchem,
 };
 
-async function inEnglish({ code, values }) {
-    const { i18n } = await import('../constants/i18n.js');
-    return i18n.t(code, values);
-}
+const inEnglish = ({ code, values }) => require('../constants/i18n.js').i18n.t(code, values);
 
 function onFile(verb, path, action) {
     try {
@@ -60,16 +60,16 @@ function writeWhole(path, bytes) {
 }
 
 /** Gives the warnings. */
-async function convert([input, output, ...rest]) {
+function convert([input, output, ...rest]) {
     if (output === undefined || rest.length > 0) throw new Error(USAGE);
     const extension = extname(output).slice(1).toLowerCase();
     const format = Object.keys(FORMATS).find((key) => FORMATS[key].extension === extension);
     if (format === undefined) {
         throw new Error(`Cannot write ${basename(output)}: use .glb, .zip, .vox or .schem`);
     }
-    const { version } = JSON.parse(readFileSync(new URL('../package.json', import.meta.url)));
+    const { version } = require('../package.json');
     const names = { name: parse(input).name, layerName: 'Layer', objectName: 'Object' };
-    const writers = { [format]: await LOAD_WRITER[format]() };
+    const writers = { [format]: LOAD_WRITER[format]() };
     const bytes = onFile('read', input, () => readInput(input));
     const { project, warnings } = runToEnd(readVox(bytes, names));
     const file = runToEnd(exportWith(writers, project, { format, version }));
@@ -78,10 +78,10 @@ async function convert([input, output, ...rest]) {
 }
 
 try {
-    for (const warning of await convert(process.argv.slice(2))) {
-        console.warn(`Warning: ${await inEnglish(warning)}`);
+    for (const warning of convert(process.argv.slice(2))) {
+        console.warn(`Warning: ${inEnglish(warning)}`);
     }
 } catch (error) {
-    console.error(error instanceof Refusal ? await inEnglish(error) : error.message);
+    console.error(error instanceof Refusal ? inEnglish(error) : error.message);
     process.exitCode = 1;
 }

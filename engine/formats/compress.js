@@ -1,8 +1,8 @@
 /** The bytes that a compressor takes between two yields. */
 export const PIECE_BYTES = 16384;
 
-// Past this, a quicker level saves seconds on a device and costs a few kilobytes a megabyte.
-const THOROUGH_BYTES = 2 ** 20;
+// A higher level can take five times as long over flat colour, for a few per cent of the size.
+const SETTINGS = { level: 3, mem: 4, mtime: 0 };
 
 export function joinBytes(parts) {
     const joined = new Uint8Array(parts.reduce((sum, part) => sum + part.length, 0));
@@ -20,9 +20,8 @@ export function joinBytes(parts) {
  */
 export function* compress(Stream, pieces, total) {
     const output = [];
-    const level = total > THOROUGH_BYTES ? 3 : 6;
     // fflate hands over views of much larger buffers, which a copy lets go.
-    const stream = new Stream({ level, mtime: 0 }, (part) => output.push(new Uint8Array(part)));
+    const stream = new Stream(SETTINGS, (part) => output.push(new Uint8Array(part)));
     let done = 0;
     for (const piece of pieces) {
         for (let at = 0; at < piece.length; at += PIECE_BYTES) {

@@ -35,13 +35,15 @@ export function runsTouching(seeds, room) {
     return bits;
 }
 
-export function unpackRuns(runs, tableLength) {
-    const rows = new Int32Array(CHUNK_ROWS);
-    const slots = tableLength > 256 ? new Uint16Array(CHUNK_CELLS) : new Uint8Array(CHUNK_CELLS);
+function writeRuns(runs, rows, slots) {
     for (let at = 0, start = 0; at < runs.length; at += 2) {
         const end = start + runs[at];
         const slot = runs[at + 1];
-        if (slot !== 0) {
+        if (slot !== 0 && end - start === 1) {
+            // A call to `fill` would be most of a speckled chunk's time.
+            slots[start] = slot;
+            rows[start >> 5] |= 1 << start;
+        } else if (slot !== 0) {
             slots.fill(slot, start, end);
             const first = start >> 5;
             const last = (end - 1) >> 5;
@@ -57,5 +59,11 @@ export function unpackRuns(runs, tableLength) {
         }
         start = end;
     }
+}
+
+export function unpackRuns(runs, tableLength) {
+    const rows = new Int32Array(CHUNK_ROWS);
+    const slots = tableLength > 256 ? new Uint16Array(CHUNK_CELLS) : new Uint8Array(CHUNK_CELLS);
+    writeRuns(runs, rows, slots);
     return { rows, slots };
 }

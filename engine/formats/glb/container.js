@@ -1,6 +1,6 @@
 import { strToU8 } from 'fflate';
 
-import { inTurn } from '../mesh/batches.js';
+import { inTurn } from '../batches.js';
 
 const MAGIC = 0x46546c67;
 const VERSION = 2;

@@ -1,6 +1,5 @@
-import { asPart } from '../../jobs.js';
-import { coloursOf, drawPage } from '../mesh/atlasImage.js';
-import { inTurn } from '../mesh/batches.js';
+import { drawMaps } from '../mesh/atlasImage.js';
+import { inTurn } from '../batches.js';
 import { colourPixel, emissionPixel, materialName, pbrOf, toByte } from '../mesh/pbr.js';
 
 // glTF reads transmission from red, roughness from green and metalness from blue.
@@ -14,6 +13,21 @@ const hasMixedSurfaces = (entries) =>
 
 const strongest = (entries) =>
     entries.reduce((most, entry) => Math.max(most, entry.emissiveStrength), 0);
+
+/** What the page's emission map is multiplied by. */
+const pageStrength = (entries) => Math.max(1, strongest(entries.flat()));
+
+function chooseMaps(entries) {
+    const strength = pageStrength(entries);
+    return [
+        { kind: 'colour', pixelOf: colourPixel },
+        entries.some(hasMixedSurfaces) && { kind: 'surface', pixelOf: surfacePixel },
+        strongest(entries.flat()) > 0 && {
+            kind: 'emission',
+            pixelOf: (entry) => emissionPixel(entry, strength),
+        },
+    ].filter(Boolean);
+}
 
 /** `maps` holds the page's textures. Factors stand in for a map that would be one value. */
 function describe(material, entries, maps, strength) {
@@ -50,22 +64,12 @@ export function* glbMaterials(atlas) {
     const materials = [];
     const images = [];
     yield* inTurn(atlas.pages, function* (page) {
-        const survey = inTurn(page.materials, (material) => coloursOf(atlas, material));
-        const colours = yield* asPart(survey, 0, 0.05);
-        const entries = colours.map((list) => list.map((colour) => atlas.palette.entries[colour]));
-        const glow = strongest(entries.flat());
-        const strength = Math.max(1, glow);
-        const wanted = [
-            ['colour', colourPixel],
-            entries.some(hasMixedSurfaces) && ['surface', surfacePixel],
-            glow > 0 && ['emission', (entry) => emissionPixel(entry, strength)],
-        ].filter(Boolean);
+        const { entries, images: drawn } = yield* drawMaps(atlas, page, chooseMaps);
+        const strength = pageStrength(entries);
         const maps = {};
-        const drawing = inTurn(wanted, function* ([kind, pixelOf]) {
-            const bytes = yield* drawPage(atlas, page, colours.flat(), pixelOf);
+        for (const { kind, bytes } of drawn) {
             maps[kind] = { index: images.push({ name: `${kind}-${page.id + 1}`, bytes }) - 1 };
-        });
-        yield* asPart(drawing, 0.05, 1);
+        }
         page.materials.forEach((material, at) => {
             materials[material.id] = describe(material, entries[at], maps, strength);
         });

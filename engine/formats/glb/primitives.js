@@ -1,4 +1,4 @@
-import { inBatches } from '../mesh/batches.js';
+import { inBatches } from '../batches.js';
 
 const FLOAT = 5126;
 const UNSIGNED_SHORT = 5123;
@@ -6,35 +6,37 @@ const UNSIGNED_INT = 5125;
 const ARRAY_BUFFER = 34962;
 const ELEMENT_ARRAY_BUFFER = 34963;
 
-/** Copies `width` floats for each vertex, from where its id number `which` points. */
+/** Copies two or three floats for each vertex, from where its id number `which` points. */
 function copyFloats(target, vertices, which, source, width, from, to) {
-    for (let vertex = from, at = from * width; vertex < to; vertex++, at += width) {
-        const start = vertices[vertex * 3 + which] * width;
-        target[at] = source[start];
-        target[at + 1] = source[start + 1];
-        if (width === 3) target[at + 2] = source[start + 2];
+    for (let id = from * 3 + which, at = from * width, end = to * width; at < end; id += 3) {
+        const start = vertices[id] * width;
+        target[at++] = source[start];
+        target[at++] = source[start + 1];
+        if (width === 3) target[at++] = source[start + 2];
     }
 }
 
-function widen(min, max, points, vertices, from, to) {
-    for (let vertex = from; vertex < to; vertex++) {
-        const start = vertices[vertex * 3] * 3;
-        for (let axis = 0; axis < 3; axis++) {
-            const value = points[start + axis];
-            if (value < min[axis]) min[axis] = value;
-            if (value > max[axis]) max[axis] = value;
-        }
+function widen(box, points, vertices, from, to) {
+    for (let id = from * 3, end = to * 3; id < end; id += 3) {
+        const start = vertices[id] * 3;
+        const x = points[start];
+        const y = points[start + 1];
+        const z = points[start + 2];
+        if (x < box[0]) box[0] = x;
+        if (y < box[1]) box[1] = y;
+        if (z < box[2]) box[2] = z;
+        if (x > box[3]) box[3] = x;
+        if (y > box[4]) box[4] = y;
+        if (z > box[5]) box[5] = z;
     }
 }
 
 /** A job giving the box round a part's points, exactly as 32-bit floats will hold them. */
 function* boundsOf(points, vertices) {
-    const min = new Float64Array(3).fill(Infinity);
-    const max = new Float64Array(3).fill(-Infinity);
-    yield* inBatches(vertices.length / 3, (from, to) =>
-        widen(min, max, points, vertices, from, to),
-    );
-    return { min: Array.from(min, Math.fround), max: Array.from(max, Math.fround) };
+    const box = new Float64Array(6).fill(Infinity, 0, 3).fill(-Infinity, 3);
+    yield* inBatches(vertices.length / 3, (from, to) => widen(box, points, vertices, from, to));
+    const sides = Array.from(box, Math.fround);
+    return { min: sides.slice(0, 3), max: sides.slice(3) };
 }
 
 /** A job that reserves a part's data in the `container`, and gives its glTF primitive. */

@@ -1,6 +1,6 @@
 import { asPart } from '../../jobs.js';
 import { pageUvs } from '../mesh/atlasImage.js';
-import { inTurn } from '../mesh/batches.js';
+import { inTurn } from '../batches.js';
 import { exportMeshes } from '../mesh/exportMesh.js';
 import { generatorName } from '../mesh/generatorName.js';
 import { createContainer } from './container.js';

@@ -2,8 +2,9 @@ import { strToU8 } from 'fflate';
 
 import { channelsOf } from '../../project/colour.js';
 import { joinBytes } from '../compress.js';
-import { CLEAR_INDEX, forEachRun, indexOfPixel } from './gifPalette.js';
+import { CLEAR_INDEX, indexOfPixel } from './gifPalette.js';
 import { createLzw, MINIMUM_CODE_SIZE } from './lzw.js';
+import { forEachRun } from './pixelRuns.js';
 
 const SUB_BLOCK = 255;
 

@@ -1,10 +1,10 @@
 import { quantise } from '../quantise.js';
+import { forEachRun } from './pixelRuns.js';
 
 // Colours are binned at six bits a channel. A bin maps to one palette index for the whole
 // animation, so a colour that holds still cannot flicker.
 
 const BINS = 2 ** 18;
-const PIXELS_A_STEP = 8192;
 
 /** GIF has no partial transparency. The bar is low so that glass stays in the picture. */
 const LEAST_ALPHA = 48;
@@ -12,33 +12,11 @@ const LEAST_ALPHA = 48;
 /** Kept for transparent pixels, and unused in an opaque animation. */
 export const CLEAR_INDEX = 0;
 
-// A pixel is four RGBA bytes read as one little-endian integer.
 const isClear = (pixel) => pixel >>> 24 < LEAST_ALPHA;
 const swapRedAndBlue = (value) => ((value & 255) << 16) | (value & 0xff00) | ((value >> 16) & 255);
 const binOf = (pixel) => ((pixel >> 2) & 63) | ((pixel >> 4) & 0xfc0) | ((pixel >> 6) & 0x3f000);
 
 export const createCensus = () => ({ counts: new Uint32Array(BINS), samples: [] });
-
-function visitRuns(pixels, from, to, visit) {
-    let start = from;
-    let pixel = pixels[from];
-    for (let at = from + 1; at < to; at++) {
-        if (pixels[at] === pixel) continue;
-        visit(pixel, at - start);
-        start = at;
-        pixel = pixels[at];
-    }
-    visit(pixel, to - start);
-}
-
-/** A job that calls `visit(pixel, count)` for each run of equal pixels in a picture. */
-export function* forEachRun(rgba, visit) {
-    const pixels = new Int32Array(rgba.buffer, rgba.byteOffset, rgba.length / 4);
-    for (let at = 0; at < pixels.length; at += PIXELS_A_STEP) {
-        visitRuns(pixels, at, Math.min(pixels.length, at + PIXELS_A_STEP), visit);
-        yield at / pixels.length;
-    }
-}
 
 /** A job that adds a picture's colours to a census. */
 export const takeCensus = ({ counts, samples }, rgba) =>

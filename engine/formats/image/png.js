@@ -1,10 +1,11 @@
 import { strToU8, Zlib } from 'fflate';
 
+import { asPart } from '../../jobs.js';
 import { compress, joinBytes, PIECE_BYTES } from '../compress.js';
+import { pixelsOf } from './pixelRuns.js';
+import { chooseLayout } from './pngLayout.js';
 
 const SIGNATURE = new Uint8Array([137, 80, 78, 71, 13, 10, 26, 10]);
-const BIT_DEPTH = 8;
-const COLOUR_TYPE_RGBA = 6;
 
 const CRC_TABLE = new Int32Array(256).map((_, byte) => {
     let crc = byte;
@@ -25,24 +26,35 @@ function chunk(type, data) {
     return bytes;
 }
 
-function header(width, height) {
+function header(width, height, { depth, colourType }) {
     const data = new Uint8Array(13);
     const view = new DataView(data.buffer);
     view.setUint32(0, width);
     view.setUint32(4, height);
-    data.set([BIT_DEPTH, COLOUR_TYPE_RGBA], 8);
+    data.set([depth, colourType], 8);
     return chunk('IHDR', data);
 }
 
+function paletteChunks(pixels) {
+    const rgba = new Uint8Array(new Int32Array(pixels).buffer);
+    const alphas = rgba.filter((_, at) => at % 4 === 3);
+    const colours = rgba.filter((_, at) => at % 4 !== 3);
+    const isOpaque = alphas.every((alpha) => alpha === 255);
+    return [chunk('PLTE', colours), ...(isOpaque ? [] : [chunk('tRNS', alphas)])];
+}
+
 // Each row starts with the filter byte 0: flat colours deflate well as they are.
-function* scanlines(rgba, stride, height) {
+function* scanlines(pixels, width, height, stride, packRow) {
+    const words = new Int32Array(width + 2);
+    const packed = new Uint8Array(words.buffer, 0, stride);
     const rowsAtOnce = Math.max(1, Math.floor(PIECE_BYTES / (stride + 1)));
     for (let top = 0; top < height; top += rowsAtOnce) {
         const rows = Math.min(rowsAtOnce, height - top);
         const piece = new Uint8Array(rows * (stride + 1));
         for (let row = 0; row < rows; row++) {
-            const start = (top + row) * stride;
-            piece.set(rgba.subarray(start, start + stride), row * (stride + 1) + 1);
+            const start = (top + row) * width;
+            packRow(words, pixels.subarray(start, start + width));
+            piece.set(packed, row * (stride + 1) + 1);
         }
         yield piece;
     }
@@ -50,9 +62,12 @@ function* scanlines(rgba, stride, height) {
 
 /** A job that turns top-down, straight-alpha RGBA bytes into a PNG file. */
 export function* encodePng(rgba, width, height) {
-    const stride = width * 4;
-    const parts = yield* compress(Zlib, scanlines(rgba, stride, height), (stride + 1) * height);
-    const chunks = [SIGNATURE, header(width, height)];
+    const layout = yield* asPart(chooseLayout(rgba), 0, 0.05);
+    const stride = Math.ceil((width * layout.bitsAPixel) / 8);
+    const rows = scanlines(pixelsOf(rgba), width, height, stride, layout.packRow);
+    const parts = yield* asPart(compress(Zlib, rows, (stride + 1) * height), 0.05, 1);
+    const chunks = [SIGNATURE, header(width, height, layout)];
+    if (layout.palette) chunks.push(...paletteChunks(layout.palette));
     for (const part of parts) {
         if (part.length > 0) chunks.push(chunk('IDAT', part));
         yield 1;

@@ -5,7 +5,7 @@ import { STEPS } from '../../project/lattice.js';
 import { clamp } from '../../vector.js';
 import { encodePng } from '../image/png.js';
 import { CELL_SIZE, PADDING, SWATCH_SIZE } from './atlas.js';
-import { inBatches, inTurn } from './batches.js';
+import { inBatches, inTurn } from '../batches.js';
 
 // For each pixel of a padded cell, top down, the texel that it shows.
 const CELL_TEXELS = Uint8Array.from({ length: CELL_SIZE ** 2 }, (_, pixel) => {
@@ -24,7 +24,7 @@ function drawSpot(pixels, size, { x, y, colour, texels }, pixelByColour) {
 }
 
 /** A job giving the palette indexes that a material shows. */
-export function* coloursOf({ palette }, { spots, glass }) {
+function* coloursOf({ palette }, { spots, glass }) {
     const used = new Uint8Array(palette.entries.length);
     const note = (from, to) => {
         for (let at = from; at < to; at++) {
@@ -42,7 +42,7 @@ export function* coloursOf({ palette }, { spots, glass }) {
 }
 
 /** A job giving a PNG of a page, in which each of `colours` is `rgbaOf(palette entry)`. */
-export function* drawPage({ palette }, { size, materials }, colours, rgbaOf) {
+function* drawPage({ palette }, { size, materials }, colours, rgbaOf) {
     const bytesByColour = new Uint8Array(palette.entries.length * 4);
     for (const colour of colours) bytesByColour.set(rgbaOf(palette.entries[colour]), colour * 4);
     const pixelByColour = new Int32Array(bytesByColour.buffer);
@@ -57,6 +57,21 @@ export function* drawPage({ palette }, { size, materials }, colours, rgbaOf) {
     };
     yield* asPart(inTurn(materials, drawSpots), 0, 0.2);
     return yield* asPart(encodePng(new Uint8Array(pixels.buffer), size, size), 0.2, 1);
+}
+
+/**
+ * A job that draws a page's maps. `chooseMaps(entries)` is given the palette entries that each of
+ * the page's materials shows, and lists the maps wanted, `{ kind, pixelOf }`. The job gives those
+ * `entries`, and `images`, each `{ kind, bytes }`.
+ */
+export function* drawMaps(atlas, page, chooseMaps) {
+    const survey = inTurn(page.materials, (material) => coloursOf(atlas, material));
+    const colours = yield* asPart(survey, 0, 0.05);
+    const entries = colours.map((list) => list.map((colour) => atlas.palette.entries[colour]));
+    const drawing = inTurn(chooseMaps(entries), function* ({ kind, pixelOf }) {
+        return { kind, bytes: yield* drawPage(atlas, page, colours.flat(), pixelOf) };
+    });
+    return { entries, images: yield* asPart(drawing, 0.05, 1) };
 }
 
 /** A job giving each of the atlas's uvs as two shares of its page, from the top left. */

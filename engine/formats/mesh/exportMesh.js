@@ -7,7 +7,7 @@ import { volumeOf } from '../../project/project.js';
 import { Refusal } from '../../Refusal.js';
 import { times } from '../../vector.js';
 import { createAtlas } from './atlas.js';
-import { inTurn } from './batches.js';
+import { inTurn } from '../batches.js';
 import { createScratch } from './chunkCorners.js';
 import { markTurns, triangulateRegions } from './flatFaces.js';
 import { gatherChunk } from './gatherFaces.js';

@@ -1,5 +1,5 @@
 import { asPart } from '../../jobs.js';
-import { inBatches, inTurn } from './batches.js';
+import { inBatches, inTurn } from '../batches.js';
 import { CORNER_STRIDES, cornerAt, cornerOfCell } from './chunkCorners.js';
 import { gridPoints, sortAlong } from './sortPoints.js';
 import { FINE_BITS, STEP_BITS } from './surface.js';

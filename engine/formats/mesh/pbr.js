@@ -1,3 +1,5 @@
+import { channelsOf } from '../../project/colour.js';
+
 // What each paint material is in a physically based renderer.
 const FINISHES = {
     matte: { opacity: 1, transmission: 0, metallic: 0, roughness: 1 },
@@ -15,16 +17,17 @@ const toLinear = (share) => (share <= 0.04045 ? share / 12.92 : ((share + 0.055)
 
 const toSrgb = (light) => (light <= 0.0031308 ? light * 12.92 : 1.055 * light ** (1 / 2.4) - 0.055);
 
-const channelsOf = ({ rgb }) => [rgb >> 16, (rgb >> 8) & 255, rgb & 255];
-
 // Pixels for the maps, from palette entries. Colour and emission are sRGB; the others are linear.
 
-export const colourPixel = (entry) => [...channelsOf(entry), toByte(pbrOf(entry).opacity)];
+export const colourPixel = (entry) => [...channelsOf(entry.rgb), toByte(pbrOf(entry).opacity)];
 
 /** The light given off, as a share of the `fullStrength` that multiplies the map. */
 export function emissionPixel(entry, fullStrength) {
     const share = Math.min(1, entry.emissiveStrength / fullStrength);
-    return [...channelsOf(entry).map((byte) => toByte(toSrgb(toLinear(byte / 255) * share))), 255];
+    return [
+        ...channelsOf(entry.rgb).map((byte) => toByte(toSrgb(toLinear(byte / 255) * share))),
+        255,
+    ];
 }
 
 /** A name for a material that no other in its atlas has. */

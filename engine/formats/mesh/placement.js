@@ -2,7 +2,7 @@ import { volumeSummary } from '../../project/bounds.js';
 import { volumeOf } from '../../project/project.js';
 import { toWorld, transformOf } from '../../project/transform.js';
 import { times } from '../../vector.js';
-import { inBatches } from './batches.js';
+import { inBatches } from '../batches.js';
 import { FINE } from './surface.js';
 
 /** Past this many blocks from a mesh's origin, 32-bit floats would blur its finest detail. */

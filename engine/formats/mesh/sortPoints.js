@@ -1,4 +1,4 @@
-import { inBatches } from './batches.js';
+import { inBatches } from '../batches.js';
 import { FINE_PER_STEP } from './surface.js';
 
 const DIGIT_BITS = 11;
@@ -7,9 +7,9 @@ const DIGITS = 1 << DIGIT_BITS;
 // These loops do little for each point.
 const BATCH = 16384;
 
-function listOnGrid(grid, values, from, to) {
-    const { ids, low, high, bits } = grid;
-    let count = grid.count;
+/** Adds to the `count` points listed so far, and gives their new number. */
+function listOnGrid({ ids, low, high, bits }, listed, values, from, to) {
+    let count = listed;
     for (let point = from, at = from * 3; point < to; point++, at += 3) {
         if (((values[at] | values[at + 1] | values[at + 2]) & (FINE_PER_STEP - 1)) !== 0) continue;
         ids[count++] = point;
@@ -20,7 +20,7 @@ function listOnGrid(grid, values, from, to) {
             bits[axis] |= value;
         }
     }
-    grid.count = count;
+    return count;
 }
 
 /**
@@ -30,13 +30,14 @@ function listOnGrid(grid, values, from, to) {
 export function* gridPoints({ values, count }) {
     const grid = {
         ids: new Int32Array(count),
-        count: 0,
         low: new Int32Array(3).fill(2 ** 31 - 1),
         high: new Int32Array(3).fill(-(2 ** 31)),
         bits: new Int32Array(3),
     };
-    yield* inBatches(count, (from, to) => listOnGrid(grid, values, from, to), BATCH);
-    return { ...grid, ids: grid.ids.subarray(0, grid.count) };
+    let listed = 0;
+    const list = (from, to) => (listed = listOnGrid(grid, listed, values, from, to));
+    yield* inBatches(count, list, BATCH);
+    return { ...grid, ids: grid.ids.subarray(0, listed) };
 }
 
 /** The order does not matter for counting, so it goes through the points as they lie in memory. */

@@ -4,7 +4,7 @@ import { forEachQuad, forEachTriangle } from '../../mesh/meshFormat.js';
 import { boxBetween, chunkBounds, joinBoxes, worldBounds } from '../../project/bounds.js';
 import { toWorld, transformOf } from '../../project/transform.js';
 import { add, subtract } from '../../vector.js';
-import { inTurn } from './batches.js';
+import { inTurn } from '../batches.js';
 import { overMeshPieces } from './meshPieces.js';
 import { isUnshaped, overChunks } from './overChunks.js';
 

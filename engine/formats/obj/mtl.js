@@ -1,6 +1,5 @@
-import { asPart } from '../../jobs.js';
-import { coloursOf, drawPage } from '../mesh/atlasImage.js';
-import { inTurn } from '../mesh/batches.js';
+import { drawMaps } from '../mesh/atlasImage.js';
+import { inTurn } from '../batches.js';
 import { colourPixel, emissionPixel, materialName, pbrOf, toByte } from '../mesh/pbr.js';
 
 const grey = (share, alpha = 1) => [share, share, share, alpha].map(toByte);
@@ -39,6 +38,8 @@ const MAPS = [
     },
 ];
 
+const chooseMaps = (entries) => MAPS.filter(({ neededBy }) => entries.some(neededBy));
+
 /** Values multiply their maps, so a value that has a map is 1. */
 function describe(material, entries, imageName) {
     const maps = MAPS.filter(({ neededBy }) => neededBy(entries));
@@ -62,14 +63,11 @@ function describe(material, entries, imageName) {
 export function* writeMaterials(zip, atlas, stem) {
     const pages = yield* inTurn(atlas.pages, function* (page) {
         const imageName = (kind) => `${stem}-${kind}${page.id === 0 ? '' : `-${page.id + 1}`}.png`;
-        const survey = inTurn(page.materials, (material) => coloursOf(atlas, material));
-        const colours = yield* asPart(survey, 0, 0.05);
-        const entries = colours.map((list) => list.map((colour) => atlas.palette.entries[colour]));
-        const wanted = MAPS.filter(({ neededBy }) => entries.some(neededBy));
-        const drawing = inTurn(wanted, function* ({ kind, pixelOf }) {
-            zip.store(imageName(kind), yield* drawPage(atlas, page, colours.flat(), pixelOf));
-        });
-        yield* asPart(drawing, 0.05, 1);
+        const { entries, images } = yield* drawMaps(atlas, page, chooseMaps);
+        for (const { kind, bytes } of images) {
+            zip.store(imageName(kind), bytes);
+            yield 1;
+        }
         return page.materials.map((material, at) => describe(material, entries[at], imageName));
     });
     return pages.flat().join('\n');

@@ -6,13 +6,15 @@ import { createProject } from '../../project/project.js';
 import { createVolume } from '../../project/volume.js';
 import { Refusal } from '../../Refusal.js';
 import { add, subtract } from '../../vector.js';
+import { inTurn } from '../batches.js';
 import { defaultColour } from './colours.js';
 import { fitName, seedInstances } from './layers.js';
-import { createWorkspace, modelChunks, usedRanges } from './modelChunks.js';
+import { createWorkspace, modelChunks } from './modelChunks.js';
 import { chunkFrom } from './packedChunk.js';
 import { parseVox } from './parseVox.js';
 import { place } from './placement.js';
 import { listInstances } from './sceneGraph.js';
+import { usedRanges } from './usedRanges.js';
 
 export { VOX_FILE_LIMIT } from './limits.js';
 
@@ -40,6 +42,7 @@ function createBuilder(file, palette) {
 
     return function* build(instance) {
         const { model, placement } = instance;
+        yield 0;
         if (!known.has(model)) {
             known.set(model, {
                 ranges: yield* asPart(usedRanges(model), 0, 0.2),
@@ -58,21 +61,6 @@ function createBuilder(file, palette) {
         if (volume.chunks.size === 0) return null;
         return { ...instance, volume, position: lowCorner(instance, ranges) };
     };
-}
-
-function* buildAll(file, instances, palette) {
-    const build = createBuilder(file, palette);
-    const total = instances.reduce((sum, { model }) => sum + model.records.length, 0);
-    const built = [];
-    let done = 0;
-    for (const instance of instances) {
-        const from = done / total;
-        done += instance.model.records.length;
-        const result = yield* asPart(build(instance), from, done / total);
-        if (result !== null) built.push(result);
-        yield done / total;
-    }
-    return built;
 }
 
 /** A job that centres the scene over the origin, with its lowest block on the ground. */
@@ -111,7 +99,9 @@ export function* readVox(bytes, { name, layerName, objectName }) {
     const file = yield* asPart(parseVox(bytes), 0, 0.03);
     const listed = yield* asPart(listInstances(file), 0.03, 0.05);
     const project = createProject(fitName(name) || objectName);
-    const instances = yield* asPart(buildAll(file, listed, project.palette), 0.05, 1);
+    const build = createBuilder(file, project.palette);
+    const building = inTurn(listed, build, ({ model }) => model.records.length);
+    const instances = (yield* asPart(building, 0.05, 1)).filter((built) => built !== null);
     if (instances.length === 0) throw new Refusal('vox.noModels');
     yield* standOnGround(instances);
     seedInstances(project, instances, file.layers, { layerName, objectName });

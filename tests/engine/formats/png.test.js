@@ -25,3 +25,31 @@ test('pngjs reads back every pixel of noise, flat colour and mixtures', () => {
         }
     }
 });
+
+test('a picture takes the fewest bits a pixel that hold it exactly', () => {
+    const random = seededRandom(2);
+    const [INDEXED, RGB, RGBA] = [3, 2, 6];
+    for (const [colours, isOpaque, depth, colourType] of [
+        [2, true, 1, INDEXED],
+        [3, false, 2, INDEXED],
+        [16, true, 4, INDEXED],
+        [17, true, 8, INDEXED],
+        [256, false, 8, INDEXED],
+        [257, true, 8, RGB],
+        [257, false, 8, RGBA],
+    ]) {
+        for (const width of [1, 2, 3, 8, 13]) {
+            const palette = Array.from({ length: colours }, (_, at) => {
+                const alpha = isOpaque || at > 0 ? 255 : 254;
+                return at + 0x200 * random.between(0, 0x7fff) + alpha * 2 ** 24;
+            });
+            const pixels = new Uint32Array(width * 300).map(
+                (_, at) => palette[at] ?? random.pick(palette),
+            );
+            const rgba = Buffer.from(pixels.buffer);
+            const png = PNG.sync.read(Buffer.from(runToEnd(encodePng(rgba, width, 300))));
+            assert.deepEqual([png.depth, png.colorType], [depth, colourType]);
+            assert.ok(png.data.equals(rgba), `${colours} colours, ${width} wide`);
+        }
+    }
+});

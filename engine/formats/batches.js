@@ -1,4 +1,4 @@
-import { asPart } from '../../jobs.js';
+import { asPart } from '../jobs.js';
 
 /** A job that calls `work(from, to)` over `count` items, a few milliseconds' worth at a time. */
 export function* inBatches(count, work, size = 4096) {
