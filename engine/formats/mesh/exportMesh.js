@@ -14,6 +14,7 @@ import { gatherChunk } from './gatherFaces.js';
 import { emitLoose, markCorners } from './looseFaces.js';
 import { isUnshaped, overChunks, someChunkHas } from './overChunks.js';
 import { placementOf, turnTriples } from './placement.js';
+import { emitSquares } from './rectangles.js';
 import { createSurface, FINE, NORMAL_SCALE } from './surface.js';
 import { usedValues } from './triples.js';
 
@@ -55,7 +56,8 @@ function* meshObject(project, object, options, { atlas, scratch, spend }) {
     yield* asPart(markTurns(surface, needed), 0.5, 0.55);
     const places = yield* asPart(markCorners(surface, needed), 0.55, 0.57);
     yield* asPart(emitLoose(surface, needed, places), 0.57, 0.7);
-    yield* asPart(triangulateRegions(surface, needed), 0.7, 0.97);
+    if (places.onlyCorners) yield* asPart(emitSquares(surface, needed), 0.7, 0.75);
+    yield* asPart(triangulateRegions(surface, needed), 0.75, 0.97);
     if (surface.parts.length === 0) return null;
 
     const { pivot, origin, axes, unit } = placementOf(project, object, options);

@@ -1,33 +1,12 @@
 import { asPart } from '../../jobs.js';
 import { inBatches, inTurn } from '../batches.js';
-import { CORNER_STRIDES, cornerAt, cornerOfCell } from './chunkCorners.js';
+import { AT_00, AT_01, AT_10, AT_11, AT_FINISH, STRIDE, U_AXES, V_AXES } from './rectangles.js';
 import { gridPoints, sortAlong } from './sortPoints.js';
 import { FINE_BITS, STEP_BITS } from './surface.js';
 import { createSweep, sweepPoint } from './sweep.js';
-import { appendTriple } from './triples.js';
 
-// Plain faces of one colour. The mesher's rectangles are joined into regions, over chunk borders
-// too, and only the points where some region really turns become vertices.
-//
-// In a plane across `axis`, u is the next axis and v the one after. A rectangle takes two triples:
-// the points at its uv corners 00, 10 and 01, then that at 11, its finish and a spare.
-
-const STRIDE = 6;
-const [AT_00, AT_10, AT_01, AT_11, AT_FINISH] = [0, 1, 2, 3, 4];
-
-export const U_AXES = [1, 1, 2, 2, 0, 0];
-export const V_AXES = [2, 2, 0, 0, 1, 1];
-
-/** Adds `width` by `height` faces, along u and v, from that of a cell in the chunk of `corners`. */
-export function addRectangle(surface, corners, face, index, width, height, finish) {
-    const low = cornerOfCell(index) + (face & 1 ? 0 : CORNER_STRIDES[face >> 1]);
-    const alongU = width * CORNER_STRIDES[U_AXES[face]];
-    const alongV = height * CORNER_STRIDES[V_AXES[face]];
-    const list = surface.rectangles[face];
-    const first = cornerAt(corners, low);
-    appendTriple(list, first, cornerAt(corners, low + alongU), cornerAt(corners, low + alongV));
-    appendTriple(list, cornerAt(corners, low + alongU + alongV), finish, 0);
-}
+// Rectangles are joined into regions, over chunk borders too, and only the points where some region
+// really turns become vertices.
 
 function weighCorners(rectangles, sums, squares, from, to) {
     for (let at = from * STRIDE; at < to * STRIDE; at += STRIDE) {

@@ -4,7 +4,7 @@ import { PART_WORDS, partStart, POSITION_BIAS, WIDTH_AXES } from '../../mesh/mes
 import { FACE_CORNERS, tileKey } from '../../project/lattice.js';
 import { inBatches } from '../batches.js';
 import { createCorners } from './chunkCorners.js';
-import { addRectangle, U_AXES, V_AXES } from './flatFaces.js';
+import { addRectangle, U_AXES, V_AXES } from './rectangles.js';
 import { addTriangle } from './looseFaces.js';
 import { overMeshPieces } from './meshPieces.js';
 import { addPaintedFace } from './paintedFaces.js';

@@ -24,7 +24,7 @@ export function createSurface(atlas, scratch, onlyPlain) {
         onlyPlain,
         points: createTriples(),
         normals,
-        // By face direction: plain rectangles of one colour. See flatFaces.js.
+        // By face direction: plain rectangles of one colour. See rectangles.js.
         rectangles: FACE_NORMALS.map(createTriples),
         // Painted and pushed triangles. See looseFaces.js.
         loose: createTriples(),
