@@ -1,7 +1,16 @@
 import { getWorkletContext } from 'expo-gl';
+import { AppState } from 'react-native';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 
-import { closeHost, openHost, postToHost } from './renderer/host.js';
+import { showToast } from '../data/store/toastStore.js';
+import { readTile } from './readTile.js';
+import { closeHost, openHost, postToHost, resumeHost } from './renderer/host.js';
+import { linkProgram, PROGRAM_NAMES } from './renderer/programs.js';
+
+// A GL call that has an answer waits for expo-gl's own thread. On iOS that thread needs the UI
+// thread to resize a surface, and stops while the app is inactive, until the UI thread says
+// otherwise. Waiting there would hang the app for good. So linking and reading pixels are done
+// here, on the JavaScript thread, each while the renderer is paused.
 
 function openOnUI(id, contextId, values, onReport) {
     'worklet';
@@ -10,13 +19,56 @@ function openOnUI(id, contextId, values, onReport) {
     if (gl) openHost(id, gl, values, (report) => scheduleOnRN(onReport, report));
 }
 
-export const SURFACE_PROPS = { enableExperimentalWorkletSupport: true };
+/** Until then a call would hold up this thread too, and with it the saving. */
+function whenActive() {
+    return new Promise((resolve) => {
+        if (!['inactive', 'background'].includes(AppState.currentState)) return resolve();
+        const subscription = AppState.addEventListener('change', (state) => {
+            if (state !== 'active') return;
+            subscription.remove();
+            resolve();
+        });
+    });
+}
+
+// The frame is smoothed before it reaches the screen, so iOS's multisampling would only cost memory.
+export const SURFACE_PROPS = { enableExperimentalWorkletSupport: true, msaaSamples: 0 };
 
 /** Starts a renderer for this context on the UI runtime, and gives the way to reach it. */
 export function startRenderer(id, gl, values, onReport) {
-    scheduleOnUI(openOnUI, id, gl.contextId, values, onReport);
+    let isStopped = false;
+
+    async function linkAll() {
+        const programs = {};
+        for (const name of PROGRAM_NAMES) {
+            await whenActive();
+            if (isStopped) return;
+            programs[name] = linkProgram(gl, name);
+            await new Promise((resolve) => setTimeout(resolve));
+        }
+        // A GL object is a class instance, which cannot cross runtimes, but only its `id` is read.
+        if (!isStopped) scheduleOnUI(resumeHost, id, JSON.parse(JSON.stringify(programs)));
+    }
+
+    async function hear(report) {
+        if (!report.unread) return onReport(report);
+        await whenActive();
+        if (isStopped) return;
+        const tile = readTile(gl, report);
+        scheduleOnUI(resumeHost, id);
+        if (tile !== null) onReport(tile);
+    }
+
+    scheduleOnUI(openOnUI, id, gl.contextId, values, hear);
+    linkAll().catch((error) => {
+        showToast('viewport.cannotDraw');
+        console.error(error);
+    });
     return {
         send: (messages) => scheduleOnUI(postToHost, id, messages),
-        stop: () => scheduleOnUI(closeHost, id),
+        stop() {
+            isStopped = true;
+            scheduleOnUI(closeHost, id);
+        },
     };
 }

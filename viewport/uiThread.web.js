@@ -1,4 +1,5 @@
-import { closeHost, openHost, postToHost } from './renderer/host.js';
+import { readTile } from './readTile.js';
+import { closeHost, openHost, postToHost, resumeHost } from './renderer/host.js';
 
 export const SURFACE_PROPS = {
     webglContextAttributes: { alpha: false, antialias: false, depth: false },
@@ -6,6 +7,11 @@ export const SURFACE_PROPS = {
 
 /** A browser has one thread, and going through the UI scheduler would cost a frame. */
 export function startRenderer(id, gl, values, onReport) {
-    openHost(id, gl, values, onReport);
+    openHost(id, gl, values, (report) => {
+        if (!report.unread) return onReport(report);
+        onReport(readTile(gl, report));
+        resumeHost(id);
+    });
+    resumeHost(id);
     return { send: (messages) => postToHost(id, messages), stop: () => closeHost(id) };
 }

@@ -1,3 +1,4 @@
 export default {
+    cannotDraw: 'This device cannot draw the 3D view. It needs OpenGL ES 3.',
     effectsLimited: 'This is too large to show with effects everywhere. Far parts are drawn plain.',
 };

@@ -76,8 +76,8 @@ export function drawFrame(renderer, size, { camera, variant, loupe }) {
 }
 
 /**
- * Draws the `part` of a picture and reads it back. Unless `asItIs`, a part that lacks evicted
- * meshes is not drawn, and the report names them in place of giving pixels.
+ * Draws the `part` of a picture and leaves it bound, as `unread`, for readTile.js. Unless `asItIs`,
+ * a part that lacks evicted meshes is not drawn, and the report names them.
  */
 export function captureTile(renderer, { camera, size, part, background, isDraft, asItIs }) {
     const { gl } = renderer;
@@ -86,7 +86,7 @@ export function captureTile(renderer, { camera, size, part, background, isDraft,
     const seen = piecesInView(renderer, view, false);
     chooseCaptureLevels(seen, isDraft);
     const missing = asItIs ? [] : missingDetail(seen, MOST_MISSING.capture);
-    if (missing.length > 0) return { type: 'tile', missing, pixels: null };
+    if (missing.length > 0) return { type: 'tile', missing, unread: null, pixels: null };
     const lists = uploadPageLists(renderer, seen);
     const plain = { blockLines: false, texelGrid: false };
 
@@ -98,7 +98,5 @@ export function captureTile(renderer, { camera, size, part, background, isDraft,
     readFromTarget(renderer, 'samples');
     chooseProgram(renderer, 'capture', { uBackground: backgroundUniform(background) });
     drawVertices(renderer, gl.TRIANGLES, 3);
-    const pixels = new Uint8Array(4 * part.width * part.height);
-    gl.readPixels(0, 0, part.width, part.height, gl.RGBA, gl.UNSIGNED_BYTE, pixels);
-    return { type: 'tile', missing, pixels };
+    return { type: 'tile', missing, unread: part };
 }

@@ -3,8 +3,8 @@
 import { captureTile, drawFrame } from './frame.js';
 import { createRenderer, receive } from './renderer.js';
 
-// Runs the renderer on the UI runtime. Every GL call is made inside an animation frame, which
-// also keeps them from an app in the background, where a blocking call would never return.
+// Runs the renderer on the UI runtime, inside animation frames. It is paused whenever the
+// JavaScript thread has the context (see uiThread.js), as expo-gl's queue has no lock.
 
 // A resized surface may take a frame or two to follow its view.
 const FRAMES_AFTER_RESIZE = 3;
@@ -15,22 +15,17 @@ function hosts() {
     return globalThis.viewportHosts;
 }
 
-function runFrame(host) {
-    if (host.gl.isContextLost()) return;
-    host.renderer ??= createRenderer(host.gl);
-    for (const message of host.inbox.splice(0)) {
-        if (message.type === 'capture') {
-            const tile = captureTile(host.renderer, message);
-            // A context that Android has dropped answers nothing, and has read back no pixels.
-            if (host.gl.getError() !== undefined) host.report({ ...tile, ticket: message.ticket });
-        } else if (message.type === 'size') {
-            host.size = message.size;
-            host.framesOwed = FRAMES_AFTER_RESIZE;
-        } else {
-            receive(host.renderer, message);
-            host.framesOwed = Math.max(host.framesOwed, 1);
-        }
+function apply(host, message) {
+    if (message.type === 'size') {
+        host.size = message.size;
+        host.framesOwed = FRAMES_AFTER_RESIZE;
+    } else {
+        receive(host.renderer, message);
+        host.framesOwed = Math.max(host.framesOwed, 1);
     }
+}
+
+function drawOwedFrame(host) {
     const isReady = host.size !== null && host.renderer.display !== null;
     if (!isReady) host.framesOwed = 0;
     if (host.framesOwed === 0) return;
@@ -40,25 +35,52 @@ function runFrame(host) {
     host.report(drawFrame(host.renderer, host.size, state));
 }
 
-function askForFrame(id) {
-    const host = hosts().get(id);
-    if (host.isAsked) return;
-    host.isAsked = true;
-    const onFrame = () => {
-        host.isAsked = false;
-        if (hosts().get(id) !== host) return;
-        runFrame(host);
-        if (host.framesOwed === 0 || host.gl.isContextLost()) return;
-        host.isAsked = true;
-        requestAnimationFrame(onFrame);
-    };
-    requestAnimationFrame(onFrame);
+/** A capture comes last in its frame, so that its tile is still bound when it is read. */
+function runFrame(host) {
+    const { inbox } = host;
+    host.renderer ??= createRenderer(host.gl, host.programs);
+    const captureAt = inbox.findIndex(({ type }) => type === 'capture');
+    const messages = inbox.splice(0, captureAt < 0 ? inbox.length : captureAt);
+    for (const message of messages) apply(host, message);
+    drawOwedFrame(host);
+    if (captureAt < 0) return;
+    const request = inbox.shift();
+    const tile = captureTile(host.renderer, request);
+    host.isPaused = tile.unread !== null;
+    host.report({ ...tile, ticket: request.ticket });
 }
 
-/** `values` are the shared values that a frame reads, and `report` answers the scene. */
+const hasWork = (host) =>
+    !host.isPaused && host.framesOwed + host.inbox.length > 0 && !host.gl.isContextLost();
+
+function askForFrame(id) {
+    const host = hosts().get(id);
+    const ask = () => {
+        if (host.isAsked || !hasWork(host)) return;
+        host.isAsked = true;
+        requestAnimationFrame(() => {
+            host.isAsked = false;
+            if (hosts().get(id) !== host || !hasWork(host)) return;
+            runFrame(host);
+            ask();
+        });
+    };
+    ask();
+}
+
+/** It starts paused. `values` are the shared values that a frame reads; `report` answers the scene. */
 export function openHost(id, gl, values, report) {
-    const host = { gl, values, report, renderer: null, size: null, inbox: [] };
-    hosts().set(id, { ...host, framesOwed: 0, isAsked: false });
+    const host = { gl, values, report, programs: {}, renderer: null, size: null, inbox: [] };
+    hosts().set(id, { ...host, framesOwed: 0, isAsked: false, isPaused: true });
+}
+
+/** `programs` are any that were linked during the pause. */
+export function resumeHost(id, programs) {
+    const host = hosts().get(id);
+    if (host === undefined) return;
+    Object.assign(host.programs, programs);
+    host.isPaused = false;
+    askForFrame(id);
 }
 
 export function closeHost(id) {

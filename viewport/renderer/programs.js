@@ -41,7 +41,10 @@ const SOURCES = {
     capture: [SCREEN_VERTEX, CAPTURE_FRAGMENT],
 };
 
-function link(gl, name) {
+export const PROGRAM_NAMES = Object.keys(SOURCES);
+
+/** Links a program and points its samplers at their units. This waits for the GPU's driver. */
+export function linkProgram(gl, name) {
     const handle = gl.createProgram();
     const shaders = [gl.VERTEX_SHADER, gl.FRAGMENT_SHADER].map((stage, at) => {
         const shader = gl.createShader(stage);
@@ -56,12 +59,15 @@ function link(gl, name) {
         const logs = shaders.map((shader) => gl.getShaderInfoLog(shader));
         throw new Error(`Shader ${name}: ${logs.join(' ')} ${gl.getProgramInfoLog(handle)}`);
     }
+    gl.useProgram(handle);
     const uniforms = {};
     for (const declaration of SOURCES[name].join('').match(/^uniform \w+ \w+/gm)) {
         const [, type, uniform] = declaration.split(' ');
         const location = gl.getUniformLocation(handle, uniform);
         // A device would take an unused uniform's null for location 0, and overwrite that.
-        if (location !== null) uniforms[uniform] = { type, location };
+        if (location === null) continue;
+        if (uniform in UNITS) gl.uniform1i(location, UNITS[uniform]);
+        else uniforms[uniform] = { type, location };
     }
     return { handle, uniforms };
 }
@@ -82,12 +88,10 @@ export function setUniforms({ gl, program }, values) {
     }
 }
 
-/** Makes a program current, linking it on first use. */
+/** Makes a program current. A browser links it on first use; a device has linked them all. */
 export function chooseProgram(renderer, name, values) {
-    const isNew = renderer.programs[name] === undefined;
-    if (isNew) renderer.programs[name] = link(renderer.gl, name);
+    renderer.programs[name] ??= linkProgram(renderer.gl, name);
     renderer.program = renderer.programs[name];
     renderer.gl.useProgram(renderer.program.handle);
-    if (isNew) setUniforms(renderer, UNITS);
     setUniforms(renderer, values);
 }

@@ -21,12 +21,12 @@ const emptyMemory = (gl) => ({
 });
 
 /** All that is held for one GL context. It changes only through `receive`. */
-export function createRenderer(gl) {
+export function createRenderer(gl, programs = {}) {
     bindQuadIndexes(gl);
     gl.blendFunc(gl.ONE, gl.ONE_MINUS_SRC_ALPHA);
     return {
         gl,
-        programs: {},
+        programs,
         program: null,
         targets: {},
         ...emptyMemory(gl),

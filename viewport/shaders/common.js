@@ -1,4 +1,6 @@
 // Positions in shaders are world offsets from the eye, so they stay precise far from the origin.
+// Some mobile compilers lose the default precision in structs and array constructors, so members
+// state theirs, and there are no arrays.
 
 /** Texels in a row of a word texture, as a power of two. */
 export const ROW_BITS = 11;
@@ -6,6 +8,7 @@ export const ROW_BITS = 11;
 export const PRELUDE = `#version 300 es
 precision highp float;
 precision highp int;
+precision highp sampler2D;
 precision highp isampler2D;
 
 ivec4 fetch(isampler2D words, int texel) {

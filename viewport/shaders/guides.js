@@ -79,7 +79,8 @@ vec4 inFront(vec4 point, vec4 other) {
 
 void main() {
     int segment = gl_VertexID / 6;
-    int corner = int[6](0, 1, 2, 2, 1, 3)[gl_VertexID - 6 * segment];
+    // A hex digit each for the corners 0, 1, 2, 2, 1, 3.
+    int corner = (0x312210 >> (4 * (gl_VertexID - 6 * segment))) & 3;
     vec4 first = pointAt(2 * segment);
     vec4 second = pointAt(2 * segment + 1);
     vec4 from = inFront(first, second);

@@ -15,7 +15,7 @@ uniform isampler2D uAtlas;
 uniform isampler2D uPalette;
 
 // A colour with its glow, and its shares of glass and metal.
-struct Look { vec4 tint; vec2 shares; };
+struct Look { highp vec4 tint; highp vec2 shares; };
 
 Look unpack(ivec2 words) {
     vec4 tint = vec4((ivec4(words.x) >> ivec4(16, 8, 0, 24)) & 255);

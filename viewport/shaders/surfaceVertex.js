@@ -7,12 +7,17 @@ import {
     UV_STEPS,
 } from '../../engine/mesh/meshFormat.js';
 import { FACE_NORMALS, FACE_U, FACE_V, STEPS } from '../../engine/project/lattice.js';
+import { dot } from '../../engine/vector.js';
 import { PRELUDE, PROJECTION } from './common.js';
 
 // There are no vertex buffers. A vertex finds its page in the frame's page list, and through that
 // its words in the mesh memory and its chunk's record, so one draw covers any number of chunks.
 
-const vectors = (list) => `vec3[6](${list.map((vector) => `vec3(${vector.join()})`).join()})`;
+/** GLSL for the one of these six axis directions that `face` picks, from a hex digit each. */
+function directionFor(list) {
+    const digits = list.map((vector) => FACE_NORMALS.findIndex((at) => dot(at, vector) === 1));
+    return `directionOf((0x${digits.reverse().join('')} >> (4 * face)) & 7)`;
+}
 
 export const SURFACE_VARYINGS = (way) => `
 // Blocks along the face's u and v, from the corner of the quad.
@@ -41,9 +46,18 @@ uniform vec3 uKeyLight;
 uniform float uOverlap;
 uniform float uLift;
 
-const vec3 DIRECTIONS[6] = ${vectors(FACE_NORMALS)};
+// Faces run +x, -x, +y, -y, +z, -z.
+vec3 directionOf(int face) {
+    return vec3(equal(ivec3(face >> 1), ivec3(0, 1, 2))) * float(1 - 2 * (face & 1));
+}
 
-struct Chunk { mat3 turn; float scale; vec3 cell; vec3 rest; ivec2 paint; };
+struct Chunk {
+    highp mat3 turn;
+    highp float scale;
+    highp vec3 cell;
+    highp vec3 rest;
+    highp ivec2 paint;
+};
 
 // The first texel of this item's page, and its chunk's slot.
 ivec2 pageOf(int item) {
@@ -56,8 +70,8 @@ Chunk chunkAt(int slot) {
     ivec4 whole = fetch(uRecords, 3 * slot);
     vec4 rest = intBitsToFloat(fetch(uRecords, 3 * slot + 1));
     ivec4 more = fetch(uRecords, 3 * slot + 2);
-    vec3 x = DIRECTIONS[more.x];
-    vec3 y = DIRECTIONS[more.y];
+    vec3 x = directionOf(more.x);
+    vec3 y = directionOf(more.y);
     vec3 cell = vec3(whole.xyz - uEyeCell);
     return Chunk(mat3(x, y, cross(x, y)), rest.w, cell, rest.xyz - uEyeRest, more.zw);
 }
@@ -94,8 +108,6 @@ const vec4 NOWHERE = vec4(2.0, 2.0, 2.0, 1.0);
 `;
 
 export const QUAD_VERTEX = `${SHARED}
-const vec3 US[6] = ${vectors(FACE_U)};
-const vec3 VS[6] = ${vectors(FACE_V)};
 const vec3 KEY_STEPS = vec3(8, 256, 8192);
 
 void main() {
@@ -108,9 +120,9 @@ void main() {
     vec3 cell = vec3((ivec3(words.x) >> ivec3(0, 5, 10)) & 31);
     vec2 extra = vec2((ivec2(words.x) >> ivec2(15, 20)) & 31);
     vec3 more = face < 2 ? vec3(0, extra) : face < 4 ? vec3(extra.x, 0, extra.y) : vec3(extra, 0);
-    vec3 normal = DIRECTIONS[face];
-    vec3 u = US[face];
-    vec3 v = VS[face];
+    vec3 normal = directionOf(face);
+    vec3 u = ${directionFor(FACE_U)};
+    vec3 v = ${directionFor(FACE_V)};
     vec3 backward = max(-u, 0.0) + max(-v, 0.0);
     vec3 firstCell = cell + backward * more;
     vec3 start = firstCell + backward + max(normal, 0.0);
