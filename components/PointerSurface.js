@@ -3,35 +3,44 @@ import { View } from 'react-native';
 import { Gesture, GestureDetector, PointerType } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 
+import { trackPressure, trackTouches, UNTOUCHED } from '../hooks/gestures/trackTouches.js';
+
 const KINDS = { [PointerType.STYLUS]: 'pen', [PointerType.MOUSE]: 'mouse' };
 
 /** Sends raw pointer events (see hooks/gestures/recognise.js) to the worklet `onPointer`. */
 export default function PointerSurface({ onPointer, onHover, onWheel, ...viewProps }) {
-    const pressure = useSharedValue(1);
+    const tracked = useSharedValue(UNTOUCHED);
 
     const gesture = useMemo(() => {
-        const forward =
+        const pass = ({ state, events }) => {
+            'worklet';
+            tracked.set(state);
+            for (const event of events) onPointer(event);
+        };
+        const hear =
             (type) =>
-            ({ changedTouches, pointerType }) => {
+            ({ changedTouches, allTouches, pointerType }) => {
                 'worklet';
                 const kind = KINDS[pointerType] ?? 'touch';
-                const shared = { type, kind, time: Date.now(), pressure: pressure.get() };
-                for (const { id, x, y } of changedTouches) onPointer({ ...shared, id, x, y });
+                const report = { type, kind, time: Date.now(), changedTouches, allTouches };
+                pass(trackTouches(tracked.get(), report));
             };
-        // Touch events carry no pressure; only a pan's own events do.
-        const notePressure = ({ stylusData }) => {
+        const hearPressure = ({ stylusData }) => {
             'worklet';
-            pressure.set(stylusData?.pressure >= 0 ? stylusData.pressure : 1);
+            pass(trackPressure(tracked.get(), stylusData?.pressure));
         };
-        return Gesture.Pan()
-            .minDistance(0)
-            .onBegin(notePressure)
-            .onUpdate(notePressure)
-            .onTouchesDown(forward('down'))
-            .onTouchesMove(forward('move'))
-            .onTouchesUp(forward('up'))
-            .onTouchesCancelled(forward('cancel'));
-    }, [onPointer, pressure]);
+        const touches = Gesture.Pan()
+            .onBegin(hearPressure)
+            .onTouchesDown(hear('down'))
+            .onTouchesMove(hear('move'))
+            .onTouchesUp(hear('up'))
+            .onTouchesCancelled(hear('cancel'));
+        // Pressure comes only from an active pan. It is a second one since on iOS a least distance
+        // works by raising the number of fingers needed, again as each lands, and the first must
+        // last until they have all lifted.
+        const pressure = Gesture.Pan().minDistance(0).onUpdate(hearPressure);
+        return Gesture.Simultaneous(touches, pressure);
+    }, [onPointer, tracked]);
 
     return (
         <GestureDetector gesture={gesture}>

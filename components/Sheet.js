@@ -1,10 +1,10 @@
 import BottomSheet from '@gorhom/bottom-sheet';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CORNER, GAP, INK } from '../constants/index.js';
+import { useBackButton } from '../hooks/useBackButton.js';
 import { useWindowSize } from '../hooks/useWindowSize.js';
 import IconButton from './IconButton.js';
 import PixelText from './PixelText.js';
@@ -12,17 +12,6 @@ import PixelText from './PixelText.js';
 const WIDTH = { phone: 372, tablet: 400 };
 const SNAP_POINTS = ['100%'];
 const SLIDE = { duration: 120 };
-
-function useHardwareBack(onBack) {
-    useEffect(() => {
-        if (Platform.OS !== 'android') return undefined;
-        const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-            onBack();
-            return true;
-        });
-        return () => subscription.remove();
-    }, [onBack]);
-}
 
 /**
  * A bottom sheet that rises at the right, so that the model stays in sight and in reach. Mount it,
@@ -32,7 +21,7 @@ export default function Sheet({ title, leading, onClose, children }) {
     const { t } = useTranslation();
     const { width, height, isPhone, icon } = useWindowSize();
     const insets = useSafeAreaInsets();
-    useHardwareBack(onClose);
+    useBackButton(onClose);
     // Undo stays in reach: in the top bar of a tablet, and in the right rail of a phone.
     const right = Math.max(insets.right, GAP.tiny) + (isPhone ? icon.cell + GAP.tiny : 0);
     const left = Math.max(0, width - right - (isPhone ? WIDTH.phone : WIDTH.tablet));

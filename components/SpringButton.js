@@ -1,4 +1,4 @@
-import { Animated, Platform, Pressable, StyleSheet } from 'react-native';
+import { Animated, Platform, Pressable, StyleSheet, View } from 'react-native';
 
 import { DISABLED_OPACITY } from '../constants/index.js';
 import { usePressSpring } from '../hooks/usePressSpring.js';
@@ -27,12 +27,16 @@ export default function SpringButton({
             {...spring.handlers}
             {...rest}
         >
+            {Platform.OS === 'android' && <View style={styles.shield} />}
             <Animated.View style={[styles.face, faceStyle, spring.style]}>{children}</Animated.View>
         </Pressable>
     );
 }
 
 const styles = StyleSheet.create({
+    // On Android a touch also reaches the gestures behind a view that is disabled or has no
+    // background, and a clear one counts as none.
+    shield: { ...StyleSheet.absoluteFill, backgroundColor: '#00000001' },
     face: { pointerEvents: 'none', userSelect: 'none' },
     disabled: { opacity: DISABLED_OPACITY },
 });

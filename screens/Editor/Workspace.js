@@ -14,6 +14,7 @@ import ModelView from './Stage/ModelView.js';
 import { useRoomForSheet } from './Stage/useRoomForSheet.js';
 import { useStage } from './Stage/useStage.js';
 import { useSaveOnLeaving } from './useSaveOnLeaving.js';
+import { useStepBack } from './useStepBack.js';
 import { useThumbnail } from './useThumbnail.js';
 
 /** The Editor once its project is open. */
@@ -26,6 +27,7 @@ export default function Workspace({ document, saveThumbnail, save }) {
     const refreshThumbnail = useThumbnail(stage, saveThumbnail, isFocused);
     useSaveOnLeaving(document, refreshThumbnail, save);
     useRoomForSheet(stage, isPhone && sheet !== null);
+    useStepBack(isFocused && sheet === null);
     useUndoKeys(document, isFocused);
 
     // Export and Render lie over this screen, which keeps its stage and gives up the GL surface.
