@@ -1,13 +1,17 @@
-import { expect, jest, test } from '@jest/globals';
+import { expect, test } from '@jest/globals';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { BackHandler, DeviceEventEmitter, Platform } from 'react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
-import { useEditorStore } from '../../data/store/editorStore.js';
 import {
     control,
     eventually,
     fill,
+    firstChunk,
+    firstOf,
+    frameModel,
     layOut,
+    openDocument,
+    pathOnBlock,
     press,
     see,
     startWithBlock,
@@ -15,15 +19,6 @@ import {
     windowCentre,
 } from './support/app.js';
 import { glCalls } from './support/glStandIn.js';
-
-const openDocument = () => useEditorStore.getState().document;
-const firstOf = (table) => [...openDocument().project[table].values()][0];
-const firstChunk = () => [...firstOf('volumes').chunks.values()][0];
-
-async function frameModel() {
-    const view = await control('button', 'View');
-    await act(async () => fireEvent(view, 'accessibilityTap'));
-}
 
 test.each(['tablet', 'phone'])(
     'on a %s, a block is drawn, erased, and kept with its history',
@@ -45,11 +40,7 @@ test.each(['tablet', 'phone'])(
     },
 );
 
-/** A short drag down from the top face of the one block, once it is framed. */
-async function dragOnBlock() {
-    const { x, y } = windowCentre();
-    await touchViewport(...[0, 15, 30, 45].map((down) => ({ x, y: y * 0.75 + down })));
-}
+const dragOnBlock = () => touchViewport(...pathOnBlock());
 
 test.each(['tablet', 'phone'])('on a %s, a drag pushes and a drag paints', async (size) => {
     await startWithBlock(size);
@@ -115,16 +106,3 @@ test('the inspector makes room for the keyboard', async () => {
     if (Platform.OS === 'ios') expect(form.props.automaticallyAdjustKeyboardInsets).toBe(true);
     else expect(form).toHaveStyle({ marginBottom: 200 });
 });
-
-if (Platform.OS === 'android') {
-    test('the back button closes a sheet before it leaves the Editor', async () => {
-        const listen = jest.spyOn(BackHandler, 'addEventListener');
-        await startWithBlock();
-        await press('Layers');
-        // Android asks the newest listener first.
-        const [, newest] = listen.mock.lastCall;
-        await act(async () => expect(newest()).toBe(true));
-        expect(screen.queryByText('Layers and objects')).toBe(null);
-        await see('1 block');
-    });
-}

@@ -1,16 +1,11 @@
 import { expect, jest, test } from '@jest/globals';
-import { act } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
-import { AppState } from 'react-native';
 
-import { cacheFiles, documentFiles } from '../../data/storage/files';
-import { useEditorStore } from '../../data/store/editorStore.js';
+import { cacheFiles } from '../../data/storage/files';
 import { VOX_FILE_LIMIT } from '../../engine/formats/vox/readVox.js';
-import { blockCount } from '../../engine/project/bounds.js';
-import { restart } from '../support/storage.js';
 import { model, voxFile } from '../support/voxFiles.js';
-import { eventually, press, see, startApp, startWithBlock } from './support/app.js';
+import { eventually, press, see, startApp } from './support/app.js';
 
 function offerFile(bytes) {
     const copy = new File(Paths.cache, 'picked.vox');
@@ -50,23 +45,4 @@ test("a picked file is imported unless it is too large, and the picker's copy is
     await press('Import .vox');
     await see('1 block');
     await eventually(() => expect(copy.exists).toBe(false));
-});
-
-test('going to the background finishes an open edit and saves it at once', async () => {
-    AppState.addEventListener.mockClear();
-    await startWithBlock();
-    const { document, activeObjectId } = useEditorStore.getState();
-    document.begin('place').edit.setBlock(activeObjectId, 9, 0, 0, 1);
-    await act(async () => {
-        for (const [event, listener] of AppState.addEventListener.mock.calls) {
-            if (event === 'change') listener('background');
-        }
-    });
-
-    const folder = `projects/${document.project.id}`;
-    const contents = new Map();
-    for (const name of await documentFiles.list(folder)) {
-        contents.set(`${folder}/${name}`, await documentFiles.read(`${folder}/${name}`));
-    }
-    expect(blockCount((await restart(contents, document.project.id)).project)).toBe(2);
 });

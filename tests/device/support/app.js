@@ -4,14 +4,16 @@ import { Paths } from 'expo-file-system';
 import { Dimensions } from 'react-native';
 
 import App from '../../../App.js';
+import { useEditorStore } from '../../../data/store/editorStore.js';
 import { useProjectIndexStore } from '../../../data/store/projectIndexStore.js';
+import { onUI } from './uiRuntime.js';
 
 const WINDOWS = { tablet: { width: 1180, height: 820 }, phone: { width: 844, height: 390 } };
 
 const PATIENCE_MS = 30000;
 const MENU_SLIDE_MS = 300;
 
-const wait = (ms) => act(() => new Promise((resolve) => setTimeout(resolve, ms)));
+export const wait = (ms) => act(() => new Promise((resolve) => setTimeout(resolve, ms)));
 
 /** Lets timers, frames and promises run, inside `act`, until `look()` stops throwing. */
 export async function eventually(look) {
@@ -34,7 +36,7 @@ export const control = (role, name) => eventually(() => screen.getAllByRole(role
 
 export async function press(name, role = 'button') {
     const button = await control(role, name);
-    await act(async () => fireEvent.press(button));
+    await act(async () => void fireEvent.press(button));
 }
 
 export async function fill(name, text) {
@@ -50,9 +52,16 @@ export async function pressInMenu(opener, row) {
     await wait(MENU_SLIDE_MS);
 }
 
+export const resize = (size) =>
+    act(async () => Dimensions.set({ window: { ...WINDOWS[size], scale: 2, fontScale: 1 } }));
+
+export const openDocument = () => useEditorStore.getState().document;
+export const firstOf = (table) => [...openDocument().project[table].values()][0];
+export const firstChunk = () => [...firstOf('volumes').chunks.values()][0];
+
 /** Starts the app with empty storage. */
 export async function startApp(size = 'tablet') {
-    Dimensions.set({ window: { ...WINDOWS[size], scale: 2, fontScale: 1 } });
+    await resize(size);
     for (const entry of Paths.document.list()) entry.delete();
     await AsyncStorage.clear();
     useProjectIndexStore.setState(useProjectIndexStore.getInitialState());
@@ -70,18 +79,35 @@ export async function layOut() {
     await act(async () => views.forEach((view) => view.props.onLayout(event)));
 }
 
-/** Sends a finger along `path` through the viewport's own gesture, as the native side would. */
-export async function touchViewport(...path) {
-    const isDetector = (node) => node.props.gesture !== undefined;
+/** Calls the viewport's gesture callback of this name on the UI runtime, as the native side would. */
+export async function reportGesture(name, event) {
     let node = screen.getByTestId('viewport');
-    while (!isDetector(node)) node = node.parent;
-    const send = (handler, point) =>
-        act(async () =>
-            node.props.gesture.handlers[handler]({ changedTouches: [{ id: 0, ...point }] }),
-        );
-    await send('onTouchesDown', path[0]);
-    for (const point of path.slice(1)) await send('onTouchesMove', point);
-    await send('onTouchesUp', path.at(-1));
+    while (node.props.gesture === undefined) node = node.parent;
+    const { handlers } = node.props.gesture.toGestureArray().find((pan) => pan.handlers[name]);
+    await act(async () => onUI(handlers[name])(event));
+}
+
+/** Reports one finger, or another `pointerType`, at `point`. */
+export function reportTouch(name, point, pointerType) {
+    const touches = [{ id: 0, ...point }];
+    return reportGesture(name, { changedTouches: touches, allTouches: touches, pointerType });
+}
+
+export async function touchViewport(...path) {
+    await reportTouch('onTouchesDown', path[0]);
+    for (const point of path.slice(1)) await reportTouch('onTouchesMove', point);
+    await reportTouch('onTouchesUp', path.at(-1));
+}
+
+export async function frameModel() {
+    const view = await control('button', 'View');
+    await act(async () => fireEvent(view, 'accessibilityTap'));
+}
+
+/** A short way down from the top face of the one block, once it is framed. */
+export function pathOnBlock() {
+    const { x, y } = windowCentre();
+    return [0, 15, 30, 45].map((down) => ({ x, y: y * 0.75 + down }));
 }
 
 export function windowCentre() {

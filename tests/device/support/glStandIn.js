@@ -1,33 +1,52 @@
-// Stands in for expo-gl, which needs a GPU. Its context draws nothing and counts the calls made.
+// Stands in for expo-gl, which needs a GPU. It draws nothing, counts calls, and reports those that
+// would hang a device.
 import { useEffect } from 'react';
-import { View } from 'react-native';
+import { AppState, View } from 'react-native';
+
+import { asNative } from './uiRuntime.js';
+
+// The calls that wait for expo-gl's own thread.
+const WAITS = /^(get|read|check|finish|is(?!ContextLost))/;
 
 export const glCalls = new Map();
+/** The latest surface: its `id`, its last `viewport`, and `recreate()`, which drops its context. */
+export const surface = { id: 0, viewport: null, recreate: null };
 
 const constants = new Map();
 
-function call(name) {
-    glCalls.set(name, (glCalls.get(name) ?? 0) + 1);
-    return name === 'isContextLost' ? false : {};
+class GlObject {
+    id = 1;
 }
 
-const context = new Proxy(
-    {},
-    {
-        get(_, name) {
-            if (name === 'contextId') return 1;
-            if (!/^[A-Z]/.test(name)) return () => call(name);
-            if (!constants.has(name)) constants.set(name, constants.size + 1);
-            return constants.get(name);
-        },
-    },
-);
+function call(contextId, isOnUI, name, args) {
+    if (name === 'isContextLost') return false;
+    if (WAITS.test(name) && (isOnUI || AppState.currentState === 'inactive')) {
+        console.error(`gl.${name} would hang the ${isOnUI ? 'UI' : 'JavaScript'} thread.`);
+    }
+    if (contextId !== surface.id) return undefined;
+    if (name === 'viewport') surface.viewport = [...args];
+    glCalls.set(name, (glCalls.get(name) ?? 0) + 1);
+    return new GlObject();
+}
 
-export const getWorkletContext = () => context;
+function createContext(contextId, isOnUI) {
+    function get(_, name) {
+        if (name === 'contextId') return contextId;
+        if (!/^[A-Z]/.test(name)) return (...args) => call(contextId, isOnUI, name, args);
+        if (!constants.has(name)) constants.set(name, constants.size + 1);
+        return constants.get(name);
+    }
+    return new Proxy({}, { get });
+}
+
+export const getWorkletContext = asNative((contextId) => createContext(contextId, true));
 
 export function GLView({ onContextCreate, ...view }) {
-    // A surface is made once, whatever the later props.
-    // eslint-disable-next-line react-hooks/exhaustive-deps
-    useEffect(() => void onContextCreate({ contextId: context.contextId }), []);
+    useEffect(() => {
+        surface.recreate = () => onContextCreate(createContext(++surface.id, false));
+        surface.recreate();
+        // A surface is made once, whatever the later props.
+        // eslint-disable-next-line react-hooks/exhaustive-deps
+    }, []);
     return <View {...view} />;
 }

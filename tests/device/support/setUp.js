@@ -1,6 +1,11 @@
 import { afterEach, beforeEach, expect, jest } from '@jest/globals';
 
-jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock('react-native-worklets', () =>
+    require('./uiRuntime.js').isolateWorklets(require('react-native-worklets/src/mock')),
+);
+jest.mock('react-native-reanimated', () =>
+    require('./uiRuntime.js').isolateHooks(jest.requireActual('react-native-reanimated')),
+);
 jest.mock('@gorhom/bottom-sheet', () => ({
     __esModule: true,
     ...require('@gorhom/bottom-sheet/mock'),
