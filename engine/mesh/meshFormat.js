@@ -23,6 +23,8 @@ export const PART_WORDS = [2, 12, 2, 12];
 export const FAR_QUAD = 1 << 28;
 /** A far quad on a chunk's border that is buried unless the next chunk is drawn finer. */
 export const PLUG_QUAD = 1 << 29;
+/** A far quad that is one step of a slope, and is lit as that slope is. */
+export const SLOPE_QUAD = 1 << 30;
 
 /** A stored coordinate is `(blocks + POSITION_BIAS) * POSITION_STEPS`. */
 export const POSITION_BIAS = 16;

@@ -4,6 +4,7 @@ import {
     PLUG_QUAD,
     POSITION_BIAS,
     POSITION_STEPS,
+    SLOPE_QUAD,
     UV_STEPS,
 } from '../../engine/mesh/meshFormat.js';
 import { FACE_NORMALS, FACE_U, FACE_V, STEPS } from '../../engine/project/lattice.js';
@@ -143,6 +144,11 @@ void main() {
         dot(v, KEY_STEPS),
         size.x + 32.0 * size.y);
     emit(chunk, start + u * place.x + v * place.y, normal, look);
+    // A tread does not know which way its slope faces, so it takes the mean of them all.
+    if ((words.x & ${SLOPE_QUAD}) != 0) {
+        vec3 tilted = normalize(vFacing.xyz + chunk.turn[1]);
+        vFacing.w = face == 2 ? 0.5 * (vFacing.w + 0.65) : lightOn(tilted);
+    }
     if (words == ivec2(0)) gl_Position = NOWHERE;
 }
 `;

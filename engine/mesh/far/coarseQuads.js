@@ -90,3 +90,19 @@ export function mergeCoarseFaces(grid, masks, tints, face, quads) {
         }
     }
 }
+
+/** Merges the faces of `masks` that are also in `chosen`, which may be null, with a `flag`. */
+export function mergeChosen(grid, masks, chosen, tints, face, quads, flag) {
+    if (chosen === null) return;
+    const taken = new Int32Array(chosen.length);
+    let any = 0;
+    for (let row = grid.firstRow, { endRow } = grid; row < endRow; row++) {
+        const bits = masks[row] & chosen[row];
+        if (bits === 0) continue;
+        any = taken[row] = bits;
+        masks[row] ^= bits;
+    }
+    const start = quads.length;
+    if (any !== 0) mergeCoarseFaces(grid, taken, tints, face, quads);
+    for (let at = start; at < quads.length; at += 2) quads[at] |= flag;
+}

@@ -1,15 +1,18 @@
 'worklet';
 
 import { FACE_NORMALS, TILE_TEXELS } from '../../project/lattice.js';
-import { HEIGHT_AXES, packMesh, PLUG_QUAD, WIDTH_AXES } from '../meshFormat.js';
+import { HEIGHT_AXES, packMesh, PLUG_QUAD, SLOPE_QUAD, WIDTH_AXES } from '../meshFormat.js';
 import { FACING_PLACES, MIDDLE, regionOf, shellRows } from '../neighbourhood.js';
-import { blockGrid, exposeCells, halveGrid } from './coarseGrid.js';
-import { mergeCoarseFaces, packTint } from './coarseQuads.js';
+import { blockGrid, exposeCells, halveGrid, halveRows, touchedCells } from './coarseGrid.js';
+import { mergeChosen, mergeCoarseFaces, packTint } from './coarseQuads.js';
+import { slopeRows } from './slopes.js';
 
 // A coarse face takes the mean colour of the finer surface that it stands for. That surface is
 // given as patches, a list for each face, of triples: a quad's first word, a tint and a weight.
 
 const SUM_WORDS = 5;
+// A plug has no surface of its own, and takes the tint that its cell had last.
+const FACES_TOP_LAST = [3, 0, 1, 4, 5, 2];
 
 function blockPatches(job, faces, { tints, paint }) {
     const tintByColour = new Map();
@@ -80,11 +83,11 @@ function addPatches(sums, level, masks, patches, face) {
 }
 
 /**
- * Turns sums into tints and clears them. Faces with no surface behind them move to `plugs`, and it
- * tells whether there were any.
+ * Turns sums into tints and clears them. Faces with no surface behind them leave `masks`, and it
+ * gives their rows, or null.
  */
-function takeMeans(sums, grid, masks, plugs, tints, plugTint) {
-    let hasPlugs = false;
+function takeMeans(sums, grid, masks, tints) {
+    let plugs = null;
     for (let row = grid.firstRow, { endRow } = grid; row < endRow; row++) {
         for (let bits = masks[row]; bits !== 0; bits &= bits - 1) {
             const cell = (row << (5 - grid.level)) | (31 - Math.clz32(bits & -bits));
@@ -99,49 +102,52 @@ function takeMeans(sums, grid, masks, plugs, tints, plugTint) {
                 );
                 sums[at] = sums[at + 1] = sums[at + 2] = sums[at + 3] = sums[at + 4] = 0;
             } else {
-                tints[cell] = plugTint;
+                if (plugs === null) plugs = new Int32Array(masks.length);
                 plugs[row] |= bits & -bits;
                 masks[row] ^= bits & -bits;
-                hasPlugs = true;
             }
         }
     }
-    return hasPlugs;
+    return plugs;
 }
 
 /**
  * The meshes of levels 1 to 3 for a job and its `findFaces`. `outline` has the `tints` and
  * `paint` of tint.js, and the `bounds` of the blocks within the chunk.
- * Far off, glass is opaque, and pushes and effects are left out.
+ * Far off, glass is opaque, effects are left out, and a slope is steps that keep its light.
  */
 export function farLevels(job, faces, outline) {
     if (faces.every((quads) => quads.length === 0)) return [];
     const beyond = FACING_PLACES.map((place) => shellRows(job, place, false));
     const masks = new Int32Array(16 * 16);
-    const plugs = new Int32Array(16 * 16);
     const tints = new Int32Array(16 ** 3);
     const sums = new Float32Array(16 ** 3 * SUM_WORDS);
     const patches = blockPatches(job, faces, outline);
     const plugTint = patches.find((list) => list.length > 0)[1];
     const meshes = [];
     let grid = blockGrid(job.rows[MIDDLE], outline.bounds, beyond);
+    const slopes = slopeRows(job, faces);
     while (grid.level < 3) {
         grid = halveGrid(grid);
         const quads = [];
-        for (let face = 0; face < 6; face++) {
+        const plugs = [];
+        tints.fill(plugTint, 0, (32 ** 3) >> (3 * grid.level));
+        for (const face of FACES_TOP_LAST) {
             const start = quads.length;
             exposeCells(masks, grid, face);
             addPatches(sums, grid.level, masks, patches[face], face);
-            const hasPlugs = takeMeans(sums, grid, masks, plugs, tints, plugTint);
+            plugs[face] = takeMeans(sums, grid, masks, tints);
+            slopes[face] = slopes[face] && halveRows(slopes[face], grid.level - 1);
+            mergeChosen(grid, masks, touchedCells(grid, face), tints, face, quads, PLUG_QUAD);
+            mergeChosen(grid, masks, slopes[face], tints, face, quads, SLOPE_QUAD);
             mergeCoarseFaces(grid, masks, tints, face, quads);
             patches[face] = [];
             for (let at = start; at < quads.length; at += 2) {
                 patches[face].push(quads[at], quads[at + 1], 1);
             }
-            if (!hasPlugs) continue;
-            const firstPlug = quads.length;
-            mergeCoarseFaces(grid, plugs, tints, face, quads);
-            for (let plug = firstPlug; plug < quads.length; plug += 2) quads[plug] |= PLUG_QUAD;
+        }
+        for (let face = 0; face < 6; face++) {
+            mergeChosen(grid, plugs[face], plugs[face], tints, face, quads, PLUG_QUAD);
         }
         meshes.push(packMesh([quads, [], [], []]));
     }

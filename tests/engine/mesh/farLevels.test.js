@@ -6,13 +6,19 @@ import { farLevels } from '../../../engine/mesh/far/farLevels.js';
 import { sketchChunk } from '../../../engine/mesh/far/sketch.js';
 import { paintTints, slotTints } from '../../../engine/mesh/far/tint.js';
 import { findFaces, meshChunk } from '../../../engine/mesh/meshChunk.js';
-import { forEachQuad } from '../../../engine/mesh/meshFormat.js';
+import {
+    forEachQuad,
+    HEADER_WORDS,
+    PLUG_QUAD,
+    SLOPE_QUAD,
+} from '../../../engine/mesh/meshFormat.js';
 import { chunkBounds } from '../../../engine/project/bounds.js';
 import { chunkRuns } from '../../../engine/project/chunk.js';
 import { paletteIndex } from '../../../engine/project/palette.js';
 import { volumeOf } from '../../../engine/project/project.js';
 import { add, subtract } from '../../../engine/vector.js';
 import { openBoxes } from '../../support/projects.js';
+import { openSpans, push } from '../../support/pushes.js';
 import { seededRandom } from '../../support/random.js';
 
 /** For each chunk, the quads of its levels 0 to 3 and of its sketch, in the object's cells. */
@@ -28,7 +34,10 @@ function quadsByLevel({ project, objectId }) {
         const sketch = sketchChunk({ ...outline, runs: chunkRuns(chunk) });
         return [meshChunk(job), ...farLevels(job, findFaces(job), outline), sketch].map((mesh) => {
             const quads = [];
-            forEachQuad(mesh, (quad) => quads.push({ ...quad, cell: add(quad.cell, job.origin) }));
+            forEachQuad(mesh, (quad) => {
+                const word = mesh[HEADER_WORDS + 2 * quads.length];
+                quads.push({ ...quad, word, cell: add(quad.cell, job.origin) });
+            });
             return quads;
         });
     });
@@ -110,5 +119,28 @@ test('far levels keep the mean colour of blocks and paint', () => {
         [colour >> 16, (colour >> 8) & 255, colour & 255].forEach((value, channel) =>
             assert.ok(Math.abs(value - expected[channel]) <= 1, colour.toString(16)),
         );
+    }
+});
+
+test("a roof's far steps are marked as slopes, and its walls and a plain stair's are not", () => {
+    const steps = Array.from({ length: 16 }, (_, x) => [x, 0, 0, x + 1, 9 + x, 8]);
+    const model = openSpans(...steps);
+    const slopedFaces = () =>
+        quadsByLevel(model)[0]
+            .slice(1, 4)
+            .map((quads) => quads.filter(({ word }) => word & SLOPE_QUAD).map(({ face }) => face));
+    assert.deepEqual(slopedFaces(), [[], [], []]);
+    for (let x = 0; x < 16; x++) push(model, [x, 8 + x, 0], '-x+y y16', 'all');
+    for (const faces of slopedFaces()) assert.deepEqual([...new Set(faces)].sort(), [1, 2]);
+    const [, level1] = quadsByLevel(model)[0];
+    assert.ok(level1.every(({ face, word }) => face !== 2 || word & SLOPE_QUAD));
+});
+
+test('a far face that the next chunk buries is a plug, even over a window sill', () => {
+    // A wall across y = 32, with a recess one block deep that starts just under the border.
+    const model = openSpans([0, 24, 0, 8, 40, 3], [0, 24, 3, 8, 31, 4], [0, 36, 3, 8, 40, 4]);
+    for (const quads of quadsByLevel(model)[0].slice(1, 4)) {
+        const buried = quads.filter(({ face, cell }) => face === 2 && cell[1] === 31);
+        assert.ok(buried.length > 0 && buried.every(({ word }) => word & PLUG_QUAD));
     }
 });
