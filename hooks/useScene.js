@@ -1,6 +1,7 @@
 import { AppState } from 'react-native';
 
 import { cacheFiles } from '../data/storage/files';
+import { lockProject } from '../data/storage/host';
 import { useEditorStore } from '../data/store/editorStore.js';
 import { showToast } from '../data/store/toastStore.js';
 import { createScene } from '../viewport/scene/createScene.js';
@@ -12,6 +13,7 @@ function openScene(document) {
     const scene = createScene(document, {
         mesh: meshInBackground,
         files: cacheFiles,
+        lock: lockProject,
         onNotice: showToast,
     });
     // A browser has no such event, and gives no subscription.

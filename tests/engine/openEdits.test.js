@@ -37,6 +37,8 @@ for (const [name, end] of Object.entries(ENDINGS)) {
         for (const write of [
             () => edit.setBlock(objectId, 5, 0, 0, grey),
             () => edit.setOffset(objectId, 0, 0, 0, 1),
+            () => edit.setBlocks(objectId, 0, [5], grey),
+            () => edit.setOffsets(objectId, 0, [0], [1]),
             () => edit.setTile(objectId, 0, 0, 0, 0, new Uint16Array(256).fill(grey)),
             () => edit.draftTile(objectId, 0, 0, 0, 0),
             () => changeObject(edit, objectId, { visible: false }),

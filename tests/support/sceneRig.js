@@ -16,8 +16,7 @@ export const createIdleGl = () =>
  * A document's scene and renderer in plain Node, with the worker's tasks run on this thread.
  * `options` go to createScene, but for `onSend(messages)`, which hears all that the renderer does.
  */
-export function rigScene(document, { onSend, ...options } = {}) {
-    const files = createMemoryFiles();
+export function rigScene(document, { onSend, files = createMemoryFiles(), ...options } = {}) {
     const scene = createScene(document, {
         mesh: (tasks) => setImmediate().then(() => runMeshTasks(tasks)),
         files,

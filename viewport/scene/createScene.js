@@ -19,11 +19,15 @@ const BUDGETS = {
     atlasTiles: 2 ** 17,
 };
 
+const lockAlone = async () => () => null;
+
 /**
  * The meshes and paint of an open document, kept up to date for whichever renderer is attached.
  * `mesh(tasks)` is the mesh worker, `files` the cache folder, and `onNotice` gets a string key.
+ * `lock(id)` gives a function that unlocks, or null if another tab holds that id.
  */
-export function createScene(document, { mesh, files, onNotice, log = console.debug, budgets }) {
+export function createScene(document, options) {
+    const { mesh, files, lock = lockAlone, onNotice, log = console.debug, budgets } = options;
     const { fineBytes, effectBytes, atlasTiles } = { ...BUDGETS, ...budgets };
     const waiters = new Set();
     const progressListeners = new Set();
@@ -36,7 +40,7 @@ export function createScene(document, { mesh, files, onNotice, log = console.deb
     const outbox = createOutbox(stock, onChange);
     const paint = createPaint(stock, outbox, atlasTiles);
     const onLost = (piece) => builder.edited([piece]);
-    const residency = createResidency(stock, outbox, { files, fineBytes, onLost });
+    const residency = createResidency(stock, outbox, { files, lock, fineBytes, onLost });
     const tasks = createTasks({ stock, outbox, paint, residency }, { effectBytes, onNotice });
     const variants = createVariants(document, { stock, outbox, tasks });
     const builder = createBuilder(

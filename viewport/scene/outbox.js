@@ -24,6 +24,13 @@ const nothingStale = () => ({
     last: [],
 });
 
+const sameValue = (a, b) =>
+    a === b ||
+    (Array.isArray(a) && a.length === b?.length && a.every((value, at) => value === b[at]));
+
+const sameOverlay = (a, b) =>
+    a && b ? Object.keys({ ...a, ...b }).every((key) => sameValue(a[key], b[key])) : a === b;
+
 function takeSome(collection, most, keep) {
     const taken = [];
     for (const entry of collection.entries()) {
@@ -42,6 +49,16 @@ export function createOutbox(stock, onFlush) {
     let isDue = false;
     let isLazy = false;
     let timer = null;
+
+    // A hovering pointer sets the same highlight again and again, which should draw no frame.
+    const overlaysSent = new Map();
+
+    function overlayChanges(name) {
+        const overlay = stock.overlays.get(name);
+        if (sameOverlay(overlay, overlaysSent.get(name))) return [];
+        overlaysSent.set(name, overlay);
+        return [overlayMessage(name, overlay)];
+    }
 
     function gather() {
         const { first, tiles, models, droppedSlots, pieces, overlays, last } = stale;
@@ -72,7 +89,7 @@ export function createOutbox(stock, onFlush) {
                     : { type: 'dropObject', id },
             ),
             ...somePieces.flatMap(([piece, fields]) => pieceMessages(piece, fields)),
-            ...[...overlays].map((name) => overlayMessage(name, stock.overlays.get(name))),
+            ...[...overlays].flatMap(overlayChanges),
             ...last,
         ];
     }
@@ -117,6 +134,7 @@ export function createOutbox(stock, onFlush) {
             last: stale.last,
         };
         paletteSent = 0;
+        overlaysSent.clear();
         showDisplay();
     }
 

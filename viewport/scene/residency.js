@@ -10,17 +10,30 @@ const EVICT_TO_SHARE = 0.85;
 const SWAP_MARGIN = 1.3;
 const FAR_BLOCKS = 256;
 
-export function createResidency(stock, outbox, { files, fineBytes, onLost }) {
-    const folder = `${FOLDER}/${createId()}`;
+export function createResidency(stock, outbox, { files, lock, fineBytes, onLost }) {
+    const id = createId();
+    const folder = `${FOLDER}/${id}`;
     let budget = fineBytes;
     let bytes = 0;
     let serial = 0;
     let isFull = false;
     // The cache is only an aid: a failed removal leaves a file for the next opening to clear.
     const remove = (path) => files.remove(path).catch(() => {});
-    // One thing at a time, after clearing what an earlier run left behind.
-    let queue = remove(FOLDER);
+    // Every tab has a folder, and holds its lock from before the first write.
+    const locked = lock(id);
+    let queue = Promise.all([locked, clearAbandoned()]);
     const inTurn = (work) => (queue = queue.then(work));
+
+    async function clearAbandoned() {
+        const names = await files.list(FOLDER).catch(() => []);
+        const clear = async (name) => {
+            const unlock = await lock(name);
+            if (unlock === null) return;
+            await remove(`${FOLDER}/${name}`);
+            unlock();
+        };
+        await Promise.all(names.map(clear));
+    }
 
     const resident = () =>
         byNearness(
@@ -105,6 +118,10 @@ export function createResidency(stock, outbox, { files, fineBytes, onLost }) {
                 budget = Math.max(budget / 2, fineBytes / 4);
                 await evictFurthest(resident(), () => bytes > budget);
             }),
-        close: () => inTurn(() => remove(folder)),
+        close: () =>
+            inTurn(async () => {
+                await remove(folder);
+                (await locked)?.();
+            }),
     };
 }

@@ -27,7 +27,9 @@ function touchedPart(stage, hit) {
 
 /** Shows what will move, `shift` blocks from where it stands. */
 function showPart(stage, { part, outline }, shift = [0, 0, 0]) {
-    const shifted = (values) => values.map((value, at) => value + shift[at % 3]);
+    const isStill = shift.every((value) => value === 0);
+    const shifted = (values) =>
+        isStill ? values : values.map((value, at) => value + shift[at % 3]);
     const [lines, points] = [shifted(outline.lines), shifted(outline.points)];
     highlight(stage, { objectId: part.objectId, lines, points, width: 4, onTop: true });
 }

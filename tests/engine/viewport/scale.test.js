@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { setImmediate } from 'node:timers/promises';
 
+import { createMemoryFiles } from '../../../data/storage/memoryFiles.js';
 import { openChunk } from '../../../engine/project/chunk.js';
 import { paletteIndex } from '../../../engine/project/palette.js';
 import { volumeOf } from '../../../engine/project/project.js';
@@ -72,6 +73,25 @@ test('evicted meshes come back from the cache, and moving rebuilds nothing', asy
     mirror.scene.dispose();
     await setImmediate();
     assert.equal(mirror.files.contents.size, 0);
+});
+
+test("a second tab leaves the first one's cache alone, and clears what no tab holds", async (t) => {
+    const held = new Set();
+    const lock = async (id) => (held.has(id) ? null : (held.add(id), () => held.delete(id)));
+    const options = { lock, files: createMemoryFiles(), budgets: { fineBytes: 640 } };
+    await options.files.write('meshes/crashed/0', new Uint8Array(8));
+    const first = mirrorScene(t, openSpans(...PILLARS).document, options);
+    await first.scene.settled();
+    assert.equal(await options.files.read('meshes/crashed/0'), null);
+    const { rebuilds } = first.scene.stats();
+
+    const second = mirrorScene(t, openSpans(...PILLARS).document, options);
+    await second.scene.settled();
+    second.scene.dispose();
+    await setImmediate();
+    assert.deepEqual((await visit(first, lookAt(1258))).missing, []);
+    assert.equal(first.scene.stats().rebuilds, rebuilds);
+    assert.equal(held.size, 1);
 });
 
 test('a mesh that cannot be written to the cache stays in memory', async (t) => {

@@ -150,3 +150,22 @@ test('a capture is refused when it is cancelled or its viewport goes', async (t)
     mirror.link.detach();
     await assert.rejects(orphaned, { code: 'common.cancelled' });
 });
+
+test('an overlay is sent only when it differs, and again to a new renderer', async (t) => {
+    const { scene, sent, rebuildsFor, reattach } = await open(t, [0, 0, 0, 1, 1, 1]);
+    async function sendsFor(action) {
+        await rebuildsFor(action);
+        await null;
+        return sent.flat().filter(({ type }) => type === 'overlay').length;
+    }
+    const hover = (x) => () => {
+        scene.setOverlay('tool', null);
+        scene.setOverlay('tool', { lines: [0, 0, 0, x, 0, 0], colour: [1, 1, 0, 1] });
+    };
+    const clear = () => scene.setOverlay('tool', null);
+    const counts = [];
+    for (const action of [hover(1), hover(1), hover(2), reattach, clear, hover(2)]) {
+        counts.push(await sendsFor(action));
+    }
+    assert.deepEqual(counts, [1, 0, 1, 1, 1, 1]);
+});
