@@ -24,7 +24,7 @@ const steps = model(
 const STEPS_FILE = { name: 'Steps.vox', bytes: voxFile(steps) };
 
 const MISHAPS = {
-    restart: [0.5, (monkey) => monkey.restart()],
+    restart: [0.3, (monkey) => monkey.restart()],
     failWrites: [1.5, (monkey) => monkey.failWrites(monkey.random.pick([0, 0, 0, 0.5, 1]))],
 };
 

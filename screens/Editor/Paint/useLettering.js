@@ -1,13 +1,24 @@
 import { PressStart2P_400Regular } from '@expo-google-fonts/press-start-2p/400Regular';
 import { useTypeface } from '@shopify/react-native-skia';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 
 import { usePaintStore } from '../../../data/store/paintStore.js';
 import { letterMask, missingLetters } from './letterMask.js';
 
+// A browser never frees a typeface, so the first one loaded serves from then on.
+let kept = null;
+
+function usePixelTypeface() {
+    const loaded = useTypeface(kept === null ? PressStart2P_400Regular : null);
+    useEffect(() => {
+        kept ??= loaded;
+    }, [loaded]);
+    return kept ?? loaded;
+}
+
 /** The typed words as a `mask`, which is null while there is nothing to draw or any is `missing`. */
 export function useLettering() {
-    const typeface = useTypeface(PressStart2P_400Regular);
+    const typeface = usePixelTypeface();
     const typed = usePaintStore((state) => state.words);
     const size = usePaintStore((state) => state.textSize);
     return useMemo(() => {

@@ -100,6 +100,16 @@ function installProbe(digest) {
         return openEdit() === null && [...project.volumes.values()].some(hasDrafts);
     }
 
+    /** Points of the window that show the model, from a grid round the middle. */
+    function spotsOn(stage) {
+        const grid = Array.from({ length: 49 }, (_, at) => ({
+            x: innerWidth / 2 + (innerHeight * ((at % 7) - 3)) / 10,
+            y: innerHeight / 2 + (innerHeight * (Math.floor(at / 7) - 3)) / 10,
+        }));
+        const isClear = ({ x, y }) => document.elementFromPoint(x, y).dataset.testid === 'viewport';
+        return grid.filter((point) => isClear(point) && stage.pick(point) !== null);
+    }
+
     probe.look = () => {
         const stage = probe.stage();
         const canvas = document.querySelector('[data-testid=flat-canvas]');
@@ -109,6 +119,7 @@ function installProbe(digest) {
             controls: probe.controls().map(({ element, ...control }) => control),
             projectId: stage?.document.project.id ?? null,
             hasStrayDrafts: stage !== null && hasStrayDrafts(stage.document),
+            spots: stage === null ? [] : spotsOn(stage),
             isSaved: status.includes('Saved'),
             canvas: canvas?.getBoundingClientRect().toJSON() ?? null,
         };

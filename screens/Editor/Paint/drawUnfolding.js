@@ -1,0 +1,55 @@
+import {
+    AlphaType,
+    ColorType,
+    FilterMode,
+    MipmapMode,
+    PointMode,
+    Skia,
+} from '@shopify/react-native-skia';
+
+import { INK } from '../../../constants/index.js';
+
+// In a browser nothing of Skia's is ever collected, so each thing made here is disposed of.
+
+const FORMAT = { colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul };
+
+const square = (side) => ({ x: 0, y: 0, width: side, height: side });
+
+function drawTexels(canvas, { size, pixels }, side) {
+    const data = Skia.Data.fromBytes(pixels());
+    const image = Skia.Image.MakeImage({ ...FORMAT, width: size, height: size }, data, size * 4);
+    const [from, to] = [square(size), square(side)];
+    canvas.drawImageRectOptions(image, from, to, FilterMode.Nearest, MipmapMode.None, null);
+    image.dispose();
+    data.dispose();
+}
+
+/** `ends` is a flat list of x1, y1, x2, y2. */
+function drawLines(canvas, ends, scale, colour) {
+    // A device refuses an empty list.
+    if (ends.length === 0) return;
+    const points = [];
+    for (let at = 0; at < ends.length; at += 2) {
+        points.push({ x: ends[at] * scale, y: ends[at + 1] * scale });
+    }
+    const paint = Skia.Paint();
+    paint.setColor(Skia.Color(colour));
+    paint.setStrokeWidth(1);
+    canvas.drawPoints(PointMode.Lines, points, paint);
+    paint.dispose();
+}
+
+function gridOf(cells) {
+    const ends = [];
+    for (let at = 1; at < cells; at++) ends.push(at, 0, at, cells, 0, at, cells, at);
+    return ends;
+}
+
+/** Draws an unfolding's texels, `side` points square, under its grid and face borders. */
+export function drawUnfolding(canvas, unfolding, side) {
+    const scale = side / unfolding.size;
+    canvas.drawColor(Skia.Color(INK.night));
+    drawTexels(canvas, unfolding, side);
+    drawLines(canvas, gridOf(unfolding.size), scale, 'rgba(0, 0, 0, 0.1)');
+    drawLines(canvas, unfolding.borders, scale, 'rgba(255, 255, 255, 0.75)');
+}
