@@ -2,12 +2,12 @@ import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
 import { useImperativeHandle, useRef } from 'react';
 import { PixelRatio } from 'react-native';
 
-const FORMAT = { colorType: ColorType.RGBA_8888, alphaType: AlphaType.Premul };
+const FORMAT = { colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul };
 
-function paint(element, side, draw) {
-    const width = Math.round(side * PixelRatio.get());
+function paint(element, side, width, draw) {
     const surface = Skia.Surface.Make(width, width);
     const canvas = surface.getCanvas();
+    canvas.clear(Skia.Color('transparent'));
     canvas.scale(width / side, width / side);
     draw(canvas);
     const rgba = canvas.readPixels(0, 0, { ...FORMAT, width, height: width });
@@ -18,11 +18,16 @@ function paint(element, side, draw) {
 }
 
 /**
- * As SkiaCanvas.js. Skia's own browser view never frees the pictures that it draws, nor itself,
- * so here Skia draws in memory and a plain canvas shows the result.
+ * As SkiaCanvas.js. Skia's own browser view never frees the pictures that it draws, nor itself, so
+ * here Skia draws in memory and a plain canvas shows the result. For a picture that is only flat
+ * squares, `cells` of them across, it draws a pixel for each, which is many times quicker.
  */
-export default function SkiaCanvas({ ref, side }) {
+export default function SkiaCanvas({ ref, side, cells }) {
     const element = useRef(null);
-    useImperativeHandle(ref, () => ({ show: (draw) => paint(element.current, side, draw) }));
-    return <canvas ref={element} width={0} style={{ width: side, height: side }} />;
+    useImperativeHandle(ref, () => ({
+        show: (draw) =>
+            paint(element.current, side, cells ?? Math.round(side * PixelRatio.get()), draw),
+    }));
+    const style = { position: 'absolute', width: side, height: side, imageRendering: 'pixelated' };
+    return <canvas ref={element} width={0} style={style} />;
 }

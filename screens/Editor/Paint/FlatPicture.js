@@ -1,19 +1,22 @@
 import { useEffect, useRef } from 'react';
+import { View } from 'react-native';
 
 import SkiaCanvas from '../../../components/SkiaCanvas';
-import { drawUnfolding } from './drawUnfolding.js';
+import { drawGuides, drawTexels } from './drawUnfolding.js';
 
-/** An unfolding, redrawn in the frame after each dab. */
+/** An unfolding's texels, redrawn in the frame after each dab, under its grid and face borders. */
 export default function FlatPicture({ document, unfolding, side }) {
-    const view = useRef(null);
+    const texels = useRef(null);
+    const guides = useRef(null);
 
     useEffect(() => {
         let frame = null;
         function redraw() {
             frame = null;
-            view.current?.show((canvas) => drawUnfolding(canvas, unfolding, side));
+            texels.current?.show((canvas) => drawTexels(canvas, unfolding, side));
         }
         redraw();
+        guides.current.show((canvas) => drawGuides(canvas, unfolding, side));
         const unsubscribe = document.subscribe(() => (frame ??= requestAnimationFrame(redraw)));
         return () => {
             unsubscribe();
@@ -21,5 +24,10 @@ export default function FlatPicture({ document, unfolding, side }) {
         };
     }, [document, unfolding, side]);
 
-    return <SkiaCanvas ref={view} side={side} />;
+    return (
+        <View style={{ width: side, height: side }}>
+            <SkiaCanvas ref={texels} side={side} cells={unfolding.size} />
+            <SkiaCanvas ref={guides} side={side} />
+        </View>
+    );
 }

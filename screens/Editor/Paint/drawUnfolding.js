@@ -7,15 +7,14 @@ import {
     Skia,
 } from '@shopify/react-native-skia';
 
-import { INK } from '../../../constants/index.js';
-
 // In a browser nothing of Skia's is ever collected, so each thing made here is disposed of.
 
 const FORMAT = { colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul };
 
 const square = (side) => ({ x: 0, y: 0, width: side, height: side });
 
-function drawTexels(canvas, { size, pixels }, side) {
+/** Draws an unfolding's texels, `side` points square. */
+export function drawTexels(canvas, { size, pixels }, side) {
     const data = Skia.Data.fromBytes(pixels());
     const image = Skia.Image.MakeImage({ ...FORMAT, width: size, height: size }, data, size * 4);
     const [from, to] = [square(size), square(side)];
@@ -45,11 +44,9 @@ function gridOf(cells) {
     return ends;
 }
 
-/** Draws an unfolding's texels, `side` points square, under its grid and face borders. */
-export function drawUnfolding(canvas, unfolding, side) {
+/** Draws its grid and its faces' borders. */
+export function drawGuides(canvas, unfolding, side) {
     const scale = side / unfolding.size;
-    canvas.drawColor(Skia.Color(INK.night));
-    drawTexels(canvas, unfolding, side);
     drawLines(canvas, gridOf(unfolding.size), scale, 'rgba(0, 0, 0, 0.1)');
     drawLines(canvas, unfolding.borders, scale, 'rgba(255, 255, 255, 0.75)');
 }
