@@ -88,7 +88,9 @@ for (let seed = firstSeed; seed < firstSeed + sessions; seed++) {
             await act(monkey);
             if (done % AUDIT_EVERY === 0 || done === actions) await audit(monkey);
         }
-        console.log(`Seed ${seed}, ${size}: ${actions} actions`, monkey.memory.counts);
+        console.log(
+            `Seed ${seed}, ${size}: ${actions} actions, ${JSON.stringify(monkey.memory.counts)}`,
+        );
     } catch (error) {
         process.exitCode = 1;
         console.error(`Seed ${seed} failed after ${monkey.trail.length} actions, the last being:`);

@@ -23,6 +23,26 @@ const WEIGHTS = [
     [/^(Steps|Monkey)/, 12],
 ];
 
+// Presses that lead to each kind of work, which chance alone would seldom get to.
+const ROUTES = [
+    'Done, Place',
+    'Done, Erase',
+    'Done, Push',
+    'Done, Select',
+    'Done, Cut',
+    'Paint, Brush',
+    'Paint, Line',
+    'Paint, Fill',
+    'Paint, Text, Lettering',
+    'Paint, Text, Lettering',
+    'Apply',
+    'Effects, Add Bevel',
+    'Effects, Add Roughen',
+    'Layers, Add object, Close, Done, Place',
+    'Layers, Edit object',
+    'Stylus only',
+];
+
 export function weighted(random, items, weightOf) {
     let left = random.next() * items.reduce((sum, item) => sum + weightOf(item), 0);
     return items.find((item) => (left -= weightOf(item)) < 0);
@@ -129,6 +149,19 @@ function pinch(monkey) {
     return monkey.app.fingers.dragMany(paths, { steps: 2 });
 }
 
+async function followRoute(monkey) {
+    const { app, random, note } = monkey;
+    const route = random.pick(ROUTES);
+    note(route);
+    for (const name of ['Close', ...route.split(', ')]) {
+        const control = (await monkey.look()).controls.find((at) => at.name === name);
+        if (control === undefined) continue;
+        await app.mouse.tap(control.centre);
+        if (control.role === 'input') await type(monkey);
+        else await pause(150);
+    }
+}
+
 function findModel({ app, view }) {
     const button = view.controls.find(({ name }) => name === 'View');
     return button && app.mouse.tap(button.centre);
@@ -142,7 +175,7 @@ const drag = (monkey, options) =>
 
 /** `[weight, action]` by name, for anywhere. */
 export const ACTIONS = {
-    control: [28, useControl],
+    control: [22, useControl],
     key: [2, pressKey],
     background: [1, leaveAndReturn],
     resize: [0.4, resize],
@@ -150,6 +183,7 @@ export const ACTIONS = {
 
 /** The same, for the Editor. */
 export const GESTURES = {
+    route: [7, followRoute],
     findModel: [3, findModel],
     tap: [18, (monkey) => someDevice(monkey).tap(somePath(monkey, 1)[0])],
     drag: [10, drag],

@@ -3,11 +3,12 @@ import assert from 'node:assert/strict';
 /** What the monkey knows of each project: the states that it may rightly open in. */
 export function createMemory() {
     const projects = new Map();
-    const counts = { edit: 0, undo: 0, redo: 0, open: 0 };
+    const counts = {};
 
-    function hear({ type, id, digest, place }) {
+    function hear({ type, kind, id, digest, place }) {
         const state = `${digest} at step ${place}`;
-        counts[type]++;
+        const name = type === 'edit' ? kind : type;
+        counts[name] = (counts[name] ?? 0) + 1;
         if (!projects.has(id)) {
             // A duplicate is first seen with a history, so its start is not known.
             projects.set(id, { states: [state], start: place === '0/0' ? digest : null });

@@ -70,12 +70,14 @@ function installProbe(digest) {
         if (seen.has(opened)) return;
         seen.add(opened);
         const { project, history } = opened;
-        const note = (type) => {
+        const note = (type, kind) => {
             const place = `${history.cursor}/${history.patches.length}`;
-            probe.events.push({ type, id: project.id, digest: digest(project), place });
+            probe.events.push({ type, kind, id: project.id, digest: digest(project), place });
         };
         note('open');
-        opened.subscribe(({ type }) => type !== 'draft' && type !== 'cancel' && note(type));
+        opened.subscribe(
+            ({ type, patch }) => /^(edit|undo|redo)$/.test(type) && note(type, patch.kind),
+        );
     }
     const watchEditor = () => probe.stage() && watch(probe.stage().document);
     new MutationObserver(watchEditor).observe(document, { childList: true, subtree: true });
