@@ -1,11 +1,9 @@
 import { rowsAfterCuts } from '../mesh/cuts.js';
-import { countBits } from '../project/chunk.js';
 import { volumeOf } from '../project/project.js';
-import { runsTouching } from '../project/runs.js';
 import { cutShape } from '../project/shape.js';
 import { add, alongAxis } from '../vector.js';
 import { SQUARE } from './plane.js';
-import { addBits, addPlace, ROW, sheetOf, wordKey } from './sheet.js';
+import { addPlace, floodSheet, sheetOf, wordKey } from './sheet.js';
 
 /** The most faces or edges that one push moves. */
 export const REACH_LIMIT = 2 ** 17;
@@ -13,31 +11,13 @@ export const REACH_LIMIT = 2 ** 17;
 function exposedFaces(project, { objectId, cell, sides }, { axis, first, second, filledBits }) {
     const { chunks } = volumeOf(project, objectId);
     const rowsOf = (chunk) => rowsAfterCuts(project, objectId, chunk);
-    const found = new Map();
-    const unfound = new Map();
     const start = wordKey(cell[first], cell[second]);
     const touched = 1 << (cell[first] & 31);
     const exposed = (key) =>
         (filledBits(chunks, rowsOf, key, cell[axis]) &
             ~filledBits(chunks, rowsOf, key, cell[axis] + sides[axis])) |
         (key === start ? touched : 0);
-    const waiting = [start, touched];
-    for (let count = 0; waiting.length > 0;) {
-        const seeds = waiting.pop();
-        const key = waiting.pop();
-        if (!unfound.has(key)) unfound.set(key, exposed(key));
-        const room = unfound.get(key);
-        if ((seeds & room) === 0) continue;
-        const bits = runsTouching(seeds, room);
-        count += countBits(bits);
-        if (count > REACH_LIMIT) return null;
-        unfound.set(key, room & ~bits);
-        addBits(found, key, bits);
-        waiting.push(key - ROW, bits, key + ROW, bits);
-        if (bits & 1) waiting.push(key - 1, 1 << 31);
-        if (bits < 0) waiting.push(key + 1, 1);
-    }
-    return found;
+    return floodSheet([cell[first], cell[second]], exposed, REACH_LIMIT);
 }
 
 function unbrokenCrease(project, { objectId, cell, sides }, { first, second }) {

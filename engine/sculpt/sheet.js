@@ -1,4 +1,5 @@
 import { countBits } from '../project/chunk.js';
+import { runsTouching } from '../project/runs.js';
 
 // A sheet is a set of cells or corners in one lattice plane: a Map from a word's key to 32 places
 // along the plane's first axis, a bit each. Every word lies within one chunk.
@@ -56,4 +57,29 @@ export function forEachPlace(key, bits, visit) {
     const start = wordStart(key);
     const b = wordRow(key);
     for (let left = bits; left !== 0; left &= left - 1) visit(start + lowestBit(left), b);
+}
+
+/**
+ * The sheet of places joined to `[a, b]` among those of `roomAt(key)`, or null as soon as there are
+ * more than `limit`. Floods that share an `unfound` map find each place once between them.
+ */
+export function floodSheet([a, b], roomAt, limit, unfound = new Map()) {
+    const found = new Map();
+    const waiting = [wordKey(a, b), 1 << (a & 31)];
+    for (let count = 0; waiting.length > 0;) {
+        const seeds = waiting.pop();
+        const key = waiting.pop();
+        if (!unfound.has(key)) unfound.set(key, roomAt(key));
+        const room = unfound.get(key);
+        if ((seeds & room) === 0) continue;
+        const bits = runsTouching(seeds, room);
+        count += countBits(bits);
+        if (count > limit) return null;
+        unfound.set(key, room & ~bits);
+        addBits(found, key, bits);
+        waiting.push(key - ROW, bits, key + ROW, bits);
+        if (bits & 1) waiting.push(key - 1, 1 << 31);
+        if (bits < 0) waiting.push(key + 1, 1);
+    }
+    return found;
 }

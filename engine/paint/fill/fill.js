@@ -9,6 +9,7 @@ import { forEachTexel, noRows } from '../surface/rows.js';
 import { tileOf } from '../surface/surface.js';
 import { fillBlocks } from './fillBlocks.js';
 import { addToRegion, flood, inPlaneOf } from './flood.js';
+import { leastFaces } from './leastFaces.js';
 
 /** The most faces that one fill floods, and the most different tiles that it makes. */
 const FILL_FACE_LIMIT = 200000;
@@ -24,12 +25,15 @@ function remembered(map, key, make) {
 
 const newMap = () => new Map();
 
-function* regionAt(place, { fillMode, keepToFace }) {
+function* regionAt(project, place, { fillMode, keepToFace }) {
     const { face } = place.facet;
     if (fillMode === 'face') return new Map([[face, face.form.visible]]);
     const inMode = fillMode === 'plane' ? inPlaneOf(place.facet) : () => true;
     const admits = keepToFace ? (facet) => facet.face === face && inMode(facet) : inMode;
-    const region = yield* flood(place, admits, FILL_FACE_LIMIT);
+    const least = keepToFace
+        ? 1
+        : yield* leastFaces(project, face, fillMode === 'surface', FILL_FACE_LIMIT);
+    const region = least > FILL_FACE_LIMIT ? null : yield* flood(place, admits, FILL_FACE_LIMIT);
     if (region === null) throw new Refusal('painting.tooManyFaces', { limit: FILL_FACE_LIMIT });
     return region;
 }
@@ -95,7 +99,7 @@ export function* fill(edit, view, chosenSettings, point) {
         yield* fillBlocks(edit, place.facet.face, settings, mirror);
         return true;
     }
-    const region = yield* asPart(regionAt(place, settings), 0, 0.5);
+    const region = yield* asPart(regionAt(edit.project, place, settings), 0, 0.5);
     if (mirror !== null) yield* asPart(addMirrorImage(region, mirror), 0.5, 0.6);
     const inkOn = createInk(edit.project.palette, settings, mirror);
     const tiles = yield* asPart(tilesFor(region, inkOn), 0.6, 0.8);

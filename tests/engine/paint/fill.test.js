@@ -3,8 +3,13 @@ import test from 'node:test';
 
 import { runToEnd } from '../../../engine/jobs.js';
 import { beginLine, fill, pickColour } from '../../../engine/paint/index.js';
+import { leastFaces } from '../../../engine/paint/fill/leastFaces.js';
+import { flood } from '../../../engine/paint/fill/flood.js';
+import { FACE_NORMALS } from '../../../engine/project/lattice.js';
+import { paletteIndex } from '../../../engine/project/palette.js';
 import { volumeOf } from '../../../engine/project/project.js';
 import { storedShape } from '../../../engine/project/shape.js';
+import { add } from '../../../engine/vector.js';
 import {
     at,
     BLUE,
@@ -22,7 +27,7 @@ import {
 } from '../../support/painting.js';
 import { contentsOf } from '../../support/projects.js';
 import { storedCells } from '../../support/pushedSurface.js';
-import { push } from '../../support/pushes.js';
+import { openSpans, push } from '../../support/pushes.js';
 import { seededRandom } from '../../support/random.js';
 
 const front = (model) => fromFront(model.project, [0.2, 0.2, 1]);
@@ -180,4 +185,46 @@ test('a fill off the model does nothing, and undoing one restores the start', ()
     assert.equal(fillAt(model, front(model), { fillMode: 'surface' }), true);
     model.document.undo();
     assert.deepEqual(contentsOf(model.project), start);
+});
+
+test('the quick count finds every side of a wide box, and never more than the flood does', () => {
+    const counts = (model) => {
+        const place = fromFront(model.project, [0.2, 0.2, 20]).locate(CENTRE);
+        const least = (crosses) =>
+            runToEnd(leastFaces(model.project, place.facet.face, crosses, 1e9));
+        return [least(false), least(true), runToEnd(flood(place, () => true, 1e9)).size];
+    };
+    const box = [-20, -20, -20, 20, 20, 20];
+    assert.deepEqual(counts(openSpans(box)), [1600, 9600, 9600]);
+    // One box touches it only along an edge, and another stands against a side.
+    const joined = openSpans(box, [20, 20, -20, 60, 60, 20], [-60, -20, -20, -20, 20, -19]);
+    const [, least, all] = counts(joined);
+    assert.ok(least > 9600 && least <= all && all < 2 * 9600);
+    const pushed = openSpans(box);
+    push(pushed, [5, 19, 5], '+y y4');
+    assert.ok(counts(pushed)[1] < 9600);
+});
+
+test('whole blocks agree with a block-by-block search, over chunk borders', () => {
+    const random = seededRandom(5);
+    const model = boxes('-5,-5,-9 6,6,1');
+    const { project, objectId, document, grey } = model;
+    const shape = storedShape(project, objectId);
+    const others = [0, paletteIndex(project.palette, BLUE)];
+    document.run('speckle', (edit) => {
+        for (const cell of storedCells(model).filter(([x, y]) => x !== 0 || y !== 0)) {
+            if (random.next() < 0.6) edit.setBlock(objectId, ...cell, random.pick(others));
+        }
+    });
+    const joined = new Map([['0,0,0', [0, 0, 0]]]);
+    joined.forEach((cell) => {
+        for (const next of FACE_NORMALS.map((step) => add(cell, step))) {
+            if (shape.colour(...next) === grey) joined.set(String(next), next);
+        }
+    });
+    const greys = storedCells(model).filter((cell) => shape.colour(...cell) === grey);
+    fillAt(model, front(model), { fillMode: 'blocks', colour: RED });
+    const changed = greys.filter((cell) => shape.colour(...cell) !== grey);
+    assert.ok(joined.size > 100 && joined.size < greys.length);
+    assert.deepEqual(changed.map(String).sort(), [...joined.keys()].sort());
 });

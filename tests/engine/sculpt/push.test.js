@@ -9,7 +9,7 @@ import { partOutline } from '../../../engine/sculpt/partOutline.js';
 import { applyPush, planPush, pushAxes, shownDepth } from '../../../engine/sculpt/push.js';
 import { REACH_LIMIT } from '../../../engine/sculpt/reach.js';
 import { contentsOf } from '../../support/projects.js';
-import { namedPart, openSpans, push } from '../../support/pushes.js';
+import { erase, namedPart, openSpans, push } from '../../support/pushes.js';
 
 const ORIGIN = [0, 0, 0];
 const lone = () => openSpans([0, 0, 0, 1, 1, 1]);
@@ -158,4 +158,18 @@ test('the outline follows the pointer to another plane, and follows an edit', ()
     );
     push(model, ORIGIN, '+y y8', 'all');
     assert.equal(linesAt(1)[1], 0.5);
+});
+
+test('a plane with a hole goes in alike along each axis, over chunk borders', () => {
+    for (const axis of [0, 1, 2]) {
+        const turn = (depth, a, b) => [0, 1, 2].map((at) => [depth, a, b][(at + 3 - axis) % 3]);
+        const model = openSpans([...turn(30, -35, -3), ...turn(32, 35, 37)]);
+        erase(model, { min: turn(30, -2, 30), max: turn(32, 2, 34) });
+        const name = 'xyz'[axis];
+        push(model, turn(31, 0, 0), `+${name} ${name}5`, 'all');
+        assert.equal(pushedCorners(model), 71 * 41 - 3 * 3);
+        assert.deepEqual(offsetAt(model, ...turn(32, -35, 37)), turn(-5, 0, 0));
+        push(model, turn(31, 0, 0), `+${name} ${name}16`, 'all');
+        assert.deepEqual([blockCount(model.project), pushedCorners(model)], [70 * 40 - 16, 0]);
+    }
 });

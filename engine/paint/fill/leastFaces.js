@@ -1,0 +1,85 @@
+import { rowsAfterCuts } from '../../mesh/cuts.js';
+import { CHUNK_ROWS, FACE_NORMALS } from '../../project/lattice.js';
+import { volumeOf } from '../../project/project.js';
+import { KEYS_ONWARD } from '../../sculpt/blockOffsets.js';
+import { latticePlane, SIDE_STEPS } from '../../sculpt/plane.js';
+import {
+    bitsBeside,
+    countPlaces,
+    floodSheet,
+    lowestBit,
+    wordRow,
+    wordStart,
+} from '../../sculpt/sheet.js';
+import { add } from '../../vector.js';
+
+// Flooding over the edge map takes seconds to reach a fill's limit. Wide, bare planes can be
+// counted 32 faces at a time, which is enough to refuse most such fills at once.
+
+const WIDE = 1024;
+const NO_ROWS = new Int32Array(CHUNK_ROWS);
+
+/** Gives the function from a chunk to its rows, or to none if it has paint, pushes or other colours. */
+function bareRowsFor(project, objectId, colour) {
+    const { chunks } = volumeOf(project, objectId);
+    const known = new Map();
+    const isBare = ({ key, table, tiles }) =>
+        tiles.size === 0 &&
+        table.every((index) => index === 0 || index === colour) &&
+        !KEYS_ONWARD.some((step) => chunks.get(key + step)?.offsets.size);
+    return (chunk) => {
+        if (!known.has(chunk)) {
+            known.set(chunk, isBare(chunk) ? rowsAfterCuts(project, objectId, chunk) : NO_ROWS);
+        }
+        return known.get(chunk);
+    };
+}
+
+/** Some of the faces that lie over the edges of a plane's `sheet`, as `[cell, direction]`. */
+function facesBeyond({ has }, plane, sheet, level, direction) {
+    const faces = [];
+    sheet.forEach((bits, key) => {
+        for (let side = 0; side < 4; side++) {
+            const rim = bits & ~bitsBeside(sheet, key, SIDE_STEPS[side]);
+            if (rim === 0) continue;
+            const cell = [...plane.locate(wordStart(key) + lowestBit(rim), wordRow(key), level)];
+            const toward = 2 * (side < 2 ? plane.first : plane.second) + 1 - (side & 1);
+            const next = add(cell, FACE_NORMALS[toward]);
+            const above = add(next, FACE_NORMALS[direction]);
+            if (!has(...next)) faces.push([cell, toward]);
+            else if (has(...above)) faces.push([above, toward ^ 1]);
+        }
+    });
+    return faces;
+}
+
+/** A job that gives a count of faces that a fill from one is sure to reach: Infinity past `limit`. */
+export function* leastFaces(project, { surface, x, y, z, direction }, crossesEdges, limit) {
+    const { objectId, shape } = surface;
+    const { chunks } = volumeOf(project, objectId);
+    const shownRows = (chunk) => rowsAfterCuts(project, objectId, chunk);
+    const bareRows = bareRowsFor(project, objectId, shape.colour(x, y, z));
+    const planes = [0, 1, 2].map(latticePlane);
+    const unfoundByPlane = new Map();
+    const waiting = [[[x, y, z], direction]];
+    let count = 0;
+    while (waiting.length > 0) {
+        const [cell, facing] = waiting.pop();
+        const plane = planes[facing >> 1];
+        const level = cell[plane.axis];
+        const exposed = (key) =>
+            plane.filledBits(chunks, bareRows, key, level) &
+            ~plane.filledBits(chunks, shownRows, key, level + (facing & 1 ? -1 : 1));
+        const name = 8 * level + facing;
+        if (!unfoundByPlane.has(name)) unfoundByPlane.set(name, new Map());
+        const start = [cell[plane.first], cell[plane.second]];
+        const sheet = floodSheet(start, exposed, limit - count, unfoundByPlane.get(name));
+        if (sheet === null) return Infinity;
+        const found = countPlaces(sheet);
+        count += found;
+        if (!crossesEdges || found < WIDE) continue;
+        for (const face of facesBeyond(shape, plane, sheet, level, facing)) waiting.push(face);
+        yield 0;
+    }
+    return count;
+}
