@@ -7,11 +7,14 @@ import { CELLS } from './useUnfolding.js';
 
 // The options bar, with the home bar under it.
 const BAR_ROOM = 90;
+// Both rails and the arrows, which matter in an upright window.
+const SIDE_ROOM = 200;
 
 /** On a phone the flat canvas covers the viewport. */
 export default function PhoneCanvas({ stage }) {
-    const { height } = useWindowSize();
-    const side = Math.floor((height - BAR_ROOM) / CELLS.whole) * CELLS.whole;
+    const { width, height } = useWindowSize();
+    const room = Math.min(height - BAR_ROOM, width - SIDE_ROOM);
+    const side = Math.floor(room / CELLS.whole) * CELLS.whole;
     return (
         <View style={styles.cover}>
             <FlatCanvas row stage={stage} side={side} />
