@@ -31,6 +31,8 @@ export const POSITION_BIAS = 16;
 export const POSITION_STEPS = 1024;
 export const UV_STEPS = 2048;
 
+export const packUv = (u, v) => Math.round(u * UV_STEPS) | (Math.round(v * UV_STEPS) << 16);
+
 export const WIDTH_AXES = [1, 0, 0];
 export const HEIGHT_AXES = [2, 2, 1];
 

@@ -2,20 +2,12 @@
 
 import { FACE_CORNERS, offsetAlong, STEPS } from '../project/lattice.js';
 import { faceShape } from '../sculpt/faceShape.js';
-import { POSITION_BIAS, POSITION_STEPS, UV_STEPS } from './meshFormat.js';
+import { packUv, POSITION_BIAS, POSITION_STEPS } from './meshFormat.js';
 import { cornerKey } from './neighbourhood.js';
 
 // Both functions turn single faces, given as quads, into the words of triangles.
 
-function pushVertex(words, x, y, z, u, v, colour, cellAndFace) {
-    words.push(
-        Math.round((x + POSITION_BIAS) * POSITION_STEPS) |
-            (Math.round((y + POSITION_BIAS) * POSITION_STEPS) << 16),
-        Math.round((z + POSITION_BIAS) * POSITION_STEPS) | (colour << 16),
-        Math.round(u * UV_STEPS) | (Math.round(v * UV_STEPS) << 16),
-        cellAndFace,
-    );
-}
+const BIAS = POSITION_BIAS * POSITION_STEPS;
 
 /** The words of a face with these four offsets, on the cell 0,0,0. */
 function pushedTemplate(face, offsets) {
@@ -30,17 +22,10 @@ function pushedTemplate(face, offsets) {
     const words = [];
     for (const triangle of triangles) {
         for (const corner of triangle.corners) {
-            const [x, y, z] = points[corner];
-            pushVertex(
-                words,
-                x / STEPS,
-                y / STEPS,
-                z / STEPS,
-                uvs[corner][0],
-                uvs[corner][1],
-                0,
-                0,
+            const [x, y, z] = points[corner].map(
+                (value) => (value * POSITION_STEPS) / STEPS + BIAS,
             );
+            words.push(x | (y << 16), z, packUv(uvs[corner][0], uvs[corner][1]), 0);
         }
     }
     return words;
@@ -85,19 +70,37 @@ export function pushedTriangles(faces, { offsets }) {
     return words;
 }
 
+/** `shapeFace` comes from `createEffectShaper`. */
 export function effectTriangles(faces, shapeFace) {
     const words = [];
-    let word = 0;
-    let colour = 0;
-    const emit = (a, b, c) => {
-        pushVertex(words, a[0], a[1], a[2], a[3], a[4], colour, word);
-        pushVertex(words, b[0], b[1], b[2], b[3], b[4], colour, word);
-        pushVertex(words, c[0], c[1], c[2], c[3], c[4], colour, word);
-    };
+    const points = [];
+    // The first two words of each of a face's vertices.
+    const xys = [];
+    const zs = [];
     for (let at = 0; at < faces.length; at += 2) {
-        word = faces[at];
-        colour = faces[at + 1];
-        shapeFace(word & 31, (word >> 5) & 31, (word >> 10) & 31, word >> 25, emit);
+        const word = faces[at];
+        const colour = faces[at + 1] << 16;
+        const patch = shapeFace(word & 31, (word >> 5) & 31, (word >> 10) & 31, word >> 25, points);
+        const { uvs, triangles } = patch;
+        for (let vertex = 0, from = 0, end = uvs.length; vertex < end; vertex++, from += 3) {
+            xys[vertex] = (points[from] + BIAS) | ((points[from + 1] + BIAS) << 16);
+            zs[vertex] = (points[from + 2] + BIAS) | colour;
+        }
+        for (let from = 0, end = triangles.length; from < end; from += 3) {
+            const a = triangles[from];
+            const b = triangles[from + 1];
+            const c = triangles[from + 2];
+            // Rounding to whole steps can bring two vertices together.
+            if (xys[a] === xys[b] && zs[a] === zs[b]) continue;
+            if (xys[b] === xys[c] && zs[b] === zs[c]) continue;
+            if (xys[c] === xys[a] && zs[c] === zs[a]) continue;
+            // prettier-ignore
+            words.push(
+                xys[a], zs[a], uvs[a], word,
+                xys[b], zs[b], uvs[b], word,
+                xys[c], zs[c], uvs[c], word,
+            );
+        }
     }
     return words;
 }

@@ -97,3 +97,29 @@ test('a .vox of three colours comes back the same, by touch on a phone', async (
     assert.deepEqual(sizes, [[2, 3, 5]]);
     assert.deepEqual(fromCorner(blocks), fromCorner(worldBlocks(importVox(input).project)));
 });
+
+test('Cancel stops an export with no file, and the next one runs', async (t) => {
+    const app = await openExport({ test: t }, boxFile([2, 3, 5]));
+    const names = [];
+    app.page.on('download', (download) => names.push(download.suggestedFilename()));
+    // With time racing, each step of the job fills a slice, so a small export lasts seconds.
+    await app.page.evaluate(() => {
+        const { now } = Date;
+        let ahead = 0;
+        Date.now = () => now() + (ahead += 20);
+        const { setTimeout } = window;
+        window.setTimeout = (work, ms = 100) => setTimeout(work, ms);
+        window.restoreTime = () => {
+            Date.now = now;
+            window.setTimeout = setTimeout;
+        };
+    });
+    await app.press('Save file');
+    await app.press('Cancel');
+    await app.see('Cancelled');
+    await app.page.evaluate(() => window.restoreTime());
+
+    await chooseFormat(app, 'VOX');
+    await app.download('Save file');
+    assert.deepEqual(names, ['Crate.vox']);
+});

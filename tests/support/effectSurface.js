@@ -1,5 +1,7 @@
 import { createEffectShaper, EFFECT_REACH } from '../../engine/mesh/effects/shaper.js';
-import { FACE_NORMALS } from '../../engine/project/lattice.js';
+import { forEachTriangle, packMesh } from '../../engine/mesh/meshFormat.js';
+import { effectTriangles } from '../../engine/mesh/shapeFaces.js';
+import { cellIndex, FACE_NORMALS } from '../../engine/project/lattice.js';
 import { cutShape } from '../../engine/project/shape.js';
 import { add, cross, dot, subtract } from '../../engine/vector.js';
 import { storedCells } from './pushedSurface.js';
@@ -42,13 +44,14 @@ export function shapedTriangles(model, effects) {
         FACE_NORMALS.forEach((outward, face) => {
             const facing = shape.kind(...add(cell, outward));
             if (facing === kind) return;
-            shapers.get(`${origin}`)(...subtract(cell, origin), face, (...vertices) => {
-                const points = vertices.map((vertex) => add(origin, vertex));
+            const quad = [cellIndex(...cell) | (face << 25), 1];
+            const words = effectTriangles(quad, shapers.get(`${origin}`));
+            forEachTriangle(packMesh([[], words, [], []]), ({ points: local, uvs }) => {
+                const points = local.map((vertex) => add(origin, vertex));
                 const normal = cross(
                     subtract(points[1], points[0]),
                     subtract(points[2], points[0]),
                 );
-                const uvs = vertices.map((vertex) => vertex.slice(3));
                 triangles.push({ points, uvs, normal, cell, face, kind, inner: facing !== 0 });
             });
         });

@@ -1,8 +1,8 @@
 'worklet';
 
 import { POSITION_STEPS } from '../meshFormat.js';
+import { VERTEX_SIZE } from './patch.js';
 import { createPatchFinder } from './patchFinder.js';
-import { samePoint } from './polygons.js';
 import { createRoughener } from './roughen.js';
 
 /**
@@ -18,12 +18,11 @@ export const activeEffects = (effects) =>
     effects.filter((effect) => effect.enabled && strengthOf(effect) > 0);
 
 /**
- * Gives `shapeFace(x, y, z, face, emit)`, which turns one exposed face of a chunk into triangles
- * with these active effects applied.
+ * Gives `shapeFace(x, y, z, face, points)`, which applies these active effects to one exposed face
+ * of a chunk. It gives the face's patch (see `buildPatch`), and writes to `points` where each of
+ * its vertices has come to: x, y and z in whole steps from the chunk's origin.
  *
  * `region` is `{ origin, kindAt(x, y, z), offsetAt(x, y, z) }` in the chunk's coordinates.
- * `emit(a, b, c)` gets vertices `[x, y, z, u, v]`, in blocks from the chunk's origin and in texels
- * of the face's tile. Triangles share these arrays, so it must not change them.
  */
 export function createEffectShaper(region, effects) {
     // An edge that is already rounder is left alone by a bevel, so the widest one decides.
@@ -38,36 +37,39 @@ export function createEffectShaper(region, effects) {
     const after = rougheners(effects.slice(bevelAt));
     const patchAt = createPatchFinder(region, radius, before.length + after.length > 0);
     const roughFirst = before.length > 0;
+    const stepsAfter = after.length;
     const point = [0, 0, 0];
 
-    return (x, y, z, face, emit) => {
-        const { vertices, triangles } = patchAt(x, y, z, face);
-        const placed = [];
-        for (let at = 0, end = vertices.length; at < end; at += 8) {
-            const from = roughFirst ? at + 3 : at;
-            point[0] = vertices[from] + x * POSITION_STEPS;
-            point[1] = vertices[from + 1] + y * POSITION_STEPS;
-            point[2] = vertices[from + 2] + z * POSITION_STEPS;
-            if (roughFirst) {
-                for (let step = 0; step < before.length; step++) before[step](point);
-                for (let axis = 0; axis < 3; axis++)
-                    point[axis] += vertices[at + axis] - vertices[from + axis];
-            }
-            for (let step = 0; step < after.length; step++) after[step](point);
-            placed.push([
-                point[0] / POSITION_STEPS,
-                point[1] / POSITION_STEPS,
-                point[2] / POSITION_STEPS,
-                vertices[at + 6],
-                vertices[at + 7],
-            ]);
+    /** A bevel softens the bumps, so a vertex takes them from halfway back to the sharp edge. */
+    function roughenBefore(vertices, at) {
+        const backX = (vertices[at + 3] - vertices[at]) >> 1;
+        const backY = (vertices[at + 4] - vertices[at + 1]) >> 1;
+        const backZ = (vertices[at + 5] - vertices[at + 2]) >> 1;
+        point[0] += backX;
+        point[1] += backY;
+        point[2] += backZ;
+        for (let step = 0; step < before.length; step++) before[step](point);
+        point[0] -= backX;
+        point[1] -= backY;
+        point[2] -= backZ;
+    }
+
+    return (x, y, z, face, points) => {
+        const patch = patchAt(x, y, z, face);
+        const { vertices } = patch;
+        const lowX = x * POSITION_STEPS;
+        const lowY = y * POSITION_STEPS;
+        const lowZ = z * POSITION_STEPS;
+        for (let at = 0, to = 0, end = vertices.length; at < end; at += VERTEX_SIZE) {
+            point[0] = vertices[at] + lowX;
+            point[1] = vertices[at + 1] + lowY;
+            point[2] = vertices[at + 2] + lowZ;
+            if (roughFirst) roughenBefore(vertices, at);
+            for (let step = 0; step < stepsAfter; step++) after[step](point);
+            points[to++] = point[0];
+            points[to++] = point[1];
+            points[to++] = point[2];
         }
-        for (let at = 0, end = triangles.length; at < end; at += 3) {
-            const a = placed[triangles[at]];
-            const b = placed[triangles[at + 1]];
-            const c = placed[triangles[at + 2]];
-            // Rounding to whole steps can bring two vertices together.
-            if (!samePoint(a, b) && !samePoint(b, c) && !samePoint(c, a)) emit(a, b, c);
-        }
+        return patch;
     };
 }

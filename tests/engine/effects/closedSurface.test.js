@@ -110,6 +110,36 @@ test('slivers, wedges, pyramids and collapsed faces stay closed', () => {
     }
 });
 
+/** The widths, before roughening, of the triangles that it turns by a right angle or more. */
+function rolledWidths(model, stackWith, seed) {
+    const nameOf = ({ cell, face, uvs }) => `${cell} ${face} ${uvs}`;
+    const smooth = new Map();
+    for (const triangle of shapedTriangles(model, stackWith(roughen(1e-9)))) {
+        smooth.set(nameOf(triangle), smooth.has(nameOf(triangle)) ? null : triangle);
+    }
+    return shapedTriangles(model, stackWith(roughen(0.25, seed))).flatMap((triangle) => {
+        const before = smooth.get(nameOf(triangle));
+        if (!before || dot(before.normal, triangle.normal) > 0) return [];
+        const { points, normal } = before;
+        const sides = points.map((point, at) => length(subtract(point, points[(at + 1) % 3])));
+        return [length(normal) / Math.max(...sides)];
+    });
+}
+
+test('the strongest Roughen rolls no triangle over but slivers of pushed blocks', () => {
+    const stacks = [
+        (rough) => [rough],
+        (rough) => [rough, bevel(0.02)],
+        (rough) => [bevel(0.5), rough],
+    ];
+    for (let seed = 1; seed <= 15; seed++) {
+        const stackWith = stacks[seed % 3];
+        assert.deepEqual(rolledWidths(scatteredBlocks(seededRandom(seed)), stackWith, seed), []);
+        const widths = rolledWidths(randomPushedModel(seed, { origin: ORIGIN }), stackWith, seed);
+        assert.ok(Math.max(0, ...widths) < 1 / 8, `seed ${seed}`);
+    }
+});
+
 test('a bevel stops short of a corner that lies part of the way along an edge', () => {
     checkStacks(
         randomPushedModel(748, { origin: [-1, 31, -2], size: 2, edits: 58 }),
