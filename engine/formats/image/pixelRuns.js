@@ -6,22 +6,15 @@ const PIXELS_A_STEP = 8192;
 export const pixelsOf = (rgba) => new Int32Array(rgba.buffer, rgba.byteOffset, rgba.length / 4);
 
 function visitRuns(pixels, from, to, visit) {
-    for (let at = from; at < to;) {
-        const start = at;
-        const pixel = pixels[at++];
-        // Renders are mostly flat colour, so four pixels to a test pays.
-        while (
-            at + 4 <= to &&
-            pixels[at] === pixel &&
-            pixels[at + 1] === pixel &&
-            pixels[at + 2] === pixel &&
-            pixels[at + 3] === pixel
-        ) {
-            at += 4;
-        }
-        while (at < to && pixels[at] === pixel) at++;
+    let start = from;
+    let pixel = pixels[from];
+    for (let at = from + 1; at < to; at++) {
+        if (pixels[at] === pixel) continue;
         visit(pixel, at - start);
+        start = at;
+        pixel = pixels[at];
     }
+    visit(pixel, to - start);
 }
 
 /** A job that calls `visit(pixel, count)` for each run of equal pixels in a picture. */
