@@ -7,27 +7,45 @@ const ANGLE_SLACK = 0.04;
 
 const gap = (a, b) => Math.hypot(a[0] - b[0], a[1] - b[1], a[2] - b[2]);
 
-/** The shown non-cutters that any ray close to this one could meet. */
-function objectsNear(project, { origin, direction }) {
-    const near = [];
+/** A ball round each shown non-cutter that has blocks, with room for pushes and the slack. */
+function ballsOf(project) {
+    const balls = [];
     project.objects.forEach((object) => {
         const box =
             !object.isCutter && isShown(project, object) && placementOf(project, object)?.box;
         if (!box) return;
-        const x = (box.min[0] + box.max[0]) / 2 - origin[0];
-        const y = (box.min[1] + box.max[1]) / 2 - origin[1];
-        const z = (box.min[2] + box.max[2]) / 2 - origin[2];
-        const along = Math.max(0, x * direction[0] + y * direction[1] + z * direction[2]);
-        const range = Math.hypot(x, y, z);
-        const radius = gap(box.min, box.max) / 2 + 2 * object.scale + ORIGIN_SLACK;
-        const reach = radius + (range + radius) * ANGLE_SLACK;
-        if (range * range - along * along <= reach * reach) near.push(object);
+        const { min, max } = box;
+        balls.push({
+            object,
+            x: (min[0] + max[0]) / 2,
+            y: (min[1] + max[1]) / 2,
+            z: (min[2] + max[2]) / 2,
+            radius: gap(min, max) / 2 + 2 * object.scale + ORIGIN_SLACK,
+        });
     });
+    return balls;
+}
+
+/** The objects that any ray close to this one could meet. */
+function objectsNear(balls, { origin, direction }) {
+    const near = [];
+    for (let at = 0; at < balls.length; at++) {
+        const ball = balls[at];
+        const x = ball.x - origin[0];
+        const y = ball.y - origin[1];
+        const z = ball.z - origin[2];
+        const along = x * direction[0] + y * direction[1] + z * direction[2];
+        const range = Math.sqrt(x * x + y * y + z * z);
+        const reach = ball.radius + (range + ball.radius) * ANGLE_SLACK;
+        const aside = range * range - (along > 0 ? along * along : 0);
+        if (aside <= reach * reach) near.push(ball.object);
+    }
     return near;
 }
 
 /** pickBlock for a run of rays close together, such as a stroke's, while no block or object changes. */
 export function nearbyPicker(project) {
+    let balls = null;
     let searched = null;
     let objects = [];
     return (ray) => {
@@ -35,7 +53,7 @@ export function nearbyPicker(project) {
             searched !== null &&
             gap(ray.origin, searched.origin) <= ORIGIN_SLACK &&
             gap(ray.direction, searched.direction) <= ANGLE_SLACK;
-        if (!isClose) objects = objectsNear(project, (searched = ray));
+        if (!isClose) objects = objectsNear((balls ??= ballsOf(project)), (searched = ray));
         return pickBlock(project, ray, { objects });
     };
 }
