@@ -9,7 +9,7 @@ import { basename, dirname, extname, join, parse } from 'node:path';
 const require = createRequire(import.meta.url);
 const { FORMATS } = require('../engine/formats/exportSettings.js');
 const { exportWith } = require('../engine/formats/exportWith.js');
-const { readVox, VOX_FILE_LIMIT } = require('../engine/formats/vox/readVox.js');
+const { checkFileSize, readVox } = require('../engine/formats/vox/readVox.js');
 const { runToEnd } = require('../engine/jobs.js');
 const { Refusal } = require('../engine/Refusal.js');
 
@@ -42,9 +42,7 @@ function onFile(verb, path, action) {
 }
 
 function readInput(path) {
-    if (statSync(path).size > VOX_FILE_LIMIT) {
-        throw new Refusal('vox.fileTooLarge', { limit: VOX_FILE_LIMIT / 2 ** 20 });
-    }
+    checkFileSize(statSync(path).size);
     return readFileSync(path);
 }
 

@@ -7,6 +7,7 @@ import { volumeOf } from '../../project/project.js';
 import { cutShape } from '../../project/shape.js';
 import { toWorld, transformOf } from '../../project/transform.js';
 import { Refusal } from '../../Refusal.js';
+import { inTurn } from '../batches.js';
 import { enlarge, shrink } from './resample.js';
 import { commonestColour } from './visibleColour.js';
 
@@ -17,6 +18,7 @@ const PAINTED_BLOCKS_A_STEP = 32;
 
 /** A job that gives a chunk with its cuts made and its paint turned into block colours. */
 function* plainChunk(project, shape, chunk) {
+    yield 0;
     const isCut = cutSignature(project, shape.objectId, chunk) !== '';
     if (!isCut && chunk.tiles.size === 0) return chunk;
     const { key, count, table } = chunk;
@@ -38,14 +40,9 @@ function* plainChunk(project, shape, chunk) {
 function* solidOf(project, object) {
     const shape = cutShape(project, object.id);
     const stored = [...volumeOf(project, object.id).chunks.values()];
-    const share = (object.scale === 1 ? 1 : 0.2) / stored.length;
-    let chunks = [];
-    for (const [done, chunk] of stored.entries()) {
-        const job = plainChunk(project, shape, chunk);
-        const plain = yield* asPart(job, done * share, (done + 1) * share);
-        if (plain.count > 0) chunks.push(plain);
-        yield (done + 1) * share;
-    }
+    const plain = inTurn(stored, (chunk) => plainChunk(project, shape, chunk));
+    const all = yield* asPart(plain, 0, object.scale === 1 ? 1 : 0.2);
+    let chunks = all.filter(({ count }) => count > 0);
     if (object.scale > 1) chunks = yield* asPart(enlarge(chunks, object.scale), 0.2, 1);
     if (object.scale < 1) chunks = yield* asPart(shrink(chunks, object.scale, shape), 0.2, 1);
     return { object, transform: transformOf({ ...object, scale: 1 }), chunks };
@@ -65,22 +62,19 @@ export function* plainBlocks(project, objects, blockLimit) {
     const countOf = ({ id }) => volumeSummary(volumeOf(project, id)).count;
     checkCount(objects.reduce((sum, object) => sum + countOf(object) * object.scale ** 3, 0));
 
-    const total = objects.reduce((sum, object) => sum + countOf(object), 0);
-    const solids = [];
-    let done = 0;
     let made = 0;
-    for (const object of objects.filter(countOf)) {
-        const from = done / total;
-        done += countOf(object);
-        const solid = yield* asPart(solidOf(project, object), from, done / total);
+    function* countedSolid(object) {
+        const solid = yield* solidOf(project, object);
         for (const chunk of solid.chunks) {
             // Packing is the slow part of what follows, and here it can yield.
             chunkRuns(chunk);
             checkCount((made += chunk.count));
-            yield done / total;
+            yield 1;
         }
-        if (solid.chunks.length > 0) solids.push(solid);
+        return solid;
     }
+    const all = yield* inTurn(objects.filter(countOf), countedSolid, countOf);
+    const solids = all.filter(({ chunks }) => chunks.length > 0);
     if (solids.length === 0) throw new Refusal('vox.nothingLeft');
     const warnings = [{ code: 'vox.blocksOnly', values: {} }];
     if (solids.some(({ object }) => object.scale !== 1)) {

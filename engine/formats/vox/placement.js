@@ -5,8 +5,6 @@ import { check } from './cursor.js';
 
 const AXES = [0, 1, 2];
 
-export const UNMOVED = { columns: AXES, signs: [1, 1, 1], shift: [0, 0, 0] };
-
 /** From the format's Z-up axes to ours: (x, z, -y). A bare swap would mirror the model. */
 export const TO_Y_UP = { columns: [0, 2, 1], signs: [1, 1, -1], shift: [0, 0, 0] };
 

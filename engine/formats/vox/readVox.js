@@ -16,7 +16,7 @@ import { place } from './placement.js';
 import { listInstances } from './sceneGraph.js';
 import { usedRanges } from './usedRanges.js';
 
-export { VOX_FILE_LIMIT } from './limits.js';
+export { checkFileSize, VOX_FILE_LIMIT } from './limits.js';
 
 const NAMES_IN_A_WARNING = 12;
 
