@@ -4,16 +4,27 @@ import { BORDER_WIDTH, CORNER, GAP, INK, TOUCH_SIZE } from '../constants/index.j
 import PixelText from './PixelText.js';
 import SpringButton from './SpringButton.js';
 
-/** A black button with words on it. It shows `label`, its accessible name, unless given `text`. */
-export default function LabelButton({ label, text = label, selected, destructive, ...button }) {
+/**
+ * A black button with words on it, or a white one for the `main` action. It shows `label`, its
+ * accessible name, unless given `text`.
+ */
+export default function LabelButton({
+    label,
+    text = label,
+    selected,
+    main,
+    destructive,
+    ...button
+}) {
+    const plainInk = main ? 'black' : 'white';
     return (
         <SpringButton
             label={label}
             selected={selected}
-            faceStyle={[styles.face, selected && styles.selected]}
+            faceStyle={[styles.face, main && styles.main, selected && styles.selected]}
             {...button}
         >
-            <PixelText numberOfLines={1} ink={destructive ? 'error' : 'white'}>
+            <PixelText numberOfLines={1} ink={destructive ? 'error' : plainInk}>
                 {text}
             </PixelText>
         </SpringButton>
@@ -32,5 +43,6 @@ const styles = StyleSheet.create({
         borderRadius: CORNER.control,
         borderWidth: BORDER_WIDTH,
     },
+    main: { backgroundColor: INK.white, borderColor: INK.white },
     selected: { borderColor: INK.yellow },
 });

@@ -1,14 +1,15 @@
 import { Platform, StyleSheet, Text } from 'react-native';
 
-import { INK, PIXEL_FONT, TYPE_SCALE } from '../constants/index.js';
+import { INK } from '../constants/index.js';
+import { pixelType } from './pixelType.js';
 
 // Every character is as wide as it is high, so larger system text is followed only so far.
 const LARGEST_SYSTEM_SCALE = 1.3;
 
 /** `size` is a key of TYPE_SCALE and `ink` one of INK. `shadow` is for text over a picture. */
 export default function PixelText({ size = 'small', ink = 'white', shadow, style, ...rest }) {
-    const fontSize = TYPE_SCALE[size];
-    const type = { fontSize, lineHeight: Math.round(fontSize * 1.5), color: INK[ink] };
+    const font = pixelType(size);
+    const type = { ...font, lineHeight: Math.round(font.fontSize * 1.5), color: INK[ink] };
     return (
         <Text
             maxFontSizeMultiplier={LARGEST_SYSTEM_SCALE}
@@ -19,7 +20,7 @@ export default function PixelText({ size = 'small', ink = 'white', shadow, style
 }
 
 const styles = StyleSheet.create({
-    text: { fontFamily: PIXEL_FONT, includeFontPadding: false },
+    text: { includeFontPadding: false },
     shadow: Platform.select({
         web: { textShadow: `2px 2px 0 ${INK.black}` },
         default: {

@@ -3,13 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { CORNER, GAP, INK } from '../constants/index.js';
+import { CORNER, GAP, INK, SHEET_WIDTH } from '../constants/index.js';
 import { useBackButton } from '../hooks/useBackButton.js';
 import { useWindowSize } from '../hooks/useWindowSize.js';
 import IconButton from './IconButton.js';
 import PixelText from './PixelText.js';
 
-const WIDTH = { phone: 372, tablet: 400 };
 const SNAP_POINTS = ['100%'];
 const SLIDE = { duration: 120 };
 
@@ -24,7 +23,7 @@ export default function Sheet({ title, leading, onClose, children }) {
     useBackButton(onClose);
     // Undo stays in reach: in the top bar of a tablet, and in the right rail of a phone.
     const right = Math.max(insets.right, GAP.tiny) + (isPhone ? icon.cell + GAP.tiny : 0);
-    const left = Math.max(0, width - right - (isPhone ? WIDTH.phone : WIDTH.tablet));
+    const left = Math.max(0, width - right - SHEET_WIDTH[isPhone ? 'phone' : 'tablet']);
     const top = insets.top + (isPhone ? GAP.tiny : icon.cell + GAP.large);
     // Until the sheet has measured itself it sets no height, and a list would mount every row.
     const fit = { maxHeight: height - top, paddingBottom: Math.max(insets.bottom, GAP.small) };

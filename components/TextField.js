@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { Platform, StyleSheet, TextInput, View } from 'react-native';
 
-import { CORNER, GAP, INK, PIXEL_FONT, TOUCH_SIZE, TYPE_SCALE } from '../constants/index.js';
+import { CORNER, GAP, INK, TOUCH_SIZE } from '../constants/index.js';
 import Caption from './Caption.js';
 import PixelText from './PixelText.js';
+import { pixelType } from './pixelType.js';
 
 /**
  * `caption` shortens the visible label. `invalid` marks a field whose error is shown elsewhere.
@@ -54,8 +55,7 @@ const styles = StyleSheet.create({
         minHeight: TOUCH_SIZE,
         paddingHorizontal: GAP.small,
         paddingVertical: 0,
-        fontFamily: PIXEL_FONT,
-        fontSize: TYPE_SCALE.small,
+        ...pixelType('small'),
         color: INK.white,
         backgroundColor: INK.field,
         borderColor: INK.white,

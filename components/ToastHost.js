@@ -4,10 +4,13 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GAP, INK } from '../constants/index.js';
-import { useToastStore } from '../data/store/toastStore.js';
+import { hideToast, useToastStore } from '../data/store/toastStore.js';
 import { useWindowSize } from '../hooks/useWindowSize.js';
 import Panel from './Panel.js';
 import PixelText from './PixelText.js';
+
+// On a phone it takes the place of the Editor's hint, and on a tablet it goes below it.
+const TOP = { phone: 42, tablet: 82 };
 
 const readingTimeMs = (text) => 3000 + 50 * text.length;
 
@@ -15,21 +18,20 @@ const readingTimeMs = (text) => 3000 + 50 * text.length;
 export default function ToastHost() {
     const { t } = useTranslation();
     const { top } = useSafeAreaInsets();
-    const { icon } = useWindowSize();
+    const { isPhone } = useWindowSize();
     const toast = useToastStore((state) => state.toast);
     const text = toast && t(toast.code, toast.values);
 
     useEffect(() => {
         if (toast === null) return undefined;
         AccessibilityInfo.announceForAccessibility(text);
-        const hide = () => useToastStore.setState({ toast: null });
-        const timer = setTimeout(hide, readingTimeMs(text));
+        const timer = setTimeout(hideToast, readingTimeMs(text));
         return () => clearTimeout(timer);
     }, [toast, text]);
 
     if (toast === null) return null;
     return (
-        <View style={[styles.band, { top: top + icon.cell + GAP.medium }]}>
+        <View style={[styles.band, { top: top + TOP[isPhone ? 'phone' : 'tablet'] }]}>
             <Panel role="alert" style={styles.toast}>
                 <PixelText>{text}</PixelText>
             </Panel>
@@ -41,6 +43,7 @@ const styles = StyleSheet.create({
     band: { position: 'absolute', left: 0, right: 0, alignItems: 'center', pointerEvents: 'none' },
     toast: {
         maxWidth: '70%',
+        paddingVertical: GAP.small,
         backgroundColor: INK.black,
         borderColor: INK.white,
         borderWidth: 2,

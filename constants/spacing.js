@@ -13,5 +13,7 @@ export const ICON_SIZE = {
     phone: { disc: 42, cell: 48 },
 };
 
+export const SHEET_WIDTH = { phone: 372, tablet: 400 };
+
 /** A window narrower or lower than this takes the phone layout. */
 export const TABLET_WINDOW = { width: 960, height: 600 };

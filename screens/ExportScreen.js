@@ -33,7 +33,7 @@ export default function ExportScreen({ navigation, route }) {
     const actions = (
         <View style={styles.actions}>
             <LabelButton label={t('exporting.render')} disabled={isRunning} onPress={openRender} />
-            <LabelButton label={t('render.job.save')} disabled={isRunning} onPress={save} />
+            <LabelButton main label={t('render.job.save')} disabled={isRunning} onPress={save} />
         </View>
     );
     return (

@@ -51,6 +51,7 @@ export default function RenderScreen({ navigation, route }) {
             footer={<FileJobStatus job={job} />}
             action={
                 <LabelButton
+                    main
                     label={t('render.job.save')}
                     disabled={subject === null || isRunning || !form.isSound}
                     onPress={() => job.save(makeFile)}

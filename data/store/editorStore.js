@@ -7,6 +7,8 @@ const CLOSED = {
     // The open project; see engine/history/document.js. Blocks and texels stay inside it.
     document: null,
     tool: 'place',
+    // The tool that a phone returns to on leaving Paint.
+    toolBefore: 'place',
     // The panel open over the options bar: 'colour', 'brush', 'stencil', 'lettering' or null.
     popover: null,
     activeLayerId: null,

@@ -7,6 +7,8 @@ export const useToastStore = create(() => ({ toast: null }));
 
 export const showToast = (code, values = {}) => useToastStore.setState({ toast: { code, values } });
 
+export const hideToast = () => useToastStore.setState({ toast: null });
+
 /** Says why the engine refused. Any other error is a fault, and is thrown again. */
 export function explain(error) {
     if (!(error instanceof Refusal)) throw error;

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { INK } from '../../constants/index.js';
+import { closePopover, useEditorStore } from '../../data/store/editorStore.js';
 import { useUndoKeys } from '../../hooks/useUndoKeys';
 import { useWindowSize } from '../../hooks/useWindowSize.js';
 import EffectsSheet from './Effects/EffectsSheet.js';
@@ -24,6 +25,9 @@ export default function Workspace({ document, saveThumbnail, save }) {
     const { isPhone } = useWindowSize();
     const stage = useStage(document);
     const [sheet, setSheet] = useState(null);
+    const hasPopover = useEditorStore((state) => state.popover !== null);
+    // A popover would open behind the sheet, so each closes the other.
+    if (hasPopover && sheet !== null) setSheet(null);
     const refreshThumbnail = useThumbnail(stage, saveThumbnail, isFocused);
     useSaveOnLeaving(document, refreshThumbnail, save);
     useRoomForSheet(stage, isPhone && sheet !== null);
@@ -34,6 +38,7 @@ export default function Workspace({ document, saveThumbnail, save }) {
     if (!isFocused) return <View style={styles.screen} />;
 
     function open(place) {
+        closePopover();
         if (place === 'layers' || place === 'effects') {
             setSheet(place === sheet ? null : place);
         } else {

@@ -35,7 +35,11 @@ export default function NameDialog({ title, action, initial = '', takenNames, on
     }
 
     return (
-        <Dialog title={title} onClose={onClose} actions={[{ label: action, onPress: submit }]}>
+        <Dialog
+            title={title}
+            onClose={onClose}
+            actions={[{ label: action, main: true, onPress: submit }]}
+        >
             <TextField
                 autoFocus
                 selectTextOnFocus

@@ -23,7 +23,7 @@ export default function StartButtons({ onPress }) {
                     faceStyle={styles.button}
                     onPress={onPress[start]}
                 >
-                    <Icon small name={ICON_OF[start]} />
+                    <Icon small light={start === 'new'} name={ICON_OF[start]} />
                     <PixelText>{t(`projects.${start}`)}</PixelText>
                 </SpringButton>
             ))}

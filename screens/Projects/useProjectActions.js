@@ -5,7 +5,7 @@ import { pickFile } from '../../data/storage/pickFile';
 import { freeName } from '../../data/storage/projectNames.js';
 import { projects } from '../../data/storage/projects.js';
 import { useExportStore } from '../../data/store/exportStore.js';
-import { showToast } from '../../data/store/toastStore.js';
+import { hideToast, showToast } from '../../data/store/toastStore.js';
 import { readVox, VOX_FILE_LIMIT } from '../../engine/formats/vox/readVox.js';
 import { runInSlices } from '../../engine/jobs.js';
 import { createStarterProject } from '../../engine/project/project.js';
@@ -34,7 +34,11 @@ export function useProjectActions(takenNames) {
     const layerName = t('projects.layerName');
     const objectName = t('projects.objectName');
 
-    const open = (projectId, warnings) => navigation.navigate('Editor', { projectId, warnings });
+    function open(projectId, warnings) {
+        // An earlier file's error would seem to be about this project.
+        hideToast();
+        navigation.navigate('Editor', { projectId, warnings });
+    }
 
     const build = (job, { signal, onProgress }) =>
         runInSlices(job, { signal, onProgress: (done) => onProgress(done * BUILD_SHARE) });
@@ -60,7 +64,16 @@ export function useProjectActions(takenNames) {
         task,
         open,
         async create(name) {
-            open(await add(createStarterProject(name, `${layerName} 1`, `${objectName} 1`)));
+            const first = (code) => t(code, { number: 1 });
+            open(
+                await add(
+                    createStarterProject(
+                        name,
+                        first('layers.layerName'),
+                        first('layers.objectName'),
+                    ),
+                ),
+            );
         },
         async importVox() {
             const file = await pickFile('.vox').catch(() => showToast('projects.fileUnreadable'));

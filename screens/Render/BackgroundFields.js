@@ -53,6 +53,6 @@ export default function BackgroundFields({ form, disabled }) {
 const styles = StyleSheet.create({
     column: { gap: GAP.tiny },
     row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: GAP.small },
-    hex: { flexGrow: 1, width: 140 },
+    hex: { flexGrow: 1, width: 136 },
     swatches: { flexDirection: 'row' },
 });

@@ -46,7 +46,7 @@ async function chooseFormat(app, name) {
 
 const sizeOf = ({ objects }) => boxRound(objects[0].triangles).size;
 
-test('a 10-block cube exports as a GLB of one metre, and settings are remembered', async (t) => {
+test('check 11: a 10-block cube exports as a GLB of one metre, and settings are remembered', async (t) => {
     const app = await openExport({ test: t }, boxFile([10, 10, 10]));
     await app.see('Size: 1 x 1 x 1 m');
     const glb = await app.download('Save file');
@@ -86,7 +86,7 @@ test('a 10-block cube exports as a GLB of one metre, and settings are remembered
     assert.equal(await app.button('Y-up').getAttribute('aria-pressed'), 'true');
 });
 
-test('a .vox of three colours comes back the same, by touch on a phone', async (t) => {
+test('check 10: a .vox of three colours comes back the same, by touch on a phone', async (t) => {
     const input = boxFile([2, 3, 5]);
     const app = await openExport({ test: t, size: 'phone', touch: true }, input);
     await chooseFormat(app, 'VOX');

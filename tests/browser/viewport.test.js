@@ -55,7 +55,7 @@ test('the picture follows a resize', async (t) => {
     }
 });
 
-test('acceptance 12: orbiting and zooming a city of 100 million blocks rebuilds nothing', async (t) => {
+test('check 12: orbiting and zooming a city of 100 million blocks rebuilds nothing', async (t) => {
     const app = await openApp({ test: t, size: 'phone' });
     await app.press('Samples');
     await app.button('Large city').waitFor();

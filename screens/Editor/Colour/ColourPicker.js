@@ -15,16 +15,17 @@ const MODEL_COLOUR_LIMIT = 256;
 export default function ColourPicker({ project, withMaterials }) {
     const recentColours = useToolStore((state) => state.recentColours);
     const [modelColours] = useState(() => blockColours(project).slice(0, MODEL_COLOUR_LIMIT));
+    const recent = <SwatchGrid name="recent" colours={recentColours} />;
     return (
         <Popover width={516}>
             <View style={styles.row}>
                 <ColourMixer />
                 <View style={styles.fields}>
                     <HexField style={styles.hex} />
-                    {withMaterials && <MaterialChoice />}
+                    {withMaterials ? <MaterialChoice /> : recent}
                 </View>
             </View>
-            <SwatchGrid name="recent" colours={recentColours} />
+            {withMaterials && recent}
             <SwatchGrid name="model" colours={modelColours} />
         </Popover>
     );

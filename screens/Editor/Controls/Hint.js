@@ -1,14 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import PixelText from '../../../components/PixelText.js';
-import { GAP } from '../../../constants/index.js';
+import { CORNER, GAP, INK } from '../../../constants/index.js';
 import { useEditorStore } from '../../../data/store/editorStore.js';
 import { useFeedbackStore } from '../../../data/store/feedbackStore.js';
 import { usePaintStore } from '../../../data/store/paintStore.js';
 import { chosenCutter } from '../tools/cut.js';
 
-const NAME_LENGTH = 10;
+const NAME_LENGTH = 16;
 
 function paintHint({ paintTool, wrap, fillMode }) {
     if (paintTool === 'fill') return `paint.hints.${fillMode}`;
@@ -32,30 +33,47 @@ function hintFor(project, editor) {
     return [`editor.hints.${tool}`];
 }
 
-/** One line on how the tool is used, or the figure that a drag has reached. */
-export default function Hint({ stage }) {
+/** The tool's name and how it is used, unless `quiet`, or the figure that a drag has reached. */
+export default function Hint({ stage, quiet }) {
     const { t } = useTranslation();
     const editor = useEditorStore();
     const paintKey = usePaintStore(paintHint);
+    const paintTool = usePaintStore((state) => state.paintTool);
     const readout = useFeedbackStore((state) => state.readout);
+    const { loupe } = stage.shared;
+    // The loupe is part of the viewport, so the hint would lie over it.
+    const clearOfLoupe = useAnimatedStyle(() => ({ opacity: loupe.get() ? 0 : 1 }), [loupe]);
+    if (quiet && readout === null) return null;
+
+    const words =
+        editor.tool === 'paint'
+            ? { tool: t(`paint.tools.${paintTool}`), how: t(paintKey) }
+            : {
+                  tool: t(`editor.tools.${editor.tool}`),
+                  how: t(...hintFor(stage.document.project, editor)),
+              };
     return (
-        <View style={styles.line}>
+        <Animated.View style={[styles.plate, clearOfLoupe]}>
             {readout === null ? (
-                <PixelText shadow style={styles.text}>
-                    {editor.tool === 'paint'
-                        ? t(paintKey)
-                        : t(...hintFor(stage.document.project, editor))}
-                </PixelText>
+                <PixelText style={styles.text}>{t('editor.hint', words)}</PixelText>
             ) : (
-                <PixelText shadow size="heading" ink="yellow">
+                <PixelText size="heading" ink="yellow">
                     {readout}
                 </PixelText>
             )}
-        </View>
+        </Animated.View>
     );
 }
 
 const styles = StyleSheet.create({
-    line: { alignItems: 'center', paddingTop: GAP.tiny, pointerEvents: 'none' },
+    plate: {
+        maxWidth: '100%',
+        marginTop: GAP.tiny,
+        paddingHorizontal: GAP.small,
+        paddingVertical: GAP.tiny,
+        backgroundColor: INK.panel,
+        borderRadius: CORNER.panel,
+        pointerEvents: 'none',
+    },
     text: { textAlign: 'center' },
 });

@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import IconButton from '../../../components/IconButton.js';
-import { GAP } from '../../../constants/index.js';
+import { GAP, INK, SHEET_WIDTH } from '../../../constants/index.js';
 import { useEditorStore } from '../../../data/store/editorStore.js';
 import { usePaintStore } from '../../../data/store/paintStore.js';
+import { useToastStore } from '../../../data/store/toastStore.js';
 import { useSafePadding } from '../../../hooks/useSafePadding.js';
+import PaintExtras from '../Paint/PaintExtras.js';
 import PaintToolButtons from '../Paint/PaintToolButtons.js';
 import PhoneCanvas from '../Paint/PhoneCanvas.js';
 import { chooseTool } from '../tools/index.js';
@@ -24,28 +26,61 @@ export default function PhoneControls({ stage, sheet, onOpen, onBack }) {
     const { t } = useTranslation();
     const isPainting = useEditorStore((state) => state.tool === 'paint');
     const canvasShown = usePaintStore((state) => state.canvasShown);
+    const toolBefore = useEditorStore((state) => state.toolBefore);
+    const hasPopover = useEditorStore((state) => state.popover !== null);
+    const hasToast = useToastStore((state) => state.toast !== null);
     const padding = useSafePadding(GAP.tiny);
     return (
         <Stack row grow style={[styles.gapped, padding]}>
-            {canvasShown && <PhoneCanvas stage={stage} />}
+            {canvasShown && <View style={styles.cover} />}
             <Stack spread>
-                {isPainting ? <PaintToolButtons /> : <ToolButtons />}
+                {isPainting ? (
+                    <Stack>
+                        <PaintToolButtons />
+                    </Stack>
+                ) : (
+                    <ToolButtons />
+                )}
                 {isPainting ? (
                     <IconButton
                         light
                         icon="done"
                         label={t('paint.done')}
-                        onPress={() => chooseTool('place')}
+                        onPress={() => chooseTool(toolBefore)}
                     />
                 ) : (
                     <IconButton icon="back" label={t('common.back')} onPress={onBack} />
                 )}
             </Stack>
             <Stack grow style={styles.gapped}>
-                <Stack grow style={styles.middle}>
-                    {!canvasShown && <StatusLine stage={stage} />}
-                    {!canvasShown && <Hint stage={stage} />}
-                    <Popovers project={stage.document.project} />
+                <Stack row grow style={styles.gapped}>
+                    {isPainting && (
+                        <Stack>
+                            <IconButton
+                                icon="canvas"
+                                label={t('paint.canvas')}
+                                selected={canvasShown}
+                                onPress={() =>
+                                    usePaintStore.setState({ canvasShown: !canvasShown })
+                                }
+                            />
+                            <PaintExtras />
+                        </Stack>
+                    )}
+                    <Stack row grow style={styles.gapped}>
+                        <Stack
+                            grow
+                            style={[
+                                styles.notes,
+                                sheet !== null && !canvasShown && styles.besideSheet,
+                            ]}
+                        >
+                            <StatusLine stage={stage} narrow={canvasShown || sheet !== null} />
+                            <Hint stage={stage} quiet={hasPopover || hasToast || sheet !== null} />
+                        </Stack>
+                        {canvasShown && <PhoneCanvas stage={stage} />}
+                        <Popovers project={stage.document.project} />
+                    </Stack>
                 </Stack>
                 <ToolOptions document={stage.document} />
             </Stack>
@@ -62,5 +97,14 @@ export default function PhoneControls({ stage, sheet, onOpen, onBack }) {
 
 const styles = StyleSheet.create({
     gapped: { gap: GAP.tiny },
-    middle: { alignItems: 'center' },
+    cover: {
+        position: 'absolute',
+        top: 0,
+        right: 0,
+        bottom: 0,
+        left: 0,
+        backgroundColor: INK.night,
+    },
+    notes: { alignItems: 'center' },
+    besideSheet: { marginRight: SHEET_WIDTH.phone + GAP.tiny },
 });

@@ -7,13 +7,13 @@ import Panel from '../../../components/Panel.js';
 import { GAP, INK } from '../../../constants/index.js';
 import { closePopover } from '../../../data/store/editorStore.js';
 import { useKeyboardHeight } from '../../../hooks/useKeyboardHeight.js';
-import { useHasPaintPanel } from '../Paint/useHasPaintPanel.js';
+import { usePaintPanel } from '../Paint/usePaintPanel.js';
 import Stack from './Stack.js';
 
 /** A panel that rises from the options bar, or stands at the top if `high` or typed in. */
 export default function Popover({ width, clearOfClose, high, children }) {
     const { t } = useTranslation();
-    const hasPanel = useHasPaintPanel();
+    const hasPanel = usePaintPanel().isShown;
     const isTyping = useKeyboardHeight() > 0;
     return (
         <Stack style={[styles.area, !isTyping && !high && styles.low, hasPanel && styles.right]}>
@@ -34,7 +34,7 @@ export default function Popover({ width, clearOfClose, high, children }) {
 }
 
 const styles = StyleSheet.create({
-    area: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, alignItems: 'flex-start' },
+    area: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, alignItems: 'center' },
     right: { alignItems: 'flex-end' },
     low: { justifyContent: 'flex-end' },
     panel: {

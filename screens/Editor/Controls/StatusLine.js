@@ -25,7 +25,8 @@ function useSlowProgress(scene) {
     return progress;
 }
 
-export default function StatusLine({ stage }) {
+/** A `narrow` one leaves out the project's name, and may take two lines. */
+export default function StatusLine({ stage, narrow }) {
     const { t, i18n } = useTranslation();
     const count = useEditorStore((state) => state.blockCount);
     const saveState = useEditorStore((state) => state.saveState);
@@ -36,10 +37,12 @@ export default function StatusLine({ stage }) {
             : t('editor.millions', { count: Math.floor(count / 1e5) / 10 });
     return (
         <Panel style={styles.panel}>
-            <View style={styles.row}>
-                <PixelText numberOfLines={1} style={styles.name}>
-                    {stage.document.project.name}
-                </PixelText>
+            <View style={[styles.row, narrow && styles.wrapped]}>
+                {!narrow && (
+                    <PixelText numberOfLines={1} style={styles.name}>
+                        {stage.document.project.name}
+                    </PixelText>
+                )}
                 <PixelText ink="yellow">{t('editor.blocks', { count, shown })}</PixelText>
                 <PixelText
                     ink={saveState === 'failed' ? 'error' : 'muted'}
@@ -57,8 +60,9 @@ export default function StatusLine({ stage }) {
 
 const styles = StyleSheet.create({
     panel: { maxWidth: '100%', paddingVertical: GAP.small, pointerEvents: 'none' },
-    row: { flexDirection: 'row', gap: GAP.large },
+    row: { flexDirection: 'row', columnGap: GAP.large },
+    wrapped: { flexWrap: 'wrap', justifyContent: 'center' },
     name: { flexShrink: 1 },
     // As wide as "Saving…", so that the line holds still.
-    saveState: { minWidth: 84 },
+    saveState: { minWidth: 84, textAlign: 'center' },
 });

@@ -18,7 +18,7 @@ const useCoordinate = ({ id, position }, axis) =>
         runOnRecord(setCoordinate, id, axis, requireNumber(text)),
     );
 
-/** An object's exact position, rotation and scale. */
+/** An object's exact position, scale and rotation. */
 export default function PlacementFields({ object }) {
     const { t } = useTranslation();
     const coordinates = [
@@ -51,6 +51,7 @@ export default function PlacementFields({ object }) {
                     {positionError}
                 </PixelText>
             )}
+            <NumberField label={t('layers.scale')} {...scale} />
             <View style={styles.group}>
                 <Caption label={t('layers.rotation')} />
                 <View style={styles.row}>
@@ -65,7 +66,6 @@ export default function PlacementFields({ object }) {
                     ))}
                 </View>
             </View>
-            <NumberField label={t('layers.scale')} {...scale} />
         </>
     );
 }

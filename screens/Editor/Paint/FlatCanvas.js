@@ -85,7 +85,7 @@ export default function FlatCanvas({ stage, side, row }) {
 const styles = StyleSheet.create({
     frame: { alignItems: 'center', gap: GAP.tiny },
     row: { flexDirection: 'row' },
-    canvas: { backgroundColor: INK.night },
+    canvas: { backgroundColor: INK.field },
     content: { flex: 1, justifyContent: 'center', pointerEvents: 'none' },
     empty: { padding: GAP.large, textAlign: 'center' },
 });

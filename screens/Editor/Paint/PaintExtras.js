@@ -7,13 +7,21 @@ import PaintToolButtons from './PaintToolButtons.js';
 
 const TILE_PICKER = ['tile'];
 
-/** The tile picker, and the buttons that open the stencil and the brush's settings. */
+/** The mirror, the tile picker, and the buttons that open the stencil and the brush's settings. */
 export default function PaintExtras() {
     const { t } = useTranslation();
     const popover = useEditorStore((state) => state.popover);
     const hasStencil = usePaintStore((state) => state.stencilKind !== null);
+    const mirrorOn = usePaintStore((state) => state.mirrorOn);
     return (
         <>
+            <IconButton
+                small
+                icon="mirror"
+                label={t('paint.mirror')}
+                selected={mirrorOn}
+                onPress={() => usePaintStore.setState({ mirrorOn: !mirrorOn })}
+            />
             <PaintToolButtons tools={TILE_PICKER} />
             <IconButton
                 small

@@ -1,37 +1,33 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { INK } from '../../../constants/index.js';
+import { GAP, ICON_SIZE } from '../../../constants/index.js';
+import { useSafePadding } from '../../../hooks/useSafePadding.js';
 import { useWindowSize } from '../../../hooks/useWindowSize.js';
+import Stack from '../Controls/Stack.js';
 import FlatCanvas from './FlatCanvas.js';
 import { CELLS } from './useUnfolding.js';
 
-// The options bar, with the home bar under it.
-const BAR_ROOM = 90;
-// Both rails and the arrows, which matter in an upright window.
-const SIDE_ROOM = 200;
+// The options bar, with its padding and the gap above it.
+const BAR_ROOM = ICON_SIZE.phone.cell + 3 * GAP.tiny;
+// The rails, the arrows and the status, which matter in an upright window.
+const SIDE_ROOM = 360;
+const LEAST_SIDE = 3 * CELLS.whole;
 
-/** On a phone the flat canvas covers the viewport. */
+/** The flat canvas, as large as a phone allows with a whole number of points to a texel. */
 export default function PhoneCanvas({ stage }) {
     const { width, height } = useWindowSize();
-    const room = Math.min(height - BAR_ROOM, width - SIDE_ROOM);
-    const side = Math.floor(room / CELLS.whole) * CELLS.whole;
+    const { paddingTop, paddingBottom } = useSafePadding(GAP.tiny);
+    const room = Math.max(
+        LEAST_SIDE,
+        Math.min(height - paddingTop - paddingBottom - BAR_ROOM, width - SIDE_ROOM),
+    );
     return (
-        <View style={styles.cover}>
-            <FlatCanvas row stage={stage} side={side} />
-        </View>
+        <Stack style={styles.middle}>
+            <FlatCanvas row stage={stage} side={Math.floor(room / CELLS.whole) * CELLS.whole} />
+        </Stack>
     );
 }
 
 const styles = StyleSheet.create({
-    cover: {
-        position: 'absolute',
-        top: 0,
-        right: 0,
-        bottom: 0,
-        left: 0,
-        paddingBottom: BAR_ROOM - 24,
-        alignItems: 'center',
-        justifyContent: 'center',
-        backgroundColor: INK.densePanel,
-    },
+    middle: { justifyContent: 'center' },
 });

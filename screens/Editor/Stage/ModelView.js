@@ -9,6 +9,7 @@ import Viewport from '../../../viewport/Viewport.js';
 import PaintGuides from '../Paint/PaintGuides.js';
 import { clearHighlight } from '../tools/highlight.js';
 import { TOOLS } from '../tools/index.js';
+import ActiveOutline from './ActiveOutline.js';
 import Marquee from './Marquee.js';
 import Selection from './Selection.js';
 import { useStageActions } from './useStageActions.js';
@@ -79,6 +80,7 @@ export default function ModelView({ stage }) {
             {(toolName === 'select' || toolName === 'cut') && (
                 <Selection stage={stage} movable={toolName === 'select'} />
             )}
+            {toolName === 'place' && <ActiveOutline stage={stage} />}
             {toolName === 'paint' && <PaintGuides stage={stage} />}
             <Marquee />
         </PointerSurface>

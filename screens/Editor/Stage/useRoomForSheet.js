@@ -1,9 +1,10 @@
 import { useEffect } from 'react';
 
+import { SHEET_WIDTH } from '../../../constants/index.js';
 import { pan } from '../../../viewport/camera.js';
 
 // From the middle of a phone's screen to the middle of what a sheet leaves free.
-const SHIFT = 160;
+const SHIFT = SHEET_WIDTH.phone / 2;
 
 /** Slides the model aside while a sheet would cover it. */
 export function useRoomForSheet(stage, isCovered) {

@@ -17,6 +17,6 @@ import select from './select.js';
 export const TOOLS = { place, erase, push, select, paint, cut };
 
 export function chooseTool(tool) {
-    useEditorStore.setState({ tool, popover: null });
+    useEditorStore.setState({ tool, popover: null, ...(tool !== 'paint' && { toolBefore: tool }) });
     TOOLS[tool].enter?.();
 }

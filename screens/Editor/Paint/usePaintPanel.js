@@ -1,0 +1,11 @@
+import { useEditorStore } from '../../../data/store/editorStore.js';
+import { useWindowSize } from '../../../hooks/useWindowSize.js';
+
+const TALL_WINDOW = 720;
+
+/** Whether the tablet's paint panel shows, and whether it has room for materials and hardness. */
+export function usePaintPanel() {
+    const { isPhone, height } = useWindowSize();
+    const isShown = useEditorStore((state) => state.tool === 'paint') && !isPhone;
+    return { isShown, isTall: isShown && height >= TALL_WINDOW };
+}
