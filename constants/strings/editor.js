@@ -37,6 +37,13 @@ export default {
         cutTargets: 'tap what {{name}} should cut',
     },
 
+    readouts: {
+        depth: '{{depth}}/{{most}}',
+        area: '{{sides.0}}x{{sides.1}}',
+        forward: '{{axis}} +{{blocks}}',
+        backward: '{{axis}} {{blocks}}',
+    },
+
     pushKinds: { auto: 'Auto', face: 'Face', edge: 'Edge', corner: 'Corner' },
     pushReaches: { one: 'One', all: 'All' },
 

@@ -1,3 +1,4 @@
+import { i18n } from '../../../constants/index.js';
 import { useFeedbackStore } from '../../../data/store/feedbackStore.js';
 import { reachFor, useToolStore } from '../../../data/store/toolStore.js';
 import { checkObjectLock } from '../../../engine/history/locks.js';
@@ -87,7 +88,12 @@ function press(stage, origin, hit) {
         if (rail === null || stepAlong(rail, pointer) === depth) return;
         depth = stepAlong(rail, pointer);
         showPart(stage, touched, alongAxis(plan.axis, (plan.sign * (depth - plan.start)) / STEPS));
-        useFeedbackStore.setState({ readout: `${shownDepth(plan, depth)}/${STEPS}` });
+        useFeedbackStore.setState({
+            readout: i18n.t('editor.readouts.depth', {
+                depth: shownDepth(plan, depth),
+                most: STEPS,
+            }),
+        });
     }
 
     function finish() {

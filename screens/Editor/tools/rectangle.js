@@ -1,3 +1,4 @@
+import { i18n } from '../../../constants/index.js';
 import { useFeedbackStore } from '../../../data/store/feedbackStore.js';
 import { boxBetween } from '../../../engine/project/bounds.js';
 import { directionToLocal, toLocal } from '../../../engine/project/transform.js';
@@ -29,7 +30,7 @@ export function rectangleGesture(stage, start, colour, commit) {
     function show() {
         const sides = [0, 1, 2].filter((at) => at !== axis).map((at) => box.max[at] - box.min[at]);
         highlight(stage, { objectId, lines: boxLines(box), colour, width: 3, onTop: true });
-        useFeedbackStore.setState({ readout: sides.join('x') });
+        useFeedbackStore.setState({ readout: i18n.t('editor.readouts.area', { sides }) });
     }
 
     highlightCell(stage, start, colour);

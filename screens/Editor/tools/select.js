@@ -1,3 +1,4 @@
+import { i18n } from '../../../constants/index.js';
 import { activateObject, useEditorStore } from '../../../data/store/editorStore.js';
 import { useFeedbackStore } from '../../../data/store/feedbackStore.js';
 import { boxCentre, boxCorners, worldBounds } from '../../../engine/project/bounds.js';
@@ -39,7 +40,10 @@ function moveGesture(stage, origin, objects, { axis, direction }) {
             moved = blocks;
             drag.show();
             useFeedbackStore.setState({
-                readout: `${'XYZ'[axis]} ${blocks > 0 ? '+' : ''}${blocks}`,
+                readout: i18n.t(`editor.readouts.${blocks > 0 ? 'forward' : 'backward'}`, {
+                    axis: 'XYZ'[axis],
+                    blocks,
+                }),
             });
         },
         release: ending(drag.finish),
