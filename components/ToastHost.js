@@ -4,6 +4,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GAP, INK } from '../constants/index.js';
+import { useFeedbackStore } from '../data/store/feedbackStore.js';
 import { hideToast, useToastStore } from '../data/store/toastStore.js';
 import { useWindowSize } from '../hooks/useWindowSize.js';
 import Panel from './Panel.js';
@@ -20,6 +21,8 @@ export default function ToastHost() {
     const { top } = useSafeAreaInsets();
     const { isPhone } = useWindowSize();
     const toast = useToastStore((state) => state.toast);
+    // It would lie over the figure that a drag has reached.
+    const hasReadout = useFeedbackStore((state) => state.readout !== null);
     const text = toast && t(toast.code, toast.values);
 
     useEffect(() => {
@@ -29,7 +32,7 @@ export default function ToastHost() {
         return () => clearTimeout(timer);
     }, [toast, text]);
 
-    if (toast === null) return null;
+    if (toast === null || hasReadout) return null;
     return (
         <View style={[styles.band, { top: top + TOP[isPhone ? 'phone' : 'tablet'] }]}>
             <Panel role="alert" style={styles.toast}>

@@ -65,7 +65,7 @@ export default {
         modelSwatch: 'Model colour {{hex}}',
         strength: 'Glow',
         materials: { matte: 'Matte', glass: 'Glass', metal: 'Metal', emissive: 'Emissive' },
-        materialMarks: { matte: '', glass: 'G', metal: 'M', emissive: 'E' },
+        materialMarks: { glass: 'G', metal: 'M', emissive: 'E' },
         names: {
             mixed: 'Current colour',
             orange: 'Orange',

@@ -6,7 +6,7 @@ import PixelText from '../../../components/PixelText.js';
 import IconButton from '../../../components/IconButton.js';
 import Swatch from '../../../components/Swatch.js';
 import { STARTER_COLOURS } from '../../../constants/colours.js';
-import { TOUCH_SIZE } from '../../../constants/index.js';
+import { INK, TOUCH_SIZE } from '../../../constants/index.js';
 import { togglePopover, useEditorStore } from '../../../data/store/editorStore.js';
 import { useToolStore } from '../../../data/store/toolStore.js';
 import { toHex } from '../../../engine/project/colour.js';
@@ -61,8 +61,8 @@ export default function SwatchBar() {
                         selected={rgb === current}
                         onPress={() => useToolStore.setState({ rgb })}
                     >
-                        {rgb === current && (
-                            <PixelText shadow>
+                        {rgb === current && material !== 'matte' && (
+                            <PixelText style={styles.mark}>
                                 {t(`editor.colour.materialMarks.${material}`)}
                             </PixelText>
                         )}
@@ -74,5 +74,6 @@ export default function SwatchBar() {
 }
 
 const styles = StyleSheet.create({
+    mark: { paddingLeft: 3, paddingRight: 2, backgroundColor: INK.black },
     panel: { flexShrink: 1 },
 });
