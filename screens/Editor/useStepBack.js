@@ -2,10 +2,9 @@ import { closePopover, useEditorStore } from '../../data/store/editorStore.js';
 import { usePaintStore } from '../../data/store/paintStore.js';
 import { useBackButton } from '../../hooks/useBackButton.js';
 import { useWindowSize } from '../../hooks/useWindowSize.js';
-import { chooseTool } from './tools/index.js';
+import { finishPainting } from './tools/index.js';
 
 const hideCanvas = () => usePaintStore.setState({ canvasShown: false });
-const finishPainting = () => chooseTool('place');
 
 /** Android's back button closes a popover, then a phone's flat canvas, then its Paint controls. */
 export function useStepBack(isOnTop) {

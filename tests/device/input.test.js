@@ -126,17 +126,19 @@ if (Platform.OS === 'android') {
             return [hasSheet, popover, usePaintStore.getState().canvasShown, tool];
         };
         await startWithBlock('phone');
+        await press('Push');
         await press('Paint');
+        await press('Layers');
+        await goBack();
+        expect(shown()).toEqual([false, null, false, 'paint']);
         await act(async () => {
             usePaintStore.setState({ canvasShown: true });
             useEditorStore.setState({ popover: 'brush' });
         });
-        await press('Layers');
         for (const expected of [
-            [false, 'brush', true, 'paint'],
             [false, null, true, 'paint'],
             [false, null, false, 'paint'],
-            [false, null, false, 'place'],
+            [false, null, false, 'push'],
         ]) {
             await goBack();
             expect(shown()).toEqual(expected);

@@ -10,7 +10,7 @@ import { useSafePadding } from '../../../hooks/useSafePadding.js';
 import PaintExtras from '../Paint/PaintExtras.js';
 import PaintToolButtons from '../Paint/PaintToolButtons.js';
 import PhoneCanvas from '../Paint/PhoneCanvas.js';
-import { chooseTool } from '../tools/index.js';
+import { finishPainting } from '../tools/index.js';
 import Hint from './Hint.js';
 import HistoryButtons from './HistoryButtons.js';
 import OpenButtons from './OpenButtons.js';
@@ -26,7 +26,6 @@ export default function PhoneControls({ stage, sheet, onOpen, onBack }) {
     const { t } = useTranslation();
     const isPainting = useEditorStore((state) => state.tool === 'paint');
     const canvasShown = usePaintStore((state) => state.canvasShown);
-    const toolBefore = useEditorStore((state) => state.toolBefore);
     const hasPopover = useEditorStore((state) => state.popover !== null);
     const hasToast = useToastStore((state) => state.toast !== null);
     const padding = useSafePadding(GAP.tiny);
@@ -46,7 +45,7 @@ export default function PhoneControls({ stage, sheet, onOpen, onBack }) {
                         light
                         icon="done"
                         label={t('paint.done')}
-                        onPress={() => chooseTool(toolBefore)}
+                        onPress={finishPainting}
                     />
                 ) : (
                     <IconButton icon="back" label={t('common.back')} onPress={onBack} />

@@ -20,3 +20,5 @@ export function chooseTool(tool) {
     useEditorStore.setState({ tool, popover: null, ...(tool !== 'paint' && { toolBefore: tool }) });
     TOOLS[tool].enter?.();
 }
+
+export const finishPainting = () => chooseTool(useEditorStore.getState().toolBefore);
