@@ -19,6 +19,8 @@ export function useSaveOnLeaving(document, refreshThumbnail, save) {
         await Promise.race([refreshThumbnail(), patience]);
         // Work that could not be written stays in memory and is retried, so leaving is safe.
         await save();
-        navigation.dispatch(data.action);
+        isLeaving.current = false;
+        // If Export or Render was opened meanwhile, the action would close that instead.
+        if (navigation.isFocused()) navigation.dispatch(data.action);
     });
 }

@@ -33,3 +33,18 @@ test('an undo during a lettering drag leaves no paint, and Paint leaves no memor
     }
     assert.ok(usages[1].skiaKB - usages[0].skiaKB < 16, JSON.stringify(usages));
 });
+
+test('opening Export while the Editor is being left keeps the way out', async (t) => {
+    const { app } = await openArtist({ test: t, size: 'phone' });
+    await app.page.evaluate(() => {
+        for (const name of ['Back', 'Export'])
+            document.querySelector(`[aria-label=${name}]`).click();
+    });
+    // Leaving goes on for a while behind the Export screen.
+    await app.page.waitForTimeout(2000);
+    await app.button('Save file').waitFor();
+    await app.press('Back');
+    await app.button('View').waitFor();
+    await app.press('Back');
+    await app.button('New').waitFor({ timeout: 10000 });
+});

@@ -20,7 +20,6 @@ const WEIGHTS = [
     [/^(Place|Push|Paint|Select|Brush|Line|Text|Fill|Apply|Layers|Effects|Stylus only)$/, 4],
     [/^(View|Close|Create|Done|Cancel)$/, 4],
     [/^(Show|Unlock|Edit|Add|Lettering)/, 3],
-    [/^(Steps|Monkey)/, 12],
 ];
 
 // Presses that lead to each kind of work, which chance alone would seldom get to.
@@ -49,6 +48,12 @@ export function weighted(random, items, weightOf) {
 }
 
 const weightOf = ({ name }) => WEIGHTS.find(([pattern]) => pattern.test(name))?.[1] ?? 1;
+
+/** Among another screen's controls, Back or the first project's card. */
+export const wayToEditor = (controls) =>
+    controls.find(
+        ({ name }) => name === 'Back' || controls.some((at) => at.name === `Actions for ${name}`),
+    );
 
 function somePoint({ app, random, view }, onCanvas) {
     const near = (middle, reach) => middle + (random.next() + random.next() - 1) * reach;
@@ -80,8 +85,8 @@ async function type({ app, random, note }) {
 async function useControl(monkey) {
     const { random, view, note } = monkey;
     // Most of the time is for the Editor, so other screens are soon left.
-    const back = view.projectId === null && view.controls.find(({ name }) => name === 'Back');
-    const control = back && random.next() < 0.15 ? back : weighted(random, view.controls, weightOf);
+    const way = view.projectId === null && random.next() < 0.3 && wayToEditor(view.controls);
+    const control = way || weighted(random, view.controls, weightOf);
     if (control === undefined) return pause(100);
     note(control.name);
     const { centre, width, role } = control;

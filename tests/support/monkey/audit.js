@@ -4,12 +4,15 @@ import { mkdirSync, writeFileSync } from 'node:fs';
 import { UNDO_LIMIT } from '../../../engine/history/document.js';
 import { readPixels } from '../browserPixels.js';
 import { restart } from '../storage.js';
+import { wayToEditor } from './actions.js';
 import { digestOf } from './probe.js';
 
 export const PICTURES = 'build/monkey';
 
 const MODEL_ONLY = `* { visibility: hidden !important }
     [data-testid=viewport] canvas { visibility: visible !important }`;
+// After Back, the Editor stays this long at most for its thumbnail.
+const LEAVING_MS = 2500;
 const WAYS_OUT = ['Cancel', 'Close', 'Done'];
 // Where two objects share a plane, either may be drawn.
 const TOLERANCE = { shade: 8, pixels: 20 };
@@ -21,11 +24,13 @@ async function reachEditor(monkey) {
     for (let tries = 0; tries < 60; tries++) {
         const { controls, projectId } = await monkey.look();
         const named = (name) => controls.find((control) => control.name === name);
-        const card = controls.find(({ name }) => named(`Actions for ${name}`));
         const way = WAYS_OUT.map(named).find(Boolean);
-        const next = way ?? (projectId ? named('Place') : (card ?? named('Back')));
+        const next = way ?? (projectId ? named('Place') : wayToEditor(controls));
         if (next) await monkey.app.mouse.tap(next.centre);
-        if (next && projectId && !way) return monkey.look();
+        if (next && projectId && !way) {
+            await monkey.app.page.waitForTimeout(LEAVING_MS);
+            if ((await monkey.look()).projectId !== null) return monkey.view;
+        }
         if (!next && named('New')) await monkey.startProject();
         await monkey.app.page.waitForTimeout(400);
     }
@@ -84,6 +89,10 @@ export async function audit(monkey) {
     assert.equal(await storedDigest(monkey, projectId), digest, 'The files differ from the work.');
 
     const name = await inPage(monkey, () => window.probe.stage().document.project.name);
+    if (monkey.random.next() < 0.5) {
+        await app.press('Back');
+        await app.button('New').waitFor();
+    }
     await monkey.restart();
     await app.button(name).first().click();
     await app.button('View').waitFor();
