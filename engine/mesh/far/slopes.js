@@ -1,11 +1,27 @@
 'worklet';
 
-import { CHUNK_ROWS, FACE_CORNERS, STEPS } from '../../project/lattice.js';
+import { CHUNK_ROWS, FACE_CORNERS, offsetAlong, STEPS } from '../../project/lattice.js';
+import { cross, dot, subtract } from '../../vector.js';
 import { cornerKey, regionOf } from '../neighbourhood.js';
 
-// A face is a slope when it tilts at least 20° from both level and upright, as sines squared.
+// A face is a slope when it tilts at least 20° from both level and upright: this sine, squared.
 const LEAST_TILT = 0.117;
 const TOP = 2;
+
+/** The faces that a far level shows in place of one whose corners have these offsets. */
+function stepsFor(face, offsets) {
+    const [a, b, c, d] = FACE_CORNERS[face].map((corner, at) =>
+        [0, 1, 2].map((axis) => ((corner >> axis) & 1) * STEPS + offsetAlong(offsets[at], axis)),
+    );
+    const normal = cross(subtract(c, a), subtract(d, b));
+    const [x, y, z] = normal;
+    const least = LEAST_TILT * dot(normal, normal);
+    if (y <= 0 || y * y < least || x * x + z * z < least) return [];
+    const steps = [TOP];
+    if (2 * x * x >= least) steps.push(x > 0 ? 0 : 1);
+    if (2 * z * z >= least) steps.push(z > 0 ? 4 : 5);
+    return steps;
+}
 
 /**
  * For each face, rows of the blocks with an upward slope that a far level shows as steps of that
@@ -15,41 +31,36 @@ export function slopeRows(job, faces) {
     const rows = [null, null, null, null, null, null];
     if (job.corners.length === 0) return rows;
     const { offsets } = regionOf(job);
-    const points = new Int32Array(12);
-
-    const mark = (face, index) => {
-        if (rows[face] === null) rows[face] = new Int32Array(CHUNK_ROWS);
-        rows[face][index >> 5] |= 1 << (index & 31);
-    };
-
+    const zero = cornerKey(0, 0, 0);
+    const rings = FACE_CORNERS.map((ring) =>
+        ring.map((corner) => cornerKey(corner & 1, (corner >> 1) & 1, corner >> 2)),
+    );
+    // A roof repeats a few shapes many times.
+    const known = new Map();
+    const last = [0, 0, 0, 0];
+    let lastFace = -1;
+    let steps = [];
     for (const singles of [faces[1], faces[3]]) {
         for (let at = 0; at < singles.length; at += 2) {
-            const index = singles[at] & 0x7fff;
-            const ring = FACE_CORNERS[singles[at] >> 25];
-            const key = cornerKey(index & 31, (index >> 5) & 31, index >> 10);
+            const word = singles[at];
+            const face = word >> 25;
+            const cell = cornerKey(word & 31, (word >> 5) & 31, (word >> 10) & 31) - zero;
+            let isSame = face === lastFace;
             for (let side = 0; side < 4; side++) {
-                const corner = ring[side];
-                const offset =
-                    offsets.get(key + (corner & 1) + (corner & 2) * 32 + (corner & 4) * 1024) ?? 0;
-                points[3 * side] = (corner & 1) * STEPS + ((offset << 24) >> 24);
-                points[3 * side + 1] = ((corner >> 1) & 1) * STEPS + ((offset << 16) >> 24);
-                points[3 * side + 2] = (corner >> 2) * STEPS + ((offset << 8) >> 24);
+                const offset = offsets.get(cell + rings[face][side]) ?? 0;
+                if (offset !== last[side]) isSame = false;
+                last[side] = offset;
             }
-            // The face's normal, from its diagonals.
-            const ax = points[6] - points[0];
-            const ay = points[7] - points[1];
-            const az = points[8] - points[2];
-            const bx = points[9] - points[3];
-            const by = points[10] - points[4];
-            const bz = points[11] - points[5];
-            const x = ay * bz - az * by;
-            const y = az * bx - ax * bz;
-            const z = ax * by - ay * bx;
-            const least = LEAST_TILT * (x * x + y * y + z * z);
-            if (y <= 0 || y * y < least || x * x + z * z < least) continue;
-            mark(TOP, index);
-            if (2 * x * x >= least) mark(x > 0 ? 0 : 1, index);
-            if (2 * z * z >= least) mark(z > 0 ? 4 : 5, index);
+            if (!isSame) {
+                const name = `${face} ${last.join()}`;
+                if (!known.has(name)) known.set(name, stepsFor(face, last));
+                steps = known.get(name);
+                lastFace = face;
+            }
+            for (let step = 0; step < steps.length; step++) {
+                if (rows[steps[step]] === null) rows[steps[step]] = new Int32Array(CHUNK_ROWS);
+                rows[steps[step]][(word >> 5) & 1023] |= 1 << (word & 31);
+            }
         }
     }
     return rows;
