@@ -2,15 +2,8 @@ import { useEffect, useMemo, useState } from 'react';
 
 import { usePaintStore } from '../../../data/store/paintStore.js';
 import { unfold } from '../../../engine/paint/index.js';
-import { isShown } from '../../../engine/project/project.js';
 
 export const CELLS = { whole: 48, zoomed: 24 };
-
-function unfoldShown(project, anchor, cells) {
-    const object = anchor && project.objects.get(anchor.objectId);
-    const isDrawn = object && isShown(project, object) && !object.isCutter;
-    return isDrawn ? unfold(project, anchor, cells) : null;
-}
 
 const changesShape = ({ patch, records = patch.records }) =>
     records.length > 0 ||
@@ -28,5 +21,5 @@ export function useUnfolding(document) {
             ),
         [document],
     );
-    return useMemo(() => unfoldShown(shape.project, anchor, cells), [shape, anchor, cells]);
+    return useMemo(() => anchor && unfold(shape.project, anchor, cells), [shape, anchor, cells]);
 }

@@ -30,8 +30,7 @@ export function previewLettering(document, mask) {
         // Another listener can get here first, when the edit has just been ended.
         if (handle !== null && !handle.isOpen()) return;
         const { textAnchor, textTurns } = usePaintStore.getState();
-        if (textAnchor === null || !document.project.objects.has(textAnchor.objectId))
-            return drop();
+        if (textAnchor === null) return drop();
         if (handle === null) {
             handle = document.begin('text', { tentative: true });
             lettering = beginText(handle.edit, paintSettings());
