@@ -90,8 +90,10 @@ async function assertSteady(title, count, round) {
     }
     console.log(title);
     console.table(rows);
+    // A screen that has just closed can outlast one collection, so the least of a few rounds counts.
+    const lately = (key) => Math.min(...rows.slice(-3).map((row) => row[key]));
     const growing = Object.entries(ALLOWED_A_ROUND).filter(
-        ([key, allowed]) => rows.at(-1)[key] - rows[WARM_ROUNDS - 1][key] > allowed * count,
+        ([key, allowed]) => lately(key) - rows[WARM_ROUNDS - 1][key] > allowed * count,
     );
     if (growing.length === 0) return;
     process.exitCode = 1;
