@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { isOrange, openArtist } from '../support/artist.js';
-import { assertClosed, assertNear, boxRound, volumeWithin } from '../support/exportChecks.js';
+import { assertClosed, assertNear } from '../support/exportChecks.js';
+import { boxRound, volumeWithin } from '../support/triangles.js';
 
 const MIDDLE = { x: 300, y: 150, width: 500, height: 500 };
 

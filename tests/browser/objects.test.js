@@ -2,33 +2,21 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { openArtist } from '../support/artist.js';
-import { assertClosed, assertNear, surfaceAt, volumeWithin } from '../support/exportChecks.js';
-import { group, model, shape, transform, voxFile } from '../support/voxFiles.js';
+import { assertClosed, assertNear, surfaceAt } from '../support/exportChecks.js';
+import { volumeWithin } from '../support/triangles.js';
+import { filledModel, sceneFile } from '../support/voxFiles.js';
 
 const UP = [0, 1, 0];
 
-function solid(size, isInside = () => true) {
-    const [width, depth, height] = size;
-    const cells = Array.from({ length: width * depth * height }, (_, at) => [
-        at % width,
-        Math.floor(at / width) % depth,
-        Math.floor(at / width / depth),
-        1,
-    ]);
-    return model(size, cells.filter(isInside));
-}
-
 /** A cube of 12 with an upright cylinder, 4 across and of 12 blocks a course, standing out of it. */
-const CUBE_AND_CYLINDER = voxFile(
-    solid([12, 12, 12]),
-    solid([4, 4, 16], ([x, y]) => Math.hypot(x - 1.5, y - 1.5) < 2),
-    transform(0, 1),
-    group(1, [2, 4]),
-    transform(2, 3, { _name: 'Cube', frame: { _t: '0 0 6' } }),
-    shape(3, 0),
-    transform(4, 5, { _name: 'Drill', frame: { _t: '0 0 8' } }),
-    shape(5, 1),
-);
+const CUBE_AND_CYLINDER = sceneFile([
+    [filledModel([12, 12, 12]), [0, 0, 6], { _name: 'Cube' }],
+    [
+        filledModel([4, 4, 16], (x, y) => Number(Math.hypot(x - 1.5, y - 1.5) < 2)),
+        [0, 0, 8],
+        { _name: 'Drill' },
+    ],
+]);
 
 test('check 6: the hole follows a cutter moved by three blocks, and the old one is filled', async (t) => {
     const artist = await openArtist({ test: t, vox: CUBE_AND_CYLINDER });

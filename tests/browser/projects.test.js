@@ -15,14 +15,8 @@ const RED_PAIR = [
     palette([0xff0000]),
 ];
 
-// The action sheet ignores presses while it slides in.
-const MENU_MS = 400;
-
 async function choose(app, opener, action) {
-    await app.press(opener);
-    await app.button(action).waitFor();
-    await app.page.waitForTimeout(MENU_MS);
-    await app.press(action);
+    await app.pressInMenu(opener, action);
     await app.page.getByText(/^(Project: |Make a sample)/).waitFor({ state: 'detached' });
 }
 

@@ -5,7 +5,6 @@ import { EMPTY_VIEW, toScreen } from '../../viewport/camera.js';
 import { isOrange, openArtist } from '../support/artist.js';
 import { openApp, WINDOWS } from '../support/browser.js';
 
-const MENU_MS = 400;
 const ORBIT_MS = 10000;
 const LOADING = { timeout: 300000 };
 const BLOCK_TOP = [0.5, 1, 0.5];
@@ -57,10 +56,7 @@ test('the picture follows a resize', async (t) => {
 
 test('check 12: orbiting and zooming a city of 100 million blocks rebuilds nothing', async (t) => {
     const app = await openApp({ test: t, size: 'phone' });
-    await app.press('Samples');
-    await app.button('Large city').waitFor();
-    await app.page.waitForTimeout(MENU_MS);
-    await app.press('Large city');
+    await app.pressInMenu('Samples', 'Large city');
     await app.see(/^1\d\d(\.\d)?\s?M/, LOADING);
     const progress = app.page.getByRole('progressbar', { name: 'Drawing the model' });
     await progress.waitFor(LOADING);

@@ -2,13 +2,13 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 
-import { openStage } from '../support/stage.js';
+import { openBareViewport } from '../support/bareViewport.js';
 
 const SIZE = { width: 480, height: 360 };
 const MAGENTA = 0xff00ff;
 
 let stage = null;
-before(async () => (stage = await openStage(SIZE)));
+before(async () => (stage = await openBareViewport(SIZE)));
 after(() => stage.close());
 
 const brightness = ([red, green, blue]) => red + green + blue;

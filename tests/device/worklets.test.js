@@ -1,5 +1,6 @@
 // The mesher and the renderer as a device runs them, beside the same code run in place.
 import { expect, test } from '@jest/globals';
+
 import { createHash } from 'node:crypto';
 
 import { createMemoryFiles } from '../../data/storage/memoryFiles.js';
@@ -19,7 +20,8 @@ import {
 } from '../../viewport/renderer/host.js';
 import { createScene } from '../../viewport/scene/createScene.js';
 import { runMeshTasks } from '../../viewport/worker/meshTasks.js';
-import { namedPart, openSpans, place, push } from '../support/pushes.js';
+import { openSpans } from '../support/projects.js';
+import { namedPart, place, push } from '../support/pushes.js';
 import { seededRandom } from '../support/random.js';
 import { randomAction } from '../support/randomActions.js';
 import { copyOut, createIsolatedRuntime } from './support/isolatedRuntime.js';

@@ -13,11 +13,10 @@ import {
     assertClosed,
     assertNear,
     assertValidGlb,
-    boxRound,
     exportAndRead,
     MESH_FORMATS,
-    volumeWithin,
 } from '../support/exportChecks.js';
+import { boxRound, volumeWithin } from '../support/triangles.js';
 import { importVox } from '../support/voxFiles.js';
 
 const FOLDER = new URL('../../../shared/vox/', import.meta.url);

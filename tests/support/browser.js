@@ -1,15 +1,12 @@
 import assert from 'node:assert/strict';
-import { once } from 'node:events';
 import { readFile } from 'node:fs/promises';
-import { createServer } from 'node:http';
 
-import { chromium } from 'playwright-core';
 import serveFiles from 'serve-handler';
 
-import { ensureChromium } from '../../scripts/support/chromium.js';
 import { DIST, ensureWebBuild } from '../../scripts/support/webBuild.js';
 import { createFingers, createPointer } from './browserInput.js';
 import { readPixels } from './browserPixels.js';
+import { isProblem, launchChromium, serveLocally } from './chromium.js';
 import { refuseWhatDevicesLack } from './deviceGl.js';
 
 export const WINDOWS = {
@@ -19,25 +16,19 @@ export const WINDOWS = {
 
 // The app is served from a sub-folder alone, so that an absolute address in the build fails.
 const FOLDER = '/editor/';
-// Chromium's software renderer says this of any readPixels.
-const DRIVER_NOTE = /GPU stall due to ReadPixels/;
 const PATIENCE_MS = 30000;
+// The action sheet ignores presses while it slides in.
+const MENU_MS = 400;
 
-async function serveBuild() {
-    const server = createServer((request, response) => {
-        if (!request.url.startsWith(FOLDER)) return response.writeHead(404).end();
-        request.url = request.url.slice(FOLDER.length - 1);
-        return serveFiles(request, response, { public: DIST });
-    });
-    await once(server.listen(0, '127.0.0.1'), 'listening');
-    return server;
+function serveBuild(request, response) {
+    if (!request.url.startsWith(FOLDER)) return response.writeHead(404).end();
+    request.url = request.url.slice(FOLDER.length - 1);
+    return serveFiles(request, response, { public: DIST });
 }
 
 async function watchForProblems(context, url, app) {
     context.on('console', (message) => {
-        const text = message.text();
-        const isProblem = ['error', 'warning'].includes(message.type()) && !DRIVER_NOTE.test(text);
-        (isProblem ? app.problems : app.logs).push(text);
+        (isProblem(message) ? app.problems : app.logs).push(message.text());
     });
     context.on('weberror', (error) => app.problems.push(error.error().stack));
     await context.route(
@@ -82,6 +73,22 @@ function createActions(app, touch) {
                 .filter({ visible: true })
                 .first()
                 .waitFor(options),
+        /** Opens an action sheet with the button `opener`, and presses one of its rows. */
+        async pressInMenu(opener, row) {
+            await press(opener);
+            await button(row).waitFor();
+            await app.page.waitForTimeout(MENU_MS);
+            await press(row);
+        },
+
+        /** From the Projects screen to the Editor, on a new project. */
+        async createProject(name) {
+            await press('New');
+            await field('Name').fill(name);
+            await press('Create');
+            await button('View').waitFor();
+        },
+
         /** Presses the named button, or runs a function, and gives the file that it delivers. */
         async download(action) {
             const [file] = await Promise.all([app.page.waitForEvent('download'), perform(action)]);
@@ -106,12 +113,9 @@ function createActions(app, touch) {
  */
 export async function openApp({ test, size = 'tablet', touch = false, initScripts = [] } = {}) {
     await ensureWebBuild();
-    const browser = await chromium.launch({
-        executablePath: ensureChromium(),
-        args: ['--enable-unsafe-swiftshader'],
-    });
-    const server = await serveBuild();
-    const url = `http://127.0.0.1:${server.address().port}${FOLDER}`;
+    const browser = await launchChromium();
+    const { server, origin } = await serveLocally(serveBuild);
+    const url = origin + FOLDER;
     let session = null;
     const send = (method, params) => session.send(method, params);
 

@@ -1,7 +1,7 @@
+import { setTimeout as pause } from 'node:timers/promises';
+
 // Points are `{ x, y }` in the window. Each device has tap(point), drag(path, options), and
 // down(point), move(point) and up() for gestures that a test must look at half-way.
-
-const pause = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
 
 const between = (from, to, share) => ({
     ...to,

@@ -7,11 +7,17 @@ import { placeOn } from '../../engine/paint/surface/place.js';
 import { forEachTexel } from '../../engine/paint/surface/rows.js';
 import { createSurface } from '../../engine/paint/surface/surface.js';
 import { runToEnd } from '../../engine/jobs.js';
-import { cellAt, FACE_NORMALS, FACE_U, FACE_V } from '../../engine/project/lattice.js';
+import {
+    cellAt,
+    FACE_NORMALS,
+    FACE_U,
+    FACE_V,
+    tileCellIndex,
+    tileFace,
+} from '../../engine/project/lattice.js';
 import { volumeOf } from '../../engine/project/project.js';
 import { add, cross, normalise, times } from '../../engine/vector.js';
-import { openBoxes } from './projects.js';
-import { storedCells } from './pushedSurface.js';
+import { openBoxes, storedCells } from './projects.js';
 
 // A `model` is what openBoxes gives. A texel's name is 'x,y,z face texel'.
 
@@ -23,7 +29,7 @@ export const boxes = (...names) =>
     openBoxes(...names.map((name) => name.split(' ').map((end) => end.split(',').map(Number))));
 
 /** Screen points to a texel in `lookAt`'s views. */
-export const ZOOM = 4;
+const ZOOM = 4;
 export const CENTRE = { x: 0, y: 0 };
 
 /** The screen point that is so many texels right of and above the middle. */
@@ -59,7 +65,7 @@ export const fillAt = ({ document }, view, settings, point = CENTRE) =>
     document.run('fill', (edit) => runToEnd(fill(edit, view, { colour: RED, ...settings }, point)));
 
 /** The centre of a texel of an unpushed face, in sixteenths. */
-export const plainCentre = (cell, face, texel) =>
+const plainCentre = (cell, face, texel) =>
     [
         times(cell, 16),
         times(FACE_NORMALS[face], 8),
@@ -72,7 +78,7 @@ export function paintedTexels({ project, objectId }) {
     const found = [];
     for (const { origin, tiles } of volumeOf(project, objectId).chunks.values()) {
         for (const [key, texels] of tiles) {
-            const [cell, face] = [cellAt(origin, key >> 3), key & 7];
+            const [cell, face] = [cellAt(origin, tileCellIndex(key)), tileFace(key)];
             texels.forEach((index, texel) => {
                 if (index === 0) return;
                 const colour = project.palette.entries[index];

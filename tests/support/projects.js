@@ -1,5 +1,6 @@
 import { createDocument } from '../../engine/history/document.js';
 import { forEachBit, openChunk, readCell } from '../../engine/project/chunk.js';
+import { cellAt } from '../../engine/project/lattice.js';
 import { paletteIndex } from '../../engine/project/palette.js';
 import { createStarterProject, objectsInOrder, volumeOf } from '../../engine/project/project.js';
 import { fillBox } from '../../engine/project/volume.js';
@@ -31,4 +32,21 @@ export function contentsOf(project) {
             chunks: sorted(volumeOf(project, object.id).chunks).map(describe),
         })),
     };
+}
+
+/** openBoxes, with each box as one list: its low x, y, z and then its high. */
+export const openSpans = (...spans) =>
+    openBoxes(...spans.map((span) => [span.slice(0, 3), span.slice(3)]));
+
+export const openLoneBlock = () => openSpans([0, 0, 0, 1, 1, 1]);
+
+export const chunksOf = ({ project, objectId }) => [...volumeOf(project, objectId).chunks.values()];
+
+/** A model's cells, as stored or as `rowsOf(chunk)` gives them. */
+export function storedCells(model, rowsOf = (chunk) => openChunk(chunk).rows) {
+    const cells = [];
+    for (const chunk of chunksOf(model)) {
+        forEachBit(rowsOf(chunk), (index) => cells.push(cellAt(chunk.origin, index)));
+    }
+    return cells;
 }

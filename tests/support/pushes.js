@@ -11,10 +11,6 @@ import { seededRandom } from './random.js';
 
 // A `model` is what openBoxes gives: `{ document, project, objectId, grey }`.
 
-/** openBoxes, with each box as one list: its low x, y, z and then its high. */
-export const openSpans = (...spans) =>
-    openBoxes(...spans.map((span) => [span.slice(0, 3), span.slice(3)]));
-
 export const cellBox = (cell) => ({ min: cell, max: add(cell, [1, 1, 1]) });
 
 /** The part of a block named like '+y' (a face), '+x+y' (an edge) or '+x-y+z' (a corner). */

@@ -9,7 +9,7 @@ import { runMeshTasks } from '../../viewport/worker/meshTasks.js';
 export const SCREEN = { width: 1180, height: 820, density: 1 };
 
 /** A GL context that takes any call and draws nothing. */
-export const createIdleGl = () =>
+const createIdleGl = () =>
     new Proxy({}, { get: (_, name) => (/^[A-Z]/.test(name) ? 0 : () => name !== 'isContextLost') });
 
 /**

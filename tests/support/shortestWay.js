@@ -1,4 +1,5 @@
 import { add, dot, length, subtract, times } from '../../engine/vector.js';
+import { greatestDivisor } from './triangles.js';
 
 // A slow reference for the brush that shares nothing with the edge map. Points are strung closely
 // along every triangle edge, triangles are joined wherever they have a point in common, and
@@ -6,7 +7,6 @@ import { add, dot, length, subtract, times } from '../../engine/vector.js';
 
 const POINTS_PER_SIXTEENTH = 6;
 
-const greatestDivisor = (a, b) => (b === 0 ? Math.abs(a) : greatestDivisor(b, a % b));
 const sideOf = (a, b, c) => (b[0] - a[0]) * (c[1] - a[1]) - (b[1] - a[1]) * (c[0] - a[0]);
 const distance = (a, b) => Math.sqrt((a[0] - b[0]) ** 2 + (a[1] - b[1]) ** 2 + (a[2] - b[2]) ** 2);
 

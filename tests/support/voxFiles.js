@@ -30,6 +30,23 @@ export function model(size, voxels) {
     return [chunk('SIZE', ints(...size)), chunk('XYZI', ints(records.length / 4), records)];
 }
 
+/** A model with the colour index `colourAt(x, y, z)` in each cell, where 0 leaves it empty. */
+export function filledModel(size, colourAt = () => 1) {
+    const records = new Uint8Array(4 * size[0] * size[1] * size[2]);
+    let end = 0;
+    for (let z = 0; z < size[2]; z++) {
+        for (let y = 0; y < size[1]; y++) {
+            for (let x = 0; x < size[0]; x++) {
+                const colour = colourAt(x, y, z);
+                if (colour === 0) continue;
+                records.set([x, y, z, colour], end);
+                end += 4;
+            }
+        }
+    }
+    return model(size, records.subarray(0, end));
+}
+
 /** The colours of indexes 1, 2, 3 and so on. */
 export function palette(colours) {
     const rgba = Buffer.alloc(1024);
@@ -44,6 +61,21 @@ export const group = (id, children) => chunk('nGRP', ints(id, 0, children.length
 export const shape = (id, modelId) => chunk('nSHP', ints(id, 0, 1, modelId, 0));
 export const layer = (id, fields) => chunk('LAYR', ints(id), dictionary(fields), ints(-1));
 export const material = (id, fields) => chunk('MATL', ints(id), dictionary(fields));
+
+/** A file with a node for each part, `[model, where its middle stands, the node's fields]`. */
+export const sceneFile = (parts) =>
+    voxFile(
+        parts.map(([chunks]) => chunks),
+        transform(0, 1),
+        group(
+            1,
+            parts.map((_, at) => 2 + 2 * at),
+        ),
+        parts.map(([, middle, fields], at) => [
+            transform(2 + 2 * at, 3 + 2 * at, { ...fields, frame: { _t: middle.join(' ') } }),
+            shape(3 + 2 * at, at),
+        ]),
+    );
 
 export const IMPORT_NAMES = { name: 'Test', layerName: 'Layer 1', objectName: 'Object 1' };
 export const importVox = (bytes) => runToEnd(readVox(bytes, IMPORT_NAMES));

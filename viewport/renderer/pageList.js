@@ -1,5 +1,6 @@
 'worklet';
 
+import { enlarged } from '../../engine/arrays.js';
 import { writeWords } from './wordTexture.js';
 
 // A frame draws lists of pages, each page a pair of first texel and slot. This is what batches
@@ -22,12 +23,6 @@ function listPages(part, slot) {
     return words;
 }
 
-function grow(list, length) {
-    const larger = new Int32Array(4 * length);
-    larger.set(list.words);
-    list.words = larger;
-}
-
 /** Uploads the pages of these pieces, and gives each list's `{ first, count }`. */
 export function uploadPageLists({ gl, pages, pageLists }, seen) {
     for (const list of pageLists) list.length = 0;
@@ -40,7 +35,7 @@ export function uploadPageLists({ gl, pages, pageLists }, seen) {
             const list =
                 pageLists[part.kind === 0 && piece.object.isCutter ? CUTTER_LIST : part.kind];
             const end = list.length + words.length;
-            if (end > list.words.length) grow(list, end);
+            if (end > list.words.length) list.words = enlarged(list.words, 4 * end);
             list.words.set(words, list.length);
             list.length = end;
         }

@@ -1,5 +1,6 @@
 'worklet';
 
+import { enlarged } from '../../engine/arrays.js';
 import { PAGE_SIZE, pageCount, PART_WORDS, partStart } from '../../engine/mesh/meshFormat.js';
 import { toWorld } from '../../engine/project/transform.js';
 import { add, length, subtract, times } from '../../engine/vector.js';
@@ -57,9 +58,7 @@ export function placePiece(renderer, piece) {
 
     const at = piece.slot * RECORD_WORDS;
     if (at >= renderer.recordWords.length) {
-        const larger = new Int32Array(2 * (at + RECORD_WORDS));
-        larger.set(renderer.recordWords);
-        renderer.recordWords = larger;
+        renderer.recordWords = enlarged(renderer.recordWords, 2 * (at + RECORD_WORDS));
     }
     const origin = toWorld(transform, piece.origin);
     const cell = origin.map(Math.floor);

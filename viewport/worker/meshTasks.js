@@ -1,18 +1,9 @@
 'worklet';
 
+import { joinArrays } from '../../engine/arrays.js';
 import { farLevels } from '../../engine/mesh/far/farLevels.js';
 import { sketchChunk } from '../../engine/mesh/far/sketch.js';
 import { findFaces, meshChunk } from '../../engine/mesh/meshChunk.js';
-
-function joinMeshes(meshes) {
-    const joined = new Int32Array(meshes.reduce((words, mesh) => words + mesh.length, 0));
-    let at = 0;
-    for (const mesh of meshes) {
-        joined.set(mesh, at);
-        at += mesh.length;
-    }
-    return joined;
-}
 
 /**
  * All that the mesh worker does. A task is `{ sketch }`, or `{ job, wantsFine, outline }` where
@@ -25,7 +16,7 @@ export function runMeshTasks(tasks) {
         const faces = findFaces(job);
         return {
             fine: wantsFine ? meshChunk(job, faces) : null,
-            far: outline ? joinMeshes(farLevels(job, faces, outline)) : null,
+            far: outline ? joinArrays(Int32Array, farLevels(job, faces, outline)) : null,
         };
     });
 }

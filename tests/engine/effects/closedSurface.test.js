@@ -1,12 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+
 import { paletteIndex } from '../../../engine/project/palette.js';
 import { add, dot, length, subtract } from '../../../engine/vector.js';
-import { bevel, openEdges, roughen, shapedTriangles } from '../../support/effectSurface.js';
-import { openBoxes } from '../../support/projects.js';
-import { storedCells, surfaceTriangles } from '../../support/pushedSurface.js';
+import { bevel, roughen, shapedTriangles } from '../../support/effectSurface.js';
+import { openBoxes, storedCells } from '../../support/projects.js';
+import { surfaceTriangles } from '../../support/pushedSurface.js';
 import { push, randomPushedModel } from '../../support/pushes.js';
 import { seededRandom } from '../../support/random.js';
+import { openEdges } from '../../support/triangles.js';
 
 // Every model here straddles three chunk borders, two of them at negative coordinates.
 const ORIGIN = [-1, 31, -34];

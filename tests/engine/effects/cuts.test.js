@@ -1,13 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+
 import { cutSignature, cutTargetIds, hasCuts, rowsAfterCuts } from '../../../engine/mesh/cuts.js';
-import { forEachBit, openChunk, packChunk } from '../../../engine/project/chunk.js';
-import { cellAt, packOffset } from '../../../engine/project/lattice.js';
+import { packChunk } from '../../../engine/project/chunk.js';
+import { packOffset } from '../../../engine/project/lattice.js';
 import { createLayer, createObject, seedLayer, volumeOf } from '../../../engine/project/project.js';
 import { cutShape, storedShape } from '../../../engine/project/shape.js';
 import { toLocal, toWorld, transformOf } from '../../../engine/project/transform.js';
 import { fillBox } from '../../../engine/project/volume.js';
-import { contentsOf, openBoxes } from '../../support/projects.js';
+import { changeObject } from '../../../engine/tree/records.js';
+import { chunksOf, contentsOf, openBoxes, storedCells } from '../../support/projects.js';
 import { seededRandom } from '../../support/random.js';
 
 const cube = (from, to) => [Array(3).fill(from), Array(3).fill(to)];
@@ -24,22 +26,10 @@ function addCutter({ project, objectId, grey }, boxes, fields) {
     return cutter.id;
 }
 
-const change = (id, fields) => (edit) =>
-    edit.setObject(id, { ...edit.project.objects.get(id), ...fields });
+const change = (id, fields) => (edit) => changeObject(edit, id, fields);
 
-const chunksOf = ({ project, objectId }) => [...volumeOf(project, objectId).chunks.values()];
-
-function listCells(model, rowsOf) {
-    const cells = [];
-    for (const chunk of chunksOf(model)) {
-        forEachBit(rowsOf(chunk), (index) => cells.push(cellAt(chunk.origin, index)));
-    }
-    return cells;
-}
-
-const storedCells = (model) => listCells(model, (chunk) => openChunk(chunk).rows);
 const leftCells = (model) =>
-    listCells(model, (chunk) => rowsAfterCuts(model.project, model.objectId, chunk));
+    storedCells(model, (chunk) => rowsAfterCuts(model.project, model.objectId, chunk));
 const removedCount = (model) => storedCells(model).length - leftCells(model).length;
 const signatures = (model) =>
     chunksOf(model).map((chunk) => cutSignature(model.project, model.objectId, chunk));

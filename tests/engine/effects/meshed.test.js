@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+
 import { chunkJob } from '../../../engine/mesh/chunkJob.js';
 import { meshChunk } from '../../../engine/mesh/meshChunk.js';
 import { forEachTriangle } from '../../../engine/mesh/meshFormat.js';
@@ -11,9 +12,10 @@ import {
     setEffectParam,
 } from '../../../engine/tree/effects.js';
 import { add } from '../../../engine/vector.js';
-import { openEdges, shapedTriangles } from '../../support/effectSurface.js';
+import { shapedTriangles } from '../../support/effectSurface.js';
 import { contentsOf } from '../../support/projects.js';
 import { randomPushedModel } from '../../support/pushes.js';
+import { openEdges } from '../../support/triangles.js';
 
 const acrossBorders = (seed) =>
     randomPushedModel(seed, { origin: [30, -2, -33], size: 4, edits: 40 });

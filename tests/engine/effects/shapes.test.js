@@ -1,19 +1,20 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+
 import { activeEffects } from '../../../engine/mesh/effects/shaper.js';
 import { FACE_U, FACE_V } from '../../../engine/project/lattice.js';
 import { paletteIndex } from '../../../engine/project/palette.js';
 import { add, clamp, dot, length, normalise, subtract } from '../../../engine/vector.js';
-import { bevel, roughen, shapedTriangles, volumeWithin } from '../../support/effectSurface.js';
+import { bevel, roughen, shapedTriangles } from '../../support/effectSurface.js';
+import { assertNear } from '../../support/exportChecks.js';
 import { openBoxes } from '../../support/projects.js';
 import { push } from '../../support/pushes.js';
+import { volumeWithin } from '../../support/triangles.js';
 
 const box = (...size) => openBoxes([[0, 0, 0], size]);
 const pointsOf = (triangles) => triangles.flatMap(({ points }) => points);
 const onFace = (triangles, name) =>
     triangles.filter(({ cell, face }) => `${cell} ${face}` === name);
-const near = (value, expected, slack) =>
-    assert.ok(Math.abs(value - expected) <= slack, `${value} is not near ${expected}`);
 
 function gable() {
     const model = openBoxes(
@@ -58,12 +59,12 @@ test('a bevelled box lies on the true rounded box and has nearly its volume', ()
         const triangles = shapedTriangles(box(side, side, side), [bevel(radius)]);
         for (const point of pointsOf(triangles)) {
             const centre = point.map((value) => clamp(value, radius, side - radius));
-            near(length(subtract(point, centre)), radius, 0.002);
+            assertNear(length(subtract(point, centre)), radius, 0.002);
         }
         const core = side - 2 * radius;
         const rounds = 3 * Math.PI * core * radius ** 2 + (4 / 3) * Math.PI * radius ** 3;
         // Flat facets fall a little inside the cylinders and spheres.
-        near(
+        assertNear(
             volumeWithin(triangles),
             core ** 3 + 6 * core ** 2 * radius + 0.96 * rounds,
             0.025 * rounds,
@@ -85,7 +86,7 @@ test('an inner edge is filled to the same radius', () => {
     const points = pointsOf(onFace(shapedTriangles(step, [bevel(0.25)]), '1,0,1 2'));
     const curved = points.filter(([x]) => x < 1.25);
     assert.ok(curved.length > 0);
-    for (const [x, y] of curved) near(Math.hypot(x - 1.25, y - 1.25), 0.25, 0.002);
+    for (const [x, y] of curved) assertNear(Math.hypot(x - 1.25, y - 1.25), 0.25, 0.002);
 });
 
 test('flush blocks show no seam, and faces away from the edges stay two triangles in place', () => {
@@ -109,9 +110,13 @@ test('a roof stays flat, and its ridge and sloping ends are rounded evenly', () 
     const slope = onFace(triangles, '1,2,1 2');
     assert.equal(slope.length, 2);
     for (const [x, y] of pointsOf(slope)) assert.equal(y, x + 1);
-    near(Math.max(...pointsOf(triangles).map(([, y]) => y)), 4 - 0.15 * (Math.SQRT2 - 1), 0.002);
+    assertNear(
+        Math.max(...pointsOf(triangles).map(([, y]) => y)),
+        4 - 0.15 * (Math.SQRT2 - 1),
+        0.002,
+    );
     for (const [x, y, z] of pointsOf(onFace(triangles, '1,2,0 2')).filter((at) => at[2] < 1)) {
-        near(Math.hypot((x + 1 - y) / Math.SQRT2 - 0.15, z - 0.15), 0.15, 0.002);
+        assertNear(Math.hypot((x + 1 - y) / Math.SQRT2 - 0.15, z - 0.15), 0.15, 0.002);
     }
 });
 
@@ -151,7 +156,7 @@ test('paint stays put on the flat and covers each whole tile once', () => {
             const area = Math.abs((u1 - u0) * (v2 - v0) - (u2 - u0) * (v1 - v0)) / 2;
             areas.set(`${cell} ${face}`, (areas.get(`${cell} ${face}`) ?? 0) + area);
         }
-        for (const area of areas.values()) near(area, 256, 1e-6);
+        for (const area of areas.values()) assertNear(area, 256, 1e-6);
     }
     const flats = shapedTriangles(model, [bevel(0.2)]).filter(
         ({ normal, face }) => Math.abs(normalise(normal)[face >> 1]) === 1,
@@ -160,8 +165,8 @@ test('paint stays put on the flat and covers each whole tile once', () => {
     for (const { cell, face, points, uvs } of flats) {
         points.forEach((point, at) => {
             const fromMiddle = subtract(point, add(cell, [0.5, 0.5, 0.5]));
-            near(uvs[at][0], 8 + 16 * dot(fromMiddle, FACE_U[face]), 1e-6);
-            near(uvs[at][1], 8 + 16 * dot(fromMiddle, FACE_V[face]), 1e-6);
+            assertNear(uvs[at][0], 8 + 16 * dot(fromMiddle, FACE_U[face]), 1e-6);
+            assertNear(uvs[at][1], 8 + 16 * dot(fromMiddle, FACE_V[face]), 1e-6);
         });
     }
 });
@@ -171,7 +176,7 @@ test('roughening bends every face of a lone block, and never past its amplitude'
     for (let seed = 0; seed < 20; seed++) {
         const triangles = shapedTriangles(box(1, 1, 1), [roughen(0.08, seed)]);
         pointsOf(triangles).forEach((point, at) =>
-            subtract(point, smooth[at]).forEach((move) => near(move, 0, 0.0805)),
+            subtract(point, smooth[at]).forEach((move) => assertNear(move, 0, 0.0805)),
         );
         for (let face = 0; face < 6; face++) {
             const normals = onFace(triangles, `0,0,0 ${face}`).map(({ normal }) =>

@@ -12,20 +12,18 @@ import { toggleCutTarget } from '../../../engine/tree/cutters.js';
 import { addObject } from '../../../engine/tree/objects.js';
 import { add, times } from '../../../engine/vector.js';
 import {
-    areaOf,
     assertClosed,
     assertNear,
     assertNoPointOnAnEdge,
-    boxRound,
     colourAt,
     exportAndRead,
-    volumeWithin,
 } from '../../support/exportChecks.js';
 import { bevel, roughen, shapedTriangles } from '../../support/effectSurface.js';
-import { openBoxes } from '../../support/projects.js';
-import { storedCells, surfaceTriangles } from '../../support/pushedSurface.js';
+import { openBoxes, storedCells } from '../../support/projects.js';
+import { surfaceTriangles } from '../../support/pushedSurface.js';
 import { place, push, randomPushedModel } from '../../support/pushes.js';
 import { seededRandom } from '../../support/random.js';
+import { areaOf, boxRound, volumeWithin } from '../../support/triangles.js';
 
 // The last two straddle chunk borders.
 const ORIGINS = [

@@ -8,8 +8,9 @@ import { fileURLToPath } from 'node:url';
 
 import { Schematic } from 'prismarine-schematic';
 
-import { assertNear, assertValidGlb, boxRound } from '../../support/exportChecks.js';
+import { assertNear, assertValidGlb } from '../../support/exportChecks.js';
 import { readGlb, readObjZip } from '../../support/exportReaders.js';
+import { boxRound } from '../../support/triangles.js';
 import {
     chunk,
     fromCorner,

@@ -19,14 +19,13 @@ import {
     assertClosed,
     assertNear,
     assertValidGlb,
-    boxRound,
     colourAt,
     exportAndRead,
     exportFile,
     MESH_FORMATS,
-    volumeWithin,
 } from '../../support/exportChecks.js';
 import { openBoxes } from '../../support/projects.js';
+import { boxRound, volumeWithin } from '../../support/triangles.js';
 
 const CORNER = [0, 0, 0];
 const ARMS = [

@@ -5,7 +5,6 @@ import { paletteIndex } from '../../../engine/project/palette.js';
 import { cutShape } from '../../../engine/project/shape.js';
 import { add, normalise, times } from '../../../engine/vector.js';
 import {
-    areaOf,
     assertClosed,
     assertNear,
     assertValidGlb,
@@ -18,6 +17,7 @@ import { openBoxes } from '../../support/projects.js';
 import { surfaceTriangles } from '../../support/pushedSurface.js';
 import { randomPushedModel } from '../../support/pushes.js';
 import { seededRandom } from '../../support/random.js';
+import { areaOf } from '../../support/triangles.js';
 
 const FRONT = 4;
 const FORWARD = [0, 0, 1];

@@ -17,8 +17,8 @@ import { chunkRuns } from '../../../engine/project/chunk.js';
 import { paletteIndex } from '../../../engine/project/palette.js';
 import { volumeOf } from '../../../engine/project/project.js';
 import { add, subtract } from '../../../engine/vector.js';
-import { openBoxes } from '../../support/projects.js';
-import { openSpans, push } from '../../support/pushes.js';
+import { openBoxes, openSpans } from '../../support/projects.js';
+import { push } from '../../support/pushes.js';
 import { seededRandom } from '../../support/random.js';
 
 /** For each chunk, the quads of its levels 0 to 3 and of its sketch, in the object's cells. */

@@ -25,9 +25,8 @@ import {
     paintedTexels,
     RED,
 } from '../../support/painting.js';
-import { contentsOf } from '../../support/projects.js';
-import { storedCells } from '../../support/pushedSurface.js';
-import { openSpans, push } from '../../support/pushes.js';
+import { contentsOf, openSpans, storedCells } from '../../support/projects.js';
+import { push } from '../../support/pushes.js';
 import { seededRandom } from '../../support/random.js';
 
 const front = (model) => fromFront(model.project, [0.2, 0.2, 1]);

@@ -9,17 +9,17 @@ import { volumeOf } from '../../../engine/project/project.js';
 import { toWorld, transformOf } from '../../../engine/project/transform.js';
 import { toggleCutTarget } from '../../../engine/tree/cutters.js';
 import { addObject } from '../../../engine/tree/objects.js';
+import { changeObject } from '../../../engine/tree/records.js';
 import { add, cross, dot, length, normalise, subtract, times } from '../../../engine/vector.js';
+import { openSpans } from '../../support/projects.js';
 import { surfaceTriangles } from '../../support/pushedSurface.js';
-import { cellBox, openSpans, place, push, randomPushedModel } from '../../support/pushes.js';
+import { cellBox, place, push, randomPushedModel } from '../../support/pushes.js';
 import { seededRandom } from '../../support/random.js';
 
 const downAt = (x, z) => ({ origin: [x, 50, z], direction: [0, -1, 0] });
 
-function change({ document, project, objectId }, fields) {
-    document.run('change', (edit) =>
-        edit.setObject(objectId, { ...project.objects.get(objectId), ...fields }),
-    );
+function change({ document, objectId }, fields) {
+    document.run('change', (edit) => changeObject(edit, objectId, fields));
 }
 
 function withNewObject(model) {

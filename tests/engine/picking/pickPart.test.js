@@ -5,13 +5,12 @@ import { pickBlock } from '../../../engine/picking/pickBlock.js';
 import { pickPart } from '../../../engine/picking/pickPart.js';
 import { applyPush, planPush } from '../../../engine/sculpt/push.js';
 import { subtract, times } from '../../../engine/vector.js';
-import { contentsOf } from '../../support/projects.js';
-import { openSpans, push } from '../../support/pushes.js';
+import { contentsOf, openLoneBlock, openSpans } from '../../support/projects.js';
+import { push } from '../../support/pushes.js';
 
 const ORIGIN = [0, 0, 0];
 const DOWN = [0, -1, 0];
 const AWAY = [0, 0, -1];
-const lone = () => openSpans([0, 0, 0, 1, 1, 1]);
 
 function partThrough({ project }, point, direction, forcedKind) {
     const hit = pickBlock(project, { origin: subtract(point, times(direction, 9)), direction });
@@ -24,7 +23,7 @@ const fromAbove = (model, x, z, forcedKind) =>
     nameOf(partThrough(model, [x, 0, z], DOWN, forcedKind));
 
 test('a lone block gives its face, edges and corners by nearness, or the forced kind', () => {
-    const model = lone();
+    const model = openLoneBlock();
     assert.equal(fromAbove(model, 0.35, 0.65), '+y');
     assert.equal(fromAbove(model, 0.76, 0.5), '+x+y');
     assert.equal(fromAbove(model, 0.24, 0.8), '-x+y+z');
@@ -55,7 +54,7 @@ test('a ridge and an inner edge are creases', () => {
 });
 
 test('the side of a thin slab keeps a middle', () => {
-    const model = lone();
+    const model = openLoneBlock();
     push(model, ORIGIN, '+y y14');
     const names = [0.01, 0.06, 0.12].map((y) => nameOf(partThrough(model, [0.5, y, 1], AWAY)));
     assert.deepEqual(names, ['-y+z', '+z', '+y+z']);
@@ -67,7 +66,7 @@ test("a wedge's collapsed edge can be picked on its slope and dragged back", () 
         ['+x+y x16', 0.1, 0],
         ['-x+y y16', 0.1, 1],
     ]) {
-        const model = lone();
+        const model = openLoneBlock();
         const cube = contentsOf(model.project);
         push(model, ORIGIN, drag);
         const plan = planPush(model.project, partThrough(model, [x, 0, 0.5], DOWN), 'all', axis);
@@ -77,7 +76,7 @@ test("a wedge's collapsed edge can be picked on its slope and dragged back", () 
 });
 
 test("a wedge's tip gives its pushed corner, or when forced the edge that is a point there", () => {
-    const model = lone();
+    const model = openLoneBlock();
     push(model, ORIGIN, '+x+y y16');
     assert.equal(nameOf(partThrough(model, [0.85, 0.05, 1], AWAY)), '+x+y+z');
     assert.equal(nameOf(partThrough(model, [0.85, 0.05, 1], AWAY, 'edge')), '+x+z');

@@ -6,20 +6,19 @@ import { COORDINATE_LIMIT } from '../../../engine/project/lattice.js';
 import { paletteIndex } from '../../../engine/project/palette.js';
 import { volumeOf } from '../../../engine/project/project.js';
 import { storedShape } from '../../../engine/project/shape.js';
-import { contentsOf } from '../../support/projects.js';
+import { contentsOf, openLoneBlock, openSpans } from '../../support/projects.js';
 import {
     assertSoundSurface,
     enclosedVolume,
     surfaceTriangles,
 } from '../../support/pushedSurface.js';
-import { cellBox, erase, openSpans, place, push } from '../../support/pushes.js';
+import { cellBox, erase, place, push } from '../../support/pushes.js';
 
 const ORIGIN = [0, 0, 0];
-const lone = () => openSpans([0, 0, 0, 1, 1, 1]);
 const volumeIn = (model) => enclosedVolume(surfaceTriangles(model));
 
 test('Place fills only the empty cells of its box, and Erase counts what it removes', () => {
-    const model = lone();
+    const model = openLoneBlock();
     const red = paletteIndex(model.project.palette, { rgb: 0xff0000 });
     const box = { min: [-1, 0, -1], max: [2, 1, 2] };
     assert.equal(place({ ...model, grey: red }, box), 8);
@@ -32,7 +31,7 @@ test('Place fills only the empty cells of its box, and Erase counts what it remo
 });
 
 test('a new block shares the pushed corners beside it', () => {
-    const model = lone();
+    const model = openLoneBlock();
     push(model, ORIGIN, '+y y8');
     place(model, cellBox([1, 0, 0]));
     assert.equal(volumeIn(model), 0.5 + 0.75);
@@ -60,7 +59,7 @@ test('Erase drops the offsets that no block uses, also those kept in the next ch
 });
 
 test('boxes that are too large or out of range are refused, up to the very edge', () => {
-    const model = lone();
+    const model = openLoneBlock();
     for (const tool of [place, erase]) {
         assert.throws(() => tool(model, { min: ORIGIN, max: [513, 1, 512] }), {
             code: 'sculpt.boxTooLarge',
@@ -75,7 +74,7 @@ test('boxes that are too large or out of range are refused, up to the very edge'
 });
 
 test('a locked object refuses every tool, even one that would change nothing', () => {
-    const model = lone();
+    const model = openLoneBlock();
     const { document, project, objectId } = model;
     document.run('lock', (edit) =>
         edit.setObject(objectId, { ...project.objects.get(objectId), locked: true }),

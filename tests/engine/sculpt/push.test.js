@@ -8,11 +8,10 @@ import { storedShape } from '../../../engine/project/shape.js';
 import { partOutline } from '../../../engine/sculpt/partOutline.js';
 import { applyPush, planPush, pushAxes, shownDepth } from '../../../engine/sculpt/push.js';
 import { REACH_LIMIT } from '../../../engine/sculpt/reach.js';
-import { contentsOf } from '../../support/projects.js';
-import { erase, namedPart, openSpans, push } from '../../support/pushes.js';
+import { contentsOf, openLoneBlock, openSpans } from '../../support/projects.js';
+import { erase, namedPart, push } from '../../support/pushes.js';
 
 const ORIGIN = [0, 0, 0];
-const lone = () => openSpans([0, 0, 0, 1, 1, 1]);
 
 const offsetAt = ({ project, objectId }, ...corner) =>
     [0, 1, 2].map((axis) => offsetAlong(storedShape(project, objectId).offset(...corner), axis));
@@ -21,7 +20,7 @@ const pushedCorners = ({ project, objectId }) =>
     [...volumeOf(project, objectId).chunks.values()].reduce((sum, at) => sum + at.offsets.size, 0);
 
 test('a part may go inward along each axis that it faces', () => {
-    const axesOf = (name) => pushAxes(namedPart(lone(), ORIGIN, name));
+    const axesOf = (name) => pushAxes(namedPart(openLoneBlock(), ORIGIN, name));
     assert.deepEqual(axesOf('-z'), [{ axis: 2, sign: 1 }]);
     assert.deepEqual(axesOf('+x-y'), [
         { axis: 0, sign: -1 },
@@ -64,7 +63,7 @@ test('All stops where a crease is broken or a plane is covered or parted', () =>
 });
 
 test('deeper corners wait for the drag, and dragging back lifts the deepest first', () => {
-    const model = lone();
+    const model = openLoneBlock();
     push(model, ORIGIN, '+y y2, +x+y y8');
     const plan = planPush(model.project, namedPart(model, ORIGIN, '+y'), 'one', 1);
     assert.deepEqual([plan.start, plan.least, plan.most], [2, -6, 16]);
@@ -96,7 +95,7 @@ test('a corner pushed from the other side starts below 0 and can be pushed back 
 });
 
 test('merged corners move together, but part along the axis that joins them', () => {
-    const model = lone();
+    const model = openLoneBlock();
     const cube = contentsOf(model.project);
     push(model, ORIGIN, '+x+y x16, +x+y y4');
     assert.deepEqual(offsetAt(model, 0, 1, 1), [0, -4, 0]);
@@ -105,14 +104,14 @@ test('merged corners move together, but part along the axis that joins them', ()
 });
 
 test('a push stops before an edge runs backwards, and a deeper drag goes no further', () => {
-    const model = lone();
+    const model = openLoneBlock();
     const plan = push(model, ORIGIN, '-x+y x5, +x+y x16');
     assert.equal(plan.most, 11);
     assert.deepEqual(offsetAt(model, 1, 1, 0), [-11, 0, 0]);
 });
 
 test('a collapse takes the block and its paint in one undo step; a lesser push keeps both', () => {
-    const model = lone();
+    const model = openLoneBlock();
     const { document, project, objectId, grey } = model;
     const tile = new Uint16Array(256).fill(grey);
     document.run('paint', (edit) => edit.setTile(objectId, 0, 0, 0, 2, tile));

@@ -9,7 +9,7 @@ import { volumeOf } from '../../../engine/project/project.js';
 import { addEffect } from '../../../engine/tree/effects.js';
 import { allocate, createHeap, release } from '../../../viewport/renderer/heap.js';
 import { startPacker } from '../../../viewport/scene/packer.js';
-import { openSpans } from '../../support/pushes.js';
+import { openSpans } from '../../support/projects.js';
 import { seededRandom } from '../../support/random.js';
 import { mirrorScene } from '../../support/sceneMirror.js';
 

@@ -1,45 +1,36 @@
 import assert from 'node:assert/strict';
-import { once } from 'node:events';
-import { createServer } from 'node:http';
 
-import { chromium } from 'playwright-core';
 import serveFiles from 'serve-handler';
 
-import { ensureChromium } from '../../scripts/support/chromium.js';
 import { ROOT } from '../../scripts/support/commands.js';
 import { readPixels } from './browserPixels.js';
+import { isProblem, launchChromium, serveLocally } from './chromium.js';
 import { refuseWhatDevicesLack } from './deviceGl.js';
 
 const pageOf = ({ width, height }) => `<!doctype html><link rel="icon" href="data:,">
 <body style="margin:0"><canvas width="${width}" height="${height}" style="display:block"></canvas>
 <script type="module">
     Object.assign(window, await import('/tests/support/projects.js'));
-    Object.assign(window, await import('/tests/support/stagePage.js'));
+    Object.assign(window, await import('/tests/support/bareViewportPage.js'));
 </script>`;
 
 /**
  * The viewport without the app, loaded straight from its sources. `run(fn, argument)` calls `fn`
- * in the page, where `openBoxes`, `show` (see stagePage.js) and its last result `shown` are global.
+ * in the page, where `openBoxes`, `show` (see bareViewportPage.js) and its last result `shown` are global.
  */
-export async function openStage(size) {
-    const server = createServer((request, response) => {
+export async function openBareViewport(size) {
+    const { server, origin } = await serveLocally((request, response) => {
         if (request.url !== '/') return serveFiles(request, response, { public: ROOT });
         return response.writeHead(200, { 'content-type': 'text/html' }).end(pageOf(size));
     });
-    await once(server.listen(0, '127.0.0.1'), 'listening');
-    const browser = await chromium.launch({
-        executablePath: ensureChromium(),
-        args: ['--enable-unsafe-swiftshader'],
-    });
+
+    const browser = await launchChromium();
     const page = await browser.newPage({ viewport: size });
     const problems = [];
     page.on('pageerror', (error) => problems.push(error.stack));
-    page.on('console', (message) => {
-        const isProblem = ['error', 'warning'].includes(message.type());
-        if (isProblem && !/ReadPixels/.test(message.text())) problems.push(message.text());
-    });
+    page.on('console', (message) => isProblem(message) && problems.push(message.text()));
     await page.addInitScript(refuseWhatDevicesLack);
-    await page.goto(`http://127.0.0.1:${server.address().port}/`);
+    await page.goto(origin);
     await page.waitForFunction('window.show');
     return {
         async run(script, argument) {
