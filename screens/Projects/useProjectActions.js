@@ -6,7 +6,7 @@ import { freeName } from '../../data/storage/projectNames.js';
 import { projects } from '../../data/storage/projects.js';
 import { useExportStore } from '../../data/store/exportStore.js';
 import { hideToast, showToast } from '../../data/store/toastStore.js';
-import { readVox, VOX_FILE_LIMIT } from '../../engine/formats/vox/readVox.js';
+import { checkFileSize, readVox } from '../../engine/formats/vox/readVox.js';
 import { runInSlices } from '../../engine/jobs.js';
 import { createStarterProject } from '../../engine/project/project.js';
 import { Refusal } from '../../engine/Refusal.js';
@@ -50,9 +50,7 @@ export function useProjectActions(takenNames) {
     }
 
     async function importPicked(file, options) {
-        if (file.size > VOX_FILE_LIMIT) {
-            throw new Refusal('vox.fileTooLarge', { limit: VOX_FILE_LIMIT / 2 ** 20 });
-        }
+        checkFileSize(file.size);
         const bytes = await file.read().catch(() => refuse('projects.fileUnreadable'));
         const name = file.name.replace(/\.vox$/i, '');
         const job = readVox(bytes, { name, layerName, objectName });

@@ -24,7 +24,7 @@ export function drawTexels(canvas, { size, pixels }, side) {
 }
 
 /** `ends` is a flat list of x1, y1, x2, y2. */
-function drawLines(canvas, ends, scale, colour) {
+function drawLines(canvas, ends, scale, colour, width = 1) {
     // A device refuses an empty list.
     if (ends.length === 0) return;
     const points = [];
@@ -33,7 +33,7 @@ function drawLines(canvas, ends, scale, colour) {
     }
     const paint = Skia.Paint();
     paint.setColor(Skia.Color(colour));
-    paint.setStrokeWidth(1);
+    paint.setStrokeWidth(width);
     canvas.drawPoints(PointMode.Lines, points, paint);
     paint.dispose();
 }
@@ -48,5 +48,7 @@ function gridOf(cells) {
 export function drawGuides(canvas, unfolding, side) {
     const scale = side / unfolding.size;
     drawLines(canvas, gridOf(unfolding.size), scale, 'rgba(0, 0, 0, 0.1)');
-    drawLines(canvas, unfolding.borders, scale, 'rgba(255, 255, 255, 0.75)');
+    // A dark edge, so that the borders also show on white paint.
+    drawLines(canvas, unfolding.borders, scale, 'rgba(0, 0, 0, 0.45)', 2);
+    drawLines(canvas, unfolding.borders, scale, 'rgba(255, 255, 255, 0.5)');
 }
