@@ -85,7 +85,7 @@ export default function FlatCanvas({ stage, side, row }) {
 const styles = StyleSheet.create({
     frame: { alignItems: 'center', gap: GAP.tiny },
     row: { flexDirection: 'row' },
-    canvas: { backgroundColor: INK.field },
+    canvas: { backgroundColor: INK.night },
     content: { flex: 1, justifyContent: 'center', pointerEvents: 'none' },
     empty: { padding: GAP.large, textAlign: 'center' },
 });
