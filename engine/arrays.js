@@ -11,6 +11,8 @@ export function joinArrays(Type, parts) {
     return joined;
 }
 
+export const joinBytes = (parts) => joinArrays(Uint8Array, parts);
+
 /** A longer copy of an Int32Array. */
 export function enlarged(words, length) {
     const larger = new Int32Array(length);

@@ -2,7 +2,10 @@ import { Refusal } from './Refusal.js';
 
 // Long work is a generator that yields its progress, 0 to 1, every few milliseconds.
 
-const SLICE_MS = 12;
+export const SLICE_MS = 12;
+
+/** Resolves once timers, input and drawing have had their turn. */
+export const nextTurn = () => new Promise((resolve) => setTimeout(resolve));
 
 export function runToEnd(job) {
     for (;;) {
@@ -23,7 +26,7 @@ export async function runInSlices(job, { onProgress, signal } = {}) {
         while (!step.done && Date.now() < deadline) step = job.next();
         if (step.done) return step.value;
         onProgress?.(step.value);
-        await new Promise((resolve) => setTimeout(resolve));
+        await nextTurn();
     }
 }
 
@@ -34,4 +37,26 @@ export function* asPart(job, from, to) {
         if (done) return value;
         yield from + (to - from) * value;
     }
+}
+
+/** A job that calls `work(from, to)` over `count` items, a few milliseconds' worth at a time. */
+export function* inBatches(count, work, size = 4096) {
+    for (let from = 0; from < count; from += size) {
+        work(from, Math.min(count, from + size));
+        yield from / count;
+    }
+}
+
+/** A job that runs `jobOf(item, index)` for each item, and gives their results. */
+export function* inTurn(items, jobOf, weightOf = () => 1) {
+    const weights = items.map(weightOf);
+    const total = weights.reduce((sum, weight) => sum + weight, 0) || 1;
+    const results = [];
+    let done = 0;
+    for (let index = 0; index < items.length; index++) {
+        const job = jobOf(items[index], index);
+        results.push(yield* asPart(job, done / total, (done + weights[index]) / total));
+        done += weights[index];
+    }
+    return results;
 }

@@ -9,7 +9,8 @@ import { basename, dirname, extname, join, parse } from 'node:path';
 const require = createRequire(import.meta.url);
 const { FORMATS } = require('../engine/formats/exportSettings.js');
 const { exportWith } = require('../engine/formats/exportWith.js');
-const { checkFileSize, readVox } = require('../engine/formats/vox/readVox.js');
+const { checkFileSize } = require('../engine/formats/vox/limits.js');
+const { readVox } = require('../engine/formats/vox/readVox.js');
 const { runToEnd } = require('../engine/jobs.js');
 const { Refusal } = require('../engine/Refusal.js');
 

@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 
 import { showToast } from '../data/store/toastStore.js';
+import { nextTurn } from '../engine/jobs.js';
 import { readTile } from './readTile.js';
 import { closeHost, openHost, postToHost, resumeHost } from './renderer/host.js';
 import { linkProgram, PROGRAM_NAMES } from './renderer/programs.js';
@@ -44,7 +45,7 @@ export function startRenderer(id, gl, values, onReport) {
             await whenActive();
             if (isStopped) return;
             programs[name] = linkProgram(gl, name);
-            await new Promise((resolve) => setTimeout(resolve));
+            await nextTurn();
         }
         // A GL object is a class instance, which cannot cross runtimes, but only its `id` is read.
         if (!isStopped) scheduleOnUI(resumeHost, id, JSON.parse(JSON.stringify(programs)));

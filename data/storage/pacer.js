@@ -1,6 +1,5 @@
+import { nextTurn, SLICE_MS } from '../../engine/jobs.js';
 import { Refusal } from '../../engine/Refusal.js';
-
-const SLICE_MS = 12;
 
 /**
  * Slices work that also waits on files, and so cannot be a job (engine/jobs.js). Waiting on a file
@@ -13,7 +12,7 @@ export function createPacer({ signal, onProgress } = {}) {
         isDue: () => Date.now() >= deadline || signal?.aborted === true,
         async rest(progress) {
             if (progress !== undefined) onProgress?.(progress);
-            await new Promise((resolve) => setTimeout(resolve));
+            await nextTurn();
             if (signal?.aborted) throw new Refusal('common.cancelled');
             deadline = Date.now() + SLICE_MS;
         },

@@ -1,5 +1,5 @@
 import { tileEntryKey } from './format/entries.js';
-import { createTileSet } from './format/tileSet.js';
+import { createTileSet } from '../../engine/project/tileSet.js';
 
 /**
  * The tiles that stored chunks use, each different one once, as `{ id, key, texels, uses }`.

@@ -1,7 +1,8 @@
 import { create } from 'zustand';
 
+import { isLocked } from '../../engine/history/locks.js';
 import { blockCount } from '../../engine/project/bounds.js';
-import { objectsInOrder } from '../../engine/project/project.js';
+import { isShown, objectsInOrder } from '../../engine/project/project.js';
 
 const CLOSED = {
     // The open project; see engine/history/document.js. Blocks and texels stay inside it.
@@ -43,8 +44,7 @@ function survivingChoices(project, { activeLayerId, activeObjectId, selection })
 
 function firstEditable(project) {
     const objects = objectsInOrder(project);
-    const isFree = ({ visible, locked }) => visible && !locked;
-    const isEditable = (object) => isFree(object) && isFree(project.layers.get(object.layerId));
+    const isEditable = (object) => isShown(project, object) && !isLocked(project, object);
     return objects.find(isEditable) ?? objects[0];
 }
 

@@ -4,16 +4,6 @@ export const PIECE_BYTES = 16384;
 // A higher level can take five times as long over flat colour, for a few per cent of the size.
 const SETTINGS = { level: 3, mem: 4, mtime: 0 };
 
-export function joinBytes(parts) {
-    const joined = new Uint8Array(parts.reduce((sum, part) => sum + part.length, 0));
-    let at = 0;
-    for (const part of parts) {
-        joined.set(part, at);
-        at += part.length;
-    }
-    return joined;
-}
-
 /**
  * A job that compresses `pieces`, an iterable of `total` bytes in all, with one of fflate's
  * stream classes. It gives the output as a list of byte arrays.

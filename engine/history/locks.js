@@ -7,6 +7,9 @@ export function refuseIfLocked(record) {
     if (record?.locked) throw new Refusal('common.locked', { name: record.name });
 }
 
+export const isLocked = (project, object) =>
+    object.locked || project.layers.get(object.layerId).locked;
+
 export function checkObjectLock(project, object) {
     refuseIfLocked(project.layers.get(object.layerId));
     refuseIfLocked(object);

@@ -2,7 +2,7 @@ import { openChunk } from '../project/chunk.js';
 import { glassRows } from '../project/glass.js';
 import { CHUNK_SIZE, chunkKeyAt, chunkOrigin } from '../project/lattice.js';
 import { volumeOf } from '../project/project.js';
-import { rowsAfterCuts } from './cuts.js';
+import { rowsAfterCuts } from '../cuts/cuts.js';
 import { activeEffects, EFFECT_REACH } from './effects/shaper.js';
 import { cornerKey } from './neighbourhood.js';
 

@@ -56,8 +56,6 @@ export function packMesh(parts) {
     return mesh;
 }
 
-export const isEmptyMesh = (mesh) => mesh.length === HEADER_WORDS;
-
 function forEachItem(mesh, parts, visit) {
     for (const part of parts) {
         const start = partStart(mesh, part);

@@ -4,7 +4,7 @@ import { CHUNK_ROWS, CHUNK_SIZE } from '../project/lattice.js';
 
 // A job sees its chunk in the middle of 3x3x3 chunks, and pushed corners a little way into them.
 
-export const placeOf = (dx, dy, dz) => 13 + dx + 3 * dy + 9 * dz;
+/** A chunk's place is `MIDDLE + dx + 3 * dy + 9 * dz`. */
 export const MIDDLE = 13;
 
 /** The place of the chunk that each face looks at. */
@@ -16,7 +16,7 @@ const CORNER_BIAS = 8;
 export const cornerKey = (x, y, z) =>
     x + CORNER_BIAS + ((y + CORNER_BIAS) << 6) + ((z + CORNER_BIAS) << 12);
 
-export const cornerAlong = (key, axis) => ((key >> (6 * axis)) & 63) - CORNER_BIAS;
+const cornerAlong = (key, axis) => ((key >> (6 * axis)) & 63) - CORNER_BIAS;
 
 /** The rows of one place's glass blocks, or of its solid ones; null if it has none. */
 export function shellRows(job, place, isGlass) {

@@ -1,7 +1,7 @@
 'worklet';
 
-import { FACE_CORNERS, offsetAlong, STEPS } from '../project/lattice.js';
-import { faceShape } from '../sculpt/faceShape.js';
+import { FACE_CORNERS, STEPS } from '../project/lattice.js';
+import { faceShapeOfOffsets } from '../sculpt/faceShape.js';
 import { packUv, POSITION_BIAS, POSITION_STEPS } from './meshFormat.js';
 import { cornerKey } from './neighbourhood.js';
 
@@ -11,14 +11,7 @@ const BIAS = POSITION_BIAS * POSITION_STEPS;
 
 /** The words of a face with these four offsets, on the cell 0,0,0. */
 function pushedTemplate(face, offsets) {
-    const corners = new Array(24).fill(0);
-    FACE_CORNERS[face].forEach((corner, at) => {
-        for (let axis = 0; axis < 3; axis++) {
-            corners[corner * 3 + axis] =
-                ((corner >> axis) & 1) * STEPS + offsetAlong(offsets[at], axis);
-        }
-    });
-    const { points, uvs, triangles } = faceShape(corners, face);
+    const { points, uvs, triangles } = faceShapeOfOffsets(face, offsets);
     const words = [];
     for (const triangle of triangles) {
         for (const corner of triangle.corners) {

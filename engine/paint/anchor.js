@@ -1,4 +1,4 @@
-import { isShown } from '../project/project.js';
+import { isShownSolid } from '../project/project.js';
 import { placeOn } from './surface/place.js';
 
 // An anchor is a place as plain data, which outlasts its view: `{ objectId, cell, face, uv, turn }`.
@@ -21,7 +21,7 @@ export function anchorAt(view, point) {
 /** Whether an anchor's object is still there to be seen. */
 export function isPaintable(project, { objectId }) {
     const object = project.objects.get(objectId);
-    return object !== undefined && !object.isCutter && isShown(project, object);
+    return object !== undefined && isShownSolid(project, object);
 }
 
 /** The place at `uv` on an anchor's face, or null if that face is gone. */

@@ -1,6 +1,5 @@
-import { volumeSummary } from '../project/bounds.js';
+import { objectSummary } from '../project/bounds.js';
 import { STEPS } from '../project/lattice.js';
-import { volumeOf } from '../project/project.js';
 import { add, clamp, dot, length, subtract, times } from '../vector.js';
 import { march } from './surface/march.js';
 import { positionOf } from './surface/place.js';
@@ -49,7 +48,7 @@ export function lineInPlane(start, target) {
 
 /** How far a target is outside the object, even allowing for pushes. No line can end nearer. */
 function leastMiss({ project, objectId }, target) {
-    const { min, max } = volumeSummary(volumeOf(project, objectId)).bounds;
+    const { min, max } = objectSummary(project, objectId).bounds;
     return length(
         target.map((at, axis) => at - clamp(at, (min[axis] - 1) * STEPS, (max[axis] + 1) * STEPS)),
     );

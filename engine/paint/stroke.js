@@ -1,3 +1,4 @@
+import { isLocked } from '../history/locks.js';
 import { cross, subtract } from '../vector.js';
 import { gridCrossings, isUsable, sampleBetween } from './brush/resample.js';
 import { tipsFor } from './brush/tip.js';
@@ -10,10 +11,7 @@ import { sliceBetween } from './surface/slice.js';
 // How often a move is halved to find where the pointer leaves the surface or jumps.
 const HALVINGS = 7;
 
-function isLocked({ project, objectId }) {
-    const object = project.objects.get(objectId);
-    return object.locked || project.layers.get(object.layerId).locked;
-}
+const isOnLocked = ({ project, objectId }) => isLocked(project, project.objects.get(objectId));
 
 /** The way between two places as the pointer saw it, hidden stretches included, or null. */
 function wayBetween(view, from, to) {
@@ -35,7 +33,7 @@ export function beginStroke(edit, view, chosenSettings, firstSample) {
     let started = false;
 
     function stopAt(sample, place = view.locate(sample)) {
-        const usable = place !== null && !isLocked(place.facet.face.surface);
+        const usable = place !== null && !isOnLocked(place.facet.face.surface);
         return { sample, place: usable ? place : null };
     }
 

@@ -84,6 +84,7 @@ export function castBlock(cast, x, y, z) {
         let low = STEPS;
         let high = 0;
         for (let at = 0; at < 8; at++) {
+            // offsetAlong, inlined for speed.
             const value = ((at >> axis) & 1) * STEPS + ((offsets[at] << (24 - 8 * axis)) >> 24);
             if (value < low) low = value;
             if (value > high) high = value;

@@ -1,21 +1,10 @@
-import { rowsAfterCuts } from '../mesh/cuts.js';
+import { spanMask } from '../bits.js';
+import { rowsAfterCuts } from '../cuts/cuts.js';
 import { chunkBounds } from '../project/bounds.js';
-import { CHUNK_SIZE, chunkKeyAt } from '../project/lattice.js';
-import { spanMask } from '../project/runs.js';
+import { CHUNK_SIZE } from '../project/lattice.js';
+import { mayBePushed } from '../sculpt/blockOffsets.js';
 import { castBlock, castCube, SEAM } from './castBlock.js';
 import { rayBox } from './rayBox.js';
-
-// A chunk's last blocks have corners that the next chunks store.
-const CORNER_OWNERS = [0, 1, 2, 3, 4, 5, 6, 7].map((corner) =>
-    chunkKeyAt((corner & 1) * CHUNK_SIZE, (corner & 2) * 16, (corner & 4) * 8),
-);
-
-function mayBePushed(chunks, key) {
-    for (let at = 0; at < 8; at++) {
-        if (chunks.get(key + CORNER_OWNERS[at])?.offsets.size > 0) return true;
-    }
-    return false;
-}
 
 /** Casts at the blocks within `reach` of `cell`: all of them, or the side that a step uncovered. */
 function castAround(cast, chunk, rows, cell, reach, axis, step) {
@@ -33,6 +22,7 @@ function castAround(cast, chunk, rows, cell, reach, axis, step) {
         for (let atY = y - reachY; atY <= y + reachY; atY++) {
             if ((atY | atZ) & ~31) continue;
             for (let bits = rows[atY | (atZ << 5)] & mask; bits !== 0; bits &= bits - 1) {
+                // lowestBit, inlined for speed.
                 const blockX = origin[0] + 31 - Math.clz32(bits & -bits);
                 if (reach === 0) castCube(cast, blockX, origin[1] + atY, origin[2] + atZ);
                 else castBlock(cast, blockX, origin[1] + atY, origin[2] + atZ);

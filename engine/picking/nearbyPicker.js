@@ -1,5 +1,5 @@
-import { isShown } from '../project/project.js';
-import { pickBlock, placementOf } from './pickBlock.js';
+import { isShownSolid } from '../project/project.js';
+import { pickBlock, placedObject } from './pickBlock.js';
 
 // Rays this close to the last full search share its objects: in blocks, and in radians.
 const ORIGIN_SLACK = 4;
@@ -11,8 +11,7 @@ const gap = (a, b) => Math.hypot(a[0] - b[0], a[1] - b[1], a[2] - b[2]);
 function ballsOf(project) {
     const balls = [];
     project.objects.forEach((object) => {
-        const box =
-            !object.isCutter && isShown(project, object) && placementOf(project, object)?.box;
+        const box = isShownSolid(project, object) && placedObject(project, object)?.box;
         if (!box) return;
         const { min, max } = box;
         balls.push({

@@ -1,14 +1,8 @@
-import { boxBetween, volumeSummary } from '../project/bounds.js';
+import { boxToWorld, objectSummary } from '../project/bounds.js';
 import { CHUNK_SIZE, chunkKeyAt } from '../project/lattice.js';
-import { isShown, volumeOf } from '../project/project.js';
+import { isShownSolid, volumeOf } from '../project/project.js';
 import { cutShape } from '../project/shape.js';
-import {
-    directionToLocal,
-    directionToWorld,
-    toLocal,
-    toWorld,
-    transformOf,
-} from '../project/transform.js';
+import { directionToWorld, rayToLocal, transformOf } from '../project/transform.js';
 import { add, normalise, times } from '../vector.js';
 import { castChunk } from './castChunk.js';
 import { rayBox } from './rayBox.js';
@@ -20,14 +14,13 @@ const LOOKUPS_PER_BLOCK = 1 / 4;
 const placements = new WeakMap();
 
 /** An object's transform and its box in the world, kept until either changes. */
-export function placementOf(project, object) {
-    const { bounds } = volumeSummary(volumeOf(project, object.id));
+export function placedObject(project, object) {
+    const { bounds } = objectSummary(project, object.id);
     if (bounds === null) return null;
     let placement = placements.get(object);
     if (placement?.bounds !== bounds) {
         const transform = placement?.transform ?? transformOf(object);
-        const box = boxBetween(toWorld(transform, bounds.min), toWorld(transform, bounds.max));
-        placement = { object, transform, bounds, box };
+        placement = { object, transform, bounds, box: boxToWorld(transform, bounds) };
         placements.set(object, placement);
     }
     return placement;
@@ -61,10 +54,7 @@ function chunksAlong(chunks, { origin, direction }, enter, exit) {
 
 function pickInObject(project, { object, transform }, worldRay, enter, exit, limit) {
     const { scale } = transform;
-    const ray = {
-        origin: toLocal(transform, worldRay.origin),
-        direction: directionToLocal(transform, worldRay.direction),
-    };
+    const ray = rayToLocal(transform, worldRay);
     const { chunks } = volumeOf(project, object.id);
     const isSparse = chunks.size <= 8 + ((exit - enter) / scale) * LOOKUPS_PER_BLOCK;
     const crossed = [];
@@ -106,8 +96,8 @@ function pickInObject(project, { object, transform }, worldRay, enter, exit, lim
 export function pickBlock(project, ray, { objects } = {}) {
     const crossed = [];
     (objects ?? project.objects).forEach((object) => {
-        if (!objects && (object.isCutter || !isShown(project, object))) return;
-        const placement = placementOf(project, object);
+        if (!objects && !isShownSolid(project, object)) return;
+        const placement = placedObject(project, object);
         if (placement === null) return;
         const span = rayBox(ray, placement.box.min, placement.box.max, PAD * object.scale);
         if (span !== null) crossed.push({ placement, enter: span.enter, exit: span.exit });

@@ -1,3 +1,4 @@
+import { lowestBit } from '../bits.js';
 import { openChunk } from './chunk.js';
 import { CHUNK_ROWS } from './lattice.js';
 import { volumeOf } from './project.js';
@@ -10,6 +11,9 @@ export const boxBetween = (a, b) => ({
     min: a.map((value, axis) => Math.min(value, b[axis])),
     max: a.map((value, axis) => Math.max(value, b[axis])),
 });
+
+export const boxToWorld = (transform, { min, max }) =>
+    boxBetween(toWorld(transform, min), toWorld(transform, max));
 
 export const boxCentre = ({ min, max }) => min.map((value, axis) => (value + max[axis]) / 2);
 
@@ -26,7 +30,7 @@ export function joinBoxes(a, b) {
 
 /** The box round a chunk's blocks, given a mask of the places in use along each axis. */
 export const boundsOfBits = (origin, used) => ({
-    min: used.map((bits, axis) => origin[axis] + 31 - Math.clz32(bits & -bits)),
+    min: used.map((bits, axis) => origin[axis] + lowestBit(bits)),
     max: used.map((bits, axis) => origin[axis] + 32 - Math.clz32(bits)),
 });
 
@@ -63,20 +67,20 @@ export function volumeSummary(volume) {
     return volume.summary;
 }
 
+export const objectSummary = (project, objectId) => volumeSummary(volumeOf(project, objectId));
+
 export function worldBounds(project, objects) {
     let all = null;
     for (const object of objects) {
-        const { bounds } = volumeSummary(volumeOf(project, object.id));
+        const { bounds } = objectSummary(project, object.id);
         if (bounds === null) continue;
-        const transform = transformOf(object);
-        const box = boxBetween(toWorld(transform, bounds.min), toWorld(transform, bounds.max));
-        all = joinBoxes(all, box);
+        all = joinBoxes(all, boxToWorld(transformOf(object), bounds));
     }
     return all;
 }
 
 export function blockCount(project) {
     let count = 0;
-    for (const id of project.objects.keys()) count += volumeSummary(volumeOf(project, id)).count;
+    for (const id of project.objects.keys()) count += objectSummary(project, id).count;
     return count;
 }

@@ -1,6 +1,9 @@
+import { countBits, spanMask } from '../bits.js';
 import { CHUNK_CELLS, CHUNK_ROWS, chunkOrigin } from './lattice.js';
-import { packRuns, spanMask, unpackRuns } from './runs.js';
+import { packRuns, unpackRuns } from './runs.js';
 
+/** The rows of an empty chunk. Never written to. */
+export const NO_ROWS = new Int32Array(CHUNK_ROWS);
 const NO_RUNS = new Uint16Array([CHUNK_CELLS, 0]);
 
 /** 32x32x32 cells of one object. Its cells are open (`rows`, `slots`), packed (`runs`) or both. */
@@ -80,12 +83,6 @@ function slotFor(chunk, colour) {
     return chunk.table.push(colour) - 1;
 }
 
-export function countBits(word) {
-    const pairs = word - ((word >>> 1) & 0x55555555);
-    const nibbles = (pairs & 0x33333333) + ((pairs >>> 2) & 0x33333333);
-    return Math.imul((nibbles + (nibbles >>> 4)) & 0x0f0f0f0f, 0x01010101) >>> 24;
-}
-
 function noteCellsChanged(chunk) {
     chunk.runs = null;
     chunk.bounds = null;
@@ -153,6 +150,7 @@ export function writeTile(chunk, key, texels) {
 export function forEachBit(rows, visit) {
     for (let row = 0; row < CHUNK_ROWS; row++) {
         for (let bits = rows[row]; bits !== 0; bits &= bits - 1) {
+            // lowestBit, inlined for speed.
             visit((row << 5) | (31 - Math.clz32(bits & -bits)));
         }
     }

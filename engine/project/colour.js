@@ -39,3 +39,10 @@ export function blockColours({ objects, volumes, palette }) {
     used.delete(0);
     return [...new Set([...used].sort((a, b) => a - b).map((index) => palette.entries[index].rgb))];
 }
+
+export function colourDistance(a, b) {
+    const red = (a >> 16) - (b >> 16);
+    const green = ((a >> 8) & 255) - ((b >> 8) & 255);
+    const blue = (a & 255) - (b & 255);
+    return 2 * red * red + 4 * green * green + 3 * blue * blue;
+}

@@ -1,3 +1,5 @@
+import { colourDistance } from './colour.js';
+
 // Blocks and texels hold palette indexes; 0 means none. Entries are never changed or removed,
 // since undo steps refer to them.
 
@@ -17,13 +19,6 @@ export function appendEntry(palette, entry) {
     palette.indexByKey.set(entryKey(entry), palette.entries.length);
     palette.hasGlass ||= entry.material === 'glass';
     return palette.entries.push(entry) - 1;
-}
-
-export function colourDistance(a, b) {
-    const red = (a >> 16) - (b >> 16);
-    const green = ((a >> 8) & 255) - ((b >> 8) & 255);
-    const blue = (a & 255) - (b & 255);
-    return 2 * red * red + 4 * green * green + 3 * blue * blue;
 }
 
 function nearestIndex({ entries }, { rgb, material }) {

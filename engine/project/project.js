@@ -85,5 +85,11 @@ export const objectsInOrder = (project) =>
 export const isShown = (project, object) =>
     object.visible && project.layers.get(object.layerId).visible;
 
+/** A cutter is only a wireframe: it is not painted, pushed or rendered. */
+export const isShownSolid = (project, object) => !object.isCutter && isShown(project, object);
+
+export const shownSolids = (project) =>
+    objectsInOrder(project).filter((object) => isShownSolid(project, object));
+
 export const shownObjects = (project) =>
     objectsInOrder(project).filter((object) => isShown(project, object));

@@ -21,20 +21,6 @@ export function packRuns(rows, slots) {
     return new Uint16Array(runs);
 }
 
-/** Bits `from` up to, but not including, `to` of a row. */
-export const spanMask = (from, to) => (-1 >>> (32 - to + from)) << from;
-
-/** The runs of set bits in `room` that `seeds` touch. */
-export function runsTouching(seeds, room) {
-    let bits = seeds & room;
-    for (let reach = 1, up = room, down = room; reach < 32; reach <<= 1) {
-        bits |= ((bits << reach) & up) | ((bits >>> reach) & down);
-        up &= up << reach;
-        down &= down >>> reach;
-    }
-    return bits;
-}
-
 function writeRuns(runs, rows, slots) {
     for (let at = 0, start = 0; at < runs.length; at += 2) {
         const end = start + runs[at];

@@ -1,4 +1,4 @@
-import { rowsAfterCuts } from '../mesh/cuts.js';
+import { rowsAfterCuts } from '../cuts/cuts.js';
 import { openChunk } from './chunk.js';
 import { glassRows } from './glass.js';
 import { cellIndex, chunkKeyAt, offsetAlong, STEPS, tileKey } from './lattice.js';

@@ -39,3 +39,9 @@ export const toLocal = (transform, point) =>
     directionToLocal(transform, subtract(point, transform.position)).map(
         (value) => value / transform.scale,
     );
+
+/** Distances along the new ray are in the object's own blocks. */
+export const rayToLocal = (transform, { origin, direction }) => ({
+    origin: toLocal(transform, origin),
+    direction: directionToLocal(transform, direction),
+});

@@ -39,6 +39,7 @@ function measure(a, b, c, remaining) {
  */
 export function blockForm(offsets) {
     for (let at = 0; at < 8; at++) {
+        // offsetAlong, inlined for speed.
         xs[at] = (at & 1) * STEPS + ((offsets[at] << 24) >> 24);
         ys[at] = ((at >> 1) & 1) * STEPS + ((offsets[at] << 16) >> 24);
         zs[at] = (at >> 2) * STEPS + ((offsets[at] << 8) >> 24);

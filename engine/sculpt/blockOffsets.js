@@ -36,3 +36,11 @@ export function someCellAround(x, y, z, visit) {
     }
     return false;
 }
+
+/** Whether any block of a chunk may have a pushed corner. The next chunks store some of them. */
+export function mayBePushed(chunks, key) {
+    for (let at = 0; at < 8; at++) {
+        if (chunks.get(key + KEYS_ONWARD[at])?.offsets.size > 0) return true;
+    }
+    return false;
+}

@@ -1,11 +1,11 @@
+import { spanMask } from '../bits.js';
 import { openChunk } from '../project/chunk.js';
 import { cellIndex, chunkKeyAt, COORDINATE_LIMIT } from '../project/lattice.js';
-import { spanMask } from '../project/runs.js';
 import { Refusal } from '../Refusal.js';
 import { listBits } from './chunkLists.js';
 
 /** The most cells that one Place or Erase covers. */
-export const BOX_CELL_LIMIT = 512 * 512;
+const BOX_CELL_LIMIT = 512 * 512;
 
 const isCoordinate = (value) => Number.isInteger(value) && Math.abs(value) <= COORDINATE_LIMIT;
 

@@ -1,6 +1,6 @@
 'worklet';
 
-import { FACE_CORNERS, FACE_U, FACE_V, STEPS } from '../project/lattice.js';
+import { FACE_CORNERS, FACE_U, FACE_V, offsetAlong, STEPS } from '../project/lattice.js';
 import { cross, dot, subtract } from '../vector.js';
 
 // The one rule for a pushed face's triangles and texture coordinates. Drawing, picking, painting
@@ -70,4 +70,16 @@ export function faceShape(corners, face) {
     const us = fitIntoTile(points, FACE_U[face]);
     const vs = fitIntoTile(points, FACE_V[face]);
     return { points, uvs: us.map((u, corner) => [u, vs[corner]]), triangles };
+}
+
+/** The same from the packed offsets of the face's own four corners, in the order of FACE_CORNERS. */
+export function faceShapeOfOffsets(face, offsets) {
+    const corners = new Array(24).fill(0);
+    FACE_CORNERS[face].forEach((corner, at) => {
+        for (let axis = 0; axis < 3; axis++) {
+            corners[corner * 3 + axis] =
+                ((corner >> axis) & 1) * STEPS + offsetAlong(offsets[at], axis);
+        }
+    });
+    return faceShape(corners, face);
 }

@@ -3,7 +3,7 @@ import { volumeOf } from '../project/project.js';
 import { storedShape } from '../project/shape.js';
 import { Refusal } from '../Refusal.js';
 import { blockForm, SOUND } from './blockForm.js';
-import { KEYS_ONWARD, readOffsets, someCellAround } from './blockOffsets.js';
+import { mayBePushed, readOffsets, someCellAround } from './blockOffsets.js';
 import { boxCells } from './boxCells.js';
 import { countListed } from './chunkLists.js';
 
@@ -26,7 +26,7 @@ function isSound(chunks, x, y, z) {
 function cellsNearPushes(chunks, lists) {
     const cells = [];
     lists.forEach((indexes, key) => {
-        if (!KEYS_ONWARD.some((step) => chunks.get(key + step)?.offsets.size)) return;
+        if (!mayBePushed(chunks, key)) return;
         const [x, y, z] = chunkOrigin(key);
         for (let at = 0; at < indexes.length; at++) {
             const index = indexes[at];

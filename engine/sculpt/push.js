@@ -24,6 +24,7 @@ export function shownDepth({ start, deepest }, depth) {
 
 function offsetAtDepth(plan, offset, depth) {
     const shift = 8 * plan.axis;
+    // offsetAlong, inlined for speed.
     const own = ((offset << (24 - shift)) >> 24) * plan.sign;
     const target = shownDepth(plan, depth);
     if (depth >= plan.start ? own >= target : own <= target) return offset;

@@ -1,4 +1,4 @@
-import { rowsAfterCuts } from '../mesh/cuts.js';
+import { rowsAfterCuts } from '../cuts/cuts.js';
 import { volumeOf } from '../project/project.js';
 import { cutShape } from '../project/shape.js';
 import { add, alongAxis } from '../vector.js';

@@ -1,9 +1,6 @@
-import { openChunk } from '../project/chunk.js';
-import { CHUNK_ROWS } from '../project/lattice.js';
+import { NO_ROWS, openChunk } from '../project/chunk.js';
 import { volumeOf } from '../project/project.js';
 import { KEYS_ONWARD } from './blockOffsets.js';
-
-const NO_ROWS = new Int32Array(CHUNK_ROWS);
 
 /** Gives the function that tells whether any block uses a corner of a chunk, by its index. */
 export function cornerUse(chunks, chunkKey) {

@@ -1,5 +1,4 @@
-import { countBits } from '../project/chunk.js';
-import { runsTouching } from '../project/runs.js';
+import { countBits, lowestBit, runsTouching } from '../bits.js';
 
 // A sheet is a set of cells or corners in one lattice plane: a Map from a word's key to 32 places
 // along the plane's first axis, a bit each. Every word lies within one chunk.
@@ -10,8 +9,6 @@ export const ROW = 2 ** 17;
 export const wordKey = (a, b) => (a >> 5) + b * ROW;
 export const wordRow = (key) => Math.round(key / ROW) | 0;
 export const wordStart = (key) => (key - wordRow(key) * ROW) << 5;
-
-export const lowestBit = (bits) => 31 - Math.clz32(bits & -bits);
 
 export function addBits(sheet, key, bits) {
     if (bits !== 0) sheet.set(key, (sheet.get(key) ?? 0) | bits);

@@ -3,7 +3,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 
 import { cacheFiles } from '../../data/storage/files';
-import { VOX_FILE_LIMIT } from '../../engine/formats/vox/readVox.js';
+import { VOX_FILE_LIMIT } from '../../engine/formats/vox/limits.js';
 import { model, voxFile } from '../support/voxFiles.js';
 import { eventually, press, see, startApp } from './support/app.js';
 

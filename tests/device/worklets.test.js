@@ -3,7 +3,7 @@ import { expect, test } from '@jest/globals';
 
 import { createHash } from 'node:crypto';
 
-import { createMemoryFiles } from '../../data/storage/memoryFiles.js';
+import { createMemoryFiles } from '../support/memoryFiles.js';
 import { paletteIndex } from '../../engine/project/palette.js';
 import { applyPush, planPush } from '../../engine/sculpt/push.js';
 import { toggleCutTarget } from '../../engine/tree/cutters.js';

@@ -1,5 +1,5 @@
 // Runs in Chromium: the scene and the renderer on a bare canvas, for tests that read pixels.
-import { createMemoryFiles } from '../../data/storage/memoryFiles.js';
+import { createMemoryFiles } from './memoryFiles.js';
 import { pickBlock } from '../../engine/picking/pickBlock.js';
 import { boxCentre, worldBounds } from '../../engine/project/bounds.js';
 import { paletteIndex } from '../../engine/project/palette.js';

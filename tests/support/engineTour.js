@@ -2,7 +2,7 @@
 import { strToU8, unzipSync } from 'fflate';
 
 import { createLibrary } from '../../data/storage/library.js';
-import { createMemoryFiles } from '../../data/storage/memoryFiles.js';
+import { createMemoryFiles } from './memoryFiles.js';
 import { exportProject } from '../../engine/formats/exportProject.js';
 import { FORMATS, scopedObjects } from '../../engine/formats/exportSettings.js';
 import { createGifWriter } from '../../engine/formats/image/gif.js';

@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 
-import { createMemoryFiles } from '../../data/storage/memoryFiles.js';
+import { createMemoryFiles } from './memoryFiles.js';
 import { drawFrame } from '../../viewport/renderer/frame.js';
 import { createRenderer, receive } from '../../viewport/renderer/renderer.js';
 import { createScene } from '../../viewport/scene/createScene.js';

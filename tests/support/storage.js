@@ -1,7 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 
 import { createLibrary } from '../../data/storage/library.js';
-import { createMemoryFiles } from '../../data/storage/memoryFiles.js';
+import { createMemoryFiles } from './memoryFiles.js';
 import { contentsOf } from './projects.js';
 
 /** Lets the journal be written, with no checkpoint. */

@@ -1,4 +1,4 @@
-import { byNearness } from './pieces.js';
+import { byNearness } from './stock.js';
 
 const RESORT_MS = 500;
 

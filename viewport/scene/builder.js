@@ -1,3 +1,4 @@
+import { nextTurn } from '../../engine/jobs.js';
 import { clamp } from '../../engine/vector.js';
 import { createBacklog } from './backlog.js';
 
@@ -63,7 +64,7 @@ export function createBuilder({ stock, outbox, paint, residency, tasks, variants
     }
 
     async function runPaint() {
-        await new Promise((resolve) => setTimeout(resolve));
+        await nextTurn();
         paint.catchUp();
     }
 

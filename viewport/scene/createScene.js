@@ -4,7 +4,7 @@ import { followDocument } from './follow.js';
 import { createOutbox } from './outbox.js';
 import { startPacker } from './packer.js';
 import { createPaint } from './paint.js';
-import { createStock } from './pieces.js';
+import { createStock } from './stock.js';
 import { createResidency } from './residency.js';
 import { createTasks } from './tasks.js';
 import { createVariants } from './variants.js';

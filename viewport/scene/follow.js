@@ -1,5 +1,5 @@
 import { effectsOn } from '../../engine/mesh/chunkJob.js';
-import { cutSignature, cutTargetIds, rowsAfterCuts } from '../../engine/mesh/cuts.js';
+import { cutSignature, cutTargetIds, rowsAfterCuts } from '../../engine/cuts/cuts.js';
 import { keysReachedBy, keysReachedByRows } from '../../engine/mesh/reach.js';
 import { isShown, volumeOf } from '../../engine/project/project.js';
 import { transformOf } from '../../engine/project/transform.js';

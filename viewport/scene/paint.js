@@ -1,6 +1,6 @@
 import { meanOfTexels, meanOfTile } from '../../engine/mesh/far/tint.js';
 import { createPaintTable, setPaintEntry } from './paintTable.js';
-import { byNearness } from './pieces.js';
+import { byNearness } from './stock.js';
 
 // Keeps the paint tables and the tile atlas in step with the project. The atlas is a cache with a
 // place for each distinct tile; a face whose tile has no place shows that tile's mean colour.

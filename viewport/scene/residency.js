@@ -1,5 +1,5 @@
 import { createId } from '../../engine/project/project.js';
-import { byNearness } from './pieces.js';
+import { byNearness } from './stock.js';
 
 // Keeps level-0 meshes within a byte budget. Far ones go to the cache folder, and come back from
 // it when the camera wants them, so that moving never rebuilds.

@@ -11,7 +11,7 @@ const NO_PAIRS = new Int32Array(0);
 export const recordKey = (table, id) => `${table}/${id}`;
 export const chunkEntryKey = (objectId, key) => `chunk/${objectId}/${key}`;
 export const tileEntryKey = (id) => `tile/${id}`;
-export const paletteKey = (page) => `palette/${page}`;
+const paletteKey = (page) => `palette/${page}`;
 
 /** The keys of the palette pages that hold the entries from `from` up to `to`. */
 export function paletteKeys(from, to) {

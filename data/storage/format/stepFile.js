@@ -1,6 +1,6 @@
 import { shareTile } from '../../../engine/project/tiles.js';
 import { damaged, sealFile } from './sealedFile.js';
-import { createTileSet } from './tileSet.js';
+import { createTileSet } from '../../../engine/project/tileSet.js';
 
 // A step is `{ number, type: 'edit' | 'undo' | 'redo' | 'details', name, updatedAt }`. An edit also
 // has its `patch`, and `colours: { from, entries }`, the palette entries that are new to the journal.

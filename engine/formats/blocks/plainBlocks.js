@@ -1,13 +1,12 @@
-import { asPart } from '../../jobs.js';
-import { cutSignature, rowsAfterCuts } from '../../mesh/cuts.js';
-import { boxBetween, chunkBounds, joinBoxes, volumeSummary } from '../../project/bounds.js';
+import { asPart, inTurn } from '../../jobs.js';
+import { cutSignature, rowsAfterCuts } from '../../cuts/cuts.js';
+import { boxToWorld, chunkBounds, joinBoxes, objectSummary } from '../../project/bounds.js';
 import { chunkRuns, createChunk, forEachBit, openChunk, writeCells } from '../../project/chunk.js';
 import { cellAt, tileCellIndex } from '../../project/lattice.js';
 import { volumeOf } from '../../project/project.js';
 import { cutShape } from '../../project/shape.js';
-import { toWorld, transformOf } from '../../project/transform.js';
+import { transformOf } from '../../project/transform.js';
 import { Refusal } from '../../Refusal.js';
-import { inTurn } from '../batches.js';
 import { enlarge, shrink } from './resample.js';
 import { commonestColour } from './visibleColour.js';
 
@@ -50,8 +49,7 @@ function* solidOf(project, object) {
 
 /** The world box round some of a solid's chunks. */
 export function boxRound({ transform }, chunks) {
-    const { min, max } = chunks.map(chunkBounds).reduce(joinBoxes);
-    return boxBetween(toWorld(transform, min), toWorld(transform, max));
+    return boxToWorld(transform, chunks.map(chunkBounds).reduce(joinBoxes));
 }
 
 /** A job that gives the `solids` of those objects that have blocks left, with `warnings`. */
@@ -59,7 +57,7 @@ export function* plainBlocks(project, objects, blockLimit) {
     const checkCount = (count) => {
         if (count > blockLimit) throw new Refusal('vox.exportTooManyBlocks', { limit: blockLimit });
     };
-    const countOf = ({ id }) => volumeSummary(volumeOf(project, id)).count;
+    const countOf = ({ id }) => objectSummary(project, id).count;
     checkCount(objects.reduce((sum, object) => sum + countOf(object) * object.scale ** 3, 0));
 
     let made = 0;

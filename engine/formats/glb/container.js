@@ -1,6 +1,6 @@
 import { strToU8 } from 'fflate';
 
-import { inTurn } from '../batches.js';
+import { inTurn } from '../../jobs.js';
 
 const MAGIC = 0x46546c67;
 const VERSION = 2;

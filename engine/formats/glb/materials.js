@@ -1,5 +1,5 @@
+import { inTurn } from '../../jobs.js';
 import { drawMaps } from '../mesh/atlasImage.js';
-import { inTurn } from '../batches.js';
 import { colourPixel, emissionPixel, materialName, pbrOf, toByte } from '../mesh/pbr.js';
 
 // glTF reads transmission from red, roughness from green and metalness from blue.

@@ -1,4 +1,4 @@
-import { inBatches } from '../batches.js';
+import { inBatches } from '../../jobs.js';
 
 const FLOAT = 5126;
 const UNSIGNED_SHORT = 5123;

@@ -1,6 +1,5 @@
-import { asPart } from '../../jobs.js';
+import { asPart, inTurn } from '../../jobs.js';
 import { pageUvs } from '../mesh/atlasImage.js';
-import { inTurn } from '../batches.js';
 import { exportMeshes } from '../mesh/exportMesh.js';
 import { generatorName } from '../mesh/generatorName.js';
 import { createContainer } from './container.js';

@@ -1,7 +1,7 @@
 import { strToU8 } from 'fflate';
 
+import { joinBytes } from '../../arrays.js';
 import { channelsOf } from '../../project/colour.js';
-import { joinBytes } from '../compress.js';
 import { CLEAR_INDEX, indexOfPixel } from './gifPalette.js';
 import { createLzw, MINIMUM_CODE_SIZE } from './lzw.js';
 import { forEachRun } from './pixelRuns.js';

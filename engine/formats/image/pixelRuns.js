@@ -1,4 +1,4 @@
-import { inBatches } from '../batches.js';
+import { inBatches } from '../../jobs.js';
 
 const PIXELS_A_STEP = 8192;
 

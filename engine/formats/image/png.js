@@ -1,7 +1,8 @@
 import { strToU8, Zlib } from 'fflate';
 
+import { joinBytes } from '../../arrays.js';
 import { asPart } from '../../jobs.js';
-import { compress, joinBytes, PIECE_BYTES } from '../compress.js';
+import { compress, PIECE_BYTES } from '../compress.js';
 import { pixelsOf } from './pixelRuns.js';
 import { chooseLayout } from './pngLayout.js';
 

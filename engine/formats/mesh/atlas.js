@@ -1,7 +1,7 @@
 import { UV_STEPS } from '../../mesh/meshFormat.js';
 import { isGlassColour, tileHasGlass } from '../../project/glass.js';
 import { STEPS, TILE_TEXELS } from '../../project/lattice.js';
-import { sameTile, tileHash } from '../../project/tiles.js';
+import { createTileSet } from '../../project/tileSet.js';
 import { Refusal } from '../../Refusal.js';
 import { createTriples, shareTriple } from './triples.js';
 
@@ -51,7 +51,7 @@ export function createAtlas(palette) {
     // Triples of page, x and y from the top left, in UV_STEPS to a pixel.
     const uvs = createTriples();
     const swatches = [];
-    const tilesByHash = new Map();
+    const tileSpots = createTileSet();
     const spotsByFace = new Map();
     let swatchCell = null;
     let swatchCount = 0;
@@ -102,17 +102,13 @@ export function createAtlas(palette) {
     const swatch = (colour) => (swatches[colour] ??= addSwatch(colour));
 
     function findOrAddTile(texels) {
-        const hash = tileHash(texels);
-        if (!tilesByHash.has(hash)) tilesByHash.set(hash, []);
-        const known = tilesByHash.get(hash).find((spot) => sameTile(spot.texels, texels));
+        const known = tileSpots.find(texels);
         if (known !== undefined) return known;
         if (++tileCount > TILE_LIMIT) {
             throw new Refusal('exporting.tooMuchPaint', { limit: TILE_LIMIT });
         }
         const { page, x, y } = nextCell();
-        const spot = addSpot(page, tileHasGlass(palette, texels), x, y, 0, texels);
-        tilesByHash.get(hash).push(spot);
-        return spot;
+        return tileSpots.add(addSpot(page, tileHasGlass(palette, texels), x, y, 0, texels));
     }
 
     /** The spot for a painted face of a block of this colour. */

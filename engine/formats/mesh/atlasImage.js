@@ -1,11 +1,10 @@
-import { asPart } from '../../jobs.js';
+import { asPart, inBatches, inTurn } from '../../jobs.js';
 import { UV_STEPS } from '../../mesh/meshFormat.js';
 import { isGlassColour } from '../../project/glass.js';
 import { STEPS } from '../../project/lattice.js';
 import { clamp } from '../../vector.js';
 import { encodePng } from '../image/png.js';
 import { CELL_SIZE, PADDING, SWATCH_SIZE } from './atlas.js';
-import { inBatches, inTurn } from '../batches.js';
 
 // For each pixel of a padded cell, top down, the texel that it shows.
 const CELL_TEXELS = Uint8Array.from({ length: CELL_SIZE ** 2 }, (_, pixel) => {

@@ -1,21 +1,20 @@
-import { asPart } from '../../jobs.js';
+import { asPart, inTurn } from '../../jobs.js';
 import { chunkJob } from '../../mesh/chunkJob.js';
 import { findFaces } from '../../mesh/meshChunk.js';
 import { PART_WORDS } from '../../mesh/meshFormat.js';
-import { volumeSummary } from '../../project/bounds.js';
+import { objectSummary } from '../../project/bounds.js';
 import { volumeOf } from '../../project/project.js';
 import { Refusal } from '../../Refusal.js';
 import { times } from '../../vector.js';
 import { createAtlas } from './atlas.js';
-import { inTurn } from '../batches.js';
 import { createScratch } from './chunkCorners.js';
 import { markTurns, triangulateRegions } from './flatFaces.js';
 import { gatherChunk } from './gatherFaces.js';
 import { emitLoose, markCorners } from './looseFaces.js';
 import { isUnshaped, overChunks, someChunkHas } from './overChunks.js';
-import { placementOf, turnTriples } from './placement.js';
+import { placementInFile, turnTriples } from './placement.js';
 import { emitSquares } from './rectangles.js';
-import { createSurface, FINE, NORMAL_SCALE } from './surface.js';
+import { createExportSurface, FINE, NORMAL_SCALE } from './surface.js';
 import { usedValues } from './triples.js';
 
 /** Counted as the mesher makes them, before regions are joined. */
@@ -24,7 +23,7 @@ const TRIANGLE_LIMIT = 8000000;
 /** A scope with more blocks than this has its faces counted first, for a quick refusal. */
 const LARGE_SCOPE = 1500000;
 
-const blocksIn = (project, object) => volumeSummary(volumeOf(project, object.id)).count;
+const blocksIn = (project, object) => objectSummary(project, object.id).count;
 
 function createBudget() {
     let left = TRIANGLE_LIMIT;
@@ -48,7 +47,7 @@ function* refuseIfTooLarge(project, objects) {
 
 function* meshObject(project, object, options, { atlas, scratch, spend }) {
     const onlyPlain = isUnshaped(project, object) && !someChunkHas(project, object, 'tiles');
-    const surface = createSurface(atlas, scratch, onlyPlain);
+    const surface = createExportSurface(atlas, scratch, onlyPlain);
     const gather = (chunk) => gatherChunk(surface, project, object.id, chunk, spend);
     yield* asPart(overChunks(project, object, gather), 0, 0.5);
 
@@ -60,7 +59,7 @@ function* meshObject(project, object, options, { atlas, scratch, spend }) {
     yield* asPart(triangulateRegions(surface, needed), 0.75, 0.97);
     if (surface.parts.length === 0) return null;
 
-    const { pivot, origin, axes, unit } = placementOf(project, object, options);
+    const { pivot, origin, axes, unit } = placementInFile(project, object, options);
     const points = turnTriples(surface.points, axes, times(pivot, FINE), unit);
     const normals = turnTriples(surface.normals, axes, [0, 0, 0], 1 / NORMAL_SCALE);
     return {

@@ -1,5 +1,4 @@
-import { asPart } from '../../jobs.js';
-import { inBatches, inTurn } from '../batches.js';
+import { asPart, inBatches, inTurn } from '../../jobs.js';
 import { AT_00, AT_01, AT_10, AT_11, AT_FINISH, STRIDE, U_AXES, V_AXES } from './rectangles.js';
 import { gridPoints, sortAlong } from './sortPoints.js';
 import { FINE_BITS, STEP_BITS } from './surface.js';

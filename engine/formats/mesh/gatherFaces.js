@@ -1,8 +1,7 @@
-import { asPart } from '../../jobs.js';
+import { asPart, inBatches } from '../../jobs.js';
 import { chunkJob } from '../../mesh/chunkJob.js';
 import { PART_WORDS, partStart, POSITION_BIAS, WIDTH_AXES } from '../../mesh/meshFormat.js';
 import { FACE_CORNERS, tileKey } from '../../project/lattice.js';
-import { inBatches } from '../batches.js';
 import { createCorners } from './chunkCorners.js';
 import { addRectangle, U_AXES, V_AXES } from './rectangles.js';
 import { addTriangle } from './looseFaces.js';

@@ -1,5 +1,5 @@
+import { inBatches } from '../../jobs.js';
 import { STEPS } from '../../project/lattice.js';
-import { inBatches } from '../batches.js';
 import { FINE_PER_STEP, NORMAL_SCALE, partOf, spotOf, STEP_BITS } from './surface.js';
 import { appendTriple, findTriple, shareTriple } from './triples.js';
 

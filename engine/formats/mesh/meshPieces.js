@@ -1,6 +1,6 @@
+import { inTurn } from '../../jobs.js';
 import { findFaces, meshChunk } from '../../mesh/meshChunk.js';
 import { PART_WORDS } from '../../mesh/meshFormat.js';
-import { inTurn } from '../batches.js';
 
 const FACES_AT_ONCE = { pushed: 1024, withEffects: 96 };
 

@@ -1,7 +1,7 @@
+import { inTurn } from '../../jobs.js';
 import { effectsOn } from '../../mesh/chunkJob.js';
 import { packChunk } from '../../project/chunk.js';
 import { volumeOf } from '../../project/project.js';
-import { inTurn } from '../batches.js';
 
 const CHUNKS_BETWEEN_PACKING = 256;
 

@@ -1,8 +1,7 @@
-import { volumeSummary } from '../../project/bounds.js';
-import { volumeOf } from '../../project/project.js';
+import { inBatches } from '../../jobs.js';
+import { objectSummary } from '../../project/bounds.js';
 import { toWorld, transformOf } from '../../project/transform.js';
 import { times } from '../../vector.js';
-import { inBatches } from '../batches.js';
 import { FINE } from './surface.js';
 
 /** Past this many blocks from a mesh's origin, 32-bit floats would blur its finest detail. */
@@ -15,10 +14,10 @@ const toZUp = ([x, y, z]) => [x, 0 - z, y];
  * origin, or for blocks far from that, their corner. That point is `pivot` in the object's blocks.
  * The turn to `axes` and the `unit`, metres for each fine step, go into the vertices.
  */
-export function placementOf(project, object, { voxelSizeM, upAxis }) {
+export function placementInFile(project, object, { voxelSizeM, upAxis }) {
     const upright = upAxis === 'z' ? toZUp : (vector) => vector;
     const transform = transformOf(object);
-    const { min } = volumeSummary(volumeOf(project, object.id)).bounds;
+    const { min } = objectSummary(project, object.id).bounds;
     const pivot = min.some((value) => Math.abs(value) > PIVOT_REACH) ? min : [0, 0, 0];
     return {
         pivot,

@@ -1,4 +1,4 @@
-import { inBatches, inTurn } from '../batches.js';
+import { inBatches, inTurn } from '../../jobs.js';
 import { CORNER_STRIDES, cornerAt, cornerOfCell } from './chunkCorners.js';
 import { partOf, spotOf } from './surface.js';
 import { appendTriple } from './triples.js';

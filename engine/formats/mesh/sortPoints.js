@@ -1,4 +1,5 @@
-import { inBatches } from '../batches.js';
+import { lowestBit } from '../../bits.js';
+import { inBatches } from '../../jobs.js';
 import { FINE_PER_STEP } from './surface.js';
 
 const DIGIT_BITS = 11;
@@ -56,10 +57,10 @@ function placeByDigit(starts, digitOf, order, sorted, from, to) {
 /** A job that sorts `order`, the ids of `grid`, along one axis. Equals keep their order. */
 export function* sortAlong(order, { ids, low, high, bits }, { values, count }, axis) {
     const span = high[axis] - low[axis];
-    const lowestBit = Math.max(0, 31 - Math.clz32(bits[axis] & -bits[axis]));
+    const firstShift = Math.max(0, lowestBit(bits[axis]));
     const digitOf = new Uint16Array(count);
     let sorted = order;
-    for (let shift = lowestBit; span >= 2 ** shift; shift += DIGIT_BITS) {
+    for (let shift = firstShift; span >= 2 ** shift; shift += DIGIT_BITS) {
         const digits = Math.min(DIGITS, (span >>> shift) + 1);
         const starts = new Int32Array(digits + 1);
         const [before, after] = [sorted, new Int32Array(ids.length)];

@@ -1,17 +1,18 @@
+import { lowestBit } from '../../bits.js';
 import { POSITION_STEPS } from '../../mesh/meshFormat.js';
 import { FACE_NORMALS, STEPS } from '../../project/lattice.js';
 import { createTriples, shareTriple } from './triples.js';
 
 /** Export meshes count in the mesher's whole fine steps, so equal points are found exactly. */
 export const FINE = POSITION_STEPS;
-export const FINE_BITS = 31 - Math.clz32(FINE);
+export const FINE_BITS = lowestBit(FINE);
 export const FINE_PER_STEP = FINE / STEPS;
-export const STEP_BITS = 31 - Math.clz32(FINE_PER_STEP);
+export const STEP_BITS = lowestBit(FINE_PER_STEP);
 
 export const NORMAL_SCALE = 2 ** 20;
 
 /** One object's surface while it is built, in the object's own coordinates. */
-export function createSurface(atlas, scratch, onlyPlain) {
+export function createExportSurface(atlas, scratch, onlyPlain) {
     const normals = createTriples();
     // So a plain face's number is also the id of its normal.
     for (const [x, y, z] of FACE_NORMALS) {

@@ -1,10 +1,10 @@
+import { inTurn } from '../../jobs.js';
 import { chunkJob } from '../../mesh/chunkJob.js';
-import { hasCuts } from '../../mesh/cuts.js';
+import { hasCuts } from '../../cuts/cuts.js';
 import { forEachQuad, forEachTriangle } from '../../mesh/meshFormat.js';
-import { boxBetween, chunkBounds, joinBoxes, worldBounds } from '../../project/bounds.js';
-import { toWorld, transformOf } from '../../project/transform.js';
+import { boxToWorld, chunkBounds, joinBoxes, worldBounds } from '../../project/bounds.js';
+import { transformOf } from '../../project/transform.js';
 import { add, subtract } from '../../vector.js';
-import { inTurn } from '../batches.js';
 import { overMeshPieces } from './meshPieces.js';
 import { isUnshaped, overChunks } from './overChunks.js';
 
@@ -53,7 +53,7 @@ export function* surfaceSize(project, objects, wholeBlocks = false) {
     const shaped = objects.filter((object) => !plain.has(object));
     yield* inTurn(shaped, (object) => {
         const transform = transformOf(object);
-        const inWorld = (min, max) => boxBetween(toWorld(transform, min), toWorld(transform, max));
+        const inWorld = (min, max) => boxToWorld(transform, { min, max });
         return overChunks(project, object, function* (chunk) {
             const { min, max } = chunkBounds(chunk);
             yield 0;

@@ -1,3 +1,5 @@
+import { enlarged } from '../../arrays.js';
+
 // Growing lists of integer triples, which hold a mesh's points, normals, vertices and triangles.
 // Triple `id` is at `values[3 * id]`. `values` is replaced when the list grows.
 
@@ -14,11 +16,7 @@ export const createTriples = () => ({
 export function appendTriple(list, a, b, c) {
     const at = list.count * 3;
     let values = list.values;
-    if (at === values.length) {
-        values = new Int32Array(at * 2);
-        values.set(list.values);
-        list.values = values;
-    }
+    if (at === values.length) values = list.values = enlarged(values, at * 2);
     values[at] = a;
     values[at + 1] = b;
     values[at + 2] = c;

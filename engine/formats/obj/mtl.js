@@ -1,5 +1,5 @@
+import { inTurn } from '../../jobs.js';
 import { drawMaps } from '../mesh/atlasImage.js';
-import { inTurn } from '../batches.js';
 import { colourPixel, emissionPixel, materialName, pbrOf, toByte } from '../mesh/pbr.js';
 
 const grey = (share, alpha = 1) => [share, share, share, alpha].map(toByte);

@@ -1,8 +1,7 @@
-import { asPart } from '../../jobs.js';
+import { asPart, inBatches, inTurn } from '../../jobs.js';
 import { clamp } from '../../vector.js';
 import { safeName } from '../fileName.js';
 import { pageUvs } from '../mesh/atlasImage.js';
-import { inBatches, inTurn } from '../batches.js';
 import { materialName } from '../mesh/pbr.js';
 
 const LINES_AT_ONCE = 512;

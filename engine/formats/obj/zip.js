@@ -1,6 +1,6 @@
 import { strToU8, Zip, ZipDeflate } from 'fflate';
 
-import { joinBytes } from '../compress.js';
+import { joinBytes } from '../../arrays.js';
 
 /** A zip file written as it goes, so that only its compressed form is ever held. */
 export function createZip() {

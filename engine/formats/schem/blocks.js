@@ -1,4 +1,4 @@
-import { colourDistance } from '../../project/palette.js';
+import { colourDistance } from '../../project/colour.js';
 
 /** Minecraft 1.13.2, which has every block below. Later versions and their tools upgrade it. */
 export const DATA_VERSION = 1631;

@@ -1,6 +1,6 @@
 import { strToU8 } from 'fflate';
 
-import { joinBytes } from '../compress.js';
+import { joinBytes } from '../../arrays.js';
 
 // Minecraft's big-endian tags. Each function gives a list of byte arrays, so that a large payload
 // is never copied. Names are ASCII.

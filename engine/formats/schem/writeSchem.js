@@ -1,5 +1,6 @@
 import { Gzip } from 'fflate';
 
+import { joinBytes } from '../../arrays.js';
 import { asPart } from '../../jobs.js';
 import { joinBoxes, worldBounds } from '../../project/bounds.js';
 import { chunkRuns } from '../../project/chunk.js';
@@ -8,7 +9,7 @@ import { Refusal } from '../../Refusal.js';
 import { subtract } from '../../vector.js';
 import { createLayout } from '../blocks/layout.js';
 import { boxRound, plainBlocks } from '../blocks/plainBlocks.js';
-import { compress, joinBytes } from '../compress.js';
+import { compress } from '../compress.js';
 import { DATA_VERSION, nearestBlock } from './blocks.js';
 import { byteArray, compound, int, short } from './nbt.js';
 

@@ -1,7 +1,7 @@
 import { materialOf } from './colours.js';
 import { check } from './cursor.js';
 import { COLOUR_LIMIT } from './limits.js';
-import { placementOf } from './placement.js';
+import { keyframePlacement } from './placement.js';
 
 const OLD_MATERIAL_TYPES = ['_diffuse', '_metal', '_glass', '_emit'];
 
@@ -61,7 +61,7 @@ const readers = {
         const children = [int()];
         int(); // Reserved.
         const layerId = int();
-        const placement = placementOf(firstFrame(list(dictionary)));
+        const placement = keyframePlacement(firstFrame(list(dictionary)));
         file.nodes.set(id, { type: 'nTRN', ...labels, children, layerId, placement });
     },
 

@@ -1,7 +1,7 @@
 import { strToU8 } from 'fflate';
 
+import { joinBytes } from '../../arrays.js';
 import { channelsOf } from '../../project/colour.js';
-import { joinBytes } from '../compress.js';
 import { materialFields } from './colours.js';
 
 const FORMAT_VERSION = 150;

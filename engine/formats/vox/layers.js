@@ -1,4 +1,5 @@
 import { createLayer, createObject, NAME_LIMIT, seedLayer } from '../../project/project.js';
+import { remembered } from '../../remembered.js';
 
 const CONTROLS = /[\u0000-\u001f\u007f]+/g;
 const HALF_A_PAIR = /[\ud800-\udbff]$/;
@@ -16,8 +17,7 @@ const numbered = (name, number) => `${name.replace(/\s*\d+$/, '')} ${number}`;
 export function seedInstances(project, instances, fileLayers, { layerName, objectName }) {
     const byLayer = new Map();
     for (const instance of instances) {
-        if (!byLayer.has(instance.layerId)) byLayer.set(instance.layerId, []);
-        byLayer.get(instance.layerId).push(instance);
+        remembered(byLayer, instance.layerId, () => []).push(instance);
     }
     let unnamed = 0;
     for (const layerId of [...byLayer.keys()].sort((a, b) => a - b)) {

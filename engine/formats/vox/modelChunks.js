@@ -1,6 +1,5 @@
-import { asPart } from '../../jobs.js';
+import { asPart, inBatches } from '../../jobs.js';
 import { CHUNK_CELLS, CHUNK_ROWS, CHUNK_SIZE, chunkKeyAt } from '../../project/lattice.js';
-import { inBatches } from '../batches.js';
 import { MODEL_SIDE } from './limits.js';
 import { takeChunk } from './packedChunk.js';
 import { RECORDS_A_STEP } from './usedRanges.js';

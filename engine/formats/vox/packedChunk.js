@@ -1,5 +1,6 @@
+import { countBits } from '../../bits.js';
 import { boundsOfBits } from '../../project/bounds.js';
-import { countBits, createChunk } from '../../project/chunk.js';
+import { createChunk } from '../../project/chunk.js';
 import { CHUNK_CELLS, CHUNK_ROWS, CHUNK_SIZE, chunkOrigin } from '../../project/lattice.js';
 
 // Packs chunks out of a workspace (see modelChunks.js), whose cells hold the file's colour indexes.

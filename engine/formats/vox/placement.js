@@ -18,7 +18,7 @@ export const compose = (parent, child) => ({
 });
 
 /** The placement that a transform node's keyframe gives. */
-export function placementOf({ _r = '4', _t = '0 0 0' } = {}) {
+export function keyframePlacement({ _r = '4', _t = '0 0 0' } = {}) {
     const bits = Number(_r);
     const first = bits & 3;
     const second = (bits >> 2) & 3;

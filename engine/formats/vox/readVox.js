@@ -1,4 +1,4 @@
-import { asPart } from '../../jobs.js';
+import { asPart, inTurn } from '../../jobs.js';
 import { boxBetween, joinBoxes, volumeSummary } from '../../project/bounds.js';
 import { COORDINATE_LIMIT } from '../../project/lattice.js';
 import { paletteIndex } from '../../project/palette.js';
@@ -6,7 +6,6 @@ import { createProject } from '../../project/project.js';
 import { createVolume } from '../../project/volume.js';
 import { Refusal } from '../../Refusal.js';
 import { add, subtract } from '../../vector.js';
-import { inTurn } from '../batches.js';
 import { defaultColour } from './colours.js';
 import { fitName, seedInstances } from './layers.js';
 import { createWorkspace, modelChunks } from './modelChunks.js';
@@ -15,8 +14,6 @@ import { parseVox } from './parseVox.js';
 import { place } from './placement.js';
 import { listInstances } from './sceneGraph.js';
 import { usedRanges } from './usedRanges.js';
-
-export { checkFileSize, VOX_FILE_LIMIT } from './limits.js';
 
 const NAMES_IN_A_WARNING = 12;
 

@@ -1,4 +1,4 @@
-import { inBatches } from '../batches.js';
+import { inBatches } from '../../jobs.js';
 import { MODEL_SIDE } from './limits.js';
 
 export const RECORDS_A_STEP = 32768;

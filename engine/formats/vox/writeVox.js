@@ -1,11 +1,12 @@
+import { joinBytes } from '../../arrays.js';
 import { asPart } from '../../jobs.js';
 import { chunkBounds, joinBoxes } from '../../project/bounds.js';
 import { chunkRuns } from '../../project/chunk.js';
 import { CHUNK_SIZE } from '../../project/lattice.js';
 import { Refusal } from '../../Refusal.js';
+import { remembered } from '../../remembered.js';
 import { createLayout } from '../blocks/layout.js';
 import { boxRound, plainBlocks } from '../blocks/plainBlocks.js';
-import { joinBytes } from '../compress.js';
 import {
     fileHeader,
     layerChunk,
@@ -30,8 +31,7 @@ function modelsOf(solid) {
     const parts = new Map();
     for (const chunk of solid.chunks) {
         const key = chunk.origin.map(partAlong).join();
-        if (!parts.has(key)) parts.set(key, []);
-        parts.get(key).push(chunk);
+        remembered(parts, key, () => []).push(chunk);
     }
     return [...parts.values()].map((chunks) => {
         const box = boxRound(solid, chunks);

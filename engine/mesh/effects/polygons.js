@@ -1,7 +1,7 @@
 'worklet';
 
-import { FACE_CORNERS, FACE_NORMALS, offsetAlong, STEPS } from '../../project/lattice.js';
-import { faceShape } from '../../sculpt/faceShape.js';
+import { FACE_CORNERS, FACE_NORMALS, STEPS } from '../../project/lattice.js';
+import { faceShapeOfOffsets } from '../../sculpt/faceShape.js';
 import { add, cross, dot, length, normalise, subtract, times } from '../../vector.js';
 import { cornerKey } from '../neighbourhood.js';
 
@@ -62,8 +62,8 @@ function isOneQuad(quad) {
     );
 }
 
-function facePolygons(corners, cell, face, kind, inner) {
-    const { points, uvs, triangles } = faceShape(corners, face);
+function facePolygons(offsets, cell, face, kind, inner) {
+    const { points, uvs, triangles } = faceShapeOfOffsets(face, offsets);
     const low = times(cell, STEPS);
     const polygon = (indexes, normal, piece) => ({
         cell,
@@ -87,23 +87,15 @@ function blockPolygons(region, x, y, z) {
     const kind = region.kindAt(x, y, z);
     const polygons = [];
     if (kind === 0) return polygons;
-    const corners = new Array(24).fill(0);
+
     for (let face = 0; face < 6; face++) {
         const normal = FACE_NORMALS[face];
         const facing = region.kindAt(x + normal[0], y + normal[1], z + normal[2]);
         if (facing === kind) continue;
-        for (const corner of FACE_CORNERS[face]) {
-            const offset = region.offsetAt(
-                x + (corner & 1),
-                y + ((corner >> 1) & 1),
-                z + (corner >> 2),
-            );
-            for (let axis = 0; axis < 3; axis++) {
-                corners[corner * 3 + axis] =
-                    ((corner >> axis) & 1) * STEPS + offsetAlong(offset, axis);
-            }
-        }
-        polygons.push(...facePolygons(corners, [x, y, z], face, kind, facing !== 0));
+        const offsets = FACE_CORNERS[face].map((corner) =>
+            region.offsetAt(x + (corner & 1), y + ((corner >> 1) & 1), z + (corner >> 2)),
+        );
+        polygons.push(...facePolygons(offsets, [x, y, z], face, kind, facing !== 0));
     }
     return polygons;
 }

@@ -1,6 +1,6 @@
 'worklet';
 
-import { spanMask } from '../../project/runs.js';
+import { spanMask } from '../../bits.js';
 import { HEIGHT_AXES, WIDTH_AXES } from '../meshFormat.js';
 
 // A grid is `{ level, rows, bounds, open }`: a chunk in cells of 2^level blocks, where a cell is

@@ -61,6 +61,7 @@ export function mergeCoarseFaces(grid, masks, tints, face, quads) {
 
     for (let row = grid.firstRow, { endRow } = grid; row < endRow; row++) {
         while (masks[row] !== 0) {
+            // lowestBit, inlined for speed.
             const cell = (row << shift) | (31 - Math.clz32(masks[row] & -masks[row]));
             const width = runFrom(cell, last + 1 - ((cell >> widthShift) & last), tints[cell]);
             const mostHeight = last + 1 - ((cell >> heightShift) & last);

@@ -1,6 +1,6 @@
 'worklet';
 
-import { FACE_NORMALS, TILE_TEXELS } from '../../project/lattice.js';
+import { FACE_NORMALS, TILE_TEXELS, tileCellIndex, tileFace } from '../../project/lattice.js';
 import { HEIGHT_AXES, packMesh, PLUG_QUAD, SLOPE_QUAD, WIDTH_AXES } from '../meshFormat.js';
 import { FACING_PLACES, MIDDLE, regionOf, shellRows } from '../neighbourhood.js';
 import { blockGrid, exposeCells, halveGrid, halveRows, touchedCells } from './coarseGrid.js';
@@ -26,8 +26,8 @@ function blockPatches(job, faces, { tints, paint }) {
     if (paint.length === 0) return patches;
     const { kindAt } = regionOf(job);
     for (let at = 0; at < paint.length; at += 3) {
-        const index = paint[at] >> 3;
-        const face = paint[at] & 7;
+        const index = tileCellIndex(paint[at]);
+        const face = tileFace(paint[at]);
         const normal = FACE_NORMALS[face];
         const x = index & 31;
         const y = (index >> 5) & 31;
@@ -90,6 +90,7 @@ function takeMeans(sums, grid, masks, tints) {
     let plugs = null;
     for (let row = grid.firstRow, { endRow } = grid; row < endRow; row++) {
         for (let bits = masks[row]; bits !== 0; bits &= bits - 1) {
+            // lowestBit, inlined for speed.
             const cell = (row << (5 - grid.level)) | (31 - Math.clz32(bits & -bits));
             const at = cell * SUM_WORDS;
             if (sums[at + 4] > 0) {

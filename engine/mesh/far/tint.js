@@ -1,5 +1,6 @@
 import { TILE_TEXELS } from '../../project/lattice.js';
 import { MAX_EMISSIVE_STRENGTH } from '../../project/palette.js';
+import { remembered } from '../../remembered.js';
 
 // How a colour looks, in a form that can be averaged. A tint is `0xRRGGBB | glow << 24`, with
 // glow 255 at the greatest emissive strength. Shares are `glass | metal << 8`, each 0 to 255.
@@ -42,10 +43,8 @@ const meansByPalette = new WeakMap();
 
 /** The same for a finished tile, worked out once. */
 export function meanOfTile(palette, texels) {
-    if (!meansByPalette.has(palette)) meansByPalette.set(palette, new WeakMap());
-    const means = meansByPalette.get(palette);
-    if (!means.has(texels)) means.set(texels, meanOfTexels(palette, texels));
-    return means.get(texels);
+    const means = remembered(meansByPalette, palette, () => new WeakMap());
+    return remembered(means, texels, () => meanOfTexels(palette, texels));
 }
 
 /** A tint for each slot of a chunk's table. */

@@ -2,6 +2,7 @@ import { asPart } from '../../jobs.js';
 import { TILE_TEXELS } from '../../project/lattice.js';
 import { shareTile } from '../../project/tiles.js';
 import { Refusal } from '../../Refusal.js';
+import { remembered } from '../../remembered.js';
 import { createInk, MASKED } from '../ink/ink.js';
 import { createMirror, reflectRows } from '../ink/mirror.js';
 import { withDefaults } from '../settings.js';
@@ -16,12 +17,6 @@ const FILL_FACE_LIMIT = 200000;
 const FILL_TILE_LIMIT = 32768;
 
 const FACES_A_TURN = 64;
-
-function remembered(map, key, make) {
-    let value = map.get(key);
-    if (value === undefined) map.set(key, (value = make()));
-    return value;
-}
 
 const newMap = () => new Map();
 

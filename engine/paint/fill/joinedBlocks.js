@@ -1,8 +1,7 @@
-import { rowsAfterCuts } from '../../mesh/cuts.js';
-import { countBits } from '../../project/chunk.js';
+import { countBits, runsTouching } from '../../bits.js';
+import { rowsAfterCuts } from '../../cuts/cuts.js';
 import { cellIndex, CHUNK_ROWS, chunkKeyAt, FACE_NORMALS } from '../../project/lattice.js';
 import { volumeOf } from '../../project/project.js';
-import { runsTouching } from '../../project/runs.js';
 import { listBits } from '../../sculpt/chunkLists.js';
 
 const KEY_STEPS = FACE_NORMALS.map(([x, y, z]) => chunkKeyAt(x << 5, y << 5, z << 5));
@@ -34,6 +33,7 @@ export function* joinedBlocks(project, objectId, [x, y, z], colour, limit) {
         sifted[row] = 1;
         for (let bits = room[row]; bits !== 0; bits &= bits - 1) {
             const bit = bits & -bits;
+            // lowestBit, inlined for speed.
             if (slots[(row << 5) | (31 - Math.clz32(bit))] !== slot) room[row] ^= bit;
         }
     }

@@ -1,23 +1,17 @@
-import { rowsAfterCuts } from '../../mesh/cuts.js';
-import { CHUNK_ROWS, FACE_NORMALS } from '../../project/lattice.js';
+import { lowestBit } from '../../bits.js';
+import { rowsAfterCuts } from '../../cuts/cuts.js';
+import { NO_ROWS } from '../../project/chunk.js';
+import { FACE_NORMALS } from '../../project/lattice.js';
 import { volumeOf } from '../../project/project.js';
-import { KEYS_ONWARD } from '../../sculpt/blockOffsets.js';
+import { mayBePushed } from '../../sculpt/blockOffsets.js';
 import { latticePlane, SIDE_STEPS } from '../../sculpt/plane.js';
-import {
-    bitsBeside,
-    countPlaces,
-    floodSheet,
-    lowestBit,
-    wordRow,
-    wordStart,
-} from '../../sculpt/sheet.js';
+import { bitsBeside, countPlaces, floodSheet, wordRow, wordStart } from '../../sculpt/sheet.js';
 import { add } from '../../vector.js';
 
 // Flooding over the edge map takes seconds to reach a fill's limit. Wide, bare planes can be
 // counted 32 faces at a time, which is enough to refuse most such fills at once.
 
 const WIDE = 1024;
-const NO_ROWS = new Int32Array(CHUNK_ROWS);
 
 /** Gives the function from a chunk to its rows, or to none if it has paint, pushes or other colours. */
 function bareRowsFor(project, objectId, colour) {
@@ -26,7 +20,7 @@ function bareRowsFor(project, objectId, colour) {
     const isBare = ({ key, table, tiles }) =>
         tiles.size === 0 &&
         table.every((index) => index === 0 || index === colour) &&
-        !KEYS_ONWARD.some((step) => chunks.get(key + step)?.offsets.size);
+        !mayBePushed(chunks, key);
     return (chunk) => {
         if (!known.has(chunk)) {
             known.set(chunk, isBare(chunk) ? rowsAfterCuts(project, objectId, chunk) : NO_ROWS);

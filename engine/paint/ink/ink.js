@@ -1,5 +1,6 @@
 import { STEPS, TILE_TEXELS } from '../../project/lattice.js';
 import { paletteIndex } from '../../project/palette.js';
+import { clamp } from '../../vector.js';
 import { uprightTurn } from '../surface/place.js';
 import { platePoint } from '../surface/plate.js';
 import { forEachCentre } from '../surface/texelCover.js';
@@ -44,7 +45,7 @@ function patternInk({ period, covers }, index, mirror) {
         if (mirror?.axis !== axis) return wrapped(block * STEPS, period);
         const opposite = mirror.spanOf(face.surface.objectId) - 1 - block;
         // A pushed face can reach into the next block, so those near the plane are told apart.
-        const side = Math.max(-4, Math.min(4, block - opposite));
+        const side = clamp(block - opposite, -4, 4);
         return `${side}:${wrapped(Math.min(block, opposite) * STEPS, period)}`;
     }
     function inkOn(face) {

@@ -1,18 +1,19 @@
-import { volumeSummary } from '../../project/bounds.js';
+import { objectSummary } from '../../project/bounds.js';
 import { STEPS, TILE_TEXELS } from '../../project/lattice.js';
-import { volumeOf } from '../../project/project.js';
+import { remembered } from '../../remembered.js';
 import { dot, subtract } from '../../vector.js';
 import { platePoint, plateUv, shareInside } from '../surface/plate.js';
 import { addTexel, forEachTexel, texelAt } from '../surface/rows.js';
 import { forEachCentre } from '../surface/texelCover.js';
 
-const boundsOf = (project, objectId) => volumeSummary(volumeOf(project, objectId)).bounds;
+const PLANE_MARGIN = 0.5;
 
 /** The mirror's plane as four corners in the object's blocks, or null for an empty object. */
-export function mirrorPlane(project, objectId, axis, margin = 0.5) {
-    const bounds = boundsOf(project, objectId);
+export function mirrorPlane(project, objectId, axis) {
+    const { bounds } = objectSummary(project, objectId);
     if (bounds === null) return null;
-    const edge = (along, high) => (high ? bounds.max[along] + margin : bounds.min[along] - margin);
+    const edge = (along, high) =>
+        high ? bounds.max[along] + PLANE_MARGIN : bounds.min[along] - PLANE_MARGIN;
     return [0, 1, 3, 2].map((corner) => {
         const point = [0, 0, 0];
         point[axis] = (bounds.min[axis] + bounds.max[axis]) / 2;
@@ -50,11 +51,8 @@ function matchTexels(source, target, axis) {
 const matchesByAxis = [0, 1, 2].map(() => new WeakMap());
 
 function knownMatch(source, target, axis) {
-    const bySource = matchesByAxis[axis];
-    if (!bySource.has(source)) bySource.set(source, new WeakMap());
-    const byTarget = bySource.get(source);
-    if (!byTarget.has(target)) byTarget.set(target, matchTexels(source, target, axis));
-    return byTarget.get(target);
+    const byTarget = remembered(matchesByAxis[axis], source, () => new WeakMap());
+    return remembered(byTarget, target, () => matchTexels(source, target, axis));
 }
 
 /** Mirrors about the centre of each object's blocks, along one of the object's own axes. */
@@ -64,7 +62,7 @@ export function createMirror(project, axis) {
     /** Twice the plane's coordinate, in blocks. */
     function spanOf(objectId) {
         if (!spans.has(objectId)) {
-            const { min, max } = boundsOf(project, objectId);
+            const { min, max } = objectSummary(project, objectId).bounds;
             spans.set(objectId, min[axis] + max[axis]);
         }
         return spans.get(objectId);

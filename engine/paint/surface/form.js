@@ -1,5 +1,5 @@
-import { FACE_CORNERS, offsetAlong, STEPS } from '../../project/lattice.js';
-import { faceShape } from '../../sculpt/faceShape.js';
+import { FACE_CORNERS } from '../../project/lattice.js';
+import { faceShapeOfOffsets } from '../../sculpt/faceShape.js';
 import { length, subtract } from '../../vector.js';
 import { createPlate, platePoint, turnOf } from './plate.js';
 import { coverPlates } from './texelCover.js';
@@ -41,14 +41,7 @@ function partsOf(triangles, plates) {
 }
 
 function createForm(direction, offsets) {
-    const corners = new Int32Array(24);
-    FACE_CORNERS[direction].forEach((corner, at) => {
-        for (let axis = 0; axis < 3; axis++) {
-            corners[corner * 3 + axis] =
-                ((corner >> axis) & 1) * STEPS + offsetAlong(offsets[at], axis);
-        }
-    });
-    const shape = faceShape(corners, direction);
+    const shape = faceShapeOfOffsets(direction, offsets);
     const plates = platesOf(shape);
     return {
         plain: offsets.every((offset) => offset === 0),

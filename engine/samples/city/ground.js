@@ -1,9 +1,8 @@
+import { TOP } from '../faces.js';
 import { ASPHALT, BARK, GRASS, LEAVES, PATH, PAVING, WATER } from './colours.js';
 import { CITY_SIDE, GROUND_SCALE, PITCH, SQUARE, SQUARES, STREET } from './layout.js';
 import { inset, pitchedRoof, slab } from './parts.js';
 import { spaced, span, spansAt } from './spans.js';
-
-const TOP = 2;
 
 const [side, pitch, square, street] = [CITY_SIDE, PITCH, SQUARE, STREET].map(
     (length) => length / GROUND_SCALE,

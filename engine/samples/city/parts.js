@@ -1,11 +1,9 @@
+import { FRONT, TOP } from '../faces.js';
 import { DOOR, LIT_WINDOW, ROOF_FELT, SKYLIGHT, STEEL } from './colours.js';
 import { spaced, span, spansAt } from './spans.js';
 
 // The pieces that buildings are made of. A `site` is `{ blueprint, dice, tiles }`, and a `plot`
 // is a footprint `{ x0, x1, z0, z1 }`. Each piece stands at a height `y` and gives its top.
-
-const TOP = 2;
-const FRONT = 4;
 
 export const inset = ({ x0, x1, z0, z1 }, byX, byZ = byX) => ({
     x0: x0 + byX,

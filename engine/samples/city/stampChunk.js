@@ -1,15 +1,13 @@
+import { lowestBit, spanMask } from '../../bits.js';
 import { boundsOfBits } from '../../project/bounds.js';
 import { createChunk } from '../../project/chunk.js';
 import { CHUNK_CELLS, CHUNK_SIZE } from '../../project/lattice.js';
-import { spanMask } from '../../project/runs.js';
 
 // Packs a chunk straight from stamps `{ x, y, z, slot }`, whose masks cross to cover its cells.
 // Slices and rows that the same stamps cover are alike, so each kind is worked out only once.
 // A row, slice or chunk is a piece: its `runs`, its `count` of blocks, and where they are `used`.
 
 const scratch = new Uint16Array(2 * CHUNK_CELLS);
-
-const lowestBit = (bits) => 31 - Math.clz32(bits & -bits);
 
 /** Joins 32 pieces along an axis, 1 or 2, calling `build(covering stamps)` once for each kind. */
 function buildAlong(stamps, axis, build) {
@@ -29,6 +27,7 @@ function buildAlong(stamps, axis, build) {
         used[1] |= piece.used[1];
         if (piece.count > 0) used[axis] |= alike;
         left &= ~alike;
+        // lowestBit, inlined for speed.
         for (; alike !== 0; alike &= alike - 1) pieces[31 - Math.clz32(alike & -alike)] = piece;
     }
     let length = 0;

@@ -1,5 +1,6 @@
 import { FACE_NORMALS } from '../../project/lattice.js';
 import { add } from '../../vector.js';
+import { BACK, BOTTOM, FRONT, LEFT, RIGHT, SIDES, TOP } from '../faces.js';
 import {
     cobbles,
     grain,
@@ -13,7 +14,7 @@ import {
     WOOD,
 } from './patterns.js';
 import { IRON, lanternPane, signBoard } from './pictures.js';
-import { BACK, blockOn, BOTTOM, FRONT, LEFT, RIGHT, SIDES, TOP } from './workbench.js';
+import { blockOn } from './workbench.js';
 
 // Everything here stands round the house, in the same coordinates.
 

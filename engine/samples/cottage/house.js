@@ -1,6 +1,7 @@
 import { FACE_U } from '../../project/lattice.js';
 import { subtract } from '../../vector.js';
 import { glass } from '../drawTile.js';
+import { BACK, BOTTOM, FRONT, LEFT, RIGHT, SIDES, TOP } from '../faces.js';
 import {
     BRICK,
     bricks,
@@ -16,7 +17,7 @@ import {
     WOOD,
 } from './patterns.js';
 import { BRASS, door, flue, gableEnd, shutters, windowFrame } from './pictures.js';
-import { BACK, blockOn, BOTTOM, FRONT, LEFT, RIGHT, SIDES, TOP } from './workbench.js';
+import { blockOn } from './workbench.js';
 
 // The house is 8 by 6 blocks, with its ridge along x and its door towards +z.
 

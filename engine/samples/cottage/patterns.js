@@ -9,12 +9,12 @@ export const WOOD = 0xb87c44;
 export const STONE = 0xa9a59b;
 export const GRASS = 0x74b04e;
 export const LEAF = 0x4ca552;
-export const SOIL = 0x93683f;
+const SOIL = 0x93683f;
 
 const MORTAR = 0xf0d6b4;
 
 /** One of `items`, always the same for the same numbers. */
-export function scatter(items, a, b, c = 0) {
+function scatter(items, a, b, c = 0) {
     const dice = createDice(a * 7919 + b * 104729 + c * 1299709);
     dice.between(0, 1);
     return dice.pick(items);
@@ -88,7 +88,7 @@ export function cobbles(u, v, variant) {
     return x === 0 || y === 0 || (x % 6 === 1 && y % 6 === 1) ? 0x978b70 : shade;
 }
 
-export const leaves = (u, v, variant) =>
+const leaves = (u, v, variant) =>
     scatter([LEAF, LEAF, LEAF, 0x62b85a, 0x3f924c], u >> 1, v >> 1, variant);
 
 /** Leaves with two-texel spots of these colours, one in about `rarity` places. */

@@ -8,9 +8,7 @@ import { placeBlocks } from '../../sculpt/place.js';
 import { applyPush, planPush } from '../../sculpt/push.js';
 import { add, times } from '../../vector.js';
 import { drawTile, indexOfColour } from '../drawTile.js';
-
-export const [RIGHT, LEFT, TOP, BOTTOM, FRONT, BACK] = [0, 1, 2, 3, 4, 5];
-export const SIDES = [RIGHT, LEFT, FRONT, BACK];
+import { FRONT, RIGHT } from '../faces.js';
 
 /** Of a course's lowest and highest blocks, the one that lies on its side `face`. */
 export const blockOn = (face, low, high) => (face === RIGHT || face === FRONT ? high : low);

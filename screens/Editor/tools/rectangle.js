@@ -1,7 +1,7 @@
 import { i18n } from '../../../constants/index.js';
 import { useFeedbackStore } from '../../../data/store/feedbackStore.js';
 import { boxBetween } from '../../../engine/project/bounds.js';
-import { directionToLocal, toLocal } from '../../../engine/project/transform.js';
+import { rayToLocal } from '../../../engine/project/transform.js';
 import { add, times } from '../../../engine/vector.js';
 import { boxLines, clearHighlight, highlight } from './highlight.js';
 
@@ -38,12 +38,7 @@ export function rectangleGesture(stage, start, colour, commit) {
         drags: 'held',
         hold: show,
         move(pointer) {
-            const { origin, direction } = stage.ray(pointer);
-            const ray = {
-                origin: toLocal(transform, origin),
-                direction: directionToLocal(transform, direction),
-            };
-            const point = meetPlane(ray, axis, level);
+            const point = meetPlane(rayToLocal(transform, stage.ray(pointer)), axis, level);
             if (point === null) return;
             const reached = point.map((value, at) => (at === axis ? cell[at] : Math.floor(value)));
             box = cellsBetween(cell, reached);

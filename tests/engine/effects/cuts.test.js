@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { cutSignature, cutTargetIds, hasCuts, rowsAfterCuts } from '../../../engine/mesh/cuts.js';
+import { cutSignature, cutTargetIds, hasCuts, rowsAfterCuts } from '../../../engine/cuts/cuts.js';
 import { packChunk } from '../../../engine/project/chunk.js';
 import { packOffset } from '../../../engine/project/lattice.js';
 import { createLayer, createObject, seedLayer, volumeOf } from '../../../engine/project/project.js';

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { readVox, VOX_FILE_LIMIT } from '../../../engine/formats/vox/readVox.js';
+import { VOX_FILE_LIMIT } from '../../../engine/formats/vox/limits.js';
+import { readVox } from '../../../engine/formats/vox/readVox.js';
 import { createDocument } from '../../../engine/history/document.js';
 import { chunkBounds } from '../../../engine/project/bounds.js';
 import { objectsInOrder, volumeOf } from '../../../engine/project/project.js';

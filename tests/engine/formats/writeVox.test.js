@@ -3,8 +3,9 @@ import { test } from 'node:test';
 
 import { writeVox } from '../../../engine/formats/vox/writeVox.js';
 import { runToEnd } from '../../../engine/jobs.js';
+import { colourDistance } from '../../../engine/project/colour.js';
 import { packOffset } from '../../../engine/project/lattice.js';
-import { colourDistance, paletteIndex } from '../../../engine/project/palette.js';
+import { paletteIndex } from '../../../engine/project/palette.js';
 import { createObject, objectsInOrder, volumeOf } from '../../../engine/project/project.js';
 import { toLocal, transformOf } from '../../../engine/project/transform.js';
 import { fillBox } from '../../../engine/project/volume.js';

@@ -6,7 +6,7 @@ import { runToEnd } from '../../../engine/jobs.js';
 import {
     blockCount,
     chunkBounds,
-    volumeSummary,
+    objectSummary,
     worldBounds,
 } from '../../../engine/project/bounds.js';
 import { openChunk } from '../../../engine/project/chunk.js';
@@ -108,7 +108,7 @@ test('the city', async (t) => {
             `${new Set(contents).size} of ${chunks.length}`,
         );
         const buildings = objects.filter(({ scale }) => scale === 1);
-        const counts = buildings.map(({ id }) => volumeSummary(volumeOf(city, id)).count);
+        const counts = buildings.map(({ id }) => objectSummary(city, id).count);
         assert.equal(new Set(counts).size, buildings.length);
         const boxes = buildings.map((building) => worldBounds(city, [building]));
         const overlap = (a, b) =>

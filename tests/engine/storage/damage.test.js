@@ -3,7 +3,7 @@ import { before, test } from 'node:test';
 
 import { sealFile } from '../../../data/storage/format/sealedFile.js';
 import { createLibrary } from '../../../data/storage/library.js';
-import { createMemoryFiles } from '../../../data/storage/memoryFiles.js';
+import { createMemoryFiles } from '../../support/memoryFiles.js';
 import { contentsOf, openBoxes } from '../../support/projects.js';
 import { seededRandom } from '../../support/random.js';
 import { randomAction } from '../../support/randomActions.js';

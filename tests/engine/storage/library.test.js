@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { createLibrary } from '../../../data/storage/library.js';
-import { createMemoryFiles } from '../../../data/storage/memoryFiles.js';
+import { createMemoryFiles } from '../../support/memoryFiles.js';
 import { freeName } from '../../../data/storage/projectNames.js';
 import { blockCount } from '../../../engine/project/bounds.js';
 import { openBoxes } from '../../support/projects.js';

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { setImmediate } from 'node:timers/promises';
 
-import { createMemoryFiles } from '../../../data/storage/memoryFiles.js';
+import { createMemoryFiles } from '../../support/memoryFiles.js';
 import { openChunk } from '../../../engine/project/chunk.js';
 import { paletteIndex } from '../../../engine/project/palette.js';
 import { volumeOf } from '../../../engine/project/project.js';

@@ -1,5 +1,5 @@
 /**
- * The interface of files.js over a Map from path to bytes, for tests and benchmarks.
+ * The interface of data/storage/files.js over a Map from path to bytes.
  * Set `fault` to `(path, bytes) => …` to spoil writes: it gives null to let one through, or the
  * number of bytes that are stored before the write fails, where -1 leaves no file.
  */

@@ -1,4 +1,4 @@
-import { sameTile, tileHash } from '../../../engine/project/tiles.js';
+import { sameTile, tileHash } from './tiles.js';
 
 /** Holds one item, `{ texels, … }`, for each different tile. */
 export function createTileSet() {

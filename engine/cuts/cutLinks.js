@@ -1,4 +1,5 @@
 import { directionToLocal, transformOf } from '../project/transform.js';
+import { remembered } from '../remembered.js';
 import { subtract } from '../vector.js';
 
 // A centre that lies exactly between two of the cutter's cells goes to the one higher along the
@@ -31,8 +32,7 @@ function findLinks({ objects }) {
         if (!cutter.isCutter) return;
         for (const targetId of cutter.cutTargets) {
             if (targetId === cutter.id || !objects.has(targetId)) continue;
-            if (!links.has(targetId)) links.set(targetId, []);
-            links.get(targetId).push(createLink(objects.get(targetId), cutter));
+            remembered(links, targetId, () => []).push(createLink(objects.get(targetId), cutter));
         }
     });
     return links;

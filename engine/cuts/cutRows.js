@@ -67,6 +67,7 @@ export function subtractOverlap(rows, { chunk, spans: [alongX, alongY, alongZ] }
                 kept = -1;
                 // Each end of a run flips all that lies past it, which serves any shift or scale.
                 for (let ends = bits ^ (bits << 1); ends !== 0; ends &= ends - 1) {
+                    // lowestBit, inlined for speed.
                     kept ^= masks[31 - Math.clz32(ends & -ends)];
                 }
             }
