@@ -5,9 +5,9 @@ import Caption from './Caption.js';
 import LabelButton from './LabelButton.js';
 
 /** One of several `options`, each `{ value, label, text?, disabled? }`. `label` is optional. */
-export default function ChoiceRow({ label, options, value, onChange, style }) {
+export default function ChoiceRow({ label, options, value, onChange }) {
     return (
-        <View style={[styles.group, style]}>
+        <View style={styles.group}>
             {label !== undefined && <Caption label={label} />}
             <View style={styles.row}>
                 {options.map(({ value: choice, ...button }) => (

@@ -22,7 +22,7 @@ export default function Dialog({
     actions = [],
     onClose,
     closeLabel,
-    width = 520,
+
     children,
 }) {
     const { t } = useTranslation();
@@ -42,7 +42,7 @@ export default function Dialog({
                 style={styles.shade}
                 contentStyle={[styles.page, padding, !isPhone && !isTyping && styles.centred]}
             >
-                <Panel style={[styles.panel, { maxWidth: width }, !isPhone && styles.roomy]}>
+                <Panel style={[styles.panel, !isPhone && styles.roomy]}>
                     {!(isPhone && isTyping) && (
                         <PixelText size="medium" role="heading">
                             {title}
@@ -64,7 +64,7 @@ const styles = StyleSheet.create({
     shade: { backgroundColor: INK.shade },
     page: { flexGrow: 1, alignItems: 'center' },
     centred: { justifyContent: 'center' },
-    panel: { width: '100%', backgroundColor: INK.densePanel },
+    panel: { width: '100%', maxWidth: 520, backgroundColor: INK.densePanel },
     roomy: { padding: GAP.large, gap: GAP.large },
     actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: GAP.small },
 });

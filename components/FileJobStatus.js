@@ -15,7 +15,7 @@ export default function FileJobStatus({ job }) {
         return (
             <View style={styles.row}>
                 <ProgressBar
-                    label={t('render.job.progress')}
+                    label={t('fileJob.progress')}
                     progress={job.progress}
                     style={styles.fill}
                 />
@@ -24,7 +24,7 @@ export default function FileJobStatus({ job }) {
         );
     }
     const { code, values } = job.problem ?? {
-        code: job.state === 'done' ? 'render.job.done' : 'common.cancelled',
+        code: job.state === 'done' ? 'fileJob.done' : 'common.cancelled',
         values: { name: job.fileName },
     };
     return (
@@ -37,7 +37,7 @@ export default function FileJobStatus({ job }) {
                     {t(code, values)}
                 </PixelText>
             </Panel>
-            {job.retry && <LabelButton label={t('render.job.retry')} onPress={job.retry} />}
+            {job.retry && <LabelButton label={t('fileJob.retry')} onPress={job.retry} />}
         </View>
     );
 }

@@ -1,10 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
 import { INK } from '../constants/index.js';
+import { clamp } from '../engine/vector.js';
 
 /** `progress` runs from 0 to 1; `label` is its accessible name. */
 export default function ProgressBar({ label, progress, style }) {
-    const percent = Math.round(100 * Math.min(1, Math.max(0, progress)));
+    const percent = Math.round(100 * clamp(progress, 0, 1));
     return (
         <View
             accessible

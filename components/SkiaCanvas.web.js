@@ -1,8 +1,8 @@
-import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
+import { Skia } from '@shopify/react-native-skia';
 import { useImperativeHandle, useRef } from 'react';
 import { PixelRatio } from 'react-native';
 
-const FORMAT = { colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul };
+import { rgbaFormat } from './skiaPixels.js';
 
 function paint(element, side, width, draw) {
     const surface = Skia.Surface.Make(width, width);
@@ -10,7 +10,7 @@ function paint(element, side, width, draw) {
     canvas.clear(Skia.Color('transparent'));
     canvas.scale(width / side, width / side);
     draw(canvas);
-    const rgba = canvas.readPixels(0, 0, { ...FORMAT, width, height: width });
+    const rgba = canvas.readPixels(0, 0, rgbaFormat(width, width));
     surface.dispose();
     if (element.width !== width) element.width = element.height = width;
     const pixels = new ImageData(new Uint8ClampedArray(rgba.buffer), width);

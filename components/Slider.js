@@ -1,7 +1,9 @@
 import { useRef } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
-import { DISABLED_OPACITY, GAP, INK, TOUCH_SIZE } from '../constants/index.js';
+import { GAP, INK, TOUCH_SIZE } from '../constants/index.js';
+import { clamp } from '../engine/vector.js';
+import { DRAG_STYLE, useDragResponder } from '../hooks/useDragResponder.js';
 import Caption from './Caption.js';
 
 const KNOB_WIDTH = 16;
@@ -16,13 +18,12 @@ const ACTIONS = Object.keys(STEPS_BY_ACTION).map((name) => ({ name }));
  */
 export default function Slider({
     label,
-    caption = label,
+
     value,
     valueText = String(value),
     min,
     max,
     step = 1,
-    disabled,
     inline,
     onStart,
     onChange,
@@ -30,35 +31,31 @@ export default function Slider({
     style,
 }) {
     const width = useRef(0);
-    const drag = useRef(null);
+    const dragged = useRef(value);
     const share = `${(100 * (value - min)) / (max - min)}%`;
 
     function snap(raw) {
         const stepped = min + Math.round((raw - min) / step) * step;
-        return Number(Math.min(max, Math.max(min, stepped)).toFixed(6));
+        return Number(clamp(stepped, min, max).toFixed(6));
     }
 
-    function follow({ nativeEvent }) {
-        const along = (nativeEvent.pageX - drag.current.left) / (width.current - KNOB_WIDTH);
-        const next = snap(min + along * (max - min));
-        if (next === drag.current.value) return;
-        drag.current.value = next;
-        onChange(next);
-    }
-
-    function grab(event) {
-        const { pageX, locationX } = event.nativeEvent;
-        drag.current = { left: pageX - locationX + KNOB_WIDTH / 2, value };
-        onStart?.();
-        follow(event);
-        // Keeps an Android scroll view from taking the drag.
-        return true;
-    }
-
-    const release = () => onEnd?.(drag.current.value);
+    const responder = useDragResponder({
+        onStart() {
+            dragged.current = value;
+            onStart?.();
+        },
+        onMove({ x }) {
+            const along = (x - KNOB_WIDTH / 2) / (width.current - KNOB_WIDTH);
+            const next = snap(min + along * (max - min));
+            if (next === dragged.current) return;
+            dragged.current = next;
+            onChange(next);
+        },
+        onEnd: () => onEnd?.(dragged.current),
+    });
 
     function nudge(steps) {
-        if (disabled || steps === undefined) return;
+        if (steps === undefined) return;
         const next = snap(value + steps * step);
         onStart?.();
         onChange(next);
@@ -66,14 +63,14 @@ export default function Slider({
     }
 
     return (
-        <View style={[inline && styles.inline, style, disabled && styles.disabled]}>
-            <Caption label={caption} value={valueText} />
+        <View style={[inline && styles.inline, style]}>
+            <Caption label={label} value={valueText} />
             <View
                 accessible
                 role="slider"
                 tabIndex={0}
                 aria-label={label}
-                aria-disabled={disabled}
+
                 aria-valuetext={valueText}
                 // Devices take only whole numbers here, and read the text instead.
                 {...Platform.select({
@@ -85,12 +82,7 @@ export default function Slider({
                 }
                 onKeyDown={(event) => nudge(STEPS_BY_KEY[event.nativeEvent.key])}
                 onLayout={(event) => (width.current = event.nativeEvent.layout.width)}
-                onStartShouldSetResponder={() => !disabled}
-                onResponderTerminationRequest={() => false}
-                onResponderGrant={grab}
-                onResponderMove={follow}
-                onResponderRelease={release}
-                onResponderTerminate={release}
+                {...responder}
                 style={[styles.touchArea, inline && styles.inlineTrack]}
             >
                 <View style={styles.track}>
@@ -103,7 +95,6 @@ export default function Slider({
 }
 
 const styles = StyleSheet.create({
-    disabled: { opacity: DISABLED_OPACITY },
     inline: { width: 236, flexDirection: 'row', alignItems: 'center', paddingLeft: GAP.tiny },
     // The track keeps its place as the caption grows.
     inlineTrack: { width: 128, marginLeft: 'auto' },
@@ -112,7 +103,8 @@ const styles = StyleSheet.create({
         minWidth: 2 * TOUCH_SIZE,
         paddingHorizontal: KNOB_WIDTH / 2,
         justifyContent: 'center',
-        ...Platform.select({ web: { cursor: 'pointer', touchAction: 'none', userSelect: 'none' } }),
+        ...DRAG_STYLE,
+        ...Platform.select({ web: { cursor: 'pointer' } }),
     },
     track: { height: 8, backgroundColor: INK.track, pointerEvents: 'none' },
     filled: { height: '100%', backgroundColor: INK.yellow },

@@ -4,8 +4,7 @@ import { GAP, INK, TOUCH_SIZE } from '../constants/index.js';
 import PixelText from './PixelText.js';
 import SpringButton from './SpringButton.js';
 
-/** A switch. It shows `label`, its accessible name, unless given `text`. */
-export default function Toggle({ label, text = label, value, onChange, ...button }) {
+export default function Toggle({ label, value, onChange, ...button }) {
     return (
         <SpringButton
             role="switch"
@@ -19,7 +18,7 @@ export default function Toggle({ label, text = label, value, onChange, ...button
                 <View style={[styles.knob, value && styles.knobOn]} />
             </View>
             <PixelText style={styles.text} numberOfLines={2}>
-                {text}
+                {label}
             </PixelText>
         </SpringButton>
     );

@@ -22,3 +22,5 @@ export const PIXEL_FONT = 'PressStart2P';
 export const TYPE_SCALE = { small: 12, medium: 15, large: 20, heading: 25, title: 35 };
 
 export const DISABLED_OPACITY = 0.4;
+
+export const AXIS_NAMES = ['X', 'Y', 'Z'];

@@ -60,3 +60,19 @@ export function* inTurn(items, jobOf, weightOf = () => 1) {
     }
     return results;
 }
+
+/** The `{ signal, onProgress }` for the part of a task that spans `from` to `to` of its progress. */
+export const partOfTask = ({ signal, onProgress }, from, to) => ({
+    signal,
+    onProgress: (done) => onProgress(from + (to - from) * done),
+});
+
+/** Passes progress on only when it reaches a new whole per cent, which is all that a bar shows. */
+export function everyPercent(onProgress) {
+    let percent = -1;
+    return (progress) => {
+        if (Math.floor(progress * 100) <= percent) return;
+        percent = Math.floor(progress * 100);
+        onProgress(progress);
+    };
+}

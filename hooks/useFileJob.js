@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 
 import { deliverFile } from '../data/sharing';
+import { everyPercent } from '../engine/jobs.js';
 import { Refusal } from '../engine/Refusal.js';
 
 const IDLE = {
@@ -38,7 +39,7 @@ async function delivered(file) {
  * 'running', 'done', 'cancelled' or 'failed', which comes with a `problem`. If only the hand-over
  * failed, `retry` repeats it with the same bytes; otherwise it is null. Unmounting cancels.
  */
-export default function useFileJob() {
+export function useFileJob() {
     const [{ kept, ...job }, setJob] = useState(IDLE);
     const running = useRef(null);
     useEffect(() => () => running.current?.abort(), []);
@@ -47,13 +48,10 @@ export default function useFileJob() {
         if (running.current !== null) return;
         running.current = new AbortController();
         const { signal } = running.current;
-        let percent = 0;
-        const onProgress = (progress) => {
-            if (Math.floor(progress * 100) <= percent) return;
-            percent = Math.floor(progress * 100);
-            setJob({ ...IDLE, state: 'running', progress });
-        };
-        setJob({ ...IDLE, state: 'running' });
+        const onProgress = everyPercent((progress) =>
+            setJob({ ...IDLE, state: 'running', progress }),
+        );
+        onProgress(0);
         try {
             const file = await make({ signal, onProgress });
             if (signal.aborted) throw new Refusal('common.cancelled');

@@ -29,7 +29,7 @@ function present(handle) {
 
 /**
  * Keeps a project open and saved while the caller is mounted. `status` is 'opening', 'open' or
- * 'failed', with a `problem` of `{ code, values }`. `close()` saves now, and gives whether all is
+ * 'failed', with a `problem` of `{ code, values }`. `save()` saves now, and gives whether all is
  * written; work that is not stays in memory and is retried, even after unmounting.
  */
 export function useOpenProject(projectId) {
@@ -64,6 +64,6 @@ export function useOpenProject(projectId) {
     }, [projectId]);
 
     const saveThumbnail = useCallback((png) => projects.saveThumbnail(projectId, png), [projectId]);
-    const close = useCallback(async () => (await opened.current?.flush()) ?? true, []);
-    return { ...state, saveThumbnail, close };
+    const save = useCallback(async () => (await opened.current?.flush()) ?? true, []);
+    return { ...state, saveThumbnail, save };
 }

@@ -11,13 +11,13 @@ import Workspace from './Editor/Workspace.js';
 
 export default function EditorScreen({ navigation, route }) {
     const { t } = useTranslation();
-    const { status, progress, problem, saveThumbnail, close } = useOpenProject(
+    const { status, progress, problem, saveThumbnail, save } = useOpenProject(
         route.params.projectId,
     );
     const document = useEditorStore((state) => state.document);
 
     if (status === 'open' && document !== null) {
-        return <Workspace document={document} saveThumbnail={saveThumbnail} save={close} />;
+        return <Workspace document={document} saveThumbnail={saveThumbnail} save={save} />;
     }
     return (
         <ScreenFrame onBack={navigation.goBack}>

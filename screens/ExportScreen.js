@@ -11,7 +11,7 @@ import { GAP } from '../constants/index.js';
 import { useEditorStore } from '../data/store/editorStore.js';
 import { exportProject } from '../engine/formats/exportProject.js';
 import { runInSlices } from '../engine/jobs.js';
-import useFileJob from '../hooks/useFileJob.js';
+import { useFileJob } from '../hooks/useFileJob.js';
 import SettingsPanel from './Export/SettingsPanel.js';
 import SummaryPanel from './Export/SummaryPanel.js';
 import { useExportForm } from './Export/useExportForm.js';
@@ -33,7 +33,7 @@ export default function ExportScreen({ navigation, route }) {
     const actions = (
         <View style={styles.actions}>
             <LabelButton label={t('exporting.render')} disabled={isRunning} onPress={openRender} />
-            <LabelButton main label={t('render.job.save')} disabled={isRunning} onPress={save} />
+            <LabelButton main label={t('fileJob.save')} disabled={isRunning} onPress={save} />
         </View>
     );
     return (

@@ -11,7 +11,7 @@ import ScreenFrame from '../components/ScreenFrame.js';
 import { GAP } from '../constants/index.js';
 import { useEditorStore } from '../data/store/editorStore.js';
 import { fileName } from '../engine/formats/fileName.js';
-import useFileJob from '../hooks/useFileJob.js';
+import { useFileJob } from '../hooks/useFileJob.js';
 import { useScene } from '../hooks/useScene.js';
 import { EMPTY_VIEW } from '../viewport/camera.js';
 import { createCompositor } from './Render/compositor.js';
@@ -52,7 +52,7 @@ export default function RenderScreen({ navigation, route }) {
             action={
                 <LabelButton
                     main
-                    label={t('render.job.save')}
+                    label={t('fileJob.save')}
                     disabled={subject === null || isRunning || !form.isSound}
                     onPress={() => job.save(makeFile)}
                 />

@@ -1,6 +1,7 @@
 import common from './common.js';
 import editor from './editor.js';
 import exporting from './exporting.js';
+import fileJob from './fileJob.js';
 import layers from './layers.js';
 import paint from './paint.js';
 import painting from './painting.js';
@@ -16,6 +17,7 @@ export default {
     common,
     editor,
     exporting,
+    fileJob,
     layers,
     paint,
     painting,

@@ -1,3 +1,5 @@
+// The paint engine's refusals. The Paint controls' words are in paint.js.
+
 export default {
     blocksNeedColour: 'Whole blocks take a colour, not a picked tile. Choose another fill.',
     textTooLarge: 'That text is too long. Place it in parts.',

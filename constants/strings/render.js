@@ -14,10 +14,4 @@ export default {
     background: 'Background',
     notHex: 'Type it like #336699',
     colours: { sky: 'Sky', white: 'White', sand: 'Sand', night: 'Night', black: 'Black' },
-    job: {
-        save: 'Save file',
-        progress: 'Progress',
-        done: '{{name}} is ready',
-        retry: 'Retry',
-    },
 };

@@ -16,7 +16,7 @@ import { useRoomForSheet } from './Stage/useRoomForSheet.js';
 import { useStage } from './Stage/useStage.js';
 import { useSaveOnLeaving } from './useSaveOnLeaving.js';
 import { useStepBack } from './useStepBack.js';
-import { useThumbnail } from './useThumbnail.js';
+import { useThumbnailRefresh } from './useThumbnailRefresh.js';
 
 /** The Editor once its project is open. */
 export default function Workspace({ document, saveThumbnail, save }) {
@@ -28,7 +28,7 @@ export default function Workspace({ document, saveThumbnail, save }) {
     const hasPopover = useEditorStore((state) => state.popover !== null);
     // A popover would open behind the sheet, so each closes the other.
     if (hasPopover && sheet !== null) setSheet(null);
-    const refreshThumbnail = useThumbnail(stage, saveThumbnail, isFocused);
+    const refreshThumbnail = useThumbnailRefresh(stage, saveThumbnail, isFocused);
     useSaveOnLeaving(document, refreshThumbnail, save);
     useRoomForSheet(stage, isPhone && sheet !== null);
     useStepBack(isFocused && sheet === null);

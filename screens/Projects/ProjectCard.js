@@ -7,7 +7,7 @@ import PixelText from '../../components/PixelText.js';
 import SpringButton from '../../components/SpringButton.js';
 import { BORDER_WIDTH, CORNER, DISABLED_OPACITY, GAP, INK } from '../../constants/index.js';
 import { useWindowSize } from '../../hooks/useWindowSize.js';
-import { useThumbnail } from './useThumbnail.js';
+import { useThumbnailUri } from './useThumbnailUri.js';
 
 // A phone's is lower, so that the next row shows.
 const PICTURE_ASPECT = { tablet: 4 / 3, phone: 16 / 9 };
@@ -22,7 +22,7 @@ export default function ProjectCard({ project, width, selected, onOpen, onMenu }
     const { t } = useTranslation();
     const { id, name, updatedAt, problem } = project;
     const aspectRatio = PICTURE_ASPECT[useWindowSize().isPhone ? 'phone' : 'tablet'];
-    const uri = useThumbnail(id);
+    const uri = useThumbnailUri(id);
     return (
         <View style={{ width }}>
             <SpringButton

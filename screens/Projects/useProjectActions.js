@@ -8,7 +8,7 @@ import { useExportStore } from '../../data/store/exportStore.js';
 import { hideToast, showToast } from '../../data/store/toastStore.js';
 import { checkFileSize } from '../../engine/formats/vox/limits.js';
 import { readVox } from '../../engine/formats/vox/readVox.js';
-import { runInSlices } from '../../engine/jobs.js';
+import { partOfTask, runInSlices } from '../../engine/jobs.js';
 import { createStarterProject } from '../../engine/project/project.js';
 import { Refusal } from '../../engine/Refusal.js';
 import { buildCity } from '../../engine/samples/buildCity.js';
@@ -41,13 +41,11 @@ export function useProjectActions(takenNames) {
         navigation.navigate('Editor', { projectId, warnings });
     }
 
-    const build = (job, { signal, onProgress }) =>
-        runInSlices(job, { signal, onProgress: (done) => onProgress(done * BUILD_SHARE) });
+    const build = (job, options) => runInSlices(job, partOfTask(options, 0, BUILD_SHARE));
 
-    function store(project, { signal, onProgress }) {
+    function store(project, options) {
         project.name = freeName(project.name, takenNames);
-        const onStoring = (done) => onProgress(BUILD_SHARE + done * (1 - BUILD_SHARE));
-        return add(project, { signal, onProgress: onStoring });
+        return add(project, partOfTask(options, BUILD_SHARE, 1));
     }
 
     async function importPicked(file, options) {

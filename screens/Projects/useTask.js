@@ -1,9 +1,10 @@
 import { useRef, useState } from 'react';
 
 import { showToast } from '../../data/store/toastStore.js';
+import { everyPercent } from '../../engine/jobs.js';
 import { Refusal } from '../../engine/Refusal.js';
 
-export function reportFailure(error) {
+function reportFailure(error) {
     if (!(error instanceof Refusal)) {
         console.error(error);
         showToast('common.saveFailed');
@@ -25,12 +26,7 @@ export function useTask() {
         isRunning.current = true;
         const controller = new AbortController();
         const cancel = () => controller.abort();
-        let percent = -1;
-        const onProgress = (progress) => {
-            if (Math.floor(progress * 100) <= percent) return;
-            percent = Math.floor(progress * 100);
-            setTask({ title, progress, cancel });
-        };
+        const onProgress = everyPercent((progress) => setTask({ title, progress, cancel }));
         onProgress(0);
         await work({ signal: controller.signal, onProgress }).catch(reportFailure);
         isRunning.current = false;

@@ -1,7 +1,7 @@
 import { createGifWriter } from '../../engine/formats/image/gif.js';
 import { choosePalette, createCensus, takeCensus } from '../../engine/formats/image/gifPalette.js';
 import { encodePng } from '../../engine/formats/image/png.js';
-import { runInSlices } from '../../engine/jobs.js';
+import { partOfTask, runInSlices } from '../../engine/jobs.js';
 
 const CAPTURE_SHARE = 0.6;
 const TURN_HUNDREDTHS = 400;
@@ -18,18 +18,14 @@ export function shotOf({ kind, width, height, size, frames, colour, transparent 
 
 /** Gives a PNG file's bytes. */
 export async function renderStill(scene, camera, { width, height, background }, task) {
-    const part = (from, share) => ({
-        signal: task.signal,
-        onProgress: (done) => task.onProgress(from + share * done),
-    });
     const rgba = await scene.capture({
         camera,
         width,
         height,
         background,
-        ...part(0, CAPTURE_SHARE),
+        ...partOfTask(task, 0, CAPTURE_SHARE),
     });
-    return runInSlices(encodePng(rgba, width, height), part(CAPTURE_SHARE, 1 - CAPTURE_SHARE));
+    return runInSlices(encodePng(rgba, width, height), partOfTask(task, CAPTURE_SHARE, 1));
 }
 
 /** Gives a GIF file's bytes. `cameraAt` takes the radians turned. It holds one frame at a time. */

@@ -1,7 +1,7 @@
-import { boxBetween, boxCentre, joinBoxes, volumeSummary } from '../../engine/project/bounds.js';
+import { boxCentre, boxToWorld, joinBoxes, volumeSummary } from '../../engine/project/bounds.js';
 import { offsetAlong, STEPS } from '../../engine/project/lattice.js';
-import { shownObjects, volumeOf } from '../../engine/project/project.js';
-import { toWorld, transformOf } from '../../engine/project/transform.js';
+import { shownSolids, volumeOf } from '../../engine/project/project.js';
+import { transformOf } from '../../engine/project/transform.js';
 import { subtract } from '../../engine/vector.js';
 
 const TIERS = 8;
@@ -28,12 +28,10 @@ function objectBox(project, object) {
         });
     }
     const margin = roughness(project.layers.get(object.layerId));
-    const widened = (point, by) =>
-        toWorld(
-            transformOf(object),
-            point.map((value) => value + by),
-        );
-    return boxBetween(widened(min, -margin), widened(max, margin));
+    return boxToWorld(transformOf(object), {
+        min: min.map((value) => value - margin),
+        max: max.map((value) => value + margin),
+    });
 }
 
 /**
@@ -41,8 +39,7 @@ function objectBox(project, object) {
  * Its `tiers` are a stack of boxes about `centre`, which hug a house on a lawn as one box cannot.
  */
 export function subjectOf(project) {
-    const boxes = shownObjects(project)
-        .filter(({ isCutter }) => !isCutter)
+    const boxes = shownSolids(project)
         .map((object) => objectBox(project, object))
         .filter((box) => box !== null);
     if (boxes.length === 0) return null;

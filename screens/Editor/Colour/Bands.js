@@ -12,7 +12,7 @@ export default function Bands({ colours, across }) {
 }
 
 const styles = StyleSheet.create({
-    bands: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },
+    bands: StyleSheet.absoluteFill,
     across: { flexDirection: 'row' },
     band: { flex: 1 },
 });

@@ -97,11 +97,7 @@ export default function PhoneControls({ stage, sheet, onOpen, onBack }) {
 const styles = StyleSheet.create({
     gapped: { gap: GAP.tiny },
     cover: {
-        position: 'absolute',
-        top: 0,
-        right: 0,
-        bottom: 0,
-        left: 0,
+        ...StyleSheet.absoluteFill,
         backgroundColor: INK.night,
     },
     notes: { alignItems: 'center' },

@@ -34,7 +34,7 @@ export default function Popover({ width, clearOfClose, high, children }) {
 }
 
 const styles = StyleSheet.create({
-    area: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, alignItems: 'center' },
+    area: { ...StyleSheet.absoluteFill, alignItems: 'center' },
     right: { alignItems: 'flex-end' },
     low: { justifyContent: 'flex-end' },
     panel: {

@@ -11,7 +11,7 @@ import {
     reorderEffect,
     setEffectEnabled,
 } from '../../../engine/tree/effects.js';
-import { tryTreeEdit } from '../Layers/treeEdits.js';
+import { tryTreeEdit } from '../treeEdits.js';
 import ParamField from './ParamField.js';
 import ParamSlider from './ParamSlider.js';
 

@@ -9,7 +9,7 @@ import { GAP } from '../../../constants/index.js';
 import { useEditorStore } from '../../../data/store/editorStore.js';
 import { addEffect, EFFECT_PARAMS } from '../../../engine/tree/effects.js';
 import { useProjectTree } from '../../../hooks/useProjectTree.js';
-import { tryTreeEdit } from '../Layers/treeEdits.js';
+import { tryTreeEdit } from '../treeEdits.js';
 import EffectCard from './EffectCard.js';
 
 export default function EffectsSheet({ onClose }) {

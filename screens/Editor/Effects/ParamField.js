@@ -4,7 +4,7 @@ import NumberField from '../../../components/NumberField.js';
 import { requireNumber } from '../../../engine/parseNumber.js';
 import { setEffectParam } from '../../../engine/tree/effects.js';
 import { useCommittedText } from '../../../hooks/useCommittedText.js';
-import { runOnRecord } from '../Layers/treeEdits.js';
+import { runOnRecord } from '../treeEdits.js';
 
 export default function ParamField({ layerId, effect, param }) {
     const { t } = useTranslation();

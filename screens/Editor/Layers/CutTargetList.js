@@ -5,7 +5,7 @@ import { objectsInOrder } from '../../../engine/project/project.js';
 import { toggleCutTarget } from '../../../engine/tree/cutters.js';
 import { without } from '../../../engine/tree/order.js';
 import RowList from './RowList.js';
-import { tryTreeEdit } from './treeEdits.js';
+import { tryTreeEdit } from '../treeEdits.js';
 
 /** A switch for each object that this one could cut. */
 export default function CutTargetList({ project, record: cutter }) {

@@ -1,7 +1,7 @@
 import LabelButton from '../../../components/LabelButton.js';
 import { moveObjectToLayer } from '../../../engine/tree/objects.js';
 import RowList from './RowList.js';
-import { tryTreeEdit } from './treeEdits.js';
+import { tryTreeEdit } from '../treeEdits.js';
 
 /** The layers that an object can be moved to, with its own marked. */
 export default function LayerChoiceList({ project, record: object }) {

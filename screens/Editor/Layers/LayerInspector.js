@@ -5,7 +5,7 @@ import LabelButton from '../../../components/LabelButton.js';
 import { deleteLayer, renameLayer, reorderLayer } from '../../../engine/tree/layers.js';
 import NameField from './NameField.js';
 import OrderButtons from './OrderButtons.js';
-import { tryTreeEdit } from './treeEdits.js';
+import { tryTreeEdit } from '../treeEdits.js';
 
 export default function LayerInspector({ project, record: layer }) {
     const { t } = useTranslation();

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import TextField from '../../../components/TextField.js';
 import { useCommittedText } from '../../../hooks/useCommittedText.js';
-import { runOnRecord } from './treeEdits.js';
+import { runOnRecord } from '../treeEdits.js';
 
 export default function NameField({ record, rename }) {
     const { t } = useTranslation();

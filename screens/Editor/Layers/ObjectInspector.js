@@ -10,7 +10,7 @@ import { deleteObject, renameObject, reorderObject } from '../../../engine/tree/
 import NameField from './NameField.js';
 import OrderButtons from './OrderButtons.js';
 import PlacementFields from './PlacementFields.js';
-import { tryTreeEdit } from './treeEdits.js';
+import { tryTreeEdit } from '../treeEdits.js';
 
 export default function ObjectInspector({ project, record: object, onOpen }) {
     const { t } = useTranslation();

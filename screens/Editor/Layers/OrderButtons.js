@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import Caption from '../../../components/Caption.js';
 import IconButton from '../../../components/IconButton.js';
-import { tryTreeEdit } from './treeEdits.js';
+import { tryTreeEdit } from '../treeEdits.js';
 
 /** Shows where `id` stands in `order`, and moves it with the `reorder` command. */
 export default function OrderButtons({ id, order, reorder }) {

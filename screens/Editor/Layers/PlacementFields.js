@@ -5,13 +5,11 @@ import Caption from '../../../components/Caption.js';
 import LabelButton from '../../../components/LabelButton.js';
 import NumberField from '../../../components/NumberField.js';
 import PixelText from '../../../components/PixelText.js';
-import { GAP } from '../../../constants/index.js';
+import { AXIS_NAMES, GAP } from '../../../constants/index.js';
 import { requireNumber } from '../../../engine/parseNumber.js';
 import { setCoordinate, setScale, turnObject } from '../../../engine/tree/placement.js';
 import { useCommittedText } from '../../../hooks/useCommittedText.js';
-import { runOnRecord, tryTreeEdit } from './treeEdits.js';
-
-const AXES = ['X', 'Y', 'Z'];
+import { runOnRecord, tryTreeEdit } from '../treeEdits.js';
 
 const useCoordinate = ({ id, position }, axis) =>
     useCommittedText(position[axis], (text) =>
@@ -38,8 +36,8 @@ export default function PlacementFields({ object }) {
                     <NumberField
                         key={axis}
                         signed
-                        label={t('layers.position', { axis: AXES[axis] })}
-                        caption={AXES[axis]}
+                        label={t('layers.position', { axis: AXIS_NAMES[axis] })}
+                        caption={AXIS_NAMES[axis]}
                         invalid={Boolean(error)}
                         style={styles.third}
                         {...field}
@@ -58,8 +56,11 @@ export default function PlacementFields({ object }) {
                     {object.rotation.map((turns, axis) => (
                         <LabelButton
                             key={axis}
-                            label={t('layers.turn', { axis: AXES[axis] })}
-                            text={t('layers.angle', { axis: AXES[axis], degrees: 90 * turns })}
+                            label={t('layers.turn', { axis: AXIS_NAMES[axis] })}
+                            text={t('layers.angle', {
+                                axis: AXIS_NAMES[axis],
+                                degrees: 90 * turns,
+                            })}
                             style={styles.third}
                             onPress={() => tryTreeEdit(turnObject, object.id, axis)}
                         />

@@ -5,13 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import LabelButton from '../../../components/LabelButton.js';
 import { GAP } from '../../../constants/index.js';
 import { activateLayer, activateObject, useEditorStore } from '../../../data/store/editorStore.js';
-import { addLayer } from '../../../engine/tree/layers.js';
-import { unusedName } from '../../../engine/tree/names.js';
-import { addObject } from '../../../engine/tree/objects.js';
 import { without } from '../../../engine/tree/order.js';
 import { useProjectTree } from '../../../hooks/useProjectTree.js';
 import RowList from './RowList.js';
-import { tryTreeEdit } from './treeEdits.js';
+import { addNumberedLayer, addNumberedObject, tryTreeEdit } from '../treeEdits.js';
 import TreeRow from './TreeRow.js';
 
 const rowsOf = (project, folded) =>
@@ -37,20 +34,14 @@ export default function TreeList({ startId, folded, onFold, onOpen }) {
         [onFold],
     );
 
-    const nextName = (table, code) => unusedName(table, (number) => t(code, { number }));
-    const addNamedLayer = (edit) => addLayer(edit, nextName(project.layers, 'layers.layerName'));
-
     function createLayer() {
-        const id = tryTreeEdit(addNamedLayer);
+        const id = tryTreeEdit(addNumberedLayer);
         setAddedId(id);
         activateLayer(id);
     }
 
     function createObject() {
-        const name = nextName(project.objects, 'layers.objectName');
-        const id = tryTreeEdit((edit) =>
-            addObject(edit, activeLayerId ?? addNamedLayer(edit), name),
-        );
+        const id = tryTreeEdit(addNumberedObject, activeLayerId);
         if (id === undefined) return;
         onFold(without(folded, project.objects.get(id).layerId));
         setAddedId(id);

@@ -8,7 +8,7 @@ import SpringButton from '../../../components/SpringButton.js';
 import { BORDER_WIDTH, CORNER, GAP, ICON_SIZE, INK } from '../../../constants/index.js';
 import { activateLayer, activateObject, useEditorStore } from '../../../data/store/editorStore.js';
 import { changeLayer, changeObject } from '../../../engine/tree/records.js';
-import { tryTreeEdit } from './treeEdits.js';
+import { tryTreeEdit } from '../treeEdits.js';
 
 function chooseObject(id) {
     activateObject(id);

@@ -3,13 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import ChoiceRow from '../../../components/ChoiceRow.js';
 import Toggle from '../../../components/Toggle.js';
-import { GAP } from '../../../constants/index.js';
+import { AXIS_NAMES, GAP } from '../../../constants/index.js';
 import { usePaintStore } from '../../../data/store/paintStore.js';
 import Popover from '../Controls/Popover.js';
 import HardnessSlider from './HardnessSlider.js';
 
 const SHAPES = ['round', 'square'];
-const AXES = ['X', 'Y', 'Z'];
 
 const set = (field) => (value) => usePaintStore.setState({ [field]: value });
 
@@ -21,7 +20,7 @@ const chooseMirror = (axis) =>
 export default function BrushPopover({ withHardness }) {
     const { t } = useTranslation();
     const { shape, pressure, keepToFace, mirrorOn, mirrorAxis } = usePaintStore();
-    const mirrors = AXES.map((axis, value) => ({
+    const mirrors = AXIS_NAMES.map((axis, value) => ({
         value,
         text: axis,
         label: t('paint.mirrorAxis', { axis }),

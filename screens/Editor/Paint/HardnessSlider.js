@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import Slider from '../../../components/Slider.js';
 import { usePaintStore } from '../../../data/store/paintStore.js';
 
-export default function HardnessSlider({ style }) {
+export default function HardnessSlider() {
     const { t } = useTranslation();
     const hardness = usePaintStore((state) => state.hardness);
     return (
@@ -14,7 +14,7 @@ export default function HardnessSlider({ style }) {
             min={0}
             max={1}
             step={0.05}
-            style={style}
+
             onChange={(next) => usePaintStore.setState({ hardness: next })}
         />
     );

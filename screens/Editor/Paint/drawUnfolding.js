@@ -1,26 +1,17 @@
-import {
-    AlphaType,
-    ColorType,
-    FilterMode,
-    MipmapMode,
-    PointMode,
-    Skia,
-} from '@shopify/react-native-skia';
+import { FilterMode, MipmapMode, PointMode, Skia } from '@shopify/react-native-skia';
+
+import { withImage } from '../../../components/skiaPixels.js';
 
 // In a browser nothing of Skia's is ever collected, so each thing made here is disposed of.
-
-const FORMAT = { colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul };
 
 const square = (side) => ({ x: 0, y: 0, width: side, height: side });
 
 /** Draws an unfolding's texels, `side` points square. */
 export function drawTexels(canvas, { size, pixels }, side) {
-    const data = Skia.Data.fromBytes(pixels());
-    const image = Skia.Image.MakeImage({ ...FORMAT, width: size, height: size }, data, size * 4);
     const [from, to] = [square(size), square(side)];
-    canvas.drawImageRectOptions(image, from, to, FilterMode.Nearest, MipmapMode.None, null);
-    image.dispose();
-    data.dispose();
+    withImage(pixels(), size, size, (image) =>
+        canvas.drawImageRectOptions(image, from, to, FilterMode.Nearest, MipmapMode.None, null),
+    );
 }
 
 /** `ends` is a flat list of x1, y1, x2, y2. */

@@ -1,4 +1,6 @@
-import { AlphaType, ColorType, FontEdging, FontHinting, Skia } from '@shopify/react-native-skia';
+import { FontEdging, FontHinting, Skia } from '@shopify/react-native-skia';
+
+import { rgbaFormat } from '../../../components/skiaPixels.js';
 
 // Every letter of the pixel font fills a square as wide as the font's size.
 
@@ -20,8 +22,7 @@ function drawLetters(typeface, words, size, { width, height }) {
     const canvas = surface.getCanvas();
     canvas.clear(Skia.Color('transparent'));
     canvas.drawText(words, 0, size * 1.5, paint, font);
-    const format = { colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul };
-    const rgba = canvas.readPixels(0, 0, { width, height, ...format });
+    const rgba = canvas.readPixels(0, 0, rgbaFormat(width, height));
     for (const resource of [paint, font, surface]) resource.dispose();
     return rgba;
 }

@@ -88,6 +88,6 @@ export default function ModelView({ stage }) {
 }
 
 const styles = StyleSheet.create({
-    fill: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },
+    fill: StyleSheet.absoluteFill,
     inert: { pointerEvents: 'none' },
 });

@@ -1,8 +1,7 @@
 import { useEditorStore } from '../../../data/store/editorStore.js';
 import { showToast } from '../../../data/store/toastStore.js';
-import { shownObjects } from '../../../engine/project/project.js';
+import { shownObjects, shownSolids } from '../../../engine/project/project.js';
 import { toggleCutTarget } from '../../../engine/tree/cutters.js';
-import { solidObjects } from './targets.js';
 
 // The chosen cutter is the selection, so that Select can move it straight afterwards.
 
@@ -22,7 +21,7 @@ export default {
     targets(project) {
         const cutterId = chosenCutter(useEditorStore.getState());
         if (cutterId === null) return shownObjects(project);
-        return solidObjects(project).filter(({ id }) => id !== cutterId);
+        return shownSolids(project).filter(({ id }) => id !== cutterId);
     },
     press: (stage, pointer, hit) => ({
         drags: 'never',

@@ -2,7 +2,7 @@ import { transformOf } from '../../../engine/project/transform.js';
 import { eraseBlocks } from '../../../engine/sculpt/erase.js';
 import { RED } from './highlight.js';
 import { highlightCell, rectangleGesture } from './rectangle.js';
-import { buildableObjects } from './targets.js';
+import { buildableObjects } from './buildableObjects.js';
 
 export default {
     targets: buildableObjects,

@@ -1,4 +1,3 @@
-import { i18n } from '../../../constants/index.js';
 import { activateObject, useEditorStore } from '../../../data/store/editorStore.js';
 import { currentColour, noteColourUsed } from '../../../data/store/toolStore.js';
 import { FACE_NORMALS } from '../../../engine/project/lattice.js';
@@ -13,13 +12,11 @@ import {
 } from '../../../engine/project/transform.js';
 import { Refusal } from '../../../engine/Refusal.js';
 import { placeBlocks } from '../../../engine/sculpt/place.js';
-import { addLayer } from '../../../engine/tree/layers.js';
-import { unusedName } from '../../../engine/tree/names.js';
-import { addObject } from '../../../engine/tree/objects.js';
 import { add, clamp, length, subtract, times } from '../../../engine/vector.js';
+import { addNumberedObject } from '../treeEdits.js';
 import { YELLOW } from './highlight.js';
 import { highlightCell, meetPlane, rectangleGesture } from './rectangle.js';
-import { buildableObjects } from './targets.js';
+import { buildableObjects } from './buildableObjects.js';
 
 const NUDGE = 1e-3;
 // In camera distances: further off, the ground has faded out and a tap would lose the block.
@@ -64,10 +61,7 @@ function startCell(stage, pointer, hit) {
 /** With every object or layer deleted, Place starts a new one. */
 function objectToBuild(edit) {
     const { activeLayerId, activeObjectId } = useEditorStore.getState();
-    if (activeObjectId !== null) return activeObjectId;
-    const layerId = activeLayerId ?? addLayer(edit, i18n.t('layers.layerName', { number: 1 }));
-    const nameFor = (number) => i18n.t('layers.objectName', { number });
-    return addObject(edit, layerId, unusedName(edit.project.objects, nameFor));
+    return activeObjectId ?? addNumberedObject(edit, activeLayerId);
 }
 
 function place(edit, box) {

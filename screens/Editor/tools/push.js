@@ -4,13 +4,13 @@ import { reachFor, useToolStore } from '../../../data/store/toolStore.js';
 import { checkObjectLock } from '../../../engine/history/locks.js';
 import { pickPart } from '../../../engine/picking/pickPart.js';
 import { STEPS } from '../../../engine/project/lattice.js';
+import { shownSolids } from '../../../engine/project/project.js';
 import { directionToWorld, transformOf } from '../../../engine/project/transform.js';
 import { partOutline } from '../../../engine/sculpt/partOutline.js';
 import { applyPush, planPush, pushAxes, shownDepth } from '../../../engine/sculpt/push.js';
 import { alongAxis } from '../../../engine/vector.js';
 import { clearHighlight, highlight } from './highlight.js';
 import { screenDirection, stepAlong } from './rail.js';
-import { solidObjects } from './targets.js';
 
 const LEAST_POINTS_PER_STEP = 6;
 const MOST_POINTS_PER_STEP = 14;
@@ -116,7 +116,7 @@ function press(stage, origin, hit) {
 
 export default {
     enter: () => useToolStore.setState({ pushReach: null }),
-    targets: solidObjects,
+    targets: shownSolids,
     hover(stage, pointer, hit) {
         if (hit) showPart(stage, touchedPart(stage, hit));
     },

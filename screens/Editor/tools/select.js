@@ -1,4 +1,4 @@
-import { i18n } from '../../../constants/index.js';
+import { AXIS_NAMES, i18n } from '../../../constants/index.js';
 import { activateObject, useEditorStore } from '../../../data/store/editorStore.js';
 import { useFeedbackStore } from '../../../data/store/feedbackStore.js';
 import { boxCentre, boxCorners, worldBounds } from '../../../engine/project/bounds.js';
@@ -41,7 +41,7 @@ function moveGesture(stage, origin, objects, { axis, direction }) {
             drag.show();
             useFeedbackStore.setState({
                 readout: i18n.t(`editor.readouts.${blocks > 0 ? 'forward' : 'backward'}`, {
-                    axis: 'XYZ'[axis],
+                    axis: AXIS_NAMES[axis],
                     blocks,
                 }),
             });

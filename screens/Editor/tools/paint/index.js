@@ -1,7 +1,7 @@
 import { usePaintStore } from '../../../../data/store/paintStore.js';
 import { anchorAt, viewportView } from '../../../../engine/paint/index.js';
+import { shownSolids } from '../../../../engine/project/project.js';
 import { cameraBasis, rayThrough } from '../../../../viewport/camera.js';
-import { solidObjects } from '../targets.js';
 import { drawGesture, showOutline } from './draw.js';
 import { fillGesture } from './fill.js';
 import { withLoupe } from './loupe.js';
@@ -33,7 +33,7 @@ export function viewportEasel(stage) {
 }
 
 export default {
-    targets: solidObjects,
+    targets: shownSolids,
     hover(stage, pointer) {
         if (activeGesture() === drawGesture) showOutline(viewportEasel(stage), pointer);
     },

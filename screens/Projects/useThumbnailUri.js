@@ -7,7 +7,7 @@ import { useProjectIndexStore } from '../../data/store/projectIndexStore.js';
 const dataUri = (png) => `data:image/png;base64,${btoa(strFromU8(png, true))}`;
 
 /** A URI of a project's picture, null if it has none, or undefined while that is not known. */
-export function useThumbnail(id) {
+export function useThumbnailUri(id) {
     const revision = useProjectIndexStore((state) => state.revision);
     const [uri, setUri] = useState(undefined);
     useEffect(() => {

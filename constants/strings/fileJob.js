@@ -1,0 +1,8 @@
+// What Export and Render both say while they make a file.
+
+export default {
+    save: 'Save file',
+    progress: 'Progress',
+    done: '{{name}} is ready',
+    retry: 'Retry',
+};
