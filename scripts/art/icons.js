@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 import { INK } from '../../constants/look.js';
+import { parseHex } from '../../engine/project/colour.js';
 import { createPicture } from './picture.js';
 
 const GRID = 14;
@@ -29,7 +30,7 @@ export const drawIcon = ({ rows }, disc, ink) =>
 
 /** The disc grown by one pixel, to lie behind a selected icon. */
 export function drawRing() {
-    const yellow = parseInt(INK.yellow.slice(1), 16);
+    const yellow = parseHex(INK.yellow);
     const touchesDisc = (x, y) =>
         [-1, 1].some((step) => isOnDisc(x + step, y) || isOnDisc(x, y + step));
     return createPicture(GRID + 2, GRID + 2, (x, y) => (touchesDisc(x - 1, y - 1) ? yellow : null));

@@ -3,6 +3,8 @@ import { dirname } from 'node:path';
 
 import { PNG } from 'pngjs';
 
+import { channelsOf } from '../../engine/project/colour.js';
+
 /** Pixels are 0xRRGGBB, or null where the picture is clear. */
 export function createPicture(width, height, colourAt = () => null) {
     const pixels = Array.from({ length: width * height }, (_, at) =>
@@ -19,11 +21,9 @@ export function createPicture(width, height, colourAt = () => null) {
     };
 }
 
-const channels = (colour) => [colour >> 16, (colour >> 8) & 255, colour & 255];
-
 export function mix(from, to, share) {
-    const target = channels(to);
-    return channels(from).reduce(
+    const target = channelsOf(to);
+    return channelsOf(from).reduce(
         (sum, value, at) => (sum << 8) | Math.round(value + (target[at] - value) * share),
         0,
     );
