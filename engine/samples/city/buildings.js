@@ -26,6 +26,9 @@ function modernStyle(dice) {
 
 const storeysIn = (height, { storey }) => Math.max(1, Math.round(height / storey));
 
+const storeysOverShop = (site, plot, height, style) =>
+    storeys(site, plot, shopFloor(site, plot, style.scheme), storeysIn(height, style), style);
+
 function chimneys(site, { x0, x1, z0, z1 }, y, scheme) {
     for (const x of [x0 + site.dice.between(8, 14), x1 - site.dice.between(12, 18)]) {
         const stack = { x0: x, x1: x + 4, z0: ((z0 + z1) >> 1) - 2, z1: ((z0 + z1) >> 1) + 2 };
@@ -47,13 +50,7 @@ function house(site, whole, height) {
     const plot = inset({ ...whole, z0: whole.z1 - 2 * dice.between(19, 23) }, 1);
     const style = masonryStyle(dice);
     const { scheme } = style;
-    const eaves = storeys(
-        site,
-        plot,
-        shopFloor(site, plot, scheme),
-        storeysIn(height, style),
-        style,
-    );
+    const eaves = storeysOverShop(site, plot, height, style);
     const roof = inset(plot, -1);
     const base = slab(site, roof, eaves, 1, scheme[1]);
     const isGable = dice.chance(0.6);
@@ -70,13 +67,7 @@ function flats(site, whole, height) {
     const plot = inset(whole, 1);
     const style = masonryStyle(dice);
     const { scheme } = style;
-    const eaves = storeys(
-        site,
-        plot,
-        shopFloor(site, plot, scheme),
-        storeysIn(height, style),
-        style,
-    );
+    const eaves = storeysOverShop(site, plot, height, style);
     const cornice = slab(site, whole, eaves, 2, scheme[1]);
     const courses = dice.between(6, 9);
     const shades = dice.pick([...TILED_ROOFS, ...METAL_ROOFS.slice(0, 2)]);
@@ -87,7 +78,7 @@ function flats(site, whole, height) {
 function offices(site, plot, height) {
     const style = modernStyle(site.dice);
     const { scheme } = style;
-    const top = storeys(site, plot, shopFloor(site, plot, scheme), storeysIn(height, style), style);
+    const top = storeysOverShop(site, plot, height, style);
     roofClutter(site, plot, terrace(site, plot, top, scheme[1]), scheme);
 }
 
