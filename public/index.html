@@ -9,7 +9,6 @@
             body,
             #root {
                 height: 100%;
-                overflow: hidden;
                 overscroll-behavior: none;
                 background: #14162b;
             }
@@ -18,8 +17,11 @@
                 scrollbar-color: #8a8a8a transparent;
                 touch-action: manipulation;
             }
+            /* With hidden overflow anywhere above, Chrome ignores overscroll-behavior and takes a
+               swipe to the right for its Back button. */
             #root {
                 display: flex;
+                overflow: clip;
             }
             /* The pixel font would squeeze "fi" into one cell. */
             * {

@@ -48,3 +48,15 @@ test('on the smallest phone the colour stays in reach, and the status beside a s
     await app.mouse.wheel({ x: 300, y: 345 }, -1000);
     await waitUntilInReach(app, 'Orange');
 });
+
+test('a swipe to the right over the controls does not leave the page', async (t) => {
+    const { app } = await openArtist({ test: t, size: 'phone', touch: true });
+    for (const from of [
+        { x: 28, y: 80 },
+        { x: 150, y: 360 },
+    ]) {
+        await app.fingers.drag([from, { ...from, x: 700 }], { steps: 12 });
+        await app.page.waitForTimeout(1000);
+        assert.equal(app.page.url(), app.url);
+    }
+});
