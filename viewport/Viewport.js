@@ -7,10 +7,10 @@ import { redrawHost } from './renderer/host.js';
 import { startRenderer, SURFACE_PROPS } from './uiThread';
 
 /**
- * Draws a scene. `camera`, and the optional `variant` and `loupe`, are shared values; a loupe is
+ * Draws a scene. `camera`, and the optional `previewStep` and `loupe`, are shared values; a loupe is
  * null or `{ focus, centre, radius, zoom }` in points.
  */
-export default function Viewport({ scene, camera, variant, loupe, style }) {
+export default function Viewport({ scene, camera, previewStep, loupe, style }) {
     const id = useId();
     // A restored context may be the same object, so each one is wrapped anew.
     const [surface, setSurface] = useState(null);
@@ -20,7 +20,7 @@ export default function Viewport({ scene, camera, variant, loupe, style }) {
 
     useEffect(() => {
         if (surface === null || !scene) return undefined;
-        const values = { camera, variant, loupe };
+        const values = { camera, previewStep, loupe };
         const started = startRenderer(id, surface.gl, values, (report) => link.onReport(report));
         const link = scene.attach(started.send);
         renderer.current = started;
@@ -29,16 +29,16 @@ export default function Viewport({ scene, camera, variant, loupe, style }) {
             link.detach();
             started.stop();
         };
-    }, [id, surface, scene, camera, variant, loupe]);
+    }, [id, surface, scene, camera, previewStep, loupe]);
 
     useEffect(() => {
         if (!layout?.width || !layout.height) return;
         const size = { width: layout.width, height: layout.height, density };
         renderer.current?.send([{ type: 'size', size }]);
-    }, [layout, density, surface, scene, camera, variant, loupe]);
+    }, [layout, density, surface, scene, camera, previewStep, loupe]);
 
     useAnimatedReaction(
-        () => [camera.value, variant?.value, loupe?.value],
+        () => [camera.value, previewStep?.value, loupe?.value],
         () => redrawHost(id),
     );
 

@@ -69,7 +69,7 @@ export function startAutosave(document, ledger, onChange) {
 
     /** Finishes any open edit and saves. It resolves when that is done, however long it takes. */
     function save() {
-        document.settle();
+        document.flush();
         retrier.retryNow();
         return saveNow().then(() => journal);
     }

@@ -33,17 +33,17 @@ export function createDocument(project, history = createHistory()) {
     }
 
     /** Ends the open edit for something that cannot wait, and any that a listener then begins. */
-    function settle() {
-        while (open !== null) open.settle();
+    function flush() {
+        while (open !== null) open.flush();
     }
 
     /**
      * Starts an edit that lasts for a gesture. `show` draws its drafts and records so far; `finish`
-     * makes it one undo step and `cancel` takes it back. Settling finishes it, but cancels a
-     * `tentative` one such as a preview, unless that has a `hurry()` to bring it to its end.
+     * makes it one undo step and `cancel` takes it back. Flushing finishes it, but cancels a
+     * `tentative` one such as a preview, unless that has a `onFlush()` to bring it to its end.
      */
-    function begin(kind, { tentative = false, hurry } = {}) {
-        settle();
+    function begin(kind, { tentative = false, onFlush } = {}) {
+        flush();
         const edit = createEdit(project, kind);
         const ending = (end) => () => {
             if (open !== handle) return null;
@@ -58,7 +58,7 @@ export function createDocument(project, history = createHistory()) {
         const handle = {
             edit,
             tentative,
-            settle: hurry ?? (() => (tentative ? handle.cancel() : handle.finish())),
+            flush: onFlush ?? (() => (tentative ? handle.cancel() : handle.finish())),
             isOpen: () => open === handle,
             show: () => open === handle && announce({ type: 'draft', ...edit.takeFresh() }),
             cancel: ending(takeBack),
@@ -86,8 +86,8 @@ export function createDocument(project, history = createHistory()) {
     }
 
     /** Gives `inspect(patch)` as it would be after `command(edit)`, unheard and with no change. */
-    function rehearse(command, inspect) {
-        const edit = createEdit(project, 'rehearsal');
+    function dryRun(command, inspect) {
+        const edit = createEdit(project, 'dryRun');
         let patch = null;
         try {
             command(edit);
@@ -104,7 +104,7 @@ export function createDocument(project, history = createHistory()) {
             open.cancel();
             return true;
         }
-        settle();
+        flush();
         const patch = history.patches[Math.min(history.cursor, history.cursor + step)];
         if (patch === undefined) return false;
         history.cursor += step;
@@ -118,8 +118,8 @@ export function createDocument(project, history = createHistory()) {
         history,
         begin,
         run,
-        rehearse,
-        settle,
+        dryRun,
+        flush,
         undo: () => travel('undo', 'before', -1),
         redo: () => travel('redo', 'after', 1),
         /** The edit in progress, or null. While there is one, the project holds unfinished work. */

@@ -102,12 +102,9 @@ export function createEdit(project, kind) {
         project,
         /** Refuses now if the object is locked, rather than at the first write. */
         claim,
-        /** Sets a block's palette index. 0 removes the block and its tiles. */
-        setBlock: (objectId, x, y, z, colour) =>
-            changeCells(changeAt(objectId, x, y, z), [cellIndex(x, y, z)], colour),
         setOffset: (objectId, x, y, z, offset) =>
             changeOffsets(changeAt(objectId, x, y, z), [cellIndex(x, y, z)], [offset]),
-        /** The same two for many places in one chunk, by their indexes in it. */
+        /** Sets cells of one chunk to a palette index. 0 removes the blocks and their tiles. */
         setBlocks: (objectId, chunkKey, indexes, colour) =>
             changeCells(changeIn(objectId, chunkKey), indexes, colour),
         setOffsets: (objectId, chunkKey, indexes, offsets) =>

@@ -5,13 +5,13 @@ import { runInSlices, runToEnd } from '../jobs.js';
  * Undo takes it back meanwhile. Anything else that cannot wait has it run to its end at once.
  */
 export async function runSlicedEdit(document, kind, command, onProgress) {
-    let hurried = null;
+    let flushed = null;
 
-    function hurry() {
+    function onFlush() {
         try {
-            hurried = { patch: runToEnd(job) };
+            flushed = { patch: runToEnd(job) };
         } catch (error) {
-            hurried = { error };
+            flushed = { error };
         }
     }
 
@@ -24,7 +24,7 @@ export async function runSlicedEdit(document, kind, command, onProgress) {
         }
     }
 
-    const handle = document.begin(kind, { tentative: true, hurry });
+    const handle = document.begin(kind, { tentative: true, onFlush });
     const job = work();
     const signal = {
         get aborted() {
@@ -34,7 +34,7 @@ export async function runSlicedEdit(document, kind, command, onProgress) {
     try {
         return await runInSlices(job, { signal, onProgress });
     } catch (error) {
-        if (hurried === null || hurried.error) throw hurried?.error ?? error;
-        return hurried.patch;
+        if (flushed === null || flushed.error) throw flushed?.error ?? error;
+        return flushed.patch;
     }
 }

@@ -1,7 +1,7 @@
 'worklet';
 
 import { FACE_CORNERS, STEPS } from '../project/lattice.js';
-import { faceShapeOfOffsets } from '../sculpt/faceShape.js';
+import { faceShapeOfOffsets } from '../geometry/faceShape.js';
 import { packUv, POSITION_BIAS, POSITION_STEPS } from './meshFormat.js';
 import { cornerKey } from './neighbourhood.js';
 

@@ -1,6 +1,6 @@
 import { FACE_NORMALS, FACE_U, FACE_V, STEPS } from '../project/lattice.js';
-import { readOffsets } from '../sculpt/blockOffsets.js';
-import { faceShape } from '../sculpt/faceShape.js';
+import { readOffsets } from '../geometry/blockOffsets.js';
+import { faceShape } from '../geometry/faceShape.js';
 import { clamp, cross, dot, subtract } from '../vector.js';
 import { rayBox } from './rayBox.js';
 

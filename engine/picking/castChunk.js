@@ -2,7 +2,7 @@ import { spanMask } from '../bits.js';
 import { rowsAfterCuts } from '../cuts/cuts.js';
 import { chunkBounds } from '../project/bounds.js';
 import { CHUNK_SIZE } from '../project/lattice.js';
-import { mayBePushed } from '../sculpt/blockOffsets.js';
+import { mayBePushed } from '../geometry/blockOffsets.js';
 import { castBlock, castCube, SEAM } from './castBlock.js';
 import { rayBox } from './rayBox.js';
 

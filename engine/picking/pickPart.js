@@ -1,6 +1,6 @@
 import { FACE_CORNERS, FACE_NORMALS, STEPS } from '../project/lattice.js';
 import { cutShape } from '../project/shape.js';
-import { faceShape } from '../sculpt/faceShape.js';
+import { faceShape } from '../geometry/faceShape.js';
 import { add, clamp, cross, dot, length, subtract, times } from '../vector.js';
 
 // How far across a face an edge's zone goes. Shares, not lengths, so thin faces keep a middle.

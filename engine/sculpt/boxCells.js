@@ -2,7 +2,7 @@ import { spanMask } from '../bits.js';
 import { openChunk } from '../project/chunk.js';
 import { cellIndex, chunkKeyAt, COORDINATE_LIMIT } from '../project/lattice.js';
 import { Refusal } from '../Refusal.js';
-import { listBits } from './chunkLists.js';
+import { listBits } from '../geometry/chunkLists.js';
 
 /** The most cells that one Place or Erase covers. */
 const BOX_CELL_LIMIT = 512 * 512;

@@ -1,6 +1,6 @@
 import { volumeOf } from '../project/project.js';
 import { boxCells } from './boxCells.js';
-import { countListed } from './chunkLists.js';
+import { countListed } from '../geometry/chunkLists.js';
 import { removeBlocks } from './removeBlocks.js';
 
 /** Removes the blocks in a box `{ min, max }`, max exclusive, and gives how many there were. */

@@ -2,10 +2,10 @@ import { offsetAlong, packOffset, STEPS } from '../project/lattice.js';
 import { storedShape } from '../project/shape.js';
 import { Refusal } from '../Refusal.js';
 import { alongAxis } from '../vector.js';
-import { someCellAround } from './blockOffsets.js';
-import { SIDE_STEPS } from './plane.js';
+import { someCellAround } from '../geometry/blockOffsets.js';
+import { SIDE_STEPS } from '../geometry/plane.js';
 import { cellsInReach, cornersOfPart, REACH_LIMIT } from './reach.js';
-import { addPlace, bitsBeside, forEachPlace, hasPlace, stepped } from './sheet.js';
+import { addPlace, bitsBeside, forEachPlace, hasPlace, stepped } from '../geometry/planeBitset.js';
 
 /** The offset that puts the corner one step along `axis` at the same point as this one. */
 function meetingOffset(offset, axis, step) {

@@ -1,8 +1,8 @@
 import { offsetAlong, STEPS } from '../project/lattice.js';
 import { storedShape } from '../project/shape.js';
-import { latticePlane, SIDE_STEPS, SQUARE } from './plane.js';
+import { latticePlane, SIDE_STEPS, SQUARE } from '../geometry/plane.js';
 import { cellsInReach, cornersOfPart } from './reach.js';
-import { bitsBeside, forEachPlace, hasPlace } from './sheet.js';
+import { bitsBeside, forEachPlace, hasPlace } from '../geometry/planeBitset.js';
 
 // The two corners of a square's side, in the order of SIDE_STEPS.
 const SIDE_ENDS = [

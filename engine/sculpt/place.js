@@ -2,10 +2,10 @@ import { chunkOrigin } from '../project/lattice.js';
 import { volumeOf } from '../project/project.js';
 import { storedShape } from '../project/shape.js';
 import { Refusal } from '../Refusal.js';
-import { blockForm, SOUND } from './blockForm.js';
-import { mayBePushed, readOffsets, someCellAround } from './blockOffsets.js';
+import { blockForm, SOUND } from '../geometry/blockValidity.js';
+import { mayBePushed, readOffsets, someCellAround } from '../geometry/blockOffsets.js';
 import { boxCells } from './boxCells.js';
-import { countListed } from './chunkLists.js';
+import { countListed } from '../geometry/chunkLists.js';
 
 const offsets = new Int32Array(8);
 

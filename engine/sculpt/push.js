@@ -1,10 +1,10 @@
 import { offsetAlong, STEPS } from '../project/lattice.js';
 import { volumeOf } from '../project/project.js';
 import { clamp } from '../vector.js';
-import { blockForm, BROKEN, FLAT } from './blockForm.js';
-import { listBits } from './chunkLists.js';
+import { blockForm, BROKEN, FLAT } from '../geometry/blockValidity.js';
+import { listBits } from '../geometry/chunkLists.js';
 import { movedCorners } from './movedCorners.js';
-import { latticePlane } from './plane.js';
+import { latticePlane } from '../geometry/plane.js';
 import { cornerUse, removeBlocks } from './removeBlocks.js';
 import { reshapedBlocks } from './reshapedBlocks.js';
 

@@ -2,8 +2,8 @@ import { rowsAfterCuts } from '../cuts/cuts.js';
 import { volumeOf } from '../project/project.js';
 import { cutShape } from '../project/shape.js';
 import { add, alongAxis } from '../vector.js';
-import { SQUARE } from './plane.js';
-import { addPlace, floodSheet, sheetOf, wordKey } from './sheet.js';
+import { SQUARE } from '../geometry/plane.js';
+import { addPlace, floodSheet, sheetOf, wordKey } from '../geometry/planeBitset.js';
 
 /** The most faces or edges that one push moves. */
 export const REACH_LIMIT = 2 ** 17;

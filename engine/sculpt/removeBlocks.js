@@ -1,6 +1,6 @@
 import { NO_ROWS, openChunk } from '../project/chunk.js';
 import { volumeOf } from '../project/project.js';
-import { KEYS_ONWARD } from './blockOffsets.js';
+import { KEYS_ONWARD } from '../geometry/blockOffsets.js';
 
 /** Gives the function that tells whether any block uses a corner of a chunk, by its index. */
 export function cornerUse(chunks, chunkKey) {

@@ -1,8 +1,8 @@
 import { lowestBit } from '../bits.js';
 import { openChunk } from '../project/chunk.js';
 import { volumeOf } from '../project/project.js';
-import { SQUARE } from './plane.js';
-import { addBits, bitsBeside, ROW, stepped } from './sheet.js';
+import { SQUARE } from '../geometry/plane.js';
+import { addBits, bitsBeside, ROW, stepped } from '../geometry/planeBitset.js';
 
 const UNPUSHED = new Int32Array(33);
 const CORNER_TO_CELLS = SQUARE.map(([da, db]) => [-da, -db]);

@@ -42,7 +42,7 @@ export default function Workspace({ document, saveThumbnail, save }) {
         if (place === 'layers' || place === 'effects') {
             setSheet(place === sheet ? null : place);
         } else {
-            document.settle();
+            document.flush();
             const { yaw, pitch } = stage.camera();
             navigation.navigate(place === 'export' ? 'Export' : 'Render', { yaw, pitch });
         }

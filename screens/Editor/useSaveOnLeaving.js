@@ -14,7 +14,7 @@ export function useSaveOnLeaving(document, refreshThumbnail, save) {
         isLeaving.current = true;
         // A field commits its text as it loses the focus.
         Keyboard.dismiss();
-        document.settle();
+        document.flush();
         const patience = new Promise((resolve) => setTimeout(resolve, THUMBNAIL_PATIENCE_MS));
         await Promise.race([refreshThumbnail(), patience]);
         // Work that could not be written stays in memory and is retried, so leaving is safe.

@@ -1,4 +1,4 @@
-/* global openBoxes, show, shown */
+/* global openBoxes, setBlock, show, shown */
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 
@@ -75,7 +75,7 @@ test('no crack shows between merged, pushed and far-off faces', async () => {
                             (stride, axis) => at - 30 + ((step * stride) % (59 + 2 * axis)),
                         );
                         if (step % 4 === 0) edit.setOffset(objectId, x, 1, z, 253 << 8);
-                        else edit.setBlock(objectId, x, 0, z, colour(0x008000 + 256 * (step % 7)));
+                        else setBlock(edit, objectId, x, 0, z, colour(0x008000 + 256 * (step % 7)));
                     }
                 });
                 scene.setDisplay({ background });
@@ -196,7 +196,7 @@ test('a capture is top-down with straight alpha and smooth edges, and its tiles 
         const { scene, colour } = await show(document);
         scene.setDisplay({ grid: true, blockLines: true });
         scene.setOverlay('tool', { lines: [-9, 1, 2, 9, 1, 2], colour: [0, 1, 0, 1], width: 9 });
-        document.run('paint', (edit) => edit.setBlock(objectId, 0, 1, 0, colour(0xff0000)));
+        document.run('paint', (edit) => setBlock(edit, objectId, 0, 1, 0, colour(0xff0000)));
         const camera = { target: [0.5, 1, 0.5], yaw: 0.5, pitch: 0.3, distance: 5 };
         const rgba = await scene.capture({ camera, width: 1030, height: 600, background: null });
         const at = (x, y) => [...rgba.subarray(4 * (x + 1030 * y), 4 * (x + 1030 * y) + 4)];

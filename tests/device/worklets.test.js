@@ -50,7 +50,7 @@ function createPlayer(makeRuntime) {
     const { copy, call } = makeRuntime((callback) => frames.push(callback));
     const values = {
         camera: { value: EMPTY_VIEW },
-        variant: { value: 1 },
+        previewStep: { value: 1 },
         loupe: { value: LOUPE },
     };
     copy(openHost)('id', recordingGl(calls), copy(values), (report) =>
@@ -78,17 +78,17 @@ async function useEverything(model, scene) {
     const { document, project, objectId, grey } = model;
     const [layerId] = project.layerOrder;
     const glass = paletteIndex(project.palette, { rgb: 0x3399ff, material: 'glass' });
-    await scene.settled();
+    await scene.idle();
     push(model, [0, 1, 1], '+y+z y8');
     const stroke = document.begin('paint');
     const draft = stroke.edit.draftTile(objectId, 0, 1, 1, 2);
     for (let texel = 0; texel < 2; texel++) {
-        await scene.settled();
+        await scene.idle();
         draft.texels[texel] = glass;
         stroke.edit.touchDraft(draft);
         stroke.show();
     }
-    await scene.settled();
+    await scene.idle();
     stroke.finish();
     const cutterId = document.run('add', (edit) => addObject(edit, layerId, 'Saw'));
     place({ document, grey, objectId: cutterId }, { min: [-2, 0, 0], max: [-1, 3, 1] });
@@ -101,22 +101,22 @@ async function useEverything(model, scene) {
     };
     scene.setOverlay('tool', { objectId, colour: [1, 1, 0, 1], ...shapes });
     const plan = planPush(project, namedPart(model, [2, 1, 1], '+y'), 'one', 1);
-    scene.prepareVariants({ first: 0, last: 2, start: 0 }, (edit, n) => applyPush(edit, plan, n));
-    await scene.settled();
-    scene.clearVariants();
+    scene.preparePreviews({ first: 0, last: 2, start: 0 }, (edit, n) => applyPush(edit, plan, n));
+    await scene.idle();
+    scene.clearPreviews();
     document.run('effects', (edit) =>
         ['bevel', 'roughen'].map((type) => addEffect(edit, layerId, type)),
     );
     await scene.capture({ camera: EMPTY_VIEW, width: 16, height: 16, background: null });
     document.run('delete', (edit) => deleteObject(edit, cutterId));
-    await scene.settled();
+    await scene.idle();
     document.run('effects', (edit) =>
         project.layers.get(layerId).effects.forEach(({ id }) => removeEffect(edit, layerId, id)),
     );
     const random = seededRandom(1);
     for (let left = 60; left > 0; left--) {
         randomAction(document, random);
-        await scene.settled();
+        await scene.idle();
     }
 }
 

@@ -8,7 +8,7 @@ import { chunkKeyAt, chunkOrigin, packOffset } from '../../engine/project/lattic
 import { paletteIndex } from '../../engine/project/palette.js';
 import { volumeOf } from '../../engine/project/project.js';
 import { storedShape } from '../../engine/project/shape.js';
-import { contentsOf, openBoxes } from '../support/projects.js';
+import { contentsOf, openBoxes, setBlock } from '../support/projects.js';
 import { seededRandom } from '../support/random.js';
 
 const ONE_BLOCK = [
@@ -38,7 +38,7 @@ test('random writes match a plain map through packing, and undo and redo retrace
                 const cell = [random.between(-3, 34), random.between(-1, 2), random.between(0, 3)];
                 const rgb = random.between(0, 900);
                 const colour = rgb < 200 ? 0 : paletteIndex(project.palette, { rgb });
-                edit.setBlock(objectId, ...cell, colour);
+                setBlock(edit, objectId, ...cell, colour);
                 edit.setOffset(objectId, ...cell, packOffset(random.between(-1, 1), 0, 0));
                 expected.set(cell.join(), colour);
             }
@@ -60,21 +60,21 @@ test('random writes match a plain map through packing, and undo and redo retrace
 test('only the latest steps are kept', () => {
     const { document, project, objectId, grey } = openBoxes();
     for (let x = 0; x < UNDO_LIMIT + 3; x++) {
-        document.run('place', (edit) => edit.setBlock(objectId, x, 0, 0, grey));
+        document.run('place', (edit) => setBlock(edit, objectId, x, 0, 0, grey));
     }
     while (document.undo());
     assert.deepEqual(worldBounds(project, project.objects.values()).max, [3, 1, 1]);
 });
 
-test('a cancelled stroke, a rehearsal and a refused edit leave no trace', () => {
+test('a cancelled stroke, a dry run and a refused edit leave no trace', () => {
     const { document, project, objectId, grey } = openBoxes(ONE_BLOCK);
     const start = contentsOf(project);
     const stroke = document.begin('paint');
     stroke.edit.draftTile(objectId, 0, 0, 0, 2).texels.fill(grey);
     stroke.cancel();
-    const place = (edit) => edit.setBlock(objectId, 40, 0, 0, grey);
+    const place = (edit) => setBlock(edit, objectId, 40, 0, 0, grey);
     assert.equal(
-        document.rehearse(place, () => blockCount(project)),
+        document.dryRun(place, () => blockCount(project)),
         2,
     );
     const placeThenRename = (edit) => {
@@ -94,7 +94,7 @@ test('equal tiles share one array, and erasing a block keeps its tiles for undo'
         for (const face of [0, 1]) edit.draftTile(objectId, 0, 0, 0, face).texels[9] = grey;
     });
     assert.equal(shape.tile(0, 0, 0, 0), shape.tile(0, 0, 0, 1));
-    document.run('erase', (edit) => edit.setBlock(objectId, 0, 0, 0, 0));
+    document.run('erase', (edit) => setBlock(edit, objectId, 0, 0, 0, 0));
     assert.equal(shape.tile(0, 0, 0, 0), null);
     document.undo();
     assert.equal(shape.tile(0, 0, 0, 0)[9], grey);

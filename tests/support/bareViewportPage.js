@@ -32,7 +32,7 @@ export async function show(opened, budgets) {
     const { project } = opened;
     const scene = createScene(opened, { mesh, files: createMemoryFiles(), log() {}, budgets });
     const camera = frame(worldBounds(project, shownObjects(project)), size);
-    const values = { camera: { value: camera }, variant: { value: 0 }, loupe: { value: null } };
+    const values = { camera: { value: camera }, previewStep: { value: 0 }, loupe: { value: null } };
     const renderer = startRenderer('stage', gl, values, (report) => link.onReport(report));
     const link = scene.attach(renderer.send);
     renderer.send([{ type: 'size', size }]);
@@ -56,7 +56,7 @@ export async function show(opened, budgets) {
         },
         async settle() {
             redrawHost('stage');
-            await scene.settled();
+            await scene.idle();
             await nextFrame();
             await nextFrame();
         },

@@ -1,6 +1,6 @@
 import { createDocument } from '../../engine/history/document.js';
 import { forEachBit, openChunk, readCell } from '../../engine/project/chunk.js';
-import { cellAt } from '../../engine/project/lattice.js';
+import { cellAt, cellIndex, chunkKeyAt } from '../../engine/project/lattice.js';
 import { paletteIndex } from '../../engine/project/palette.js';
 import { createStarterProject, objectsInOrder, volumeOf } from '../../engine/project/project.js';
 import { fillBox } from '../../engine/project/volume.js';
@@ -13,6 +13,9 @@ export function openBoxes(...boxes) {
     for (const [min, max] of boxes) fillBox(volumeOf(project, objectId), min, max, grey);
     return { document: createDocument(project), project, objectId, grey };
 }
+
+export const setBlock = (edit, objectId, x, y, z, colour) =>
+    edit.setBlocks(objectId, chunkKeyAt(x, y, z), [cellIndex(x, y, z)], colour);
 
 const sorted = (map) => [...map].sort(([a], [b]) => a - b);
 

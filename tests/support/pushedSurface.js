@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 
 import { cellAt, FACE_CORNERS, FACE_NORMALS } from '../../engine/project/lattice.js';
 import { cutShape, storedShape } from '../../engine/project/shape.js';
-import { faceShape } from '../../engine/sculpt/faceShape.js';
+import { faceShape } from '../../engine/geometry/faceShape.js';
 import { add, dot, subtract, times } from '../../engine/vector.js';
 import { chunksOf, storedCells } from './projects.js';
 import { areaNormal, greatestDivisor } from './triangles.js';

@@ -8,6 +8,7 @@ import { Refusal } from '../../engine/Refusal.js';
 import { add, normalise, times } from '../../engine/vector.js';
 import { erase, place, randomSculpt } from './pushes.js';
 import { randomTreeEdit } from './treeEdits.js';
+import { setBlock } from './projects.js';
 
 // Eight chunks meet inside this box, and most of it is at negative coordinates.
 const BOX = { min: [-2, -2, -2], max: [1, 1, 1] };
@@ -78,7 +79,7 @@ function abandon(model) {
     const handle = model.document.begin('paint');
     try {
         drag(paint.beginStroke, handle.edit, model);
-        handle.edit.setBlock(model.objectId, ...randomCell(model.random), model.grey);
+        setBlock(handle.edit, model.objectId, ...randomCell(model.random), model.grey);
     } finally {
         handle.cancel();
     }

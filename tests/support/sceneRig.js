@@ -34,8 +34,8 @@ export function rigScene(document, { onSend, files = createMemoryFiles(), ...opt
                 for (const message of messages) receive(rig.renderer, message);
             });
         },
-        draw(camera, variant = 0) {
-            const report = drawFrame(rig.renderer, SCREEN, { camera, variant });
+        draw(camera, previewStep = 0) {
+            const report = drawFrame(rig.renderer, SCREEN, { camera, previewStep });
             rig.link.onReport(report);
             return report;
         },

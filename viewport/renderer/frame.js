@@ -8,7 +8,7 @@ import { uploadRecords } from './pieces.js';
 import { chooseProgram } from './programs.js';
 import { gpuBytes } from './renderer.js';
 import { backgroundUniform, bindTarget, readFromTarget } from './target.js';
-import { showNearestVariant } from './variants.js';
+import { showNearestPreview } from './previews.js';
 import { createView } from './view.js';
 
 const CAPTURE_DENSITY = 2;
@@ -34,14 +34,14 @@ function drawLoupe(renderer, { width, height, density }, { focus, centre, radius
  * Draws one frame on a screen of `size`, `{ width, height, density }` in points, and gives the
  * report that the scene steers by.
  */
-export function drawFrame(renderer, size, { camera, variant, loupe }) {
+export function drawFrame(renderer, size, { camera, previewStep, loupe }) {
     const { gl, display } = renderer;
     const { density } = size;
     const view = createView(camera, size, { x: 0, y: 0, ...size }, density);
     const [width, height] = [size.width, size.height].map((side) => Math.round(side * density));
     renderer.draws = renderer.triangles = 0;
     uploadRecords(renderer);
-    showNearestVariant(renderer, variant);
+    showNearestPreview(renderer, previewStep);
     const seen = piecesInView(renderer, view, true);
     chooseLevels(renderer, seen);
     const lists = uploadPageLists(renderer, seen);
@@ -67,7 +67,7 @@ export function drawFrame(renderer, size, { camera, variant, loupe }) {
     return {
         type: 'frame',
         eye: view.eye,
-        variant,
+        previewStep,
         missing: missingDetail(seen, MOST_MISSING.frame),
         draws: renderer.draws,
         triangles: renderer.triangles,

@@ -30,8 +30,12 @@ function drawOwedFrame(host) {
     if (!isReady) host.framesOwed = 0;
     if (host.framesOwed === 0) return;
     host.framesOwed--;
-    const { camera, variant, loupe } = host.values;
-    const state = { camera: camera.value, variant: variant?.value ?? 0, loupe: loupe?.value };
+    const { camera, previewStep, loupe } = host.values;
+    const state = {
+        camera: camera.value,
+        previewStep: previewStep?.value ?? 0,
+        loupe: loupe?.value,
+    };
     host.report(drawFrame(host.renderer, host.size, state));
 }
 

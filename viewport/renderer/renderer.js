@@ -5,7 +5,7 @@ import { createHeap, release } from './heap.js';
 import { createPageLists } from './pageList.js';
 import { dropPiece, placePiece, updatePiece, upload } from './pieces.js';
 import { UNITS } from './programs.js';
-import { addVariant, createVariants, dropVariants } from './variants.js';
+import { addPreview, createPreviews, dropPreviews } from './previews.js';
 import { createWordTexture, MOST_TEXELS, textureBytes, writeWords } from './wordTexture.js';
 
 const TILE_WORDS = 128;
@@ -17,7 +17,7 @@ const emptyMemory = (gl) => ({
     objects: new Map(),
     pieces: [],
     overlays: new Map(),
-    variants: createVariants(),
+    previews: createPreviews(),
 });
 
 /** All that is held for one GL context. It changes only through `receive`. */
@@ -105,12 +105,12 @@ export function receive(renderer, message) {
             return updateOverlay(renderer, message);
         case 'display':
             return (renderer.display = message.display);
-        case 'variant':
-            return addVariant(renderer, message);
-        case 'holdVariant':
-            return (renderer.variants.isHeld = true);
-        case 'dropVariants':
-            return dropVariants(renderer);
+        case 'preview':
+            return addPreview(renderer, message);
+        case 'holdPreview':
+            return (renderer.previews.isHeld = true);
+        case 'dropPreviews':
+            return dropPreviews(renderer);
         default:
             throw new Error(`Unknown renderer message: ${message.type}`);
     }

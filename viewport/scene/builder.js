@@ -17,7 +17,7 @@ const MOST_IN_BATCH = 512;
 // What each kind of background work counts for in the progress.
 const SHARES = { sketch: 0.125, background: 1, repaint: 0 };
 
-export function createBuilder({ stock, outbox, paint, residency, tasks, variants }, options) {
+export function createBuilder({ stock, outbox, paint, residency, tasks, previews }, options) {
     const { mesh, log, onChange } = options;
     const edits = new Set();
     const sketches = new Set();
@@ -69,8 +69,8 @@ export function createBuilder({ stock, outbox, paint, residency, tasks, variants
     }
 
     async function runPreview() {
-        const variant = variants.rehearseNext();
-        variants.show(variant, await run('preview', variant.orders));
+        const preview = previews.dryRunNext();
+        previews.show(preview, await run('preview', preview.orders));
     }
 
     async function runBatch(kind, take, remaining) {
@@ -108,9 +108,9 @@ export function createBuilder({ stock, outbox, paint, residency, tasks, variants
         const weigh = (sum, { model }) => sum + (model.hasEffects ? EFFECT_WEIGHT : 1);
         if ([...edits].reduce(weigh, 0) > MOST_AT_ONCE) defer([...edits]);
         if (edits.size > 0) return ['edit', runEdits];
-        variants.dropEnded();
+        previews.dropEnded();
         if (paint.isBehind()) return ['edit', runPaint];
-        if (variants.hasWork()) return ['preview', runPreview];
+        if (previews.hasWork()) return ['preview', runPreview];
         if (sketches.size > 0) return ['sketch', () => runFrom('sketch', sketches)];
         if (backlog.size() > 0)
             return ['background', () => runBatch('background', backlog.take, backlog.size)];

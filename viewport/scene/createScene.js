@@ -2,12 +2,12 @@ import { createBuilder } from './builder.js';
 import { createCapturer } from './capture.js';
 import { followDocument } from './follow.js';
 import { createOutbox } from './outbox.js';
-import { startPacker } from './packer.js';
+import { startPacker } from '../../engine/project/chunkPacker.js';
 import { createPaint } from './paint.js';
 import { createStock } from './stock.js';
 import { createResidency } from './residency.js';
 import { createTasks } from './tasks.js';
-import { createVariants } from './variants.js';
+import { createPreviews } from './previews.js';
 
 const MEGABYTE = 2 ** 20;
 
@@ -42,9 +42,9 @@ export function createScene(document, options) {
     const onLost = (piece) => builder.edited([piece]);
     const residency = createResidency(stock, outbox, { files, lock, fineBytes, onLost });
     const tasks = createTasks({ stock, outbox, paint, residency }, { effectBytes, onNotice });
-    const variants = createVariants(document, { stock, outbox, tasks });
+    const previews = createPreviews(document, { stock, outbox, tasks });
     const builder = createBuilder(
-        { stock, outbox, paint, residency, tasks, variants },
+        { stock, outbox, paint, residency, tasks, previews },
         { mesh, log, onChange },
     );
     const capturer = createCapturer({ stock, outbox, residency, builder }, until);
@@ -75,7 +75,7 @@ export function createScene(document, options) {
     async function followFrame(frame) {
         lastFrame = frame;
         if (frame.eye.some((value, axis) => value !== stock.eye[axis])) stock.eye = frame.eye;
-        variants.follow(frame.variant);
+        previews.follow(frame.previewStep);
         paint.balance();
         const evicted = frame.missing.map(stock.atSlot).filter(residency.isEvicted);
         if (isRestoring || evicted.length === 0) return;
@@ -122,12 +122,12 @@ export function createScene(document, options) {
             if (overlay !== null || stock.overlays.delete(name)) outbox.overlay(name);
         },
         /** Meshes `command(edit, n)` for each n of `{ first, last, start }`, changing nothing. */
-        prepareVariants(range, command) {
-            variants.begin(range, command);
+        preparePreviews(range, command) {
+            previews.begin(range, command);
             builder.wake();
         },
-        clearVariants() {
-            variants.end();
+        clearPreviews() {
+            previews.end();
             builder.wake();
         },
         capture: capturer.capture,
@@ -136,7 +136,7 @@ export function createScene(document, options) {
             return () => progressListeners.delete(listener);
         },
         /** Resolves once the renderer has been sent every mesh. */
-        settled: () => until(() => builder.isIdle() && outbox.isEmpty() && !isRestoring),
+        idle: () => until(() => builder.isIdle() && outbox.isEmpty() && !isRestoring),
         /** Resolves once it has been sent something, if only a sketch, for every chunk. */
         sketched: () => until(() => builder.hasWholeView() && outbox.isEmpty()),
         stats: () => ({

@@ -1,6 +1,6 @@
 import { FACE_NORMALS, STEPS, TILE_TEXELS } from '../../project/lattice.js';
 import { EMPTY, GLASS, SOLID } from '../../project/shape.js';
-import { faceShape } from '../../sculpt/faceShape.js';
+import { faceShape } from '../../geometry/faceShape.js';
 import { length } from '../../vector.js';
 
 const BLANK_TILE = new Uint16Array(TILE_TEXELS);

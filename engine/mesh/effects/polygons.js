@@ -1,7 +1,7 @@
 'worklet';
 
 import { FACE_CORNERS, FACE_NORMALS, STEPS } from '../../project/lattice.js';
-import { faceShapeOfOffsets } from '../../sculpt/faceShape.js';
+import { faceShapeOfOffsets } from '../../geometry/faceShape.js';
 import { add, cross, dot, length, normalise, subtract, times } from '../../vector.js';
 import { cornerKey } from '../neighbourhood.js';
 

@@ -2,7 +2,7 @@ import { asPart } from '../../jobs.js';
 import { cellAt, cellIndex, chunkKeyAt, chunkOrigin } from '../../project/lattice.js';
 import { paletteIndex } from '../../project/palette.js';
 import { Refusal } from '../../Refusal.js';
-import { countListed, listBits } from '../../sculpt/chunkLists.js';
+import { countListed, listBits } from '../../geometry/chunkLists.js';
 import { folded } from '../ink/ink.js';
 import { patternOf } from '../ink/patterns.js';
 import { joinedBlocks } from './joinedBlocks.js';

@@ -2,7 +2,7 @@ import { countBits, runsTouching } from '../../bits.js';
 import { rowsAfterCuts } from '../../cuts/cuts.js';
 import { cellIndex, CHUNK_ROWS, chunkKeyAt, FACE_NORMALS } from '../../project/lattice.js';
 import { volumeOf } from '../../project/project.js';
-import { listBits } from '../../sculpt/chunkLists.js';
+import { listBits } from '../../geometry/chunkLists.js';
 
 const KEY_STEPS = FACE_NORMALS.map(([x, y, z]) => chunkKeyAt(x << 5, y << 5, z << 5));
 const ROWS_A_TURN = 256;

@@ -3,9 +3,15 @@ import { rowsAfterCuts } from '../../cuts/cuts.js';
 import { NO_ROWS } from '../../project/chunk.js';
 import { FACE_NORMALS } from '../../project/lattice.js';
 import { volumeOf } from '../../project/project.js';
-import { mayBePushed } from '../../sculpt/blockOffsets.js';
-import { latticePlane, SIDE_STEPS } from '../../sculpt/plane.js';
-import { bitsBeside, countPlaces, floodSheet, wordRow, wordStart } from '../../sculpt/sheet.js';
+import { mayBePushed } from '../../geometry/blockOffsets.js';
+import { latticePlane, SIDE_STEPS } from '../../geometry/plane.js';
+import {
+    bitsBeside,
+    countPlaces,
+    floodSheet,
+    wordRow,
+    wordStart,
+} from '../../geometry/planeBitset.js';
 import { add } from '../../vector.js';
 
 // Flooding over the edge map takes seconds to reach a fill's limit. Wide, bare planes can be

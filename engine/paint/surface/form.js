@@ -1,5 +1,5 @@
 import { FACE_CORNERS } from '../../project/lattice.js';
-import { faceShapeOfOffsets } from '../../sculpt/faceShape.js';
+import { faceShapeOfOffsets } from '../../geometry/faceShape.js';
 import { length, subtract } from '../../vector.js';
 import { createPlate, platePoint, turnOf } from './plate.js';
 import { coverPlates } from './texelCover.js';

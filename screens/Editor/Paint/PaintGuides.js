@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useEditorStore } from '../../../data/store/editorStore.js';
 import { AWAY_FROM_MODEL, usePaintStore } from '../../../data/store/paintStore.js';
 import { anchorAt, mirrorPlane } from '../../../engine/paint/index.js';
-import { viewportEasel } from '../tools/paint/index.js';
+import { viewportTarget } from '../tools/paint/index.js';
 
 const MIRROR_INK = [0.4, 0.85, 1];
 
@@ -21,7 +21,7 @@ export default function PaintGuides({ stage }) {
     useEffect(() => {
         const { width, height } = stage.size();
         const middle = { x: width / 2, y: height / 2 };
-        usePaintStore.setState({ anchor: anchorAt(viewportEasel(stage).view, middle) });
+        usePaintStore.setState({ anchor: anchorAt(viewportTarget(stage).view, middle) });
         scene.setDisplay({ texelGrid: true });
         return () => {
             scene.setDisplay({ texelGrid: false });

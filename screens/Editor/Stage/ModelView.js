@@ -18,7 +18,7 @@ import { useStageActions } from './useStageActions.js';
 export default function ModelView({ stage }) {
     const toolName = useEditorStore((state) => state.tool);
     const tool = TOOLS[toolName];
-    const { size, camera, touched, pushDepth, loupe } = stage.shared;
+    const { size, camera, touched, previewStep, loupe } = stage.shared;
     const onAction = useStageActions(stage);
 
     const touch = useCallback(
@@ -73,7 +73,7 @@ export default function ModelView({ stage }) {
             <Viewport
                 scene={stage.scene}
                 camera={camera}
-                variant={pushDepth}
+                previewStep={previewStep}
                 loupe={loupe}
                 style={[styles.fill, styles.inert]}
             />

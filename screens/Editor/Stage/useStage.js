@@ -18,8 +18,8 @@ export function useStage(document) {
     const camera = useSharedValue(() => framed(document.project, { width, height }));
     // The last point touched on the model, which the camera turns about.
     const touched = useSharedValue(null);
-    const rail = useSharedValue(null);
-    const pushDepth = useSharedValue(0);
+    const constraint = useSharedValue(null);
+    const previewStep = useSharedValue(0);
     const loupe = useSharedValue(null);
 
     return useMemo(() => {
@@ -27,7 +27,7 @@ export function useStage(document) {
         return {
             document,
             scene,
-            shared: { size, camera, touched, rail, pushDepth, loupe },
+            shared: { size, camera, touched, constraint, previewStep, loupe },
             camera: () => camera.get(),
             size: () => size.get(),
             ray,
@@ -37,10 +37,10 @@ export function useStage(document) {
                 camera.set(framed(document.project, size.get()));
             },
             /** Lets the UI thread pick the push preview as the pointer moves, until given null. */
-            followRail(next) {
-                if (next !== null) pushDepth.set(next.start);
-                rail.set(next);
+            followConstraint(next) {
+                if (next !== null) previewStep.set(next.start);
+                constraint.set(next);
             },
         };
-    }, [document, scene, size, camera, touched, rail, pushDepth, loupe]);
+    }, [document, scene, size, camera, touched, constraint, previewStep, loupe]);
 }

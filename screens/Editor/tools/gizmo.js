@@ -2,7 +2,7 @@
 
 import { alongAxis, clamp } from '../../../engine/vector.js';
 import { toScreen } from '../../../viewport/camera.js';
-import { screenDirection } from './rail.js';
+import { screenDirection } from './dragConstraint.js';
 
 export const ARM_LENGTH = 76;
 const GRAB_RADIUS = 24;

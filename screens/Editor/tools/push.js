@@ -10,7 +10,7 @@ import { partOutline } from '../../../engine/sculpt/partOutline.js';
 import { applyPush, planPush, pushAxes, shownDepth } from '../../../engine/sculpt/push.js';
 import { alongAxis } from '../../../engine/vector.js';
 import { clearHighlight, highlight } from './highlight.js';
-import { screenDirection, stepAlong } from './rail.js';
+import { screenDirection, stepAlong } from './dragConstraint.js';
 
 const LEAST_POINTS_PER_STEP = 6;
 const MOST_POINTS_PER_STEP = 14;
@@ -59,7 +59,7 @@ function press(stage, origin, hit) {
     showPart(stage, touched);
     useToolStore.setState({ lastPushed: touched.part.kind });
     let plan = null;
-    let rail = null;
+    let constraint = null;
     let depth = null;
 
     function start(dx, dy) {
@@ -68,7 +68,7 @@ function press(stage, origin, hit) {
         const natural = Math.min(choice.direction.points / STEPS, MOST_POINTS_PER_STEP);
         const pointsPerStep = Math.max(LEAST_POINTS_PER_STEP, natural);
         const { least, most } = plan;
-        rail = {
+        constraint = {
             origin,
             direction: choice.direction,
             pointsPerStep,
@@ -76,17 +76,17 @@ function press(stage, origin, hit) {
             least,
             most,
         };
-        scene.prepareVariants({ first: least, last: most, start: plan.start }, (edit, depth) =>
+        scene.preparePreviews({ first: least, last: most, start: plan.start }, (edit, depth) =>
             applyPush(edit, plan, depth),
         );
-        stage.followRail(rail);
+        stage.followConstraint(constraint);
     }
 
     function move(pointer) {
         const [dx, dy] = [pointer.x - origin.x, pointer.y - origin.y];
-        if (rail === null && Math.hypot(dx, dy) >= CLEAR_DRAG) start(dx, dy);
-        if (rail === null || stepAlong(rail, pointer) === depth) return;
-        depth = stepAlong(rail, pointer);
+        if (constraint === null && Math.hypot(dx, dy) >= CLEAR_DRAG) start(dx, dy);
+        if (constraint === null || stepAlong(constraint, pointer) === depth) return;
+        depth = stepAlong(constraint, pointer);
         showPart(stage, touched, alongAxis(plan.axis, (plan.sign * (depth - plan.start)) / STEPS));
         useFeedbackStore.setState({
             readout: i18n.t('editor.readouts.depth', {
@@ -97,8 +97,8 @@ function press(stage, origin, hit) {
     }
 
     function finish() {
-        stage.followRail(null);
-        scene.clearVariants();
+        stage.followConstraint(null);
+        scene.clearPreviews();
         clearHighlight(stage);
     }
 
@@ -107,7 +107,7 @@ function press(stage, origin, hit) {
         move,
         release(pointer) {
             move(pointer);
-            if (rail) document.run('push', (edit) => applyPush(edit, plan, depth));
+            if (constraint) document.run('push', (edit) => applyPush(edit, plan, depth));
             finish();
         },
         cancel: finish,

@@ -8,7 +8,7 @@ import { alongAxis } from '../../../engine/vector.js';
 import { toScreen } from '../../../viewport/camera.js';
 import { grabbedArm } from './gizmo.js';
 import { clearHighlight } from './highlight.js';
-import { stepAlong } from './rail.js';
+import { stepAlong } from './dragConstraint.js';
 
 // Without this, one point of drag would jump several blocks in a distant view.
 const LEAST_POINTS_PER_BLOCK = 2;
@@ -23,7 +23,14 @@ function select(ids) {
 
 function moveGesture(stage, origin, objects, { axis, direction }) {
     const pointsPerStep = Math.max(LEAST_POINTS_PER_BLOCK, direction.points);
-    const rail = { origin, direction, pointsPerStep, start: 0, least: -Infinity, most: Infinity };
+    const constraint = {
+        origin,
+        direction,
+        pointsPerStep,
+        start: 0,
+        least: -Infinity,
+        most: Infinity,
+    };
     const ids = objects.map(({ id }) => id);
     const drag = stage.document.begin('move');
     let moved = 0;
@@ -34,7 +41,7 @@ function moveGesture(stage, origin, objects, { axis, direction }) {
     return {
         drags: 'now',
         move(pointer) {
-            const blocks = stepAlong(rail, pointer);
+            const blocks = stepAlong(constraint, pointer);
             if (blocks === moved) return;
             moveObjects(drag.edit, ids, alongAxis(axis, blocks - moved));
             moved = blocks;

@@ -1,7 +1,7 @@
 import { createContext, runInContext } from 'node:vm';
 
 // Arguments that a hook's caller may leave out.
-const OPTIONAL = ['onAction', 'variant', 'loupe'];
+const OPTIONAL = ['onAction', 'previewStep', 'loupe'];
 
 const kindOf = (value) => Object.prototype.toString.call(value).slice(8, -1);
 

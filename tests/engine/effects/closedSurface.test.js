@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import { paletteIndex } from '../../../engine/project/palette.js';
 import { add, dot, length, subtract } from '../../../engine/vector.js';
 import { bevel, roughen, shapedTriangles } from '../../support/effectSurface.js';
-import { openBoxes, storedCells } from '../../support/projects.js';
+import { openBoxes, storedCells, setBlock } from '../../support/projects.js';
 import { surfaceTriangles } from '../../support/pushedSurface.js';
 import { push, randomPushedModel } from '../../support/pushes.js';
 import { seededRandom } from '../../support/random.js';
@@ -25,7 +25,7 @@ function glaze(model, random) {
     const glass = paletteIndex(model.project.palette, { rgb: 0x88ccff, material: 'glass' });
     const cells = storedCells(model).filter(() => random.next() < 0.4);
     model.document.run('fill', (edit) =>
-        cells.forEach((cell) => edit.setBlock(model.objectId, ...cell, glass)),
+        cells.forEach((cell) => setBlock(edit, model.objectId, ...cell, glass)),
     );
     return model;
 }

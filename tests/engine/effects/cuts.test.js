@@ -9,7 +9,7 @@ import { cutShape, storedShape } from '../../../engine/project/shape.js';
 import { toLocal, toWorld, transformOf } from '../../../engine/project/transform.js';
 import { fillBox } from '../../../engine/project/volume.js';
 import { changeObject } from '../../../engine/tree/records.js';
-import { chunksOf, contentsOf, openBoxes, storedCells } from '../../support/projects.js';
+import { chunksOf, contentsOf, openBoxes, storedCells, setBlock } from '../../support/projects.js';
 import { seededRandom } from '../../support/random.js';
 
 const cube = (from, to) => [Array(3).fill(from), Array(3).fill(to)];
@@ -52,7 +52,7 @@ function slowLeftCells(model) {
     });
 }
 
-test('cuts agree with a cell-by-cell reference through edits, undo, cancel and rehearsal', () => {
+test('cuts agree with a cell-by-cell reference through edits, undo, cancel and dry run', () => {
     let removed = 0;
     for (let seed = 1; seed <= 12; seed++) {
         const random = seededRandom(seed);
@@ -90,7 +90,7 @@ test('cuts agree with a cell-by-cell reference through edits, undo, cancel and r
         const scatter = () => (edit) => {
             const id = random.pick(ids);
             for (let count = 0; count < 60; count++)
-                edit.setBlock(id, ...triple(-4, 4), random.pick([0, grey]));
+                setBlock(edit, id, ...triple(-4, 4), random.pick([0, grey]));
         };
         const check = () =>
             assert.equal(
@@ -101,7 +101,7 @@ test('cuts agree with a cell-by-cell reference through edits, undo, cancel and r
         const actions = [
             (command) => document.run('edit', command),
             (command) => document.run('edit', command),
-            (command) => document.rehearse(command, check),
+            (command) => document.dryRun(command, check),
             (command) => {
                 const open = document.begin('drag');
                 command(open.edit);
@@ -170,10 +170,10 @@ test('only the chunks that a cutter reaches have a signature, and it follows the
     const { document, objectId, grey } = model;
     const cutterId = addCutter(model, [cube(0, 1)]);
     const seen = [signatures(model)];
-    document.run('erase', (edit) => edit.setBlock(cutterId, 0, 0, 0, 0));
+    document.run('erase', (edit) => setBlock(edit, cutterId, 0, 0, 0, 0));
     seen.push(signatures(model));
     // The cutter's chunk is made again, and reaches the same revision with another block.
-    document.run('place', (edit) => edit.setBlock(cutterId, 1, 0, 0, grey));
+    document.run('place', (edit) => setBlock(edit, cutterId, 1, 0, 0, grey));
     seen.push(signatures(model));
     document.run('move', change(objectId, { position: [-3, 0, 0] }));
     seen.push(signatures(model));

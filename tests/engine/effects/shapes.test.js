@@ -7,7 +7,7 @@ import { paletteIndex } from '../../../engine/project/palette.js';
 import { add, clamp, dot, length, normalise, subtract } from '../../../engine/vector.js';
 import { bevel, roughen, shapedTriangles } from '../../support/effectSurface.js';
 import { assertNear } from '../../support/exportChecks.js';
-import { openBoxes } from '../../support/projects.js';
+import { openBoxes, setBlock } from '../../support/projects.js';
 import { push } from '../../support/pushes.js';
 import { volumeWithin } from '../../support/triangles.js';
 
@@ -101,7 +101,7 @@ test('flush blocks show no seam, and faces away from the edges stay two triangle
         );
     };
     check();
-    model.document.run('fill', (edit) => edit.setBlock(model.objectId, 1, 1, 0, glass));
+    model.document.run('fill', (edit) => setBlock(edit, model.objectId, 1, 1, 0, glass));
     check();
 });
 

@@ -19,7 +19,7 @@ import {
     exportAndRead,
 } from '../../support/exportChecks.js';
 import { bevel, roughen, shapedTriangles } from '../../support/effectSurface.js';
-import { openBoxes, storedCells } from '../../support/projects.js';
+import { openBoxes, storedCells, setBlock } from '../../support/projects.js';
 import { surfaceTriangles } from '../../support/pushedSurface.js';
 import { place, push, randomPushedModel } from '../../support/pushes.js';
 import { seededRandom } from '../../support/random.js';
@@ -72,7 +72,7 @@ function decorate(model, random) {
     const tile = new Uint16Array(256).fill(random.pick(colours), 0, 100);
     document.run('paint', (edit) => {
         for (const cell of storedCells(model)) {
-            if (random.next() < 0.2) edit.setBlock(objectId, ...cell, random.pick(colours));
+            if (random.next() < 0.2) setBlock(edit, objectId, ...cell, random.pick(colours));
             if (random.next() < 0.3) edit.setTile(objectId, ...cell, random.between(0, 5), tile);
         }
     });

@@ -24,6 +24,7 @@ import {
     voxFile,
     worldBlocks,
 } from '../../support/voxFiles.js';
+import { setBlock } from '../../support/projects.js';
 
 const DOT = model([1, 1, 1], [[0, 0, 0, 1]]);
 const refuses = (bytes, code) => assert.throws(() => importVox(bytes), { code });
@@ -156,7 +157,7 @@ test('editing one instance leaves its twin alone', () => {
     const { project } = importVox(tower(1, 2));
     const [first, second] = objectsInOrder(project);
     const twin = worldBlocks(project, [second]);
-    createDocument(project).run('place', (edit) => edit.setBlock(first.id, 1, 0, 0, 1));
+    createDocument(project).run('place', (edit) => setBlock(edit, first.id, 1, 0, 0, 1));
     assert.equal(worldBlocks(project, [first]).length, 2);
     assert.deepEqual(worldBlocks(project, [second]), twin);
 });

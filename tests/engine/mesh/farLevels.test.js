@@ -17,7 +17,7 @@ import { chunkRuns } from '../../../engine/project/chunk.js';
 import { paletteIndex } from '../../../engine/project/palette.js';
 import { volumeOf } from '../../../engine/project/project.js';
 import { add, subtract } from '../../../engine/vector.js';
-import { openBoxes, openSpans } from '../../support/projects.js';
+import { openBoxes, openSpans, setBlock } from '../../support/projects.js';
 import { push } from '../../support/pushes.js';
 import { seededRandom } from '../../support/random.js';
 
@@ -107,7 +107,7 @@ test('far levels keep the mean colour of blocks and paint', () => {
     document.run('paint', (edit) => {
         for (let at = 0; at < 256; at++) {
             const [x, y] = [at & 15, at >> 4];
-            if (x % 2 === 0) edit.setBlock(objectId, x, y, 0, blue);
+            if (x % 2 === 0) setBlock(edit, objectId, x, y, 0, blue);
             edit.setTile(objectId, x, y, 0, 4, quarterRed);
         }
     });

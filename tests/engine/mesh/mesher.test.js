@@ -8,9 +8,9 @@ import { FACE_CORNERS, FACE_NORMALS, packOffset } from '../../../engine/project/
 import { paletteIndex } from '../../../engine/project/palette.js';
 import { volumeOf } from '../../../engine/project/project.js';
 import { cutShape, EMPTY, GLASS } from '../../../engine/project/shape.js';
-import { faceShape } from '../../../engine/sculpt/faceShape.js';
+import { faceShape } from '../../../engine/geometry/faceShape.js';
 import { add, times } from '../../../engine/vector.js';
-import { openBoxes } from '../../support/projects.js';
+import { openBoxes, setBlock } from '../../support/projects.js';
 import { seededRandom } from '../../support/random.js';
 
 function eachCell(min, max, visit) {
@@ -81,7 +81,7 @@ function build(min, max, colourAt, offsetAt = () => 0) {
         );
     }
     document.run('build', (edit) => {
-        eachCell(min, max, (cell) => edit.setBlock(objectId, ...cell, colours[colourAt(...cell)]));
+        eachCell(min, max, (cell) => setBlock(edit, objectId, ...cell, colours[colourAt(...cell)]));
         eachCell(min, add(max, [1, 1, 1]), (at) => edit.setOffset(objectId, ...at, offsetAt()));
     });
     return model;

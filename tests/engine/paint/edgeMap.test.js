@@ -7,7 +7,7 @@ import { turnOf } from '../../../engine/paint/surface/plate.js';
 import { paletteIndex } from '../../../engine/project/palette.js';
 import { length, subtract } from '../../../engine/vector.js';
 import { facesOf, surfaceOf, tapOn } from '../../support/painting.js';
-import { openBoxes } from '../../support/projects.js';
+import { openBoxes, setBlock } from '../../support/projects.js';
 import { surfaceTriangles } from '../../support/pushedSurface.js';
 import { randomPushedModel } from '../../support/pushes.js';
 
@@ -64,7 +64,7 @@ test('the faces between glass and solid blocks are no part of the surface', () =
     ]);
     const before = tapOn(surfaceOf(model).findFace(0, 0, 0, 2), 16, 8, { size: 16 });
     const glass = paletteIndex(model.project.palette, { rgb: 0x88ccff, material: 'glass' });
-    model.document.run('place', (edit) => edit.setBlock(model.objectId, 1, 0, 0, glass));
+    model.document.run('place', (edit) => setBlock(edit, model.objectId, 1, 0, 0, glass));
     assert.equal(facesOf(model).length, 10);
     assert.deepEqual(tapOn(surfaceOf(model).findFace(0, 0, 0, 2), 16, 8, { size: 16 }), before);
 });

@@ -25,7 +25,7 @@ import {
     paintedTexels,
     RED,
 } from '../../support/painting.js';
-import { contentsOf, openSpans, storedCells } from '../../support/projects.js';
+import { contentsOf, openSpans, storedCells, setBlock } from '../../support/projects.js';
 import { push } from '../../support/pushes.js';
 import { seededRandom } from '../../support/random.js';
 
@@ -212,7 +212,7 @@ test('whole blocks agree with a block-by-block search, over chunk borders', () =
     const others = [0, paletteIndex(project.palette, BLUE)];
     document.run('speckle', (edit) => {
         for (const cell of storedCells(model).filter(([x, y]) => x !== 0 || y !== 0)) {
-            if (random.next() < 0.6) edit.setBlock(objectId, ...cell, random.pick(others));
+            if (random.next() < 0.6) setBlock(edit, objectId, ...cell, random.pick(others));
         }
     });
     const joined = new Map([['0,0,0', [0, 0, 0]]]);

@@ -68,7 +68,7 @@ test('deeper corners wait for the drag, and dragging back lifts the deepest firs
     const plan = planPush(model.project, namedPart(model, ORIGIN, '+y'), 'one', 1);
     assert.deepEqual([plan.start, plan.least, plan.most], [2, -6, 16]);
     const depthsAt = (depth) =>
-        model.document.rehearse(
+        model.document.dryRun(
             (edit) => applyPush(edit, plan, depth),
             () => [
                 0 - offsetAt(model, 0, 1, 0)[1],

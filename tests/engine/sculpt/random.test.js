@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { FACE_CORNERS, packOffset } from '../../../engine/project/lattice.js';
-import { blockForm, BROKEN, FLAT, SOUND } from '../../../engine/sculpt/blockForm.js';
-import { faceShape } from '../../../engine/sculpt/faceShape.js';
+import { blockForm, BROKEN, FLAT, SOUND } from '../../../engine/geometry/blockValidity.js';
+import { faceShape } from '../../../engine/geometry/faceShape.js';
 import { cross, dot, subtract } from '../../../engine/vector.js';
 import { seededRandom } from '../../support/random.js';
 import { checkSculptSequence } from '../../support/sculptSequence.js';

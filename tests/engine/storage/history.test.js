@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import { blockCount } from '../../../engine/project/bounds.js';
 import { addObject, deleteObject } from '../../../engine/tree/objects.js';
-import { contentsOf, openBoxes } from '../../support/projects.js';
+import { contentsOf, openBoxes, setBlock } from '../../support/projects.js';
 import { seededRandom } from '../../support/random.js';
 import { ACTION_KINDS, randomAction } from '../../support/randomActions.js';
 import { bytesIn, restart, settle, stateOf, storeAndOpen } from '../../support/storage.js';
@@ -57,7 +57,7 @@ test('undo keeps 500 steps across restarts', async () => {
     const { project, objectId, grey } = openBoxes();
     let app = await storeAndOpen(project);
     for (let x = 0; x < 620; x++) {
-        app.document.run('place', (edit) => edit.setBlock(objectId, x, 0, 0, grey));
+        app.document.run('place', (edit) => setBlock(edit, objectId, x, 0, 0, grey));
         if (x % 155 === 154) app = await quitAndReopen(app, random);
     }
     let undone = 0;
@@ -77,7 +77,7 @@ test('once undo is full, neither the folder nor the volumes grow', async () => {
     for (let round = 0; round < 750; round++) {
         const id = app.document.run('add', (edit) => addObject(edit, project.layerOrder[0], 'Box'));
         app.document.run('paint', (edit) => {
-            edit.setBlock(id, 0, 0, 0, grey);
+            setBlock(edit, id, 0, 0, 0, grey);
             edit.draftTile(id, 0, 0, 0, 0).texels.fill(grey, round % 128, 128 + round / 128);
         });
         if (round % 3 === 0) await app.handle.flush();

@@ -5,7 +5,7 @@ import { createLibrary } from '../../../data/storage/library.js';
 import { createMemoryFiles } from '../../support/memoryFiles.js';
 import { freeName } from '../../../data/storage/projectNames.js';
 import { blockCount } from '../../../engine/project/bounds.js';
-import { openBoxes } from '../../support/projects.js';
+import { openBoxes, setBlock } from '../../support/projects.js';
 import { restart, settle, storeAndOpen } from '../../support/storage.js';
 
 const names = async (library) => (await library.list()).map(({ name }) => name);
@@ -16,7 +16,7 @@ test('a duplicate has the work, history and picture of its original, and its own
         [2, 2, 2],
     ]);
     const { id, files, library, handle, document } = await storeAndOpen(project);
-    document.run('place', (edit) => edit.setBlock(objectId, 5, 0, 0, grey));
+    document.run('place', (edit) => setBlock(edit, objectId, 5, 0, 0, grey));
     await library.saveThumbnail(id, new Uint8Array([1, 2, 3]));
     handle.close();
     const copyId = await library.duplicate(id, 'Copy');
@@ -37,7 +37,7 @@ test('a voxel size is kept through a force quit, an undo and a copy, which is da
     const { project, objectId, grey } = openBoxes();
     project.createdAt = 1000;
     const { id, files, library, handle, document } = await storeAndOpen(project);
-    document.run('place', (edit) => edit.setBlock(objectId, 5, 0, 0, grey));
+    document.run('place', (edit) => setBlock(edit, objectId, 5, 0, 0, grey));
     library.setVoxelSize(id, 0.25);
     document.undo();
     await settle();

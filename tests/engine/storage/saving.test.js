@@ -5,7 +5,7 @@ import { blockCount, worldBounds } from '../../../engine/project/bounds.js';
 import { paletteIndex } from '../../../engine/project/palette.js';
 import { createLayer, createObject, seedLayer, volumeOf } from '../../../engine/project/project.js';
 import { fillBox } from '../../../engine/project/volume.js';
-import { openBoxes } from '../../support/projects.js';
+import { openBoxes, setBlock } from '../../support/projects.js';
 import {
     bytesIn,
     restart,
@@ -19,7 +19,7 @@ async function openEmpty(options) {
     const { project, objectId, grey } = openBoxes();
     const app = await storeAndOpen(project, options);
     const place = (x) =>
-        app.document.run('place', (edit) => edit.setBlock(objectId, x, 0, 0, grey));
+        app.document.run('place', (edit) => setBlock(edit, objectId, x, 0, 0, grey));
     return { ...app, objectId, grey, place };
 }
 
@@ -60,7 +60,7 @@ test('a checkpoint waits for an open edit, and holds none of it', async (t) => {
     const app = await openEmpty();
     app.place(0);
     const stroke = app.document.begin('place');
-    stroke.edit.setBlock(app.objectId, 1, 0, 0, paletteIndex(app.project.palette, { rgb: 1 }));
+    setBlock(stroke.edit, app.objectId, 1, 0, 0, paletteIndex(app.project.palette, { rgb: 1 }));
     t.mock.timers.tick(2000);
     await settle();
     assert.equal(app.handle.saveState(), 'saved');
@@ -79,7 +79,7 @@ test('edits made while a checkpoint is written do not reach it', async () => {
         if (stroke !== null || !path.includes('pack')) return;
         app.place(1);
         stroke = app.document.begin('place');
-        stroke.edit.setBlock(app.objectId, 2, 0, 0, app.grey);
+        setBlock(stroke.edit, app.objectId, 2, 0, 0, app.grey);
     });
     await app.handle.flush();
     const document = await reopened(app);
@@ -144,7 +144,7 @@ test('a save writes about as much among 2,000 objects as among none', async () =
         let total = 0;
         watchChanges(app.files, ({ bytes }) => (total += bytes?.length ?? 0));
         for (let x = 0; x < 40; x++) {
-            app.document.run('place', (edit) => edit.setBlock(objectId, x * 16, 5, 0, grey));
+            app.document.run('place', (edit) => setBlock(edit, objectId, x * 16, 5, 0, grey));
             await app.handle.flush();
         }
         totals.push(total);
@@ -166,7 +166,7 @@ test('equal tiles are stored once, and come back as one array', async () => {
     const app = await openEmpty();
     app.document.run('paint', (edit) => {
         for (let x = 0; x < 200; x++) {
-            edit.setBlock(app.objectId, x, 0, 0, app.grey);
+            setBlock(edit, app.objectId, x, 0, 0, app.grey);
             edit.draftTile(app.objectId, x, 0, 0, 2).texels.fill(app.grey, 0, 100);
         }
     });
@@ -183,7 +183,7 @@ test('a palette of several pages, and a chunk of over 256 colours, come back', a
         app.document.run('place', (edit) => {
             for (let at = 0; at < 256; at++) {
                 const colour = paletteIndex(app.project.palette, { rgb: step * 256 + at });
-                edit.setBlock(app.objectId, at & 15, at >> 4, step, colour);
+                setBlock(edit, app.objectId, at & 15, at >> 4, step, colour);
             }
         });
         await (step === 1 ? settle() : app.handle.flush());

@@ -8,7 +8,7 @@ import { paletteIndex } from '../../../engine/project/palette.js';
 import { volumeOf } from '../../../engine/project/project.js';
 import { addEffect } from '../../../engine/tree/effects.js';
 import { allocate, createHeap, release } from '../../../viewport/renderer/heap.js';
-import { startPacker } from '../../../viewport/scene/packer.js';
+import { startPacker } from '../../../engine/project/chunkPacker.js';
 import { openSpans } from '../../support/projects.js';
 import { seededRandom } from '../../support/random.js';
 import { mirrorScene } from '../../support/sceneMirror.js';
@@ -18,10 +18,10 @@ const PILLARS = Array.from({ length: 40 }, (_, at) => [32 * at + 8, 0, 8, 32 * a
 const lookAt = (x, distance = 40) => ({ target: [x, 4, 10], yaw: 0, pitch: 0, distance });
 
 async function visit({ scene, draw }, camera) {
-    await scene.settled();
+    await scene.idle();
     for (let frame = 0; frame < 3; frame++) {
         draw(camera);
-        await scene.settled();
+        await scene.idle();
     }
     return draw(camera);
 }
@@ -35,7 +35,7 @@ test('a large project is sketched whole before any of it is meshed, with progres
     const { scene, sent } = mirrorScene(t, openSpans(...PILLARS).document);
     const shares = [];
     scene.onProgress((share) => shares.push(share));
-    await scene.settled();
+    await scene.idle();
     const pieces = sent.flat().filter(({ type }) => type === 'piece');
     assert.equal(
         pieces.findIndex(({ fine }) => fine),
@@ -47,7 +47,7 @@ test('a large project is sketched whole before any of it is meshed, with progres
 
 test('levels follow size on screen, and do not flicker at a threshold', async (t) => {
     const { scene, draw, renderer } = mirrorScene(t, openSpans(PILLARS[0]).document);
-    await scene.settled();
+    await scene.idle();
     const levelAt = (distance) => (draw(lookAt(10, distance)), renderer.pieces[0].level);
     assert.deepEqual([500, 2200, 4400, 9000, 4400, 2200, 500].map(levelAt), [0, 1, 2, 3, 2, 1, 0]);
     assert.deepEqual(
@@ -58,7 +58,7 @@ test('levels follow size on screen, and do not flicker at a threshold', async (t
 
 test('evicted meshes come back from the cache, and moving rebuilds nothing', async (t) => {
     const mirror = mirrorScene(t, openSpans(...PILLARS).document, { budgets: { fineBytes: 640 } });
-    await mirror.scene.settled();
+    await mirror.scene.idle();
     const { rebuilds } = mirror.scene.stats();
     for (const x of [1258, 10, 650, 1258]) {
         assert.deepEqual((await visit(mirror, lookAt(x))).missing, []);
@@ -81,12 +81,12 @@ test("a second tab leaves the first one's cache alone, and clears what no tab ho
     const options = { lock, files: createMemoryFiles(), budgets: { fineBytes: 640 } };
     await options.files.write('meshes/crashed/0', new Uint8Array(8));
     const first = mirrorScene(t, openSpans(...PILLARS).document, options);
-    await first.scene.settled();
+    await first.scene.idle();
     assert.equal(await options.files.read('meshes/crashed/0'), null);
     const { rebuilds } = first.scene.stats();
 
     const second = mirrorScene(t, openSpans(...PILLARS).document, options);
-    await second.scene.settled();
+    await second.scene.idle();
     second.scene.dispose();
     await setImmediate();
     assert.deepEqual((await visit(first, lookAt(1258))).missing, []);
@@ -97,7 +97,7 @@ test("a second tab leaves the first one's cache alone, and clears what no tab ho
 test('a mesh that cannot be written to the cache stays in memory', async (t) => {
     const mirror = mirrorScene(t, openSpans(...PILLARS).document, { budgets: { fineBytes: 640 } });
     mirror.files.fault = () => 3;
-    await mirror.scene.settled();
+    await mirror.scene.idle();
     assert.equal(residentOrigins(mirror).length, 40);
 });
 
@@ -106,7 +106,7 @@ test('a low-memory warning evicts the level 0 of far chunks', async (t) => {
     await visit(mirror, lookAt(10));
     const { rebuilds } = mirror.scene.stats();
     await mirror.scene.shedMemory();
-    await mirror.scene.settled();
+    await mirror.scene.idle();
     assert.equal(Math.max(...residentOrigins(mirror)), 224);
     assert.equal(Object.keys(mirror.pieces()).length, 40);
     assert.deepEqual((await visit(mirror, lookAt(1258))).missing, []);
@@ -119,7 +119,7 @@ test('effects past their limit are left off the furthest chunks, with one notice
     const options = { budgets: { effectBytes: 1 }, onNotice: (code) => notices.push(code) };
     const { scene, pieces } = mirrorScene(t, document, options);
     document.run('bevel', (edit) => addEffect(edit, project.layerOrder[0], 'bevel'));
-    await scene.settled();
+    await scene.idle();
     const shaped = Object.entries(pieces()).filter(([, { fine }]) => fine[1] > 0);
     assert.deepEqual(
         shaped.map(([name]) => name.split(' ')[1]),
@@ -142,7 +142,7 @@ test('equal tiles share a place, and a full atlas goes to the nearest paint', as
         Object.entries(mirror.pieces())
             .filter(([, { faces }]) => Object.values(faces).every(({ texels }) => texels !== null))
             .map(([name]) => name.split(' ')[1]);
-    await mirror.scene.settled();
+    await mirror.scene.idle();
     assert.equal(sharp().length, 12);
     await visit(mirror, lookAt(1258));
     assert.equal(sharp().length, 12);

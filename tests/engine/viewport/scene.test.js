@@ -9,7 +9,7 @@ import { addObject } from '../../../engine/tree/objects.js';
 import { moveObjects } from '../../../engine/tree/placement.js';
 import { changeObject } from '../../../engine/tree/records.js';
 import { EMPTY_VIEW } from '../../../viewport/camera.js';
-import { openSpans } from '../../support/projects.js';
+import { openSpans, setBlock } from '../../support/projects.js';
 import { namedPart, place } from '../../support/pushes.js';
 import { seededRandom } from '../../support/random.js';
 import { randomAction } from '../../support/randomActions.js';
@@ -18,13 +18,13 @@ import { mirrorScene } from '../../support/sceneMirror.js';
 async function open(t, ...spans) {
     const model = openSpans(...spans);
     const mirror = mirrorScene(t, model.document);
-    await mirror.scene.settled();
+    await mirror.scene.idle();
     /** Runs `action` and gives how many chunks it made the scene mesh again. */
     async function rebuildsFor(action) {
         const before = mirror.scene.stats().rebuilds;
         mirror.sent.length = 0;
         action();
-        await mirror.scene.settled();
+        await mirror.scene.idle();
         return mirror.scene.stats().rebuilds - before;
     }
     const rebuildsOf = (command) => rebuildsFor(() => model.document.run('test', command));
@@ -44,7 +44,7 @@ test('after any actions the renderer holds what a fresh scene would give it', as
             if (random.next() < 0.5) await new Promise(random.pick([setImmediate, queueMicrotask]));
             if (step % 6 !== 0) continue;
             const fresh = mirrorScene(t, document);
-            await Promise.all([followed.scene.settled(), fresh.scene.settled()]);
+            await Promise.all([followed.scene.idle(), fresh.scene.idle()]);
             assert.deepEqual(followed.pieces(), fresh.pieces(), `seed ${seed}, step ${step}`);
             fresh.scene.dispose();
         }
@@ -53,8 +53,8 @@ test('after any actions the renderer holds what a fresh scene would give it', as
 
 test('an edit remeshes only the chunks that it reaches, and they swap together', async (t) => {
     const { objectId, rebuildsOf, sent } = await open(t, [0, 0, 0, 96, 4, 4]);
-    assert.equal(await rebuildsOf((edit) => edit.setBlock(objectId, 40, 3, 3, 0)), 1);
-    assert.equal(await rebuildsOf((edit) => edit.setBlock(objectId, 32, 3, 3, 0)), 2);
+    assert.equal(await rebuildsOf((edit) => setBlock(edit, objectId, 40, 3, 3, 0)), 1);
+    assert.equal(await rebuildsOf((edit) => setBlock(edit, objectId, 32, 3, 3, 0)), 2);
     assert.deepEqual(sent.map(typesIn), [['piece', 'piece']]);
 });
 
@@ -111,22 +111,22 @@ test('a push preview is what release commits, and stays until that arrives', asy
     const { scene, document, project, sent, renderer } = model;
     const plan = planPush(project, namedPart(model, [0, 0, 0], '+y+z'), 'all', 1);
     await model.rebuildsFor(() =>
-        scene.prepareVariants({ first: 0, last: 16, start: 5 }, (edit, n) =>
+        scene.preparePreviews({ first: 0, last: 16, start: 5 }, (edit, n) =>
             applyPush(edit, plan, n),
         ),
     );
-    const previews = sent.flat().filter(({ type }) => type === 'variant');
+    const previews = sent.flat().filter(({ type }) => type === 'preview');
     assert.equal(previews.length, 17);
     assert.equal(previews[0].number, 5);
     assert.equal(document.history.cursor, 0);
     model.draw(EMPTY_VIEW, 9);
-    assert.equal(renderer.variants.shown, renderer.variants.ready.get(9));
+    assert.equal(renderer.previews.shown, renderer.previews.ready.get(9));
 
     await model.rebuildsFor(() => {
-        scene.clearVariants();
+        scene.clearPreviews();
         document.run('push', (edit) => applyPush(edit, plan, 9));
     });
-    assert.deepEqual(typesIn(sent.flat()), ['holdVariant', 'piece', 'piece', 'dropVariants']);
+    assert.deepEqual(typesIn(sent.flat()), ['holdPreview', 'piece', 'piece', 'dropPreviews']);
     const bySlot = (meshes) => new Map(meshes.map(({ slot, fine }) => [slot, fine]));
     const committed = sent.flat().filter(({ type }) => type === 'piece');
     assert.deepEqual(bySlot(committed), bySlot(previews.find(({ number }) => number === 9).meshes));

@@ -44,7 +44,7 @@ async function modelPicture(monkey) {
         // Which object is active is no part of the work.
         scene.setOverlay('outline', null);
         frameModel();
-        await scene.settled();
+        await scene.idle();
         for (let frame = 0; frame < 4; frame++) await new Promise(requestAnimationFrame);
     });
     return monkey.app.page.screenshot({ style: MODEL_ONLY });

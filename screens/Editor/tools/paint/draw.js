@@ -10,8 +10,8 @@ export function showOutline({ stage, view, sample }, pointer) {
 }
 
 /** Brush, Eraser and Line. */
-export function drawGesture(easel, firstPointer) {
-    const { stage, view, sample } = easel;
+export function drawGesture(target, firstPointer) {
+    const { stage, view, sample } = target;
     const begin = usePaintStore.getState().paintTool === 'line' ? beginLine : beginStroke;
     const settings = paintSettings();
     const handle = stage.document.begin('paint');
@@ -24,7 +24,7 @@ export function drawGesture(easel, firstPointer) {
         handle.show();
         frame ??= requestAnimationFrame(() => {
             frame = null;
-            showOutline(easel, last);
+            showOutline(target, last);
         });
     }
 

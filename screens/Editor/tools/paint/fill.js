@@ -23,7 +23,7 @@ async function fillAt({ stage, view }, point) {
     }
 }
 
-export const fillGesture = (easel, pointer) => ({
+export const fillGesture = (target, pointer) => ({
     drags: 'never',
-    release: () => fillAt(easel, easel.sample(pointer)),
+    release: () => fillAt(target, target.sample(pointer)),
 });

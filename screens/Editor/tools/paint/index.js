@@ -8,7 +8,7 @@ import { withLoupe } from './loupe.js';
 import { eyedropperGesture, tileGesture } from './pickers.js';
 import { textGesture } from './text.js';
 
-// An easel is what is being painted on, the viewport or the flat canvas:
+// A paint target is what is being painted on, the viewport or the flat canvas:
 // `{ stage, view, sample(pointer) }`, with a view from engine/paint and the pointer in its terms.
 
 const GESTURES = {
@@ -23,9 +23,9 @@ const GESTURES = {
 
 const activeGesture = () => GESTURES[usePaintStore.getState().paintTool];
 
-export const pressEasel = (easel, pointer) => activeGesture()(easel, pointer);
+export const pressTarget = (target, pointer) => activeGesture()(target, pointer);
 
-export function viewportEasel(stage) {
+export function viewportTarget(stage) {
     const [camera, size] = [stage.camera(), stage.size()];
     const rayAt = (point) => rayThrough(camera, size, point);
     const view = viewportView(stage.document.project, rayAt, cameraBasis(camera).up);
@@ -35,14 +35,14 @@ export function viewportEasel(stage) {
 export default {
     targets: shownSolids,
     hover(stage, pointer) {
-        if (activeGesture() === drawGesture) showOutline(viewportEasel(stage), pointer);
+        if (activeGesture() === drawGesture) showOutline(viewportTarget(stage), pointer);
     },
     press(stage, pointer, hit) {
         if (hit === null) return null;
-        const easel = viewportEasel(stage);
-        const anchor = anchorAt(easel.view, pointer);
+        const target = viewportTarget(stage);
+        const anchor = anchorAt(target.view, pointer);
         if (anchor !== null) usePaintStore.setState({ anchor });
-        const gesture = pressEasel(easel, pointer);
+        const gesture = pressTarget(target, pointer);
         const isUnderFinger = pointer.kind === 'touch' && gesture.drags === 'now';
         return isUnderFinger ? withLoupe(stage, pointer, gesture) : gesture;
     },

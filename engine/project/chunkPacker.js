@@ -1,15 +1,15 @@
-import { packChunk } from '../../engine/project/chunk.js';
+import { packChunk } from './chunk.js';
 
 // Whatever opens chunks (meshing, picking, export), the oldest are packed again past this many.
 const MOST_OPEN = 768;
 const SLICE_MS = 8;
-const SWEEP_MS = 250;
+const INTERVAL_MS = 250;
 
 export function startPacker(document) {
     // In the order that they were first seen open.
     let open = new Set();
 
-    function sweep() {
+    function packOldest() {
         if (document.openEdit() !== null) return;
         const now = new Set();
         document.project.volumes.forEach(({ chunks }) =>
@@ -24,6 +24,6 @@ export function startPacker(document) {
         }
     }
 
-    const timer = setInterval(sweep, SWEEP_MS);
+    const timer = setInterval(packOldest, INTERVAL_MS);
     return { stop: () => clearInterval(timer) };
 }

@@ -1,7 +1,7 @@
 import { keysReachedBy } from '../../engine/mesh/reach.js';
 
 /** Meshes each depth of a push ahead of time, so that the UI thread has only to pick one. */
-export function createVariants(document, { stock, outbox, tasks }) {
+export function createPreviews(document, { stock, outbox, tasks }) {
     let session = null;
     let hasEnded = false;
     let current = 0;
@@ -22,7 +22,7 @@ export function createVariants(document, { stock, outbox, tasks }) {
         if (session === null) return;
         session = null;
         hasEnded = true;
-        outbox.post({ type: 'holdVariant' });
+        outbox.post({ type: 'holdPreview' });
     }
 
     return {
@@ -35,25 +35,25 @@ export function createVariants(document, { stock, outbox, tasks }) {
         },
         follow: (number) => (current = number),
         dropEnded() {
-            if (hasEnded) outbox.post({ type: 'dropVariants' });
+            if (hasEnded) outbox.post({ type: 'dropPreviews' });
             hasEnded = false;
         },
         hasWork: () => session !== null && session.waiting.length > 0,
-        rehearseNext() {
+        dryRunNext() {
             const { waiting, command } = session;
             const number = waiting
                 .sort((a, b) => Math.abs(b - current) - Math.abs(a - current))
                 .pop();
-            const orders = document.rehearse((edit) => command(edit, number), ordersFor);
+            const orders = document.dryRun((edit) => command(edit, number), ordersFor);
             return { session, number, orders };
         },
-        show(variant, orders) {
-            if (variant.session !== session) return;
+        show(preview, orders) {
+            if (preview.session !== session) return;
             const meshes = orders.map(({ piece, result }) => ({
                 slot: piece.slot,
                 fine: result?.fine ?? null,
             }));
-            outbox.post({ type: 'variant', number: variant.number, meshes });
+            outbox.post({ type: 'preview', number: preview.number, meshes });
         },
     };
 }

@@ -3,7 +3,7 @@
 import { add, clamp, times } from '../../../engine/vector.js';
 import { pointsPerBlock, toScreen } from '../../../viewport/camera.js';
 
-// A rail turns a drag into whole steps along a direction in the world.
+// A drag constraint turns a drag into whole steps along a direction in the world.
 
 // An axis that shows less of its length than this points at the viewer.
 const HEAD_ON = 0.3;
@@ -21,7 +21,7 @@ export function screenDirection(camera, size, point, step) {
     return { x: dx / points, y: dy / points, points, headOn: false };
 }
 
-/** A rail is `{ origin, direction, pointsPerStep, start, least, most }`. */
+/** A drag constraint is `{ origin, direction, pointsPerStep, start, least, most }`. */
 export function stepAlong({ origin, direction, pointsPerStep, start, least, most }, pointer) {
     const travel = (pointer.x - origin.x) * direction.x + (pointer.y - origin.y) * direction.y;
     return clamp(start + Math.round(travel / pointsPerStep), least, most);

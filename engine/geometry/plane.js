@@ -1,5 +1,5 @@
 import { cellIndex, chunkKeyAt } from '../project/lattice.js';
-import { wordRow, wordStart } from './sheet.js';
+import { wordRow, wordStart } from './planeBitset.js';
 
 // Every corner that one push moves lies in a single lattice plane, square to its axis. A place in
 // it is `a` along its first axis, `b` along its second, and a `level` along the axis itself.
