@@ -44,6 +44,7 @@ export default {
         backward: '{{axis}} {{blocks}}',
     },
 
+    pushModes: { nudge: 'Nudge' },
     pushKinds: { auto: 'Auto', face: 'Face', edge: 'Edge', corner: 'Corner' },
     pushReaches: { one: 'One', all: 'All' },
 

@@ -7,10 +7,11 @@ import { isShown, objectsInOrder } from '../../engine/project/project.js';
 const CLOSED = {
     // The open project; see engine/history/document.js. Blocks and texels stay inside it.
     document: null,
-    tool: 'place',
-    // The tool that a phone returns to on leaving Paint.
-    toolBefore: 'place',
-    // The panel open over the options bar: 'colour', 'brush', 'stencil', 'lettering' or null.
+    // The descriptor of the tool in hand, or null for the rail's first.
+    tool: null,
+    // The tool that a phone returns to from one that takes over its rail.
+    toolBefore: null,
+    // The component that is open over the options bar, or null.
     popover: null,
     activeLayerId: null,
     activeObjectId: null,
@@ -83,7 +84,7 @@ export function activateLayer(id) {
     useEditorStore.setState({ activeObjectId: objectOrder[0] ?? null, activeLayerId: id });
 }
 
-export const togglePopover = (name) =>
-    useEditorStore.setState(({ popover }) => ({ popover: popover === name ? null : name }));
+export const togglePopover = (Popover) =>
+    useEditorStore.setState(({ popover }) => ({ popover: popover === Popover ? null : Popover }));
 
 export const closePopover = () => useEditorStore.setState({ popover: null });

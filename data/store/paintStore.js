@@ -35,9 +35,10 @@ export const AWAY_FROM_MODEL = {
 
 const PASSING = {
     ...AWAY_FROM_MODEL,
-    paintTool: 'brush',
+    // The id of the paint tool in hand, or null for the first.
+    paintTool: null,
     // The tool that the eyedropper returns to.
-    lastTool: 'brush',
+    colouringTool: null,
     words: '',
     textTurns: 0,
     canvasZoomed: false,
@@ -57,17 +58,6 @@ useToolStore.subscribe((now, before) => {
     }
 });
 
-const PICKERS = ['eyedropper', 'tile'];
-
-export function choosePaintTool(paintTool) {
-    usePaintStore.setState(({ lastTool, anchor }) => ({
-        paintTool,
-        lastTool: PICKERS.includes(paintTool) ? lastTool : paintTool,
-        // Lettering shows as it is typed, on the face last touched.
-        textAnchor: paintTool === 'text' ? anchor : null,
-    }));
-}
-
 export const changeStencil = (kind, fields) =>
     usePaintStore.setState(({ stencils }) => ({
         stencilKind: kind,
@@ -79,7 +69,7 @@ export function paintSettings() {
     const state = usePaintStore.getState();
     return {
         ...state,
-        colour: state.paintTool === 'eraser' ? null : currentColour(),
+        colour: currentColour(),
         stencil: state.stencils[state.stencilKind] ?? null,
         mirror: state.mirrorOn ? state.mirrorAxis : null,
     };

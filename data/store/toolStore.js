@@ -12,11 +12,6 @@ const REMEMBERED = {
 };
 
 const PASSING = {
-    // null picks the face, edge or corner by nearness.
-    pushKind: null,
-    // 'one', 'all', or null for each kind's own: see `reachFor`.
-    pushReach: null,
-    lastPushed: 'edge',
     // Forgotten on quitting, so that a mislaid stylus never locks the tools away.
     stylusSeen: false,
 };
@@ -41,7 +36,3 @@ export function mayUseTools({ kind }) {
     if (kind === 'pen' && !stylusSeen) useToolStore.setState({ stylusSeen: true });
     return !(kind === 'touch' && stylusSeen && stylusOnly);
 }
-
-/** Until the user says otherwise a whole edge moves, so that a roof is one drag, but one face. */
-export const reachFor = (kind) =>
-    useToolStore.getState().pushReach ?? (kind === 'edge' ? 'all' : 'one');

@@ -2,7 +2,7 @@ import { closePopover, useEditorStore } from '../../data/store/editorStore.js';
 import { usePaintStore } from '../../data/store/paintStore.js';
 import { useBackButton } from '../../hooks/useBackButton.js';
 import { useWindowSize } from '../../hooks/useWindowSize.js';
-import { finishPainting } from './tools/index.js';
+import { leaveTool, useToolInHand } from './tools/index.js';
 
 const hideCanvas = () => usePaintStore.setState({ canvasShown: false });
 
@@ -10,9 +10,9 @@ const hideCanvas = () => usePaintStore.setState({ canvasShown: false });
 export function useStepBack(isOnTop) {
     const { isPhone } = useWindowSize();
     const hasPopover = useEditorStore((state) => state.popover !== null);
-    const isPainting = useEditorStore((state) => state.tool === 'paint');
+    const { layout } = useToolInHand();
     const canvasShown = usePaintStore((state) => state.canvasShown);
-    const leavePaint = canvasShown ? hideCanvas : finishPainting;
-    const step = hasPopover ? closePopover : isPhone && isPainting ? leavePaint : null;
+    const leave = canvasShown ? hideCanvas : leaveTool;
+    const step = hasPopover ? closePopover : isPhone && layout ? leave : null;
     useBackButton(isOnTop ? step : null);
 }

@@ -123,7 +123,7 @@ if (Platform.OS === 'android') {
         const shown = () => {
             const { popover, tool } = useEditorStore.getState();
             const hasSheet = screen.queryByText('Layers and objects') !== null;
-            return [hasSheet, popover, usePaintStore.getState().canvasShown, tool];
+            return [hasSheet, popover, usePaintStore.getState().canvasShown, tool.id];
         };
         await startWithBlock('phone');
         await press('Push');
@@ -131,10 +131,8 @@ if (Platform.OS === 'android') {
         await press('Layers');
         await goBack();
         expect(shown()).toEqual([false, null, false, 'paint']);
-        await act(async () => {
-            usePaintStore.setState({ canvasShown: true });
-            useEditorStore.setState({ popover: 'brush' });
-        });
+        await press('Flat canvas');
+        await press('Brush settings');
         for (const expected of [
             [false, null, true, 'paint'],
             [false, null, false, 'paint'],

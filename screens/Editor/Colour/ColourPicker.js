@@ -5,6 +5,7 @@ import { GAP } from '../../../constants/index.js';
 import { useToolStore } from '../../../data/store/toolStore.js';
 import { blockColours } from '../../../engine/project/colour.js';
 import Popover from '../Controls/Popover.js';
+import { usePaintPanel } from '../Paint/usePaintPanel.js';
 import ColourMixer from './ColourMixer.js';
 import HexField from './HexField.js';
 import MaterialChoice from './MaterialChoice.js';
@@ -12,7 +13,10 @@ import SwatchGrid from './SwatchGrid.js';
 
 const MODEL_COLOUR_LIMIT = 256;
 
-export default function ColourPicker({ project, withMaterials }) {
+export default function ColourPicker({ stage }) {
+    const { project } = stage.document;
+    // A tall paint panel already shows them.
+    const withMaterials = !usePaintPanel().isTall;
     const recentColours = useToolStore((state) => state.recentColours);
     const [modelColours] = useState(() => blockColours(project).slice(0, MODEL_COLOUR_LIMIT));
     const recent = <SwatchGrid name="recent" colours={recentColours} />;

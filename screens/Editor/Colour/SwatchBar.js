@@ -12,6 +12,7 @@ import { useToolStore } from '../../../data/store/toolStore.js';
 import { toHex } from '../../../engine/project/colour.js';
 import { clamp } from '../../../engine/vector.js';
 import OptionPanel from '../Controls/OptionPanel.js';
+import ColourPicker from './ColourPicker.js';
 
 const STARTERS = Object.entries(STARTER_COLOURS);
 
@@ -20,7 +21,7 @@ export default function SwatchBar() {
     const { t } = useTranslation();
     const current = useToolStore((state) => state.rgb);
     const material = useToolStore((state) => state.material);
-    const isPicking = useEditorStore((state) => state.popover === 'colour');
+    const isPicking = useEditorStore((state) => state.popover === ColourPicker);
     const place = STARTERS.findIndex(([, rgb]) => rgb === current);
     const strip = useRef(null);
     const scrolled = useRef(0);
@@ -41,7 +42,7 @@ export default function SwatchBar() {
                 icon="palette"
                 label={t('editor.colour.picker')}
                 selected={isPicking}
-                onPress={() => togglePopover('colour')}
+                onPress={() => togglePopover(ColourPicker)}
             />
             <ScrollView
                 ref={strip}

@@ -4,58 +4,36 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import PixelText from '../../../components/PixelText.js';
 import { CORNER, GAP, INK } from '../../../constants/index.js';
-import { useEditorStore } from '../../../data/store/editorStore.js';
 import { useFeedbackStore } from '../../../data/store/feedbackStore.js';
-import { usePaintStore } from '../../../data/store/paintStore.js';
-import { chosenCutter } from '../tools/cut.js';
+import { useToolInHand } from '../tools/index.js';
 
 const NAME_LENGTH = 16;
 
-function paintHint({ paintTool, wrap, fillMode }) {
-    if (paintTool === 'fill') return `paint.hints.${fillMode}`;
-    return `paint.hints.${paintTool === 'line' && wrap ? 'wrap' : paintTool}`;
+function shorten(name) {
+    const letters = [...name];
+    return letters.length <= NAME_LENGTH ? name : `${letters.slice(0, NAME_LENGTH - 1).join('')}…`;
 }
 
-function hintFor(project, editor) {
-    const naming = (id) => {
-        const letters = [...project.objects.get(id).name];
-        const fits = letters.length <= NAME_LENGTH;
-        return { name: (fits ? letters : [...letters.slice(0, NAME_LENGTH - 1), '…']).join('') };
-    };
-    const { tool, activeObjectId, selection } = editor;
-    if (tool === 'place' && project.objects.size > 1 && activeObjectId !== null) {
-        return ['editor.hints.placeInto', naming(activeObjectId)];
-    }
-    if (tool === 'cut' && chosenCutter(editor)) {
-        return ['editor.hints.cutTargets', naming(chosenCutter(editor))];
-    }
-    if (tool === 'select' && selection.length > 0) return ['editor.hints.move'];
-    return [`editor.hints.${tool}`];
+function hintOf({ name, hint }, project, t) {
+    const [key, values] = typeof hint === 'string' ? [hint] : hint(project);
+    const how = t(key, { ...values, name: shorten(values?.name ?? '') });
+    return t('editor.hint', { tool: t(name), how });
 }
 
 /** The tool's name and how it is used, unless `quiet`, or the figure that a drag has reached. */
 export default function Hint({ stage, quiet }) {
     const { t } = useTranslation();
-    const editor = useEditorStore();
-    const paintKey = usePaintStore(paintHint);
-    const paintTool = usePaintStore((state) => state.paintTool);
+    const hint = useToolInHand((tool) => hintOf(tool, stage.document.project, t));
     const readout = useFeedbackStore((state) => state.readout);
     const { loupe } = stage.shared;
     // The loupe is part of the viewport, so the hint would lie over it.
     const clearOfLoupe = useAnimatedStyle(() => ({ opacity: loupe.get() ? 0 : 1 }), [loupe]);
     if (quiet && readout === null) return null;
 
-    const words =
-        editor.tool === 'paint'
-            ? { tool: t(`paint.tools.${paintTool}`), how: t(paintKey) }
-            : {
-                  tool: t(`editor.tools.${editor.tool}`),
-                  how: t(...hintFor(stage.document.project, editor)),
-              };
     return (
-        <Animated.View style={[styles.plate, clearOfLoupe]}>
+        <Animated.View style={[styles.box, clearOfLoupe]}>
             {readout === null ? (
-                <PixelText style={styles.text}>{t('editor.hint', words)}</PixelText>
+                <PixelText style={styles.text}>{hint}</PixelText>
             ) : (
                 <PixelText size="heading" ink="yellow">
                     {readout}
@@ -66,7 +44,7 @@ export default function Hint({ stage, quiet }) {
 }
 
 const styles = StyleSheet.create({
-    plate: {
+    box: {
         maxWidth: '100%',
         marginTop: GAP.tiny,
         paddingHorizontal: GAP.small,

@@ -7,10 +7,7 @@ import { useEditorStore } from '../../../data/store/editorStore.js';
 import { usePaintStore } from '../../../data/store/paintStore.js';
 import { useToastStore } from '../../../data/store/toastStore.js';
 import { useSafePadding } from '../../../hooks/useSafePadding.js';
-import PaintExtras from '../Paint/PaintExtras.js';
-import PaintToolButtons from '../Paint/PaintToolButtons.js';
-import PhoneCanvas from '../Paint/PhoneCanvas.js';
-import { finishPainting } from '../tools/index.js';
+import { leaveTool, useToolInHand } from '../tools/index.js';
 import Hint from './Hint.js';
 import HistoryButtons from './HistoryButtons.js';
 import OpenButtons from './OpenButtons.js';
@@ -24,7 +21,7 @@ import ViewButton from './ViewButton.js';
 
 export default function PhoneControls({ stage, sheet, onOpen, onBack }) {
     const { t } = useTranslation();
-    const isPainting = useEditorStore((state) => state.tool === 'paint');
+    const { layout } = useToolInHand();
     const canvasShown = usePaintStore((state) => state.canvasShown);
     const hasPopover = useEditorStore((state) => state.popover !== null);
     const hasToast = useToastStore((state) => state.toast !== null);
@@ -33,37 +30,24 @@ export default function PhoneControls({ stage, sheet, onOpen, onBack }) {
         <Stack row grow style={[styles.gapped, padding]}>
             {canvasShown && <View style={styles.cover} />}
             <Stack spread>
-                {isPainting ? (
+                {layout ? (
                     <Stack>
-                        <PaintToolButtons />
+                        <layout.Rail stage={stage} />
                     </Stack>
                 ) : (
                     <ToolButtons />
                 )}
-                {isPainting ? (
-                    <IconButton
-                        light
-                        icon="done"
-                        label={t('paint.done')}
-                        onPress={finishPainting}
-                    />
+                {layout ? (
+                    <IconButton light icon="done" label={t('paint.done')} onPress={leaveTool} />
                 ) : (
                     <IconButton icon="back" label={t('common.back')} onPress={onBack} />
                 )}
             </Stack>
             <Stack grow style={styles.gapped}>
                 <Stack row grow style={styles.gapped}>
-                    {isPainting && (
+                    {layout && (
                         <Stack>
-                            <IconButton
-                                icon="canvas"
-                                label={t('paint.canvas')}
-                                selected={canvasShown}
-                                onPress={() =>
-                                    usePaintStore.setState({ canvasShown: !canvasShown })
-                                }
-                            />
-                            <PaintExtras />
+                            <layout.SecondRail stage={stage} />
                         </Stack>
                     )}
                     <Stack row grow style={styles.gapped}>
@@ -77,11 +61,11 @@ export default function PhoneControls({ stage, sheet, onOpen, onBack }) {
                             <StatusLine stage={stage} narrow={canvasShown || sheet !== null} />
                             <Hint stage={stage} quiet={hasPopover || hasToast || sheet !== null} />
                         </Stack>
-                        {canvasShown && <PhoneCanvas stage={stage} />}
-                        <Popovers project={stage.document.project} />
+                        {canvasShown && layout && <layout.Canvas stage={stage} />}
+                        <Popovers stage={stage} />
                     </Stack>
                 </Stack>
-                <ToolOptions document={stage.document} />
+                <ToolOptions stage={stage} />
             </Stack>
             <Stack spread>
                 <HistoryButtons document={stage.document} />

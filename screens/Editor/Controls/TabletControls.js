@@ -3,9 +3,8 @@ import { StyleSheet } from 'react-native';
 
 import IconButton from '../../../components/IconButton.js';
 import { GAP } from '../../../constants/index.js';
-import { useEditorStore } from '../../../data/store/editorStore.js';
 import { useSafePadding } from '../../../hooks/useSafePadding.js';
-import PaintPanel from '../Paint/PaintPanel.js';
+import { useToolInHand } from '../tools/index.js';
 import Hint from './Hint.js';
 import HistoryButtons from './HistoryButtons.js';
 import OpenButtons from './OpenButtons.js';
@@ -19,7 +18,7 @@ import ViewButton from './ViewButton.js';
 
 export default function TabletControls({ stage, sheet, onOpen, onBack }) {
     const { t } = useTranslation();
-    const isPainting = useEditorStore((state) => state.tool === 'paint');
+    const { layout } = useToolInHand();
     const padding = useSafePadding(GAP.medium);
     return (
         <Stack grow style={[styles.gapped, padding]}>
@@ -36,18 +35,18 @@ export default function TabletControls({ stage, sheet, onOpen, onBack }) {
                     <ToolButtons />
                 </Stack>
                 <Stack grow style={styles.low}>
-                    <Popovers project={stage.document.project} />
+                    <Popovers stage={stage} />
                 </Stack>
                 <Stack style={styles.low}>
                     <StylusSwitch />
                     <ViewButton stage={stage} />
                 </Stack>
-                {isPainting && <PaintPanel stage={stage} />}
+                {layout && <layout.SidePanel stage={stage} />}
             </Stack>
             <Stack row style={styles.bottom}>
                 <IconButton icon="back" label={t('common.back')} onPress={onBack} />
                 <Stack grow>
-                    <ToolOptions document={stage.document} />
+                    <ToolOptions stage={stage} />
                 </Stack>
                 <OpenButtons places={['render', 'export']} onOpen={onOpen} />
             </Stack>

@@ -1,18 +1,17 @@
 import { useTranslation } from 'react-i18next';
 
 import IconButton from '../../../components/IconButton.js';
-import { useEditorStore } from '../../../data/store/editorStore.js';
-import { chooseTool, TOOLS } from '../tools/index.js';
+import { chooseTool, TOOLS, useToolInHand } from '../tools/index.js';
 
 export default function ToolButtons() {
     const { t } = useTranslation();
-    const active = useEditorStore((state) => state.tool);
+    const [active] = useToolInHand().levels;
 
-    return Object.keys(TOOLS).map((tool) => (
+    return TOOLS.map((tool) => (
         <IconButton
-            key={tool}
-            icon={tool}
-            label={t(`editor.tools.${tool}`)}
+            key={tool.id}
+            icon={tool.icon}
+            label={t(tool.name)}
             selected={tool === active}
             onPress={() => chooseTool(tool)}
         />

@@ -1,20 +1,21 @@
 import { StyleSheet } from 'react-native';
 
 import { GAP } from '../../../constants/index.js';
-import { useEditorStore } from '../../../data/store/editorStore.js';
-import SwatchBar from '../Colour/SwatchBar.js';
-import PaintOptions from '../Paint/PaintOptions.js';
-import PushOptions from './PushOptions.js';
+import { useToolInHand } from '../tools/index.js';
 import Stack from './Stack.js';
 
-/** The bar under the viewport. */
-export default function ToolOptions({ document }) {
-    const tool = useEditorStore((state) => state.tool);
+/** The bar under the viewport: the options of the tool in hand, and then of its mode. */
+export default function ToolOptions({ stage }) {
+    const { levels } = useToolInHand();
+    const partsOf = (slot) =>
+        levels.map((tool) => {
+            const Part = tool[slot];
+            return Part && <Part key={tool.id} stage={stage} tool={tool} />;
+        });
     return (
         <Stack row style={styles.bar}>
-            {tool === 'paint' && <PaintOptions document={document} />}
-            {tool === 'push' && <PushOptions />}
-            {(tool === 'place' || tool === 'paint') && <SwatchBar />}
+            {partsOf('Options')}
+            {partsOf('LastOptions')}
         </Stack>
     );
 }

@@ -7,6 +7,7 @@ import { AXIS_NAMES, GAP } from '../../../constants/index.js';
 import { usePaintStore } from '../../../data/store/paintStore.js';
 import Popover from '../Controls/Popover.js';
 import HardnessSlider from './HardnessSlider.js';
+import { usePaintPanel } from './usePaintPanel.js';
 
 const SHAPES = ['round', 'square'];
 
@@ -17,7 +18,8 @@ const chooseMirror = (axis) =>
         axis === null ? { mirrorOn: false } : { mirrorOn: true, mirrorAxis: axis },
     );
 
-export default function BrushPopover({ withHardness }) {
+export default function BrushPopover() {
+    const { isTall } = usePaintPanel();
     const { t } = useTranslation();
     const { shape, pressure, keepToFace, mirrorOn, mirrorAxis } = usePaintStore();
     const mirrors = AXIS_NAMES.map((axis, value) => ({
@@ -55,7 +57,7 @@ export default function BrushPopover({ withHardness }) {
                         value={keepToFace}
                         onChange={set('keepToFace')}
                     />
-                    {withHardness && <HardnessSlider />}
+                    {!isTall && <HardnessSlider />}
                 </View>
             </View>
         </Popover>

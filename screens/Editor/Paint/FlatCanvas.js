@@ -11,7 +11,7 @@ import { usePaintStore } from '../../../data/store/paintStore.js';
 import { mayUseTools } from '../../../data/store/toolStore.js';
 import { flatView } from '../../../engine/paint/index.js';
 import { useGestures } from '../../../hooks/gestures/useGestures.js';
-import { pressTarget } from '../tools/paint/index.js';
+import { activePaintTool } from '../tools/paint/paintTools.js';
 import { highlightCell } from '../tools/rectangle.js';
 import { YELLOW } from '../tools/highlight.js';
 import FlatPicture from './FlatPicture.js';
@@ -31,7 +31,7 @@ export default function FlatCanvas({ stage, side, row }) {
             if (unfolding === null || pointer.button || !mayUseTools(pointer)) return null;
             const cells = unfolding.size / side;
             const sample = ({ x, y, pressure }) => ({ x: x * cells, y: y * cells, pressure });
-            return pressTarget({ stage, view: flatView(unfolding), sample }, pointer);
+            return activePaintTool().gesture({ stage, view: flatView(unfolding), sample }, pointer);
         },
         [stage, unfolding, side],
     );

@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import IconButton from '../../../components/IconButton.js';
 import { togglePopover, useEditorStore } from '../../../data/store/editorStore.js';
 import { usePaintStore } from '../../../data/store/paintStore.js';
+import { EXTRA_TOOLS } from '../tools/paint/paintTools.js';
+import BrushPopover from './BrushPopover.js';
 import PaintToolButtons from './PaintToolButtons.js';
-
-const TILE_PICKER = ['tile'];
+import StencilPopover from './StencilPopover.js';
 
 /** The mirror, the tile picker, and the buttons that open the stencil and the brush's settings. */
 export default function PaintExtras() {
@@ -22,21 +23,21 @@ export default function PaintExtras() {
                 selected={mirrorOn}
                 onPress={() => usePaintStore.setState({ mirrorOn: !mirrorOn })}
             />
-            <PaintToolButtons tools={TILE_PICKER} />
+            <PaintToolButtons tools={EXTRA_TOOLS} />
             <IconButton
                 small
                 icon="stencil"
                 label={t('paint.stencil')}
                 light={hasStencil}
-                selected={hasStencil || popover === 'stencil'}
-                onPress={() => togglePopover('stencil')}
+                selected={hasStencil || popover === StencilPopover}
+                onPress={() => togglePopover(StencilPopover)}
             />
             <IconButton
                 small
                 icon="settings"
                 label={t('paint.settings')}
-                selected={popover === 'brush'}
-                onPress={() => togglePopover('brush')}
+                selected={popover === BrushPopover}
+                onPress={() => togglePopover(BrushPopover)}
             />
         </>
     );

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useEditorStore } from '../../../data/store/editorStore.js';
 import { AWAY_FROM_MODEL, usePaintStore } from '../../../data/store/paintStore.js';
 import { anchorAt, mirrorPlane } from '../../../engine/paint/index.js';
-import { viewportTarget } from '../tools/paint/index.js';
+import { viewportTarget } from '../tools/paint/target.js';
 
 const MIRROR_INK = [0.4, 0.85, 1];
 

@@ -2,24 +2,24 @@ import { useTranslation } from 'react-i18next';
 
 import IconButton from '../../../components/IconButton.js';
 import { useEditorStore } from '../../../data/store/editorStore.js';
-import { choosePaintTool, usePaintStore } from '../../../data/store/paintStore.js';
-
-const MAIN_TOOLS = ['brush', 'eraser', 'line', 'fill', 'eyedropper', 'text'];
+import { usePaintStore } from '../../../data/store/paintStore.js';
+import { choosePaintTool } from '../tools/paint/choosePaintTool.js';
+import { activePaintTool, MAIN_TOOLS } from '../tools/paint/paintTools.js';
 
 function choose(tool) {
     choosePaintTool(tool);
-    useEditorStore.setState({ popover: tool === 'text' ? 'lettering' : null });
+    useEditorStore.setState({ popover: tool.Popover ?? null });
 }
 
 export default function PaintToolButtons({ tools = MAIN_TOOLS }) {
     const { t } = useTranslation();
-    const active = usePaintStore((state) => state.paintTool);
+    const active = usePaintStore(activePaintTool);
     return tools.map((tool) => (
         <IconButton
             small
-            key={tool}
-            icon={tool === 'tile' ? 'duplicate' : tool}
-            label={t(`paint.tools.${tool}`)}
+            key={tool.id}
+            icon={tool.icon}
+            label={t(tool.name)}
             selected={tool === active}
             onPress={() => choose(tool)}
         />

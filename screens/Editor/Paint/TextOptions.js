@@ -6,31 +6,33 @@ import IconButton from '../../../components/IconButton.js';
 import LabelButton from '../../../components/LabelButton.js';
 import { togglePopover, useEditorStore } from '../../../data/store/editorStore.js';
 import { usePaintStore } from '../../../data/store/paintStore.js';
-import { previewLettering } from '../tools/paint/text.js';
+import OptionPanel from '../Controls/OptionPanel.js';
+import { previewLettering } from '../tools/paint/lettering.js';
+import LetteringPopover from './LetteringPopover.js';
 import { useLettering } from './useLettering.js';
 
 const SIZES = [8, 16];
 
 const turn = () => usePaintStore.setState(({ textTurns }) => ({ textTurns: (textTurns + 1) % 4 }));
 
-export default function TextOptions({ document }) {
+export default function TextOptions({ stage: { document } }) {
     const { t } = useTranslation();
     const { mask } = useLettering();
     const size = usePaintStore((state) => state.textSize);
     const isPlaced = usePaintStore((state) => state.textAnchor !== null);
-    const isEditing = useEditorStore((state) => state.popover === 'lettering');
+    const isEditing = useEditorStore((state) => state.popover === LetteringPopover);
     useEffect(
         () => (mask === null ? undefined : previewLettering(document, mask)),
         [document, mask],
     );
     return (
-        <>
+        <OptionPanel>
             <IconButton
                 small
                 icon="rename"
                 label={t('paint.editLettering')}
                 selected={isEditing}
-                onPress={() => togglePopover('lettering')}
+                onPress={() => togglePopover(LetteringPopover)}
             />
             <ChoiceRow
                 options={SIZES.map((value) => ({
@@ -47,6 +49,6 @@ export default function TextOptions({ document }) {
                 disabled={!isPlaced || mask === null}
                 onPress={() => document.openEdit()?.finish()}
             />
-        </>
+        </OptionPanel>
     );
 }

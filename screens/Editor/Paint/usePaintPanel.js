@@ -6,6 +6,6 @@ const TALL_WINDOW = 720;
 /** Whether the tablet's paint panel shows, and whether it has room for materials and hardness. */
 export function usePaintPanel() {
     const { isPhone, height } = useWindowSize();
-    const isShown = useEditorStore((state) => state.tool === 'paint') && !isPhone;
+    const isShown = useEditorStore((state) => Boolean(state.tool?.layout)) && !isPhone;
     return { isShown, isTall: isShown && height >= TALL_WINDOW };
 }

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { INK } from '../../../constants/index.js';
-import { ARM_LENGTH, gizmoArm } from '../tools/gizmo.js';
+import { ARM_LENGTH, gizmoArm } from '../tools/select/gizmo.js';
 
 const AXIS_INKS = ['#ff6b5e', '#7be36a', '#6aa8ff'];
 const HEAD = 26;

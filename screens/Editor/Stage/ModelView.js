@@ -2,22 +2,18 @@ import { useCallback, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 
 import PointerSurface from '../../../components/PointerSurface';
-import { closePopover, useEditorStore } from '../../../data/store/editorStore.js';
+import { closePopover } from '../../../data/store/editorStore.js';
 import { mayUseTools } from '../../../data/store/toolStore.js';
 import { useGestures } from '../../../hooks/gestures/useGestures.js';
 import Viewport from '../../../viewport/Viewport.js';
-import PaintGuides from '../Paint/PaintGuides.js';
 import { clearHighlight } from '../tools/highlight.js';
-import { TOOLS } from '../tools/index.js';
-import ActiveOutline from './ActiveOutline.js';
+import { useToolInHand } from '../tools/index.js';
 import Marquee from './Marquee.js';
-import Selection from './Selection.js';
 import { useStageActions } from './useStageActions.js';
 
 /** The viewport, with the active tool and the camera under the pointer. */
 export default function ModelView({ stage }) {
-    const toolName = useEditorStore((state) => state.tool);
-    const tool = TOOLS[toolName];
+    const tool = useToolInHand();
     const { size, camera, touched, previewStep, loupe } = stage.shared;
     const onAction = useStageActions(stage);
 
@@ -35,7 +31,9 @@ export default function ModelView({ stage }) {
             clearHighlight(stage);
             closePopover();
             const hit = touch(pointer);
-            return !pointer.button && mayUseTools(pointer) ? tool.press(stage, pointer, hit) : null;
+            return !pointer.button && mayUseTools(pointer)
+                ? tool.gesture(stage, pointer, hit)
+                : null;
         },
         [stage, tool, touch],
     );
@@ -77,11 +75,7 @@ export default function ModelView({ stage }) {
                 loupe={loupe}
                 style={[styles.fill, styles.inert]}
             />
-            {(toolName === 'select' || toolName === 'cut') && (
-                <Selection stage={stage} movable={toolName === 'select'} />
-            )}
-            {toolName === 'place' && <ActiveOutline stage={stage} />}
-            {toolName === 'paint' && <PaintGuides stage={stage} />}
+            {tool.levels.map(({ id, Overlay }) => Overlay && <Overlay key={id} stage={stage} />)}
             <Marquee />
         </PointerSurface>
     );

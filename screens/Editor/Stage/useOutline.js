@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useEditorStore } from '../../../data/store/editorStore.js';
 import { worldBounds } from '../../../engine/project/bounds.js';
 import { boxLines } from '../tools/highlight.js';
-import { shownSelection } from '../tools/select.js';
+import { shownSelection } from '../tools/select/gesture.js';
 
 /** Draws a box round each of the objects, in the overlay's `look`, and follows their edits. */
 export function useOutline({ scene, document: { project } }, ids, look) {

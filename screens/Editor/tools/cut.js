@@ -2,10 +2,11 @@ import { useEditorStore } from '../../../data/store/editorStore.js';
 import { showToast } from '../../../data/store/toastStore.js';
 import { shownObjects, shownSolids } from '../../../engine/project/project.js';
 import { toggleCutTarget } from '../../../engine/tree/cutters.js';
+import SelectionOutline from '../Stage/SelectionOutline.js';
 
 // The chosen cutter is the selection, so that Select can move it straight afterwards.
 
-export const chosenCutter = ({ selection }) => (selection.length === 1 ? selection[0] : null);
+const chosenCutter = ({ selection }) => (selection.length === 1 ? selection[0] : null);
 
 function cut({ document }, cutterId, targetId) {
     const isCut = document.run('cut', (edit) => toggleCutTarget(edit, cutterId, targetId));
@@ -17,13 +18,20 @@ function cut({ document }, cutterId, targetId) {
 }
 
 export default {
+    id: 'cut',
+    name: 'editor.tools.cut',
+    icon: 'cut',
+    hint({ objects }) {
+        const cutter = objects.get(chosenCutter(useEditorStore.getState()));
+        return cutter ? ['editor.hints.cutTargets', { name: cutter.name }] : ['editor.hints.cut'];
+    },
     enter: () => useEditorStore.setState({ selection: [] }),
     targets(project) {
         const cutterId = chosenCutter(useEditorStore.getState());
         if (cutterId === null) return shownObjects(project);
         return shownSolids(project).filter(({ id }) => id !== cutterId);
     },
-    press: (stage, pointer, hit) => ({
+    gesture: (stage, pointer, hit) => ({
         drags: 'never',
         release() {
             const cutterId = chosenCutter(useEditorStore.getState());
@@ -31,4 +39,5 @@ export default {
             else useEditorStore.setState({ selection: hit ? [hit.objectId] : [] });
         },
     }),
+    Overlay: SelectionOutline,
 };

@@ -5,11 +5,15 @@ import { highlightCell, rectangleGesture } from './rectangle.js';
 import { buildableObjects } from './buildableObjects.js';
 
 export default {
+    id: 'erase',
+    name: 'editor.tools.erase',
+    icon: 'erase',
+    hint: 'editor.hints.erase',
     targets: buildableObjects,
     hover(stage, pointer, hit) {
         if (hit) highlightCell(stage, hit, RED);
     },
-    press(stage, pointer, hit) {
+    gesture(stage, pointer, hit) {
         if (hit === null) return null;
         const { objectId, cell, face, local } = hit;
         const transform = transformOf(stage.document.project.objects.get(objectId));

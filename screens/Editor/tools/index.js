@@ -1,24 +1,38 @@
+import { useSyncExternalStore } from 'react';
+
 import { useEditorStore } from '../../../data/store/editorStore.js';
 import cut from './cut.js';
+import { combine, levelsOf, modeOf } from './descriptor.js';
 import erase from './erase.js';
 import paint from './paint/index.js';
 import place from './place.js';
-import push from './push.js';
-import select from './select.js';
+import push from './push/index.js';
+import select from './select/index.js';
 
-/*
- * Every tool has the same shape:
- *
- *   targets(project)              the objects that it can touch
- *   press(stage, pointer, hit)    null, or a gesture (see hooks/gestures/toolDriver.js)
- *   hover?(stage, pointer, hit)   shows what a press would touch
- *   enter?()                      runs when the tool is chosen
- */
-export const TOOLS = { place, erase, push, select, paint, cut };
+/** The rail, from the top. A project opens with the first. */
+export const TOOLS = [place, erase, push, select, paint, cut];
 
-export function chooseTool(tool) {
-    useEditorStore.setState({ tool, popover: null, ...(tool !== 'paint' && { toolBefore: tool }) });
-    TOOLS[tool].enter?.();
+const ALL_LEVELS = TOOLS.flatMap(levelsOf);
+const COMBINED = new Map(ALL_LEVELS.map((levels) => [levels[levels.length - 1], combine(levels)]));
+const STORES = new Set([useEditorStore, ...ALL_LEVELS.flat().flatMap((at) => at.settings ?? [])]);
+
+function subscribe(listener) {
+    const stops = [...STORES].map((store) => store.subscribe(listener));
+    return () => stops.forEach((stop) => stop());
 }
 
-export const finishPainting = () => chooseTool(useEditorStore.getState().toolBefore);
+const innermost = (tool) => (tool.modes ? innermost(modeOf(tool)) : tool);
+
+export const toolInHand = () => COMBINED.get(innermost(useEditorStore.getState().tool ?? TOOLS[0]));
+
+/** The tool in hand, or what `read` makes of it and its settings. */
+export const useToolInHand = (read = (tool) => tool) =>
+    useSyncExternalStore(subscribe, () => read(toolInHand()));
+
+export function chooseTool(tool) {
+    useEditorStore.setState({ tool, popover: null, ...(!tool.layout && { toolBefore: tool }) });
+    tool.enter?.();
+}
+
+/** Gives a phone's rail back, from a tool that has taken it over. */
+export const leaveTool = () => chooseTool(useEditorStore.getState().toolBefore ?? TOOLS[0]);

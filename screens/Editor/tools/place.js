@@ -13,6 +13,8 @@ import {
 import { Refusal } from '../../../engine/Refusal.js';
 import { placeBlocks } from '../../../engine/sculpt/place.js';
 import { add, clamp, length, subtract, times } from '../../../engine/vector.js';
+import SwatchBar from '../Colour/SwatchBar.js';
+import ActiveOutline from '../Stage/ActiveOutline.js';
 import { addNumberedObject } from '../treeEdits.js';
 import { YELLOW } from './highlight.js';
 import { highlightCell, meetPlane, rectangleGesture } from './rectangle.js';
@@ -73,12 +75,20 @@ function place(edit, box) {
 }
 
 export default {
+    id: 'place',
+    name: 'editor.tools.place',
+    icon: 'place',
+    hint({ objects }) {
+        const active = objects.get(useEditorStore.getState().activeObjectId);
+        if (objects.size <= 1 || active === undefined) return ['editor.hints.place'];
+        return ['editor.hints.placeInto', { name: active.name }];
+    },
     targets: buildableObjects,
     hover(stage, pointer, hit) {
         const start = startCell(stage, pointer, hit);
         if (start) highlightCell(stage, start, YELLOW);
     },
-    press(stage, pointer, hit) {
+    gesture(stage, pointer, hit) {
         const start = startCell(stage, pointer, hit);
         if (start === null) return null;
         return rectangleGesture(stage, start, YELLOW, (box) => {
@@ -86,4 +96,6 @@ export default {
             noteColourUsed();
         });
     },
+    Options: SwatchBar,
+    Overlay: ActiveOutline,
 };

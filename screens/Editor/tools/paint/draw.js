@@ -1,6 +1,6 @@
-import { paintSettings, usePaintStore } from '../../../../data/store/paintStore.js';
+import { paintSettings } from '../../../../data/store/paintStore.js';
 import { noteColourUsed } from '../../../../data/store/toolStore.js';
-import { beginLine, beginStroke, brushOutline } from '../../../../engine/paint/index.js';
+import { brushOutline } from '../../../../engine/paint/index.js';
 import { clearHighlight, highlight, WHITE } from '../highlight.js';
 
 export function showOutline({ stage, view, sample }, pointer) {
@@ -9,11 +9,10 @@ export function showOutline({ stage, view, sample }, pointer) {
     else highlight(stage, { ...outline, colour: WHITE, width: 1.5 });
 }
 
-/** Brush, Eraser and Line. */
-export function drawGesture(target, firstPointer) {
+/** The gesture of a tool that follows the pointer: `begin` is one of engine/paint's. */
+export const drawGesture = (begin, overrides) => (target, firstPointer) => {
     const { stage, view, sample } = target;
-    const begin = usePaintStore.getState().paintTool === 'line' ? beginLine : beginStroke;
-    const settings = paintSettings();
+    const settings = { ...paintSettings(), ...overrides };
     const handle = stage.document.begin('paint');
     let last = firstPointer;
     let stroke;
@@ -59,4 +58,4 @@ export function drawGesture(target, firstPointer) {
         },
         cancel: stop,
     };
-}
+};

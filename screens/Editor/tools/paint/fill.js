@@ -1,10 +1,11 @@
 import { i18n } from '../../../../constants/index.js';
 import { useFeedbackStore } from '../../../../data/store/feedbackStore.js';
-import { paintSettings } from '../../../../data/store/paintStore.js';
+import { paintSettings, usePaintStore } from '../../../../data/store/paintStore.js';
 import { explain } from '../../../../data/store/toastStore.js';
 import { noteColourUsed } from '../../../../data/store/toolStore.js';
 import { runSlicedEdit } from '../../../../engine/history/slicedEdit.js';
-import { fill } from '../../../../engine/paint/index.js';
+import { fill, FILL_MODES } from '../../../../engine/paint/index.js';
+import ModeChoice from '../../Controls/ModeChoice.js';
 import { clearHighlight } from '../highlight.js';
 
 const onProgress = (share) =>
@@ -23,7 +24,20 @@ async function fillAt({ stage, view }, point) {
     }
 }
 
-export const fillGesture = (target, pointer) => ({
-    drags: 'never',
-    release: () => fillAt(target, target.sample(pointer)),
-});
+export default {
+    id: 'fill',
+    name: 'paint.tools.fill',
+    icon: 'fill',
+    settings: usePaintStore,
+    modes: FILL_MODES.map((id) => ({
+        id,
+        name: `paint.fillModes.${id}`,
+        hint: `paint.hints.${id}`,
+    })),
+    modeKey: 'fillMode',
+    gesture: (target, pointer) => ({
+        drags: 'never',
+        release: () => fillAt(target, target.sample(pointer)),
+    }),
+    Options: ModeChoice,
+};

@@ -1,14 +1,14 @@
-import { AXIS_NAMES, i18n } from '../../../constants/index.js';
-import { activateObject, useEditorStore } from '../../../data/store/editorStore.js';
-import { useFeedbackStore } from '../../../data/store/feedbackStore.js';
-import { boxCentre, boxCorners, worldBounds } from '../../../engine/project/bounds.js';
-import { isShown, shownObjects } from '../../../engine/project/project.js';
-import { moveObjects } from '../../../engine/tree/placement.js';
-import { alongAxis } from '../../../engine/vector.js';
-import { toScreen } from '../../../viewport/camera.js';
+import { AXIS_NAMES, i18n } from '../../../../constants/index.js';
+import { activateObject, useEditorStore } from '../../../../data/store/editorStore.js';
+import { useFeedbackStore } from '../../../../data/store/feedbackStore.js';
+import { boxCentre, boxCorners, worldBounds } from '../../../../engine/project/bounds.js';
+import { isShown, shownObjects } from '../../../../engine/project/project.js';
+import { moveObjects } from '../../../../engine/tree/placement.js';
+import { alongAxis } from '../../../../engine/vector.js';
+import { toScreen } from '../../../../viewport/camera.js';
 import { grabbedArm } from './gizmo.js';
-import { clearHighlight } from './highlight.js';
-import { stepAlong } from './dragConstraint.js';
+import { clearHighlight } from '../highlight.js';
+import { stepAlong } from '../dragConstraint.js';
 
 // Without this, one point of drag would jump several blocks in a distant view.
 const LEAST_POINTS_PER_BLOCK = 2;
@@ -92,14 +92,11 @@ function choosingGesture(stage, origin, hit) {
     };
 }
 
-export default {
-    targets: shownObjects,
-    press(stage, pointer, hit) {
-        const { project } = stage.document;
-        const objects = shownSelection(project, useEditorStore.getState().selection);
-        const box = worldBounds(project, objects);
-        const arm = box && grabbedArm(stage.camera(), stage.size(), boxCentre(box), pointer);
-        if (arm) return moveGesture(stage, pointer, objects, arm);
-        return choosingGesture(stage, pointer, hit);
-    },
-};
+export function selectGesture(stage, pointer, hit) {
+    const { project } = stage.document;
+    const objects = shownSelection(project, useEditorStore.getState().selection);
+    const box = worldBounds(project, objects);
+    const arm = box && grabbedArm(stage.camera(), stage.size(), boxCentre(box), pointer);
+    if (arm) return moveGesture(stage, pointer, objects, arm);
+    return choosingGesture(stage, pointer, hit);
+}

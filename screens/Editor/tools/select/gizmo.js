@@ -1,8 +1,8 @@
 'worklet';
 
-import { alongAxis, clamp } from '../../../engine/vector.js';
-import { toScreen } from '../../../viewport/camera.js';
-import { screenDirection } from './dragConstraint.js';
+import { alongAxis, clamp } from '../../../../engine/vector.js';
+import { toScreen } from '../../../../viewport/camera.js';
+import { screenDirection } from '../dragConstraint.js';
 
 export const ARM_LENGTH = 76;
 const GRAB_RADIUS = 24;

@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
-import ChoiceRow from '../../../components/ChoiceRow.js';
-import { reachFor, useToolStore } from '../../../data/store/toolStore.js';
-import OptionPanel from './OptionPanel.js';
+import ChoiceRow from '../../../../components/ChoiceRow.js';
+import OptionPanel from '../../Controls/OptionPanel.js';
+import { reachFor, usePushSettings } from './settings.js';
 
 const KINDS = [null, 'face', 'edge', 'corner'];
 const REACHES = ['one', 'all'];
 
-export default function PushOptions() {
+export default function PartOptions() {
     const { t } = useTranslation();
-    const { pushKind, lastPushed } = useToolStore();
+    const { kind, lastKind } = usePushSettings();
     return (
         <>
             <OptionPanel>
@@ -18,8 +18,8 @@ export default function PushOptions() {
                         value,
                         label: t(`editor.pushKinds.${value ?? 'auto'}`),
                     }))}
-                    value={pushKind}
-                    onChange={(kind) => useToolStore.setState({ pushKind: kind })}
+                    value={kind}
+                    onChange={(next) => usePushSettings.setState({ kind: next })}
                 />
             </OptionPanel>
             <OptionPanel>
@@ -28,8 +28,8 @@ export default function PushOptions() {
                         value,
                         label: t(`editor.pushReaches.${value}`),
                     }))}
-                    value={reachFor(pushKind ?? lastPushed)}
-                    onChange={(reach) => useToolStore.setState({ pushReach: reach })}
+                    value={reachFor(kind ?? lastKind)}
+                    onChange={(reach) => usePushSettings.setState({ reach })}
                 />
             </OptionPanel>
         </>

@@ -1,16 +1,16 @@
-import { i18n } from '../../../constants/index.js';
-import { useFeedbackStore } from '../../../data/store/feedbackStore.js';
-import { reachFor, useToolStore } from '../../../data/store/toolStore.js';
-import { checkObjectLock } from '../../../engine/history/locks.js';
-import { pickPart } from '../../../engine/picking/pickPart.js';
-import { STEPS } from '../../../engine/project/lattice.js';
-import { shownSolids } from '../../../engine/project/project.js';
-import { directionToWorld, transformOf } from '../../../engine/project/transform.js';
-import { partOutline } from '../../../engine/sculpt/partOutline.js';
-import { applyPush, planPush, pushAxes, shownDepth } from '../../../engine/sculpt/push.js';
-import { alongAxis } from '../../../engine/vector.js';
-import { clearHighlight, highlight } from './highlight.js';
-import { screenDirection, stepAlong } from './dragConstraint.js';
+import { i18n } from '../../../../constants/index.js';
+import { useFeedbackStore } from '../../../../data/store/feedbackStore.js';
+import { checkObjectLock } from '../../../../engine/history/locks.js';
+import { pickPart } from '../../../../engine/picking/pickPart.js';
+import { STEPS } from '../../../../engine/project/lattice.js';
+import { directionToWorld, transformOf } from '../../../../engine/project/transform.js';
+import { partOutline } from '../../../../engine/sculpt/partOutline.js';
+import { applyPush, planPush, pushAxes, shownDepth } from '../../../../engine/sculpt/push.js';
+import { alongAxis } from '../../../../engine/vector.js';
+import { clearHighlight, highlight } from '../highlight.js';
+import { screenDirection, stepAlong } from '../dragConstraint.js';
+import PartOptions from './PartOptions.js';
+import { reachFor, usePushSettings } from './settings.js';
 
 const LEAST_POINTS_PER_STEP = 6;
 const MOST_POINTS_PER_STEP = 14;
@@ -21,7 +21,7 @@ const HEAD_ON_HANDICAP = 0.8;
 
 function touchedPart(stage, hit) {
     const { project } = stage.document;
-    const part = pickPart(project, hit, useToolStore.getState().pushKind ?? undefined);
+    const part = pickPart(project, hit, usePushSettings.getState().kind ?? undefined);
     const reach = reachFor(part.kind);
     return { part, reach, outline: partOutline(project, part, reach) };
 }
@@ -51,13 +51,13 @@ function followDrag(stage, hit, { part, reach }, dx, dy) {
     return choices.reduce((best, choice) => (choice.fit > best.fit ? choice : best));
 }
 
-function press(stage, origin, hit) {
+function gesture(stage, origin, hit) {
     if (hit === null) return null;
     const { document, scene } = stage;
     checkObjectLock(document.project, document.project.objects.get(hit.objectId));
     const touched = touchedPart(stage, hit);
     showPart(stage, touched);
-    useToolStore.setState({ lastPushed: touched.part.kind });
+    usePushSettings.setState({ lastKind: touched.part.kind });
     let plan = null;
     let constraint = null;
     let depth = null;
@@ -115,10 +115,12 @@ function press(stage, origin, hit) {
 }
 
 export default {
-    enter: () => useToolStore.setState({ pushReach: null }),
-    targets: shownSolids,
+    id: 'nudge',
+    name: 'editor.pushModes.nudge',
+    hint: 'editor.hints.push',
+    gesture,
     hover(stage, pointer, hit) {
         if (hit) showPart(stage, touchedPart(stage, hit));
     },
-    press,
+    Options: PartOptions,
 };

@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+
+import ChoiceRow from '../../../components/ChoiceRow.js';
+import { chooseMode, modeOf } from '../tools/descriptor.js';
+import OptionPanel from './OptionPanel.js';
+
+/** A text button for each of a tool's modes. */
+export default function ModeChoice({ tool }) {
+    const { t } = useTranslation();
+    const chosen = tool.settings(() => modeOf(tool));
+    return (
+        <OptionPanel>
+            <ChoiceRow
+                options={tool.modes.map((mode) => ({ value: mode.id, label: t(mode.name) }))}
+                value={chosen.id}
+                onChange={(id) =>
+                    chooseMode(
+                        tool,
+                        tool.modes.find((mode) => mode.id === id),
+                    )
+                }
+            />
+        </OptionPanel>
+    );
+}

@@ -1,0 +1,13 @@
+import { beginStroke } from '../../../../engine/paint/index.js';
+import SizeOptions from '../../Paint/SizeOptions.js';
+import { drawGesture, showOutline } from './draw.js';
+
+export default {
+    id: 'brush',
+    name: 'paint.tools.brush',
+    icon: 'brush',
+    hint: 'paint.hints.brush',
+    gesture: drawGesture(beginStroke),
+    hover: showOutline,
+    Options: SizeOptions,
+};

@@ -1,0 +1,14 @@
+import { beginStroke } from '../../../../engine/paint/index.js';
+import SizeOptions from '../../Paint/SizeOptions.js';
+import { drawGesture, showOutline } from './draw.js';
+
+export default {
+    id: 'eraser',
+    name: 'paint.tools.eraser',
+    icon: 'eraser',
+    hint: 'paint.hints.eraser',
+    erases: true,
+    gesture: drawGesture(beginStroke, { colour: null }),
+    hover: showOutline,
+    Options: SizeOptions,
+};
