@@ -11,7 +11,7 @@ for (const [size, touch] of [
     ['tablet', false],
     ['phone', true],
 ]) {
-    test(`checks 2 and 3 on a ${size}: five blocks in a row are saved, and one drag slopes them`, async (t) => {
+    test(`on a ${size}: five blocks in a row are saved, and one drag slopes them`, async (t) => {
         const artist = await openArtist({ test: t, size, touch });
         const { app } = artist;
         await artist.tap([-1.5, 0, 0.5]);
@@ -38,7 +38,7 @@ for (const [size, touch] of [
     });
 }
 
-test('check 9: twenty edits outlive a force-quit, and undo back to nothing', async (t) => {
+test('twenty edits outlive a force-quit, and undo back to nothing', async (t) => {
     const artist = await openArtist({ test: t, name: 'Yard', touch: true });
     const { app } = artist;
     for (let edit = 0; edit < 20; edit++) {

@@ -35,7 +35,7 @@ async function chooseFormat(app, name) {
 
 const sizeOf = ({ objects }) => boxRound(objects[0].triangles).size;
 
-test('check 11: a 10-block cube exports as a GLB of one metre, and settings are remembered', async (t) => {
+test('a 10-block cube exports as a GLB of one metre, and settings are remembered', async (t) => {
     const app = await openExport({ test: t }, boxFile([10, 10, 10]));
     await app.see('Size: 1 x 1 x 1 m');
     const glb = await app.download('Save file');
@@ -73,7 +73,7 @@ test('check 11: a 10-block cube exports as a GLB of one metre, and settings are 
     assert.equal(await app.button('Y-up').getAttribute('aria-pressed'), 'true');
 });
 
-test('check 10: a .vox of three colours comes back the same, by touch on a phone', async (t) => {
+test('a .vox of three colours comes back the same, by touch on a phone', async (t) => {
     const input = boxFile([2, 3, 5]);
     const app = await openExport({ test: t, size: 'phone', touch: true }, input);
     await chooseFormat(app, 'VOX');

@@ -18,7 +18,7 @@ const CUBE_AND_CYLINDER = sceneFile([
     ],
 ]);
 
-test('check 6: the hole follows a cutter moved by three blocks, and the old one is filled', async (t) => {
+test('the hole follows a cutter moved by three blocks, and the old one is filled', async (t) => {
     const artist = await openArtist({ test: t, vox: CUBE_AND_CYLINDER });
     const { app } = artist;
     artist.expectFramed([-6, 0, -6], [6, 16, 6]);
@@ -44,7 +44,7 @@ test('check 6: the hole follows a cutter moved by three blocks, and the old one 
     assert.deepEqual((await artist.exported()).bytes, drilled.bytes);
 });
 
-test('check 5: removing a bevel of 0.3 restores the mesh byte for byte', async (t) => {
+test('removing a bevel of 0.3 restores the mesh byte for byte', async (t) => {
     const artist = await openArtist({ test: t });
     await artist.cover([0.5, 0, 0.5], [1.5, 0, 1.5]);
     const plain = await artist.exported();

@@ -21,7 +21,7 @@ async function openWall(width, options) {
     return artist;
 }
 
-test('check 7: one stroke over a step paints every face on its way, as one undo step', async (t) => {
+test('one stroke over a step paints every face on its way, as one undo step', async (t) => {
     const artist = await openArtist({ test: t, touch: true });
     const { app } = artist;
     await artist.cover([0.5, 0, 0.5], [0.5, 0, 1.5]);
@@ -55,7 +55,7 @@ test('check 7: one stroke over a step paints every face on its way, as one undo 
     await app.see('3 blocks');
 });
 
-test('check 8: glass and emissive halves of one face, on screen and in the GLB', async (t) => {
+test('glass and emissive halves of one face, on screen and in the GLB', async (t) => {
     const artist = await openWall(1, { test: t });
     const { app } = artist;
     await artist.tap([0.5, 0.5, 1]);

@@ -23,7 +23,7 @@ async function choose(app, opener, action) {
 const buttonNames = (app) =>
     app.page.getByRole('button').evaluateAll((all) => all.map(({ ariaLabel }) => ariaLabel));
 
-test('check 1: from first launch, projects are made, renamed, duplicated and deleted', async (t) => {
+test('from first launch, projects are made, renamed, duplicated and deleted', async (t) => {
     const app = await openApp({ test: t, size: 'phone', touch: true });
     await app.see('No projects yet');
     assert.deepEqual(await buttonNames(app), ['Samples', 'Import .vox', 'New']);

@@ -31,7 +31,7 @@ async function enter(app, name, text) {
     await app.field(name).press('Enter');
 }
 
-test('check 4: hiding the top layer leaves the other unchanged, and showing brings it back', async (t) => {
+test('hiding the top layer leaves the other unchanged, and showing brings it back', async (t) => {
     const app = await openNewProject({ test: t });
     await app.mouse.tap(CENTRE);
     await app.see('1 block');

@@ -54,7 +54,7 @@ test('the picture follows a resize', async (t) => {
     }
 });
 
-test('check 12: orbiting and zooming a city of 100 million blocks rebuilds nothing', async (t) => {
+test('orbiting and zooming a city of 100 million blocks rebuilds nothing', async (t) => {
     const app = await openApp({ test: t, size: 'phone' });
     await app.pressInMenu('Samples', 'Large city');
     await app.see(/^1\d\d(\.\d)?\s?M/, LOADING);
