@@ -1,74 +1,51 @@
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { deliverFile } from '../data/sharing';
-import { everyPercent } from '../engine/jobs.js';
 import { Refusal } from '../engine/Refusal.js';
+import { useTask } from './useTask.js';
 
-const IDLE = {
-    state: 'idle',
-    progress: 0,
-    fileName: null,
-    warnings: [],
-    problem: null,
-    kept: null,
-};
-const SAVE_FAILED = { code: 'common.saveFailed', values: {} };
+const IDLE = { state: 'idle', fileName: null, warnings: [], problem: null, undelivered: null };
 
-function endedBy(error) {
-    if (!(error instanceof Refusal)) {
-        console.error(error);
-        return { ...IDLE, state: 'failed', problem: SAVE_FAILED };
-    }
-    if (error.code === 'common.cancelled') return { ...IDLE, state: 'cancelled' };
-    return { ...IDLE, state: 'failed', problem: { code: error.code, values: error.values } };
-}
+const refused = ({ code, values }) =>
+    code === 'common.cancelled'
+        ? { ...IDLE, state: 'cancelled' }
+        : { ...IDLE, state: 'failed', problem: { code, values } };
 
-async function delivered(file) {
-    const job = { ...IDLE, progress: 1, fileName: file.name, warnings: file.warnings ?? [] };
+async function deliver(file) {
+    const made = { fileName: file.name, warnings: file.warnings ?? [] };
     try {
         await deliverFile(file);
-        return { ...job, state: 'done' };
-    } catch {
-        return { ...job, state: 'failed', problem: SAVE_FAILED, kept: file };
+        return { ...IDLE, ...made, state: 'done' };
+    } catch (error) {
+        const refusal = error instanceof Refusal ? error : new Refusal('common.saveFailed');
+        return { ...refused(refusal), ...made, undelivered: file };
     }
 }
 
 /**
- * Makes a file and hands it to the user, one at a time. `save(make)` awaits
+ * A task that makes a file and hands it to the user. `save(make)` awaits
  * `make({ signal, onProgress })` for `{ name, mimeType, bytes, warnings? }`. `state` is 'idle',
  * 'running', 'done', 'cancelled' or 'failed', which comes with a `problem`. If only the hand-over
- * failed, `retry` repeats it with the same bytes; otherwise it is null. Unmounting cancels.
+ * failed, `retry` repeats it with the same bytes; otherwise it is null.
  */
 export function useFileJob() {
-    const [{ kept, ...job }, setJob] = useState(IDLE);
-    const running = useRef(null);
-    useEffect(() => () => running.current?.abort(), []);
+    const [outcome, setOutcome] = useState(IDLE);
+    const { task, run } = useTask((refusal) => setOutcome(refused(refusal)));
+    const { undelivered, ...job } =
+        task === null ? outcome : { ...IDLE, ...task, state: 'running' };
 
-    async function save(make) {
-        if (running.current !== null) return;
-        running.current = new AbortController();
-        const { signal } = running.current;
-        const onProgress = everyPercent((progress) =>
-            setJob({ ...IDLE, state: 'running', progress }),
-        );
-        onProgress(0);
-        try {
-            const file = await make({ signal, onProgress });
-            if (signal.aborted) throw new Refusal('common.cancelled');
-            setJob(await delivered(file));
-        } catch (error) {
-            setJob(endedBy(error));
-        } finally {
-            running.current = null;
-        }
-    }
+    const save = (make) =>
+        run(null, async (control) => {
+            const file = await make(control);
+            if (control.signal.aborted) throw new Refusal('common.cancelled');
+            setOutcome(await deliver(file));
+        });
 
     return {
         ...job,
         save,
-        retry: kept && (() => save(() => kept)),
-        cancel: () => running.current?.abort(),
+        retry: undelivered && (() => save(() => undelivered)),
         /** Forgets the last outcome, once the settings that gave it have changed. */
-        reset: () => running.current === null && setJob(IDLE),
+        reset: () => setOutcome(IDLE),
     };
 }

@@ -13,7 +13,7 @@ import { createStarterProject } from '../../engine/project/project.js';
 import { Refusal } from '../../engine/Refusal.js';
 import { buildCity } from '../../engine/samples/buildCity.js';
 import { buildCottage } from '../../engine/samples/buildCottage.js';
-import { useTask } from './useTask.js';
+import { useTask } from '../../hooks/useTask.js';
 
 // The share of the progress bar that building a project takes; the rest is for storing it.
 const BUILD_SHARE = 0.8;
