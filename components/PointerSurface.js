@@ -3,42 +3,42 @@ import { View } from 'react-native';
 import { Gesture, GestureDetector, PointerType } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 
-import { trackPressure, trackTouches, UNTOUCHED } from '../hooks/gestures/trackTouches.js';
+import { trackPressure, trackTouches, NO_TOUCHES } from '../hooks/gestures/trackTouches.js';
 
 const KINDS = { [PointerType.STYLUS]: 'pen', [PointerType.MOUSE]: 'mouse' };
 
 /** Sends raw pointer events (see hooks/gestures/recognise.js) to the worklet `onPointer`. */
 export default function PointerSurface({ onPointer, onHover, onWheel, ...viewProps }) {
-    const tracked = useSharedValue(UNTOUCHED);
+    const tracked = useSharedValue(NO_TOUCHES);
 
     const gesture = useMemo(() => {
-        const pass = ({ state, events }) => {
+        const dispatch = ({ state, events }) => {
             'worklet';
             tracked.set(state);
             for (const event of events) onPointer(event);
         };
-        const hear =
+        const onTouches =
             (type) =>
             ({ changedTouches, allTouches, pointerType }) => {
                 'worklet';
                 const kind = KINDS[pointerType] ?? 'touch';
                 const report = { type, kind, time: Date.now(), changedTouches, allTouches };
-                pass(trackTouches(tracked.get(), report));
+                dispatch(trackTouches(tracked.get(), report));
             };
-        const hearPressure = ({ stylusData }) => {
+        const onPressure = ({ stylusData }) => {
             'worklet';
-            pass(trackPressure(tracked.get(), stylusData?.pressure));
+            dispatch(trackPressure(tracked.get(), stylusData?.pressure));
         };
         const touches = Gesture.Pan()
-            .onBegin(hearPressure)
-            .onTouchesDown(hear('down'))
-            .onTouchesMove(hear('move'))
-            .onTouchesUp(hear('up'))
-            .onTouchesCancelled(hear('cancel'));
+            .onBegin(onPressure)
+            .onTouchesDown(onTouches('down'))
+            .onTouchesMove(onTouches('move'))
+            .onTouchesUp(onTouches('up'))
+            .onTouchesCancelled(onTouches('cancel'));
         // Pressure comes only from an active pan. It is a second one since on iOS a least distance
         // works by raising the number of fingers needed, again as each lands, and the first must
         // last until they have all lifted.
-        const pressure = Gesture.Pan().minDistance(0).onUpdate(hearPressure);
+        const pressure = Gesture.Pan().minDistance(0).onUpdate(onPressure);
         return Gesture.Simultaneous(touches, pressure);
     }, [onPointer, tracked]);
 

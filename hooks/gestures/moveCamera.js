@@ -10,7 +10,7 @@ function pivotInSight(camera, size, touched) {
     return inSight ? touched : camera.target;
 }
 
-/** The camera after an 'orbit' or 'slide' action. */
+/** The camera after an 'orbit' or 'panZoom' action. */
 export function moveCamera(camera, size, touched, action) {
     const pivot = pivotInSight(camera, size, touched);
     if (action.type === 'orbit') return orbit(camera, pivot, action.dx, action.dy);

@@ -7,33 +7,33 @@
  *   event   { type: 'down' | 'move' | 'up' | 'cancel', id, x, y, time, kind, button, pressure }
  *   claim   { press, drags: 'now' | 'held' | 'never' }
  *   actions { type: 'press' | 'drag' | 'release' | 'cancel' | 'undo' | 'redo', pointer }
- *           { type: 'orbit', dx, dy } and { type: 'slide', dx, dy, focus, factor }
+ *           { type: 'orbit', dx, dy } and { type: 'panZoom', dx, dy, focus, factor }
  */
 
 export const HOLD_MS = 350;
 const TAP_MS = 400;
 const SLOP = { touch: 10, pen: 6, mouse: 4 };
-const MOUSE_MODES = { right: 'orbit', middle: 'slide' };
+const MOUSE_MODES = { right: 'orbit', middle: 'panZoom' };
 
-export const AT_REST = { mode: 'rest', press: 0, contacts: [], since: 0, most: 0 };
+export const IDLE = { mode: 'idle', press: 0, contacts: [], startTime: 0, peakContacts: 0 };
 
-const apart = (a, b) => Math.hypot(a.x - b.x, a.y - b.y);
+const distance = (a, b) => Math.hypot(a.x - b.x, a.y - b.y);
 
-const hasStrayed = (contact) => apart(contact, contact.start) > SLOP[contact.kind];
+const isPastSlop = (contact) => distance(contact, contact.start) > SLOP[contact.kind];
 
 const usesTool = ({ mode }) => mode === 'pressed' || mode === 'tool';
 
-function spread(contacts) {
+function centroid(contacts) {
     const mean = (read) => contacts.reduce((sum, at) => sum + read(at), 0) / contacts.length;
     const centre = { x: mean(({ x }) => x), y: mean(({ y }) => y) };
-    return { ...centre, radius: mean((contact) => apart(contact, centre)) };
+    return { ...centre, radius: mean((contact) => distance(contact, centre)) };
 }
 
-function slide(from, to) {
-    const before = spread(from);
-    const after = spread(to);
+function panZoom(from, to) {
+    const before = centroid(from);
+    const after = centroid(to);
     return {
-        type: 'slide',
+        type: 'panZoom',
         dx: after.x - before.x,
         dy: after.y - before.y,
         focus: { x: after.x, y: after.y },
@@ -50,40 +50,45 @@ function down(state, event) {
         const mode = MOUSE_MODES[event.button] ?? 'pressed';
         const press = state.press + 1;
         return {
-            state: { mode, press, contacts: [contact], since: event.time, most: 1 },
+            state: { mode, press, contacts: [contact], startTime: event.time, peakContacts: 1 },
             actions: [...cancel, { type: 'press', pointer: event, press }],
         };
     }
     if (kind !== 'touch' || state.contacts[0].kind !== 'touch') return { state, actions: [] };
     const contacts = [...state.contacts, contact];
-    const mode = state.mode === 'fingers' || state.mode === 'pressed' ? 'fingers' : 'slide';
+    const mode = state.mode === 'multiTap' || state.mode === 'pressed' ? 'multiTap' : 'panZoom';
     return {
-        state: { ...state, mode, contacts, most: Math.max(state.most, contacts.length) },
+        state: {
+            ...state,
+            mode,
+            contacts,
+            peakContacts: Math.max(state.peakContacts, contacts.length),
+        },
         actions: cancel,
     };
 }
 
 function dragMode(state, event, claim) {
-    const held = claim.drags === 'held' && event.time - state.since >= HOLD_MS;
+    const held = claim.drags === 'held' && event.time - state.startTime >= HOLD_MS;
     return claim.drags === 'now' || held ? 'tool' : 'orbit';
 }
 
 function move(state, event, claim) {
     const { id, x, y } = event;
     const contacts = state.contacts.map((at) => (at.id === id ? { ...at, x, y } : at));
-    const strayed = contacts.some(hasStrayed);
+    const moved = contacts.some(isPastSlop);
     const answered = claim.press === state.press;
     const actions = [];
     let { mode, contacts: from } = state;
-    if (strayed && (mode === 'fingers' || (mode === 'pressed' && answered))) {
-        mode = mode === 'fingers' ? 'slide' : dragMode(state, event, claim);
+    if (moved && (mode === 'multiTap' || (mode === 'pressed' && answered))) {
+        mode = mode === 'multiTap' ? 'panZoom' : dragMode(state, event, claim);
         from = contacts.map(({ start }) => start);
         if (mode === 'orbit') actions.push({ type: 'cancel' });
     }
     if (mode === 'orbit') actions.push({ type: 'orbit', dx: x - from[0].x, dy: y - from[0].y });
-    else if (mode === 'slide') actions.push(slide(from, contacts));
+    else if (mode === 'panZoom') actions.push(panZoom(from, contacts));
     // Small moves count for a tool that drags at once, so they are sent before the mode is known.
-    else if (mode !== 'fingers') actions.push({ type: 'drag', pointer: event, mode });
+    else if (mode !== 'multiTap') actions.push({ type: 'drag', pointer: event, mode });
     return { state: { ...state, mode, contacts }, actions };
 }
 
@@ -92,12 +97,16 @@ function up(state, event) {
     if (contacts.length > 0) return { state: { ...state, contacts }, actions: [] };
     const actions = [];
     if (usesTool(state)) {
-        const strayed = hasStrayed({ ...state.contacts[0], x: event.x, y: event.y });
-        actions.push({ type: 'release', pointer: event, mode: state.mode, strayed });
-    } else if (state.mode === 'fingers' && event.time - state.since <= TAP_MS && state.most <= 3) {
-        actions.push({ type: state.most === 2 ? 'undo' : 'redo' });
+        const moved = isPastSlop({ ...state.contacts[0], x: event.x, y: event.y });
+        actions.push({ type: 'release', pointer: event, mode: state.mode, moved });
+    } else if (
+        state.mode === 'multiTap' &&
+        event.time - state.startTime <= TAP_MS &&
+        state.peakContacts <= 3
+    ) {
+        actions.push({ type: state.peakContacts === 2 ? 'undo' : 'redo' });
     }
-    return { state: { ...AT_REST, press: state.press }, actions };
+    return { state: { ...IDLE, press: state.press }, actions };
 }
 
 export function recognise(state, event, claim) {
@@ -106,7 +115,7 @@ export function recognise(state, event, claim) {
     if (event.type === 'move') return move(state, event, claim);
     if (event.type === 'up') return up(state, event);
     return {
-        state: { ...AT_REST, press: state.press },
+        state: { ...IDLE, press: state.press },
         actions: usesTool(state) ? [{ type: 'cancel' }] : [],
     };
 }

@@ -36,7 +36,7 @@ export function createToolDriver(start, guard) {
     return {
         cancel,
         /** A change that the gesture did not make itself, such as an undo, outdates it. */
-        hearChange({ type }) {
+        onDocumentChange({ type }) {
             if (!stepping && type !== 'draft') cancel();
         },
         /** Gives what a drag from this press would mean. */
@@ -49,10 +49,10 @@ export function createToolDriver(start, guard) {
         drag({ pointer, mode }) {
             if (gesture !== null && followsDrag(mode)) step(() => gesture.move(pointer));
         },
-        release({ pointer, mode, strayed }) {
+        release({ pointer, mode, moved }) {
             if (gesture === null) return;
             // A flick can end before the UI thread has heard that it was to orbit.
-            if (strayed && !followsDrag(mode)) cancel();
+            if (moved && !followsDrag(mode)) cancel();
             else step(() => gesture.release(pointer));
             take();
         },

@@ -10,46 +10,52 @@
  * Each function gives the next `state` and the `events` to pass on.
  */
 
-/** `waiting` is a stylus's down event, until its pressure is known. */
-export const UNTOUCHED = { contacts: [], pressure: null, waiting: [] };
+/** `deferred` is a stylus's down event, until its pressure is known. */
+export const NO_TOUCHES = { contacts: [], pressure: null, deferred: [] };
 
 const includes = (touches, { id }) => touches.some((touch) => touch.id === id);
 
-const pressed = (events, pressure) =>
+const withPressure = (events, pressure) =>
     events.map((event) => ({ ...event, pressure: event.kind === 'pen' ? (pressure ?? 1) : 1 }));
 
 /** A stylus that cannot sense pressure reports none, or NaN, and some report more than 1. */
 export function trackPressure(state, reported) {
     const pressure = reported >= 0 ? Math.min(reported, 1) : 1;
-    return { state: { ...state, pressure, waiting: [] }, events: pressed(state.waiting, pressure) };
+    return {
+        state: { ...state, pressure, deferred: [] },
+        events: withPressure(state.deferred, pressure),
+    };
 }
 
-function land(state, { kind, time, changedTouches, allTouches }) {
+function touchesDown(state, { kind, time, changedTouches, allTouches }) {
     // A contact whose end was never heard would turn every later tap into a second finger.
     const isLive = (contact) => includes(allTouches, contact) && !includes(changedTouches, contact);
     const contacts = state.contacts.filter(isLive);
     const events = [
-        ...state.waiting,
+        ...state.deferred,
         ...state.contacts
             .filter((at) => !isLive(at))
             .map((at) => ({ ...at, type: 'cancel', time })),
     ];
-    const waiting = [];
+    const deferred = [];
     for (const { id, x, y } of changedTouches) {
         // What lands beside a stylus is the hand that holds it.
         const isHand = contacts.some((contact) => contact.kind === 'pen');
         const contact = { id, x, y, kind: isHand ? 'touch' : kind };
         const waits = contact.kind === 'pen' && state.pressure === null;
         contacts.push(contact);
-        (waits ? waiting : events).push({ ...contact, type: 'down', time });
+        (waits ? deferred : events).push({ ...contact, type: 'down', time });
     }
-    return { state: { ...state, contacts, waiting }, events: pressed(events, state.pressure) };
+    return {
+        state: { ...state, contacts, deferred },
+        events: withPressure(events, state.pressure),
+    };
 }
 
 export function trackTouches(state, report) {
     const { type, time, changedTouches } = report;
-    if (type === 'down') return land(state, report);
-    const events = [...state.waiting];
+    if (type === 'down') return touchesDown(state, report);
+    const events = [...state.deferred];
     for (const { id, x, y } of changedTouches) {
         const contact = state.contacts.find((at) => at.id === id);
         if (contact) events.push({ ...contact, type, x, y, time });
@@ -58,7 +64,7 @@ export function trackTouches(state, report) {
         (at) => type === 'move' || !includes(changedTouches, at),
     );
     return {
-        state: contacts.length === 0 ? UNTOUCHED : { ...state, contacts, waiting: [] },
-        events: pressed(events, state.pressure),
+        state: contacts.length === 0 ? NO_TOUCHES : { ...state, contacts, deferred: [] },
+        events: withPressure(events, state.pressure),
     };
 }

@@ -4,7 +4,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { useEditorStore } from '../../data/store/editorStore.js';
 import { attempt } from '../../data/store/toastStore.js';
-import { AT_REST, recognise } from './recognise.js';
+import { IDLE, recognise } from './recognise.js';
 import { createToolDriver } from './toolDriver.js';
 
 /**
@@ -12,12 +12,12 @@ import { createToolDriver } from './toolDriver.js';
  * the JavaScript thread (see toolDriver.js); the worklet `onAction` sees every action first.
  */
 export function useGestures(startGesture, onAction) {
-    const state = useSharedValue(AT_REST);
+    const state = useSharedValue(IDLE);
     const claim = useSharedValue({ press: 0, drags: 'never' });
     const driver = useMemo(() => createToolDriver(startGesture, attempt), [startGesture]);
     const document = useEditorStore((editor) => editor.document);
     useEffect(() => driver.cancel, [driver]);
-    useEffect(() => document?.subscribe(driver.hearChange), [document, driver]);
+    useEffect(() => document?.subscribe(driver.onDocumentChange), [document, driver]);
 
     const perform = useCallback(
         (action) => {
@@ -39,7 +39,7 @@ export function useGestures(startGesture, onAction) {
             state.set(next.state);
             for (const action of next.actions) {
                 onAction?.(action);
-                const movesCamera = action.type === 'orbit' || action.type === 'slide';
+                const movesCamera = action.type === 'orbit' || action.type === 'panZoom';
                 if (!movesCamera) scheduleOnRN(perform, action);
             }
         },

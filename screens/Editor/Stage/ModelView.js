@@ -50,7 +50,7 @@ export default function ModelView({ stage }) {
     const onWheel = useCallback(
         (focus, factor) => {
             touch(focus);
-            onAction({ type: 'slide', dx: 0, dy: 0, focus, factor });
+            onAction({ type: 'panZoom', dx: 0, dy: 0, focus, factor });
         },
         [touch, onAction],
     );

@@ -9,7 +9,7 @@ export function useStageActions(stage) {
     return useCallback(
         (action) => {
             'worklet';
-            if (action.type === 'orbit' || action.type === 'slide') {
+            if (action.type === 'orbit' || action.type === 'panZoom') {
                 camera.set(moveCamera(camera.get(), size.get(), touched.get(), action));
             } else if (action.type === 'drag' && constraint.get() !== null) {
                 previewStep.set(stepAlong(constraint.get(), action.pointer));

@@ -26,7 +26,7 @@ test('the touched point stays under the fingers through orbits, pans and zooms',
         assertAt(camera, touched, spot);
         const focus = { x: spot.x + dx, y: spot.y + dy };
         const factor = 0.5 + random.next();
-        camera = moveCamera(camera, SIZE, touched, { type: 'slide', dx, dy, focus, factor });
+        camera = moveCamera(camera, SIZE, touched, { type: 'panZoom', dx, dy, focus, factor });
         assertAt(camera, touched, focus);
     }
 });

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { AT_REST, HOLD_MS, recognise } from '../../../hooks/gestures/recognise.js';
+import { IDLE, HOLD_MS, recognise } from '../../../hooks/gestures/recognise.js';
 import { createToolDriver } from '../../../hooks/gestures/toolDriver.js';
 import { seededRandom } from '../../support/random.js';
 
@@ -14,7 +14,7 @@ function play(drags, events, { answers = true } = {}) {
         () => heard.push('press') && gesture,
         (step) => step(),
     );
-    let state = AT_REST;
+    let state = IDLE;
     let claim = { press: 0 };
     for (const [type, id, x, time = 0, fields] of events) {
         const next = recognise(state, { type, id, x, y: 0, time, kind: 'touch', ...fields }, claim);
@@ -85,12 +85,12 @@ test('quick taps of two and three fingers undo and redo; slow ones and pinches d
         ['up', 1, 0],
         ['up', 2, 120],
     ];
-    assert.equal(play('now', pinch), 'press cancel slide');
+    assert.equal(play('now', pinch), 'press cancel panZoom');
 });
 
 test('the right button orbits and the middle one pans', () => {
     assert.match(play('never', dragAt(0, { kind: 'mouse', button: 'right' })), /orbit$/);
-    assert.match(play('never', dragAt(0, { kind: 'mouse', button: 'middle' })), /slide$/);
+    assert.match(play('never', dragAt(0, { kind: 'mouse', button: 'middle' })), /panZoom$/);
 });
 
 test('a palm does not interrupt the stylus', () => {
