@@ -1,10 +1,10 @@
 import { isShownSolid } from '../project/project.js';
-import { placeOn } from './surface/place.js';
+import { surfacePointOn } from './surface/surfacePoint.js';
 
-// An anchor is a place as plain data, which outlasts its view: `{ objectId, cell, face, uv, turn }`.
-// `turn` is the quarter turns, anticlockwise in the face's tile, that are upright there.
+// An anchor is a surface point as plain data, which outlasts its view: `{ objectId, cell, face, uv,
+// turn }`. `turn` is the quarter turns, anticlockwise in the face's tile, that are upright there.
 
-export const anchorOf = ({ facet: { face }, u, v }, turn) => ({
+export const anchorOf = ({ faceChart: { face }, u, v }, turn) => ({
     objectId: face.surface.objectId,
     cell: [face.x, face.y, face.z],
     face: face.direction,
@@ -14,8 +14,8 @@ export const anchorOf = ({ facet: { face }, u, v }, turn) => ({
 
 /** The anchor under a point of a view, or null. */
 export function anchorAt(view, point) {
-    const place = view.locate(point);
-    return place && anchorOf(place, view.turnAt(place));
+    const surfacePoint = view.locate(point);
+    return surfacePoint && anchorOf(surfacePoint, view.turnAt(surfacePoint));
 }
 
 /** Whether an anchor's object is still there to be seen. */
@@ -24,8 +24,8 @@ export function isPaintable(project, { objectId }) {
     return object !== undefined && isShownSolid(project, object);
 }
 
-/** The place at `uv` on an anchor's face, or null if that face is gone. */
-export function placeOfAnchor(surface, { cell, face: direction }, uv) {
+/** The surface point at `uv` on an anchor's face, or null if that face is gone. */
+export function surfacePointOfAnchor(surface, { cell, face: direction }, uv) {
     const face = surface.findFace(cell[0], cell[1], cell[2], direction);
-    return face && placeOn(face, uv[0], uv[1]);
+    return face && surfacePointOn(face, uv[0], uv[1]);
 }

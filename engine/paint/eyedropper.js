@@ -1,6 +1,6 @@
 import { TILE_TEXELS } from '../project/lattice.js';
 import { turnTexel } from './ink/ink.js';
-import { uprightTurn } from './surface/place.js';
+import { uprightTurn } from './surface/surfacePoint.js';
 import { texelAt } from './surface/rows.js';
 import { blockColourOf, tileOf } from './surface/surface.js';
 
@@ -8,10 +8,12 @@ const shownAt = (face, texel) => tileOf(face)?.[texel] || blockColourOf(face);
 
 /** The `{ rgb, material, emissiveStrength }` under a point of a view, or null. */
 export function pickColour(view, point) {
-    const place = view.locate(point);
-    if (place === null) return null;
+    const surfacePoint = view.locate(point);
+    if (surfacePoint === null) return null;
     return {
-        ...view.project.palette.entries[shownAt(place.facet.face, texelAt(place.u, place.v))],
+        ...view.project.palette.entries[
+            shownAt(surfacePoint.faceChart.face, texelAt(surfacePoint.u, surfacePoint.v))
+        ],
     };
 }
 
@@ -20,10 +22,10 @@ export function pickColour(view, point) {
  * are 256 indexes into `colours`, upright, from the bottom left. It refers to no project.
  */
 export function pickTile(view, point) {
-    const place = view.locate(point);
-    if (place === null) return null;
-    const { face } = place.facet;
-    const turn = uprightTurn(face.facets[0]);
+    const surfacePoint = view.locate(point);
+    if (surfacePoint === null) return null;
+    const { face } = surfacePoint.faceChart;
+    const turn = uprightTurn(face.faceCharts[0]);
     const shown = Array.from({ length: TILE_TEXELS }, (_, at) =>
         shownAt(face, turnTexel(at, turn)),
     );

@@ -1,11 +1,11 @@
 import { length, subtract } from '../vector.js';
 import { isUsable } from './brush/resample.js';
 import { snap, tipsFor } from './brush/tip.js';
-import { createTrail } from './brush/trail.js';
+import { createRasteriser } from './brush/rasteriser.js';
 import { createPainter } from './ink/painter.js';
-import { lineInPlane, lineTowards } from './lineWay.js';
+import { lineInPlane, lineTowards } from './linePath.js';
 import { withDefaults } from './settings.js';
-import { placeInside, positionOf } from './surface/place.js';
+import { surfacePointInside, positionOf } from './surface/surfacePoint.js';
 import { bandAxis, bandFrom } from './wrap.js';
 
 // A drag shorter than this, in texels, does not yet tell a row from a column.
@@ -19,19 +19,19 @@ export function beginLine(edit, view, chosenSettings, firstSample) {
     const settings = withDefaults(chosenSettings);
     const touched = view.locate(firstSample);
     if (touched === null) return { move() {}, end() {} };
-    const { face } = touched.facet;
+    const { face } = touched.faceChart;
     edit.claim(face.surface.objectId);
     const painter = createPainter(edit, settings);
     const tip = tipsFor(settings)();
-    const start = placeInside(face, snap(tip, touched.u), snap(tip, touched.v));
+    const start = surfacePointInside(face, snap(tip, touched.u), snap(tip, touched.v));
     let drawnAxis = null;
     painter.startOn(face);
 
-    function draw(way) {
+    function draw(path) {
         painter.clear();
-        const trail = createTrail(painter.marks);
-        trail.dab(tip, start);
-        for (const leg of way) trail.follow(tip, leg);
+        const rasteriser = createRasteriser(painter.coverage);
+        rasteriser.dab(tip, start);
+        for (const segment of path) rasteriser.follow(tip, segment);
         painter.flush();
     }
 
@@ -42,7 +42,7 @@ export function beginLine(edit, view, chosenSettings, firstSample) {
             draw((view.unfolded ? lineInPlane : lineTowards)(start, target));
             return;
         }
-        const drag = subtract(target, positionOf(touched.facet, touched.u, touched.v));
+        const drag = subtract(target, positionOf(touched.faceChart, touched.u, touched.v));
         if (length(drag) < LEAST_WRAP_DRAG) return;
         const axis = bandAxis(start, drag);
         if (axis !== drawnAxis) draw(bandFrom(start, axis));

@@ -1,19 +1,19 @@
 import { STEPS } from '../project/lattice.js';
-import { createMarks } from './brush/marks.js';
+import { createCoverage } from './brush/coverage.js';
 import { tipsFor } from './brush/tip.js';
-import { createTrail } from './brush/trail.js';
+import { createRasteriser } from './brush/rasteriser.js';
 import { withDefaults } from './settings.js';
-import { gatesOf } from './surface/edgeMap.js';
-import { pointAlong, texelPairs } from './surface/gate.js';
-import { positionOf } from './surface/place.js';
-import { clipToPlate } from './surface/plate.js';
+import { halfEdgesOf } from './surface/edgeMap.js';
+import { pointAlong, texelPairs } from './surface/halfEdge.js';
+import { positionOf } from './surface/surfacePoint.js';
+import { clipToChart } from './surface/chart.js';
 import { forEachTexel, hasTexel } from './surface/rows.js';
 
-/** Calls `draw(from, to)` for each texel side on a facet that parts covered from bare. */
-function traceWithin({ face, plate }, rows, draw) {
-    const { visible, plain } = face.form;
+/** Calls `draw(from, to)` for each texel side on a face chart that parts covered from bare. */
+function traceWithin({ face, chart }, rows, draw) {
+    const { visible, plain } = face.geometry;
     const drawClipped = (...ends) => {
-        const kept = plain ? ends : clipToPlate(plate, ends);
+        const kept = plain ? ends : clipToChart(chart, ends);
         if (kept.length > 1) draw(kept[0], kept[1]);
     };
     const parting = (row, bits, shown) => (rows[row] ^ bits) & visible[row] & shown;
@@ -27,13 +27,13 @@ function traceWithin({ face, plate }, rows, draw) {
     );
 }
 
-/** The same along the facet's border, where the texel beyond is bare. */
-function traceBorder(facet, rows, rowsOn, draw) {
-    gatesOf(facet).forEach((gate, at) => {
-        const beyond = rowsOn(facet.beyond[at].face);
-        for (const { near, far, from, to } of texelPairs(gate)) {
+/** The same along the face chart's border, where the texel beyond is bare. */
+function traceBorder(faceChart, rows, rowsOn, draw) {
+    halfEdgesOf(faceChart).forEach((halfEdge, at) => {
+        const beyond = rowsOn(faceChart.neighbours[at].face);
+        for (const { near, far, from, to } of texelPairs(halfEdge)) {
             if (!hasTexel(rows, near) || (beyond !== null && hasTexel(beyond, far))) continue;
-            draw(pointAlong(gate.near, from), pointAlong(gate.near, to));
+            draw(pointAlong(halfEdge.near, from), pointAlong(halfEdge.near, to));
         }
     });
 }
@@ -44,26 +44,29 @@ function traceBorder(facet, rows, rowsOn, draw) {
  */
 export function brushOutline(view, chosenSettings, sample) {
     const settings = { ...withDefaults(chosenSettings), hardness: 1 };
-    const place = view.locate(sample);
-    if (place === null) return null;
-    const marks = createMarks(1);
-    createTrail(marks).dab(tipsFor(settings)(sample.pressure), place);
+    const surfacePoint = view.locate(sample);
+    if (surfacePoint === null) return null;
+    const coverage = createCoverage(1);
+    createRasteriser(coverage).dab(tipsFor(settings)(sample.pressure), surfacePoint);
     const rowsOn = (face) =>
-        settings.keepToFace && face !== place.facet.face
+        settings.keepToFace && face !== surfacePoint.faceChart.face
             ? null
-            : (marks.coats.get(face)?.rings[0] ?? null);
+            : (coverage.masks.get(face)?.rings[0] ?? null);
     const lines = [];
-    for (const face of marks.coats.keys()) {
+    for (const face of coverage.masks.keys()) {
         const rows = rowsOn(face);
-        for (const facet of rows === null ? [] : face.facets) {
+        for (const faceChart of rows === null ? [] : face.faceCharts) {
             const draw = (from, to) => {
-                const a = positionOf(facet, from[0], from[1]);
-                const b = positionOf(facet, to[0], to[1]);
+                const a = positionOf(faceChart, from[0], from[1]);
+                const b = positionOf(faceChart, to[0], to[1]);
                 lines.push(a[0], a[1], a[2], b[0], b[1], b[2]);
             };
-            traceWithin(facet, rows, draw);
-            traceBorder(facet, rows, rowsOn, draw);
+            traceWithin(faceChart, rows, draw);
+            traceBorder(faceChart, rows, rowsOn, draw);
         }
     }
-    return { objectId: place.facet.face.surface.objectId, lines: lines.map((at) => at / STEPS) };
+    return {
+        objectId: surfacePoint.faceChart.face.surface.objectId,
+        lines: lines.map((at) => at / STEPS),
+    };
 }

@@ -1,6 +1,6 @@
 import { STEPS } from '../project/lattice.js';
 import { Refusal } from '../Refusal.js';
-import { isPaintable, placeOfAnchor } from './anchor.js';
+import { isPaintable, surfacePointOfAnchor } from './anchor.js';
 import { createPainter } from './ink/painter.js';
 import { withDefaults } from './settings.js';
 import { layOut } from './surface/layout.js';
@@ -21,32 +21,32 @@ export function beginText(edit, settings) {
     const painter = createPainter(edit, { ...withDefaults(settings), ...plain });
     const surfaces = new Map();
 
-    function mark({ width, height, bits }, place, turn) {
-        const { windows, texels } = layOut(place, turn, width, height);
+    function cover({ width, height, bits }, surfacePoint, turn) {
+        const { windows, texels } = layOut(surfacePoint, turn, width, height);
         for (let cell = 0; cell < windows.length; cell++) {
             if (!bits[cell] || windows[cell] === null) continue;
-            addTexel(painter.marks.coatOn(windows[cell].facet.face).rings[0], texels[cell]);
+            addTexel(painter.coverage.maskOn(windows[cell].faceChart.face).rings[0], texels[cell]);
         }
     }
 
-    function placeOf(anchor) {
+    function surfacePointOf(anchor) {
         const { objectId, uv } = anchor;
         if (!isPaintable(edit.project, anchor)) return null;
         edit.claim(objectId);
         if (!surfaces.has(objectId)) surfaces.set(objectId, createSurface(edit.project, objectId));
         const centre = uv.map((value) => Math.min(STEPS - 1, Math.floor(value)) + 0.5);
-        return placeOfAnchor(surfaces.get(objectId), anchor, centre);
+        return surfacePointOfAnchor(surfaces.get(objectId), anchor, centre);
     }
 
     function show(mask, anchor, turns = 0) {
         if (mask.width > TEXT_LIMIT.width || mask.height > TEXT_LIMIT.height) {
             throw new Refusal('painting.textTooLarge');
         }
-        const place = placeOf(anchor);
+        const surfacePoint = surfacePointOf(anchor);
         painter.clear();
-        if (place !== null) {
-            painter.startOn(place.facet.face);
-            mark(mask, place, anchor.turn + turns);
+        if (surfacePoint !== null) {
+            painter.startOn(surfacePoint.faceChart.face);
+            cover(mask, surfacePoint, anchor.turn + turns);
         }
         painter.flush();
     }

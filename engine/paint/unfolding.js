@@ -1,9 +1,9 @@
 import { STEPS } from '../project/lattice.js';
-import { anchorOf, isPaintable, placeOfAnchor } from './anchor.js';
-import { QUARTER_TURNS, quartersOf } from './surface/gate.js';
+import { anchorOf, isPaintable, surfacePointOfAnchor } from './anchor.js';
+import { QUARTER_TURNS, quartersOf } from './surface/halfEdge.js';
 import { layOut } from './surface/layout.js';
 import { march } from './surface/march.js';
-import { placeInside } from './surface/place.js';
+import { surfacePointInside } from './surface/surfacePoint.js';
 import { blockColourOf, createSurface, tileOf } from './surface/surface.js';
 
 const MIDDLE = [STEPS / 2, STEPS / 2];
@@ -20,7 +20,7 @@ function dropScraps({ width: size, windows }, face) {
         queue.push(cell);
     }
     for (let cell = 0; cell < windows.length; cell++)
-        if (windows[cell]?.facet.face === face) join(cell);
+        if (windows[cell]?.faceChart.face === face) join(cell);
     for (let next = 0; next < queue.length; next++) {
         const cell = queue[next];
         if (cell % size > 0) join(cell - 1);
@@ -35,7 +35,7 @@ function bordersOf({ width: size, windows }) {
     const faceAt = (x, y) =>
         x < 0 || y < 0 || x >= size || y >= size
             ? null
-            : (windows[x + y * size]?.facet.face ?? null);
+            : (windows[x + y * size]?.faceChart.face ?? null);
     const borders = [];
     for (let line = 0; line <= size; line++) {
         for (let at = 0, acrossFrom = -1, downFrom = -1; at <= size; at++) {
@@ -56,8 +56,8 @@ function readPixels({ entries }, { windows, texels }) {
     let tile, block;
     for (let cell = 0; cell < windows.length; cell++) {
         if (windows[cell] === null) continue;
-        if (windows[cell].facet.face !== face) {
-            face = windows[cell].facet.face;
+        if (windows[cell].faceChart.face !== face) {
+            face = windows[cell].faceChart.face;
             tile = tileOf(face);
             block = blockColourOf(face);
         }
@@ -71,22 +71,22 @@ function readPixels({ entries }, { windows, texels }) {
     return pixels;
 }
 
-function anchorBeside(place, turn, arrow) {
-    const { face } = place.facet;
+function anchorBeside(surfacePoint, turn, arrow) {
+    const { face } = surfacePoint.faceChart;
     const quarter = ARROWS.indexOf(arrow);
     const [du, dv] = QUARTER_TURNS[(turn + quarter) & 3];
-    for (const leg of march(placeInside(face, place.u, place.v), du, dv)) {
-        const span = Math.abs(leg.toU - leg.u) + Math.abs(leg.toV - leg.v);
-        if (leg.facet.face === face || span < 0.01) continue;
-        const heading = quartersOf(leg.du, leg.dv);
-        return anchorOf(leg, (heading - quarter) & 3);
+    for (const segment of march(surfacePointInside(face, surfacePoint.u, surfacePoint.v), du, dv)) {
+        const span = Math.abs(segment.toU - segment.u) + Math.abs(segment.toV - segment.v);
+        if (segment.faceChart.face === face || span < 0.01) continue;
+        const heading = quartersOf(segment.du, segment.dv);
+        return anchorOf(segment, (heading - quarter) & 3);
     }
 }
 
 /**
  * The flat canvas: an anchor's face, upright in the middle of a `size` by `size` grid, with its
- * neighbours unfolded round it. Gives null if that face is gone or hidden. It follows paint by itself, but
- * must be made again after blocks, pushes or cuts change.
+ * neighbours unfolded round it. Gives null if that face is gone or hidden. It follows paint by
+ * itself, but must be made again after blocks, pushes or cuts change.
  *
  *   pixels()        fresh RGBA bytes from the top left, straight alpha; blank cells are clear
  *   borders         the faces' borders, as a flat list of x1, y1, x2, y2 in cells
@@ -94,10 +94,14 @@ function anchorBeside(place, turn, arrow) {
  */
 export function unfold(project, anchor, size = 3 * STEPS) {
     if (!isPaintable(project, anchor)) return null;
-    const place = placeOfAnchor(createSurface(project, anchor.objectId), anchor, MIDDLE);
-    if (place === null) return null;
-    const layout = layOut(place, anchor.turn, size, size);
-    dropScraps(layout, place.facet.face);
+    const surfacePoint = surfacePointOfAnchor(
+        createSurface(project, anchor.objectId),
+        anchor,
+        MIDDLE,
+    );
+    if (surfacePoint === null) return null;
+    const layout = layOut(surfacePoint, anchor.turn, size, size);
+    dropScraps(layout, surfacePoint.faceChart.face);
     return {
         project,
         anchor,
@@ -105,6 +109,6 @@ export function unfold(project, anchor, size = 3 * STEPS) {
         layout,
         borders: bordersOf(layout),
         pixels: () => readPixels(project.palette, layout),
-        beside: (arrow) => anchorBeside(place, anchor.turn, arrow),
+        beside: (arrow) => anchorBeside(surfacePoint, anchor.turn, arrow),
     };
 }

@@ -3,21 +3,21 @@ import { STEPS } from '../project/lattice.js';
 import { directionToLocal, toLocal } from '../project/transform.js';
 import { add, dot, subtract, times } from '../vector.js';
 import { isUsable } from './brush/resample.js';
-import { QUARTER_TURNS, quartersOf } from './surface/gate.js';
-import { placeInside, positionOf, uprightTurn } from './surface/place.js';
+import { QUARTER_TURNS, quartersOf } from './surface/halfEdge.js';
+import { surfacePointInside, positionOf, uprightTurn } from './surface/surfacePoint.js';
 import { createSurface } from './surface/surface.js';
 
 /*
  * A view is how a tool sees the surface, so that each works alike in the viewport and on the flat
  * canvas. It lasts for one gesture. Points are `{ x, y }`, with y down.
  *
- *   locate(point)        the place under a point, or null
- *   sight(from, to)      the direction of looking, in the object, between two nearby places
- *   turnAt(place)        the quarter turns that stand a picture upright there
- *   aim(start, point)    where in the object of the place `start` a point is, even off the model
+ *   locate(point)        the surface point under a point, or null
+ *   sight(from, to)      the direction of looking, in the object, between two nearby surface points
+ *   turnAt(surfacePoint) the quarter turns that stand a picture upright there
+ *   aim(start, point)    where in the object of the surface point `start` a point is, even off the model
  *   unfolded             whether that aim is in the plane of `start`, as if the surface lay flat
- *   pitch                how far apart the points of a stroke are taken
- *   longestLeap          the longest unseen way, in sixteenths, that a stroke walks between them
+ *   spacing              how far apart the points of a stroke are taken
+ *   longestHiddenPath    the longest unseen path, in sixteenths, that a stroke walks between them
  */
 
 /** `rayAt(point)` gives the world ray of a fixed camera, whose up in the world is `screenUp`. */
@@ -33,19 +33,20 @@ export function viewportView(project, rayAt, screenUp) {
         const { objectId, cell, uv } = hit;
         if (!surfaces.has(objectId)) surfaces.set(objectId, createSurface(project, objectId));
         const face = surfaces.get(objectId).findFace(cell[0], cell[1], cell[2], hit.face);
-        return face && { ...placeInside(face, uv[0], uv[1]), ray };
+        return face && { ...surfacePointInside(face, uv[0], uv[1]), ray };
     }
 
     function aim(start, point) {
-        const { surface } = start.facet.face;
-        const place = locate(point);
-        if (place?.facet.face.surface === surface) return positionOf(place.facet, place.u, place.v);
+        const { surface } = start.faceChart.face;
+        const surfacePoint = locate(point);
+        if (surfacePoint?.faceChart.face.surface === surface)
+            return positionOf(surfacePoint.faceChart, surfacePoint.u, surfacePoint.v);
         // Off the object, the pointer moves in the plane of the face where it began.
         const ray = rayAt(point);
         const origin = times(toLocal(surface.transform, ray.origin), STEPS);
         const direction = directionToLocal(surface.transform, ray.direction);
-        const { normal } = start.facet.plate;
-        const height = dot(subtract(positionOf(start.facet, start.u, start.v), origin), normal);
+        const { normal } = start.faceChart.chart;
+        const height = dot(subtract(positionOf(start.faceChart, start.u, start.v), origin), normal);
         const distance = height / dot(direction, normal);
         return distance > 0 && distance < Infinity ? add(origin, times(direction, distance)) : null;
     }
@@ -54,11 +55,12 @@ export function viewportView(project, rayAt, screenUp) {
         project,
         locate,
         aim,
-        sight: ({ facet, ray }) => directionToLocal(facet.face.surface.transform, ray.direction),
-        turnAt: ({ facet }) => uprightTurn(facet, screenUp),
+        sight: ({ faceChart, ray }) =>
+            directionToLocal(faceChart.face.surface.transform, ray.direction),
+        turnAt: ({ faceChart }) => uprightTurn(faceChart, screenUp),
         unfolded: false,
-        pitch: 3,
-        longestLeap: 3 * STEPS + 0.25,
+        spacing: 3,
+        longestHiddenPath: 3 * STEPS + 0.25,
     };
 }
 
@@ -68,29 +70,30 @@ export function flatView({ project, size, layout }) {
         if (!(x >= 0 && x < size && y >= 0 && y < size)) return null;
         const cell = Math.floor(x) + Math.floor(y) * size;
         if (layout.windows[cell] === null) return null;
-        const { facet, cos, sin } = layout.windows[cell];
+        const { faceChart, cos, sin } = layout.windows[cell];
         const [right, up] = [(x % 1) - 0.5, 0.5 - (y % 1)];
         const u = (layout.texels[cell] & 15) + 0.5 + cos * right - sin * up;
         const v = (layout.texels[cell] >> 4) + 0.5 + sin * right + cos * up;
         const turn = quartersOf(cos, sin);
-        return { ...placeInside(facet.face, u, v), turn, x, y };
+        return { ...surfacePointInside(faceChart.face, u, v), turn, x, y };
     }
 
     function aim(start, { x, y }) {
         const [cos, sin] = QUARTER_TURNS[start.turn];
         const [right, up] = [x - start.x, start.y - y];
         const [u, v] = [start.u + cos * right - sin * up, start.v + sin * right + cos * up];
-        return positionOf(start.facet, u, v);
+        return positionOf(start.faceChart, u, v);
     }
 
     return {
         project,
         locate,
         aim,
-        sight: (from, to) => subtract(times(from.facet.plate.normal, -1.01), to.facet.plate.normal),
+        sight: (from, to) =>
+            subtract(times(from.faceChart.chart.normal, -1.01), to.faceChart.chart.normal),
         turnAt: ({ turn }) => turn,
         unfolded: true,
-        pitch: 0.5,
-        longestLeap: 3,
+        spacing: 0.5,
+        longestHiddenPath: 3,
     };
 }

@@ -1,9 +1,9 @@
-import { createMarks } from '../../engine/paint/brush/marks.js';
+import { createCoverage } from '../../engine/paint/brush/coverage.js';
 import { tipsFor } from '../../engine/paint/brush/tip.js';
-import { createTrail } from '../../engine/paint/brush/trail.js';
+import { createRasteriser } from '../../engine/paint/brush/rasteriser.js';
 import { beginStroke, fill, viewportView } from '../../engine/paint/index.js';
 import { withDefaults } from '../../engine/paint/settings.js';
-import { placeOn } from '../../engine/paint/surface/place.js';
+import { surfacePointOn } from '../../engine/paint/surface/surfacePoint.js';
 import { forEachTexel } from '../../engine/paint/surface/rows.js';
 import { createSurface } from '../../engine/paint/surface/surface.js';
 import { runToEnd } from '../../engine/jobs.js';
@@ -112,9 +112,9 @@ export const facesOf = (model, surface = surfaceOf(model)) =>
         .flatMap((cell) => FACE_NORMALS.map((_, direction) => surface.findFace(...cell, direction)))
         .filter((face) => face !== null);
 
-export function markedNames(marks, ring = 0) {
+export function coveredNames(coverage, ring = 0) {
     const names = [];
-    for (const [{ x, y, z, direction }, { rings }] of marks.coats) {
+    for (const [{ x, y, z, direction }, { rings }] of coverage.masks) {
         forEachTexel(rings[ring], (texel) => names.push(`${x},${y},${z} ${direction} ${texel}`));
     }
     return names.sort();
@@ -124,7 +124,7 @@ export const tipOf = (settings) => tipsFor(withDefaults(settings))();
 
 /** The names of the texels that one tap on a face covers. */
 export function tapOn(face, u, v, settings) {
-    const marks = createMarks(1);
-    createTrail(marks).dab(tipOf(settings), placeOn(face, u, v));
-    return markedNames(marks);
+    const coverage = createCoverage(1);
+    createRasteriser(coverage).dab(tipOf(settings), surfacePointOn(face, u, v));
+    return coveredNames(coverage);
 }

@@ -20,11 +20,11 @@ export const sampleBetween = (from, to, share) => ({
  * The points where the pointer's move from one sample to the next crosses a fixed grid. A stroke is
  * built from these and not from the samples, so it is the same at any speed and sample rate.
  */
-export function gridCrossings(from, to, pitch) {
+export function gridCrossings(from, to, spacing) {
     const shares = [];
     for (const axis of ['x', 'y']) {
-        const start = from[axis] / pitch - OFFSET;
-        const end = to[axis] / pitch - OFFSET;
+        const start = from[axis] / spacing - OFFSET;
+        const end = to[axis] / spacing - OFFSET;
         const last = Math.floor(Math.max(start, end));
         for (let line = Math.floor(Math.min(start, end)) + 1; line <= last; line++) {
             shares.push(clamp((line - start) / (end - start), 0, 1));

@@ -10,7 +10,7 @@ const LEAST_RADIUS = 0.75;
 
 export const ringCount = ({ hardness }) => (hardness < 1 ? SOFT_RINGS : 1);
 
-function stampOf(size, square, radius) {
+function bitmapOf(size, square, radius) {
     const offsets = Array.from({ length: size }, (_, at) => at + 0.5 - size / 2);
     const covers = (x, y) =>
         (square ? Math.max(Math.abs(x), Math.abs(y)) : Math.sqrt(x * x + y * y)) <= radius + 1e-7;
@@ -25,8 +25,8 @@ function createTip(size, settings) {
     const radii = Array.from({ length: rings }, (_, ring) =>
         ring === rings - 1 ? outer : inner + ((outer - inner) * ring) / (rings - 1),
     );
-    // A stamp is a ring as it falls on flat, plain faces: `size` row masks.
-    return { size, square, radii, stamps: radii.map((radius) => stampOf(size, square, radius)) };
+    // A bitmap is a ring as it falls on flat, plain faces: `size` row masks.
+    return { size, square, radii, bitmaps: radii.map((radius) => bitmapOf(size, square, radius)) };
 }
 
 /** Gives the function from stylus pressure, 0 to 1, to the brush's tip. */

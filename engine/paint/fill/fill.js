@@ -20,15 +20,18 @@ const FACES_A_TURN = 64;
 
 const newMap = () => new Map();
 
-function* regionAt(project, place, { fillMode, keepToFace }) {
-    const { face } = place.facet;
-    if (fillMode === 'face') return new Map([[face, face.form.visible]]);
-    const inMode = fillMode === 'plane' ? inPlaneOf(place.facet) : () => true;
-    const admits = keepToFace ? (facet) => facet.face === face && inMode(facet) : inMode;
+function* regionAt(project, surfacePoint, { fillMode, keepToFace }) {
+    const { face } = surfacePoint.faceChart;
+    if (fillMode === 'face') return new Map([[face, face.geometry.visible]]);
+    const inMode = fillMode === 'plane' ? inPlaneOf(surfacePoint.faceChart) : () => true;
+    const admits = keepToFace
+        ? (faceChart) => faceChart.face === face && inMode(faceChart)
+        : inMode;
     const least = keepToFace
         ? 1
         : yield* leastFaces(project, face, fillMode === 'surface', FILL_FACE_LIMIT);
-    const region = least > FILL_FACE_LIMIT ? null : yield* flood(place, admits, FILL_FACE_LIMIT);
+    const region =
+        least > FILL_FACE_LIMIT ? null : yield* flood(surfacePoint, admits, FILL_FACE_LIMIT);
     if (region === null) throw new Refusal('painting.tooManyFaces', { limit: FILL_FACE_LIMIT });
     return region;
 }
@@ -85,16 +88,16 @@ function* tilesFor(region, inkOn) {
  */
 export function* fill(edit, view, chosenSettings, point) {
     const settings = withDefaults(chosenSettings);
-    const place = view.locate(point);
-    if (place === null) return false;
-    const { objectId } = place.facet.face.surface;
+    const surfacePoint = view.locate(point);
+    if (surfacePoint === null) return false;
+    const { objectId } = surfacePoint.faceChart.face.surface;
     edit.claim(objectId);
     const mirror = settings.mirror === null ? null : createMirror(edit.project, settings.mirror);
     if (settings.fillMode === 'blocks') {
-        yield* fillBlocks(edit, place.facet.face, settings, mirror);
+        yield* fillBlocks(edit, surfacePoint.faceChart.face, settings, mirror);
         return true;
     }
-    const region = yield* asPart(regionAt(edit.project, place, settings), 0, 0.5);
+    const region = yield* asPart(regionAt(edit.project, surfacePoint, settings), 0, 0.5);
     if (mirror !== null) yield* asPart(addMirrorImage(region, mirror), 0.5, 0.6);
     const inkOn = createInk(edit.project.palette, settings, mirror);
     const tiles = yield* asPart(tilesFor(region, inkOn), 0.6, 0.8);

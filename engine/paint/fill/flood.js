@@ -1,7 +1,7 @@
 import { STEPS } from '../../project/lattice.js';
 import { dot } from '../../vector.js';
-import { gatesOf } from '../surface/edgeMap.js';
-import { texelPairs } from '../surface/gate.js';
+import { halfEdgesOf } from '../surface/edgeMap.js';
+import { texelPairs } from '../surface/halfEdge.js';
 import { addTexel, forEachTexel, hasTexel, joinRows, noRows, texelAt } from '../surface/rows.js';
 import { blockColourOf, tileOf } from '../surface/surface.js';
 
@@ -24,45 +24,46 @@ function spread(rows, open) {
     return rows;
 }
 
-/** Gives the function from a facet to its texels that show `colour`, or null if none does. */
+/** Gives the function from a face chart to its texels that show `colour`, or null if none does. */
 function matcherFor(colour) {
-    const byPlate = new Map();
-    return ({ face, plate }) => {
+    const byChart = new Map();
+    return ({ face, chart }) => {
         const tile = tileOf(face);
         const bare = blockColourOf(face) === colour;
-        if (tile === null) return bare ? plate.touched : null;
-        if (!byPlate.has(plate)) byPlate.set(plate, [new Map(), new Map()]);
-        const known = byPlate.get(plate)[bare ? 1 : 0];
+        if (tile === null) return bare ? chart.touched : null;
+        if (!byChart.has(chart)) byChart.set(chart, [new Map(), new Map()]);
+        const known = byChart.get(chart)[bare ? 1 : 0];
         if (!known.has(tile)) {
             const rows = noRows();
             let all = true;
-            forEachTexel(plate.touched, (texel) => {
+            forEachTexel(chart.touched, (texel) => {
                 if (tile[texel] === colour || (bare && tile[texel] === 0)) addTexel(rows, texel);
                 else all = false;
             });
-            known.set(tile, all ? plate.touched : rows);
+            known.set(tile, all ? chart.touched : rows);
         }
         return known.get(tile);
     };
 }
 
 /**
- * A job that gives a Map from face to rows: the texels joined to a place that show its colour,
- * over the facets that `admits` lets in. It gives null as soon as there are more than `limit`.
- * A facet that is filled whole shares its plate's rows, so that a large wall costs little.
+ * A job that gives a Map from face to rows: the texels joined to a surface point that show its
+ * colour, over the face charts that `admits` lets in. It gives null as soon as there are more than
+ * `limit`. A face chart that is filled whole shares its chart's rows, so that a large wall costs
+ * little.
  */
-export function* flood({ facet: first, u, v }, admits, limit) {
+export function* flood({ faceChart: first, u, v }, admits, limit) {
     const texel = texelAt(u, v);
     const openOn = matcherFor(tileOf(first.face)?.[texel] || blockColourOf(first.face));
     const filled = new Map();
     const queue = [];
 
     /** Fills on from the far texel of each pair whose near one is in `from`. */
-    function enter(facet, pairs, from) {
-        const before = filled.get(facet);
-        const { touched } = facet.plate;
-        if (before === touched || !admits(facet)) return;
-        const open = openOn(facet);
+    function enter(faceChart, pairs, from) {
+        const before = filled.get(faceChart);
+        const { touched } = faceChart.chart;
+        if (before === touched || !admits(faceChart)) return;
+        const open = openOn(faceChart);
         if (open === null) return;
         let rows = null;
         for (let at = 0; at < pairs.length && rows !== touched; at++) {
@@ -73,19 +74,19 @@ export function* flood({ facet: first, u, v }, admits, limit) {
             if (rows !== touched) addTexel(rows, far);
         }
         if (rows === null) return;
-        filled.set(facet, rows === touched ? rows : spread(rows, open));
-        queue.push(facet);
+        filled.set(faceChart, rows === touched ? rows : spread(rows, open));
+        queue.push(faceChart);
     }
 
-    enter(first, [{ near: texel, far: texel }], first.plate.touched);
+    enter(first, [{ near: texel, far: texel }], first.chart.touched);
     for (let next = 0; next < queue.length; next++) {
         if (filled.size > limit) return null;
         if (next % 256 === 255) yield next / (next + 20000);
-        const facet = queue[next];
-        const gates = gatesOf(facet);
-        const rows = filled.get(facet);
-        for (let at = 0; at < gates.length; at++)
-            enter(facet.beyond[at], texelPairs(gates[at]), rows);
+        const faceChart = queue[next];
+        const halfEdges = halfEdgesOf(faceChart);
+        const rows = filled.get(faceChart);
+        for (let at = 0; at < halfEdges.length; at++)
+            enter(faceChart.neighbours[at], texelPairs(halfEdges[at]), rows);
     }
     const region = new Map();
     filled.forEach((rows, { face }) => addToRegion(region, face, rows));
@@ -97,6 +98,6 @@ export function addToRegion(region, face, rows) {
     region.set(face, known === undefined || known === rows ? rows : joinRows(known, rows));
 }
 
-/** Joined facets that face the same way lie in one plane. */
-export const inPlaneOf = (first) => (facet) =>
-    facet.plate === first.plate || dot(facet.plate.normal, first.plate.normal) > 1 - 1e-9;
+/** Joined face charts that face the same way lie in one plane. */
+export const inPlaneOf = (first) => (faceChart) =>
+    faceChart.chart === first.chart || dot(faceChart.chart.normal, first.chart.normal) > 1 - 1e-9;

@@ -1,8 +1,8 @@
 import { STEPS, TILE_TEXELS } from '../../project/lattice.js';
 import { paletteIndex } from '../../project/palette.js';
 import { clamp } from '../../vector.js';
-import { uprightTurn } from '../surface/place.js';
-import { platePoint } from '../surface/plate.js';
+import { uprightTurn } from '../surface/surfacePoint.js';
+import { chartPoint } from '../surface/chart.js';
 import { forEachCentre } from '../surface/texelCover.js';
 import { patternOf, wrapped } from './patterns.js';
 
@@ -20,24 +20,26 @@ function pickedTileInk(palette, { colours, texels }) {
         texels.forEach((slot, texel) => (ink[turnTexel(texel, turn)] = indexes[slot]));
         return ink;
     });
-    return memoByForm(
+    return memoByGeometry(
         (face) => face.surface.objectId,
-        (face) => byTurn[uprightTurn(face.facets[0])],
+        (face) => byTurn[uprightTurn(face.faceCharts[0])],
     );
 }
 
-function memoByForm(keyOf, make) {
-    const byForm = new Map();
+function memoByGeometry(keyOf, make) {
+    const byGeometry = new Map();
     return (face) => {
-        if (!byForm.has(face.form)) byForm.set(face.form, new Map());
-        const known = byForm.get(face.form);
+        if (!byGeometry.has(face.geometry)) byGeometry.set(face.geometry, new Map());
+        const known = byGeometry.get(face.geometry);
         const key = keyOf(face);
         if (!known.has(key)) known.set(key, make(face));
         return known.get(key);
     };
 }
 
-/** Under a mirror, the far half of a pattern is the near half's image. `span` is twice the plane. */
+/**
+ * Under a mirror, the far half of a pattern is the near half's image. `span` is twice the plane.
+ */
 export const folded = (coordinate, span) => Math.min(coordinate, span - 1 - coordinate);
 
 function patternInk({ period, covers }, index, mirror) {
@@ -52,11 +54,11 @@ function patternInk({ period, covers }, index, mirror) {
         const ink = new Int32Array(TILE_TEXELS).fill(MASKED);
         const span = mirror && mirror.spanOf(face.surface.objectId) * STEPS;
         const corner = [face.x * STEPS, face.y * STEPS, face.z * STEPS];
-        forEachCentre(face.form, (texel, plate, u, v) => {
-            const under = platePoint(plate, u, v);
+        forEachCentre(face.geometry, (texel, chart, u, v) => {
+            const under = chartPoint(chart, u, v);
             for (let axis = 0; axis < 3; axis++) {
                 under[axis] =
-                    corner[axis] + Math.floor(under[axis] - plate.normal[axis] / 2 + 1e-9);
+                    corner[axis] + Math.floor(under[axis] - chart.normal[axis] / 2 + 1e-9);
             }
             if (mirror !== null) under[mirror.axis] = folded(under[mirror.axis], span);
             if (covers(under[0], under[1], under[2], face.direction)) ink[texel] = index;
@@ -65,7 +67,7 @@ function patternInk({ period, covers }, index, mirror) {
     }
     const keyOf = (face) =>
         `${phaseOf(face, 0, face.x)} ${phaseOf(face, 1, face.y)} ${phaseOf(face, 2, face.z)}`;
-    return memoByForm(keyOf, inkOn);
+    return memoByGeometry(keyOf, inkOn);
 }
 
 /**

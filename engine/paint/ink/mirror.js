@@ -2,7 +2,7 @@ import { objectSummary } from '../../project/bounds.js';
 import { STEPS, TILE_TEXELS } from '../../project/lattice.js';
 import { remembered } from '../../remembered.js';
 import { dot, subtract } from '../../vector.js';
-import { platePoint, plateUv, shareInside } from '../surface/plate.js';
+import { chartPoint, chartUv, shareInside } from '../surface/chart.js';
 import { addTexel, forEachTexel, texelAt } from '../surface/rows.js';
 import { forEachCentre } from '../surface/texelCover.js';
 
@@ -26,19 +26,19 @@ export function mirrorPlane(project, objectId, axis) {
 const flipped = (vector, axis, about) => vector.map((at, on) => (on === axis ? about - at : at));
 
 /**
- * For each texel of one form, the texels of another that lie at its mirror image; null if none do.
- * It goes by position, since one slope can be pushed from either of two faces.
+ * For each texel of one face geometry, the texels of another that lie at its mirror image; null if
+ * none do. It goes by position, since one slope can be pushed from either of two faces.
  */
 function matchTexels(source, target, axis) {
-    const faces = (plate, other) => dot(flipped(plate.normal, axis, 0), other.normal) > 0.9;
-    if (!target.plates.some((plate) => source.plates.some((at) => faces(plate, at)))) return null;
+    const faces = (chart, other) => dot(flipped(chart.normal, axis, 0), other.normal) > 0.9;
+    if (!target.charts.some((chart) => source.charts.some((at) => faces(chart, at)))) return null;
     let images = null;
-    forEachCentre(target, (texel, plate, u, v) => {
-        const point = flipped(platePoint(plate, u, v), axis, STEPS);
-        for (const other of source.plates) {
+    forEachCentre(target, (texel, chart, u, v) => {
+        const point = flipped(chartPoint(chart, u, v), axis, STEPS);
+        for (const other of source.charts) {
             const height = dot(subtract(point, other.origin), other.normal);
-            if (!faces(plate, other) || Math.abs(height) > 0.5) continue;
-            const uv = plateUv(other, point);
+            if (!faces(chart, other) || Math.abs(height) > 0.5) continue;
+            const uv = chartUv(other, point);
             if (shareInside(other, uv[0], uv[1]) < 1) continue;
             images ??= new Array(TILE_TEXELS).fill(null);
             (images[texelAt(uv[0], uv[1])] ??= []).push(texel);
@@ -71,12 +71,12 @@ export function createMirror(project, axis) {
     const cellOpposite = (objectId, cell) => flipped(cell, axis, spanOf(objectId) - 1);
 
     /** The faces that paint on this one is mirrored to, as `{ face, images }`. */
-    function facesOpposite({ surface, x, y, z, form }) {
+    function facesOpposite({ surface, x, y, z, geometry }) {
         const cell = cellOpposite(surface.objectId, [x, y, z]);
         const found = [];
         for (let direction = 0; direction < 6; direction++) {
             const face = surface.findFace(cell[0], cell[1], cell[2], direction);
-            const images = face && knownMatch(form, face.form, axis);
+            const images = face && knownMatch(geometry, face.geometry, axis);
             if (images !== null) found.push({ face, images });
         }
         return found;

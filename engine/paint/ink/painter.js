@@ -1,4 +1,4 @@
-import { createMarks } from '../brush/marks.js';
+import { createCoverage } from '../brush/coverage.js';
 import { ringCount } from '../brush/tip.js';
 import { BIT_NUMBERS, fillTexels } from '../surface/rows.js';
 import { blockColourOf } from '../surface/surface.js';
@@ -7,23 +7,23 @@ import { createInk, MASKED } from './ink.js';
 import { createMirror, reflectRows } from './mirror.js';
 
 /**
- * Writes marks into an open edit's draft tiles. A texel is always worked out from what it was
- * before the edit and the greatest coverage it has now, so marks can also be taken back.
+ * Writes coverage into an open edit's draft tiles. A texel is always worked out from what it was
+ * before the edit and the greatest coverage it has now, so coverage can also be taken back.
  */
 export function createPainter(edit, settings) {
     const { project } = edit;
-    const marks = createMarks(ringCount(settings));
+    const coverage = createCoverage(ringCount(settings));
     const mirror = settings.mirror === null ? null : createMirror(project, settings.mirror);
     const inkOn = createInk(project.palette, settings, mirror);
     const blend = createBlender(project.palette);
     let onlyFace = null;
     let solid = ringCount(settings) === 1 && !settings.stencil && !mirror && !settings.keepToFace;
 
-    const laidOf = (coat) =>
-        (coat.laid ??= {
-            // What the draft shows, and the marks mirrored onto this face.
-            shown: marks.blankRings(),
-            mirrored: mirror && marks.blankRings(),
+    const laidOf = (mask) =>
+        (mask.laid ??= {
+            // What the draft shows, and the coverage mirrored onto this face.
+            shown: coverage.blankRings(),
+            mirrored: mirror && coverage.blankRings(),
             opposites: null,
             draft: null,
             ink: null,
@@ -59,11 +59,11 @@ export function createPainter(edit, settings) {
         }
     }
 
-    function lay(coat) {
-        const { rings, face } = coat;
-        const laid = laidOf(coat);
+    function lay(mask) {
+        const { rings, face } = mask;
+        const laid = laidOf(mask);
         const { shown, mirrored } = laid;
-        const { visible } = face.form;
+        const { visible } = face.geometry;
         const allowed = onlyFace === null || onlyFace === face ? -1 : 0;
         let touched = false;
         for (let ring = 0; ring < rings.length; ring++) {
@@ -76,9 +76,9 @@ export function createPainter(edit, settings) {
                     ((own[row] & allowed) | (echo === null ? 0 : echo[row])) & visible[row];
                 const stale = bits ^ showing[row];
                 if (stale === 0) continue;
-                if (laid.draft === null) openDraft(coat);
+                if (laid.draft === null) openDraft(mask);
                 showing[row] = bits;
-                layRow(coat, row, stale);
+                layRow(mask, row, stale);
                 touched = true;
             }
         }
@@ -86,11 +86,11 @@ export function createPainter(edit, settings) {
     }
 
     /** The same, made quick for the usual stroke: hard, of one colour, and only ever added to. */
-    function laySolid(coat) {
-        const laid = laidOf(coat);
-        const own = coat.rings[0];
+    function laySolid(mask) {
+        const laid = laidOf(mask);
+        const own = mask.rings[0];
         const showing = laid.shown[0];
-        const { visible } = coat.face.form;
+        const { visible } = mask.face.geometry;
         let texels = null;
         let index = 0;
         for (let row = 0; row < 16; row++) {
@@ -98,7 +98,7 @@ export function createPainter(edit, settings) {
             const fresh = own[row] & ~showing[row] & visible[row];
             showing[row] |= fresh;
             if (texels === null) {
-                if (laid.draft === null) openDraft(coat);
+                if (laid.draft === null) openDraft(mask);
                 edit.touchDraft(laid.draft);
                 texels = laid.draft.texels;
                 index = laid.ink[0];
@@ -107,43 +107,43 @@ export function createPainter(edit, settings) {
         }
     }
 
-    function reflect(coat) {
-        if (onlyFace !== null && onlyFace !== coat.face) return;
-        const laid = laidOf(coat);
-        laid.opposites ??= mirror.facesOpposite(coat.face);
+    function reflect(mask) {
+        if (onlyFace !== null && onlyFace !== mask.face) return;
+        const laid = laidOf(mask);
+        laid.opposites ??= mirror.facesOpposite(mask.face);
         for (const { face, images } of laid.opposites) {
-            const { mirrored } = laidOf(marks.coatOn(face));
-            coat.rings.forEach((rows, ring) => reflectRows(images, rows, mirrored[ring]));
+            const { mirrored } = laidOf(coverage.maskOn(face));
+            mask.rings.forEach((rows, ring) => reflectRows(images, rows, mirrored[ring]));
         }
     }
 
     return {
-        marks,
+        coverage,
         /** Says where the work begins, for the setting that keeps paint on that face. */
         startOn(face) {
             onlyFace = settings.keepToFace ? face : null;
         },
-        /** Takes every mark back, for a preview that is about to be drawn afresh. */
+        /** Takes all coverage back, for a preview that is about to be drawn afresh. */
         clear() {
-            solid &&= marks.coats.size === 0;
-            marks.coats.forEach(({ face, rings, laid }) => {
+            solid &&= coverage.masks.size === 0;
+            coverage.masks.forEach(({ face, rings, laid }) => {
                 const marked = [...rings, ...(laid?.mirrored ?? [])].filter((at) =>
                     at.some(Boolean),
                 );
                 for (const rows of marked) rows.fill(0);
-                if (marked.length > 0) marks.coatOn(face);
+                if (marked.length > 0) coverage.maskOn(face);
             });
         },
-        /** Brings the drafts up to date with the marks. */
+        /** Brings the drafts up to date with the coverage. */
         flush() {
-            const { changed } = marks;
+            const { changed } = coverage;
             if (mirror !== null) changed.slice().forEach(reflect);
             for (let at = 0; at < changed.length; at++) {
                 changed[at].changed = false;
                 if (solid) laySolid(changed[at]);
                 else lay(changed[at]);
             }
-            marks.changed = [];
+            coverage.changed = [];
         },
     };
 }

@@ -1,8 +1,9 @@
 import { FACE_NORMALS, FACE_U, FACE_V, STEPS } from '../../project/lattice.js';
 import { add, dot, subtract } from '../../vector.js';
-import { createGate } from './gate.js';
+import { createHalfEdge } from './halfEdge.js';
 
-// The one edge map. Side s of a face runs from its corner s to the next.
+// The one edge map: a half-edge mesh that is built only where it is walked. Side s of a face runs
+// from its corner s to the next.
 
 const SIDE_DIRECTIONS = FACE_NORMALS.map((_, direction) => {
     const right = FACE_NORMALS.indexOf(FACE_U[direction]);
@@ -42,31 +43,34 @@ export const shiftBetween = (from, to) => [
     (from.z - to.z) * STEPS,
 ];
 
-function addGate(facet, other, key, start, end) {
-    let known = facet.plate.gates.get(other.plate);
-    if (known === undefined) facet.plate.gates.set(other.plate, (known = new Map()));
-    let gate = known.get(key);
-    if (gate === undefined) {
-        const shift = shiftBetween(facet.face, other.face);
-        known.set(key, (gate = createGate(facet.plate, other.plate, start, end, shift)));
+function addHalfEdge(faceChart, other, key, start, end) {
+    let known = faceChart.chart.halfEdges.get(other.chart);
+    if (known === undefined) faceChart.chart.halfEdges.set(other.chart, (known = new Map()));
+    let halfEdge = known.get(key);
+    if (halfEdge === undefined) {
+        const shift = shiftBetween(faceChart.face, other.face);
+        known.set(
+            key,
+            (halfEdge = createHalfEdge(faceChart.chart, other.chart, start, end, shift)),
+        );
     }
-    facet.gates.push(gate);
-    facet.beyond.push(other);
+    faceChart.halfEdges.push(halfEdge);
+    faceChart.neighbours.push(other);
 }
 
 const cornerAfter = ({ corners }, at) => corners[(at + 1) % corners.length];
 
-/** The face and part that lie over the edge leaving corner number `at` of a part. */
-function partBeyond(face, part, at) {
-    const corner = part.corners[at];
-    if (cornerAfter(part, at) !== ((corner + 1) & 3)) {
-        return { face, part: face.form.parts.find((other) => other !== part) };
+/** The face and polygon that lie over the edge leaving corner number `at` of a polygon. */
+function polygonBeyond(face, polygon, at) {
+    const corner = polygon.corners[at];
+    if (cornerAfter(polygon, at) !== ((corner + 1) & 3)) {
+        return { face, polygon: face.geometry.polygons.find((other) => other !== polygon) };
     }
     const next = faceBeside(face, corner);
     const entered = sideEntered(face, corner, next);
     const hasSide = ({ corners }) =>
         corners.includes(entered) && corners.includes((entered + 1) & 3);
-    return { face: next, part: next.form.parts.find(hasSide) };
+    return { face: next, polygon: next.geometry.polygons.find(hasSide) };
 }
 
 // Points lie within a block of their cell, and faces that meet within three blocks of each other.
@@ -75,19 +79,19 @@ const stretchKey = (start, end, shift) =>
     (pointKey(start) * 2 ** 21 + pointKey(end)) * 512 +
     (shift[0] * 64 + shift[1] * 8 + shift[2]) / STEPS;
 
-/** Follows the stretch of border from `start` to `end` through any parts that have no area. */
-function addGatesOnto(facet, { face, part }, start, end) {
-    if (part.plate >= 0) {
-        const key = stretchKey(start, end, shiftBetween(facet.face, face));
-        addGate(facet, face.facets[part.plate], key, start, end);
+/** Follows the stretch of border from `start` to `end` through any polygons that have no area. */
+function addHalfEdgesOnto(faceChart, { face, polygon }, start, end) {
+    if (polygon.chart >= 0) {
+        const key = stretchKey(start, end, shiftBetween(faceChart.face, face));
+        addHalfEdge(faceChart, face.faceCharts[polygon.chart], key, start, end);
         return;
     }
-    const shift = shiftBetween(face, facet.face);
+    const shift = shiftBetween(face, faceChart.face);
     const heading = subtract(end, start);
     const reach = (point) => dot(point, heading);
-    const exits = part.corners.map((corner, at) => {
-        const from = add(face.form.points[corner], shift);
-        const to = add(face.form.points[cornerAfter(part, at)], shift);
+    const exits = polygon.corners.map((corner, at) => {
+        const from = add(face.geometry.points[corner], shift);
+        const to = add(face.geometry.points[cornerAfter(polygon, at)], shift);
         return {
             at,
             from: reach(from) > reach(start) ? from : start,
@@ -97,61 +101,65 @@ function addGatesOnto(facet, { face, part }, start, end) {
     exits
         .filter(({ from, to }) => reach(from) < reach(to))
         .sort((a, b) => reach(a.from) - reach(b.from))
-        .forEach(({ at, from, to }) => addGatesOnto(facet, partBeyond(face, part, at), from, to));
+        .forEach(({ at, from, to }) =>
+            addHalfEdgesOnto(faceChart, polygonBeyond(face, polygon, at), from, to),
+        );
 }
 
-// Between plain faces, a gate depends only on their two directions and the side.
-const plainGates = new Array(6 * 4 * 6).fill(null);
+// Between plain faces, a half-edge depends only on their two directions and the side.
+const plainHalfEdges = new Array(6 * 4 * 6).fill(null);
 
-function plainGate(face, side, next) {
-    const { plates, points } = face.form;
-    return (plainGates[(face.direction * 4 + side) * 6 + next.direction] ??= createGate(
-        plates[0],
-        next.form.plates[0],
+function plainHalfEdge(face, side, next) {
+    const { charts, points } = face.geometry;
+    return (plainHalfEdges[(face.direction * 4 + side) * 6 + next.direction] ??= createHalfEdge(
+        charts[0],
+        next.geometry.charts[0],
         points[side],
         points[(side + 1) & 3],
         shiftBetween(face, next),
     ));
 }
 
-/** The usual case, made quick: a plain facet among plain ones. Gives false for any other. */
-function linkPlain(facet) {
-    const { face } = facet;
+/** The usual case, made quick: a plain face chart among plain ones. Gives false for any other. */
+function linkPlain(faceChart) {
+    const { face } = faceChart;
     const a = faceBeside(face, 0);
     const b = faceBeside(face, 1);
     const c = faceBeside(face, 2);
     const d = faceBeside(face, 3);
-    if (!(a.form.plain && b.form.plain && c.form.plain && d.form.plain)) return false;
-    facet.beyond = [a.facets[0], b.facets[0], c.facets[0], d.facets[0]];
-    facet.gates = [
-        plainGate(face, 0, a),
-        plainGate(face, 1, b),
-        plainGate(face, 2, c),
-        plainGate(face, 3, d),
+    if (!(a.geometry.plain && b.geometry.plain && c.geometry.plain && d.geometry.plain))
+        return false;
+    faceChart.neighbours = [a.faceCharts[0], b.faceCharts[0], c.faceCharts[0], d.faceCharts[0]];
+    faceChart.halfEdges = [
+        plainHalfEdge(face, 0, a),
+        plainHalfEdge(face, 1, b),
+        plainHalfEdge(face, 2, c),
+        plainHalfEdge(face, 3, d),
     ];
     return true;
 }
 
 /**
- * A facet's gates, anticlockwise round its whole border. `facet.beyond` then holds the facet that
- * each leads to.
+ * A face chart's half-edges, anticlockwise round its whole border. `faceChart.neighbours` then
+ * holds the face chart that each leads to.
  */
-export function gatesOf(facet) {
-    if (facet.gates !== null || (facet.face.form.plain && linkPlain(facet))) return facet.gates;
-    facet.gates = [];
-    facet.beyond = [];
-    const { face } = facet;
-    const { points, parts } = face.form;
-    const part = parts[face.facets.indexOf(facet)];
-    for (let at = 0; at < part.corners.length; at++) {
-        const start = points[part.corners[at]];
-        const end = points[cornerAfter(part, at)];
-        const next = parts.length === 1 ? faceBeside(face, at) : null;
-        if (next !== null && next.form.parts.length === 1 && next.facets.length === 1) {
-            addGate(facet, next.facets[0], at * 6 + next.direction, start, end);
+export function halfEdgesOf(faceChart) {
+    if (faceChart.halfEdges !== null || (faceChart.face.geometry.plain && linkPlain(faceChart)))
+        return faceChart.halfEdges;
+    faceChart.halfEdges = [];
+    faceChart.neighbours = [];
+    const { face } = faceChart;
+    const { points, polygons } = face.geometry;
+    const polygon = polygons[face.faceCharts.indexOf(faceChart)];
+    for (let at = 0; at < polygon.corners.length; at++) {
+        const start = points[polygon.corners[at]];
+        const end = points[cornerAfter(polygon, at)];
+        const next = polygons.length === 1 ? faceBeside(face, at) : null;
+        if (next !== null && next.geometry.polygons.length === 1 && next.faceCharts.length === 1) {
+            addHalfEdge(faceChart, next.faceCharts[0], at * 6 + next.direction, start, end);
         } else {
-            addGatesOnto(facet, partBeyond(face, part, at), start, end);
+            addHalfEdgesOnto(faceChart, polygonBeyond(face, polygon, at), start, end);
         }
     }
-    return facet.gates;
+    return faceChart.halfEdges;
 }

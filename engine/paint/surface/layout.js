@@ -1,7 +1,7 @@
 import { STEPS, TILE_TEXELS } from '../../project/lattice.js';
-import { QUARTER_TURNS } from './gate.js';
+import { QUARTER_TURNS } from './halfEdge.js';
 import { bitsBetween } from './rows.js';
-import { bitsInWindow, sweep } from './sweep.js';
+import { bitsInWindow, propagateWindows } from './windowPropagation.js';
 
 /** Blanks every cell but the nearest of those that show one texel; the first of equals stays. */
 function keepNearest({ width, windows, texels }, startColumn, startRow) {
@@ -13,8 +13,8 @@ function keepNearest({ width, windows, texels }, startColumn, startRow) {
     let cells = null;
     for (let cell = 0; cell < windows.length; cell++) {
         if (windows[cell] === null) continue;
-        if (windows[cell].facet.face !== face) {
-            face = windows[cell].facet.face;
+        if (windows[cell].faceChart.face !== face) {
+            face = windows[cell].faceChart.face;
             cells = cellsByFace.get(face);
             if (cells === undefined) cellsByFace.set(face, (cells = new Int32Array(TILE_TEXELS)));
         }
@@ -29,11 +29,12 @@ function keepNearest({ width, windows, texels }, startColumn, startRow) {
 }
 
 /**
- * Lays the surface round a place out flat, a texel to a cell, in a grid centred on that place and
- * turned by `turn` quarters. Each texel appears once, at its shortest straight walk. Cells run from
- * the top left; `windows` holds the sweep's window for each, or null if blank, and `texels` its texel.
+ * Lays the surface round a surface point out flat, a texel to a cell, in a grid centred on that
+ * surface point and turned by `turn` quarters. Each texel appears once, at its shortest straight
+ * path. Cells run from the top left; `windows` holds the window for each, or null if blank, and
+ * `texels` its texel.
  */
-export function layOut({ facet, u, v }, turn, width, height) {
+export function layOut({ faceChart, u, v }, turn, width, height) {
     const [cos, sin] = QUARTER_TURNS[turn & 3];
     // Cell borders must fall on texel borders.
     const [right, up] = [cos * u + sin * v, cos * v - sin * u];
@@ -42,7 +43,7 @@ export function layOut({ facet, u, v }, turn, width, height) {
     const windows = new Array(width * height).fill(null);
     const texels = new Uint8Array(width * height);
 
-    function place(window) {
+    function assignCells(window) {
         const { x, y, cos: perU, sin: perV } = window;
         const firstColumn = Math.floor(startColumn + perU * (0.5 - x) + perV * (0.5 - y));
         const firstRow = Math.floor(startRow + perV * (0.5 - x) - perU * (0.5 - y));
@@ -56,7 +57,7 @@ export function layOut({ facet, u, v }, turn, width, height) {
         const us = perU !== 0 ? columns(0) : rows(0);
         const vs = perU !== 0 ? rows(0) : columns(0);
         const cellsPerU = (perU + perV * width) | 0;
-        const { touched } = window.facet.plate;
+        const { touched } = window.faceChart.chart;
         for (let row = 0; row < STEPS; row++) {
             if (((vs >> row) & 1) === 0) continue;
             const first = (firstColumn + perV * row + (firstRow - perU * row) * width) | 0;
@@ -70,7 +71,16 @@ export function layOut({ facet, u, v }, turn, width, height) {
         return true;
     }
 
-    sweep(facet, u, v, cos, sin, 'byTexel', Math.hypot(width, height) / 2 + 2, place);
+    propagateWindows(
+        faceChart,
+        u,
+        v,
+        cos,
+        sin,
+        'byTexel',
+        Math.hypot(width, height) / 2 + 2,
+        assignCells,
+    );
     const layout = { width, height, windows, texels };
     keepNearest(layout, startColumn, startRow);
     return layout;

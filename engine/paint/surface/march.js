@@ -1,11 +1,11 @@
 import { clamp } from '../../vector.js';
-import { gatesOf } from './edgeMap.js';
-import { pointAlong } from './gate.js';
+import { halfEdgesOf } from './edgeMap.js';
+import { pointAlong } from './halfEdge.js';
 
-function exitOf(facet, u, v, du, dv) {
+function exitOf(faceChart, u, v, du, dv) {
     let exit = null;
     let least = Infinity;
-    gatesOf(facet).forEach(({ near }, index) => {
+    halfEdgesOf(faceChart).forEach(({ near }, index) => {
         const startSide = du * (near[1] - v) - dv * (near[0] - u);
         const endSide = du * (near[3] - v) - dv * (near[2] - u);
         const miss = Math.max(startSide, -endSide);
@@ -17,16 +17,16 @@ function exitOf(facet, u, v, du, dv) {
 }
 
 /**
- * Walks along a row, column or diagonal of texels (du, dv), without end, and yields each leg with
- * its direction. It keeps to such a line on every facet, slopes included.
+ * Walks along a row, column or diagonal of texels (du, dv), without end, and yields each segment
+ * with its direction. It keeps to such a line on every face chart, slopes included.
  */
-export function* march({ facet, u, v }, du, dv) {
+export function* march({ faceChart, u, v }, du, dv) {
     for (;;) {
-        const { index, share } = exitOf(facet, u, v, du, dv);
-        const { near, far, byTexel } = facet.gates[index];
+        const { index, share } = exitOf(faceChart, u, v, du, dv);
+        const { near, far, byTexel } = faceChart.halfEdges[index];
         const [toU, toV] = pointAlong(near, share);
-        yield { facet, u, v, toU, toV, du, dv };
-        facet = facet.beyond[index];
+        yield { faceChart, u, v, toU, toV, du, dv };
+        faceChart = faceChart.neighbours[index];
         [u, v] = pointAlong(far, share);
         [du, dv] = [byTexel.cos * du - byTexel.sin * dv, byTexel.sin * du + byTexel.cos * dv];
         // Where the grids do not fit, the line may have to bend an eighth of a turn to go on.

@@ -8,18 +8,43 @@ import {
 import { volumeOf } from '../../project/project.js';
 import { cutShape } from '../../project/shape.js';
 import { transformOf } from '../../project/transform.js';
-import { formOf, PLAIN_FORMS } from './form.js';
+import { geometryOf, PLAIN_GEOMETRIES } from './faceGeometry.js';
 
-// The rest of a facet is filled in on demand, by edgeMap.js and fan.js.
-const createFacet = (face, plate) => ({ face, plate, gates: null, beyond: null, fans: null });
+/**
+ * An exposed side of a block, after cuts. Each is made once, so faces can be compared and be keys.
+ *
+ * @typedef {object} Face
+ * @property {object} surface
+ * @property {number} x - With `y` and `z`, its block's cell.
+ * @property {number} direction - An index into FACE_NORMALS.
+ * @property {import('./faceGeometry.js').FaceGeometry} geometry
+ * @property {FaceChart[]} faceCharts
+ */
+
+/**
+ * One of a geometry's charts on one face: a polygon of the half-edge mesh. The last three fields
+ * are filled in on demand, by edgeMap.js and vertexFan.js.
+ *
+ * @typedef {object} FaceChart
+ * @property {Face} face
+ * @property {import('./chart.js').Chart} chart
+ * @property {?import('./halfEdge.js').HalfEdge[]} halfEdges - Anticlockwise round its border.
+ * @property {?FaceChart[]} neighbours - What lies over each half-edge.
+ * @property {?object[]} fans - The vertex at the start of each half-edge.
+ */
+
+const createFaceChart = (face, chart) => ({
+    face,
+    chart,
+    halfEdges: null,
+    neighbours: null,
+    fans: null,
+});
 
 /**
  * One object's outside, read only as far as it is asked for. It holds while the object's blocks,
  * pushes and cuts stay as they are; painting does not disturb it.
- *
- * A face is `{ surface, x, y, z, direction, form, facets }`, and a facet is one of the form's
- * plates on that face. Each is made once, so they can be compared and used as keys. Only
- * occupancy counts here, so the faces between glass and solid blocks are no part of it.
+ * Only occupancy counts here, so the faces between glass and solid blocks are no part of it.
  */
 export function createSurface(project, objectId) {
     const shape = cutShape(project, objectId);
@@ -30,11 +55,11 @@ export function createSurface(project, objectId) {
     const offsetAt = (x, y, z, corner) =>
         shape.offset(x + (corner & 1), y + ((corner >> 1) & 1), z + (corner >> 2));
 
-    function formAt(x, y, z, direction) {
+    function geometryAt(x, y, z, direction) {
         const ownsCorners = (x & 31) < 31 && (y & 31) < 31 && (z & 31) < 31;
-        if (ownsCorners && !hasPushes) return PLAIN_FORMS[direction];
+        if (ownsCorners && !hasPushes) return PLAIN_GEOMETRIES[direction];
         const corners = FACE_CORNERS[direction];
-        return formOf(
+        return geometryOf(
             direction,
             offsetAt(x, y, z, corners[0]),
             offsetAt(x, y, z, corners[1]),
@@ -61,11 +86,11 @@ export function createSurface(project, objectId) {
         if (known !== undefined) return known;
         const out = FACE_NORMALS[direction];
         if (!shape.has(x, y, z) || shape.has(x + out[0], y + out[1], z + out[2])) return null;
-        const form = formAt(x, y, z, direction);
-        const face = { surface, x, y, z, direction, form, facets: null };
-        face.facets = form.plain
-            ? [createFacet(face, form.plates[0])]
-            : form.plates.map((plate) => createFacet(face, plate));
+        const geometry = geometryAt(x, y, z, direction);
+        const face = { surface, x, y, z, direction, geometry, faceCharts: null };
+        face.faceCharts = geometry.plain
+            ? [createFaceChart(face, geometry.charts[0])]
+            : geometry.charts.map((chart) => createFaceChart(face, chart));
         faces.set(key, face);
         return face;
     }
@@ -73,7 +98,7 @@ export function createSurface(project, objectId) {
     /** The same, but null for a collapsed face too. */
     function findFace(x, y, z, direction) {
         const face = faceAt(x, y, z, direction);
-        return face?.facets.length > 0 ? face : null;
+        return face?.faceCharts.length > 0 ? face : null;
     }
 
     const transform = transformOf(project.objects.get(objectId));

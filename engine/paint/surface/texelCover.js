@@ -1,10 +1,10 @@
 import { STEPS } from '../../project/lattice.js';
-import { clipToPlate, shareInside, turnOf } from './plate.js';
+import { clipToChart, shareInside, doubleArea } from './chart.js';
 import { addTexel, bitsAhead, forEachTexel, joinRows, noRows, WHOLE_ROW } from './rows.js';
 
 const SLACK = 1e-7;
 
-/** The texels that lie wholly on a plate, and those that have some area on it. */
+/** The texels that lie wholly on a chart, and those that have some area on it. */
 function rowsOn({ outline }) {
     const whole = noRows().fill(WHOLE_ROW);
     const touched = noRows().fill(WHOLE_ROW);
@@ -12,7 +12,7 @@ function rowsOn({ outline }) {
         const to = outline[(at + 1) % outline.length];
         const spread = (Math.abs(to[0] - from[0]) + Math.abs(to[1] - from[1])) / 2;
         for (let row = 0; row < STEPS; row++) {
-            const side = turnOf(from, to, [0.5, row + 0.5]);
+            const side = doubleArea(from, to, [0.5, row + 0.5]);
             whole[row] &= bitsAhead(side - spread + SLACK, from[1] - to[1]);
             touched[row] &= bitsAhead(side + spread - SLACK, from[1] - to[1]);
         }
@@ -20,17 +20,17 @@ function rowsOn({ outline }) {
     return { whole, touched };
 }
 
-function pieceOf(plate, texel) {
+function pieceOf(chart, texel) {
     const [u, v] = [texel & 15, texel >> 4];
-    const corners = clipToPlate(plate, [
+    const corners = clipToChart(chart, [
         [u, v],
         [u + 1, v],
         [u + 1, v + 1],
         [u, v + 1],
     ]);
-    const piece = { plate, area: 0, u: 0, v: 0 };
+    const piece = { chart, area: 0, u: 0, v: 0 };
     for (let at = 2; at < corners.length; at++) {
-        const area = turnOf(corners[0], corners[at - 1], corners[at]) / 2;
+        const area = doubleArea(corners[0], corners[at - 1], corners[at]) / 2;
         piece.area += area;
         piece.u += (area * (corners[0][0] + corners[at - 1][0] + corners[at][0])) / 3;
         piece.v += (area * (corners[0][1] + corners[at - 1][1] + corners[at][1])) / 3;
@@ -38,41 +38,41 @@ function pieceOf(plate, texel) {
     return piece;
 }
 
-/** The centre of a texel's pieces, and the plate that it lies on. */
+/** The centre of a texel's pieces, and the chart that it lies on. */
 function centreOf(pieces) {
     const sum = (field) => pieces.reduce((total, piece) => total + piece[field], 0);
     const u = sum('u') / sum('area');
     const v = sum('v') / sum('area');
-    const holder = pieces.find(({ plate }) => shareInside(plate, u, v) === 1);
-    return holder ? { plate: holder.plate, u, v } : centreOf(pieces.slice(1));
+    const holder = pieces.find(({ chart }) => shareInside(chart, u, v) === 1);
+    return holder ? { chart: holder.chart, u, v } : centreOf(pieces.slice(1));
 }
 
 /**
- * Works out which texels show on a face's plates, and gives them as rows. Each plate gets the
+ * Works out which texels show on a face's charts, and gives them as rows. Each chart gets the
  * texels that it `touched`, and those whose visible part has its centre there: `centred` rows for
  * whole texels, and an `offCentre` list of `{ texel, u, v }` for the ones that an edge cuts.
  */
-export function coverPlates(plates) {
+export function coverCharts(charts) {
     let cut = noRows();
-    for (const plate of plates) {
-        const { whole, touched } = rowsOn(plate);
-        Object.assign(plate, { centred: whole, touched: [...whole], offCentre: [] });
+    for (const chart of charts) {
+        const { whole, touched } = rowsOn(chart);
+        Object.assign(chart, { centred: whole, touched: [...whole], offCentre: [] });
         cut = cut.map((bits, row) => bits | (touched[row] & ~whole[row]));
     }
     forEachTexel(cut, (texel) => {
-        const pieces = plates.map((at) => pieceOf(at, texel)).filter(({ area }) => area > SLACK);
+        const pieces = charts.map((at) => pieceOf(at, texel)).filter(({ area }) => area > SLACK);
         if (pieces.length === 0) return;
-        for (const { plate } of pieces) addTexel(plate.touched, texel);
-        const { plate, u, v } = centreOf(pieces);
-        plate.offCentre.push({ texel, u, v });
+        for (const { chart } of pieces) addTexel(chart.touched, texel);
+        const { chart, u, v } = centreOf(pieces);
+        chart.offCentre.push({ texel, u, v });
     });
-    return plates.reduce((rows, plate) => joinRows(rows, plate.touched), noRows());
+    return charts.reduce((rows, chart) => joinRows(rows, chart.touched), noRows());
 }
 
-/** Calls `visit(texel, plate, u, v)` with the centre of each visible texel of a face's form. */
-export function forEachCentre({ plates }, visit) {
-    for (const plate of plates) {
-        forEachTexel(plate.centred, (at) => visit(at, plate, (at & 15) + 0.5, (at >> 4) + 0.5));
-        for (const { texel, u, v } of plate.offCentre) visit(texel, plate, u, v);
+/** Calls `visit(texel, chart, u, v)` with the centre of each visible texel of a face's geometry. */
+export function forEachCentre({ charts }, visit) {
+    for (const chart of charts) {
+        forEachTexel(chart.centred, (at) => visit(at, chart, (at & 15) + 0.5, (at >> 4) + 0.5));
+        for (const { texel, u, v } of chart.offCentre) visit(texel, chart, u, v);
     }
 }

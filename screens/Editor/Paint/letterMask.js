@@ -30,14 +30,14 @@ function drawLetters(typeface, words, size, { width, height }) {
 /** `words` as a mask for engine/paint, cropped to the ink, or null if they leave none. */
 export function letterMask(typeface, words, size) {
     if (words === '') return null;
-    const sheet = { width: words.length * size, height: 2 * size };
-    const rgba = drawLetters(typeface, words, size, sheet);
+    const bitmap = { width: words.length * size, height: 2 * size };
+    const rgba = drawLetters(typeface, words, size, bitmap);
     const xs = [];
     const ys = [];
-    for (let pixel = 0; pixel < sheet.width * sheet.height; pixel++) {
+    for (let pixel = 0; pixel < bitmap.width * bitmap.height; pixel++) {
         if (rgba[pixel * 4 + 3] < 128) continue;
-        xs.push(pixel % sheet.width);
-        ys.push(Math.floor(pixel / sheet.width));
+        xs.push(pixel % bitmap.width);
+        ys.push(Math.floor(pixel / bitmap.width));
     }
     if (xs.length === 0) return null;
     const left = xs.reduce((least, x) => Math.min(least, x));

@@ -1,15 +1,15 @@
 import assert from 'node:assert/strict';
 import test from 'node:test';
 
-import { sweepDab } from '../../../engine/paint/brush/dab.js';
-import { createMarks } from '../../../engine/paint/brush/marks.js';
+import { geodesicDab } from '../../../engine/paint/brush/dab.js';
+import { createCoverage } from '../../../engine/paint/brush/coverage.js';
 import { snap } from '../../../engine/paint/brush/tip.js';
-import { placeOn } from '../../../engine/paint/surface/place.js';
+import { surfacePointOn } from '../../../engine/paint/surface/surfacePoint.js';
 import {
     boxes,
     countsByFace,
     facesOf,
-    markedNames,
+    coveredNames,
     surfaceOf,
     tapOn,
     tipOf,
@@ -19,11 +19,11 @@ import { push, randomPushedModel } from '../../support/pushes.js';
 import { seededRandom } from '../../support/random.js';
 import {
     comesWithin,
-    isOneSheet,
+    isManifoldNear,
     pointAtUv,
-    shortestWays,
+    shortestPaths,
     visibleCentres,
-} from '../../support/shortestWay.js';
+} from '../../support/shortestPath.js';
 
 const CUBE = '0,0,0 1,1,1';
 const TOP = 2;
@@ -42,9 +42,9 @@ test('it covers 104+72 onto a slope, 144 on one, and 104+16+88 over a thin rim',
     push(ramp, [1, 0, 0], '+x+y y16');
     assert.deepEqual(tapTop(ramp, [0, 0, 0], 16, 8), [104, 72]);
     assert.deepEqual(tapTop(ramp, [1, 0, 0], 8, 8), [144]);
-    const sheet = boxes(CUBE);
-    push(sheet, [0, 0, 0], '+y y15');
-    assert.deepEqual(tapTop(sheet, [0, 0, 0], 16, 8), [104, 88, 16]);
+    const slab = boxes(CUBE);
+    push(slab, [0, 0, 0], '+y y15');
+    assert.deepEqual(tapTop(slab, [0, 0, 0], 16, 8), [104, 88, 16]);
 });
 
 test('on a corner it covers 156 outer, 156 inner and 260 on a saddle', () => {
@@ -84,11 +84,11 @@ test('a tap has one shape wherever it falls on flat faces', () => {
     }
 });
 
-test('the quick stamp covers what the full sweep covers', () => {
+test('a blitted dab covers what a geodesic one does', () => {
     for (let seed = 0; seed < 20; seed++) {
         const random = seededRandom(seed);
         const model = randomPushedModel(seed, { size: 4, edits: 12 });
-        const plain = facesOf(model).filter(({ form }) => form.plain);
+        const plain = facesOf(model).filter(({ geometry }) => geometry.plain);
         for (let tap = 0; tap < 40 && plain.length > 0; tap++) {
             const settings = {
                 size: random.between(2, 16),
@@ -96,14 +96,14 @@ test('the quick stamp covers what the full sweep covers', () => {
             };
             const [face, tip] = [random.pick(plain), tipOf(settings)];
             const [u, v] = [snap(tip, random.next() * 16), snap(tip, random.next() * 16)];
-            const marks = createMarks(1);
-            sweepDab(marks, tip, placeOn(face, u, v));
-            assert.deepEqual(tapOn(face, u, v, settings), markedNames(marks), `${seed} ${tap}`);
+            const coverage = createCoverage(1);
+            geodesicDab(coverage, tip, surfacePointOn(face, u, v));
+            assert.deepEqual(tapOn(face, u, v, settings), coveredNames(coverage), `${seed} ${tap}`);
         }
     }
 });
 
-test('on random pushed models the brush agrees with a slow shortest-way search', () => {
+test('on random pushed models the brush agrees with a slow shortest-path search', () => {
     // The search can only overestimate, and by less than this.
     const margin = 0.1;
     let compared = 0;
@@ -122,19 +122,23 @@ test('on random pushed models the brush agrees with a slow shortest-way search',
         for (let tap = 0; tap < 6 && faces.length > 0; tap++) {
             const face = random.pick(faces);
             const size = random.pick([5, 12, 16, 16]);
-            const place = placeOn(face, random.between(0, 32) / 2, random.between(0, 32) / 2);
-            const triangle = on(face).find((at) => pointAtUv(at, [place.u, place.v]));
-            const point = pointAtUv(triangle, [place.u, place.v]);
-            if (!isOneSheet(triangles, point, size / 2 + 2)) continue;
-            const wayTo = shortestWays(triangles, { triangle, point }, size / 2 + 0.5);
-            const marks = createMarks(1);
-            sweepDab(marks, tipOf({ size }), place);
-            const covered = new Set(markedNames(marks));
+            const surfacePoint = surfacePointOn(
+                face,
+                random.between(0, 32) / 2,
+                random.between(0, 32) / 2,
+            );
+            const triangle = on(face).find((at) => pointAtUv(at, [surfacePoint.u, surfacePoint.v]));
+            const point = pointAtUv(triangle, [surfacePoint.u, surfacePoint.v]);
+            if (!isManifoldNear(triangles, point, size / 2 + 2)) continue;
+            const distanceTo = shortestPaths(triangles, { triangle, point }, size / 2 + 0.5);
+            const coverage = createCoverage(1);
+            geodesicDab(coverage, tipOf({ size }), surfacePoint);
+            const covered = new Set(coveredNames(coverage));
             const near = faces.filter((it) =>
                 on(it).some((part) => comesWithin(part, point, size / 2)),
             );
             for (const centre of near.flatMap(centresOn)) {
-                const spare = size / 2 - wayTo(centre);
+                const spare = size / 2 - distanceTo(centre);
                 const right = covered.delete(centre.name) ? spare > -margin : spare < 1e-6;
                 if (!right)
                     assert.fail(`seed ${seed}, tap ${tap}: ${centre.name} is ${spare} inside`);

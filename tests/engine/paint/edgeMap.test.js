@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import test from 'node:test';
 
-import { gatesOf } from '../../../engine/paint/surface/edgeMap.js';
-import { positionOf } from '../../../engine/paint/surface/place.js';
-import { turnOf } from '../../../engine/paint/surface/plate.js';
+import { halfEdgesOf } from '../../../engine/paint/surface/edgeMap.js';
+import { positionOf } from '../../../engine/paint/surface/surfacePoint.js';
+import { doubleArea } from '../../../engine/paint/surface/chart.js';
 import { paletteIndex } from '../../../engine/project/palette.js';
 import { length, subtract } from '../../../engine/vector.js';
 import { facesOf, surfaceOf, tapOn } from '../../support/painting.js';
@@ -11,46 +11,49 @@ import { openBoxes, setBlock } from '../../support/projects.js';
 import { surfaceTriangles } from '../../support/pushedSurface.js';
 import { randomPushedModel } from '../../support/pushes.js';
 
-const endsOf = (facet, uvs) =>
-    [positionOf(facet, uvs[0], uvs[1]), positionOf(facet, uvs[2], uvs[3])].map((point) =>
+const endsOf = (faceChart, uvs) =>
+    [positionOf(faceChart, uvs[0], uvs[1]), positionOf(faceChart, uvs[2], uvs[3])].map((point) =>
         point.map((value) => Math.round(value * 1e6) / 1e6 + 0).join(),
     );
 
-const areaOf = ({ outline, wide, tall }) =>
-    outline.slice(2).reduce((sum, uv, at) => sum + turnOf(outline[0], outline[at + 1], uv), 0) *
-    wide *
-    tall;
+const areaOf = ({ outline, scaleU, scaleV }) =>
+    outline.slice(2).reduce((sum, uv, at) => sum + doubleArea(outline[0], outline[at + 1], uv), 0) *
+    scaleU *
+    scaleV;
 
 test('on random pushed models the edge map is complete and symmetric', () => {
     let splitEdges = 0;
     for (let seed = 0; seed < 50; seed++) {
         const model = randomPushedModel(seed, { origin: seed % 2 ? [30, -1, -34] : [0, 0, 0] });
-        const facets = facesOf(model).flatMap((face) => face.facets);
+        const faceCharts = facesOf(model).flatMap((face) => face.faceCharts);
         const drawn = surfaceTriangles(model).reduce((sum, { normal }) => sum + length(normal), 0);
-        const mapped = facets.reduce((sum, { plate }) => sum + areaOf(plate), 0);
+        const mapped = faceCharts.reduce((sum, { chart }) => sum + areaOf(chart), 0);
         assert.ok(Math.abs(drawn - mapped) < 1e-6, `seed ${seed}: area`);
 
-        for (const facet of facets) {
-            const gates = gatesOf(facet);
-            const corners = facet.plate.outline.map((uv) => positionOf(facet, ...uv));
+        for (const faceChart of faceCharts) {
+            const halfEdges = halfEdgesOf(faceChart);
+            const corners = faceChart.chart.outline.map((uv) => positionOf(faceChart, ...uv));
             const border = corners.reduce(
                 (sum, corner, at) => sum + length(subtract(corner, corners.at(at - 1))),
                 0,
             );
-            const gated = gates.reduce((sum, at) => sum + length(subtract(at.end, at.start)), 0);
-            assert.ok(Math.abs(border - gated) < 1e-6, `seed ${seed}: border`);
-            splitEdges += gates.length - corners.length;
-            gates.forEach((gate, at) => {
-                const other = facet.beyond[at];
-                const ends = endsOf(facet, gate.near);
-                assert.deepEqual(gate.start, gates.at(at - 1).end, `seed ${seed}: order`);
-                assert.deepEqual(endsOf(other, gate.far), ends, `seed ${seed}: position`);
-                const back = gatesOf(other).filter(
+            const linked = halfEdges.reduce(
+                (sum, at) => sum + length(subtract(at.end, at.start)),
+                0,
+            );
+            assert.ok(Math.abs(border - linked) < 1e-6, `seed ${seed}: border`);
+            splitEdges += halfEdges.length - corners.length;
+            halfEdges.forEach((halfEdge, at) => {
+                const other = faceChart.neighbours[at];
+                const ends = endsOf(faceChart, halfEdge.near);
+                assert.deepEqual(halfEdge.start, halfEdges.at(at - 1).end, `seed ${seed}: order`);
+                assert.deepEqual(endsOf(other, halfEdge.far), ends, `seed ${seed}: position`);
+                const back = halfEdgesOf(other).filter(
                     (candidate, index) =>
-                        other.beyond[index] === facet &&
+                        other.neighbours[index] === faceChart &&
                         `${endsOf(other, candidate.near).reverse()}` === `${ends}`,
                 );
-                assert.equal(back.length, 1, `seed ${seed}: way back`);
+                assert.equal(back.length, 1, `seed ${seed}: path back`);
             });
         }
     }

@@ -188,10 +188,10 @@ test('a fill off the model does nothing, and undoing one restores the start', ()
 
 test('the quick count finds every side of a wide box, and never more than the flood does', () => {
     const counts = (model) => {
-        const place = fromFront(model.project, [0.2, 0.2, 20]).locate(CENTRE);
+        const surfacePoint = fromFront(model.project, [0.2, 0.2, 20]).locate(CENTRE);
         const least = (crosses) =>
-            runToEnd(leastFaces(model.project, place.facet.face, crosses, 1e9));
-        return [least(false), least(true), runToEnd(flood(place, () => true, 1e9)).size];
+            runToEnd(leastFaces(model.project, surfacePoint.faceChart.face, crosses, 1e9));
+        return [least(false), least(true), runToEnd(flood(surfacePoint, () => true, 1e9)).size];
     };
     const box = [-20, -20, -20, 20, 20, 20];
     assert.deepEqual(counts(openSpans(box)), [1600, 9600, 9600]);

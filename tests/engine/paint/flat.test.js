@@ -11,7 +11,7 @@ import {
     pickColour,
     unfold,
 } from '../../../engine/paint/index.js';
-import { placeOn } from '../../../engine/paint/surface/place.js';
+import { surfacePointOn } from '../../../engine/paint/surface/surfacePoint.js';
 import { FACE_NORMALS } from '../../../engine/project/lattice.js';
 import { changeObject } from '../../../engine/tree/records.js';
 import { add, times } from '../../../engine/vector.js';
@@ -134,14 +134,14 @@ test('on random pushed models the canvas shows its own face whole and no texel t
         const model = randomPushedModel(seed);
         facesOf(model).forEach((face, index) => {
             if (index % 4 !== 0) return;
-            const unfolding = unfold(model.project, anchorOf(placeOn(face, 8, 8), seed & 3));
+            const unfolding = unfold(model.project, anchorOf(surfacePointOn(face, 8, 8), seed & 3));
             const { windows, texels } = unfolding.layout;
             const nameOf = ({ x, y, z, direction }) => `${x},${y},${z} ${direction}`;
             const names = windows.flatMap((it, cell) =>
-                it ? [`${nameOf(it.facet.face)} ${texels[cell]}`] : [],
+                it ? [`${nameOf(it.faceChart.face)} ${texels[cell]}`] : [],
             );
             assert.equal(new Set(names).size, names.length);
-            const visible = face.form.visible
+            const visible = face.geometry.visible
                 .map((bits) => bits.toString(2))
                 .join('')
                 .replaceAll('0', '');

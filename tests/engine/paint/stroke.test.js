@@ -131,10 +131,10 @@ test('on random pushed models a stroke leaves no gap under the pointer', () => {
         const ends = [20, 380].map((x) => ({ x, y: 130 + random.next() * 140 }));
         drag(model, view, { size: 2 }, ends);
         const seen = sampled(...ends, 360).map((point) => pickColour(view, point)?.rgb);
-        const marks = seen.map((rgb) => (rgb === undefined ? ' ' : rgb === RED.rgb ? '#' : '.'));
-        assert.match(marks.join(''), /#/);
-        // Only a sliver of the model that is narrower than the view's pitch can be passed over.
-        assert.doesNotMatch(marks.join(''), /\.{4}/, `seed ${seed}`);
+        const coverage = seen.map((rgb) => (rgb === undefined ? ' ' : rgb === RED.rgb ? '#' : '.'));
+        assert.match(coverage.join(''), /#/);
+        // Only a sliver of the model that is narrower than the view's spacing can be passed over.
+        assert.doesNotMatch(coverage.join(''), /\.{4}/, `seed ${seed}`);
     }
 });
 
@@ -159,14 +159,16 @@ test('all six face directions behave alike, also on a moved, turned and scaled o
             const transform = transformOf(model.project.objects.get(model.objectId));
             const axes = [FACE_U[face], FACE_V[face], normal];
             const back = add(add(times(axes[0], 0.8), times(axes[1], 0.5)), normal);
-            const [worldBack, up] = [back, axes[1]].map((way) => directionToWorld(transform, way));
+            const [worldBack, up] = [back, axes[1]].map((path) =>
+                directionToWorld(transform, path),
+            );
             const view = lookAt(model.project, toWorld(transform, [0, 0, 0]), worldBack, up);
             const path = [
                 [-15.2, -3.1],
                 [14.3, 2.2],
                 [1.4, 17.3],
             ].map(([x, y]) => at(x * transform.scale, y * transform.scale));
-            drag(model, { ...view, pitch: view.pitch * transform.scale }, { size: 7 }, path);
+            drag(model, { ...view, spacing: view.spacing * transform.scale }, { size: 7 }, path);
             const seen = paintedCentres(model).map((point) => axes.map((axis) => dot(axis, point)));
             assert.equal(new Set(paintedTexels(model).map((texel) => texel.face)).size, 3);
             results.add(seen.map(String).sort().join(' '));

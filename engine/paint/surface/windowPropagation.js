@@ -1,4 +1,4 @@
-import { gatesOf } from './edgeMap.js';
+import { halfEdgesOf } from './edgeMap.js';
 import { bitsAhead } from './rows.js';
 
 const SLACK = 1e-9;
@@ -7,29 +7,52 @@ export const EDGE_SLACK = 1e-7;
 // Only a solid a few texels across, wrapped many times over, comes near this.
 const MOST_WINDOWS = 20000;
 
-// A walk can lose ground where two grids do not fit, so it crosses only so many such edges.
+// A path can lose ground where two grids do not fit, so it crosses only so many such edges.
 const MOST_SLIPS = 5;
 
 /**
- * Follows every straight walk of up to `reach` from a point, unfolding the surface as it goes with
- * each gate's `chart` crossing ('byLength' or 'byTexel'). `visit(window)` hears of each facet once
- * for each bundle of walks that enters it, nearest the start first, and may give false to end that
- * bundle. In that facet's coordinates, a window holds the start (x, y), the direction (cos, sin)
- * of the start's own x axis, and the bundle's right and left rays, which are zero if it is all.
+ * A bundle of straight paths from one source that enters a face chart, in that chart's coordinates.
+ *
+ * @typedef {object} Window
+ * @property {import('./surface.js').FaceChart} faceChart
+ * @property {number} x - With `y`, the unfolded source.
+ * @property {number} cos - With `sin`, the direction of the source's own x axis.
+ * @property {number} rightX - With `rightY`, `leftX` and `leftY`, the rays that bound the bundle.
+ * @property {boolean} all - The source lies on this chart, so the bundle has no bounds.
+ * @property {number} slips - How many edges it has crossed where two texel grids do not fit.
  */
-export function sweep(facet, x, y, cos, sin, chart, reach, visit) {
+
+/**
+ * Geodesic window propagation (Mitchell, Mount and Papadimitriou), breadth first and with no
+ * trimming of windows against each other. It follows every straight path of up to `reach` from a
+ * point, unfolding the surface with each half-edge's transition for `metric`, 'byLength' or
+ * 'byTexel'. `visit(window)` may give false to end that window.
+ */
+export function propagateWindows(faceChart, x, y, cos, sin, metric, reach, visit) {
     const windows = [
-        { facet, x, y, cos, sin, rightX: 0, rightY: 0, leftX: 0, leftY: 0, all: true, slips: 0 },
+        {
+            faceChart,
+            x,
+            y,
+            cos,
+            sin,
+            rightX: 0,
+            rightY: 0,
+            leftX: 0,
+            leftY: 0,
+            all: true,
+            slips: 0,
+        },
     ];
-    const holdingStart = [facet];
+    const holdingStart = [faceChart];
     const reachSquared = reach * reach;
     for (let next = 0; next < windows.length && next < MOST_WINDOWS; next++) {
         const window = windows[next];
         if (visit(window) === false) continue;
-        const gates = gatesOf(window.facet);
+        const halfEdges = halfEdgesOf(window.faceChart);
         ({ x, y, cos, sin } = window);
-        for (let at = 0; at < gates.length; at++) {
-            const over = gates[at][chart];
+        for (let at = 0; at < halfEdges.length; at++) {
+            const over = halfEdges[at][metric];
             let ax = over.ax - x;
             let ay = over.ay - y;
             let bx = over.bx - x;
@@ -41,14 +64,14 @@ export function sweep(facet, x, y, cos, sin, chart, reach, visit) {
             const runSquared = runX * runX + runY * runY;
             if (facing * facing > reachSquared * runSquared) continue;
 
-            const beyond = window.facet.beyond[at];
+            const neighbour = window.faceChart.neighbours[at];
             const all = facing <= EDGE_SLACK;
             let from = 0;
             let to = 1;
             if (all) {
                 const touches = window.all && ax * bx + ay * by <= EDGE_SLACK;
-                if (!touches || holdingStart.includes(beyond)) continue;
-                holdingStart.push(beyond);
+                if (!touches || holdingStart.includes(neighbour)) continue;
+                holdingStart.push(neighbour);
             } else if (!window.all) {
                 const endPastRight = window.rightX * by - window.rightY * bx;
                 const startBeforeLeft = ax * window.leftY - ay * window.leftX;
@@ -75,7 +98,7 @@ export function sweep(facet, x, y, cos, sin, chart, reach, visit) {
             const shiftX = over.fits ? over.x : Math.round(over.x + over.slipX * nearest);
             const shiftY = over.fits ? over.y : Math.round(over.y + over.slipY * nearest);
             windows.push({
-                facet: beyond,
+                faceChart: neighbour,
                 x: turnCos * x - turnSin * y + shiftX,
                 y: turnSin * x + turnCos * y + shiftY,
                 cos: turnCos * cos - turnSin * sin,
@@ -91,12 +114,12 @@ export function sweep(facet, x, y, cos, sin, chart, reach, visit) {
     }
 }
 
-/** Whether a window's walks reach the point that is (x, y) from their start. */
+/** Whether a window's paths reach the point that is (x, y) from their start. */
 export const isInWindow = (window, x, y) =>
     window.rightX * y - window.rightY * x >= -EDGE_SLACK &&
     x * window.leftY - y * window.leftX >= -EDGE_SLACK;
 
-/** The same for a row of texels, the first at (x, y) and each `pitch` further along x. */
-export const bitsInWindow = ({ rightX, rightY, leftX, leftY }, x, y, pitch) =>
-    bitsAhead(rightX * y - rightY * x + EDGE_SLACK, -rightY * pitch) &
-    bitsAhead(x * leftY - y * leftX + EDGE_SLACK, leftY * pitch);
+/** The same for a row of texels, the first at (x, y) and each `step` further along x. */
+export const bitsInWindow = ({ rightX, rightY, leftX, leftY }, x, y, step) =>
+    bitsAhead(rightX * y - rightY * x + EDGE_SLACK, -rightY * step) &
+    bitsAhead(x * leftY - y * leftX + EDGE_SLACK, leftY * step);

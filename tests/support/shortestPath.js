@@ -3,7 +3,7 @@ import { greatestDivisor } from './triangles.js';
 
 // A slow reference for the brush that shares nothing with the edge map. Points are strung closely
 // along every triangle edge, triangles are joined wherever they have a point in common, and
-// Dijkstra's search finds the shortest way through those points. It errs long, by a little.
+// Dijkstra's search finds the shortest path through those points. It errs long, by a little.
 
 const POINTS_PER_SIXTEENTH = 6;
 
@@ -41,7 +41,9 @@ function clipToTexel(uvs, texel) {
     );
 }
 
-/** `{ name, triangle, point }` for the centre of each texel's visible part, on one face's triangles. */
+/**
+ * `{ name, triangle, point }` for the centre of each texel's visible part, on one face's triangles.
+ */
 export function visibleCentres(triangles) {
     return Array.from({ length: 256 }, (_, texel) => texel).flatMap((texel) => {
         let [area, u, v] = [0, 0, 0];
@@ -83,10 +85,10 @@ export function comesWithin({ points, normal }, point, reach) {
 }
 
 /**
- * Whether the surface within `reach` of a point is one sheet. Where blocks touch or overlap by
+ * Whether the surface within `reach` of a point is a manifold. Where blocks touch or overlap by
  * position alone, this reference would step between them, and paint must not.
  */
-export function isOneSheet(triangles, point, reach) {
+export function isManifoldNear(triangles, point, reach) {
     const near = triangles.filter((triangle) => comesWithin(triangle, point, reach));
     const edgesAt = new Map();
     for (const triangle of near) {
@@ -117,33 +119,34 @@ export function isOneSheet(triangles, point, reach) {
     });
 }
 
-/** Gives the function from `{ triangle, point }` to its way from `start`, up to `reach`. */
-export function shortestWays(triangles, start, reach) {
+/** Gives the function from `{ triangle, point }` to its distance from `start`, up to `reach`. */
+export function shortestPaths(triangles, start, reach) {
     const nodes = new Map();
     const nodesOn = new Map();
     for (const triangle of triangles.filter((at) => comesWithin(at, start.point, reach))) {
         const near = edgePoints(triangle).filter((point) => distance(point, start.point) <= reach);
         const own = near.map((point) => {
-            if (!nodes.has(keyOf(point))) nodes.set(keyOf(point), { point, way: Infinity, on: [] });
+            if (!nodes.has(keyOf(point)))
+                nodes.set(keyOf(point), { point, path: Infinity, on: [] });
             nodes.get(keyOf(point)).on.push(triangle);
             return nodes.get(keyOf(point));
         });
         nodesOn.set(triangle, own);
     }
     const waiting = new Set(nodes.values());
-    for (let node = { point: start.point, way: 0, on: [start.triangle] }; node.way <= reach;) {
+    for (let node = { point: start.point, path: 0, on: [start.triangle] }; node.path <= reach;) {
         for (const triangle of node.on) {
             for (const other of nodesOn.get(triangle)) {
-                other.way = Math.min(other.way, node.way + distance(node.point, other.point));
+                other.path = Math.min(other.path, node.path + distance(node.point, other.point));
             }
         }
-        node = { way: Infinity };
-        for (const candidate of waiting) if (candidate.way < node.way) node = candidate;
+        node = { path: Infinity };
+        for (const candidate of waiting) if (candidate.path < node.path) node = candidate;
         waiting.delete(node);
     }
     return ({ triangle, point }) =>
         (nodesOn.get(triangle) ?? []).reduce(
-            (least, node) => Math.min(least, node.way + distance(node.point, point)),
+            (least, node) => Math.min(least, node.path + distance(node.point, point)),
             triangle === start.triangle ? distance(start.point, point) : Infinity,
         );
 }

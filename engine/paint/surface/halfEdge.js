@@ -1,17 +1,29 @@
 import { STEPS } from '../../project/lattice.js';
 import { add } from '../../vector.js';
-import { plateUv } from './plate.js';
+import { chartUv } from './chart.js';
 import { texelAt } from './rows.js';
 
-/*
- * A gate is a stretch of a plate's border that leads onto one other plate. It runs anticlockwise
- * from `start` to `end`, in sixteenths from the cell's low corner; `near` and `far` are those two
- * points as u, v, u, v in this tile and in the next. Its two crossings unfold the next plate:
- * `byLength` in true lengths, and `byTexel` in whole texels and quarter turns.
+/**
+ * A stretch of a chart's border that leads onto one other chart. It is shared by all the faces that
+ * meet in the same way.
  *
- * A crossing has the gate's ends (ax, ay) and (bx, by), and takes a point over by turning it
- * (cos, sin) and shifting it (x, y). Where the two grids do not fit, as from a roof onto its gable,
- * the shift holds at the gate's start and grows by (slipX, slipY) towards its end.
+ * @typedef {object} HalfEdge
+ * @property {number[]} start - With `end`, anticlockwise, in sixteenths from the cell's low corner.
+ * @property {number[]} near - Those two points as u, v, u, v in this tile.
+ * @property {number[]} far - The same in the next tile.
+ * @property {Transition} byLength - Unfolds the next chart in true lengths.
+ * @property {Transition} byTexel - Unfolds it in whole texels and quarter turns.
+ */
+
+/**
+ * A transition map, which takes a point into the next chart's coordinates.
+ *
+ * @typedef {object} Transition
+ * @property {number} ax - With `ay`, `bx` and `by`, the half-edge's ends.
+ * @property {number} cos - With `sin`, the turn.
+ * @property {number} x - With `y`, the shift.
+ * @property {boolean} fits - False where two grids do not fit, as from a roof onto its gable. The
+ *   shift then holds at the start, and grows by (`slipX`, `slipY`) towards the end.
  */
 
 export const QUARTER_TURNS = [
@@ -21,7 +33,7 @@ export const QUARTER_TURNS = [
     [0, -1],
 ];
 
-function crossing([ax, ay, bx, by], far, cos, sin) {
+function transition([ax, ay, bx, by], far, cos, sin) {
     const x = far[0] - (cos * ax - sin * ay);
     const y = far[1] - (sin * ax + cos * ay);
     const slipX = far[2] - (cos * bx - sin * by) - x;
@@ -37,17 +49,17 @@ function turnBetween(near, far) {
     return [nearX * farX + nearY * farY, nearX * farY - nearY * farX];
 }
 
-function crossByLength(plate, other, near, far) {
-    const inLengths = ({ wide, lean, tall }, [au, av, bu, bv]) => [
-        au * wide + av * lean,
-        av * tall,
-        bu * wide + bv * lean,
-        bv * tall,
+function transitionByLength(chart, other, near, far) {
+    const inLengths = ({ scaleU, shear, scaleV }, [au, av, bu, bv]) => [
+        au * scaleU + av * shear,
+        av * scaleV,
+        bu * scaleU + bv * shear,
+        bv * scaleV,
     ];
-    const [here, there] = [inLengths(plate, near), inLengths(other, far)];
+    const [here, there] = [inLengths(chart, near), inLengths(other, far)];
     const [cos, sin] = turnBetween(here, there);
     const size = Math.hypot(cos, sin);
-    return crossing(here, there, cos / size, sin / size);
+    return transition(here, there, cos / size, sin / size);
 }
 
 /** The index in QUARTER_TURNS that is nearest a direction. */
@@ -56,11 +68,11 @@ export const quartersOf = (cos, sin) => Math.round(Math.atan2(sin, cos) / (Math.
 const nearestQuarter = ([cos, sin]) => QUARTER_TURNS[quartersOf(cos, sin)];
 
 /** The quarter turn that lines the edge up. If none does, one that keeps level rows level. */
-function texelTurn(plate, other, near, far) {
+function texelTurn(chart, other, near, far) {
     const along = turnBetween(near, far);
     const fit = ([cos, sin]) => (cos * along[0] + sin * along[1]) / Math.hypot(...along);
     const uphill = ({ alongU, alongV }) => [0, 0, alongU[1], alongV[1]];
-    const level = turnBetween(uphill(plate), uphill(other));
+    const level = turnBetween(uphill(chart), uphill(other));
     const keepsLevel =
         fit(nearestQuarter(along)) < 1 - 1e-9 &&
         Math.hypot(...level) > 1e-9 &&
@@ -68,9 +80,9 @@ function texelTurn(plate, other, near, far) {
     return nearestQuarter(keepsLevel ? level : along);
 }
 
-function crossByTexel(plate, other, near, far) {
-    const [cos, sin] = texelTurn(plate, other, near, far);
-    const over = crossing(near, far, cos, sin);
+function transitionByTexel(chart, other, near, far) {
+    const [cos, sin] = texelTurn(chart, other, near, far);
+    const over = transition(near, far, cos, sin);
     over.fits &&= Number.isInteger(over.x) && Number.isInteger(over.y);
     return over;
 }
@@ -79,10 +91,10 @@ function crossByTexel(plate, other, near, far) {
 const tidy = (value) =>
     Math.abs(value - Math.round(value)) < 1e-9 ? Math.round(value) | 0 : value;
 
-/** `shift` takes a point from the first plate's cell to the other's. */
-export function createGate(plate, other, start, end, shift) {
-    const near = [...plateUv(plate, start), ...plateUv(plate, end)].map(tidy);
-    const far = [...plateUv(other, add(start, shift)), ...plateUv(other, add(end, shift))].map(
+/** `shift` takes a point from the first chart's cell to the other's. */
+export function createHalfEdge(chart, other, start, end, shift) {
+    const near = [...chartUv(chart, start), ...chartUv(chart, end)].map(tidy);
+    const far = [...chartUv(other, add(start, shift)), ...chartUv(other, add(end, shift))].map(
         tidy,
     );
     return {
@@ -90,13 +102,13 @@ export function createGate(plate, other, start, end, shift) {
         end,
         near,
         far,
-        byLength: crossByLength(plate, other, near, far),
-        byTexel: crossByTexel(plate, other, near, far),
+        byLength: transitionByLength(chart, other, near, far),
+        byTexel: transitionByTexel(chart, other, near, far),
         pairs: null,
     };
 }
 
-/** The point `share` of the way along a gate's `near` or `far` ends. */
+/** The point `share` of the way along a half-edge's `near` or `far` ends. */
 export const pointAlong = (ends, share) => [
     ends[0] + (ends[2] - ends[0]) * share,
     ends[1] + (ends[3] - ends[1]) * share,
@@ -126,5 +138,8 @@ function pairUp({ near, far }) {
         }));
 }
 
-/** The `near` and `far` texels that meet along a gate, each pair `from` one share of it `to` another. */
-export const texelPairs = (gate) => (gate.pairs ??= pairUp(gate));
+/**
+ * The `near` and `far` texels that meet along a half-edge, each pair `from` one share of it `to`
+ * another.
+ */
+export const texelPairs = (halfEdge) => (halfEdge.pairs ??= pairUp(halfEdge));
