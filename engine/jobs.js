@@ -1,11 +1,35 @@
 import { Refusal } from './Refusal.js';
 
-// Long work is a generator that yields its progress, 0 to 1, every few milliseconds.
+// Time slicing. A job is a generator that yields its progress, 0 to 1, every few milliseconds.
 
 export const SLICE_MS = 12;
 
 /** Resolves once timers, input and drawing have had their turn. */
 export const nextTurn = () => new Promise((resolve) => setTimeout(resolve));
+
+/** Starts a time slice, and gives the function that tells whether it is over. */
+export function startSlice(ms = SLICE_MS) {
+    const deadline = Date.now() + ms;
+    return () => Date.now() >= deadline;
+}
+
+/**
+ * Slices work that also awaits other things, such as files, and so cannot be a job. Call as
+ * `if (pacer.isDue()) await pacer.rest(progress)`. An aborted `signal` makes `rest` throw the
+ * refusal `common.cancelled`.
+ */
+export function createPacer({ signal, onProgress } = {}) {
+    let isOver = startSlice();
+    return {
+        isDue: () => isOver() || signal?.aborted === true,
+        async rest(progress) {
+            if (progress !== undefined) onProgress?.(progress);
+            await nextTurn();
+            if (signal?.aborted) throw new Refusal('common.cancelled');
+            isOver = startSlice();
+        },
+    };
+}
 
 export function runToEnd(job) {
     for (;;) {
@@ -21,9 +45,9 @@ export async function runInSlices(job, { onProgress, signal } = {}) {
             job.return();
             throw new Refusal('common.cancelled');
         }
-        const deadline = Date.now() + SLICE_MS;
+        const isOver = startSlice();
         let step = job.next();
-        while (!step.done && Date.now() < deadline) step = job.next();
+        while (!step.done && !isOver()) step = job.next();
         if (step.done) return step.value;
         onProgress?.(step.value);
         await nextTurn();

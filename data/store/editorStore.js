@@ -49,7 +49,7 @@ function firstEditable(project) {
     return objects.find(isEditable) ?? objects[0];
 }
 
-function mirror({ project, history }, treeChanged) {
+function syncStore({ project, history }, treeChanged) {
     useEditorStore.setState((state) => ({
         blockCount: blockCount(project),
         undoCursor: history.cursor,
@@ -64,9 +64,9 @@ function mirror({ project, history }, treeChanged) {
 /** Makes `document` the open project, until the returned function is called. */
 export function showDocument(document) {
     useEditorStore.setState({ ...CLOSED, document });
-    mirror(document, true);
+    syncStore(document, true);
     const unsubscribe = document.subscribe(({ patch, records = patch.records }) => {
-        if (patch || records.length > 0) mirror(document, records.length > 0);
+        if (patch || records.length > 0) syncStore(document, records.length > 0);
     });
     return () => {
         unsubscribe();

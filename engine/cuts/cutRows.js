@@ -7,7 +7,7 @@ const SWAP_MASKS = [0x55555555, 0x33333333, 0x0f0f0f0f, 0x00ff00ff, 0x0000ffff];
 
 const turnedByRows = new WeakMap();
 
-/** Exchanges the bit number with five bits of the row number, starting at `shift`. */
+/** Bit-matrix transpose by delta swaps: the bit number trades with the row's bits from `shift`. */
 function transpose(rows, shift) {
     const turned = new Int32Array(rows);
     for (let level = 0; level < SWAP_MASKS.length; level++) {

@@ -5,7 +5,7 @@ import { volumeOf } from '../project/project.js';
 import { cutLinks } from './cutLinks.js';
 import { subtractOverlap } from './cutRows.js';
 
-// A target's cell goes when its centre lies in a stored block of one of its cutters.
+// Boolean subtraction, point-sampled: a target loses each cell whose centre is in a cutter.
 
 // Keyed on a chunk's open rows, so packing an idle chunk frees its cut too.
 const cutByRows = new WeakMap();

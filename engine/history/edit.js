@@ -55,10 +55,10 @@ export function createEdit(project, kind) {
 
     const changeAt = (objectId, x, y, z) => changeIn(objectId, chunkKeyAt(x, y, z));
 
-    function setRecord(table, id, after, { upkeep = false } = {}) {
+    function setRecord(table, id, after, { ignoresLock = false } = {}) {
         refuseIfClosed();
         const current = readRecord(project, table, id);
-        if (!upkeep) checkRecordLock(project, table, current, after);
+        if (!ignoresLock) checkRecordLock(project, table, current, after);
         const key = `${table}/${id}`;
         if (!records.has(key)) records.set(key, { table, id, before: current, after });
         records.get(key).after = after;
@@ -121,7 +121,7 @@ export function createEdit(project, kind) {
             draftTile(changeAt(objectId, x, y, z), tileKey(cellIndex(x, y, z), face)),
         /** Notes that a draft's texels changed, so that it is shown. */
         touchDraft: (draft) => fresh.drafts.add(draft),
-        /** null deletes. `upkeep` passes a lock, for mending a link to something deleted. */
+        /** null deletes. `ignoresLock` is for mending a link to something deleted. */
         setObject: (id, object, options) => setRecord('objects', id, object, options),
         setLayer: (id, layer) => setRecord('layers', id, layer),
         setLayerOrder: (order) => setRecord('layerOrder', '', order),

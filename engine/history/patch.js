@@ -2,15 +2,31 @@ import { isBlank, writeCellTriples, writeOffsetTriples, writeTile } from '../pro
 import { volumeOf } from '../project/project.js';
 import { chunkForWriting } from '../project/volume.js';
 
-/*
- * A patch is one undo step, with the values before and after it:
+/**
+ * One undo step's changes, with the values before and after. What does not exist is null.
  *
- *   { kind, at,
- *     records: [{ table: 'layers' | 'objects' | 'layerOrder', id, before, after }],
- *     chunks: [{ objectId, key, cells, offsets, tiles: [{ key, before, after }] }] }
- *
- * A record or tile that does not exist is null. `cells` (Uint16Array) and `offsets` (Int32Array)
- * are flat triples of index, before and after.
+ * @typedef {object} Patch
+ * @property {string} kind - The tool or command that made it.
+ * @property {number} at
+ * @property {RecordChange[]} records
+ * @property {ChunkChange[]} chunks
+ */
+
+/**
+ * @typedef {object} RecordChange
+ * @property {'layers' | 'objects' | 'layerOrder'} table
+ * @property {string} id
+ * @property {?object} before
+ * @property {?object} after
+ */
+
+/**
+ * @typedef {object} ChunkChange
+ * @property {string} objectId
+ * @property {number} key
+ * @property {Uint16Array} cells - Flat triples of cell index, colour before and colour after.
+ * @property {Int32Array} offsets - The same, for corners.
+ * @property {{ key: number, before: ?Uint16Array, after: ?Uint16Array }[]} tiles
  */
 
 export const isEmptyPatch = (patch) => patch.records.length === 0 && patch.chunks.length === 0;

@@ -4,8 +4,12 @@ import { CHUNK_ROWS } from './lattice.js';
 import { volumeOf } from './project.js';
 import { toWorld, transformOf } from './transform.js';
 
-// A box is `{ min, max }` round whole cells, so one block at the origin is 0,0,0 to 1,1,1.
-// Nothing has the box null. Pushed corners can stand up to a block outside these boxes.
+/**
+ * An axis-aligned bounding box round whole cells, so one block at the origin is 0,0,0 to 1,1,1.
+ * The box of nothing is null. Pushed corners can stand up to a block outside it.
+ *
+ * @typedef {{ min: number[], max: number[] }} Box
+ */
 
 export const boxBetween = (a, b) => ({
     min: a.map((value, axis) => Math.min(value, b[axis])),

@@ -6,32 +6,42 @@ import { packRuns, unpackRuns } from './runs.js';
 export const NO_ROWS = new Int32Array(CHUNK_ROWS);
 const NO_RUNS = new Uint16Array([CHUNK_CELLS, 0]);
 
-/** 32x32x32 cells of one object. Its cells are open (`rows`, `slots`), packed (`runs`) or both. */
-export function createChunk(key) {
-    return {
-        key,
-        origin: chunkOrigin(key),
-        count: 0,
-        // Occupancy, a bit a cell.
-        rows: null,
-        // Each cell's place in `table`: a byte, or two once the table outgrows 256 entries.
-        slots: null,
-        // Palette indexes; slot 0 is the empty cell.
-        table: [0],
-        runs: NO_RUNS,
-        // Corner index to packed offset, for pushed corners only.
-        offsets: new Map(),
-        // Tile key to 256 palette indexes. These arrays are shared, so they are never written to.
-        tiles: new Map(),
-        // Tiles that an unfinished stroke is writing, or null.
-        drafts: null,
-        // Grows whenever a cell changes.
-        revision: 0,
-        // Derived on demand; see bounds.js and glass.js.
-        bounds: null,
-        glass: undefined,
-    };
-}
+/**
+ * 32x32x32 cells of one object, palette-compressed: a cell holds a slot in the chunk's own table.
+ * The cells are open (`rows` and `slots`), packed (`runs`) or both.
+ *
+ * @typedef {object} Chunk
+ * @property {number} key - See lattice.js.
+ * @property {number[]} origin - Its lowest cell.
+ * @property {number} count - Its blocks.
+ * @property {?Int32Array} rows - Occupancy, a bit a cell.
+ * @property {?(Uint8Array | Uint16Array)} slots - Two bytes a cell once `table` outgrows 256.
+ * @property {number[]} table - Palette indexes. Slot 0 is the empty cell.
+ * @property {?Uint16Array} runs - See runs.js. It is replaced whole, never written to.
+ * @property {Map<number, number>} offsets - Corner index to packed offset, for pushed corners.
+ * @property {Map<number, Uint16Array>} tiles - Tile key to texels, which are never written to.
+ * @property {?Map<number, object>} drafts - The tiles that an unfinished stroke is writing.
+ * @property {number} revision - Grows whenever a cell changes.
+ * @property {?import('./bounds.js').Box} bounds - Cached by bounds.js.
+ * @property {?Int32Array} [glass] - Cached by glass.js.
+ */
+
+/** @returns {Chunk} */
+export const createChunk = (key) => ({
+    key,
+    origin: chunkOrigin(key),
+    count: 0,
+    rows: null,
+    slots: null,
+    table: [0],
+    runs: NO_RUNS,
+    offsets: new Map(),
+    tiles: new Map(),
+    drafts: null,
+    revision: 0,
+    bounds: null,
+    glass: undefined,
+});
 
 export function openChunk(chunk) {
     if (chunk.rows === null) {
@@ -61,7 +71,7 @@ export const isBlank = (chunk) =>
 export const readCell = (chunk, index) => chunk.table[openChunk(chunk).slots[index]];
 
 /** Drops the colours that no cell has any more, and leaves room in the slots for one more. */
-function tidyTable(chunk) {
+function compactTable(chunk) {
     const { slots, table } = chunk;
     const moved = new Uint16Array(table.length);
     const kept = [0];
@@ -70,16 +80,16 @@ function tidyTable(chunk) {
     for (let slot = 1; slot < table.length; slot++) {
         if (moved[slot] !== 0) moved[slot] = kept.push(table[slot]) - 1;
     }
-    const tidied = kept.length < 256 ? new Uint8Array(CHUNK_CELLS) : new Uint16Array(CHUNK_CELLS);
-    for (let index = 0; index < CHUNK_CELLS; index++) tidied[index] = moved[slots[index]];
-    chunk.slots = tidied;
+    const compact = kept.length < 256 ? new Uint8Array(CHUNK_CELLS) : new Uint16Array(CHUNK_CELLS);
+    for (let index = 0; index < CHUNK_CELLS; index++) compact[index] = moved[slots[index]];
+    chunk.slots = compact;
     chunk.table = kept;
 }
 
 function slotFor(chunk, colour) {
     const known = chunk.table.indexOf(colour);
     if (known >= 0) return known;
-    if (chunk.table.length % 256 === 0) tidyTable(chunk);
+    if (chunk.table.length % 256 === 0) compactTable(chunk);
     return chunk.table.push(colour) - 1;
 }
 

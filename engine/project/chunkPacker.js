@@ -1,8 +1,8 @@
+import { startSlice } from '../jobs.js';
 import { packChunk } from './chunk.js';
 
 // Whatever opens chunks (meshing, picking, export), the oldest are packed again past this many.
 const MOST_OPEN = 768;
-const SLICE_MS = 8;
 const INTERVAL_MS = 250;
 
 export function startPacker(document) {
@@ -16,9 +16,9 @@ export function startPacker(document) {
             chunks.forEach((chunk) => chunk.rows !== null && now.add(chunk)),
         );
         open = new Set([...[...open].filter((chunk) => now.has(chunk)), ...now]);
-        const deadline = Date.now() + SLICE_MS;
+        const isOver = startSlice();
         for (const chunk of open) {
-            if (open.size <= MOST_OPEN || Date.now() > deadline) break;
+            if (open.size <= MOST_OPEN || isOver()) break;
             packChunk(chunk);
             open.delete(chunk);
         }

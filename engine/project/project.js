@@ -7,8 +7,43 @@ export const DEFAULT_VOXEL_SIZE_M = 0.1;
 export const createId = () =>
     Date.now().toString(36) + Math.random().toString(36).slice(2, 10).padEnd(8, '0');
 
-// Layer and object records, and `layerOrder`, are plain data. An edit replaces them whole and
-// never changes one in place, so comparing identity tells what changed.
+/**
+ * The records, which are layers, objects and `layerOrder`, are immutable: an edit replaces them,
+ * so comparing identity tells what changed.
+ *
+ * @typedef {object} Project
+ * @property {string[]} layerOrder - Top layer first.
+ * @property {Map<string, Layer>} layers
+ * @property {Map<string, VoxelObject>} objects
+ * @property {Map<string, import('./volume.js').Volume>} volumes - By object id. A deleted
+ *   object's volume stays while undo can bring it back.
+ * @property {number} revision - Grows with every change, finished or not.
+ * @property {number} recordRevision - The same, for records alone.
+ */
+
+/**
+ * @typedef {object} Layer
+ * @property {string} id
+ * @property {string} name
+ * @property {boolean} visible
+ * @property {boolean} locked
+ * @property {{ id: string, type: string, enabled: boolean, params: object }[]} effects
+ * @property {string[]} objectOrder - Top object first.
+ */
+
+/**
+ * @typedef {object} VoxelObject
+ * @property {string} id
+ * @property {string} layerId
+ * @property {string} name
+ * @property {boolean} visible
+ * @property {boolean} locked
+ * @property {number[]} position - Where the origin of its own coordinates is in the world.
+ * @property {number[]} rotation - Quarter turns about x, then y, then z.
+ * @property {number} scale
+ * @property {boolean} isCutter
+ * @property {string[]} cutTargets
+ */
 
 export function createProject(name) {
     const now = Date.now();
@@ -18,21 +53,16 @@ export function createProject(name) {
         createdAt: now,
         updatedAt: now,
         voxelSizeM: DEFAULT_VOXEL_SIZE_M,
-        // Top layer first.
         layerOrder: [],
         layers: new Map(),
         objects: new Map(),
-        // By object id. A deleted object's volume stays here while undo can bring it back.
         volumes: new Map(),
         palette: createPalette(),
-        // Grows with every change, finished or not.
         revision: 0,
-        // The same for layer and object records alone.
         recordRevision: 0,
     };
 }
 
-/** An effect is `{ id, type: 'bevel' | 'roughen', enabled, params }`. */
 export const createLayer = (name, fields) => ({
     id: createId(),
     name,

@@ -1,24 +1,56 @@
 'worklet';
 
-import { CHUNK_CELLS, CHUNK_ROWS } from './lattice.js';
+import { CHUNK_CELLS, CHUNK_ROWS, CHUNK_SIZE } from './lattice.js';
 
-// The packed form of a chunk's cells: pairs of (length, colour slot) in cell order.
+// The packed form of a chunk's cells is run-length encoded: pairs of (length, slot) in cell order.
 
+/** Encodes a chunk's slots, comparing a whole word of them at a time within a run. */
 export function packRuns(rows, slots) {
+    const words = new Int32Array(slots.buffer, slots.byteOffset, slots.byteLength >> 2);
+    const slotsAWord = 4 / slots.BYTES_PER_ELEMENT;
+    const wordsARow = CHUNK_SIZE / slotsAWord;
+    const repeated = slotsAWord === 4 ? 0x01010101 : 0x00010001;
     const runs = [];
     let start = 0;
     let current = slots[0];
+    let currentWord = Math.imul(current, repeated);
     for (let row = 0; row < CHUNK_ROWS; row++) {
         if (current === 0 && rows[row] === 0) continue;
-        for (let index = row << 5, end = index + 32; index < end; index++) {
-            if (slots[index] === current) continue;
-            runs.push(index - start, current);
-            start = index;
-            current = slots[index];
+        for (let word = row * wordsARow, end = word + wordsARow; word < end; word++) {
+            if (words[word] === currentWord) continue;
+            for (let index = word * slotsAWord, stop = index + slotsAWord; index < stop; index++) {
+                if (slots[index] === current) continue;
+                runs.push(index - start, current);
+                start = index;
+                current = slots[index];
+            }
+            currentWord = Math.imul(current, repeated);
         }
     }
     runs.push(CHUNK_CELLS - start, current);
     return new Uint16Array(runs);
+}
+
+/** Adds a run to a plain array of them, or lengthens the last one if it has the same slot. */
+export function appendRun(runs, length, slot) {
+    if (runs[runs.length - 1] === slot) runs[runs.length - 2] += length;
+    else runs.push(length, slot);
+}
+
+/** The runs of several stretches of cells, end to end. */
+export function joinRuns(stretches) {
+    const joined = new Uint16Array(stretches.reduce((sum, runs) => sum + runs.length, 0));
+    let length = 0;
+    for (let at = 0; at < stretches.length; at++) {
+        const runs = stretches[at];
+        // A first run that goes on from the last one takes its place.
+        const carried = length > 0 && joined[length - 1] === runs[1] ? joined[length - 2] : 0;
+        if (carried > 0) length -= 2;
+        joined.set(runs, length);
+        joined[length] += carried;
+        length += runs.length;
+    }
+    return new Uint16Array(joined.subarray(0, length));
 }
 
 function writeRuns(runs, rows, slots) {

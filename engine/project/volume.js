@@ -1,7 +1,15 @@
 import { createChunk, writeCells } from './chunk.js';
 import { cellIndex, chunkKeyAt } from './lattice.js';
 
-/** One object's chunks by key, in the object's own coordinates. */
+/**
+ * One object's blocks, in the object's own coordinates: a sparse map of chunks.
+ *
+ * @typedef {object} Volume
+ * @property {Map<number, import('./chunk.js').Chunk>} chunks
+ * @property {number} revision - Grows with every change.
+ * @property {?object} summary - Cached by bounds.js.
+ */
+
 export const createVolume = () => ({ chunks: new Map(), revision: 0, summary: null });
 
 /** The chunk with this key, made if need be. The caller is about to change it. */

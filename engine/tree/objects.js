@@ -39,7 +39,7 @@ export function discardObjects(edit, ids) {
     for (const { id, cutTargets } of objects.values()) {
         const kept = cutTargets.filter((targetId) => objects.has(targetId));
         if (kept.length < cutTargets.length) {
-            changeObject(edit, id, { cutTargets: kept }, { upkeep: true });
+            changeObject(edit, id, { cutTargets: kept }, { ignoresLock: true });
         }
     }
 }

@@ -35,15 +35,11 @@ function scatter(records, from, to, cells, rows, xs, ys, zs) {
 }
 
 /** Room to unpack models in. It is all zeros between uses, and grows to the largest. */
-export const createWorkspace = () => ({
-    cells: new Uint8Array(0),
-    scratch: new Uint16Array(2 * CHUNK_CELLS),
-});
+export const createWorkspace = () => ({ cells: new Uint8Array(0), rows: new Int32Array(0) });
 
 function makeRoom(workspace, chunkCount) {
     if (workspace.cells.length >= chunkCount * CHUNK_CELLS) return;
     workspace.cells = new Uint8Array(chunkCount * CHUNK_CELLS);
-    workspace.words = new Int32Array(workspace.cells.buffer);
     workspace.rows = new Int32Array(chunkCount * CHUNK_ROWS);
 }
 

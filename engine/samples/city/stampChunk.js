@@ -1,13 +1,12 @@
 import { lowestBit, spanMask } from '../../bits.js';
 import { boundsOfBits } from '../../project/bounds.js';
 import { createChunk } from '../../project/chunk.js';
-import { CHUNK_CELLS, CHUNK_SIZE } from '../../project/lattice.js';
+import { CHUNK_SIZE } from '../../project/lattice.js';
+import { appendRun, joinRuns } from '../../project/runs.js';
 
 // Packs a chunk straight from stamps `{ x, y, z, slot }`, whose masks cross to cover its cells.
 // Slices and rows that the same stamps cover are alike, so each kind is worked out only once.
 // A row, slice or chunk is a piece: its `runs`, its `count` of blocks, and where they are `used`.
-
-const scratch = new Uint16Array(2 * CHUNK_CELLS);
 
 /** Joins 32 pieces along an axis, 1 or 2, calling `build(covering stamps)` once for each kind. */
 function buildAlong(stamps, axis, build) {
@@ -30,24 +29,12 @@ function buildAlong(stamps, axis, build) {
         // lowestBit, inlined for speed.
         for (; alike !== 0; alike &= alike - 1) pieces[31 - Math.clz32(alike & -alike)] = piece;
     }
-    let length = 0;
-    let count = 0;
-    for (let at = 0; at < CHUNK_SIZE; at++) {
-        const { runs } = pieces[at];
-        // A first run that goes on from the last one takes its place.
-        const carried = length > 0 && scratch[length - 1] === runs[1] ? scratch[length - 2] : 0;
-        if (carried > 0) length -= 2;
-        scratch.set(runs, length);
-        scratch[length] += carried;
-        length += runs.length;
-        count += pieces[at].count;
-    }
-    return { runs: new Uint16Array(scratch.subarray(0, length)), count, used };
+    const count = pieces.reduce((sum, piece) => sum + piece.count, 0);
+    return { runs: joinRuns(pieces.map(({ runs }) => runs)), count, used };
 }
 
 function buildRow(stamps) {
     const row = { runs: [], count: 0, used: [0, 0, 0] };
-    const { runs } = row;
     for (let start = 0, end; start < CHUNK_SIZE; start = end) {
         // The last stamp on a cell wins, until it stops or a later one starts.
         let top = stamps.length - 1;
@@ -56,8 +43,7 @@ function buildRow(stamps) {
         const slot = top < 0 ? 0 : stamps[top].slot;
         stops = (top < 0 ? stops : stops | ~stamps[top].x) & (-1 << start);
         end = stops === 0 ? CHUNK_SIZE : lowestBit(stops);
-        if (start > 0 && runs[runs.length - 1] === slot) runs[runs.length - 2] += end - start;
-        else runs.push(end - start, slot);
+        appendRun(row.runs, end - start, slot);
         if (slot === 0) continue;
         row.count += end - start;
         row.used[0] |= spanMask(start, end);
