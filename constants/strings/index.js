@@ -1,5 +1,6 @@
 import common from './common.js';
 import editor from './editor.js';
+import effects from './effects.js';
 import exporting from './exporting.js';
 import fileJob from './fileJob.js';
 import layers from './layers.js';
@@ -16,6 +17,7 @@ import vox from './vox.js';
 export default {
     common,
     editor,
+    effects,
     exporting,
     fileJob,
     layers,

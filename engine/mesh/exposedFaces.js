@@ -26,8 +26,8 @@ function exposeAcrossRows({ masks, firstRow, endRow }, rows, beyond, face) {
     }
 }
 
-/** Writes to the sheet's masks, which must be all zero. */
-export function exposeFaces(sheet, rows, beyond, face) {
-    if (face < 2) exposeAlongX(sheet, rows, beyond, face);
-    else exposeAcrossRows(sheet, rows, beyond, face);
+/** Writes to `exposed.masks`, which must be all zero. */
+export function exposeFaces(exposed, rows, beyond, face) {
+    if (face < 2) exposeAlongX(exposed, rows, beyond, face);
+    else exposeAcrossRows(exposed, rows, beyond, face);
 }

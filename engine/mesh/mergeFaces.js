@@ -1,12 +1,14 @@
 'worklet';
 
-// Greedy merging of faces of one colour, straight on the row masks. These loops are the mesher's
-// cost where there is no JIT, so they make no calls but the one that finds a bit.
+import { FACE_SHIFT, HEIGHT_SHIFT, WIDTH_SHIFT } from './meshFormat.js';
+
+// Binary greedy meshing: faces of one colour are merged straight on the row masks. These loops are
+// the mesher's cost where there is no JIT, so they make no calls but the one that finds a bit.
 
 /** Faces of x: each lies in its own row, so a quad grows through rows along y and then z. */
 function mergeAcrossRows({ masks, slots, table, firstRow, endRow }, face, quads) {
     const { clz32 } = Math;
-    const faceBits = face << 25;
+    const faceBits = face << FACE_SHIFT;
     let length = quads.length;
     for (let row = firstRow; row < endRow; row++) {
         let bits = masks[row];
@@ -32,7 +34,10 @@ function mergeAcrossRows({ masks, slots, table, firstRow, endRow }, face, quads)
                 if (at < stop) break;
                 for (at = first; at < stop; at++) masks[at] ^= bit;
             }
-            quads[length++] = index | ((width - 1) << 15) | ((first - row - 32) << 15) | faceBits;
+            // A step along z is 32 rows, so this is the height less one, already shifted by 5.
+            const extraRows = first - row - 32;
+            quads[length++] =
+                index | ((width - 1) << WIDTH_SHIFT) | (extraRows << (HEIGHT_SHIFT - 5)) | faceBits;
             quads[length++] = table[slot];
         } while (bits !== 0);
     }
@@ -41,7 +46,7 @@ function mergeAcrossRows({ masks, slots, table, firstRow, endRow }, face, quads)
 /** Faces of y and z: a quad is a span of one row, repeated in the rows that follow. */
 function mergeAlongRows({ masks, slots, table, firstRow, endRow }, face, quads) {
     const { clz32 } = Math;
-    const faceBits = face << 25;
+    const faceBits = face << FACE_SHIFT;
     const stride = face < 4 ? 32 : 1;
     const field = 31 * stride;
     const isMixed = table.length > 2;
@@ -56,6 +61,7 @@ function mergeAlongRows({ masks, slots, table, firstRow, endRow }, face, quads) 
             const x = 31 - clz32(bit);
             const index = (row << 5) | x;
             const slot = slots[index];
+            // Adding the lowest bit carries through the run of ones above it, and so clears just that.
             let span = bits & ~(bits + bit);
             let width = 32 - clz32(span) - x;
             if (isMixed && width > 1) {
@@ -77,16 +83,17 @@ function mergeAlongRows({ masks, slots, table, firstRow, endRow }, face, quads) 
                 masks[next] ^= span;
                 extra++;
             }
-            quads[length++] = index | ((width - 1) << 15) | (extra << 20) | faceBits;
+            quads[length++] =
+                index | ((width - 1) << WIDTH_SHIFT) | (extra << HEIGHT_SHIFT) | faceBits;
             quads[length++] = table[slot];
         } while (bits !== 0);
     }
 }
 
-/** Appends quads that cover the sheet's masks, and leaves those all zero. */
-export function mergeFaces(sheet, face, quads) {
-    if (face < 2) mergeAcrossRows(sheet, face, quads);
-    else mergeAlongRows(sheet, face, quads);
+/** Appends quads that cover the exposed faces, and leaves those all zero. */
+export function mergeFaces(exposed, face, quads) {
+    if (face < 2) mergeAcrossRows(exposed, face, quads);
+    else mergeAlongRows(exposed, face, quads);
 }
 
 /** Moves the faces in `chosen`, or all for null, from the masks to `quads`, one quad each. */
@@ -97,7 +104,7 @@ export function takeSingleFaces({ masks, slots, table, firstRow, endRow }, chose
         masks[row] ^= bits;
         for (; bits !== 0; bits &= bits - 1) {
             const index = (row << 5) | (31 - Math.clz32(bits & -bits));
-            quads.push(index | (face << 25), table[slots[index]]);
+            quads.push(index | (face << FACE_SHIFT), table[slots[index]]);
         }
     }
 }

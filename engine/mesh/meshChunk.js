@@ -5,11 +5,11 @@ import { createEffectShaper } from './effects/shaper.js';
 import { exposeFaces } from './exposedFaces.js';
 import { mergeFaces, takeSingleFaces } from './mergeFaces.js';
 import { packMesh } from './meshFormat.js';
-import { FACING_PLACES, MIDDLE, pushedFaceRows, regionOf, shellRows } from './neighbourhood.js';
+import { FACING_NEIGHBOURS, MIDDLE, pushedFaceRows, regionOf, shellRows } from './neighbourhood.js';
 import { effectTriangles, pushedTriangles } from './shapeFaces.js';
 
-/** Row masks of the faces being worked on, with the chunk's colours and the rows that it uses. */
-function createSheet({ rows, slots, table }) {
+/** Row masks for the exposed faces of one direction, with the chunk's colours and rows in use. */
+function createFaceMasks({ rows, slots, table }) {
     let firstRow = 0;
     let endRow = CHUNK_ROWS;
     const own = rows[MIDDLE];
@@ -24,24 +24,24 @@ function createSheet({ rows, slots, table }) {
  */
 export function findFaces(job) {
     const lists = [[], [], [], []];
-    const sheet = createSheet(job);
+    const exposed = createFaceMasks(job);
     const hasEffects = job.effects.length > 0;
     const pushed = hasEffects ? null : pushedFaceRows(job);
     for (let shell = 0; shell < 2; shell++) {
         const rows = shellRows(job, MIDDLE, shell === 1);
         if (rows === null) continue;
         for (let face = 0; face < 6; face++) {
-            exposeFaces(sheet, rows, shellRows(job, FACING_PLACES[face], shell === 1), face);
+            exposeFaces(exposed, rows, shellRows(job, FACING_NEIGHBOURS[face], shell === 1), face);
             if (hasEffects || pushed !== null) {
-                takeSingleFaces(sheet, pushed && pushed[face], face, lists[2 * shell + 1]);
+                takeSingleFaces(exposed, pushed && pushed[face], face, lists[2 * shell + 1]);
             }
-            mergeFaces(sheet, face, lists[2 * shell]);
+            mergeFaces(exposed, face, lists[2 * shell]);
         }
     }
     return lists;
 }
 
-/** The full-detail mesh of a job from `chunkJob`. Read it through meshFormat.js. */
+/** The LOD 0 mesh of a MeshJob. Read it through meshFormat.js. */
 export function meshChunk(job, faces) {
     const lists = faces ?? findFaces(job);
     if (lists[1].length + lists[3].length === 0) return packMesh(lists);

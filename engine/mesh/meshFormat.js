@@ -7,24 +7,36 @@ import { cellAt } from '../project/lattice.js';
  * parts that they count: solid quads, solid triangles, glass quads and glass triangles. Each part
  * is padded with zeros to a whole number of pages.
  *
- * A quad is two words:
- *   cell index | (width - 1) << 15 | (height - 1) << 20 | face << 25
- *   palette index
+ * A quad is two words. The first is its lowest cell's index, its width and height less one, and its
+ * face, at the shifts below; the second is a palette index.
  * Width runs along the lower of the two axes in the face's plane, and height along the higher.
- * A far level's quad has FAR_QUAD set in its first word, and a tint (see tint.js) as its second.
+ * A quad of LOD 1 to 3 has FAR_QUAD set in its first word, and a tint (see tint.js) as its second.
  *
  * A triangle is three vertices of four words:
- *   x | y << 16,   z | palette index << 16,   u | v << 16,   cell index | face << 25
+ *   x | y << 16,   z | palette index << 16,   u | v << 16,   a quad's first word for that face
  */
 
 export const PAGE_SIZE = 4;
 export const HEADER_WORDS = 4;
 export const PART_WORDS = [2, 12, 2, 12];
+
+export const CELL_MASK = 0x7fff;
+export const WIDTH_SHIFT = 15;
+export const HEIGHT_SHIFT = 20;
+export const SIZE_MASK = 31;
+export const FACE_SHIFT = 25;
+export const FACE_MASK = 7;
+
 export const FAR_QUAD = 1 << 28;
-/** A far quad on a chunk's border that is buried unless the next chunk is drawn finer. */
+/** An LOD quad on a chunk's border, buried unless the next chunk is drawn in more detail. */
 export const PLUG_QUAD = 1 << 29;
-/** A far quad that is one step of a slope, and is lit as that slope is. */
+/** An LOD quad that is one step of a slope, and is lit as that slope is. */
 export const SLOPE_QUAD = 1 << 30;
+
+export const quadCell = (word) => word & CELL_MASK;
+export const quadFace = (word) => (word >> FACE_SHIFT) & FACE_MASK;
+export const quadWidth = (word) => ((word >> WIDTH_SHIFT) & SIZE_MASK) + 1;
+export const quadHeight = (word) => ((word >> HEIGHT_SHIFT) & SIZE_MASK) + 1;
 
 /** A stored coordinate is `(blocks + POSITION_BIAS) * POSITION_STEPS`. */
 export const POSITION_BIAS = 16;
@@ -73,11 +85,11 @@ function forEachItem(mesh, parts, visit) {
 export function forEachQuad(mesh, visit) {
     forEachItem(mesh, [0, 2], (at, glass) => {
         const word = mesh[at];
-        const face = (word >> 25) & 7;
+        const face = quadFace(word);
         const size = [1, 1, 1];
-        size[WIDTH_AXES[face >> 1]] += (word >> 15) & 31;
-        size[HEIGHT_AXES[face >> 1]] += (word >> 20) & 31;
-        visit({ cell: cellAt([0, 0, 0], word & 0x7fff), size, face, colour: mesh[at + 1], glass });
+        size[WIDTH_AXES[face >> 1]] = quadWidth(word);
+        size[HEIGHT_AXES[face >> 1]] = quadHeight(word);
+        visit({ cell: cellAt([0, 0, 0], quadCell(word)), size, face, colour: mesh[at + 1], glass });
     });
 }
 
@@ -100,8 +112,8 @@ export function forEachTriangle(mesh, visit) {
                 (mesh[at + 2] & 0xffff) / UV_STEPS,
                 (mesh[at + 2] >>> 16) / UV_STEPS,
             ]),
-            cell: cellAt([0, 0, 0], mesh[start + 3] & 0x7fff),
-            face: (mesh[start + 3] >> 25) & 7,
+            cell: cellAt([0, 0, 0], quadCell(mesh[start + 3])),
+            face: quadFace(mesh[start + 3]),
             colour: mesh[start + 1] >>> 16,
             glass,
         });

@@ -4,11 +4,11 @@ import { CHUNK_ROWS, CHUNK_SIZE } from '../project/lattice.js';
 
 // A job sees its chunk in the middle of 3x3x3 chunks, and pushed corners a little way into them.
 
-/** A chunk's place is `MIDDLE + dx + 3 * dy + 9 * dz`. */
+/** A neighbour's number is `MIDDLE + dx + 3 * dy + 9 * dz`. */
 export const MIDDLE = 13;
 
-/** The place of the chunk that each face looks at. */
-export const FACING_PLACES = [14, 12, 16, 10, 22, 4];
+/** The neighbour that each face looks at. */
+export const FACING_NEIGHBOURS = [14, 12, 16, 10, 22, 4];
 
 const CORNER_BIAS = 8;
 
@@ -18,10 +18,10 @@ export const cornerKey = (x, y, z) =>
 
 const cornerAlong = (key, axis) => ((key >> (6 * axis)) & 63) - CORNER_BIAS;
 
-/** The rows of one place's glass blocks, or of its solid ones; null if it has none. */
-export function shellRows(job, place, isGlass) {
-    const rows = job.rows[place];
-    const glass = job.glass[place];
+/** The rows of one neighbour's glass blocks, or of its solid ones; null if it has none. */
+export function shellRows(job, neighbour, isGlass) {
+    const rows = job.rows[neighbour];
+    const glass = job.glass[neighbour];
     if (glass === null) return isGlass ? null : rows;
     const shell = new Int32Array(CHUNK_ROWS);
     const flip = isGlass ? 0 : -1;
@@ -39,11 +39,11 @@ export function regionOf(job) {
         offsets,
         offsetAt: (x, y, z) => offsets.get(cornerKey(x, y, z)) ?? 0,
         kindAt(x, y, z) {
-            const place = 13 + (x >> 5) + 3 * (y >> 5) + 9 * (z >> 5);
+            const neighbour = 13 + (x >> 5) + 3 * (y >> 5) + 9 * (z >> 5);
             const row = (y & 31) | ((z & 31) << 5);
             const bit = 1 << (x & 31);
-            if (rows[place] === null || (rows[place][row] & bit) === 0) return 0;
-            return glass[place] !== null && (glass[place][row] & bit) !== 0 ? 2 : 1;
+            if (rows[neighbour] === null || (rows[neighbour][row] & bit) === 0) return 0;
+            return glass[neighbour] !== null && (glass[neighbour][row] & bit) !== 0 ? 2 : 1;
         },
     };
 }

@@ -1,10 +1,10 @@
 import { readCell } from '../project/chunk.js';
 import { isGlassColour, tileHasGlass } from '../project/glass.js';
 import { CHUNK_ROWS, chunkKeyAt, tileCellIndex, tileKey } from '../project/lattice.js';
-import { EFFECT_REACH } from './effects/shaper.js';
+import { EFFECT_MARGIN } from './effects/shaper.js';
 
-// Which chunks' meshes a change to one chunk reaches. `used` is three masks of the changed places'
-// x, y and z.
+// Which chunks' meshes a change to one chunk makes dirty. `used` is three masks: the x, y and z of
+// the cells or corners that changed.
 
 function markUsed(used, index) {
     used[0] |= 1 << (index & 31);
@@ -18,7 +18,7 @@ function usedBy(triples) {
     return used;
 }
 
-/** `below` and `above` are how many of a chunk's first and last places its neighbours read. */
+/** `below` and `above` are how many of a chunk's first and last layers its neighbours read. */
 function keysAround(key, used, { below, above, withDiagonals }) {
     if (used[0] === 0) return [];
     const [xs, ys, zs] = used.map((bits) => [
@@ -33,13 +33,13 @@ function keysAround(key, used, { below, above, withDiagonals }) {
 }
 
 function keysForCells(key, used, hasEffects) {
-    const reach = hasEffects ? EFFECT_REACH : 1;
-    return keysAround(key, used, { below: reach, above: reach, withDiagonals: hasEffects });
+    const margin = hasEffects ? EFFECT_MARGIN : 1;
+    return keysAround(key, used, { below: margin, above: margin, withDiagonals: hasEffects });
 }
 
 function keysForCorners(key, used, hasEffects) {
-    const reach = hasEffects ? EFFECT_REACH : 0;
-    return keysAround(key, used, { below: reach + 1, above: reach, withDiagonals: true });
+    const margin = hasEffects ? EFFECT_MARGIN : 0;
+    return keysAround(key, used, { below: margin + 1, above: margin, withDiagonals: true });
 }
 
 /** Adds the blocks that gained their first glass, or lost their last, by these tile changes. */

@@ -2,7 +2,7 @@
 
 import { FACE_CORNERS, STEPS } from '../project/lattice.js';
 import { faceShapeOfOffsets } from '../geometry/faceShape.js';
-import { packUv, POSITION_BIAS, POSITION_STEPS } from './meshFormat.js';
+import { FACE_SHIFT, packUv, POSITION_BIAS, POSITION_STEPS } from './meshFormat.js';
 import { cornerKey } from './neighbourhood.js';
 
 // Both functions turn single faces, given as quads, into the words of triangles.
@@ -34,7 +34,7 @@ export function pushedTriangles(faces, { offsets }) {
     const words = [];
     for (let at = 0; at < faces.length; at += 2) {
         const word = faces[at];
-        const face = word >> 25;
+        const face = word >> FACE_SHIFT;
         const x = word & 31;
         const y = (word >> 5) & 31;
         const z = (word >> 10) & 31;
@@ -73,8 +73,14 @@ export function effectTriangles(faces, shapeFace) {
     for (let at = 0; at < faces.length; at += 2) {
         const word = faces[at];
         const colour = faces[at + 1] << 16;
-        const patch = shapeFace(word & 31, (word >> 5) & 31, (word >> 10) & 31, word >> 25, points);
-        const { uvs, triangles } = patch;
+        const faceMesh = shapeFace(
+            word & 31,
+            (word >> 5) & 31,
+            (word >> 10) & 31,
+            word >> FACE_SHIFT,
+            points,
+        );
+        const { uvs, triangles } = faceMesh;
         for (let vertex = 0, from = 0, end = uvs.length; vertex < end; vertex++, from += 3) {
             xys[vertex] = (points[from] + BIAS) | ((points[from + 1] + BIAS) << 16);
             zs[vertex] = (points[from + 2] + BIAS) | colour;

@@ -1,16 +1,8 @@
+import { effectType } from '../mesh/effects/index.js';
 import { createId } from '../project/project.js';
 import { Refusal } from '../Refusal.js';
 import { shifted } from './order.js';
 import { changeLayer } from './records.js';
-
-/** Each effect's parameters. All start from 0. */
-export const EFFECT_PARAMS = {
-    bevel: { radius: { initial: 0.15, most: 0.5 } },
-    roughen: {
-        amplitude: { initial: 0.08, most: 0.25 },
-        seed: { initial: 1, most: 999999, whole: true },
-    },
-};
 
 function changeEffects(edit, layerId, change) {
     changeLayer(edit, layerId, { effects: change(edit.project.layers.get(layerId).effects) });
@@ -24,7 +16,7 @@ const changeEffect = (edit, layerId, id, change) =>
 /** Adds an enabled effect after the layer's others and gives its id. */
 export function addEffect(edit, layerId, type) {
     const params = Object.fromEntries(
-        Object.entries(EFFECT_PARAMS[type]).map(([name, { initial }]) => [name, initial]),
+        Object.entries(effectType(type).params).map(([name, { initial }]) => [name, initial]),
     );
     const effect = { id: createId(), type, enabled: true, params };
     changeEffects(edit, layerId, (effects) => [...effects, effect]);
@@ -47,9 +39,9 @@ export const setEffectEnabled = (edit, layerId, id, enabled) =>
 
 export function setEffectParam(edit, layerId, id, name, value) {
     changeEffect(edit, layerId, id, ({ type, params }) => {
-        const { most, whole } = EFFECT_PARAMS[type][name];
+        const { most, whole } = effectType(type).params[name];
         if (!(value >= 0 && value <= most) || (whole && !Number.isInteger(value))) {
-            throw new Refusal(whole ? 'layers.badWholeParam' : 'layers.badParam', { most });
+            throw new Refusal(whole ? 'effects.badWholeParam' : 'effects.badParam', { most });
         }
         return { params: { ...params, [name]: value } };
     });

@@ -113,9 +113,9 @@ test('effects start enabled at their defaults and keep to their ranges', () => {
         { id: roughen, type: 'roughen', enabled: true, params: { amplitude: 0.08, seed: 1 } },
         { id: bevel, type: 'bevel', enabled: true, params: { radius: 0.15 } },
     ]);
-    assertRefused('layers.badParam', effects.setEffectParam, top, bevel, 'radius', 0.51);
-    assertRefused('layers.badParam', effects.setEffectParam, top, roughen, 'amplitude', -0.01);
-    assertRefused('layers.badWholeParam', effects.setEffectParam, top, roughen, 'seed', 1.5);
+    assertRefused('effects.badParam', effects.setEffectParam, top, bevel, 'radius', 0.51);
+    assertRefused('effects.badParam', effects.setEffectParam, top, roughen, 'amplitude', -0.01);
+    assertRefused('effects.badWholeParam', effects.setEffectParam, top, roughen, 'seed', 1.5);
 });
 
 for (const holder of ['object', 'layer']) {

@@ -1,5 +1,5 @@
-import { createEffectShaper, EFFECT_REACH } from '../../engine/mesh/effects/shaper.js';
-import { forEachTriangle, packMesh } from '../../engine/mesh/meshFormat.js';
+import { createEffectShaper, EFFECT_MARGIN } from '../../engine/mesh/effects/shaper.js';
+import { FACE_SHIFT, forEachTriangle, packMesh } from '../../engine/mesh/meshFormat.js';
 import { effectTriangles } from '../../engine/mesh/shapeFaces.js';
 import { cellIndex, FACE_NORMALS } from '../../engine/project/lattice.js';
 import { cutShape } from '../../engine/project/shape.js';
@@ -21,8 +21,8 @@ function regionAt(shape, origin) {
     const reader =
         (read, last) =>
         (...place) => {
-            if (place.some((value) => value < -EFFECT_REACH || value > last + EFFECT_REACH)) {
-                throw new Error(`Read past the reach, at ${place}`);
+            if (place.some((value) => value < -EFFECT_MARGIN || value > last + EFFECT_MARGIN)) {
+                throw new Error(`Read past the margin, at ${place}`);
             }
             return read(...add(origin, place));
         };
@@ -45,7 +45,7 @@ export function shapedTriangles(model, effects) {
         FACE_NORMALS.forEach((outward, face) => {
             const facing = shape.kind(...add(cell, outward));
             if (facing === kind) return;
-            const quad = [cellIndex(...cell) | (face << 25), 1];
+            const quad = [cellIndex(...cell) | (face << FACE_SHIFT), 1];
             const words = effectTriangles(quad, shapers.get(`${origin}`));
             forEachTriangle(packMesh([[], words, [], []]), ({ points: local, uvs }) => {
                 const points = local.map((vertex) => add(origin, vertex));

@@ -3,20 +3,30 @@
 import { STEPS } from '../../project/lattice.js';
 import { cornerKey } from '../neighbourhood.js';
 import { fansAt } from './fans.js';
-import { roundFan, STILL_JOINT } from './ribs.js';
+import { roundFan, SHARP_JOINT } from './profiles.js';
 
-// A junction is what becomes of the surface at one point: `{ serial, joints }`. It is worked out
-// from the blocks round the point alone, so every face and every chunk gets the same answer.
-// Points with the same surroundings share one, and all that stay as they are have serial 0.
+/**
+ * A bevelled vertex. It is worked out from the blocks round the point alone, so every face and
+ * every chunk gets the same answer. Points with the same surroundings share one.
+ *
+ * @typedef {object} Junction
+ * @property {number} serial - Names it in caches; 0 for every point that stays as it is.
+ * @property {Map<number, Joint>} joints - By polygon.
+ *
+ * @typedef {object} Joint - One polygon's share of a junction.
+ * @property {number[][][]} profiles - In the order of the polygon's outline.
+ * @property {boolean} creaseBack - Whether the edge that arrives is bevelled.
+ * @property {boolean} creaseOut - Whether the edge that leaves is.
+ */
 
 const cellOf = (sixteenths) => Math.floor(sixteenths / STEPS);
 
 /** Names a polygon by its place from a point that it touches. */
-const polygonKey = ({ cell, face, piece }, point) =>
+const polygonKey = ({ cell, face, half }, point) =>
     cornerKey(cell[0] - cellOf(point[0]), cell[1] - cellOf(point[1]), cell[2] - cellOf(point[2])) *
         12 +
     face * 2 +
-    piece;
+    half;
 
 /** A polygon's joint at a point, or undefined if its outline goes by there unchanged. */
 export const jointOf = (junction, polygon, point) =>
@@ -43,7 +53,7 @@ function findJoints(point, slack, polygonsOf, radius) {
         fan.forEach(({ polygon, passing }, at) => {
             // Even at a point that stays, an edge that runs past another's corner is split.
             if (rounded === null && !passing) return;
-            joints.set(polygonKey(polygon, point), rounded?.[at] ?? STILL_JOINT);
+            joints.set(polygonKey(polygon, point), rounded?.[at] ?? SHARP_JOINT);
         });
     }
     return joints;

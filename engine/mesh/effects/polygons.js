@@ -65,10 +65,10 @@ function isOneQuad(quad) {
 function facePolygons(offsets, cell, face, kind, inner) {
     const { points, uvs, triangles } = faceShapeOfOffsets(face, offsets);
     const low = times(cell, STEPS);
-    const polygon = (indexes, normal, piece) => ({
+    const polygon = (indexes, normal, half) => ({
         cell,
         face,
-        piece,
+        half,
         kind,
         inner,
         normal,
@@ -80,7 +80,7 @@ function facePolygons(offsets, cell, face, kind, inner) {
         const quad = polygon([0, 1, 2, 3], triangles[0].normal, 0);
         if (isOneQuad(quad)) return [quad];
     }
-    return triangles.map((triangle, piece) => polygon(triangle.corners, triangle.normal, piece));
+    return triangles.map((triangle, half) => polygon(triangle.corners, triangle.normal, half));
 }
 
 function blockPolygons(region, x, y, z) {

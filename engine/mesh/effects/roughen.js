@@ -2,8 +2,8 @@
 
 import { POSITION_STEPS } from '../meshFormat.js';
 
-// Roughen bends space itself, so that surfaces which meet go on meeting. The bend is set at nodes
-// half a block apart and is blended between them.
+// Roughen warps space itself, so that surfaces which meet go on meeting. The warp is value noise:
+// hashed at nodes half a block apart, and interpolated trilinearly.
 
 const NODE_STEPS = POSITION_STEPS / 2;
 const NODE_SHIFT = Math.log2(NODE_STEPS);
@@ -29,8 +29,7 @@ const nodeMove = (seed, along, a, b) =>
         ? (planeMove(seed, along - 1, a, b) + planeMove(seed, along + 1, a, b)) / 2
         : planeMove(seed, along, a, b);
 
-/** Gives `roughen(point)`, which moves a point, in whole steps from the chunk's `origin`, in place. */
-export function createRoughener({ amplitude, seed }, origin) {
+function createWarp({ amplitude, seed }, origin) {
     const size = amplitude * POSITION_STEPS;
     const seeds = [0, 1, 2].map((axis) => stir(stir(0x51ed27, seed), axis));
     const moves = new Map();
@@ -54,19 +53,19 @@ export function createRoughener({ amplitude, seed }, origin) {
         const z = point[2];
         const first =
             (x >> NODE_SHIFT) + ((y >> NODE_SHIFT) << 8) + ((z >> NODE_SHIFT) << 16) + 0x404040;
-        const farX = (x & (NODE_STEPS - 1)) / NODE_STEPS;
-        const farY = (y & (NODE_STEPS - 1)) / NODE_STEPS;
-        const farZ = (z & (NODE_STEPS - 1)) / NODE_STEPS;
+        const fractionX = (x & (NODE_STEPS - 1)) / NODE_STEPS;
+        const fractionY = (y & (NODE_STEPS - 1)) / NODE_STEPS;
+        const fractionZ = (z & (NODE_STEPS - 1)) / NODE_STEPS;
         let moveX = 0;
         let moveY = 0;
         let moveZ = 0;
-        for (let k = farZ > 0 ? 1 : 0; k >= 0; k--) {
-            for (let j = farY > 0 ? 1 : 0; j >= 0; j--) {
-                const share = (k ? farZ : 1 - farZ) * (j ? farY : 1 - farY);
-                for (let i = farX > 0 ? 1 : 0; i >= 0; i--) {
+        for (let k = fractionZ > 0 ? 1 : 0; k >= 0; k--) {
+            for (let j = fractionY > 0 ? 1 : 0; j >= 0; j--) {
+                const share = (k ? fractionZ : 1 - fractionZ) * (j ? fractionY : 1 - fractionY);
+                for (let i = fractionX > 0 ? 1 : 0; i >= 0; i--) {
                     const key = first + i + (j << 8) + (k << 16);
                     const move = moves.get(key) ?? addNode(key);
-                    const weight = share * (i ? farX : 1 - farX);
+                    const weight = share * (i ? fractionX : 1 - fractionX);
                     moveX += move[0] * weight;
                     moveY += move[1] * weight;
                     moveZ += move[2] * weight;
@@ -78,3 +77,15 @@ export function createRoughener({ amplitude, seed }, origin) {
         point[2] = z + Math.round(moveZ * size);
     };
 }
+
+/** @type {import('./index.js').EffectType} */
+export const ROUGHEN = {
+    id: 'roughen',
+    name: 'effects.roughen',
+    params: {
+        amplitude: { name: 'effects.amplitude', initial: 0.08, most: 0.25 },
+        seed: { name: 'effects.seed', initial: 1, most: 999999, whole: true },
+    },
+    strength: 'amplitude',
+    createWarp,
+};

@@ -112,7 +112,7 @@ function roomInCorner(point, { polygon, out, back }, feet, creases) {
 
 /**
  * The room at the end of a one-block wedge as sharp as this straight crease. Keeping to it along
- * the way stops a blade from being eaten hollow between its ends.
+ * the way rim a blade from being eaten hollow between its ends.
  */
 function roomOnBlade([{ middle: left }, { middle: right }]) {
     return ((STEPS / 2) * length(subtract(left, right))) / length(add(left, right));

@@ -1,9 +1,9 @@
 'worklet';
 
-// So much worse than any sound triangle that one facing backwards is only ever a last resort.
+// So much worse than any forward triangle that one facing backwards is only ever a last resort.
 const BACKWARDS = 1e12;
 
-/** Low for a plump triangle, and high for one that is thin as seen along `normal`. */
+/** Low for a well-shaped triangle, and high for one that is thin as seen along `normal`. */
 function thinness(a, b, c, normal) {
     const ux = b[0] - a[0];
     const uy = b[1] - a[1];
@@ -20,7 +20,10 @@ function thinness(a, b, c, normal) {
     return sides / area;
 }
 
-/** Calls `emit(a, b, c)` for the plumpest triangles that fill an outline and use all its points. */
+/**
+ * Calls `emit(a, b, c)` for the best-shaped triangles that fill an outline and use all its points:
+ * minimum-weight triangulation, by dynamic programming.
+ */
 export function triangulate(points, normal, emit) {
     const count = points.length;
     // For the part cut off by the chord between two points: its least cost, and the apex that gives it.
@@ -53,7 +56,7 @@ export function triangulate(points, normal, emit) {
 /** Fills an outline from its `centre`, unless a triangle would be thinner than `limit`. */
 export function fanOut(points, centre, normal, limit, emit) {
     const next = (at) => points[(at + 1) % points.length];
-    const sound = points.every((point, at) => thinness(centre, point, next(at), normal) < limit);
-    if (sound) points.forEach((point, at) => emit(centre, point, next(at)));
-    return sound;
+    const isGood = points.every((point, at) => thinness(centre, point, next(at), normal) < limit);
+    if (isGood) points.forEach((point, at) => emit(centre, point, next(at)));
+    return isGood;
 }

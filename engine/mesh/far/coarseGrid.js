@@ -50,7 +50,7 @@ function borderOf({ min, max }, beyond, face) {
     return { open, touched };
 }
 
-/** Level 0, from a chunk's rows and the solid rows of the chunk beyond each face. */
+/** LOD 0, from a chunk's rows and the solid rows of the chunk beyond each face. */
 export function blockGrid(rows, bounds, beyondFaces) {
     const borders = beyondFaces.map((beyond, face) => borderOf(bounds, beyond, face));
     const open = borders.map((border) => border && border.open);
@@ -59,13 +59,17 @@ export function blockGrid(rows, bounds, beyondFaces) {
 }
 
 /** The rows of the next level from those of `level`: a cell is set if any within it is. */
-export function halveRows(fine, level) {
+export function halveRows(detailed, level) {
     const side = 16 >> level;
     const rows = new Int32Array(side * side);
     for (let z = 0; z < side; z++) {
         for (let y = 0; y < side; y++) {
             const at = 2 * y + 4 * side * z;
-            const bits = fine[at] | fine[at + 1] | fine[at + 2 * side] | fine[at + 2 * side + 1];
+            const bits =
+                detailed[at] |
+                detailed[at + 1] |
+                detailed[at + 2 * side] |
+                detailed[at + 2 * side + 1];
             if (bits !== 0) rows[y + side * z] = halveBits(bits);
         }
     }

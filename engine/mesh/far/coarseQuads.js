@@ -1,6 +1,13 @@
 'worklet';
 
-import { FAR_QUAD, HEIGHT_AXES, WIDTH_AXES } from '../meshFormat.js';
+import {
+    FACE_SHIFT,
+    HEIGHT_SHIFT,
+    FAR_QUAD,
+    WIDTH_SHIFT,
+    HEIGHT_AXES,
+    WIDTH_AXES,
+} from '../meshFormat.js';
 
 // Faces merge when their channels differ by no more than this in all; a quad takes their mean.
 const TOLERANCE_BY_LEVEL = [0, 20, 32, 48];
@@ -26,7 +33,7 @@ function isNear(a, b, tolerance) {
 function quadWord({ level, bounds }, cell, width, height, face) {
     const shift = 5 - level;
     const normalAxis = face >> 1;
-    let word = FAR_QUAD | (face << 25);
+    let word = FAR_QUAD | (face << FACE_SHIFT);
     for (let axis = 0; axis < 3; axis++) {
         const first = (cell >> (shift * axis)) & ((1 << shift) - 1);
         const isWidth = axis === WIDTH_AXES[normalAxis];
@@ -34,7 +41,7 @@ function quadWord({ level, bounds }, cell, width, height, face) {
         const low = Math.max(first << level, bounds.min[axis]);
         const high = Math.min((first + cells) << level, bounds.max[axis]);
         word |= (axis === normalAxis && (face & 1) === 0 ? high - 1 : low) << (5 * axis);
-        if (axis !== normalAxis) word |= (high - low - 1) << (isWidth ? 15 : 20);
+        if (axis !== normalAxis) word |= (high - low - 1) << (isWidth ? WIDTH_SHIFT : HEIGHT_SHIFT);
     }
     return word;
 }

@@ -1,29 +1,39 @@
 'worklet';
 
 import { FACE_NORMALS, TILE_TEXELS, tileCellIndex, tileFace } from '../../project/lattice.js';
-import { HEIGHT_AXES, packMesh, PLUG_QUAD, SLOPE_QUAD, WIDTH_AXES } from '../meshFormat.js';
-import { FACING_PLACES, MIDDLE, regionOf, shellRows } from '../neighbourhood.js';
+import {
+    FACE_SHIFT,
+    HEIGHT_SHIFT,
+    SIZE_MASK,
+    WIDTH_SHIFT,
+    HEIGHT_AXES,
+    packMesh,
+    PLUG_QUAD,
+    SLOPE_QUAD,
+    WIDTH_AXES,
+} from '../meshFormat.js';
+import { FACING_NEIGHBOURS, MIDDLE, regionOf, shellRows } from '../neighbourhood.js';
 import { blockGrid, exposeCells, halveGrid, halveRows, touchedCells } from './coarseGrid.js';
 import { mergeChosen, mergeCoarseFaces, packTint } from './coarseQuads.js';
 import { slopeRows } from './slopes.js';
 
 // A coarse face takes the mean colour of the finer surface that it stands for. That surface is
-// given as patches, a list for each face, of triples: a quad's first word, a tint and a weight.
+// given as samples, a list for each face, of triples: a quad's first word, a tint and a weight.
 
 const SUM_WORDS = 5;
-// A plug has no surface of its own, and takes the tint that its cell had last.
+// A skirt has no surface of its own, and takes the tint that its cell had last.
 const FACES_TOP_LAST = [3, 0, 1, 4, 5, 2];
 
-function blockPatches(job, faces, { tints, paint }) {
+function blockSamples(job, faces, { tints, paint }) {
     const tintByColour = new Map();
     job.table.forEach((colour, slot) => tintByColour.set(colour, tints[slot]));
-    const patches = [[], [], [], [], [], []];
+    const samples = [[], [], [], [], [], []];
     for (const quads of faces) {
         for (let at = 0; at < quads.length; at += 2) {
-            patches[quads[at] >> 25].push(quads[at], tintByColour.get(quads[at + 1]), 1);
+            samples[quads[at] >> FACE_SHIFT].push(quads[at], tintByColour.get(quads[at + 1]), 1);
         }
     }
-    if (paint.length === 0) return patches;
+    if (paint.length === 0) return samples;
     const { kindAt } = regionOf(job);
     for (let at = 0; at < paint.length; at += 3) {
         const index = tileCellIndex(paint[at]);
@@ -36,12 +46,12 @@ function blockPatches(job, faces, { tints, paint }) {
         if (kind === 0 || kind === kindAt(x + normal[0], y + normal[1], z + normal[2])) continue;
         // Paint takes the place of as much of the block's own colour.
         const share = paint[at + 2] / TILE_TEXELS;
-        patches[face].push(index, paint[at + 1], share, index, tints[job.slots[index]], -share);
+        samples[face].push(index, paint[at + 1], share, index, tints[job.slots[index]], -share);
     }
-    return patches;
+    return samples;
 }
 
-function addPatches(sums, level, masks, patches, face) {
+function addSamples(sums, level, masks, samples, face) {
     const shift = 5 - level;
     const last = (1 << shift) - 1;
     const size = 1 << level;
@@ -49,17 +59,17 @@ function addPatches(sums, level, masks, patches, face) {
     const widthAxis = WIDTH_AXES[axis];
     const heightAxis = HEIGHT_AXES[axis];
     const outward = (face & 1 ? -1 : 1) << (shift * axis);
-    for (let at = 0; at < patches.length; at += 3) {
-        const word = patches[at];
-        const tint = patches[at + 1];
+    for (let at = 0; at < samples.length; at += 3) {
+        const word = samples[at];
+        const tint = samples[at + 1];
         const depth = ((word >> (5 * axis)) & 31) >> level;
         const left = (word >> (5 * widthAxis)) & 31;
-        const right = left + ((word >> 15) & 31) + 1;
+        const right = left + ((word >> WIDTH_SHIFT) & SIZE_MASK) + 1;
         const bottom = (word >> (5 * heightAxis)) & 31;
-        const top = bottom + ((word >> 20) & 31) + 1;
+        const top = bottom + ((word >> HEIGHT_SHIFT) & SIZE_MASK) + 1;
         for (let b = bottom, nextB; b < top; b = nextB) {
             nextB = (b | (size - 1)) + 1;
-            const rowWeight = ((nextB < top ? nextB : top) - b) * patches[at + 2];
+            const rowWeight = ((nextB < top ? nextB : top) - b) * samples[at + 2];
             const line = (depth << (shift * axis)) | ((b >> level) << (shift * heightAxis));
             for (let a = left, nextA; a < right; a = nextA) {
                 nextA = (a | (size - 1)) + 1;
@@ -87,7 +97,7 @@ function addPatches(sums, level, masks, patches, face) {
  * gives their rows, or null.
  */
 function takeMeans(sums, grid, masks, tints) {
-    let plugs = null;
+    let skirts = null;
     for (let row = grid.firstRow, { endRow } = grid; row < endRow; row++) {
         for (let bits = masks[row]; bits !== 0; bits &= bits - 1) {
             // lowestBit, inlined for speed.
@@ -103,52 +113,52 @@ function takeMeans(sums, grid, masks, tints) {
                 );
                 sums[at] = sums[at + 1] = sums[at + 2] = sums[at + 3] = sums[at + 4] = 0;
             } else {
-                if (plugs === null) plugs = new Int32Array(masks.length);
-                plugs[row] |= bits & -bits;
+                if (skirts === null) skirts = new Int32Array(masks.length);
+                skirts[row] |= bits & -bits;
                 masks[row] ^= bits & -bits;
             }
         }
     }
-    return plugs;
+    return skirts;
 }
 
 /**
- * The meshes of levels 1 to 3 for a job and its `findFaces`. `outline` has the `tints` and
+ * The meshes of LODs 1 to 3 for a job and its `findFaces`. `summary` has the `tints` and
  * `paint` of tint.js, and the `bounds` of the blocks within the chunk.
- * Far off, glass is opaque, effects are left out, and a slope is steps that keep its light.
+ * At these LODs glass is opaque, effects are left out, and a slope is steps that keep its light.
  */
-export function farLevels(job, faces, outline) {
+export function farLevels(job, faces, summary) {
     if (faces.every((quads) => quads.length === 0)) return [];
-    const beyond = FACING_PLACES.map((place) => shellRows(job, place, false));
+    const beyond = FACING_NEIGHBOURS.map((place) => shellRows(job, place, false));
     const masks = new Int32Array(16 * 16);
     const tints = new Int32Array(16 ** 3);
     const sums = new Float32Array(16 ** 3 * SUM_WORDS);
-    const patches = blockPatches(job, faces, outline);
-    const plugTint = patches.find((list) => list.length > 0)[1];
+    const samples = blockSamples(job, faces, summary);
+    const skirtTint = samples.find((list) => list.length > 0)[1];
     const meshes = [];
-    let grid = blockGrid(job.rows[MIDDLE], outline.bounds, beyond);
+    let grid = blockGrid(job.rows[MIDDLE], summary.bounds, beyond);
     const slopes = slopeRows(job, faces);
     while (grid.level < 3) {
         grid = halveGrid(grid);
         const quads = [];
-        const plugs = [];
-        tints.fill(plugTint, 0, (32 ** 3) >> (3 * grid.level));
+        const skirts = [];
+        tints.fill(skirtTint, 0, (32 ** 3) >> (3 * grid.level));
         for (const face of FACES_TOP_LAST) {
             const start = quads.length;
             exposeCells(masks, grid, face);
-            addPatches(sums, grid.level, masks, patches[face], face);
-            plugs[face] = takeMeans(sums, grid, masks, tints);
+            addSamples(sums, grid.level, masks, samples[face], face);
+            skirts[face] = takeMeans(sums, grid, masks, tints);
             slopes[face] = slopes[face] && halveRows(slopes[face], grid.level - 1);
             mergeChosen(grid, masks, touchedCells(grid, face), tints, face, quads, PLUG_QUAD);
             mergeChosen(grid, masks, slopes[face], tints, face, quads, SLOPE_QUAD);
             mergeCoarseFaces(grid, masks, tints, face, quads);
-            patches[face] = [];
+            samples[face] = [];
             for (let at = start; at < quads.length; at += 2) {
-                patches[face].push(quads[at], quads[at + 1], 1);
+                samples[face].push(quads[at], quads[at + 1], 1);
             }
         }
         for (let face = 0; face < 6; face++) {
-            mergeChosen(grid, plugs[face], plugs[face], tints, face, quads, PLUG_QUAD);
+            mergeChosen(grid, skirts[face], skirts[face], tints, face, quads, PLUG_QUAD);
         }
         meshes.push(packMesh([quads, [], [], []]));
     }

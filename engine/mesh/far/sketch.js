@@ -5,7 +5,7 @@ import { createGrid, exposeCells } from './coarseGrid.js';
 import { mergeCoarseFaces } from './coarseQuads.js';
 
 /**
- * A first level-3 mesh of a chunk, straight from its packed runs. It knows nothing of neighbours,
+ * A quick stand-in for a chunk at LOD 3, straight from its packed runs. It knows nothing of neighbours,
  * cuts or paint, and each row of cells takes the colour of the longest run that meets it.
  */
 export function sketchChunk({ runs, tints, bounds }) {

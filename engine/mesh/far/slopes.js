@@ -2,13 +2,14 @@
 
 import { CHUNK_ROWS, FACE_CORNERS, offsetAlong, STEPS } from '../../project/lattice.js';
 import { cross, dot, subtract } from '../../vector.js';
+import { FACE_SHIFT } from '../meshFormat.js';
 import { cornerKey, regionOf } from '../neighbourhood.js';
 
 // A face is a slope when it tilts at least 20° from both level and upright: this sine, squared.
 const LEAST_TILT = 0.117;
 const TOP = 2;
 
-/** The faces that a far level shows in place of one whose corners have these offsets. */
+/** The faces that a coarse LOD shows in place of one whose corners have these offsets. */
 function stepsFor(face, offsets) {
     const [a, b, c, d] = FACE_CORNERS[face].map((corner, at) =>
         [0, 1, 2].map((axis) => ((corner >> axis) & 1) * STEPS + offsetAlong(offsets[at], axis)),
@@ -24,7 +25,7 @@ function stepsFor(face, offsets) {
 }
 
 /**
- * For each face, rows of the blocks with an upward slope that a far level shows as steps of that
+ * For each face, rows of the blocks with an upward slope that a coarse LOD shows as steps of that
  * face; or null where there are none. `faces` are the job's, from `findFaces`.
  */
 export function slopeRows(job, faces) {
@@ -43,7 +44,7 @@ export function slopeRows(job, faces) {
     for (const singles of [faces[1], faces[3]]) {
         for (let at = 0; at < singles.length; at += 2) {
             const word = singles[at];
-            const face = word >> 25;
+            const face = word >> FACE_SHIFT;
             const cell = cornerKey(word & 31, (word >> 5) & 31, (word >> 10) & 31) - zero;
             let isSame = face === lastFace;
             for (let side = 0; side < 4; side++) {

@@ -5,19 +5,16 @@ import IconButton from '../../../components/IconButton.js';
 import Panel from '../../../components/Panel.js';
 import Toggle from '../../../components/Toggle.js';
 import { GAP, INK } from '../../../constants/index.js';
-import {
-    EFFECT_PARAMS,
-    removeEffect,
-    reorderEffect,
-    setEffectEnabled,
-} from '../../../engine/tree/effects.js';
+import { effectType } from '../../../engine/mesh/effects/index.js';
+import { removeEffect, reorderEffect, setEffectEnabled } from '../../../engine/tree/effects.js';
 import { tryTreeEdit } from '../treeEdits.js';
 import ParamField from './ParamField.js';
 import ParamSlider from './ParamSlider.js';
 
 export default function EffectCard({ layer, effect }) {
     const { t } = useTranslation();
-    const name = t(`layers.effects.${effect.type}`);
+    const type = effectType(effect.type);
+    const name = t(type.name);
     const place = layer.effects.indexOf(effect);
     const run = (command, ...args) => tryTreeEdit(command, layer.id, effect.id, ...args);
 
@@ -33,27 +30,36 @@ export default function EffectCard({ layer, effect }) {
                 <IconButton
                     small
                     icon="up"
-                    label={t('layers.effects.moveUp', { name })}
+                    label={t('effects.moveUp', { name })}
                     disabled={place === 0}
                     onPress={() => run(reorderEffect, -1)}
                 />
                 <IconButton
                     small
                     icon="down"
-                    label={t('layers.effects.moveDown', { name })}
+                    label={t('effects.moveDown', { name })}
                     disabled={place === layer.effects.length - 1}
                     onPress={() => run(reorderEffect, 1)}
                 />
                 <IconButton
                     small
                     icon="delete"
-                    label={t('layers.effects.remove', { name })}
+                    label={t('effects.remove', { name })}
                     onPress={() => run(removeEffect)}
                 />
             </View>
-            {Object.entries(EFFECT_PARAMS[effect.type]).map(([param, { whole }]) => {
+            {Object.entries(type.params).map(([param, { name: label, whole, most }]) => {
                 const Control = whole ? ParamField : ParamSlider;
-                return <Control key={param} layerId={layer.id} effect={effect} param={param} />;
+                return (
+                    <Control
+                        key={param}
+                        layerId={layer.id}
+                        effect={effect}
+                        param={param}
+                        label={t(label)}
+                        most={most}
+                    />
+                );
             })}
         </Panel>
     );

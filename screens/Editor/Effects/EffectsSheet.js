@@ -7,7 +7,8 @@ import PixelText from '../../../components/PixelText.js';
 import Sheet from '../../../components/Sheet.js';
 import { GAP } from '../../../constants/index.js';
 import { useEditorStore } from '../../../data/store/editorStore.js';
-import { addEffect, EFFECT_PARAMS } from '../../../engine/tree/effects.js';
+import { EFFECT_TYPES } from '../../../engine/mesh/effects/index.js';
+import { addEffect } from '../../../engine/tree/effects.js';
 import { useProjectTree } from '../../../hooks/useProjectTree.js';
 import { tryTreeEdit } from '../treeEdits.js';
 import EffectCard from './EffectCard.js';
@@ -18,16 +19,14 @@ export default function EffectsSheet({ onClose }) {
     const activeLayerId = useEditorStore((state) => state.activeLayerId);
     const layer = project?.layers.get(activeLayerId);
     const effects = layer?.effects ?? [];
-    const title = layer
-        ? t('layers.effects.title', { name: layer.name })
-        : t('layers.effects.noLayer');
+    const title = layer ? t('effects.title', { name: layer.name }) : t('effects.noLayer');
 
     return (
         <Sheet title={title} onClose={onClose}>
             <FormScroll contentStyle={styles.cards}>
                 {effects.length === 0 && (
                     <PixelText ink="muted" style={styles.empty}>
-                        {t(layer ? 'layers.effects.empty' : 'layers.effects.needLayer')}
+                        {t(layer ? 'effects.empty' : 'effects.needLayer')}
                     </PixelText>
                 )}
                 {effects.map((effect) => (
@@ -35,13 +34,13 @@ export default function EffectsSheet({ onClose }) {
                 ))}
             </FormScroll>
             <View style={styles.buttons}>
-                {Object.keys(EFFECT_PARAMS).map((type) => (
+                {EFFECT_TYPES.map(({ id, name }) => (
                     <LabelButton
-                        key={type}
-                        label={t('layers.effects.add', { name: t(`layers.effects.${type}`) })}
+                        key={id}
+                        label={t('effects.add', { name: t(name) })}
                         disabled={layer === undefined}
                         style={styles.button}
-                        onPress={() => tryTreeEdit(addEffect, layer.id, type)}
+                        onPress={() => tryTreeEdit(addEffect, layer.id, id)}
                     />
                 ))}
             </View>

@@ -1,16 +1,14 @@
 import { useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import Slider from '../../../components/Slider.js';
 import { useEditorStore } from '../../../data/store/editorStore.js';
 import { attempt } from '../../../data/store/toastStore.js';
-import { EFFECT_PARAMS, setEffectParam } from '../../../engine/tree/effects.js';
+import { setEffectParam } from '../../../engine/tree/effects.js';
 
 const STEP = 0.01;
 
 /** The model follows the knob, and the whole drag is one undo step. */
-export default function ParamSlider({ layerId, effect, param }) {
-    const { t } = useTranslation();
+export default function ParamSlider({ layerId, effect, param, label, most }) {
     const drag = useRef(null);
     const value = effect.params[param];
 
@@ -27,11 +25,11 @@ export default function ParamSlider({ layerId, effect, param }) {
 
     return (
         <Slider
-            label={t(`layers.effects.${param}`)}
+            label={label}
             value={value}
             valueText={value.toFixed(2)}
             min={0}
-            max={EFFECT_PARAMS[effect.type][param].most}
+            max={most}
             step={STEP}
             onStart={() => (drag.current = useEditorStore.getState().document.begin('tree'))}
             onChange={follow}

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { activeEffects } from '../../../engine/mesh/effects/shaper.js';
+import { activeEffects } from '../../../engine/mesh/effects/index.js';
 import { FACE_U, FACE_V } from '../../../engine/project/lattice.js';
 import { paletteIndex } from '../../../engine/project/palette.js';
 import { add, clamp, dot, length, normalise, subtract } from '../../../engine/vector.js';

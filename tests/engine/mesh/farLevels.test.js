@@ -21,7 +21,7 @@ import { openBoxes, openSpans, setBlock } from '../../support/projects.js';
 import { push } from '../../support/pushes.js';
 import { seededRandom } from '../../support/random.js';
 
-/** For each chunk, the quads of its levels 0 to 3 and of its sketch, in the object's cells. */
+/** For each chunk, the quads of its levels 0 to 3 and of its proxy mesh, in the object's cells. */
 function quadsByLevel({ project, objectId }) {
     return [...volumeOf(project, objectId).chunks.values()].map((chunk) => {
         const job = chunkJob(project, objectId, chunk.key);
@@ -31,8 +31,8 @@ function quadsByLevel({ project, objectId }) {
             paint: paintTints(project.palette, chunk),
             bounds: { min: subtract(min, chunk.origin), max: subtract(max, chunk.origin) },
         };
-        const sketch = sketchChunk({ ...outline, runs: chunkRuns(chunk) });
-        return [meshChunk(job), ...farLevels(job, findFaces(job), outline), sketch].map((mesh) => {
+        const proxy = sketchChunk({ ...outline, runs: chunkRuns(chunk) });
+        return [meshChunk(job), ...farLevels(job, findFaces(job), outline), proxy].map((mesh) => {
             const quads = [];
             forEachQuad(mesh, (quad) => {
                 const word = mesh[HEADER_WORDS + 2 * quads.length];
@@ -71,12 +71,12 @@ test('any mix of levels covers all that full detail does, and keeps to its bound
             const mixed = chunks.flatMap((levels) => random.pick(levels));
             for (let face = 0; face < 6; face++) {
                 const seen = heightsSeen(mixed, face);
-                const fine = heightsSeen(
+                const detailed = heightsSeen(
                     chunks.flatMap(([quads]) => quads),
                     face,
                 );
-                fine.forEach((height, column) => assert.ok(seen.get(column) >= height));
-                assert.equal(Math.max(...seen.values()), Math.max(...fine.values()));
+                detailed.forEach((height, column) => assert.ok(seen.get(column) >= height));
+                assert.equal(Math.max(...seen.values()), Math.max(...detailed.values()));
             }
         }
     }
@@ -96,7 +96,7 @@ test('a box keeps its exact size at every level, with no faces between its chunk
     }
 });
 
-test('far levels keep the mean colour of blocks and paint', () => {
+test('coarse LODs keep the mean colour of blocks and paint', () => {
     const model = openBoxes([
         [0, 0, 0],
         [16, 16, 1],
@@ -122,7 +122,7 @@ test('far levels keep the mean colour of blocks and paint', () => {
     }
 });
 
-test("a roof's far steps are marked as slopes, and its walls and a plain stair's are not", () => {
+test("a roof's LOD steps are marked as slopes, and its walls and a plain stair's are not", () => {
     const steps = Array.from({ length: 16 }, (_, x) => [x, 0, 0, x + 1, 9 + x, 8]);
     const model = openSpans(...steps);
     const slopedFaces = () =>
@@ -136,7 +136,7 @@ test("a roof's far steps are marked as slopes, and its walls and a plain stair's
     assert.ok(level1.every(({ face, word }) => face !== 2 || word & SLOPE_QUAD));
 });
 
-test('a far face that the next chunk buries is a plug, even over a window sill', () => {
+test('an LOD face that the next chunk buries is a skirt, even over a window sill', () => {
     // A wall across y = 32, with a recess one block deep that starts just under the border.
     const model = openSpans([0, 24, 0, 8, 40, 3], [0, 24, 3, 8, 31, 4], [0, 36, 3, 8, 40, 4]);
     for (const quads of quadsByLevel(model)[0].slice(1, 4)) {

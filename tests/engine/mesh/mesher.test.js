@@ -127,3 +127,13 @@ test('a full chunk merges into six quads', () => {
     forEachQuad(meshChunk(chunkJob(project, objectId, 0)), ({ size }) => sizes.push(size.join()));
     assert.deepEqual(sizes, ['1,32,32', '1,32,32', '32,1,32', '32,1,32', '32,32,1', '32,32,1']);
 });
+
+test('each colour of a many-coloured chunk merges whole, on faces of every axis', () => {
+    const octant = (x, y, z) => 4 + (x >> 3) + 2 * (y >> 3) + 4 * (z >> 3);
+    const { project, objectId } = build([0, 0, 0], [16, 16, 16], octant);
+    const areas = [[], [], [], [], [], []];
+    forEachQuad(meshChunk(chunkJob(project, objectId, 0)), ({ face, size: [x, y, z] }) =>
+        areas[face].push(x * y * z),
+    );
+    assert.deepEqual(areas, new Array(6).fill([64, 64, 64, 64]));
+});

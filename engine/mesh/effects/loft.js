@@ -6,16 +6,16 @@ import { triangulate } from './triangulate.js';
 // The cosine of the furthest that a facet may turn from the face it was cut from.
 const LEAST_FACING = 0.15;
 
-/** A rib's vertex at a level. A rib with fewer levels stays at its foot. */
-export const atLevel = (rib, level) => rib[Math.min(level, rib.length - 1)];
+/** A profile's vertex at a level. A profile with fewer levels stays at its foot. */
+export const atLevel = (profile, level) => profile[Math.min(level, profile.length - 1)];
 
 const sameVertex = (a, b) => a[0] === b[0] && a.every((value, at) => value === b[at]);
 
 export const withoutRepeats = (vertices) =>
     vertices.filter((vertex, at) => !sameVertex(vertex, vertices[(at + 1) % vertices.length]));
 
-/** Fills the gap between two ribs that follow one another round a polygon. */
-export function skin(first, second, normal, emit) {
+/** Fills the gap between two profiles that follow one another round a polygon. */
+export function loft(first, second, normal, emit) {
     for (let level = 0; level < Math.max(first.length, second.length) - 1; level++) {
         const quad = [
             atLevel(first, level),
@@ -27,13 +27,14 @@ export function skin(first, second, normal, emit) {
     }
 }
 
-/** Whether the skin over a corner's ribs all faces the way that its polygon does. */
-export function facesOutward(ribs, normal) {
-    let sound = true;
+/** Whether the loft over a corner's profiles all faces the way that its polygon does. */
+export function facesOutward(profiles, normal) {
+    let isGood = true;
     const check = (a, b, c) => {
         const facing = cross(subtract(b, a), subtract(c, a));
-        if (dot(facing, normal) <= LEAST_FACING * length(facing)) sound = false;
+        if (dot(facing, normal) <= LEAST_FACING * length(facing)) isGood = false;
     };
-    for (let at = 1; sound && at < ribs.length; at++) skin(ribs[at - 1], ribs[at], normal, check);
-    return sound;
+    for (let at = 1; isGood && at < profiles.length; at++)
+        loft(profiles[at - 1], profiles[at], normal, check);
+    return isGood;
 }

@@ -3,28 +3,28 @@
 import { FACE_CORNERS, offsetAlong, STEPS } from '../../project/lattice.js';
 import { length, subtract, times } from '../../vector.js';
 import { createJunctionFinder, jointOf } from './junctions.js';
-import { buildPatch } from './patch.js';
+import { buildFaceMesh } from './faceMesh.js';
 import { createPolygonReader, liesBetween, samePoint } from './polygons.js';
 
-// Models repeat a few hundred shapes of face, so patches are remembered from chunk to chunk, for
-// the few settings in use. A full memory is dropped whole.
+// Models repeat a few hundred shapes of face, so their meshes are remembered from chunk to chunk,
+// for the few settings in use. A full cache is dropped whole.
 const SETTINGS_KEPT = 4;
 const SHAPES_KEPT = 4000;
 
-const memories = new Map();
+const caches = new Map();
 
-function memoryFor(settings) {
-    const known = memories.get(settings);
-    if (known !== undefined && known.junctions.size + known.patches.size < SHAPES_KEPT)
+function cacheFor(settings) {
+    const known = caches.get(settings);
+    if (known !== undefined && known.junctions.size + known.faceMeshes.size < SHAPES_KEPT)
         return known;
-    memories.delete(settings);
-    if (memories.size === SETTINGS_KEPT) memories.delete(memories.keys().next().value);
-    memories.set(settings, { junctions: new Map(), patches: new Map() });
-    return memories.get(settings);
+    caches.delete(settings);
+    if (caches.size === SETTINGS_KEPT) caches.delete(caches.keys().next().value);
+    caches.set(settings, { junctions: new Map(), faceMeshes: new Map() });
+    return caches.get(settings);
 }
 
 /** The points within a polygon's bounds that corners other than its own have come to. */
-function strayCorners({ offsetAt }, { points }) {
+function nearbyCorners({ offsetAt }, { points }) {
     const bound = (pick, axis) => pick(...points.map((point) => point[axis]));
     const [lowX, lowY, lowZ] = [0, 1, 2].map((axis) => bound(Math.min, axis));
     const [highX, highY, highZ] = [0, 1, 2].map((axis) => bound(Math.max, axis));
@@ -55,37 +55,37 @@ function strayCorners({ offsetAt }, { points }) {
     return found.slice(points.length);
 }
 
-/** The stops round a polygon: its own points, and those of others that split its edges. */
+/** The vertices round a polygon: its own points, and those of others that split its edges. */
 function outlineOf(region, junctions, polygon) {
     const { points } = polygon;
-    const strays = strayCorners(region, polygon);
-    const stopAt = (point) => {
+    const nearby = nearbyCorners(region, polygon);
+    const vertexAt = (point) => {
         const junction = junctions.atPoint(point);
         return { point, serial: junction.serial, joint: jointOf(junction, polygon, point) };
     };
-    const stops = [];
+    const rim = [];
     points.forEach((point, at) => {
-        const splits = strays
-            .filter((stray) => liesBetween(stray, point, points[(at + 1) % points.length]))
+        const splits = nearby
+            .filter((other) => liesBetween(other, point, points[(at + 1) % points.length]))
             .sort((a, b) => length(subtract(a, point)) - length(subtract(b, point)))
-            .map(stopAt);
-        stops.push(stopAt(point), ...splits.filter(({ joint }) => joint !== undefined));
+            .map(vertexAt);
+        rim.push(vertexAt(point), ...splits.filter(({ joint }) => joint !== undefined));
     });
-    return { polygon, stops };
+    return { polygon, rim };
 }
 
-function describe({ polygon, stops }) {
+function describe({ polygon, rim }) {
     const low = times(polygon.cell, STEPS);
-    const places = stops.map(({ point, serial }) => `${subtract(point, low)} ${serial}`);
-    return `${polygon.face} ${polygon.piece} ${polygon.inner} ${polygon.uvs} ${places}`;
+    const places = rim.map(({ point, serial }) => `${subtract(point, low)} ${serial}`);
+    return `${polygon.face} ${polygon.half} ${polygon.inner} ${polygon.uvs} ${places}`;
 }
 
-/** Gives `patchAt(x, y, z, face)` for the exposed faces of a region; see `buildPatch`. */
-export function createPatchFinder(region, radius, subdivide) {
-    const memory = memoryFor(`${radius} ${subdivide}`);
-    const { patches } = memory;
+/** Gives `faceMeshAt(x, y, z, face)` for the exposed faces of a region. */
+export function createFaceMeshCache(region, radius, subdivide) {
+    const cache = cacheFor(`${radius} ${subdivide}`);
+    const { faceMeshes } = cache;
     const polygonsOf = createPolygonReader(region);
-    const junctions = createJunctionFinder(region, polygonsOf, radius, memory.junctions);
+    const junctions = createJunctionFinder(region, polygonsOf, radius, cache.junctions);
     const { atPlainCorner } = junctions;
 
     const outlinesOf = (x, y, z, face) =>
@@ -114,8 +114,8 @@ export function createPatchFinder(region, radius, subdivide) {
         let name = plainName(x, y, z, face);
         const outlines = name === null ? outlinesOf(x, y, z, face) : null;
         name ??= outlines.map(describe).join();
-        if (!patches.has(name))
-            patches.set(name, buildPatch(outlines ?? outlinesOf(x, y, z, face), subdivide));
-        return patches.get(name);
+        if (!faceMeshes.has(name))
+            faceMeshes.set(name, buildFaceMesh(outlines ?? outlinesOf(x, y, z, face), subdivide));
+        return faceMeshes.get(name);
     };
 }

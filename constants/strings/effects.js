@@ -1,0 +1,17 @@
+export default {
+    title: 'Effects on {{name}}',
+    noLayer: 'No layer',
+    needLayer: 'Effects belong to a layer. Add one first.',
+    empty: 'None yet. Bevel rounds edges, and Roughen makes surfaces uneven. Neither changes your blocks.',
+    bevel: 'Bevel',
+    roughen: 'Roughen',
+    add: 'Add {{name}}',
+    remove: 'Remove {{name}}',
+    moveUp: 'Move {{name}} up',
+    moveDown: 'Move {{name}} down',
+    radius: 'Radius',
+    amplitude: 'Amplitude',
+    seed: 'Seed',
+    badParam: 'Enter a number from 0 to {{most}}',
+    badWholeParam: 'Enter a whole number from 0 to {{most}}',
+};
