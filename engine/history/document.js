@@ -1,9 +1,20 @@
+import { writeExtra } from '../project/extras.js';
 import { createEdit } from './edit.js';
 import { applyPatch, isEmptyPatch } from './patch.js';
 
 export const UNDO_LIMIT = 500;
 
-/** `patches` are oldest first, and the first `cursor` of them are applied. */
+const UNDO = { type: 'undo', side: 'before', step: -1 };
+const REDO = { type: 'redo', side: 'after', step: 1 };
+
+/**
+ * @typedef {object} History
+ * @property {Array<object | { load: () => Promise<object | null> }>} patches Oldest first. Storage
+ *   may swap one for a stub, whose `load` gives the patch, or null if it cannot be read.
+ * @property {number} cursor How many of them are applied.
+ */
+
+/** @returns {History} */
 export const createHistory = () => ({ patches: [], cursor: 0 });
 
 /** Records a patch that has been applied, in place of whatever could be redone. */
@@ -23,7 +34,10 @@ export function pushPatch(history, patch) {
  */
 export function createDocument(project, history = createHistory()) {
     const listeners = new Set();
+    const extrasListeners = new Set();
     let open = null;
+    // The undos and redos that wait for a step to be read, as `{ last }`, a promise of the last.
+    let queue = null;
 
     const announce = (event) => listeners.forEach((listener) => listener(event));
 
@@ -32,9 +46,15 @@ export function createDocument(project, history = createHistory()) {
         announce({ type, patch });
     }
 
-    /** Ends the open edit for something that cannot wait, and any that a listener then begins. */
-    function flush() {
+    // A listener may begin another.
+    function flushEdits() {
         while (open !== null) open.flush();
+    }
+
+    /** Ends the open edit, and drops queued undos and redos, for something that cannot wait. */
+    function flush() {
+        queue = null;
+        flushEdits();
     }
 
     /**
@@ -98,20 +118,59 @@ export function createDocument(project, history = createHistory()) {
         }
     }
 
-    function travel(type, side, step) {
-        // Undo takes back a preview or an unfinished job, and leaves the step before it.
-        if (type === 'undo' && open?.tentative) {
-            open.cancel();
-            return true;
-        }
-        flush();
-        const patch = history.patches[Math.min(history.cursor, history.cursor + step)];
-        if (patch === undefined) return false;
+    const nextPatch = ({ step }) => history.patches[history.cursor + Math.min(0, step)];
+
+    function apply({ type, side, step }, patch) {
+        if (!patch) return false;
         history.cursor += step;
         applyPatch(project, patch, side);
         announceStep(type, patch);
         return true;
     }
+
+    function enqueue(direction) {
+        const joined = (queue ??= { last: Promise.resolve() });
+        const result = joined.last.then(async () => {
+            const next = queue === joined ? nextPatch(direction) : null;
+            const patch = next?.load ? await next.load() : next;
+            if (queue !== joined) return false;
+            if (joined.last === result) queue = null;
+            return apply(direction, patch);
+        });
+        joined.last = result;
+        return result;
+    }
+
+    /** Gives whether there was a step to take: as a promise, if it must wait for one to be read. */
+    function travel(direction) {
+        // Undo takes back a preview or an unfinished job, and leaves the step before it.
+        if (direction === UNDO && open?.tentative) {
+            open.cancel();
+            return true;
+        }
+        flushEdits();
+        const next = nextPatch(direction);
+        return queue === null && !next?.load ? apply(direction, next) : enqueue(direction);
+    }
+
+    /** Keeps only the steps from `from` up to `to`, which lie either side of the cursor. */
+    function trimHistory(from, to) {
+        history.patches = history.patches.slice(from, to);
+        history.cursor -= from;
+        announce({ type: 'cancel', patch: createEdit(project, 'trim').close() });
+    }
+
+    /** Replaces one of the project's extras (project/extras.js). It is saved, but is no undo step. */
+    function setExtra(name, value) {
+        if (project.extras[name] === value) return;
+        writeExtra(project, name, value);
+        extrasListeners.forEach((listener) => listener(name));
+    }
+
+    const subscribeTo = (set) => (listener) => {
+        set.add(listener);
+        return () => set.delete(listener);
+    };
 
     return {
         project,
@@ -120,13 +179,14 @@ export function createDocument(project, history = createHistory()) {
         run,
         dryRun,
         flush,
-        undo: () => travel('undo', 'before', -1),
-        redo: () => travel('redo', 'after', 1),
+        undo: () => travel(UNDO),
+        redo: () => travel(REDO),
+        trimHistory,
+        setExtra,
         /** The edit in progress, or null. While there is one, the project holds unfinished work. */
         openEdit: () => open,
-        subscribe(listener) {
-            listeners.add(listener);
-            return () => listeners.delete(listener);
-        },
+        subscribe: subscribeTo(listeners),
+        /** The listener is given the name of each extra that is set. */
+        subscribeExtras: subscribeTo(extrasListeners),
     };
 }

@@ -58,6 +58,7 @@ export function createProject(name) {
         objects: new Map(),
         volumes: new Map(),
         palette: createPalette(),
+        extras: {},
         revision: 0,
         recordRevision: 0,
     };

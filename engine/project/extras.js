@@ -1,0 +1,13 @@
+// Extras are kept with a project, but are no undo steps. Each is JSON that may hold typed arrays,
+// is replaced whole by `document.setExtra`, and is undefined until then.
+
+/** Each extra's name, with a check that a value from someone else's file is fit to use. */
+export const EXTRAS = {
+    activeObjectId: (id) => typeof id === 'string',
+};
+
+export function writeExtra(project, name, value) {
+    const extras = { ...project.extras, [name]: value };
+    if (value === undefined) delete extras[name];
+    project.extras = extras;
+}
