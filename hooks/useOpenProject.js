@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 
-import { askToKeepStorage } from '../data/storage/host';
+import { askToKeepStorage } from '../data/storage/platform';
 import { projects } from '../data/storage/projects.js';
 import { showDocument, useEditorStore } from '../data/store/editorStore.js';
 import { showToast } from '../data/store/toastStore.js';

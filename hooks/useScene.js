@@ -1,7 +1,7 @@
 import { AppState } from 'react-native';
 
 import { cacheFiles } from '../data/storage/files';
-import { lockProject } from '../data/storage/host';
+import { lockProject } from '../data/storage/platform';
 import { useEditorStore } from '../data/store/editorStore.js';
 import { showToast } from '../data/store/toastStore.js';
 import { createScene } from '../viewport/scene/createScene.js';

@@ -1,4 +1,9 @@
-import { captureCheckpoint, prepareCheckpoint, sweep, writeCheckpoint } from './checkpoint.js';
+import {
+    captureCheckpoint,
+    prepareCheckpoint,
+    collectGarbage,
+    writeCheckpoint,
+} from './checkpoint.js';
 import { encodeStep } from './format/stepFile.js';
 import { recordDetails, recordStep } from './journal.js';
 import { createPacer } from './pacer.js';
@@ -13,31 +18,32 @@ const STEPS_PER_CHECKPOINT = 200;
  * Writes each step of a document as it is made, and a checkpoint once the edits pause.
  * `onChange` is called when `state()` or `hasUnwrittenSteps()` may have changed.
  */
-export function startAutosave(document, ledger, onChange) {
-    const { folder } = ledger;
+export function startAutosave(document, context, onChange) {
+    const { folder } = context;
     const retrier = createRetrier(onChange);
-    const write = (kind, number, bytes) => retrier.insist(() => folder.write(kind, number, bytes));
-    let writtenStep = ledger.step;
+    const write = (kind, number, bytes) =>
+        retrier.untilDone(() => folder.write(kind, number, bytes));
+    let writtenStep = context.step;
     let journal = Promise.resolve();
     let checkpoints = Promise.resolve();
     let quietTimer = null;
     let isPutOff = false;
 
-    const isCommitted = () => ledger.manifests[0].step === ledger.step;
+    const isCommitted = () => context.manifests[0].step === context.step;
 
     async function checkpoint() {
         if (isCommitted()) return;
         const pacer = createPacer();
-        await prepareCheckpoint(ledger, pacer);
+        await prepareCheckpoint(context, pacer);
         isPutOff = document.openEdit() !== null;
         if (isPutOff) return;
-        const captured = captureCheckpoint(ledger);
+        const captured = captureCheckpoint(context);
         await journal;
-        await writeCheckpoint(ledger, captured, write, pacer);
-        await sweep(ledger, pacer);
+        await writeCheckpoint(context, captured, write, pacer);
+        await collectGarbage(context, pacer);
     }
 
-    // One that throws has left the catalog half changed, so the chain rightly stays broken. The
+    // One that throws has left the packIndex half changed, so the chain rightly stays broken. The
     // journal goes on, and the next opening replays it.
     const queueCheckpoint = () => (checkpoints = checkpoints.then(checkpoint));
 
@@ -50,7 +56,7 @@ export function startAutosave(document, ledger, onChange) {
 
     function append(step) {
         journal = journal.then(async () => {
-            await retrier.insist(() => folder.write('step', step.number, encodeStep(step)));
+            await retrier.untilDone(() => folder.write('step', step.number, encodeStep(step)));
             writtenStep = step.number;
             onChange();
         });
@@ -62,7 +68,7 @@ export function startAutosave(document, ledger, onChange) {
 
     const unsubscribe = document.subscribe((event) => {
         if (event.type === 'draft') return;
-        if (event.type !== 'cancel') append(recordStep(ledger, event));
+        if (event.type !== 'cancel') append(recordStep(context, event));
         if (isPutOff) queueCheckpoint();
         isPutOff = false;
     });
@@ -74,13 +80,13 @@ export function startAutosave(document, ledger, onChange) {
         return saveNow().then(() => journal);
     }
 
-    const hasUnwrittenSteps = () => writtenStep < ledger.step;
+    const hasUnwrittenSteps = () => writtenStep < context.step;
 
     return {
         save,
         /** The same, but gives false as soon as a write fails, and true otherwise. */
         flush: () => retrier.succeeds(save),
-        setDetails: (details) => append(recordDetails(ledger, details)),
+        setDetails: (details) => append(recordDetails(context, details)),
         isCommitted,
         hasUnwrittenSteps,
         state() {

@@ -1,7 +1,7 @@
-import { outdate, retirePacks } from './catalog.js';
+import { outdate, retirePacks } from './packIndex.js';
 import { captureEntry, chunkNamed, paletteKeys, prepareChunk } from './format/entries.js';
-import { sealFile } from './format/sealedFile.js';
-import { releaseLostSteps } from './ledger.js';
+import { encodeContainer } from './format/container.js';
+import { releaseLostSteps } from './saveContext.js';
 import { createPackWriter } from './packWriter.js';
 
 // A checkpoint is prepared in slices, captured in one go, and written in slices from the capture.
@@ -18,16 +18,16 @@ export async function prepareCheckpoint({ project, dirty }, pacer) {
 }
 
 /** Lists what to write. It is read as it is written, so this alone suits only a closed project. */
-export function planCheckpoint(ledger) {
-    const { project, history, catalog, dirty, tiles } = ledger;
-    releaseLostSteps(ledger);
+export function planCheckpoint(context) {
+    const { project, history, packIndex, dirty, tiles } = context;
+    releaseLostSteps(context);
     const colours = project.palette.entries.length;
-    paletteKeys(ledger.packedColours, colours).forEach((key) => dirty.add(key));
-    ledger.packedColours = colours;
+    paletteKeys(context.packedColours, colours).forEach((key) => dirty.add(key));
+    context.packedColours = colours;
 
-    dirty.forEach((key) => outdate(catalog, key));
+    dirty.forEach((key) => outdate(packIndex, key));
     const movedTiles = [];
-    for (const key of retirePacks(catalog)) {
+    for (const key of retirePacks(packIndex)) {
         if (tiles.withKey(key)) movedTiles.push(key);
         else dirty.add(key);
     }
@@ -36,18 +36,18 @@ export function planCheckpoint(ledger) {
 
     const { name, createdAt, updatedAt, voxelSizeM } = project;
     const manifest = {
-        step: ledger.step,
+        step: context.step,
         details: { name, createdAt, updatedAt, voxelSizeM },
-        loggedColours: ledger.loggedColours,
-        history: history.patches.map((patch) => ledger.stepOf.get(patch)),
+        loggedColours: context.loggedColours,
+        history: history.patches.map((patch) => context.stepOf.get(patch)),
         undoCursor: history.cursor,
     };
     return { keys, entryAt: (at) => captureEntry(project, keys[at]), movedTiles, manifest };
 }
 
 /** A plan that holds its own copy of all that has changed. No edit may be open. */
-export function captureCheckpoint(ledger) {
-    const plan = planCheckpoint(ledger);
+export function captureCheckpoint(context) {
+    const plan = planCheckpoint(context);
     const entries = plan.keys.map((key, at) => plan.entryAt(at));
     return { ...plan, entryAt: (at) => entries[at] };
 }
@@ -70,17 +70,17 @@ function storeTiles(store, packs, chunkKey, { keys, texels }) {
 }
 
 /** Writes the packs, then the manifest that commits them. Its steps must be written already. */
-export async function writeCheckpoint(ledger, plan, write, pacer) {
+export async function writeCheckpoint(context, plan, write, pacer) {
     const { keys, entryAt, movedTiles, manifest } = plan;
-    const { catalog, tiles } = ledger;
-    const packs = createPackWriter(catalog, write);
+    const { packIndex, tiles } = context;
+    const packs = createPackWriter(packIndex, write);
     for (let at = 0; at < keys.length; at++) {
         const key = keys[at];
         const { value, arrays, tiles: faces } = entryAt(at);
         if (faces) arrays.push(storeTiles(tiles, packs, key, faces));
         else tiles.assign(key, []);
         // A deletion needs recording only while some pack still has the key.
-        if (value !== null || catalog.places.has(key)) packs.add(key, value, arrays);
+        if (value !== null || packIndex.locations.has(key)) packs.add(key, value, arrays);
         if (packs.isFull()) await packs.flush();
         if (pacer.isDue()) await pacer.rest((1 + at / keys.length) / 2);
     }
@@ -92,14 +92,14 @@ export async function writeCheckpoint(ledger, plan, write, pacer) {
     }
     await packs.flush();
 
-    const listed = [...catalog.packs].map(({ number, checksum }) => [number, checksum]);
+    const listed = [...packIndex.packs].map(({ number, checksum }) => [number, checksum]);
     const whole = { ...manifest, packs: listed };
-    await write('manifest', whole.step, sealFile(whole).bytes);
-    ledger.manifests = [whole, ...ledger.manifests].slice(0, 2);
+    await write('manifest', whole.step, encodeContainer(whole).bytes);
+    context.manifests = [whole, ...context.manifests].slice(0, 2);
 }
 
 /** Deletes what neither of the last two manifests needs. */
-export async function sweep({ folder, manifests }, pacer) {
+export async function collectGarbage({ folder, manifests }, pacer) {
     const newest = manifests[0];
     const oldest = manifests[manifests.length - 1];
     const packs = new Set(newest.packs.concat(oldest.packs).map((pack) => pack[0]));
@@ -112,7 +112,7 @@ export async function sweep({ folder, manifests }, pacer) {
     };
     for (const kind of ['manifest', 'pack', 'step']) {
         for (const number of [...folder.numbers[kind]].filter((at) => !isNeeded[kind](at))) {
-            // A file that will not go does no harm, and is tried again at the next sweep.
+            // A file that will not go does no harm, and is tried again at the next collection.
             await folder.remove(kind, number).catch(() => null);
             if (pacer.isDue()) await pacer.rest();
         }

@@ -1,5 +1,5 @@
 import { Refusal } from '../../engine/Refusal.js';
-import { unsealFile } from './format/sealedFile.js';
+import { decodeContainer } from './format/container.js';
 
 export const PROJECTS_FOLDER = 'projects';
 
@@ -24,10 +24,10 @@ export async function openFolder(files, id) {
         id,
         numbers,
         newestFirst: (kind) => [...numbers[kind]].sort((a, b) => b - a),
-        /** The unsealed file, or null if it is missing or unfinished. */
+        /** The decoded file, or null if it is missing or unfinished. */
         async read(kind, number) {
             const bytes = await files.read(pathOf(kind, number)).catch(refuseToRead);
-            return bytes && unsealFile(bytes);
+            return bytes && decodeContainer(bytes);
         },
         write(kind, number, bytes) {
             numbers[kind].add(number);

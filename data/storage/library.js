@@ -4,7 +4,7 @@ import { openFolder } from './folder.js';
 import { readSummary } from './loadProject.js';
 import { createPacer } from './pacer.js';
 import { startSession } from './sessions.js';
-import * as shelf from './shelf.js';
+import * as folders from './projectFolders.js';
 
 /**
  * All the projects in `files`. What cannot be done is refused with a Refusal and changes nothing.
@@ -60,7 +60,7 @@ export function createLibrary({ files, lock = async () => () => null, onSaveFail
         });
 
     async function refuseIfGone(id) {
-        if (!(await shelf.listFolders(files)).whole.includes(id))
+        if (!(await folders.listFolders(files)).whole.includes(id))
             throw new Refusal('projects.gone');
     }
 
@@ -104,14 +104,14 @@ export function createLibrary({ files, lock = async () => () => null, onSaveFail
     // Whoever is still making one holds its lock.
     const clearIfAbandoned = (id) =>
         whileLocked(id, async () => {
-            const { unfinished } = await shelf.listFolders(files);
-            if (unfinished.includes(id)) await shelf.removeFolder(files, id);
+            const { unfinished } = await folders.listFolders(files);
+            if (unfinished.includes(id)) await folders.removeFolder(files, id);
         }).catch(() => null);
 
     return {
         /** Each project's `{ id, name, updatedAt, problem }`, where `problem` is a string key. */
         async list() {
-            const { whole, unfinished } = await shelf.listFolders(files);
+            const { whole, unfinished } = await folders.listFolders(files);
             for (const id of unfinished) inTurn(id, () => clearIfAbandoned(id));
             const pacer = createPacer();
             const projects = [];
@@ -124,7 +124,7 @@ export function createLibrary({ files, lock = async () => () => null, onSaveFail
 
         /** Stores a project that has just been built, and gives its id. */
         async add(project, options) {
-            const write = () => shelf.writeNewFolder(files, project, createPacer(options));
+            const write = () => folders.writeNewFolder(files, project, createPacer(options));
             await whileClosed(project.id, write);
             return project.id;
         },
@@ -138,7 +138,7 @@ export function createLibrary({ files, lock = async () => () => null, onSaveFail
 
         rename: (id, name) =>
             whileClosed(id, () =>
-                refuseIfGone(id).then(() => shelf.writeDetails(files, id, { name })),
+                refuseIfGone(id).then(() => folders.writeDetails(files, id, { name })),
             ),
 
         /** For a project that is open. It is saved as an edit is, but is no undo step. */
@@ -146,22 +146,23 @@ export function createLibrary({ files, lock = async () => () => null, onSaveFail
 
         async duplicate(id, name, options) {
             const copyId = createId();
-            const copy = () => shelf.copyFolder(files, id, copyId, name, createPacer(options));
+            const copy = () => folders.copyFolder(files, id, copyId, name, createPacer(options));
             await whileClosed(id, () => refuseIfGone(id).then(() => whileClosed(copyId, copy)));
             return copyId;
         },
 
-        remove: (id) => whileClosed(id, () => shelf.removeFolder(files, id), { isDeleting: true }),
+        remove: (id) =>
+            whileClosed(id, () => folders.removeFolder(files, id), { isDeleting: true }),
 
         /** A picture that cannot be stored is no loss, so this never fails. */
         saveThumbnail: (id, png) =>
             inTurn(id, async () => {
                 await refuseIfGone(id);
-                await shelf.writeThumbnail(files, id, png);
+                await folders.writeThumbnail(files, id, png);
                 announce();
             }).catch(() => null),
 
-        readThumbnail: (id) => shelf.readThumbnail(files, id),
+        readThumbnail: (id) => folders.readThumbnail(files, id),
 
         /** `listener` is called when `list` or a thumbnail has changed through this library. */
         subscribe(listener) {

@@ -2,13 +2,13 @@ import { writeRecord } from '../../engine/history/patch.js';
 import { appendEntry } from '../../engine/project/palette.js';
 import { volumeOf } from '../../engine/project/project.js';
 import { shareTile } from '../../engine/project/tiles.js';
-import { addEntry, addPack, outdateIfSpent } from './catalog.js';
+import { addEntry, addPack, outdateIfSpent } from './packIndex.js';
 import { restoreChunk } from './format/entries.js';
-import { damaged } from './format/sealedFile.js';
+import { damaged } from './format/container.js';
 
-/** Fills a ledger's empty project, and its catalog, from the packs that a manifest lists. */
-export async function loadPacks(ledger, manifest, pacer, share) {
-    const { folder, project, catalog, tiles } = ledger;
+/** Fills a save context's empty project, and its packIndex, from the packs that a manifest lists. */
+export async function loadPacks(context, manifest, pacer, share) {
+    const { folder, project, packIndex, tiles } = context;
     const palettePages = [];
     const tilesById = new Map();
     const painted = [];
@@ -34,20 +34,20 @@ export async function loadPacks(ledger, manifest, pacer, share) {
     for (const [done, [number, checksum]] of packs.entries()) {
         const file = await folder.read('pack', number);
         if (file?.checksum !== checksum) throw damaged();
-        const pack = addPack(catalog, number);
+        const pack = addPack(packIndex, number);
         pack.checksum = checksum;
         for (let at = 0; at < file.value.length; at++) {
             const entry = file.value[at];
-            const isCurrent = addEntry(catalog, pack, entry[0], entry[1], entry[3]);
+            const isCurrent = addEntry(packIndex, pack, entry[0], entry[1], entry[3]);
             if (isCurrent && entry[1] !== null) restore(entry[0], entry[1], file.arrayAt, entry[2]);
             if (pacer.isDue()) await pacer.rest((share * done) / packs.length);
         }
     }
 
-    catalog.places.forEach((place, key) => outdateIfSpent(catalog, place, key));
+    packIndex.locations.forEach((location, key) => outdateIfSpent(packIndex, location, key));
 
     for (const entry of palettePages.flat().slice(1)) appendEntry(project.palette, entry);
-    ledger.packedColours = project.palette.entries.length;
+    context.packedColours = project.palette.entries.length;
 
     for (const { key, chunk, tilePairs } of painted) {
         const used = [];

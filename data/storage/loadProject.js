@@ -1,9 +1,9 @@
 import { createHistory } from '../../engine/history/document.js';
 import { createProject } from '../../engine/project/project.js';
 import { Refusal } from '../../engine/Refusal.js';
-import { damaged } from './format/sealedFile.js';
+import { damaged } from './format/container.js';
 import { findJournalEnd, readStep, replayStep } from './journal.js';
-import { createLedger } from './ledger.js';
+import { createSaveContext } from './saveContext.js';
 import { loadPacks } from './loadPacks.js';
 
 // How the progress bar is divided: the rest is for the steps.
@@ -42,10 +42,10 @@ async function loadHistory({ history, stepOf }, manifest, read) {
 
 async function loadFrom(folder, manifest, lastStep, pacer) {
     const project = { ...createProject(''), ...manifest.details, id: folder.id };
-    const ledger = createLedger(folder, project, createHistory());
-    await loadPacks(ledger, manifest, pacer, PACK_SHARE);
-    ledger.step = manifest.step;
-    ledger.loggedColours = manifest.loggedColours;
+    const context = createSaveContext(folder, project, createHistory());
+    await loadPacks(context, manifest, pacer, PACK_SHARE);
+    context.step = manifest.step;
+    context.loggedColours = manifest.loggedColours;
 
     const total = manifest.history.length + lastStep - manifest.step;
     let done = 0;
@@ -54,13 +54,13 @@ async function loadFrom(folder, manifest, lastStep, pacer) {
         done++;
         return readStep(folder, number, pacer);
     }
-    const { isWhole } = await loadHistory(ledger, manifest, read);
-    while (ledger.step < lastStep) replayStep(ledger, await read(ledger.step + 1));
-    return { ledger, notice: isWhole ? null : 'projects.historyDamaged' };
+    const { isWhole } = await loadHistory(context, manifest, read);
+    while (context.step < lastStep) replayStep(context, await read(context.step + 1));
+    return { context, notice: isWhole ? null : 'projects.historyDamaged' };
 }
 
 /**
- * Gives the `ledger` of a project as it was after its last finished step, and a `notice` (a string
+ * Gives the `context` of a project as it was after its last finished step, and a `notice` (a string
  * key, or null) of anything lost. An older manifest is used only if the steps lead to that point.
  */
 export async function loadProject(folder, pacer) {
@@ -69,7 +69,7 @@ export async function loadProject(folder, pacer) {
     for (const [age, manifest] of manifests.entries()) {
         const loaded = await loadFrom(folder, manifest, last, pacer).catch(unlessDamaged);
         if (loaded === null) continue;
-        loaded.ledger.manifests = manifests.slice(age, age + 2);
+        loaded.context.manifests = manifests.slice(age, age + 2);
         if (!wasInterrupted) return loaded;
         await folder.remove('step', last + 1).catch(() => null);
         return { ...loaded, notice: 'projects.interrupted' };

@@ -1,5 +1,5 @@
-import { addEntry, addPack, PACK_BYTES } from './catalog.js';
-import { sealFile } from './format/sealedFile.js';
+import { addEntry, addPack, PACK_BYTES } from './packIndex.js';
+import { encodeContainer } from './format/container.js';
 
 // A pack's value lists `[key, value, index of its first array, size]` for each entry.
 
@@ -8,22 +8,22 @@ const sizeOf = (key, value, arrays) =>
     JSON.stringify(value).length;
 
 /** Gathers entries into new packs, which go to `write(kind, number, bytes)`. */
-export function createPackWriter(catalog, write) {
+export function createPackWriter(packIndex, write) {
     let open = null;
     return {
         add(key, value, arrays) {
-            open ??= { pack: addPack(catalog), entries: [], arrays: [] };
+            open ??= { pack: addPack(packIndex), entries: [], arrays: [] };
             const size = sizeOf(key, value, arrays);
             open.entries.push([key, value, open.arrays.length, size]);
             open.arrays.push(...arrays);
-            addEntry(catalog, open.pack, key, value, size);
+            addEntry(packIndex, open.pack, key, value, size);
         },
         isFull: () => open !== null && open.pack.bytes >= PACK_BYTES,
         async flush() {
             if (open === null) return;
             const { pack, entries, arrays } = open;
             open = null;
-            const { bytes, checksum } = sealFile(entries, arrays);
+            const { bytes, checksum } = encodeContainer(entries, arrays);
             pack.checksum = checksum;
             await write('pack', pack.number, bytes);
         },

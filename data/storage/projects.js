@@ -1,6 +1,6 @@
 import { showToast } from '../store/toastStore.js';
 import { documentFiles } from './files';
-import { lockProject, warnBeforeQuitting } from './host';
+import { lockProject, warnBeforeQuitting } from './platform';
 import { createLibrary } from './library.js';
 
 /** The user's projects; see library.js. */

@@ -22,7 +22,7 @@ export function createRetrier(onChange) {
             timer ??= setTimeout(retryNow, RETRY_MS);
         });
 
-    async function insist(write) {
+    async function untilDone(write) {
         for (;;) {
             if (isStopped) await nextChance();
             try {
@@ -52,7 +52,7 @@ export function createRetrier(onChange) {
     }
 
     return {
-        insist,
+        untilDone,
         succeeds,
         retryNow,
         isFailing: () => failing.size > 0,

@@ -8,14 +8,14 @@ import { loadProject } from './loadProject.js';
  * that work which could not be saved is still there, and still being retried, after leaving it.
  */
 export async function startSession(files, id, pacer, { onChange, onEnd }) {
-    const { ledger, notice } = await loadProject(await openFolder(files, id), pacer);
-    const document = createDocument(ledger.project, ledger.history);
+    const { context, notice } = await loadProject(await openFolder(files, id), pacer);
+    const document = createDocument(context.project, context.history);
     const listeners = new Set();
     let users = 0;
     let isEnded = false;
     let untoldNotice = notice;
 
-    const autosave = startAutosave(document, ledger, () => {
+    const autosave = startAutosave(document, context, () => {
         if (isEnded) return;
         onChange();
         listeners.forEach((listener) => listener(autosave.state()));
@@ -53,5 +53,5 @@ export async function startSession(files, id, pacer, { onChange, onEnd }) {
         return handle;
     }
 
-    return { project: ledger.project, autosave, join, end, isInUse: () => users > 0 };
+    return { project: context.project, autosave, join, end, isInUse: () => users > 0 };
 }

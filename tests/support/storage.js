@@ -5,7 +5,7 @@ import { createMemoryFiles } from './memoryFiles.js';
 import { contentsOf } from './projects.js';
 
 /** Lets the journal be written, with no checkpoint. */
-export const settle = () => setImmediate();
+export const letWritesFinish = () => setImmediate();
 
 /** Starts the app on a copy of these files, as after a force quit, and opens a project. */
 export async function restart(contents, id, options) {

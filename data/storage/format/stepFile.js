@@ -1,5 +1,5 @@
 import { shareTile } from '../../../engine/project/tiles.js';
-import { damaged, sealFile } from './sealedFile.js';
+import { damaged, encodeContainer } from './container.js';
 import { createTileSet } from '../../../engine/project/tileSet.js';
 
 // A step is `{ number, type: 'edit' | 'undo' | 'redo' | 'details', name, updatedAt }`. An edit also
@@ -9,7 +9,7 @@ import { createTileSet } from '../../../engine/project/tileSet.js';
 const NO_TILE = -1;
 
 export function encodeStep({ patch, ...step }) {
-    if (step.type !== 'edit') return sealFile(step).bytes;
+    if (step.type !== 'edit') return encodeContainer(step).bytes;
     const arrays = [];
     const stored = createTileSet();
     const placeOf = (texels) => {
@@ -25,7 +25,7 @@ export function encodeStep({ patch, ...step }) {
         });
         return [objectId, key, arrays.push(cells, offsets, triples) - 3];
     });
-    return sealFile({ ...step, patch: { ...patch, chunks } }, arrays).bytes;
+    return encodeContainer({ ...step, patch: { ...patch, chunks } }, arrays).bytes;
 }
 
 export async function decodeStep({ value: step, arrayAt }, number, pacer) {

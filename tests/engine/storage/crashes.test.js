@@ -6,7 +6,13 @@ import { createMemoryFiles } from '../../support/memoryFiles.js';
 import { openBoxes } from '../../support/projects.js';
 import { seededRandom } from '../../support/random.js';
 import { randomAction } from '../../support/randomActions.js';
-import { restart, settle, stateOf, storeAndOpen, watchChanges } from '../../support/storage.js';
+import {
+    restart,
+    letWritesFinish,
+    stateOf,
+    storeAndOpen,
+    watchChanges,
+} from '../../support/storage.js';
 
 const smallProject = () =>
     openBoxes([
@@ -35,7 +41,7 @@ async function workAndListKills(app, random, actions) {
     });
     for (let action = 0; action < actions; action++) {
         randomAction(app.document, random);
-        await settle();
+        await letWritesFinish();
         if (random.next() < 0.4) assert.ok(await app.handle.flush());
     }
     await app.handle.close();
@@ -82,7 +88,7 @@ test('a kill while adding, copying, renaming or deleting leaves only whole proje
             const [volume] = (await restart(contents, listedId)).project.volumes.values();
             assert.equal([...volume.chunks.values()][0].count, 8);
         }
-        await settle();
+        await letWritesFinish();
         const isListed = (path) => listed.some((project) => path.includes(project.id));
         assert.ok([...contents.keys()].every(isListed), 'the remains are cleared');
     }
@@ -99,7 +105,7 @@ test('slow and failing writes, with edits going on among them, never tear a proj
     app.files.fault = (path, { length }) =>
         random.next() < 0.1 ? random.between(-1, length - 1) : null;
     app.files.write = async (path, bytes) => {
-        while (random.next() < 0.5) await settle();
+        while (random.next() < 0.5) await letWritesFinish();
         await write(path, bytes);
         if (path.includes('step-')) writtenStep++;
     };
@@ -108,7 +114,7 @@ test('slow and failing writes, with edits going on among them, never tear a proj
         if (random.next() < 0.5) app.handle.flush();
         const unfinished = app.document.begin('tree');
         unfinished.edit.setLayerOrder([]);
-        for (let wait = random.between(1, 6); wait > 0; wait--) await settle();
+        for (let wait = random.between(1, 6); wait > 0; wait--) await letWritesFinish();
         const expected = states[writtenStep];
         const reopening = round % 3 === 0 && restart(app.files.contents, app.id);
         unfinished.cancel();
@@ -116,7 +122,7 @@ test('slow and failing writes, with edits going on among them, never tear a proj
             assert.equal(stateOf((await reopening).document), expected, `round ${round}`);
     }
     app.files.fault = null;
-    await settle();
+    await letWritesFinish();
     assert.ok(await app.handle.close());
     assert.equal(stateOf((await restart(app.files.contents, app.id)).document), states.pop());
 });

@@ -1,13 +1,13 @@
 import assert from 'node:assert/strict';
 import { before, test } from 'node:test';
 
-import { sealFile } from '../../../data/storage/format/sealedFile.js';
+import { encodeContainer } from '../../../data/storage/format/container.js';
 import { createLibrary } from '../../../data/storage/library.js';
 import { createMemoryFiles } from '../../support/memoryFiles.js';
 import { contentsOf, openBoxes } from '../../support/projects.js';
 import { seededRandom } from '../../support/random.js';
 import { randomAction } from '../../support/randomActions.js';
-import { restart, settle, stateOf, storeAndOpen } from '../../support/storage.js';
+import { restart, letWritesFinish, stateOf, storeAndOpen } from '../../support/storage.js';
 
 let saved;
 
@@ -29,7 +29,7 @@ before(async () => {
         randomAction(app.document, random);
         if (action % 6 === 0) await app.handle.flush();
     }
-    await settle();
+    await letWritesFinish();
     const contents = new Map(app.files.contents);
     await app.handle.close();
     saved = { id: app.id, contents, state: stateOf(app.document), work: contentsOf(app.project) };
@@ -93,7 +93,7 @@ test('a project that was opened from its older manifest, or with less history, s
         assert.deepEqual(contentsOf(app.project), saved.work);
         for (let action = 0; action < 12; action++) {
             randomAction(app.document, random);
-            await (action % 2 ? app.handle.flush() : settle());
+            await (action % 2 ? app.handle.flush() : letWritesFinish());
             const again = await restart(app.files.contents, saved.id);
             assert.equal(stateOf(again.document), stateOf(app.document));
         }
@@ -116,7 +116,7 @@ test('a damaged project says so, harms no other and can be deleted', async () =>
 test('a project that a newer version has saved is refused and left alone', async () => {
     for (const kind of ['manifest', 'step']) {
         const contents = new Map(saved.contents);
-        contents.set(pathsOf(contents, kind).pop(), sealFile({}, [], 2).bytes);
+        contents.set(pathsOf(contents, kind).pop(), encodeContainer({}, [], 2).bytes);
         const library = createLibrary({ files: createMemoryFiles(contents) });
         await assert.rejects(library.open(saved.id), { code: 'projects.newerFormat' });
         assert.equal((await library.list())[0].problem, 'projects.newerFormat');

@@ -6,11 +6,11 @@ import { addObject, deleteObject } from '../../../engine/tree/objects.js';
 import { contentsOf, openBoxes, setBlock } from '../../support/projects.js';
 import { seededRandom } from '../../support/random.js';
 import { ACTION_KINDS, randomAction } from '../../support/randomActions.js';
-import { bytesIn, restart, settle, stateOf, storeAndOpen } from '../../support/storage.js';
+import { bytesIn, restart, letWritesFinish, stateOf, storeAndOpen } from '../../support/storage.js';
 
 /** Quits, with or without warning, and checks that all is as it was. */
 async function quitAndReopen(app, random) {
-    await (random.next() < 0.5 ? app.handle.close() : settle());
+    await (random.next() < 0.5 ? app.handle.close() : letWritesFinish());
     const next = await restart(app.files.contents, app.id);
     assert.equal(stateOf(next.document), stateOf(app.document));
     assert.equal(next.project.updatedAt, app.project.updatedAt);

@@ -6,7 +6,7 @@ import { createMemoryFiles } from '../../support/memoryFiles.js';
 import { freeName } from '../../../data/storage/projectNames.js';
 import { blockCount } from '../../../engine/project/bounds.js';
 import { openBoxes, setBlock } from '../../support/projects.js';
-import { restart, settle, storeAndOpen } from '../../support/storage.js';
+import { restart, letWritesFinish, storeAndOpen } from '../../support/storage.js';
 
 const names = async (library) => (await library.list()).map(({ name }) => name);
 
@@ -40,7 +40,7 @@ test('a voxel size is kept through a force quit, an undo and a copy, which is da
     document.run('place', (edit) => setBlock(edit, objectId, 5, 0, 0, grey));
     library.setVoxelSize(id, 0.25);
     document.undo();
-    await settle();
+    await letWritesFinish();
     const killed = await restart(files.contents, id);
     assert.deepEqual([killed.project.voxelSizeM, killed.document.history.cursor], [0.25, 0]);
 
@@ -76,7 +76,7 @@ test('a project that one tab has open is out of reach of another', async () => {
         await assert.rejects(other[action](id), { code: 'projects.openElsewhere' });
     }
     await handle.close();
-    await settle();
+    await letWritesFinish();
     await other.remove(id);
     await assert.rejects(other.open(id), { code: 'projects.gone' });
     assert.deepEqual([held.size, files.contents.size], [0, 0]);

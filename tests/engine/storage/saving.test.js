@@ -9,7 +9,7 @@ import { openBoxes, setBlock } from '../../support/projects.js';
 import {
     bytesIn,
     restart,
-    settle,
+    letWritesFinish,
     stateOf,
     storeAndOpen,
     watchChanges,
@@ -46,11 +46,11 @@ test('a step is written at once, and a checkpoint 2 s after the last one', async
     t.mock.timers.tick(1500);
     app.place(1);
     t.mock.timers.tick(1999);
-    await settle();
+    await letWritesFinish();
     assert.deepEqual([has(app, 'step-2'), has(app, 'manifest-2')], [true, false]);
     assert.equal(app.handle.saveState(), 'saving');
     t.mock.timers.tick(1);
-    await settle();
+    await letWritesFinish();
     assert.ok(has(app, 'manifest-2'));
     assert.equal(app.handle.saveState(), 'saved');
 });
@@ -62,11 +62,11 @@ test('a checkpoint waits for an open edit, and holds none of it', async (t) => {
     const stroke = app.document.begin('place');
     setBlock(stroke.edit, app.objectId, 1, 0, 0, paletteIndex(app.project.palette, { rgb: 1 }));
     t.mock.timers.tick(2000);
-    await settle();
+    await letWritesFinish();
     assert.equal(app.handle.saveState(), 'saved');
     assert.equal(blockCount((await reopened(app)).project), 1);
     stroke.cancel();
-    await settle();
+    await letWritesFinish();
     assert.ok(has(app, 'manifest-1'));
     assert.equal(stateOf(await reopened(app)), stateOf(app.document));
 });
@@ -115,7 +115,7 @@ for (const kind of ['step', 'pack', 'manifest']) {
         // The second tick ends the rest that a checkpoint takes once it has run so long.
         for (const ms of [2000, 1]) {
             t.mock.timers.tick(ms);
-            await settle();
+            await letWritesFinish();
         }
         assert.equal(isLocked, false);
         assert.equal(blockCount((await reopened(app)).project), 3);
@@ -132,7 +132,7 @@ test('a project whose writes fail can be deleted, and stays deleted', async (t) 
     app.files.fault = null;
     await app.library.saveThumbnail(app.id, new Uint8Array(5));
     t.mock.timers.tick(10000);
-    await settle();
+    await letWritesFinish();
     assert.equal(app.files.contents.size, 0);
 });
 
@@ -186,7 +186,7 @@ test('a palette of several pages, and a chunk of over 256 colours, come back', a
                 setBlock(edit, app.objectId, at & 15, at >> 4, step, colour);
             }
         });
-        await (step === 1 ? settle() : app.handle.flush());
+        await (step === 1 ? letWritesFinish() : app.handle.flush());
         assert.equal(stateOf(await reopened(app)), stateOf(app.document));
     }
 });

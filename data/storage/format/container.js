@@ -38,7 +38,7 @@ async function checksumsInSlices(words) {
 }
 
 /** Gives the `bytes` of a file holding a JSON `value` and typed `arrays`, and its `checksum`. */
-export function sealFile(value, arrays = [], version = FORMAT_VERSION) {
+export function encodeContainer(value, arrays = [], version = FORMAT_VERSION) {
     const sizes = arrays.map((array) => array.byteLength);
     const text = strToU8(JSON.stringify({ value, sizes }));
     let at = HEADER_BYTES + padded(text.length);
@@ -61,7 +61,7 @@ export function sealFile(value, arrays = [], version = FORMAT_VERSION) {
  * Gives a file's `{ value, arrayAt(index, Type), checksum }`, or null if its writing never
  * finished. Any other flaw is refused.
  */
-export async function unsealFile(stored) {
+export async function decodeContainer(stored) {
     if (stored.length < HEADER_BYTES) return null;
     const bytes = stored.byteOffset === 0 ? stored : new Uint8Array(stored);
     const words = new Int32Array(bytes.buffer, 0, bytes.length >> 2);

@@ -1,16 +1,16 @@
-import { createCatalog, doomPackOf, outdate } from './catalog.js';
+import { createPackIndex, markPackForRewrite, outdate } from './packIndex.js';
 import { chunkEntryKey, recordKey } from './format/entries.js';
 import { createTileStore } from './tileStore.js';
 
 /** How an open project stands against its folder. */
-export function createLedger(folder, project, history) {
-    const catalog = createCatalog((folder.newestFirst('pack')[0] ?? 0) + 1);
+export function createSaveContext(folder, project, history) {
+    const packIndex = createPackIndex((folder.newestFirst('pack')[0] ?? 0) + 1);
     return {
         folder,
         project,
         history,
-        catalog,
-        tiles: createTileStore((key) => outdate(catalog, key)),
+        packIndex,
+        tiles: createTileStore((key) => outdate(packIndex, key)),
         // The number of the last step, written or not.
         step: 0,
         // The step that holds each patch of the history, and each that has lately left it.
@@ -26,11 +26,11 @@ export function createLedger(folder, project, history) {
 }
 
 /** Takes note of the next step, which has been applied to the project. */
-export function noteStep(ledger, type, patch) {
-    ledger.step++;
-    if (type === 'edit') ledger.stepOf.set(patch, ledger.step);
-    for (const { table, id } of patch.records) ledger.dirty.add(recordKey(table, id));
-    for (const { objectId, key } of patch.chunks) ledger.dirty.add(chunkEntryKey(objectId, key));
+export function noteStep(context, type, patch) {
+    context.step++;
+    if (type === 'edit') context.stepOf.set(patch, context.step);
+    for (const { table, id } of patch.records) context.dirty.add(recordKey(table, id));
+    for (const { objectId, key } of patch.chunks) context.dirty.add(chunkEntryKey(objectId, key));
 }
 
 export function markAllDirty({ project, dirty }) {
@@ -48,7 +48,7 @@ function forEachObjectId({ records, chunks }, visit) {
 }
 
 /** Forgets the patches that have left the history, and the volumes that only they could restore. */
-export function releaseLostSteps({ project, history, stepOf, dirty, catalog }) {
+export function releaseLostSteps({ project, history, stepOf, dirty, packIndex }) {
     if (stepOf.size === history.patches.length) return;
     const kept = new Set(history.patches);
     const deleted = new Set();
@@ -62,7 +62,7 @@ export function releaseLostSteps({ project, history, stepOf, dirty, catalog }) {
     for (const id of deleted) {
         project.volumes.get(id)?.chunks.forEach((chunk, key) => {
             dirty.add(chunkEntryKey(id, key));
-            doomPackOf(catalog, chunkEntryKey(id, key));
+            markPackForRewrite(packIndex, chunkEntryKey(id, key));
         });
         project.volumes.delete(id);
     }

@@ -1,4 +1,4 @@
-// What a browser needs to keep projects safe (see host.web.js). An app on a device runs once, and
+// What a browser needs to keep projects safe (see platform.web.js). An app on a device runs once, and
 // its documents stay until it is uninstalled, so there is nothing to do here.
 
 export const lockProject = async () => () => null;

@@ -2,9 +2,9 @@ import { createHistory } from '../../engine/history/document.js';
 import { Refusal } from '../../engine/Refusal.js';
 import { planCheckpoint, prepareCheckpoint, writeCheckpoint } from './checkpoint.js';
 import { openFolder, projectPath, PROJECTS_FOLDER } from './folder.js';
-import { sealFile, unsealFile } from './format/sealedFile.js';
+import { encodeContainer, decodeContainer } from './format/container.js';
 import { encodeStep } from './format/stepFile.js';
-import { createLedger, markAllDirty } from './ledger.js';
+import { createSaveContext, markAllDirty } from './saveContext.js';
 import { readSummary } from './loadProject.js';
 
 // What can be done to whole project folders while no one has them open.
@@ -50,10 +50,10 @@ async function makeWholeOrNothing(files, id, fill) {
 export const writeNewFolder = (files, project, pacer) =>
     makeWholeOrNothing(files, project.id, async () => {
         const folder = await openFolder(files, project.id);
-        const ledger = createLedger(folder, project, createHistory());
-        markAllDirty(ledger);
-        await prepareCheckpoint(ledger, pacer);
-        await writeCheckpoint(ledger, planCheckpoint(ledger), folder.write, pacer);
+        const context = createSaveContext(folder, project, createHistory());
+        markAllDirty(context);
+        await prepareCheckpoint(context, pacer);
+        await writeCheckpoint(context, planCheckpoint(context), folder.write, pacer);
     });
 
 /** New details, such as a name, are a step like any other, so that either manifest leads to them. */
@@ -82,12 +82,12 @@ export const copyFolder = (files, id, copyId, name, pacer) =>
     });
 
 export const writeThumbnail = (files, id, png) =>
-    files.write(thumbnailPath(id), sealFile(null, [png]).bytes);
+    files.write(thumbnailPath(id), encodeContainer(null, [png]).bytes);
 
 /** PNG bytes, or null. A thumbnail is no one's work, so a spoiled one is simply none. */
 export const readThumbnail = (files, id) =>
     files
         .read(thumbnailPath(id))
-        .then((bytes) => bytes && unsealFile(bytes))
+        .then((bytes) => bytes && decodeContainer(bytes))
         .then((file) => file && file.arrayAt(0, Uint8Array))
         .catch(() => null);
