@@ -1,9 +1,9 @@
-import { cellIndex, chunkKeyAt } from '../project/lattice.js';
+import { cellIndex, chunkKeyAt, CORNER_STEPS } from '../project/lattice.js';
 
 /** From a chunk's key to its own and those of the seven chunks that meet its high corner. */
-export const KEYS_ONWARD = [0, 1, 2, 3, 4, 5, 6, 7].map((at) =>
-    chunkKeyAt((at & 1) << 5, (at & 2) << 4, (at & 4) << 3),
-);
+export const KEYS_ONWARD = CORNER_STEPS.map(([x, y, z]) => chunkKeyAt(x << 5, y << 5, z << 5));
+
+const INDEXES_ONWARD = CORNER_STEPS.map((step) => cellIndex(...step));
 
 const offsetAt = (chunks, x, y, z) =>
     chunks.get(chunkKeyAt(x, y, z))?.offsets.get(cellIndex(x, y, z)) ?? 0;
@@ -16,7 +16,8 @@ export function readOffsets(chunks, x, y, z, out) {
     let pushed = 0;
     if ((x & 31) === 31 || (y & 31) === 31 || (z & 31) === 31) {
         for (let at = 0; at < 8; at++) {
-            pushed |= out[at] = offsetAt(chunks, x + (at & 1), y + ((at >> 1) & 1), z + (at >> 2));
+            const step = CORNER_STEPS[at];
+            pushed |= out[at] = offsetAt(chunks, x + step[0], y + step[1], z + step[2]);
         }
         return pushed !== 0;
     }
@@ -24,7 +25,7 @@ export function readOffsets(chunks, x, y, z, out) {
     if (offsets === undefined || offsets.size === 0) return false;
     const low = cellIndex(x, y, z);
     for (let at = 0; at < 8; at++) {
-        pushed |= out[at] = offsets.get(low + (at & 1) + (at & 2) * 16 + (at & 4) * 256) ?? 0;
+        pushed |= out[at] = offsets.get(low + INDEXES_ONWARD[at]) ?? 0;
     }
     return pushed !== 0;
 }
@@ -32,7 +33,8 @@ export function readOffsets(chunks, x, y, z, out) {
 /** Calls `visit(x, y, z)` for the eight cells round a lattice corner, until it gives true. */
 export function someCellAround(x, y, z, visit) {
     for (let at = 0; at < 8; at++) {
-        if (visit(x - (at & 1), y - ((at >> 1) & 1), z - (at >> 2))) return true;
+        const step = CORNER_STEPS[at];
+        if (visit(x - step[0], y - step[1], z - step[2])) return true;
     }
     return false;
 }

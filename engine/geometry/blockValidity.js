@@ -1,10 +1,10 @@
-import { FACE_CORNERS, STEPS } from '../project/lattice.js';
+import { CORNER_STEPS, FACE_CORNERS, STEPS } from '../project/lattice.js';
 
 // What eight corner offsets make of a block. All the arithmetic is in whole sixteenths, so exact.
 
-export const SOUND = 0;
+export const VALID = 0;
 export const FLAT = 1;
-export const BROKEN = 2;
+export const INVALID = 2;
 
 const xs = [0, 0, 0, 0, 0, 0, 0, 0];
 const ys = xs.slice();
@@ -34,16 +34,17 @@ function measure(a, b, c, remaining) {
 }
 
 /**
- * BROKEN if an edge runs backwards or the block, its faces folded outward, is not convex.
- * Otherwise FLAT if the mean of its volumes folded outward and inward is nothing, or else SOUND.
+ * INVALID if an edge runs backwards or the block, its faces folded outward, is not convex.
+ * Otherwise FLAT if the mean of its volumes folded outward and inward is nothing, or else VALID.
  */
-export function blockForm(offsets) {
+export function blockValidity(offsets) {
     for (let at = 0; at < 8; at++) {
-        // offsetAlong, inlined for speed.
-        xs[at] = (at & 1) * STEPS + ((offsets[at] << 24) >> 24);
-        ys[at] = ((at >> 1) & 1) * STEPS + ((offsets[at] << 16) >> 24);
-        zs[at] = (at >> 2) * STEPS + ((offsets[at] << 8) >> 24);
-        if (xs[at] < xs[at & 6] || ys[at] < ys[at & 5] || zs[at] < zs[at & 3]) return BROKEN;
+        const step = CORNER_STEPS[at];
+        // cornerPosition, inlined for speed.
+        xs[at] = step[0] * STEPS + ((offsets[at] << 24) >> 24);
+        ys[at] = step[1] * STEPS + ((offsets[at] << 16) >> 24);
+        zs[at] = step[2] * STEPS + ((offsets[at] << 8) >> 24);
+        if (xs[at] < xs[at & 6] || ys[at] < ys[at & 5] || zs[at] < zs[at & 3]) return INVALID;
     }
     overhung = false;
     volume = 0;
@@ -53,6 +54,6 @@ export function blockForm(offsets) {
             measure(ring[at], ring[(at + 1) & 3], ring[(at + 2) & 3], ring[(at + 3) & 3]);
         }
     }
-    if (overhung) return BROKEN;
-    return volume > 0 ? SOUND : FLAT;
+    if (overhung) return INVALID;
+    return volume > 0 ? VALID : FLAT;
 }

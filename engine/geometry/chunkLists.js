@@ -1,7 +1,7 @@
 // Many cells or corners are kept as a Map from a chunk's key to their indexes in that chunk,
 // which is how an edit writes them quickly.
 
-/** Adds the places of a word, whose bit n is at `index + (n << shift)`. */
+/** Adds the points of a word, whose bit n is at `index + (n << shift)`. */
 export function listBits(lists, chunkKey, index, bits, shift = 0) {
     if (bits === 0) return;
     if (!lists.has(chunkKey)) lists.set(chunkKey, []);

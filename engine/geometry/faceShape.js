@@ -1,6 +1,6 @@
 'worklet';
 
-import { FACE_CORNERS, FACE_U, FACE_V, offsetAlong, STEPS } from '../project/lattice.js';
+import { cornerPosition, FACE_CORNERS, FACE_U, FACE_V, STEPS } from '../project/lattice.js';
 import { cross, dot, subtract } from '../vector.js';
 
 // The one rule for a pushed face's triangles and texture coordinates. Drawing, picking, painting
@@ -50,17 +50,14 @@ function fitIntoTile(points, direction) {
 }
 
 /**
- * One face of the block whose `corners` a shape reader wrote, as `{ points, uvs, triangles }`.
- * The four points are in sixteenths from the cell's low corner and the four uvs in texels. Each
- * triangle is `{ corners, normal }`: three indexes into both, anticlockwise from outside, and a
- * normal as long as twice its area. Triangles with no area are left out.
+ * @typedef {object} FaceShape
+ * @property {number[][]} points - Its four corners, in sixteenths from the cell's low corner.
+ * @property {number[][]} uvs - Their texture coordinates, in texels.
+ * @property {{ corners: number[], normal: number[] }[]} triangles - Those with area: three indexes
+ *   into both lists, anticlockwise from outside, and a normal as long as twice the area.
  */
-export function faceShape(corners, face) {
-    const points = FACE_CORNERS[face].map((corner) => [
-        corners[corner * 3],
-        corners[corner * 3 + 1],
-        corners[corner * 3 + 2],
-    ]);
+
+function shapeOfPoints(points, face) {
     const triangles = foldOutward(points);
     const steep = triangles.some(({ normal }) => {
         const outward = face & 1 ? -normal[face >> 1] : normal[face >> 1];
@@ -72,14 +69,16 @@ export function faceShape(corners, face) {
     return { points, uvs: us.map((u, corner) => [u, vs[corner]]), triangles };
 }
 
+/** One FaceShape of the block whose `corners` a shape reader wrote. */
+export const faceShape = (corners, face) =>
+    shapeOfPoints(
+        FACE_CORNERS[face].map((at) => [corners[at * 3], corners[at * 3 + 1], corners[at * 3 + 2]]),
+        face,
+    );
+
 /** The same from the packed offsets of the face's own four corners, in the order of FACE_CORNERS. */
-export function faceShapeOfOffsets(face, offsets) {
-    const corners = new Array(24).fill(0);
-    FACE_CORNERS[face].forEach((corner, at) => {
-        for (let axis = 0; axis < 3; axis++) {
-            corners[corner * 3 + axis] =
-                ((corner >> axis) & 1) * STEPS + offsetAlong(offsets[at], axis);
-        }
-    });
-    return faceShape(corners, face);
-}
+export const faceShapeOfOffsets = (face, offsets) =>
+    shapeOfPoints(
+        FACE_CORNERS[face].map((corner, at) => cornerPosition(corner, offsets[at])),
+        face,
+    );

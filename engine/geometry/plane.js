@@ -1,8 +1,8 @@
-import { cellIndex, chunkKeyAt } from '../project/lattice.js';
+import { cellIndex, chunkKeyAt, HEIGHT_AXES, WIDTH_AXES } from '../project/lattice.js';
 import { wordRow, wordStart } from './planeBitset.js';
 
-// Every corner that one push moves lies in a single lattice plane, square to its axis. A place in
-// it is `a` along its first axis, `b` along its second, and a `level` along the axis itself.
+// Coordinates in the lattice planes that lie square to one axis. A point in such a plane
+// is `a` along its first axis, `b` along its second, and a `level` along the axis itself.
 
 export const SIDE_STEPS = [
     [-1, 0],
@@ -20,12 +20,11 @@ export const SQUARE = [
 ];
 
 export function latticePlane(axis) {
-    // Where it can, a word runs along x as a chunk's rows do.
-    const first = axis === 0 ? 1 : 0;
-    const second = axis === 2 ? 1 : 2;
+    const first = WIDTH_AXES[axis];
+    const second = HEIGHT_AXES[axis];
     const point = [0, 0, 0];
 
-    /** The x, y, z of a place, in an array that each call reuses. */
+    /** The x, y, z of a point, in an array that each call reuses. */
     function locate(a, b, level) {
         point[axis] = level;
         point[first] = a;
@@ -33,7 +32,7 @@ export function latticePlane(axis) {
         return point;
     }
 
-    /** A word's `chunkKey`, and the `index` in that chunk of its first place. */
+    /** A word's `chunkKey`, and the `index` in that chunk of its first point. */
     function wordAt(key, level) {
         locate(wordStart(key), wordRow(key), level);
         return {

@@ -1,7 +1,11 @@
 import { countBits, lowestBit, runsTouching } from '../bits.js';
 
-// A sheet is a set of cells or corners in one lattice plane: a Map from a word's key to 32 places
-// along the plane's first axis, a bit each. Every word lies within one chunk.
+/**
+ * A sparse set of cells or corners in one lattice plane: a Map from a word's key to 32 points along
+ * the plane's first axis, a bit each. Every word lies within one chunk.
+ *
+ * @typedef {Map<number, number>} PlaneBitset
+ */
 
 /** What a step along the plane's second axis adds to a word's key. The next word along adds 1. */
 export const ROW = 2 ** 17;
@@ -10,36 +14,37 @@ export const wordKey = (a, b) => (a >> 5) + b * ROW;
 export const wordRow = (key) => Math.round(key / ROW) | 0;
 export const wordStart = (key) => (key - wordRow(key) * ROW) << 5;
 
-export function addBits(sheet, key, bits) {
-    if (bits !== 0) sheet.set(key, (sheet.get(key) ?? 0) | bits);
+export function addBits(bitset, key, bits) {
+    if (bits !== 0) bitset.set(key, (bitset.get(key) ?? 0) | bits);
 }
 
-export const addPlace = (sheet, a, b) => addBits(sheet, wordKey(a, b), 1 << (a & 31));
+export const addPoint = (bitset, a, b) => addBits(bitset, wordKey(a, b), 1 << (a & 31));
 
-export const hasPlace = (sheet, a, b) => ((sheet.get(wordKey(a, b)) ?? 0) & (1 << (a & 31))) !== 0;
+export const hasPoint = (bitset, a, b) =>
+    ((bitset.get(wordKey(a, b)) ?? 0) & (1 << (a & 31))) !== 0;
 
-export const sheetOf = (a, b) => new Map([[wordKey(a, b), 1 << (a & 31)]]);
+export const bitsetOf = (a, b) => new Map([[wordKey(a, b), 1 << (a & 31)]]);
 
-export function countPlaces(sheet) {
+export function countPoints(bitset) {
     let count = 0;
-    sheet.forEach((bits) => (count += countBits(bits)));
+    bitset.forEach((bits) => (count += countBits(bits)));
     return count;
 }
 
-/** Of a word's places, those from which a step `[da, db]`, each -1 to 1, lands in the sheet. */
-export function bitsBeside(sheet, key, step) {
+/** Of a word's points, those from which a step `[da, db]`, each -1 to 1, lands in the bitset. */
+export function bitsBeside(bitset, key, step) {
     const row = key + step[1] * ROW;
-    const bits = sheet.get(row) ?? 0;
+    const bits = bitset.get(row) ?? 0;
     if (step[0] === 0) return bits;
-    const next = sheet.get(row + step[0]) ?? 0;
+    const next = bitset.get(row + step[0]) ?? 0;
     return step[0] > 0 ? (bits >>> 1) | (next << 31) : (bits << 1) | (next >>> 31);
 }
 
-/** All the places that any of these steps leads to from the sheet. */
-export function stepped(sheet, steps) {
+/** Morphological dilation: all the points that any of these steps leads to from the bitset. */
+export function dilate(bitset, steps) {
     const reached = new Map();
     for (const [da, db] of steps) {
-        sheet.forEach((bits, key) => {
+        bitset.forEach((bits, key) => {
             const row = key + db * ROW;
             addBits(reached, row, da === 0 ? bits : da > 0 ? bits << 1 : bits >>> 1);
             if (da !== 0) addBits(reached, row + da, da > 0 ? bits >>> 31 : bits << 31);
@@ -48,8 +53,8 @@ export function stepped(sheet, steps) {
     return reached;
 }
 
-/** Calls `visit(a, b)` for each of a word's places. */
-export function forEachPlace(key, bits, visit) {
+/** Calls `visit(a, b)` for each of a word's points. */
+export function forEachPoint(key, bits, visit) {
     if (bits === 0) return;
     const start = wordStart(key);
     const b = wordRow(key);
@@ -57,10 +62,11 @@ export function forEachPlace(key, bits, visit) {
 }
 
 /**
- * The sheet of places joined to `[a, b]` among those of `roomAt(key)`, or null as soon as there are
- * more than `limit`. Floods that share an `unfound` map find each place once between them.
+ * A scanline flood fill, a word at a time: the points joined to `[a, b]` among those of
+ * `roomAt(key)`, or null as soon as there are more than `limit`. Floods that share an `unfound` map
+ * find each point once between them.
  */
-export function floodSheet([a, b], roomAt, limit, unfound = new Map()) {
+export function floodFill([a, b], roomAt, limit, unfound = new Map()) {
     const found = new Map();
     const waiting = [wordKey(a, b), 1 << (a & 31)];
     for (let count = 0; waiting.length > 0;) {

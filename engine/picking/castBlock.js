@@ -1,4 +1,4 @@
-import { FACE_NORMALS, FACE_U, FACE_V, STEPS } from '../project/lattice.js';
+import { CORNER_STEPS, FACE_NORMALS, FACE_U, FACE_V, STEPS } from '../project/lattice.js';
 import { readOffsets } from '../geometry/blockOffsets.js';
 import { faceShape } from '../geometry/faceShape.js';
 import { clamp, cross, dot, subtract } from '../vector.js';
@@ -48,6 +48,7 @@ export function castCube(cast, x, y, z) {
     }
 }
 
+/** Möller–Trumbore intersection with each of a face's triangles that faces the ray. */
 function castFace(cast, from, cell, face) {
     const { direction } = cast.ray;
     const { points, uvs, triangles } = faceShape(corners, face);
@@ -84,8 +85,8 @@ export function castBlock(cast, x, y, z) {
         let low = STEPS;
         let high = 0;
         for (let at = 0; at < 8; at++) {
-            // offsetAlong, inlined for speed.
-            const value = ((at >> axis) & 1) * STEPS + ((offsets[at] << (24 - 8 * axis)) >> 24);
+            // cornerPosition, inlined for speed.
+            const value = CORNER_STEPS[at][axis] * STEPS + ((offsets[at] << (24 - 8 * axis)) >> 24);
             if (value < low) low = value;
             if (value > high) high = value;
         }

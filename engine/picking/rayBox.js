@@ -1,4 +1,4 @@
-/** The `{ enter, exit }` distances of a ray in a box grown by `pad`, or null if it misses. */
+/** The slab test: the `{ enter, exit }` distances of a ray in a box grown by `pad`, or null. */
 export function rayBox(ray, min, max, pad) {
     const { origin, direction } = ray;
     let enter = 0;

@@ -56,7 +56,25 @@ export const FACE_NORMALS = [
 export const FACE_U = [5, 4, 0, 0, 0, 1].map((face) => FACE_NORMALS[face]);
 export const FACE_V = [2, 2, 5, 4, 2, 2].map((face) => FACE_NORMALS[face]);
 
-/** A block's corner is `dx + 2 dy + 4 dz`. Each face lists (u, v) = 00, 10, 11, 01. */
+/** The two axes in the plane across each axis. Width runs along x where it can, as rows do. */
+export const WIDTH_AXES = [1, 0, 0];
+export const HEIGHT_AXES = [2, 2, 1];
+
+/** The next axis in right-handed order: an axis, its next and the one after make such a frame. */
+export const NEXT_AXIS = [1, 2, 0];
+
+/** A block's corner is numbered `dx + 2 dy + 4 dz`. These are each one's `[dx, dy, dz]`. */
+export const CORNER_STEPS = [0, 1, 2, 3, 4, 5, 6, 7].map((corner) => [
+    corner & 1,
+    (corner >> 1) & 1,
+    corner >> 2,
+]);
+
+/** Where a block's corner stands with this offset, in sixteenths from its cell's low corner. */
+export const cornerPosition = (corner, offset) =>
+    CORNER_STEPS[corner].map((step, axis) => step * STEPS + offsetAlong(offset, axis));
+
+/** Each face's corners at (u, v) = 00, 10, 11, 01. */
 export const FACE_CORNERS = [
     [5, 1, 3, 7],
     [0, 4, 6, 2],

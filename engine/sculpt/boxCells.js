@@ -16,7 +16,7 @@ function spansByChunk(from, to) {
     return spans;
 }
 
-function listPart(lists, chunks, [x, endX], [lowY, endY], [lowZ, endZ], isFilled) {
+function listInChunk(lists, chunks, [x, endX], [lowY, endY], [lowZ, endZ], isFilled) {
     const key = chunkKeyAt(x, lowY, lowZ);
     const rows = chunks.get(key)?.count ? openChunk(chunks.get(key)).rows : null;
     if (rows === null && isFilled) return;
@@ -41,7 +41,7 @@ export function boxCells(chunks, { min, max }, isFilled) {
     if (size === 0) return lists;
     const [xs, ys, zs] = min.map((low, axis) => spansByChunk(low, max[axis]));
     for (const z of zs) {
-        for (const y of ys) for (const x of xs) listPart(lists, chunks, x, y, z, isFilled);
+        for (const y of ys) for (const x of xs) listInChunk(lists, chunks, x, y, z, isFilled);
     }
     return lists;
 }

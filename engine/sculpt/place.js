@@ -1,8 +1,9 @@
-import { chunkOrigin } from '../project/lattice.js';
+import { chunkOrigin, CORNER_STEPS } from '../project/lattice.js';
 import { volumeOf } from '../project/project.js';
 import { storedShape } from '../project/shape.js';
 import { Refusal } from '../Refusal.js';
-import { blockForm, SOUND } from '../geometry/blockValidity.js';
+import { add } from '../vector.js';
+import { blockValidity, VALID } from '../geometry/blockValidity.js';
 import { mayBePushed, readOffsets, someCellAround } from '../geometry/blockOffsets.js';
 import { boxCells } from './boxCells.js';
 import { countListed } from '../geometry/chunkLists.js';
@@ -10,16 +11,16 @@ import { countListed } from '../geometry/chunkLists.js';
 const offsets = new Int32Array(8);
 
 // Blocks along a slope are mostly alike, so the last verdict is kept.
-const judged = { offsets: new Int32Array(8), isSound: true };
+const judged = { offsets: new Int32Array(8), isValid: true };
 
-function isSound(chunks, x, y, z) {
+function isValid(chunks, x, y, z) {
     if (!readOffsets(chunks, x, y, z, offsets)) return true;
     for (let at = 0; at < 8; at++) {
         if (offsets[at] === judged.offsets[at]) continue;
         judged.offsets.set(offsets);
-        judged.isSound = blockForm(offsets) === SOUND;
+        judged.isValid = blockValidity(offsets) === VALID;
     }
-    return judged.isSound;
+    return judged.isValid;
 }
 
 /** A flat x, y, z list of the listed cells, less those in chunks that touch no pushed corner. */
@@ -37,7 +38,7 @@ function cellsNearPushes(chunks, lists) {
 }
 
 /**
- * Resets the corners of each empty cell of the box whose block would not be sound. A reset can
+ * Resets the corners of each empty cell of the box whose block would not be valid. A reset can
  * spoil the next cell, so it goes on until none is left. Gives the stored blocks that it reshaped.
  */
 function resetCorners(edit, objectId, { min, max }, cells) {
@@ -55,13 +56,13 @@ function resetCorners(edit, objectId, { min, max }, cells) {
     while (suspects.length > 0) {
         const spoilt = [];
         for (let at = 0; at < suspects.length; at += 3) {
-            if (isSound(chunks, suspects[at], suspects[at + 1], suspects[at + 2])) continue;
+            if (isValid(chunks, suspects[at], suspects[at + 1], suspects[at + 2])) continue;
             spoilt.push(suspects.slice(at, at + 3));
         }
         suspects = [];
         for (const cell of spoilt) {
-            for (let corner = 0; corner < 8; corner++) {
-                const [x, y, z] = cell.map((low, axis) => low + ((corner >> axis) & 1));
+            for (const step of CORNER_STEPS) {
+                const [x, y, z] = add(cell, step);
                 if (shape.offset(x, y, z) === 0) continue;
                 edit.setOffset(objectId, x, y, z, 0);
                 someCellAround(x, y, z, noteCell);
@@ -80,7 +81,7 @@ export function placeBlocks(edit, objectId, box, colour) {
     const { chunks } = volumeOf(edit.project, objectId);
     const lists = boxCells(chunks, box, false);
     const reshaped = resetCorners(edit, objectId, box, cellsNearPushes(chunks, lists));
-    if (!reshaped.every((cell) => isSound(chunks, ...cell))) throw new Refusal('sculpt.noRoom');
+    if (!reshaped.every((cell) => isValid(chunks, ...cell))) throw new Refusal('sculpt.noRoom');
     lists.forEach((indexes, key) => edit.setBlocks(objectId, key, indexes, colour));
     return countListed(lists);
 }

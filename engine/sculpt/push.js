@@ -1,7 +1,7 @@
 import { offsetAlong, STEPS } from '../project/lattice.js';
 import { volumeOf } from '../project/project.js';
 import { clamp } from '../vector.js';
-import { blockForm, BROKEN, FLAT } from '../geometry/blockValidity.js';
+import { blockValidity, INVALID, FLAT } from '../geometry/blockValidity.js';
 import { listBits } from '../geometry/chunkLists.js';
 import { movedCorners } from './movedCorners.js';
 import { latticePlane } from '../geometry/plane.js';
@@ -12,7 +12,7 @@ import { reshapedBlocks } from './reshapedBlocks.js';
 // above it brings the shallowest corners in by one, and each step below lifts the deepest by one.
 // So where the corners differ, `least` can be under 0; `shownDepth` is the figure for the user.
 
-/** The inward directions that a part may take, in its object's coordinates. */
+/** The inward directions that an element may take, in its object's coordinates. */
 export const pushAxes = ({ sides }) =>
     sides.flatMap((side, axis) => (side === 0 ? [] : [{ axis, sign: -side }]));
 
@@ -33,31 +33,31 @@ function offsetAtDepth(plan, offset, depth) {
 
 const trial = new Int32Array(8);
 
-function formAtDepth(plan, { offsets, moved }, depth) {
+function validityAtDepth(plan, { offsets, moved }, depth) {
     for (let at = 0; at < 8; at++) {
         trial[at] = moved & (1 << at) ? offsetAtDepth(plan, offsets[at], depth) : offsets[at];
     }
-    return blockForm(trial);
+    return blockValidity(trial);
 }
 
-/** The last depth on the way to `end` at which no block is broken. */
+/** The last depth on the way to `end` at which no block is invalid. */
 function lastGoodDepth(plan, end) {
     const step = Math.sign(end - plan.start);
     let depth = plan.start;
-    const breaksNext = (group) => formAtDepth(plan, group, depth + step) === BROKEN;
+    const breaksNext = (group) => validityAtDepth(plan, group, depth + step) === INVALID;
     while (depth !== end && !plan.groups.some(breaksNext)) depth += step;
     return depth;
 }
 
 /**
- * Works out a push of `part` along `axis` (0, 1 or 2, from `pushAxes`); `reach` is 'one' or 'all'.
+ * Works out a push of `element` along `axis` (0, 1 or 2, from `pushAxes`); `reach` is 'one' or 'all'.
  * The drag may go from `least` to `most`. The plan holds until the object is next changed.
  */
-export function planPush(project, part, reach, axis) {
-    const sign = -part.sides[axis];
+export function planPush(project, element, reach, axis) {
+    const sign = -element.sides[axis];
     const plane = latticePlane(axis);
-    const corners = movedCorners(project, part, reach, plane);
-    const groups = reshapedBlocks(project, part.objectId, plane, corners);
+    const corners = movedCorners(project, element, reach, plane);
+    const groups = reshapedBlocks(project, element.objectId, plane, corners);
     let start = STEPS;
     let deepest = 0;
     for (const { offsets, moved } of groups) {
@@ -68,7 +68,7 @@ export function planPush(project, part, reach, axis) {
             if (depth > deepest) deepest = depth;
         }
     }
-    const plan = { part, axis, sign, corners, groups, start, deepest };
+    const plan = { element, axis, sign, corners, groups, start, deepest };
     return {
         ...plan,
         least: lastGoodDepth(plan, start - deepest),
@@ -76,12 +76,12 @@ export function planPush(project, part, reach, axis) {
     };
 }
 
-/** Lists by chunk the places of each `{ level, sheet }`. */
-function listSheets(axis, sheets) {
+/** Lists by chunk the points of each `{ level, bitset }`. */
+function listBitsets(axis, bitsets) {
     const { wordAt, indexShift } = latticePlane(axis);
     const lists = new Map();
-    for (const { level, sheet } of sheets) {
-        sheet.forEach((bits, key) => {
+    for (const { level, bitset } of bitsets) {
+        bitset.forEach((bits, key) => {
             const { chunkKey, index } = wordAt(key, level);
             listBits(lists, chunkKey, index, bits, indexShift);
         });
@@ -90,7 +90,7 @@ function listSheets(axis, sheets) {
 }
 
 function moveCorners(edit, plan, depth, chunkKey, indexes) {
-    const { objectId } = plan.part;
+    const { objectId } = plan.element;
     const known = volumeOf(edit.project, objectId).chunks.get(chunkKey)?.offsets;
     const moving = [];
     const offsets = [];
@@ -107,13 +107,13 @@ function moveCorners(edit, plan, depth, chunkKey, indexes) {
 
 /** Moves the plan's corners to a depth, kept within its range, and removes the blocks left flat. */
 export function applyPush(edit, plan, wantedDepth) {
-    const { objectId } = plan.part;
+    const { objectId } = plan.element;
     edit.claim(objectId);
     const depth = clamp(Math.round(wantedDepth), plan.least, plan.most);
-    const flat = plan.groups.filter((group) => formAtDepth(plan, group, depth) === FLAT);
-    removeBlocks(edit, objectId, listSheets(plan.axis, flat));
+    const flat = plan.groups.filter((group) => validityAtDepth(plan, group, depth) === FLAT);
+    removeBlocks(edit, objectId, listBitsets(plan.axis, flat));
     const { chunks } = volumeOf(edit.project, objectId);
-    listSheets(plan.axis, [plan.corners]).forEach((indexes, key) => {
+    listBitsets(plan.axis, [plan.corners]).forEach((indexes, key) => {
         const used = flat.length > 0 ? indexes.filter(cornerUse(chunks, key)) : indexes;
         moveCorners(edit, plan, depth, key, used);
     });

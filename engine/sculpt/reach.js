@@ -3,7 +3,7 @@ import { volumeOf } from '../project/project.js';
 import { cutShape } from '../project/shape.js';
 import { add, alongAxis } from '../vector.js';
 import { SQUARE } from '../geometry/plane.js';
-import { addPlace, floodSheet, sheetOf, wordKey } from '../geometry/planeBitset.js';
+import { addPoint, floodFill, bitsetOf, wordKey } from '../geometry/planeBitset.js';
 
 /** The most faces or edges that one push moves. */
 export const REACH_LIMIT = 2 ** 17;
@@ -17,7 +17,7 @@ function exposedFaces(project, { objectId, cell, sides }, { axis, first, second,
         (filledBits(chunks, rowsOf, key, cell[axis]) &
             ~filledBits(chunks, rowsOf, key, cell[axis] + sides[axis])) |
         (key === start ? touched : 0);
-    return floodSheet([cell[first], cell[second]], exposed, REACH_LIMIT);
+    return floodFill([cell[first], cell[second]], exposed, REACH_LIMIT);
 }
 
 function unbrokenCrease(project, { objectId, cell, sides }, { first, second }) {
@@ -36,31 +36,31 @@ function unbrokenCrease(project, { objectId, cell, sides }, { first, second }) {
 
     const touched = pattern(cell);
     const along = sides.indexOf(0);
-    const found = sheetOf(cell[first], cell[second]);
+    const found = bitsetOf(cell[first], cell[second]);
     let count = 1;
     for (const step of [1, -1]) {
         const at = [...cell];
         for (at[along] += step; pattern(at) === touched; at[along] += step) {
             if (++count > REACH_LIMIT) return null;
-            addPlace(found, at[first], at[second]);
+            addPoint(found, at[first], at[second]);
         }
     }
     return found;
 }
 
 /**
- * The sheet of cells whose `part` a push moves, or null past the limit. They are read from the
+ * The bitset of cells whose `element` a push moves, or null past the limit. They are read from the
  * blocks that show, whatever their offsets.
  */
-export function cellsInReach(project, part, reach, plane) {
-    if (reach === 'one' || part.kind === 'corner') {
-        return sheetOf(part.cell[plane.first], part.cell[plane.second]);
+export function cellsInReach(project, element, reach, plane) {
+    if (reach === 'one' || element.kind === 'corner') {
+        return bitsetOf(element.cell[plane.first], element.cell[plane.second]);
     }
-    return (part.kind === 'face' ? exposedFaces : unbrokenCrease)(project, part, plane);
+    return (element.kind === 'face' ? exposedFaces : unbrokenCrease)(project, element, plane);
 }
 
-/** The part's 4, 2 or 1 corners: their `level` along the axis, and `steps` from its cell. */
-export function cornersOfPart({ cell, sides }, { axis, first, second }) {
+/** The element's 4, 2 or 1 corners: their `level` along the axis, and `steps` from its cell. */
+export function cornersOfElement({ cell, sides }, { axis, first, second }) {
     const isOn = (side, step) => side === 0 || side > 0 === step > 0;
     return {
         level: cell[axis] + (sides[axis] > 0 ? 1 : 0),

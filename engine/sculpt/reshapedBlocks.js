@@ -2,7 +2,7 @@ import { lowestBit } from '../bits.js';
 import { openChunk } from '../project/chunk.js';
 import { volumeOf } from '../project/project.js';
 import { SQUARE } from '../geometry/plane.js';
-import { addBits, bitsBeside, ROW, stepped } from '../geometry/planeBitset.js';
+import { addBits, bitsBeside, ROW, dilate } from '../geometry/planeBitset.js';
 
 const UNPUSHED = new Int32Array(33);
 const CORNER_TO_CELLS = SQUARE.map(([da, db]) => [-da, -db]);
@@ -44,7 +44,7 @@ function offsetReader(chunks, { wordAt, indexShift }, level) {
 
 /**
  * The blocks that share a moved corner, grouped by shape so that a wide push has few to judge.
- * A group is `{ offsets, moved, level, sheet }`: eight offsets, a bit for each corner that moves,
+ * A group is `{ offsets, moved, level, bitset }`: eight offsets, a bit for each corner that moves,
  * and its cells at that level.
  */
 export function reshapedBlocks(project, objectId, plane, corners) {
@@ -67,13 +67,13 @@ export function reshapedBlocks(project, objectId, plane, corners) {
         const name = `${moved} ${offsets.join()}`;
         if (!groups.has(name)) {
             const level = corners.level - below;
-            groups.set(name, { offsets: offsets.slice(), moved, level, sheet: new Map() });
+            groups.set(name, { offsets: offsets.slice(), moved, level, bitset: new Map() });
         }
         return groups.get(name);
     }
 
-    stepped(corners.sheet, CORNER_TO_CELLS).forEach((columns, key) => {
-        const moves = SQUARE.map((step) => bitsBeside(corners.sheet, key, step));
+    dilate(corners.bitset, CORNER_TO_CELLS).forEach((columns, key) => {
+        const moves = SQUARE.map((step) => bitsBeside(corners.bitset, key, step));
         for (let below = 0; below < 2; below++) {
             let left = columns & filledBits(chunks, storedRows, key, corners.level - below);
             if (left === 0) continue;
@@ -88,7 +88,7 @@ export function reshapedBlocks(project, objectId, plane, corners) {
             while (left !== 0) {
                 const later = changes & -((left & -left) << 1);
                 const alike = left & ((later & -later) - 1);
-                addBits(groupAt(lowestBit(left), below, edges, moves).sheet, key, alike);
+                addBits(groupAt(lowestBit(left), below, edges, moves).bitset, key, alike);
                 left ^= alike;
             }
         }

@@ -1,4 +1,4 @@
-import { partAt } from '../../engine/picking/pickPart.js';
+import { elementAt } from '../../engine/picking/pickElement.js';
 import { FACE_NORMALS } from '../../engine/project/lattice.js';
 import { storedShape } from '../../engine/project/shape.js';
 import { Refusal } from '../../engine/Refusal.js';
@@ -13,15 +13,15 @@ import { seededRandom } from './random.js';
 
 export const cellBox = (cell) => ({ min: cell, max: add(cell, [1, 1, 1]) });
 
-/** The part of a block named like '+y' (a face), '+x+y' (an edge) or '+x-y+z' (a corner). */
+/** The element of a block named like '+y' (a face), '+x+y' (an edge) or '+x-y+z' (a corner). */
 export function namedPart({ objectId }, cell, name) {
     const sides = [...'xyz'].map((axis) => name.includes(`+${axis}`) - name.includes(`-${axis}`));
     const axis = sides.findIndex((side) => side !== 0);
-    return partAt({ objectId, cell, face: axis * 2 + (sides[axis] > 0 ? 0 : 1) }, sides);
+    return elementAt({ objectId, cell, face: axis * 2 + (sides[axis] > 0 ? 0 : 1) }, sides);
 }
 
 /**
- * Makes drags such as '+x+y y8, +y+z z16' on one block, an undo step each: that part goes inward
+ * Makes drags such as '+x+y y8, +y+z z16' on one block, an undo step each: that element goes inward
  * along that axis to that depth, or until it stops. Gives the last drag's plan.
  */
 export function push(model, cell, drags, reach = 'one') {
@@ -46,9 +46,9 @@ function randomPush(model, random, cell) {
     if (open.length === 0) return;
     const face = random.pick(open);
     const sides = FACE_NORMALS[face].map((side) => side || random.between(-1, 1));
-    const part = partAt({ objectId: model.objectId, cell, face }, sides);
-    const { axis } = random.pick(pushAxes(part));
-    const plan = planPush(model.project, part, random.pick(['one', 'all']), axis);
+    const element = elementAt({ objectId: model.objectId, cell, face }, sides);
+    const { axis } = random.pick(pushAxes(element));
+    const plan = planPush(model.project, element, random.pick(['one', 'all']), axis);
     const depth = random.pick([16, 16, 8, random.between(plan.least, plan.most)]);
     model.document.run('push', (edit) => applyPush(edit, plan, depth));
 }

@@ -18,7 +18,7 @@ export function* joinedBlocks(project, objectId, [x, y, z], colour, limit) {
     const found = [];
 
     /** `room` has the blocks not yet found, and those of other colours go as a row is `sifted`. */
-    function partAt(key) {
+    function elementAt(key) {
         if (!parts.has(key)) {
             const chunk = chunks.get(key);
             const slot = chunk?.count ? chunk.table.indexOf(colour) : -1;
@@ -38,13 +38,13 @@ export function* joinedBlocks(project, objectId, [x, y, z], colour, limit) {
         }
     }
 
-    const beyond = (part, face) => partAt(part.key + KEY_STEPS[face]);
+    const beyond = (part, face) => elementAt(part.key + KEY_STEPS[face]);
 
     function enter(part, row, seeds) {
         if (part !== null && (part.room[row] & seeds) !== 0) waiting.push(part, row, seeds);
     }
 
-    enter(partAt(chunkKeyAt(x, y, z)), cellIndex(x, y, z) >> 5, 1 << (x & 31));
+    enter(elementAt(chunkKeyAt(x, y, z)), cellIndex(x, y, z) >> 5, 1 << (x & 31));
     for (let count = 0, turn = 1; waiting.length > 0; turn++) {
         if (turn % ROWS_A_TURN === 0) yield count / (count + 20000);
         const seeds = waiting.pop();

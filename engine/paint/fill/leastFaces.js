@@ -7,8 +7,8 @@ import { mayBePushed } from '../../geometry/blockOffsets.js';
 import { latticePlane, SIDE_STEPS } from '../../geometry/plane.js';
 import {
     bitsBeside,
-    countPlaces,
-    floodSheet,
+    countPoints,
+    floodFill,
     wordRow,
     wordStart,
 } from '../../geometry/planeBitset.js';
@@ -73,9 +73,9 @@ export function* leastFaces(project, { surface, x, y, z, direction }, crossesEdg
         const name = 8 * level + facing;
         if (!unfoundByPlane.has(name)) unfoundByPlane.set(name, new Map());
         const start = [cell[plane.first], cell[plane.second]];
-        const sheet = floodSheet(start, exposed, limit - count, unfoundByPlane.get(name));
+        const sheet = floodFill(start, exposed, limit - count, unfoundByPlane.get(name));
         if (sheet === null) return Infinity;
-        const found = countPlaces(sheet);
+        const found = countPoints(sheet);
         count += found;
         if (!crossesEdges || found < WIDE) continue;
         for (const face of facesBeyond(shape, plane, sheet, level, facing)) waiting.push(face);

@@ -1,4 +1,4 @@
-import { partAt } from '../../picking/pickPart.js';
+import { elementAt } from '../../picking/pickElement.js';
 import { cellAt, chunkOrigin, FACE_NORMALS, FACE_U, FACE_V, STEPS } from '../../project/lattice.js';
 import { volumeOf } from '../../project/project.js';
 import { storedShape } from '../../project/shape.js';
@@ -39,7 +39,7 @@ export function createWorkbench(edit, objectId, dice) {
         /** Pushes the part where a block's `faces` meet, in the direction of the first. */
         push(cell, faces, depth, reach = 'all') {
             const sides = faces.map((face) => FACE_NORMALS[face]).reduce(add);
-            const part = partAt({ objectId, cell, face: faces[0] }, sides);
+            const part = elementAt({ objectId, cell, face: faces[0] }, sides);
             applyPush(edit, planPush(project, part, reach, faces[0] >> 1), depth);
         },
 

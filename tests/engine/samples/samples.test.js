@@ -19,7 +19,7 @@ import { buildCity } from '../../../engine/samples/buildCity.js';
 import { buildCottage } from '../../../engine/samples/buildCottage.js';
 import { createBlueprint } from '../../../engine/samples/city/blueprint.js';
 import { indexOfColour } from '../../../engine/samples/drawTile.js';
-import { blockForm, SOUND } from '../../../engine/geometry/blockValidity.js';
+import { blockValidity, VALID } from '../../../engine/geometry/blockValidity.js';
 import { readOffsets, someCellAround } from '../../../engine/geometry/blockOffsets.js';
 import { add } from '../../../engine/vector.js';
 import { assertSoundSurface } from '../../support/pushedSurface.js';
@@ -44,7 +44,9 @@ function assertCouldBeMadeByHand(project, object) {
     const { chunks } = volumeOf(project, object.id);
     const offsets = new Int32Array(8);
     const isBroken = (...cell) =>
-        shape.has(...cell) && readOffsets(chunks, ...cell, offsets) && blockForm(offsets) !== SOUND;
+        shape.has(...cell) &&
+        readOffsets(chunks, ...cell, offsets) &&
+        blockValidity(offsets) !== VALID;
     for (const chunk of chunks.values()) {
         for (const index of chunk.offsets.keys()) {
             const corner = cellAt(chunk.origin, index);

@@ -5,7 +5,7 @@ import { blockCount } from '../../../engine/project/bounds.js';
 import { offsetAlong } from '../../../engine/project/lattice.js';
 import { volumeOf } from '../../../engine/project/project.js';
 import { storedShape } from '../../../engine/project/shape.js';
-import { partOutline } from '../../../engine/sculpt/partOutline.js';
+import { reachOutline } from '../../../engine/sculpt/reachOutline.js';
 import { applyPush, planPush, pushAxes, shownDepth } from '../../../engine/sculpt/push.js';
 import { REACH_LIMIT } from '../../../engine/sculpt/reach.js';
 import { contentsOf, openLoneBlock, openSpans } from '../../support/projects.js';
@@ -19,7 +19,7 @@ const offsetAt = ({ project, objectId }, ...corner) =>
 const pushedCorners = ({ project, objectId }) =>
     [...volumeOf(project, objectId).chunks.values()].reduce((sum, at) => sum + at.offsets.size, 0);
 
-test('a part may go inward along each axis that it faces', () => {
+test('an element may go inward along each axis that it faces', () => {
     const axesOf = (name) => pushAxes(namedPart(openLoneBlock(), ORIGIN, name));
     assert.deepEqual(axesOf('-z'), [{ axis: 2, sign: 1 }]);
     assert.deepEqual(axesOf('+x-y'), [
@@ -94,7 +94,7 @@ test('a corner pushed from the other side starts below 0 and can be pushed back 
     assert.deepEqual(offsetAt(model, 1, 1, 0), [16, 0, 0]);
 });
 
-test('merged corners move together, but part along the axis that joins them', () => {
+test('merged corners move together, but element along the axis that joins them', () => {
     const model = openLoneBlock();
     const cube = contentsOf(model.project);
     push(model, ORIGIN, '+x+y x16, +x+y y4');
@@ -138,7 +138,7 @@ test('the outline lies on the pushed surface, round all that will move', () => {
     const model = openSpans([0, 0, 0, 2, 1, 1]);
     push(model, ORIGIN, '+y-z y8', 'all');
     const outline = (name, reach) =>
-        partOutline(model.project, namedPart(model, ORIGIN, name), reach);
+        reachOutline(model.project, namedPart(model, ORIGIN, name), reach);
     assert.deepEqual(outline('+x+y-z', 'all'), { lines: [], points: [1, 0.5, 0] });
     assert.deepEqual(outline('+y-z', 'all').lines, [0, 0.5, 0, 1, 0.5, 0, 1, 0.5, 0, 2, 0.5, 0]);
     assert.deepEqual(
@@ -150,7 +150,7 @@ test('the outline lies on the pushed surface, round all that will move', () => {
 test('the outline follows the pointer to another plane, and follows an edit', () => {
     const model = openSpans([0, 0, 0, 2, 1, 1], [5, 0, 0, 6, 1, 1]);
     const linesAt = (x) =>
-        partOutline(model.project, namedPart(model, [x, 0, 0], '+y'), 'all').lines;
+        reachOutline(model.project, namedPart(model, [x, 0, 0], '+y'), 'all').lines;
     assert.deepEqual(
         [0, 1, 5, 1].map((x) => linesAt(x).length / 6),
         [6, 6, 4, 6],

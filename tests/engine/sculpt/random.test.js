@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { FACE_CORNERS, packOffset } from '../../../engine/project/lattice.js';
-import { blockForm, BROKEN, FLAT, SOUND } from '../../../engine/geometry/blockValidity.js';
+import { blockValidity, INVALID, FLAT, VALID } from '../../../engine/geometry/blockValidity.js';
 import { faceShape } from '../../../engine/geometry/faceShape.js';
 import { cross, dot, subtract } from '../../../engine/vector.js';
 import { seededRandom } from '../../support/random.js';
@@ -13,7 +13,7 @@ test('random edits keep the surface closed and unflipped, and undo and redo exac
 });
 
 /** The rules read straight off the drawn triangles. */
-function formByTheRules(points) {
+function validityByTheRules(points) {
     const runsBackwards = points.some((point, at) =>
         [0, 1, 2].some((axis) => point[axis] > points[at | (1 << axis)][axis]),
     );
@@ -23,18 +23,18 @@ function formByTheRules(points) {
             points.some((point) => dot(normal, subtract(point, shape.points[corners[0]])) > 0),
         );
     });
-    if (runsBackwards || isDented) return BROKEN;
+    if (runsBackwards || isDented) return INVALID;
     let bothFolds = 0;
     for (const [a, b, c, d] of FACE_CORNERS.map((ring) => ring.map((at) => points[at]))) {
         bothFolds += dot(a, cross(b, c)) + dot(a, cross(c, d));
         bothFolds += dot(a, cross(b, d)) + dot(b, cross(c, d));
     }
-    return bothFolds > 0 ? SOUND : FLAT;
+    return bothFolds > 0 ? VALID : FLAT;
 }
 
-test('a block is judged sound, flat or broken as its drawn triangles show it', () => {
+test('a block is judged valid, flat or invalid as its drawn triangles show it', () => {
     const random = seededRandom(3);
-    const seen = { [SOUND]: 0, [FLAT]: 0, [BROKEN]: 0 };
+    const seen = { [VALID]: 0, [FLAT]: 0, [INVALID]: 0 };
     for (let round = 0; round < 8000; round++) {
         const depths = random.pick([
             [0, 0, 0, 16],
@@ -47,11 +47,11 @@ test('a block is judged sound, flat or broken as its drawn triangles show it', (
         const points = homes.map((home) =>
             home.map((at) => at + (at ? -1 : 1) * random.pick(depths)),
         );
-        const form = blockForm(
+        const validity = blockValidity(
             points.map((point, at) => packOffset(...subtract(point, homes[at]))),
         );
-        assert.equal(form, formByTheRules(points), JSON.stringify(points));
-        seen[form]++;
+        assert.equal(validity, validityByTheRules(points), JSON.stringify(points));
+        seen[validity]++;
     }
     assert.ok(
         Object.values(seen).every((count) => count > 5),

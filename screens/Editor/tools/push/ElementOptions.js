@@ -7,7 +7,7 @@ import { reachFor, usePushSettings } from './settings.js';
 const KINDS = [null, 'face', 'edge', 'corner'];
 const REACHES = ['one', 'all'];
 
-export default function PartOptions() {
+export default function ElementOptions() {
     const { t } = useTranslation();
     const { kind, lastKind } = usePushSettings();
     return (

@@ -1,4 +1,4 @@
-import { FACE_CORNERS, FACE_NORMALS, STEPS } from '../project/lattice.js';
+import { CORNER_STEPS, FACE_CORNERS, FACE_NORMALS, STEPS } from '../project/lattice.js';
 import { cutShape } from '../project/shape.js';
 import { faceShape } from '../geometry/faceShape.js';
 import { add, clamp, cross, dot, length, subtract, times } from '../vector.js';
@@ -9,8 +9,18 @@ const SEAM_ZONE = 0.14;
 
 const KINDS = ['face', 'edge', 'corner'];
 
-/** The part of a block on these `sides`: -1, 0 or 1 an axis, so [1, 1, 0] is its +x+y edge. */
-export const partAt = ({ objectId, cell, face }, sides) => ({
+/**
+ * A face, edge or corner of one block.
+ *
+ * @typedef {object} Element
+ * @property {string} objectId
+ * @property {number[]} cell
+ * @property {number} face - The face through which it was touched.
+ * @property {'face' | 'edge' | 'corner'} kind
+ * @property {number[]} sides - -1, 0 or 1 an axis, so [1, 1, 0] is the +x+y edge.
+ */
+
+export const elementAt = ({ objectId, cell, face }, sides) => ({
     objectId,
     cell,
     face,
@@ -18,7 +28,7 @@ export const partAt = ({ objectId, cell, face }, sides) => ({
     sides,
 });
 
-const cornerSides = (corner) => [0, 1, 2].map((axis) => (corner & (1 << axis) ? 1 : -1));
+const cornerSides = (corner) => CORNER_STEPS[corner].map((step) => 2 * step - 1);
 
 function shapeOfFace(shape, cell, face) {
     const corners = new Int8Array(24);
@@ -78,16 +88,16 @@ function describeFace(project, hit) {
 
 /**
  * The face, edge or corner that a `pickBlock` hit is nearest to, or the nearest of `forcedKind`.
- * A part is `{ objectId, cell, face, kind, sides }`. Near a crease, flat seams do not count.
+ * Near a crease, flat seams do not count.
  */
-export function pickPart(project, hit, forcedKind) {
-    if (forcedKind === 'face') return partAt(hit, FACE_NORMALS[hit.face]);
+export function pickElement(project, hit, forcedKind) {
+    if (forcedKind === 'face') return elementAt(hit, FACE_NORMALS[hit.face]);
     const { corner, edges } = describeFace(project, hit);
     const near = edges.filter((edge) => edge.isNear);
     const creases = near.filter((edge) => edge.isCrease);
     const rivals = creases.length > 0 ? creases : near;
     const tip = rivals.find((edge) => edge.isPoint);
-    if (forcedKind === 'edge') return partAt(hit, (tip ?? rivals[0] ?? edges[0]).sides);
-    if (forcedKind === 'corner' || tip || rivals.length > 1) return partAt(hit, corner.sides);
-    return partAt(hit, rivals[0]?.sides ?? FACE_NORMALS[hit.face]);
+    if (forcedKind === 'edge') return elementAt(hit, (tip ?? rivals[0] ?? edges[0]).sides);
+    if (forcedKind === 'corner' || tip || rivals.length > 1) return elementAt(hit, corner.sides);
+    return elementAt(hit, rivals[0]?.sides ?? FACE_NORMALS[hit.face]);
 }

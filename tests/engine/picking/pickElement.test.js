@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { pickBlock } from '../../../engine/picking/pickBlock.js';
-import { pickPart } from '../../../engine/picking/pickPart.js';
+import { pickElement } from '../../../engine/picking/pickElement.js';
 import { applyPush, planPush } from '../../../engine/sculpt/push.js';
 import { subtract, times } from '../../../engine/vector.js';
 import { contentsOf, openLoneBlock, openSpans } from '../../support/projects.js';
@@ -14,7 +14,7 @@ const AWAY = [0, 0, -1];
 
 function partThrough({ project }, point, direction, forcedKind) {
     const hit = pickBlock(project, { origin: subtract(point, times(direction, 9)), direction });
-    return pickPart(project, hit, forcedKind);
+    return pickElement(project, hit, forcedKind);
 }
 
 const nameOf = ({ sides }) =>
