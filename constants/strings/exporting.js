@@ -17,7 +17,7 @@ export default {
     voxelSizeCaption: 'Voxel size (m)',
     axis: 'Axis preset',
     axes: { y: 'Y-up', z: 'Z-up' },
-    glbIsYUp: 'GLB readers expect Y-up, and will show this on its side.',
+    onItsSide: '{{name}} readers expect {{axis}}, and will show this on its side.',
     measuring: 'Measuring…',
     sizeInMetres: 'Size: {{x}} x {{y}} x {{z}} m',
     sizeInBlocks: 'Size: {{x}} x {{y}} x {{z}} blocks',

@@ -3,6 +3,7 @@ import editor from './editor.js';
 import effects from './effects.js';
 import exporting from './exporting.js';
 import fileJob from './fileJob.js';
+import importing from './importing.js';
 import layers from './layers.js';
 import paint from './paint.js';
 import painting from './painting.js';
@@ -20,6 +21,7 @@ export default {
     effects,
     exporting,
     fileJob,
+    importing,
     layers,
     paint,
     painting,

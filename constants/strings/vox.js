@@ -1,10 +1,7 @@
 export default {
-    emptyFile: 'The file is empty',
-    wrongType: 'This is not a MagicaVoxel .vox file',
     cutOff: 'The file is cut off or damaged',
     loop: 'The file is damaged: a group contains itself',
     noModels: 'File has no models',
-    fileTooLarge: 'The file is larger than {{limit}} MB',
     tooManyChunks: 'The file has more than {{limit, number}} chunks',
     tooDeep: 'The file nests groups more than {{limit}} deep',
     tooManyObjects: 'The file places more than {{limit, number}} objects',

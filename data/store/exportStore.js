@@ -1,16 +1,12 @@
-import {
-    EXPORT_DEFAULTS,
-    FORMATS,
-    isVoxelSize,
-    UP_AXES,
-} from '../../engine/formats/exportSettings.js';
+import { EXPORT_DEFAULTS, isVoxelSize, UP_AXES } from '../../engine/formats/exportSettings.js';
+import { EXPORT_FORMATS } from '../../engine/formats/index.js';
 import { createSettingsStore } from './settingsStore.js';
 
 // The scope is not remembered: a narrow one would silently leave work out of the next project.
 const { format, voxelSizeM, upAxis } = EXPORT_DEFAULTS;
 
 const CHECKS = {
-    format: (value) => Object.keys(FORMATS).includes(value),
+    format: (value) => EXPORT_FORMATS.some(({ id }) => id === value),
     voxelSizeM: isVoxelSize,
     upAxis: (value) => UP_AXES.includes(value),
 };

@@ -1,13 +1,5 @@
 import { DEFAULT_VOXEL_SIZE_M, isShown, objectsInOrder, volumeOf } from '../project/project.js';
 
-/** `isMesh` formats take a voxel size and an up axis. The others fix both. */
-export const FORMATS = {
-    glb: { extension: 'glb', mimeType: 'model/gltf-binary', isMesh: true },
-    obj: { extension: 'zip', mimeType: 'application/zip', isMesh: true },
-    vox: { extension: 'vox', mimeType: 'application/octet-stream', isMesh: false, upAxis: 'z' },
-    schem: { extension: 'schem', mimeType: 'application/octet-stream', isMesh: false, upAxis: 'y' },
-};
-
 export const SCOPES = {
     project: () => true,
     visible: (object, project) => isShown(project, object),

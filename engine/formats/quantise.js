@@ -1,3 +1,4 @@
+// Variance-based median cut, splitting at the mean.
 // A sample is `{ rgb, weight }`, with whatever else its owner needs.
 
 const CHANNELS = [

@@ -43,6 +43,16 @@ export const POSITION_BIAS = 16;
 export const POSITION_STEPS = 1024;
 export const UV_STEPS = 2048;
 
+export const VERTEX_WORDS = 4;
+
+// Readers of the vertex that starts at the word `at`. Its coordinates are as stored.
+export const vertexX = (mesh, at) => mesh[at] & 0xffff;
+export const vertexY = (mesh, at) => mesh[at] >>> 16;
+export const vertexZ = (mesh, at) => mesh[at + 1] & 0xffff;
+export const vertexColour = (mesh, at) => mesh[at + 1] >>> 16;
+export const vertexUv = (mesh, at) => mesh[at + 2];
+export const vertexQuad = (mesh, at) => mesh[at + 3];
+
 export const packUv = (u, v) => Math.round(u * UV_STEPS) | (Math.round(v * UV_STEPS) << 16);
 
 export const WIDTH_AXES = [1, 0, 0];
@@ -101,20 +111,18 @@ export function forEachQuad(mesh, visit) {
 export function forEachTriangle(mesh, visit) {
     const blocks = (stored) => stored / POSITION_STEPS - POSITION_BIAS;
     forEachItem(mesh, [1, 3], (start, glass) => {
-        const vertices = [start, start + 4, start + 8];
+        const vertices = [start, start + VERTEX_WORDS, start + 2 * VERTEX_WORDS];
         visit({
-            points: vertices.map((at) => [
-                blocks(mesh[at] & 0xffff),
-                blocks(mesh[at] >>> 16),
-                blocks(mesh[at + 1] & 0xffff),
-            ]),
+            points: vertices.map((at) =>
+                [vertexX, vertexY, vertexZ].map((read) => blocks(read(mesh, at))),
+            ),
             uvs: vertices.map((at) => [
-                (mesh[at + 2] & 0xffff) / UV_STEPS,
-                (mesh[at + 2] >>> 16) / UV_STEPS,
+                (vertexUv(mesh, at) & 0xffff) / UV_STEPS,
+                (vertexUv(mesh, at) >>> 16) / UV_STEPS,
             ]),
-            cell: cellAt([0, 0, 0], quadCell(mesh[start + 3])),
-            face: quadFace(mesh[start + 3]),
-            colour: mesh[start + 1] >>> 16,
+            cell: cellAt([0, 0, 0], quadCell(vertexQuad(mesh, start))),
+            face: quadFace(vertexQuad(mesh, start)),
+            colour: vertexColour(mesh, start),
             glass,
         });
     });

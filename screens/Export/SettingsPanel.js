@@ -7,7 +7,8 @@ import LabelButton from '../../components/LabelButton.js';
 import NumberField from '../../components/NumberField.js';
 import Panel from '../../components/Panel.js';
 import { DISABLED_OPACITY, GAP } from '../../constants/index.js';
-import { FORMATS, SCOPES, UP_AXES, VOXEL_SIZE_RANGE } from '../../engine/formats/exportSettings.js';
+import { SCOPES, UP_AXES, VOXEL_SIZE_RANGE } from '../../engine/formats/exportSettings.js';
+import { EXPORT_FORMATS, formatById } from '../../engine/formats/index.js';
 import { useActionMenu } from '../../hooks/useActionMenu.js';
 import { useWindowSize } from '../../hooks/useWindowSize.js';
 
@@ -16,15 +17,15 @@ export default function SettingsPanel({ form, disabled, style }) {
     const showMenu = useActionMenu();
     const { isPhone } = useWindowSize();
     const { format, scope, voxelSizeM, upAxis } = form.settings;
-    const { isMesh } = FORMATS[format];
+    const isMesh = formatById(format).holds === 'mesh';
     const unitsFixed = disabled || !isMesh;
 
     const chooseFormat = () =>
         showMenu({
             title: t('exporting.chooseFormat'),
-            actions: Object.keys(FORMATS).map((key) => ({
-                label: t(`exporting.formats.${key}`),
-                onPress: () => form.setFormat(key),
+            actions: EXPORT_FORMATS.map(({ id }) => ({
+                label: t(`exporting.formats.${id}`),
+                onPress: () => form.setFormat(id),
             })),
         });
     const scopes = Object.keys(SCOPES).map((value) => ({

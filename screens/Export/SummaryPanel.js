@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import Panel from '../../components/Panel.js';
 import PixelText from '../../components/PixelText.js';
 import { GAP } from '../../constants/index.js';
-import { FORMATS } from '../../engine/formats/exportSettings.js';
+import { formatById } from '../../engine/formats/index.js';
 import { useSurfaceSize } from './useSurfaceSize.js';
 
 const rounded = (value) => Number(value.toPrecision(value < 1000 ? 4 : 7));
@@ -13,7 +13,7 @@ const rounded = (value) => Number(value.toPrecision(value < 1000 ? 4 : 7));
 function sizeText(t, size, { format, scope, voxelSizeM, upAxis }) {
     if (size === undefined) return t('exporting.measuring');
     if (size === null) return t(`exporting.emptyScope.${scope}`);
-    const inMetres = FORMATS[format].isMesh && voxelSizeM !== null;
+    const inMetres = formatById(format).holds === 'mesh' && voxelSizeM !== null;
     const [x, up, depth] = size.map((blocks) => rounded(inMetres ? blocks * voxelSizeM : blocks));
     const sides = upAxis === 'z' ? { x, y: depth, z: up } : { x, y: up, z: depth };
     return t(inMetres ? 'exporting.sizeInMetres' : 'exporting.sizeInBlocks', sides);
@@ -23,7 +23,8 @@ function sizeText(t, size, { format, scope, voxelSizeM, upAxis }) {
 export default function SummaryPanel({ project, settings, warnings, style }) {
     const { t } = useTranslation();
     const { format, scope, selection, upAxis } = settings;
-    const size = useSurfaceSize(project, scope, selection, !FORMATS[format].isMesh);
+    const { holds, upAxis: expectedAxis = upAxis } = formatById(format);
+    const size = useSurfaceSize(project, scope, selection, holds === 'blocks');
     return (
         <Panel style={[styles.panel, style]}>
             <PixelText ink={size === null ? 'error' : 'white'}>
@@ -32,8 +33,13 @@ export default function SummaryPanel({ project, settings, warnings, style }) {
             {warnings.length === 0 && (
                 <PixelText ink="muted">{t(`exporting.about.${format}`)}</PixelText>
             )}
-            {format === 'glb' && upAxis === 'z' && (
-                <PixelText ink="yellow">{t('exporting.glbIsYUp')}</PixelText>
+            {upAxis !== expectedAxis && (
+                <PixelText ink="yellow">
+                    {t('exporting.onItsSide', {
+                        name: t(`exporting.formats.${format}`),
+                        axis: t(`exporting.axes.${expectedAxis}`),
+                    })}
+                </PixelText>
             )}
             {warnings.map(({ code, values }) => (
                 <PixelText key={code} ink="yellow" role="alert">

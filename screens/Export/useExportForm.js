@@ -2,7 +2,8 @@ import { useState } from 'react';
 
 import { projects } from '../../data/storage/projects.js';
 import { useExportStore } from '../../data/store/exportStore.js';
-import { EXPORT_DEFAULTS, FORMATS, isVoxelSize } from '../../engine/formats/exportSettings.js';
+import { EXPORT_DEFAULTS, isVoxelSize } from '../../engine/formats/exportSettings.js';
+import { formatById } from '../../engine/formats/index.js';
 import { parseNumber } from '../../engine/parseNumber.js';
 
 /** The Export screen's choices. `settings.voxelSizeM` is null while its text is no valid size. */
@@ -11,7 +12,8 @@ export function useExportForm(project, onChange) {
     const [scope, setScope] = useState(EXPORT_DEFAULTS.scope);
     const [voxelSizeText, setTypedSize] = useState(String(project.voxelSizeM));
     const voxelSizeM = isVoxelSize(parseNumber(voxelSizeText)) ? parseNumber(voxelSizeText) : null;
-    const upAxis = FORMATS[remembered.format].upAxis ?? remembered.upAxis;
+    const chosen = formatById(remembered.format);
+    const upAxis = chosen.holds === 'mesh' ? remembered.upAxis : chosen.upAxis;
 
     const changing = (apply) => (value) => {
         apply(value);
@@ -21,10 +23,12 @@ export function useExportForm(project, onChange) {
         settings: { ...remembered, scope, voxelSizeM, upAxis },
         voxelSizeText,
         setScope: changing(setScope),
-        setFormat: changing((format) =>
-            // A Z-up left over from an OBJ would lay the GLB on its side.
-            useExportStore.setState(format === 'glb' ? { format, upAxis: 'y' } : { format }),
-        ),
+        setFormat: changing((format) => {
+            // A Z-up left over from an OBJ would lay a GLB on its side.
+            const { holds, upAxis: expected } = formatById(format);
+            const resets = holds === 'mesh' && expected !== undefined;
+            useExportStore.setState(resets ? { format, upAxis: expected } : { format });
+        }),
         setUpAxis: changing((axis) => useExportStore.setState({ upAxis: axis })),
         setVoxelSizeText: changing((text) => {
             setTypedSize(text);

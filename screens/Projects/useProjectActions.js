@@ -6,8 +6,7 @@ import { freeName } from '../../data/storage/projectNames.js';
 import { projects } from '../../data/storage/projects.js';
 import { useExportStore } from '../../data/store/exportStore.js';
 import { hideToast, showToast } from '../../data/store/toastStore.js';
-import { checkFileSize } from '../../engine/formats/vox/limits.js';
-import { readVox } from '../../engine/formats/vox/readVox.js';
+import { checkFileSize, importProject } from '../../engine/formats/importProject.js';
 import { partOfTask, runInSlices } from '../../engine/jobs.js';
 import { createStarterProject } from '../../engine/project/project.js';
 import { Refusal } from '../../engine/Refusal.js';
@@ -52,7 +51,7 @@ export function useProjectActions(takenNames) {
         checkFileSize(file.size);
         const bytes = await file.read().catch(() => refuse('projects.fileUnreadable'));
         const name = file.name.replace(/\.vox$/i, '');
-        const job = readVox(bytes, { name, layerName, objectName });
+        const job = importProject(bytes, { name, layerName, objectName });
         const { project, warnings } = await build(job, options);
         open(await store(project, options), warnings);
     }

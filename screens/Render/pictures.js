@@ -1,5 +1,9 @@
 import { createGifWriter } from '../../engine/formats/image/gif.js';
-import { choosePalette, createCensus, takeCensus } from '../../engine/formats/image/gifPalette.js';
+import {
+    choosePalette,
+    createHistogram,
+    addToHistogram,
+} from '../../engine/formats/image/gifPalette.js';
 import { encodePng } from '../../engine/formats/image/png.js';
 import { partOfTask, runInSlices } from '../../engine/jobs.js';
 
@@ -58,13 +62,13 @@ export async function renderTurntable(
         }
     }
 
-    const census = createCensus();
-    const survey = (rgba) => takeCensus(census, rgba);
+    const histogram = createHistogram();
+    const survey = (rgba) => addToHistogram(histogram, rgba);
     await turn(SURVEY.frames, Math.min(width, SURVEY.side), survey, 0, SURVEY.share);
     const writer = createGifWriter({
         width,
         height: width,
-        palette: await runInSlices(choosePalette(census, background), { signal }),
+        palette: await runInSlices(choosePalette(histogram, background), { signal }),
         delay: Math.round(TURN_HUNDREDTHS / frames),
         transparent: background === null,
     });

@@ -4,10 +4,15 @@ import { strToU8, unzipSync } from 'fflate';
 import { createLibrary } from '../../data/storage/library.js';
 import { createMemoryFiles } from './memoryFiles.js';
 import { exportProject } from '../../engine/formats/exportProject.js';
-import { FORMATS, scopedObjects } from '../../engine/formats/exportSettings.js';
+import { scopedObjects } from '../../engine/formats/exportSettings.js';
 import { createGifWriter } from '../../engine/formats/image/gif.js';
-import { choosePalette, createCensus, takeCensus } from '../../engine/formats/image/gifPalette.js';
+import {
+    choosePalette,
+    createHistogram,
+    addToHistogram,
+} from '../../engine/formats/image/gifPalette.js';
 import { encodePng } from '../../engine/formats/image/png.js';
+import { EXPORT_FORMATS } from '../../engine/formats/index.js';
 import { readVox } from '../../engine/formats/vox/readVox.js';
 import { runToEnd } from '../../engine/jobs.js';
 import { buildCottage } from '../../engine/samples/buildCottage.js';
@@ -40,7 +45,7 @@ const digestWork = (project) =>
 function exportAll(project) {
     const digests = {};
     if (scopedObjects(project, 'project').length === 0) return digests;
-    for (const format of Object.keys(FORMATS)) {
+    for (const { id: format } of EXPORT_FORMATS) {
         const { name, bytes } = runToEnd(exportProject(project, { format, version: '1' }));
         digests[name] = (format === 'obj' ? Object.values(unzipSync(bytes)) : [bytes]).map(digest);
         if (format !== 'vox') continue;
@@ -89,9 +94,9 @@ function encodePictures() {
     const random = seededRandom(1);
     const side = 48;
     const rgba = new Uint8Array(4 * side * side).map((_, at) => (at >> 5) + random.between(0, 9));
-    const census = createCensus();
-    runToEnd(takeCensus(census, rgba));
-    const palette = runToEnd(choosePalette(census, null));
+    const histogram = createHistogram();
+    runToEnd(addToHistogram(histogram, rgba));
+    const palette = runToEnd(choosePalette(histogram, null));
     const gif = createGifWriter({
         width: side,
         height: side,

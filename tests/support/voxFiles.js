@@ -1,5 +1,5 @@
 // Builds .vox files byte by byte, and lists a project's blocks, without the code under test.
-import { readVox } from '../../engine/formats/vox/readVox.js';
+import { importProject } from '../../engine/formats/importProject.js';
 import { runToEnd } from '../../engine/jobs.js';
 import { forEachBit, openChunk, readCell } from '../../engine/project/chunk.js';
 import { cellAt } from '../../engine/project/lattice.js';
@@ -78,7 +78,7 @@ export const sceneFile = (parts) =>
     );
 
 export const IMPORT_NAMES = { name: 'Test', layerName: 'Layer 1', objectName: 'Object 1' };
-export const importVox = (bytes) => runToEnd(readVox(bytes, IMPORT_NAMES));
+export const importVox = (bytes) => runToEnd(importProject(bytes, IMPORT_NAMES));
 
 /** Every stored block of unscaled objects, as [x, y, z, rgb] in the world. */
 export function worldBlocks(project, objects = objectsInOrder(project)) {

@@ -15,7 +15,7 @@ function offsetTable([alongX, alongY, alongZ]) {
 
 /**
  * Numbers world cells by `strides`, counting from a `corner` cell. The returned function gives
- * `{ base, offsets }` for a solid's chunk: its cell `index` has the number `base + offsets[index]`.
+ * `{ base, offsets }` for a block model's chunk: its cell `index` has the number `base + offsets[index]`.
  */
 export function createLayout(strides) {
     const tables = new Map();

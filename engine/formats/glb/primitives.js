@@ -31,7 +31,7 @@ function widen(box, points, vertices, from, to) {
     }
 }
 
-/** A job giving the box round a part's points, exactly as 32-bit floats will hold them. */
+/** A job giving the box round a submesh's points, exactly as 32-bit floats will hold them. */
 function* boundsOf(points, vertices) {
     const box = new Float64Array(6).fill(Infinity, 0, 3).fill(-Infinity, 3);
     yield* inBatches(vertices.length / 3, (from, to) => widen(box, points, vertices, from, to));
@@ -39,7 +39,7 @@ function* boundsOf(points, vertices) {
     return { min: sides.slice(0, 3), max: sides.slice(3) };
 }
 
-/** A job that reserves a part's data in the `container`, and gives its glTF primitive. */
+/** A job that reserves a submesh's data in the `container`, and gives its glTF primitive. */
 export function* addPrimitive(container, mesh, { material, vertices, triangles }, uvs) {
     const count = vertices.length / 3;
     const attribute = (which, source, width, bounds) => {

@@ -1,7 +1,6 @@
 import { asPart, inTurn } from '../../jobs.js';
 import { pageUvs } from '../mesh/atlasImage.js';
 import { exportMeshes } from '../mesh/exportMesh.js';
-import { generatorName } from '../mesh/generatorName.js';
 import { createContainer } from './container.js';
 import { glbMaterials } from './materials.js';
 import { addPrimitive } from './primitives.js';
@@ -29,13 +28,14 @@ export function* writeGlb(project, objects, options) {
     const { materials, images } = yield* asPart(glbMaterials(atlas), 0.65, 0.85);
     const uvs = yield* asPart(pageUvs(atlas), 0.85, 0.85);
     const container = createContainer();
-    const layOut = (mesh) => inTurn(mesh.parts, (part) => addPrimitive(container, mesh, part, uvs));
+    const layOut = (mesh) =>
+        inTurn(mesh.submeshes, (submesh) => addPrimitive(container, mesh, submesh, uvs));
     const primitives = yield* asPart(inTurn(meshes, layOut), 0.85, 0.88);
     const extensionsUsed = [
         ...new Set(materials.flatMap(({ extensions = {} }) => Object.keys(extensions))),
     ];
     const gltf = {
-        asset: { version: '2.0', generator: generatorName(options.version) },
+        asset: { version: '2.0', generator: options.generator },
         ...(extensionsUsed.length > 0 && { extensionsUsed }),
         scene: 0,
         scenes: [{ name: options.name, nodes: meshes.map((_, index) => index) }],

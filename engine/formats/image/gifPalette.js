@@ -16,10 +16,10 @@ const isClear = (pixel) => pixel >>> 24 < LEAST_ALPHA;
 const swapRedAndBlue = (value) => ((value & 255) << 16) | (value & 0xff00) | ((value >> 16) & 255);
 const binOf = (pixel) => ((pixel >> 2) & 63) | ((pixel >> 4) & 0xfc0) | ((pixel >> 6) & 0x3f000);
 
-export const createCensus = () => ({ counts: new Uint32Array(BINS), samples: [] });
+export const createHistogram = () => ({ counts: new Uint32Array(BINS), samples: [] });
 
-/** A job that adds a picture's colours to a census. */
-export const takeCensus = ({ counts, samples }, rgba) =>
+/** A job that adds a picture's colours to a histogram. */
+export const addToHistogram = ({ counts, samples }, rgba) =>
     forEachRun(rgba, (pixel, count) => {
         if (isClear(pixel)) return;
         const bin = binOf(pixel);
@@ -27,7 +27,7 @@ export const takeCensus = ({ counts, samples }, rgba) =>
         counts[bin] += count;
     });
 
-/** A job that gives the palette for a census. A `background` colour is kept exactly. */
+/** A job that gives the palette for a histogram. A `background` colour is kept exactly. */
 export function* choosePalette({ counts, samples }, background) {
     const backgroundBin = background === null ? -1 : binOf(swapRedAndBlue(background));
     const others = samples.filter(({ bin }) => bin !== backgroundBin);

@@ -2,7 +2,7 @@ import { strToU8, Zlib } from 'fflate';
 
 import { joinBytes } from '../../arrays.js';
 import { asPart } from '../../jobs.js';
-import { compress, PIECE_BYTES } from '../compress.js';
+import { compress, BATCH_BYTES } from '../compress.js';
 import { pixelsOf } from './pixelRuns.js';
 import { chooseLayout } from './pngLayout.js';
 
@@ -48,16 +48,16 @@ function paletteChunks(pixels) {
 function* scanlines(pixels, width, height, stride, packRow) {
     const words = new Int32Array(width + 2);
     const packed = new Uint8Array(words.buffer, 0, stride);
-    const rowsAtOnce = Math.max(1, Math.floor(PIECE_BYTES / (stride + 1)));
+    const rowsAtOnce = Math.max(1, Math.floor(BATCH_BYTES / (stride + 1)));
     for (let top = 0; top < height; top += rowsAtOnce) {
         const rows = Math.min(rowsAtOnce, height - top);
-        const piece = new Uint8Array(rows * (stride + 1));
+        const buffer = new Uint8Array(rows * (stride + 1));
         for (let row = 0; row < rows; row++) {
             const start = (top + row) * width;
             packRow(words, pixels.subarray(start, start + width));
-            piece.set(packed, row * (stride + 1) + 1);
+            buffer.set(packed, row * (stride + 1) + 1);
         }
-        yield piece;
+        yield buffer;
     }
 }
 

@@ -41,18 +41,18 @@ function overColour(texels, colour) {
 }
 
 /**
- * Gives each look a spot, `{ id, material, x, y }`: a swatch, with its `colour` and one `uv`, or a
- * tile, with its `texels`. A material is `{ id, page, glass }`, and lists its `spots`.
+ * Gives each colour and tile a region, `{ id, material, x, y }`: a swatch, with its `colour` and one `uv`, or a
+ * tile, with its `texels`. A material is `{ id, page, glass }`, and lists its `regions`.
  */
 export function createAtlas(palette) {
     const pages = [];
     const materials = [];
-    const spots = [null];
+    const regions = [null];
     // Triples of page, x and y from the top left, in UV_STEPS to a pixel.
     const uvs = createTriples();
     const swatches = [];
-    const tileSpots = createTileSet();
-    const spotsByFace = new Map();
+    const tileRegions = createTileSet();
+    const regionsByFace = new Map();
     let swatchCell = null;
     let swatchCount = 0;
     let tileCount = 0;
@@ -64,15 +64,15 @@ export function createAtlas(palette) {
         return takeCell(pages[pages.length - 1]);
     }
 
-    function addSpot(page, glass, x, y, colour, texels) {
+    function addRegion(page, glass, x, y, colour, texels) {
         let material = page.materials.find((known) => known.glass === glass);
         if (material === undefined) {
-            material = { id: materials.length, page, glass, spots: [] };
+            material = { id: materials.length, page, glass, regions: [] };
             materials.push(material);
             page.materials.push(material);
         }
-        const spot = {
-            id: spots.length,
+        const region = {
+            id: regions.length,
             material,
             x,
             y,
@@ -80,41 +80,41 @@ export function createAtlas(palette) {
             texels,
             uv: -1,
             panes: null,
-            twin: null,
+            opaque: null,
         };
-        spots.push(spot);
-        material.spots.push(spot);
-        return spot;
+        regions.push(region);
+        material.regions.push(region);
+        return region;
     }
 
     function addSwatch(colour) {
-        const place = swatchCount++ % SWATCHES_ACROSS ** 2;
-        if (place === 0) swatchCell = nextCell();
+        const slot = swatchCount++ % SWATCHES_ACROSS ** 2;
+        if (slot === 0) swatchCell = nextCell();
         const { page } = swatchCell;
-        const x = swatchCell.x + (place % SWATCHES_ACROSS) * SWATCH_SIZE;
-        const y = swatchCell.y + Math.floor(place / SWATCHES_ACROSS) * SWATCH_SIZE;
-        const spot = addSpot(page, isGlassColour(palette, colour), x, y, colour, null);
+        const x = swatchCell.x + (slot % SWATCHES_ACROSS) * SWATCH_SIZE;
+        const y = swatchCell.y + Math.floor(slot / SWATCHES_ACROSS) * SWATCH_SIZE;
+        const region = addRegion(page, isGlassColour(palette, colour), x, y, colour, null);
         const middle = SWATCH_SIZE / 2;
-        spot.uv = shareTriple(uvs, page.id, (x + middle) * UV_STEPS, (y + middle) * UV_STEPS);
-        return spot;
+        region.uv = shareTriple(uvs, page.id, (x + middle) * UV_STEPS, (y + middle) * UV_STEPS);
+        return region;
     }
 
     const swatch = (colour) => (swatches[colour] ??= addSwatch(colour));
 
     function findOrAddTile(texels) {
-        const known = tileSpots.find(texels);
+        const known = tileRegions.find(texels);
         if (known !== undefined) return known;
         if (++tileCount > TILE_LIMIT) {
             throw new Refusal('exporting.tooMuchPaint', { limit: TILE_LIMIT });
         }
         const { page, x, y } = nextCell();
-        return tileSpots.add(addSpot(page, tileHasGlass(palette, texels), x, y, 0, texels));
+        return tileRegions.add(addRegion(page, tileHasGlass(palette, texels), x, y, 0, texels));
     }
 
-    /** The spot for a painted face of a block of this colour. */
+    /** The region for a painted face of a block of this colour. */
     function tile(texels, colour) {
-        if (!spotsByFace.has(texels)) spotsByFace.set(texels, new Map());
-        const byColour = spotsByFace.get(texels);
+        if (!regionsByFace.has(texels)) regionsByFace.set(texels, new Map());
+        const byColour = regionsByFace.get(texels);
         if (!byColour.has(colour)) {
             const { shown, plain } = overColour(texels, colour);
             byColour.set(colour, plain ? swatch(shown[0]) : findOrAddTile(shown));
@@ -123,16 +123,23 @@ export function createAtlas(palette) {
     }
 
     /** The same pixels as a tile with glass, in the page's opaque material. */
-    const opaqueTwin = (spot) =>
-        (spot.twin ??= addSpot(spot.material.page, false, spot.x, spot.y, 0, spot.texels));
+    const opaqueRegion = (region) =>
+        (region.opaque ??= addRegion(
+            region.material.page,
+            false,
+            region.x,
+            region.y,
+            0,
+            region.texels,
+        ));
 
     /** The id of the uv that shows a face's u and v. A tile's v runs up, and a page's y down. */
-    function uvAt(spot, u, v) {
-        if (spot.texels === null) return spot.uv;
-        const left = (spot.x + PADDING) * UV_STEPS;
-        const bottom = (spot.y + PADDING + STEPS) * UV_STEPS;
-        return shareTriple(uvs, spot.material.page.id, left + u, bottom - v);
+    function uvAt(region, u, v) {
+        if (region.texels === null) return region.uv;
+        const left = (region.x + PADDING) * UV_STEPS;
+        const bottom = (region.y + PADDING + STEPS) * UV_STEPS;
+        return shareTriple(uvs, region.material.page.id, left + u, bottom - v);
     }
 
-    return { palette, pages, materials, spots, uvs, swatch, tile, opaqueTwin, uvAt };
+    return { palette, pages, materials, regions, uvs, swatch, tile, opaqueRegion, uvAt };
 }

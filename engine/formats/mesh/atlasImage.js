@@ -13,7 +13,7 @@ const CELL_TEXELS = Uint8Array.from({ length: CELL_SIZE ** 2 }, (_, pixel) => {
     return u + STEPS * (STEPS - 1 - down);
 });
 
-function drawSpot(pixels, size, { x, y, colour, texels }, pixelByColour) {
+function drawRegion(pixels, size, { x, y, colour, texels }, pixelByColour) {
     const side = texels === null ? SWATCH_SIZE : CELL_SIZE;
     for (let row = 0, from = 0; row < side; row++) {
         for (let at = (y + row) * size + x, end = at + side; at < end; at++) {
@@ -23,16 +23,16 @@ function drawSpot(pixels, size, { x, y, colour, texels }, pixelByColour) {
 }
 
 /** A job giving the palette indexes that a material shows. */
-function* coloursOf({ palette }, { spots, glass }) {
+function* coloursOf({ palette }, { regions, glass }) {
     const used = new Uint8Array(palette.entries.length);
     const note = (from, to) => {
         for (let at = from; at < to; at++) {
-            const { colour, texels } = spots[at];
+            const { colour, texels } = regions[at];
             if (texels === null) used[colour] = 1;
             else for (let texel = 0; texel < texels.length; texel++) used[texels[texel]] = 1;
         }
     };
-    yield* inBatches(spots.length, note, 128);
+    yield* inBatches(regions.length, note, 128);
     const colours = [];
     used.forEach((isUsed, colour) => {
         if (isUsed && (glass || !isGlassColour(palette, colour))) colours.push(colour);
@@ -48,13 +48,13 @@ function* drawPage({ palette }, { size, materials }, colours, rgbaOf) {
     // Engines take an image with any alpha for a see-through one, so the unused part is opaque.
     const [opaqueBlack] = new Int32Array(new Uint8Array([0, 0, 0, 255]).buffer);
     const pixels = new Int32Array(size * size).fill(opaqueBlack);
-    const drawSpots = ({ spots }) => {
+    const drawRegions = ({ regions }) => {
         const drawSome = (from, to) => {
-            for (let at = from; at < to; at++) drawSpot(pixels, size, spots[at], pixelByColour);
+            for (let at = from; at < to; at++) drawRegion(pixels, size, regions[at], pixelByColour);
         };
-        return inBatches(spots.length, drawSome, 64);
+        return inBatches(regions.length, drawSome, 64);
     };
-    yield* asPart(inTurn(materials, drawSpots), 0, 0.2);
+    yield* asPart(inTurn(materials, drawRegions), 0, 0.2);
     return yield* asPart(encodePng(new Uint8Array(pixels.buffer), size, size), 0.2, 1);
 }
 

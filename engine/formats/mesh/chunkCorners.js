@@ -1,15 +1,15 @@
 import { CHUNK_SIZE } from '../../project/lattice.js';
-import { FINE } from './surface.js';
+import { UNITS } from './meshBuilder.js';
 import { appendTriple, shareTriple } from './triples.js';
 
 // The ids of one chunk's lattice corners, so that each is looked up once however many faces meet.
 
 const SIDE = CHUNK_SIZE + 1;
 
-/** A corner's place is the sum of its coordinates in the chunk times these. */
+/** A corner's index is the sum of its coordinates in the chunk times these. */
 export const CORNER_STRIDES = [1, SIDE, SIDE * SIDE];
 
-/** The place of the corner at the low end of the cell with this index. */
+/** The index of the corner at the low end of the cell with this index. */
 export const cornerOfCell = (index) =>
     (index & 31) + ((index >> 5) & 31) * SIDE + (index >> 10) * SIDE * SIDE;
 
@@ -26,19 +26,19 @@ export const createCorners = ({ points, onlyPlain, scratch }, [x, y, z]) => ({
     known: scratch.fill(0),
 });
 
-function addCorner(corners, place) {
-    const x = place % SIDE;
-    const y = ((place / SIDE) | 0) % SIDE;
-    const z = (place / (SIDE * SIDE)) | 0;
-    const fineX = (corners.x + x) * FINE;
-    const fineY = (corners.y + y) * FINE;
-    const fineZ = (corners.z + z) * FINE;
+function addCorner(corners, index) {
+    const x = index % SIDE;
+    const y = ((index / SIDE) | 0) % SIDE;
+    const z = (index / (SIDE * SIDE)) | 0;
+    const pointX = (corners.x + x) * UNITS;
+    const pointY = (corners.y + y) * UNITS;
+    const pointZ = (corners.z + z) * UNITS;
     // If the object has only plain faces, nothing else can reach a corner inside this chunk.
     const isAlone = corners.onlyPlain && (x & 31) !== 0 && (y & 31) !== 0 && (z & 31) !== 0;
     const id = isAlone
-        ? appendTriple(corners.points, fineX, fineY, fineZ)
-        : shareTriple(corners.points, fineX, fineY, fineZ);
-    return (corners.known[place] = id + 1);
+        ? appendTriple(corners.points, pointX, pointY, pointZ)
+        : shareTriple(corners.points, pointX, pointY, pointZ);
+    return (corners.known[index] = id + 1);
 }
 
-export const cornerAt = (corners, place) => (corners.known[place] || addCorner(corners, place)) - 1;
+export const cornerAt = (corners, index) => (corners.known[index] || addCorner(corners, index)) - 1;

@@ -8,16 +8,16 @@ import { Refusal } from '../../Refusal.js';
 import { times } from '../../vector.js';
 import { createAtlas } from './atlas.js';
 import { createScratch } from './chunkCorners.js';
-import { markTurns, triangulateRegions } from './flatFaces.js';
+import { markPolygonCorners, triangulatePolygons } from './planarPolygons.js';
 import { gatherChunk } from './gatherFaces.js';
-import { emitLoose, markCorners } from './looseFaces.js';
+import { emitUnmerged, markTrianglePoints } from './unmergedTriangles.js';
 import { isUnshaped, overChunks, someChunkHas } from './overChunks.js';
 import { placementInFile, turnTriples } from './placement.js';
 import { emitSquares } from './rectangles.js';
-import { createExportSurface, FINE, NORMAL_SCALE } from './surface.js';
+import { createMeshBuilder, UNITS, NORMAL_SCALE } from './meshBuilder.js';
 import { usedValues } from './triples.js';
 
-/** Counted as the mesher makes them, before regions are joined. */
+/** Counted as the mesher makes them, before rectangles are joined. */
 const TRIANGLE_LIMIT = 8000000;
 
 /** A scope with more blocks than this has its faces counted first, for a quick refusal. */
@@ -47,28 +47,28 @@ function* refuseIfTooLarge(project, objects) {
 
 function* meshObject(project, object, options, { atlas, scratch, spend }) {
     const onlyPlain = isUnshaped(project, object) && !someChunkHas(project, object, 'tiles');
-    const surface = createExportSurface(atlas, scratch, onlyPlain);
-    const gather = (chunk) => gatherChunk(surface, project, object.id, chunk, spend);
+    const builder = createMeshBuilder(atlas, scratch, onlyPlain);
+    const gather = (chunk) => gatherChunk(builder, project, object.id, chunk, spend);
     yield* asPart(overChunks(project, object, gather), 0, 0.5);
 
-    const needed = new Uint8Array(surface.points.count);
-    yield* asPart(markTurns(surface, needed), 0.5, 0.55);
-    const places = yield* asPart(markCorners(surface, needed), 0.55, 0.57);
-    yield* asPart(emitLoose(surface, needed, places), 0.57, 0.7);
-    if (places.onlyCorners) yield* asPart(emitSquares(surface, needed), 0.7, 0.75);
-    yield* asPart(triangulateRegions(surface, needed), 0.75, 0.97);
-    if (surface.parts.length === 0) return null;
+    const needed = new Uint8Array(builder.points.count);
+    yield* asPart(markPolygonCorners(builder, needed), 0.5, 0.55);
+    const offsets = yield* asPart(markTrianglePoints(builder, needed), 0.55, 0.57);
+    yield* asPart(emitUnmerged(builder, needed, offsets), 0.57, 0.7);
+    if (offsets.onlyCorners) yield* asPart(emitSquares(builder, needed), 0.7, 0.75);
+    yield* asPart(triangulatePolygons(builder, needed), 0.75, 0.97);
+    if (builder.submeshes.length === 0) return null;
 
     const { pivot, origin, axes, unit } = placementInFile(project, object, options);
-    const points = turnTriples(surface.points, axes, times(pivot, FINE), unit);
-    const normals = turnTriples(surface.normals, axes, [0, 0, 0], 1 / NORMAL_SCALE);
+    const points = turnTriples(builder.points, axes, times(pivot, UNITS), unit);
+    const normals = turnTriples(builder.normals, axes, [0, 0, 0], 1 / NORMAL_SCALE);
     return {
         name: object.name,
         origin,
         unit,
         points: yield* asPart(points, 0.97, 0.99),
         normals: yield* asPart(normals, 0.99, 1),
-        parts: surface.parts
+        submeshes: builder.submeshes
             .filter(Boolean)
             .map(({ material, glassShell, vertices, triangles }) => ({
                 material,
@@ -82,7 +82,7 @@ function* meshObject(project, object, options, { atlas, scratch, spend }) {
 /**
  * A job giving `{ atlas, meshes }`, a closed mesh for each object that has a surface:
  *
- *   { name, origin, unit, points, normals, parts: [{ material, glassShell, vertices, triangles }] }
+ *   { name, origin, unit, points, normals, submeshes: [{ material, glassShell, vertices, triangles }] }
  *
  * `points` are in metres from `origin`, on a grid of `unit`. Each vertex is three ids, into
  * `points`, `normals` and the atlas's `uvs`. Each triangle is three vertices, anticlockwise.

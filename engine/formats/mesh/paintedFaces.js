@@ -1,9 +1,16 @@
 import { UV_STEPS } from '../../mesh/meshFormat.js';
 import { isGlassColour } from '../../project/glass.js';
-import { cellAt, FACE_CORNERS, FACE_U, FACE_V, STEPS } from '../../project/lattice.js';
+import {
+    cellAt,
+    CORNER_STEPS,
+    FACE_CORNERS,
+    FACE_U,
+    FACE_V,
+    STEPS,
+} from '../../project/lattice.js';
 import { CORNER_STRIDES, cornerAt, cornerOfCell } from './chunkCorners.js';
-import { addTriangle } from './looseFaces.js';
-import { FINE, FINE_PER_STEP, finishOf } from './surface.js';
+import { addTriangle } from './unmergedTriangles.js';
+import { UNITS, UNITS_PER_STEP, materialKey } from './meshBuilder.js';
 import { shareTriple } from './triples.js';
 
 // Square faces that show a tile. Engines draw blended faces without depth or shadows, so a face
@@ -12,9 +19,9 @@ import { shareTriple } from './triples.js';
 /** Glass scattered more finely than this is not worth its triangles. */
 const PANE_LIMIT = 24;
 
-const CORNER_PLACES = FACE_CORNERS.map((corners) =>
+const CORNER_INDEX_STEPS = FACE_CORNERS.map((corners) =>
     corners.map((corner) =>
-        CORNER_STRIDES.reduce((sum, stride, axis) => sum + ((corner >> axis) & 1) * stride, 0),
+        CORNER_STRIDES.reduce((sum, stride, axis) => sum + CORNER_STEPS[corner][axis] * stride, 0),
     ),
 );
 
@@ -41,49 +48,49 @@ function findPanes(palette, texels) {
 }
 
 /** `a` to `d` are the points at the pane's corners, anticlockwise from its bottom left. */
-function addPane(surface, a, b, c, d, { left, right, bottom, top }, finish) {
+function addPane(builder, a, b, c, d, { left, right, bottom, top }, key) {
     const low = (bottom * UV_STEPS) << 16;
     const high = (top * UV_STEPS) << 16;
     const uvA = (left * UV_STEPS) | low;
     const uvC = (right * UV_STEPS) | high;
-    addTriangle(surface, a, b, c, uvA, (right * UV_STEPS) | low, uvC, finish);
-    addTriangle(surface, a, c, d, uvA, uvC, (left * UV_STEPS) | high, finish);
+    addTriangle(builder, a, b, c, uvA, (right * UV_STEPS) | low, uvC, key);
+    addTriangle(builder, a, c, d, uvA, uvC, (left * UV_STEPS) | high, key);
 }
 
-function addPanes(surface, corners, index, face, spot, glassShell) {
+function addPanes(builder, corners, index, face, region, glassShell) {
     const cell = cellAt([corners.x, corners.y, corners.z], index);
     const along = (axis, u, v) =>
-        (cell[axis] + ((FACE_CORNERS[face][0] >> axis) & 1)) * FINE +
-        (u * FACE_U[face][axis] + v * FACE_V[face][axis]) * FINE_PER_STEP;
+        (cell[axis] + CORNER_STEPS[FACE_CORNERS[face][0]][axis]) * UNITS +
+        (u * FACE_U[face][axis] + v * FACE_V[face][axis]) * UNITS_PER_STEP;
     const at = (u, v) =>
-        shareTriple(surface.points, along(0, u, v), along(1, u, v), along(2, u, v));
-    for (const pane of spot.panes) {
+        shareTriple(builder.points, along(0, u, v), along(1, u, v), along(2, u, v));
+    for (const pane of region.panes) {
         const { left, right, bottom, top, glass } = pane;
-        const finish = finishOf(glass ? spot : surface.atlas.opaqueTwin(spot), glassShell);
+        const key = materialKey(glass ? region : builder.atlas.opaqueRegion(region), glassShell);
         addPane(
-            surface,
+            builder,
             at(left, bottom),
             at(right, bottom),
             at(right, top),
             at(left, top),
             pane,
-            finish,
+            key,
         );
     }
 }
 
 /** Adds the face of the cell with this index, in the chunk of `corners`. */
-export function addPaintedFace(surface, corners, index, face, spot, glassShell) {
-    spot.panes ??= spot.material.glass ? findPanes(surface.atlas.palette, spot.texels) : [];
-    if (spot.panes.length > 1) {
-        addPanes(surface, corners, index, face, spot, glassShell);
+export function addPaintedFace(builder, corners, index, face, region, glassShell) {
+    region.panes ??= region.material.glass ? findPanes(builder.atlas.palette, region.texels) : [];
+    if (region.panes.length > 1) {
+        addPanes(builder, corners, index, face, region, glassShell);
         return;
     }
     const low = cornerOfCell(index);
-    const places = CORNER_PLACES[face];
-    const a = cornerAt(corners, low + places[0]);
-    const b = cornerAt(corners, low + places[1]);
-    const c = cornerAt(corners, low + places[2]);
-    const d = cornerAt(corners, low + places[3]);
-    addPane(surface, a, b, c, d, WHOLE_FACE, finishOf(spot, glassShell));
+    const steps = CORNER_INDEX_STEPS[face];
+    const a = cornerAt(corners, low + steps[0]);
+    const b = cornerAt(corners, low + steps[1]);
+    const c = cornerAt(corners, low + steps[2]);
+    const d = cornerAt(corners, low + steps[3]);
+    addPane(builder, a, b, c, d, WHOLE_FACE, materialKey(region, glassShell));
 }

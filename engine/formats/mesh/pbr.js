@@ -1,7 +1,7 @@
 import { channelsOf } from '../../project/colour.js';
 
 // What each paint material is in a physically based renderer.
-const FINISHES = {
+const PBR_PARAMETERS = {
     matte: { opacity: 1, transmission: 0, metallic: 0, roughness: 1 },
     // Fully transmissive glass has no colour of its own, and is black in front of a dark room.
     glass: { opacity: 0.5, transmission: 0.5, metallic: 0, roughness: 0.05 },
@@ -9,7 +9,7 @@ const FINISHES = {
     emissive: { opacity: 1, transmission: 0, metallic: 0, roughness: 1 },
 };
 
-export const pbrOf = ({ material }) => FINISHES[material];
+export const pbrOf = ({ material }) => PBR_PARAMETERS[material];
 
 export const toByte = (share) => Math.round(share * 255);
 

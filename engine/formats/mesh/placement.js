@@ -2,7 +2,7 @@ import { inBatches } from '../../jobs.js';
 import { objectSummary } from '../../project/bounds.js';
 import { toWorld, transformOf } from '../../project/transform.js';
 import { times } from '../../vector.js';
-import { FINE } from './surface.js';
+import { UNITS } from './meshBuilder.js';
 
 /** Past this many blocks from a mesh's origin, 32-bit floats would blur its finest detail. */
 const PIVOT_REACH = 4096;
@@ -12,7 +12,7 @@ const toZUp = ([x, y, z]) => [x, 0 - z, y];
 /**
  * Where an object stands in the file. Its node sits at `origin`, in metres: the object's own
  * origin, or for blocks far from that, their corner. That point is `pivot` in the object's blocks.
- * The turn to `axes` and the `unit`, metres for each fine step, go into the vertices.
+ * The turn to `axes` and the `unit`, metres for each fixed-point unit, go into the vertices.
  */
 export function placementInFile(project, object, { voxelSizeM, upAxis }) {
     const upright = upAxis === 'z' ? toZUp : (vector) => vector;
@@ -23,7 +23,7 @@ export function placementInFile(project, object, { voxelSizeM, upAxis }) {
         pivot,
         origin: upright(times(toWorld(transform, pivot), voxelSizeM)),
         axes: transform.axes.map(upright),
-        unit: (voxelSizeM * object.scale) / FINE,
+        unit: (voxelSizeM * object.scale) / UNITS,
     };
 }
 

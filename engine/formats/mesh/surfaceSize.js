@@ -5,7 +5,7 @@ import { forEachQuad, forEachTriangle } from '../../mesh/meshFormat.js';
 import { boxToWorld, chunkBounds, joinBoxes, worldBounds } from '../../project/bounds.js';
 import { transformOf } from '../../project/transform.js';
 import { add, subtract } from '../../vector.js';
-import { overMeshPieces } from './meshPieces.js';
+import { overMeshBatches } from './meshBatches.js';
 import { isUnshaped, overChunks } from './overChunks.js';
 
 /** No push or effect moves a point farther than this from its block. */
@@ -59,7 +59,7 @@ export function* surfaceSize(project, objects, wholeBlocks = false) {
             yield 0;
             if (holds(found, inWorld(subtract(min, STRAY), add(max, STRAY)))) return;
             const job = chunkJob(project, object.id, chunk.key, { plain: wholeBlocks });
-            yield* overMeshPieces(job, function* (mesh) {
+            yield* overMeshBatches(job, function* (mesh) {
                 const box = meshBounds(mesh);
                 const placed = box && inWorld(add(job.origin, box.min), add(job.origin, box.max));
                 found = joinBoxes(found, placed);

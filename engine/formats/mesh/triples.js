@@ -23,7 +23,7 @@ export function appendTriple(list, a, b, c) {
     return list.count++;
 }
 
-/** The hash slot that holds this triple's id plus one, or the free slot where it belongs. */
+/** Linear probing: the hash slot that holds this triple's id plus one, or the free slot where it belongs. */
 function slotOf(values, slots, a, b, c) {
     const mask = slots.length - 1;
     const hash = Math.imul(a, 0x9e3779b1) + Math.imul(b, 0x85ebca77) + Math.imul(c, 0xc2b2ae3d);

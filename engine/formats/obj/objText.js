@@ -43,7 +43,7 @@ function uniqueNames(meshes) {
 }
 
 /** `written` counts the file's points and normals so far: indexes run on across objects. */
-function* writeObject(file, { origin, unit, points, normals, parts }, written) {
+function* writeObject(file, { origin, unit, points, normals, submeshes }, written) {
     const metres = createPrinter(clamp(2 - Math.floor(Math.log10(unit)), 1, 20));
     const share = createPrinter(NORMAL_DECIMALS);
     const firstNormal = written.normals + 1;
@@ -78,10 +78,10 @@ function* writeObject(file, { origin, unit, points, normals, parts }, written) {
         return writeLines(file, triangles.length / 3, line);
     }
 
-    const sizeOf = (part) => part.triangles.length;
-    yield* asPart(inTurn(parts, pointLines, sizeOf), 0, 0.2);
+    const sizeOf = (submesh) => submesh.triangles.length;
+    yield* asPart(inTurn(submeshes, pointLines, sizeOf), 0, 0.2);
     yield* asPart(writeLines(file, normals.length / 3, normalLine), 0.2, 0.25);
-    yield* asPart(inTurn(parts, faceLines, sizeOf), 0.25, 1);
+    yield* asPart(inTurn(submeshes, faceLines, sizeOf), 0.25, 1);
 }
 
 /** A job that writes the meshes as OBJ statements, through `file.write(text)`. */

@@ -1,7 +1,6 @@
 import { asPart } from '../../jobs.js';
 import { safeName } from '../fileName.js';
 import { exportMeshes } from '../mesh/exportMesh.js';
-import { generatorName } from '../mesh/generatorName.js';
 import { writeMaterials } from './mtl.js';
 import { writeGeometry } from './objText.js';
 import { createZip } from './zip.js';
@@ -10,7 +9,7 @@ import { createZip } from './zip.js';
 export function* writeObj(project, objects, options) {
     const { atlas, meshes } = yield* asPart(exportMeshes(project, objects, options), 0, 0.3);
     const stem = safeName(options.name);
-    const heading = `# ${generatorName(options.version)}\n`;
+    const heading = `# ${options.generator}\n`;
     const zip = createZip();
 
     const obj = zip.openText(`${stem}.obj`);

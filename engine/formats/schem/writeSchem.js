@@ -8,7 +8,7 @@ import { isShown } from '../../project/project.js';
 import { Refusal } from '../../Refusal.js';
 import { subtract } from '../../vector.js';
 import { createLayout } from '../blocks/layout.js';
-import { boxRound, plainBlocks } from '../blocks/plainBlocks.js';
+import { boxRound, toBlockModels } from '../blocks/blockModels.js';
 import { compress } from '../compress.js';
 import { DATA_VERSION, nearestBlock } from './blocks.js';
 import { byteArray, compound, int, short } from './nbt.js';
@@ -57,16 +57,16 @@ function stampChunk(cells, chunk, { base, offsets }, idOf) {
     }
 }
 
-function* fillCells(project, solids, corner, [width, height, length], idOf) {
+function* fillCells(project, blockModels, corner, [width, height, length], idOf) {
     const cells = new Uint8Array(width * height * length);
     const layOut = createLayout([1, width * length, width]);
     // Where objects overlap the last one stays: shown over hidden, then the higher in the list.
-    const lowestFirst = [...solids].reverse();
+    const lowestFirst = [...blockModels].reverse();
     const stamps = [false, true]
         .flatMap((shown) => lowestFirst.filter(({ object }) => isShown(project, object) === shown))
-        .flatMap((solid) => solid.chunks.map((chunk) => ({ solid, chunk })));
-    for (const [done, { solid, chunk }] of stamps.entries()) {
-        stampChunk(cells, chunk, layOut(solid, chunk, corner), idOf);
+        .flatMap((blockModel) => blockModel.chunks.map((chunk) => ({ blockModel, chunk })));
+    for (const [done, { blockModel, chunk }] of stamps.entries()) {
+        stampChunk(cells, chunk, layOut(blockModel, chunk, corner), idOf);
         yield done / stamps.length;
     }
     return cells;
@@ -76,13 +76,19 @@ function* fillCells(project, solids, corner, [width, height, length], idOf) {
 export function* writeSchem(project, objects) {
     const uncut = worldBounds(project, objects);
     if (uncut !== null) checkedSides(uncut);
-    const { solids, warnings } = yield* asPart(plainBlocks(project, objects, CELL_LIMIT), 0, 0.2);
-    const box = solids.map((solid) => boxRound(solid, solid.chunks)).reduce(joinBoxes);
+    const { blockModels, warnings } = yield* asPart(
+        toBlockModels(project, objects, CELL_LIMIT),
+        0,
+        0.2,
+    );
+    const box = blockModels
+        .map((blockModel) => boxRound(blockModel, blockModel.chunks))
+        .reduce(joinBoxes);
     const sides = checkedSides(box);
     const { names, idOf } = createBlockPalette(project.palette);
-    const cells = yield* asPart(fillCells(project, solids, box.min, sides, idOf), 0.2, 0.35);
+    const cells = yield* asPart(fillCells(project, blockModels, box.min, sides, idOf), 0.2, 0.35);
 
-    const pieces = compound('Schematic', [
+    const buffers = compound('Schematic', [
         int('Version', SPONGE_VERSION),
         int('DataVersion', DATA_VERSION),
         short('Width', sides[0]),
@@ -93,6 +99,6 @@ export function* writeSchem(project, objects) {
         compound('Palette', names.map(int)),
         byteArray('BlockData', cells),
     ]);
-    const total = pieces.reduce((sum, piece) => sum + piece.length, 0);
-    return { bytes: joinBytes(yield* asPart(compress(Gzip, pieces, total), 0.35, 1)), warnings };
+    const total = buffers.reduce((sum, buffer) => sum + buffer.length, 0);
+    return { bytes: joinBytes(yield* asPart(compress(Gzip, buffers, total), 0.35, 1)), warnings };
 }

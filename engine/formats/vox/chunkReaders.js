@@ -1,7 +1,7 @@
 import { materialOf } from './colours.js';
 import { check } from './cursor.js';
 import { COLOUR_LIMIT } from './limits.js';
-import { keyframePlacement } from './placement.js';
+import { keyframeTransform } from './nodeTransform.js';
 
 const OLD_MATERIAL_TYPES = ['_diffuse', '_metal', '_glass', '_emit'];
 
@@ -22,7 +22,7 @@ const readers = {
     },
 
     XYZI(file, { int, take }) {
-        // Shapes name a model by its place in the file, so a bad one keeps its place.
+        // Shapes name a model by its index in the file, so a bad one keeps its index.
         const model = { size: file.size, records: new Int32Array(0) };
         file.models.push(model);
         check(model.size !== null);
@@ -61,8 +61,8 @@ const readers = {
         const children = [int()];
         int(); // Reserved.
         const layerId = int();
-        const placement = keyframePlacement(firstFrame(list(dictionary)));
-        file.nodes.set(id, { type: 'nTRN', ...labels, children, layerId, placement });
+        const transform = keyframeTransform(firstFrame(list(dictionary)));
+        file.nodes.set(id, { type: 'nTRN', ...labels, children, layerId, transform });
     },
 
     nGRP(file, { int, dictionary, list }) {

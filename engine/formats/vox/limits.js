@@ -1,5 +1,3 @@
-import { Refusal } from '../../Refusal.js';
-
 // Far above real files: MagicaVoxel's largest model has 17 million cells.
 
 export const VOX_FILE_LIMIT = 256 * 2 ** 20;
@@ -16,10 +14,3 @@ export const EXPORT_BLOCK_LIMIT = 60000000;
 
 export const MODEL_SIDE = 256;
 export const COLOUR_LIMIT = 255;
-
-/** Call it before reading a file in, too. */
-export function checkFileSize(length) {
-    if (length > VOX_FILE_LIMIT) {
-        throw new Refusal('vox.fileTooLarge', { limit: VOX_FILE_LIMIT / 2 ** 20 });
-    }
-}

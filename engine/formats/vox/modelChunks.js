@@ -6,8 +6,8 @@ import { RECORDS_A_STEP } from './usedRanges.js';
 
 const OUTSIDE = -(2 ** 28);
 
-/** For each of the model's axes, what a coordinate adds to a cell's place among the chunks. */
-function placeTables(ranges, { columns, signs }, counts) {
+/** For each of the model's axes, what a coordinate adds to a cell's index among the chunks. */
+function indexTables(ranges, { columns, signs }, counts) {
     const chunkStrides = [1, counts[0], counts[0] * counts[1]];
     const tables = [];
     columns.forEach((column, axis) => {
@@ -26,11 +26,11 @@ function scatter(records, from, to, cells, rows, xs, ys, zs) {
     for (let at = from; at < to; at++) {
         const record = records[at];
         const colour = record >> 24;
-        const place = xs[record & 255] + ys[(record >> 8) & 255] + zs[(record >> 16) & 255];
-        if (place < 0) continue;
-        cells[place] = colour;
-        if (colour !== 0) rows[place >> 5] |= 1 << place;
-        else rows[place >> 5] &= ~(1 << place);
+        const index = xs[record & 255] + ys[(record >> 8) & 255] + zs[(record >> 16) & 255];
+        if (index < 0) continue;
+        cells[index] = colour;
+        if (colour !== 0) rows[index >> 5] |= 1 << index;
+        else rows[index >> 5] &= ~(1 << index);
     }
 }
 
@@ -44,14 +44,14 @@ function makeRoom(workspace, chunkCount) {
 }
 
 /**
- * A job that turns or mirrors a model as `placement` does, with the low corner of its `ranges` at
+ * A job that turns or mirrors a model as `transform` does, with the low corner of its `ranges` at
  * the origin, and gives its packed chunks ready for `chunkFrom`.
  */
-export function* modelChunks({ records }, ranges, placement, workspace, paletteIndexOf) {
-    const sides = placement.columns.map((column) => ranges[column][1] - ranges[column][0] + 1);
+export function* modelChunks({ records }, ranges, transform, workspace, paletteIndexOf) {
+    const sides = transform.columns.map((column) => ranges[column][1] - ranges[column][0] + 1);
     const counts = sides.map((side) => Math.ceil(side / CHUNK_SIZE));
     const chunkCount = counts[0] * counts[1] * counts[2];
-    const tables = placeTables(ranges, placement, counts);
+    const tables = indexTables(ranges, transform, counts);
     makeRoom(workspace, chunkCount);
     const { cells, rows } = workspace;
     const scatterSome = (from, to) => scatter(records, from, to, cells, rows, ...tables);

@@ -6,7 +6,7 @@ import { packRuns } from '../../project/runs.js';
 
 // Packs chunks out of a workspace (see modelChunks.js), whose cells hold the file's colour indexes.
 
-/** Adds a chunk's blocks to `tally`: the places in use along x, y and z, then their number. */
+/** Adds a chunk's blocks to `tally`: the coordinates in use along x, y and z, then their number. */
 function measure(tally, rows, firstRow) {
     for (let row = 0; row < CHUNK_ROWS; row++) {
         const bits = rows[firstRow + row];

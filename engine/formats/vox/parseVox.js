@@ -3,7 +3,7 @@ import { strFromU8 } from 'fflate';
 import { Refusal } from '../../Refusal.js';
 import { CHUNK_READERS } from './chunkReaders.js';
 import { createCursor, InvalidChunk } from './cursor.js';
-import { checkFileSize, FILE_CHUNK_LIMIT } from './limits.js';
+import { FILE_CHUNK_LIMIT } from './limits.js';
 
 const FILE_HEADER = 8;
 const CHUNK_HEADER = 12;
@@ -35,9 +35,6 @@ function readChunk(file, { id, content }) {
 
 /** A job that gives a file's contents as written, with the ids of the chunks that it skipped. */
 export function* parseVox(bytes) {
-    if (bytes.length === 0) throw new Refusal('vox.emptyFile');
-    checkFileSize(bytes.length);
-    if (idAt(bytes, 0) !== 'VOX ') throw new Refusal('vox.wrongType');
     const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
     const main = chunkAt(bytes, view, FILE_HEADER);
     if (main?.id !== 'MAIN') throw new Refusal('vox.cutOff');

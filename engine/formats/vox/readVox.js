@@ -11,17 +11,17 @@ import { fitName, seedInstances } from './layers.js';
 import { createWorkspace, modelChunks } from './modelChunks.js';
 import { chunkFrom } from './packedChunk.js';
 import { parseVox } from './parseVox.js';
-import { place } from './placement.js';
+import { transformPoint } from './nodeTransform.js';
 import { listInstances } from './sceneGraph.js';
 import { usedRanges } from './usedRanges.js';
 
 const NAMES_IN_A_WARNING = 12;
 
 /** Where the low corner of a model's used ranges lands. It is a cell's centre that is placed. */
-function lowCorner({ model, placement }, ranges) {
+function lowCorner({ model, transform }, ranges) {
     const [first, last] = [0, 1].map((end) => {
         const centre = ranges.map((range, axis) => range[end] + 0.5 - (model.size[axis] >> 1));
-        return place(placement, centre).map(Math.floor);
+        return transformPoint(transform, centre).map(Math.floor);
     });
     return boxBetween(first, last).min;
 }
@@ -38,7 +38,7 @@ function createBuilder(file, palette) {
         }));
 
     return function* build(instance) {
-        const { model, placement } = instance;
+        const { model, transform } = instance;
         yield 0;
         if (!known.has(model)) {
             known.set(model, {
@@ -48,9 +48,9 @@ function createBuilder(file, palette) {
         }
         const { ranges, turns } = known.get(model);
         if (ranges === null) return null;
-        const turn = `${placement.columns} ${placement.signs}`;
+        const turn = `${transform.columns} ${transform.signs}`;
         if (!turns.has(turn)) {
-            const job = modelChunks(model, ranges, placement, workspace, paletteIndexOf);
+            const job = modelChunks(model, ranges, transform, workspace, paletteIndexOf);
             turns.set(turn, yield* asPart(job, 0.2, 1));
         }
         const volume = createVolume();

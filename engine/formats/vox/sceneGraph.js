@@ -7,12 +7,12 @@ import {
     PLACED_BLOCK_LIMIT,
     PLACED_CHUNK_LIMIT,
 } from './limits.js';
-import { compose, TO_Y_UP } from './placement.js';
+import { compose, TO_Y_UP } from './nodeTransform.js';
 
 // A level is a transform and its group. The root and the shape add a pair each.
 const DEPTH_LIMIT = 2 * NESTING_LIMIT + 4;
 
-const AT_ROOT = { placement: TO_Y_UP, name: '', hidden: false, layerId: -1 };
+const AT_ROOT = { transform: TO_Y_UP, name: '', hidden: false, layerId: -1 };
 
 const chunksAlong = (side) => Math.ceil(Math.min(side, MODEL_SIDE) / CHUNK_SIZE);
 
@@ -92,14 +92,14 @@ function descend(above, node, layers) {
     // An object has one layer, so the hidden layer of a group round it must hide the object itself.
     const leavesHiddenLayer = layerId !== above.layerId && layers.get(above.layerId)?.hidden;
     return {
-        placement: compose(above.placement, node.placement),
+        transform: compose(above.transform, node.transform),
         name: node.name || above.name,
         hidden: above.hidden || node.hidden || leavesHiddenLayer === true,
         layerId,
     };
 }
 
-/** A job that lists a file's instances, each `{ model, placement, name, hidden, layerId }`. */
+/** A job that lists a file's instances, each `{ model, transform, name, hidden, layerId }`. */
 export function* listInstances(file) {
     // With no graph, the models after the first are frames of an animation.
     const root =

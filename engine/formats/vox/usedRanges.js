@@ -15,7 +15,7 @@ function widen(low, high, size, record) {
     }
 }
 
-/** The place of the first record outside the box, or `to`. */
+/** The index of the first record outside the box, or `to`. */
 function firstOutside(records, from, to, low, high) {
     // x and z are tested together, and y by itself. A borrow in any of them sets a spare bit.
     const lowXZ = low[0] | (low[2] << 16);

@@ -6,7 +6,7 @@ import { CHUNK_SIZE } from '../../project/lattice.js';
 import { Refusal } from '../../Refusal.js';
 import { remembered } from '../../remembered.js';
 import { createLayout } from '../blocks/layout.js';
-import { boxRound, plainBlocks } from '../blocks/plainBlocks.js';
+import { boxRound, toBlockModels } from '../blocks/blockModels.js';
 import {
     fileHeader,
     layerChunk,
@@ -21,24 +21,24 @@ import { EXPORT_BLOCK_LIMIT, INSTANCE_LIMIT, MODEL_SIDE } from './limits.js';
 // A record's low three bytes are the file's x, y and z, which are our x, -z and y.
 const RECORD_STRIDES = [1, 2 ** 16, -(2 ** 8)];
 
-/** One model if the solid fits in one. A side that is too long is split at chunk borders. */
-function modelsOf(solid) {
-    const { min, max } = solid.chunks.map(chunkBounds).reduce(joinBoxes);
+/** One model if the block model fits in one. A side that is too long is split at chunk borders. */
+function modelsOf(blockModel) {
+    const { min, max } = blockModel.chunks.map(chunkBounds).reduce(joinBoxes);
     const partAlong = (value, axis) =>
         max[axis] - min[axis] <= MODEL_SIDE
             ? 0
             : Math.floor((value - (min[axis] & -CHUNK_SIZE)) / MODEL_SIDE);
     const parts = new Map();
-    for (const chunk of solid.chunks) {
+    for (const chunk of blockModel.chunks) {
         const key = chunk.origin.map(partAlong).join();
         remembered(parts, key, () => []).push(chunk);
     }
     return [...parts.values()].map((chunks) => {
-        const box = boxRound(solid, chunks);
+        const box = boxRound(blockModel, chunks);
         const size = [0, 2, 1].map((axis) => box.max[axis] - box.min[axis]);
         const origin = [box.min[0], -box.max[2], box.min[1]];
         return {
-            solid,
+            blockModel,
             chunks,
             size,
             count: chunks.reduce((sum, { count }) => sum + count, 0),
@@ -64,12 +64,12 @@ function chunkRecords(chunk, { base, offsets }, fileIndexes, records) {
 }
 
 function* sceneChunks(project, models) {
-    const used = new Set(models.map(({ solid }) => solid.object.layerId));
+    const used = new Set(models.map(({ blockModel }) => blockModel.object.layerId));
     const layerIds = project.layerOrder.filter((id) => used.has(id));
     const parts = [rootNodes(models.length)];
-    for (const [modelId, { solid, translation }] of models.entries()) {
-        const layerId = layerIds.indexOf(solid.object.layerId);
-        parts.push(modelNodes(modelId, solid.object, layerId, translation));
+    for (const [modelId, { blockModel, translation }] of models.entries()) {
+        const layerId = layerIds.indexOf(blockModel.object.layerId);
+        parts.push(modelNodes(modelId, blockModel.object, layerId, translation));
         yield modelId / models.length;
     }
     return joinBytes([
@@ -94,10 +94,10 @@ function* assemble(models, fileIndexes, tail) {
     const layOut = createLayout(RECORD_STRIDES);
     const records = new Int32Array(CHUNK_SIZE ** 3);
     append(head);
-    for (const [at, { solid, chunks, corner }] of models.entries()) {
+    for (const [at, { blockModel, chunks, corner }] of models.entries()) {
         append(headers[at]);
         for (const chunk of chunks) {
-            append(chunkRecords(chunk, layOut(solid, chunk, corner), fileIndexes, records));
+            append(chunkRecords(chunk, layOut(blockModel, chunk, corner), fileIndexes, records));
             yield written / bytes.length;
         }
     }
@@ -107,8 +107,8 @@ function* assemble(models, fileIndexes, tail) {
 
 /** A job that writes objects as a MagicaVoxel scene, and gives `{ bytes, warnings }`. */
 export function* writeVox(project, objects) {
-    const blocks = yield* asPart(plainBlocks(project, objects, EXPORT_BLOCK_LIMIT), 0, 0.4);
-    const models = blocks.solids.flatMap(modelsOf);
+    const blocks = yield* asPart(toBlockModels(project, objects, EXPORT_BLOCK_LIMIT), 0, 0.4);
+    const models = blocks.blockModels.flatMap(modelsOf);
     if (models.length > INSTANCE_LIMIT) {
         throw new Refusal('vox.exportTooManyModels', { limit: INSTANCE_LIMIT });
     }

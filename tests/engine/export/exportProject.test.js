@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { exportProject } from '../../../engine/formats/exportProject.js';
-import { FORMATS } from '../../../engine/formats/exportSettings.js';
+import { EXPORT_FORMATS } from '../../../engine/formats/index.js';
 import { blockCount } from '../../../engine/project/bounds.js';
 import { createChunk, packChunk } from '../../../engine/project/chunk.js';
 import { chunkKeyAt } from '../../../engine/project/lattice.js';
@@ -152,7 +152,7 @@ test('each scope takes its own objects, and none takes a cutter', () => {
 test('an empty scope is refused in every format', () => {
     const hidden = projectOf([{ visible: false }, {}]);
     const cases = { project: openBoxes().project, visible: hidden, selection: hidden };
-    for (const format of Object.keys(FORMATS)) {
+    for (const { id: format } of EXPORT_FORMATS) {
         for (const [scope, project] of Object.entries(cases)) {
             const expected = refusal(`exporting.emptyScope.${scope}`);
             assert.throws(() => exportFile(project, { format, scope }), expected);

@@ -226,7 +226,7 @@ const everyFront = (width, height, entryAt) =>
         (u, v) => entryAt(at, u, v),
     ]);
 
-test('200 equal tiles share one place in the atlas', () => {
+test('200 equal tiles share one region of the atlas', () => {
     const model = wall(20, 10);
     paint(
         model,

@@ -6,8 +6,8 @@ import omggif from 'omggif';
 import { createGifWriter } from '../../../engine/formats/image/gif.js';
 import {
     choosePalette,
-    createCensus,
-    takeCensus,
+    createHistogram,
+    addToHistogram,
 } from '../../../engine/formats/image/gifPalette.js';
 import { runToEnd } from '../../../engine/jobs.js';
 import { seededRandom } from '../../support/random.js';
@@ -21,9 +21,9 @@ function picture(width, height, colourAt) {
 }
 
 function roundTrip(width, height, frames, background) {
-    const census = createCensus();
-    for (const frame of frames) runToEnd(takeCensus(census, frame));
-    const palette = runToEnd(choosePalette(census, background));
+    const histogram = createHistogram();
+    for (const frame of frames) runToEnd(addToHistogram(histogram, frame));
+    const palette = runToEnd(choosePalette(histogram, background));
     const transparent = background === null;
     const writer = createGifWriter({ width, height, palette, delay: 4, transparent });
     for (const frame of frames) runToEnd(writer.addFrame(frame));

@@ -211,8 +211,8 @@ test('unknown and invalid chunks are skipped and named, and their neighbours kep
 });
 
 test('empty, foreign, cut-off and looping files are refused', () => {
-    refuses(new Uint8Array(0), 'vox.emptyFile');
-    refuses(Buffer.from('GIF89a and so on, and so on'), 'vox.wrongType');
+    refuses(new Uint8Array(0), 'importing.emptyFile');
+    refuses(Buffer.from('GIF89a and so on, and so on'), 'importing.wrongType');
     refuses(voxFile(palette([1])), 'vox.noModels');
     refuses(voxFile(model([2, 2, 2], []), model([1, 1, 1], [[0, 0, 0, 0]])), 'vox.noModels');
     refuses(voxFile(DOT, transform(0, 1), group(1, [0])), 'vox.loop');
@@ -230,7 +230,9 @@ test('each limit is refused before anything is expanded', () => {
     refuses(tower(2, 40, model([256, 256, 256], Buffer.alloc(4 * 512, 1))), 'vox.tooSpreadOut');
     const far = transform(3, 2, { frame: { _t: '3000000 0 0' } });
     refuses(voxFile(DOT, transform(0, 1), group(1, [2, 3]), shape(2, 0), far), 'vox.tooSpreadOut');
-    refuses(new Uint8Array(VOX_FILE_LIMIT + 1), 'vox.fileTooLarge');
+    const huge = new Uint8Array(VOX_FILE_LIMIT + 1);
+    huge.set(voxFile());
+    refuses(huge, 'importing.fileTooLarge');
 });
 
 test('progress only rises', () => {

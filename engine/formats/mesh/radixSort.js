@@ -1,6 +1,6 @@
 import { lowestBit } from '../../bits.js';
 import { inBatches } from '../../jobs.js';
-import { FINE_PER_STEP } from './surface.js';
+import { UNITS_PER_STEP } from './meshBuilder.js';
 
 const DIGIT_BITS = 11;
 const DIGITS = 1 << DIGIT_BITS;
@@ -12,7 +12,7 @@ const BATCH = 16384;
 function listOnGrid({ ids, low, high, bits }, listed, values, from, to) {
     let count = listed;
     for (let point = from, at = from * 3; point < to; point++, at += 3) {
-        if (((values[at] | values[at + 1] | values[at + 2]) & (FINE_PER_STEP - 1)) !== 0) continue;
+        if (((values[at] | values[at + 1] | values[at + 2]) & (UNITS_PER_STEP - 1)) !== 0) continue;
         ids[count++] = point;
         for (let axis = 0; axis < 3; axis++) {
             const value = values[at + axis];
@@ -50,11 +50,11 @@ function countDigits(starts, digitOf, ids, values, axis, low, shift, from, to) {
     }
 }
 
-function placeByDigit(starts, digitOf, order, sorted, from, to) {
+function scatterByDigit(starts, digitOf, order, sorted, from, to) {
     for (let at = from; at < to; at++) sorted[starts[digitOf[order[at]]]++] = order[at];
 }
 
-/** A job that sorts `order`, the ids of `grid`, along one axis. Equals keep their order. */
+/** A job that sorts `order`, the ids of `grid`, along one axis, by a stable LSD radix sort. */
 export function* sortAlong(order, { ids, low, high, bits }, { values, count }, axis) {
     const span = high[axis] - low[axis];
     const firstShift = Math.max(0, lowestBit(bits[axis]));
@@ -66,10 +66,10 @@ export function* sortAlong(order, { ids, low, high, bits }, { values, count }, a
         const [before, after] = [sorted, new Int32Array(ids.length)];
         const tally = (from, to) =>
             countDigits(starts, digitOf, ids, values, axis, low[axis], shift, from, to);
-        const place = (from, to) => placeByDigit(starts, digitOf, before, after, from, to);
+        const scatter = (from, to) => scatterByDigit(starts, digitOf, before, after, from, to);
         yield* inBatches(ids.length, tally, BATCH);
         for (let digit = 1; digit < digits; digit++) starts[digit] += starts[digit - 1];
-        yield* inBatches(ids.length, place, BATCH);
+        yield* inBatches(ids.length, scatter, BATCH);
         sorted = after;
     }
     return sorted;

@@ -10,8 +10,14 @@ import { Refusal } from '../../Refusal.js';
 import { enlarge, shrink } from './resample.js';
 import { commonestColour } from './visibleColour.js';
 
-// VOX and SCHEM hold unit blocks of one colour each. An object in that form is a "solid":
-// `{ object, transform, chunks }`, whose transform has scale 1. Its chunks must not be written to.
+// VOX and SCHEM hold unit blocks of one colour each.
+
+/**
+ * @typedef {object} BlockModel - An object in that form.
+ * @property {object} object
+ * @property {object} transform - Has scale 1.
+ * @property {object[]} chunks - They may be the project's own, so they are never written to.
+ */
 
 const PAINTED_BLOCKS_A_STEP = 32;
 
@@ -36,7 +42,7 @@ function* plainChunk(project, shape, chunk) {
     return copy;
 }
 
-function* solidOf(project, object) {
+function* blockModelOf(project, object) {
     const shape = cutShape(project, object.id);
     const stored = [...volumeOf(project, object.id).chunks.values()];
     const plain = inTurn(stored, (chunk) => plainChunk(project, shape, chunk));
@@ -47,13 +53,13 @@ function* solidOf(project, object) {
     return { object, transform: transformOf({ ...object, scale: 1 }), chunks };
 }
 
-/** The world box round some of a solid's chunks. */
+/** The world box round some of a block model's chunks. */
 export function boxRound({ transform }, chunks) {
     return boxToWorld(transform, chunks.map(chunkBounds).reduce(joinBoxes));
 }
 
-/** A job that gives the `solids` of those objects that have blocks left, with `warnings`. */
-export function* plainBlocks(project, objects, blockLimit) {
+/** A job that gives the `blockModels` of those objects that have blocks left, with `warnings`. */
+export function* toBlockModels(project, objects, blockLimit) {
     const checkCount = (count) => {
         if (count > blockLimit) throw new Refusal('vox.exportTooManyBlocks', { limit: blockLimit });
     };
@@ -61,22 +67,22 @@ export function* plainBlocks(project, objects, blockLimit) {
     checkCount(objects.reduce((sum, object) => sum + countOf(object) * object.scale ** 3, 0));
 
     let made = 0;
-    function* countedSolid(object) {
-        const solid = yield* solidOf(project, object);
-        for (const chunk of solid.chunks) {
+    function* countedModel(object) {
+        const blockModel = yield* blockModelOf(project, object);
+        for (const chunk of blockModel.chunks) {
             // Packing is the slow part of what follows, and here it can yield.
             chunkRuns(chunk);
             checkCount((made += chunk.count));
             yield 1;
         }
-        return solid;
+        return blockModel;
     }
-    const all = yield* inTurn(objects.filter(countOf), countedSolid, countOf);
-    const solids = all.filter(({ chunks }) => chunks.length > 0);
-    if (solids.length === 0) throw new Refusal('vox.nothingLeft');
+    const all = yield* inTurn(objects.filter(countOf), countedModel, countOf);
+    const blockModels = all.filter(({ chunks }) => chunks.length > 0);
+    if (blockModels.length === 0) throw new Refusal('vox.nothingLeft');
     const warnings = [{ code: 'vox.blocksOnly', values: {} }];
-    if (solids.some(({ object }) => object.scale !== 1)) {
+    if (blockModels.some(({ object }) => object.scale !== 1)) {
         warnings.push({ code: 'vox.resampled', values: {} });
     }
-    return { solids, warnings };
+    return { blockModels, warnings };
 }

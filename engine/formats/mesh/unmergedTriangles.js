@@ -1,46 +1,46 @@
 import { inBatches } from '../../jobs.js';
 import { STEPS } from '../../project/lattice.js';
-import { FINE_PER_STEP, NORMAL_SCALE, partOf, spotOf, STEP_BITS } from './surface.js';
+import { UNITS_PER_STEP, NORMAL_SCALE, submeshOf, regionOf, STEP_BITS } from './meshBuilder.js';
 import { appendTriple, findTriple, shareTriple } from './triples.js';
 
 // Triangles that cannot merge: painted, pushed or shaped by an effect. Each takes three triples:
-// its points; their uvs, packed as the mesher's are; its finish and two spares.
+// its points; their uvs, packed as the mesher's are; its material key and two spares.
 
 const STRIDE = 9;
 
 /** `a`, `b` and `c` are point ids, anticlockwise from outside. */
-export function addTriangle({ loose }, a, b, c, uvA, uvB, uvC, finish) {
-    appendTriple(loose, a, b, c);
-    appendTriple(loose, uvA, uvB, uvC);
-    appendTriple(loose, finish, 0, 0);
+export function addTriangle({ unmerged }, a, b, c, uvA, uvB, uvC, key) {
+    appendTriple(unmerged, a, b, c);
+    appendTriple(unmerged, uvA, uvB, uvC);
+    appendTriple(unmerged, key, 0, 0);
 }
 
 /** Which of a block's 16³ step positions this is. The block's own corner is 0. */
-const placeInBlock = (x, y, z) =>
+const offsetInBlock = (x, y, z) =>
     ((x >> STEP_BITS) & 15) | (((y >> STEP_BITS) & 15) << 4) | (((z >> STEP_BITS) & 15) << 8);
 
-/** A job that sets `needed` for the triangles' points, and gives the places in a block they use. */
-export function* markCorners({ loose, points }, needed) {
-    const places = { used: new Uint8Array(STEPS ** 3), onlyCorners: true };
-    places.used[0] = 1;
-    yield* inBatches(loose.count / 3, (from, to) => {
+/** A job that sets `needed` for the triangles' points, and gives the offsets in a block that they use. */
+export function* markTrianglePoints({ unmerged, points }, needed) {
+    const offsets = { used: new Uint8Array(STEPS ** 3), onlyCorners: true };
+    offsets.used[0] = 1;
+    yield* inBatches(unmerged.count / 3, (from, to) => {
         const { values } = points;
         for (let at = from * STRIDE; at < to * STRIDE; at += STRIDE) {
             for (let corner = 0; corner < 3; corner++) {
-                const point = loose.values[at + corner];
+                const point = unmerged.values[at + corner];
                 if (needed[point] === 1) continue;
                 needed[point] = 1;
                 const x = values[point * 3];
                 const y = values[point * 3 + 1];
                 const z = values[point * 3 + 2];
-                if (((x | y | z) & (FINE_PER_STEP - 1)) !== 0) continue;
-                const place = placeInBlock(x, y, z);
-                places.used[place] = 1;
-                if (place !== 0) places.onlyCorners = false;
+                if (((x | y | z) & (UNITS_PER_STEP - 1)) !== 0) continue;
+                const offset = offsetInBlock(x, y, z);
+                offsets.used[offset] = 1;
+                if (offset !== 0) offsets.onlyCorners = false;
             }
         }
     });
-    return places;
+    return offsets;
 }
 
 function commonDivisor(first, second) {
@@ -55,7 +55,7 @@ function commonDivisor(first, second) {
 }
 
 /** A needed point strictly inside the edge from `a` to `b`, as `{ point, share }`, or null. */
-function pointWithin(points, needed, places, a, b) {
+function pointWithin(points, needed, offsets, a, b) {
     const { values } = points;
     const x = values[a * 3];
     const y = values[a * 3 + 1];
@@ -64,14 +64,14 @@ function pointWithin(points, needed, places, a, b) {
     const dy = values[b * 3 + 1] - y;
     const dz = values[b * 3 + 2] - z;
     // Effects close their own seams, so only edges on the grid of push steps can pass a point.
-    if (((x | y | z | dx | dy | dz) & (FINE_PER_STEP - 1)) !== 0) return null;
-    const stops = commonDivisor(commonDivisor(dx, dy), dz) / FINE_PER_STEP;
-    const stride = places.onlyCorners ? STEPS : 1;
+    if (((x | y | z | dx | dy | dz) & (UNITS_PER_STEP - 1)) !== 0) return null;
+    const stops = commonDivisor(commonDivisor(dx, dy), dz) / UNITS_PER_STEP;
+    const stride = offsets.onlyCorners ? STEPS : 1;
     for (let stop = stride; stop < stops; stop += stride) {
         const atX = x + (dx / stops) * stop;
         const atY = y + (dy / stops) * stop;
         const atZ = z + (dz / stops) * stop;
-        if (places.used[placeInBlock(atX, atY, atZ)] === 0) continue;
+        if (offsets.used[offsetInBlock(atX, atY, atZ)] === 0) continue;
         const point = findTriple(points, atX, atY, atZ);
         if (point >= 0 && needed[point] === 1) return { point, share: stop / stops };
     }
@@ -107,21 +107,21 @@ function mixUvs(from, to, share) {
     return mix(0) | mix(16);
 }
 
-/** A job that adds the triangles to their parts, each split wherever an edge passes a point. */
-export function* emitLoose(surface, needed, places) {
-    const { atlas, loose, points } = surface;
-    let part, spot, normal;
+/** A job that adds the triangles to their submeshes, each split wherever an edge passes a point. */
+export function* emitUnmerged(builder, needed, offsets) {
+    const { atlas, unmerged, points } = builder;
+    let submesh, region, normal;
 
     const vertexAt = (point, uv) =>
-        shareTriple(part.vertices, point, normal, atlas.uvAt(spot, uv & 0xffff, uv >>> 16));
+        shareTriple(submesh.vertices, point, normal, atlas.uvAt(region, uv & 0xffff, uv >>> 16));
 
     /** `unchecked` counts the edges, from that of a and b on, that may yet pass a point. */
     function emit(a, b, c, uvA, uvB, uvC, unchecked) {
         if (unchecked === 0) {
-            appendTriple(part.triangles, vertexAt(a, uvA), vertexAt(b, uvB), vertexAt(c, uvC));
+            appendTriple(submesh.triangles, vertexAt(a, uvA), vertexAt(b, uvB), vertexAt(c, uvC));
             return;
         }
-        const within = pointWithin(points, needed, places, a, b);
+        const within = pointWithin(points, needed, offsets, a, b);
         if (within === null) {
             emit(b, c, a, uvB, uvC, uvA, unchecked - 1);
             return;
@@ -132,17 +132,17 @@ export function* emitLoose(surface, needed, places) {
     }
 
     const emitSome = (from, to) => {
-        const { values } = loose;
+        const { values } = unmerged;
         for (let at = from * STRIDE; at < to * STRIDE; at += STRIDE) {
             const a = values[at];
             const b = values[at + 1];
             const c = values[at + 2];
-            normal = normalOf(surface, a, b, c);
+            normal = normalOf(builder, a, b, c);
             if (normal < 0) continue;
-            part = partOf(surface, values[at + 6]);
-            spot = spotOf(surface, values[at + 6]);
+            submesh = submeshOf(builder, values[at + 6]);
+            region = regionOf(builder, values[at + 6]);
             emit(a, b, c, values[at + 3], values[at + 4], values[at + 5], 3);
         }
     };
-    yield* inBatches(loose.count / 3, emitSome, 256);
+    yield* inBatches(unmerged.count / 3, emitSome, 256);
 }

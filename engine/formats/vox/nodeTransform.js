@@ -1,6 +1,6 @@
 import { check } from './cursor.js';
 
-// A placement sends a point p to `signs[a] * p[columns[a]] + shift[a]` on each axis a. That covers
+// A transform sends a point p to `signs[a] * p[columns[a]] + shift[a]` on each axis a. That covers
 // the format's 48 rotations, half of which mirror.
 
 const AXES = [0, 1, 2];
@@ -8,17 +8,17 @@ const AXES = [0, 1, 2];
 /** From the format's Z-up axes to ours: (x, z, -y). A bare swap would mirror the model. */
 export const TO_Y_UP = { columns: [0, 2, 1], signs: [1, 1, -1], shift: [0, 0, 0] };
 
-export const place = ({ columns, signs, shift }, point) =>
+export const transformPoint = ({ columns, signs, shift }, point) =>
     AXES.map((axis) => signs[axis] * point[columns[axis]] + shift[axis]);
 
 export const compose = (parent, child) => ({
     columns: parent.columns.map((column) => child.columns[column]),
     signs: parent.columns.map((column, axis) => parent.signs[axis] * child.signs[column]),
-    shift: place(parent, child.shift),
+    shift: transformPoint(parent, child.shift),
 });
 
-/** The placement that a transform node's keyframe gives. */
-export function keyframePlacement({ _r = '4', _t = '0 0 0' } = {}) {
+/** The transform that a transform node's keyframe gives. */
+export function keyframeTransform({ _r = '4', _t = '0 0 0' } = {}) {
     const bits = Number(_r);
     const first = bits & 3;
     const second = (bits >> 2) & 3;

@@ -1,0 +1,5 @@
+export default {
+    emptyFile: 'The file is empty',
+    wrongType: 'This is not a MagicaVoxel .vox file',
+    fileTooLarge: 'The file is larger than {{limit}} MB',
+};

@@ -1,0 +1,9 @@
+import { writeObj } from './writeObj.js';
+
+export default {
+    id: 'obj',
+    extension: 'zip',
+    mimeType: 'application/zip',
+    holds: 'mesh',
+    write: writeObj,
+};
