@@ -13,7 +13,7 @@ const BLOCK_TOP = [0.5, 1, 0.5];
 const picturePath = (name) =>
     process.env.CITY_PICTURES && `${process.env.CITY_PICTURES}/${name}.png`;
 
-const meshings = (app) => app.logs.filter((line) => /^(mesh (re)?build|far levels)/.test(line));
+const meshings = (app) => app.logs.filter((line) => /^(mesh (re)?build|coarse LODs)/.test(line));
 
 async function openWithBlock(t) {
     const artist = await openArtist({ test: t });

@@ -132,8 +132,7 @@ test('worklets give the same meshes and GL calls in runtimes of their own', asyn
         async mesh(tasks) {
             const results = copyOut(worker.call(runMeshTasks, tasks));
             expect(results).toEqual(runMeshTasks(tasks));
-            for (const { sketch, job } of tasks)
-                taskKinds.add(sketch ? 'sketch' : job.effects.length);
+            for (const { proxy, job } of tasks) taskKinds.add(proxy ? 'proxy' : job.effects.length);
             return results;
         },
     });
@@ -153,7 +152,7 @@ test('worklets give the same meshes and GL calls in runtimes of their own', asyn
     scene.dispose();
     for (const { run } of players) [redrawHost, closeHost].forEach((worklet) => run(worklet));
 
-    expect([...taskKinds]).toEqual(expect.arrayContaining(['sketch', 0, 2]));
+    expect([...taskKinds]).toEqual(expect.arrayContaining(['proxy', 0, 2]));
     expect(device.calls.filter((call) => call.includes('linkProgram'))).toHaveLength(13);
     expect(device.calls).toEqual(reference.calls);
     expect(device.reports).toEqual(reference.reports);

@@ -4,14 +4,14 @@ import { rigScene } from './sceneRig.js';
 function facesIn(table, atlas) {
     const faces = {};
     for (let at = 0; at < table?.length; at += 4) {
-        const [key, place, tint, shares] = table.subarray(at, at + 4);
-        if (shares !== 0) faces[key - 1] = { tint, shares, texels: atlas.get(place) ?? null };
+        const [key, atlasSlot, tint, shares] = table.subarray(at, at + 4);
+        if (shares !== 0) faces[key - 1] = { tint, shares, texels: atlas.get(atlasSlot) ?? null };
     }
     return faces;
 }
 
 /**
- * rigScene, with `pieces()` giving what the renderer has been told, in a form that does not depend
+ * rigScene, with `render chunks()` giving what the renderer has been told, in a form that does not depend
  * on how it came about, and `sent` listing each batch of messages. It is disposed after `test`.
  */
 export function mirrorScene(test, document, options) {
@@ -21,11 +21,12 @@ export function mirrorScene(test, document, options) {
 
     function hear({ type, ...message }) {
         if (type === 'clearMemory') slots.clear();
-        if (type === 'piece') slots.set(message.slot, { ...slots.get(message.slot), ...message });
-        if (type === 'dropPieces') message.slots.forEach((slot) => slots.delete(slot));
+        if (type === 'renderChunk')
+            slots.set(message.slot, { ...slots.get(message.slot), ...message });
+        if (type === 'dropRenderChunks') message.slots.forEach((slot) => slots.delete(slot));
         const { words } = message;
-        message.places?.forEach((place, at) =>
-            atlas.set(place, new Uint16Array(words.slice(128 * at, 128 * at + 128).buffer)),
+        message.atlasSlots?.forEach((atlasSlot, at) =>
+            atlas.set(atlasSlot, new Uint16Array(words.slice(128 * at, 128 * at + 128).buffer)),
         );
         message.indexes?.forEach((index, at) =>
             slots.get(message.slot).paint.set(words.subarray(4 * at, 4 * at + 4), 4 * index),
@@ -38,10 +39,10 @@ export function mirrorScene(test, document, options) {
     };
     const rig = rigScene(document, { ...options, onSend });
     test.after(rig.scene.dispose);
-    const describe = ({ object, origin, fine, far, paint }) => [
+    const describe = ({ object, origin, lod0, coarseLods, paint }) => [
         `${object} ${origin}`,
-        { fine, far, faces: facesIn(paint, atlas) },
+        { lod0, coarseLods, faces: facesIn(paint, atlas) },
     ];
-    const pieces = () => Object.fromEntries([...slots.values()].map(describe));
-    return Object.assign(rig, { sent, pieces });
+    const renderChunks = () => Object.fromEntries([...slots.values()].map(describe));
+    return Object.assign(rig, { sent, renderChunks });
 }

@@ -1,10 +1,10 @@
 'worklet';
 
-import { chooseCaptureLevels, chooseLevels, missingDetail, piecesInView } from './detail.js';
+import { chooseCaptureLevels, chooseLevels, missingDetail, chunksInView } from './levelOfDetail.js';
 import { drawGrid, drawOverlays } from './drawGuides.js';
 import { drawCutters, drawGlass, drawOpaque, drawVertices } from './drawSurfaces.js';
 import { uploadPageLists } from './pageList.js';
-import { uploadRecords } from './pieces.js';
+import { uploadRecords } from './renderChunks.js';
 import { chooseProgram } from './programs.js';
 import { gpuBytes } from './renderer.js';
 import { backgroundUniform, bindTarget, readFromTarget } from './target.js';
@@ -42,7 +42,7 @@ export function drawFrame(renderer, size, { camera, previewStep, loupe }) {
     renderer.draws = renderer.triangles = 0;
     uploadRecords(renderer);
     showNearestPreview(renderer, previewStep);
-    const seen = piecesInView(renderer, view, true);
+    const seen = chunksInView(renderer, view, true);
     chooseLevels(renderer, seen);
     const lists = uploadPageLists(renderer, seen);
 
@@ -76,16 +76,16 @@ export function drawFrame(renderer, size, { camera, previewStep, loupe }) {
 }
 
 /**
- * Draws the `part` of a picture and leaves it bound, as `unread`, for readTile.js. Unless `asItIs`,
+ * Draws the `part` of a picture and leaves it bound, as `unread`, for readTile.js. Unless `acceptsCoarse`,
  * a part that lacks evicted meshes is not drawn, and the report names them.
  */
-export function captureTile(renderer, { camera, size, part, background, isDraft, asItIs }) {
+export function captureTile(renderer, { camera, size, part, background, isDraft, acceptsCoarse }) {
     const { gl } = renderer;
     const view = createView(camera, size, part, CAPTURE_DENSITY);
     uploadRecords(renderer);
-    const seen = piecesInView(renderer, view, false);
+    const seen = chunksInView(renderer, view, false);
     chooseCaptureLevels(seen, isDraft);
-    const missing = asItIs ? [] : missingDetail(seen, MOST_MISSING.capture);
+    const missing = acceptsCoarse ? [] : missingDetail(seen, MOST_MISSING.capture);
     if (missing.length > 0) return { type: 'tile', missing, unread: null, pixels: null };
     const lists = uploadPageLists(renderer, seen);
     const plain = { blockLines: false, texelGrid: false };

@@ -1,6 +1,6 @@
 'worklet';
 
-// Hands out spans of the mesh memory, lowest first. A span is `{ start, size }` in texels.
+// A first-fit allocator for the mesh memory. A span is `{ start, size }` in texels.
 
 export const createHeap = (size) => ({ free: [{ start: 0, size }] });
 

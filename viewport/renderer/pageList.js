@@ -23,17 +23,18 @@ function listPages(part, slot) {
     return words;
 }
 
-/** Uploads the pages of these pieces, and gives each list's `{ first, count }`. */
+/** Uploads the pages of these render chunks, and gives each list's `{ first, count }`. */
 export function uploadPageLists({ gl, pages, pageLists }, seen) {
     for (const list of pageLists) list.length = 0;
     for (let at = 0; at < seen.length; at++) {
-        const piece = seen[at];
-        const { parts } = piece.preview ?? piece.levels[piece.level] ?? piece.levels[1];
+        const renderChunk = seen[at];
+        const { parts } =
+            renderChunk.preview ?? renderChunk.levels[renderChunk.level] ?? renderChunk.levels[1];
         for (let next = 0; next < parts.length; next++) {
             const part = parts[next];
-            const words = part.words ?? listPages(part, piece.slot);
+            const words = part.words ?? listPages(part, renderChunk.slot);
             const list =
-                pageLists[part.kind === 0 && piece.object.isCutter ? CUTTER_LIST : part.kind];
+                pageLists[part.kind === 0 && renderChunk.object.isCutter ? CUTTER_LIST : part.kind];
             const end = list.length + words.length;
             if (end > list.words.length) list.words = enlarged(list.words, 4 * end);
             list.words.set(words, list.length);

@@ -1,26 +1,27 @@
 'worklet';
 
 import { release } from './heap.js';
-import { levelsAt, NO_MESH, upload } from './pieces.js';
+import { levelsAt, NO_MESH, upload } from './renderChunks.js';
 
-// The push preview: for each depth that is ready, stand-in meshes for the pieces that it changes.
+// The push preview: for each depth that is ready, stand-in meshes for the render chunks that it changes.
 
 export const createPreviews = () => ({ ready: new Map(), shown: null, isHeld: false });
 
-/** `meshes` are `{ slot, fine }`, where a null mesh hides the piece. */
+/** `meshes` are `{ slot, lod0 }`, where a null mesh hides the render chunk. */
 export function addPreview(renderer, { number, meshes }) {
-    const standIns = meshes.map(({ slot, fine }) => {
-        const span = fine && upload(renderer, fine);
-        const mesh = fine === null ? NO_MESH : (levelsAt(span, fine)[0] ?? null);
-        return { piece: renderer.pieces[slot], span, mesh };
+    const previewMeshes = meshes.map(({ slot, lod0 }) => {
+        const span = lod0 && upload(renderer, lod0);
+        const mesh = lod0 === null ? NO_MESH : (levelsAt(span, lod0)[0] ?? null);
+        return { renderChunk: renderer.renderChunks[slot], span, mesh };
     });
-    renderer.previews.ready.set(number, standIns);
+    renderer.previews.ready.set(number, previewMeshes);
 }
 
-function show(previews, standIns) {
-    for (const { piece } of previews.shown ?? []) if (piece) piece.preview = null;
-    for (const { piece, mesh } of standIns ?? []) if (piece) piece.preview = mesh;
-    previews.shown = standIns;
+function show(previews, previewMeshes) {
+    for (const { renderChunk } of previews.shown ?? []) if (renderChunk) renderChunk.preview = null;
+    for (const { renderChunk, mesh } of previewMeshes ?? [])
+        if (renderChunk) renderChunk.preview = mesh;
+    previews.shown = previewMeshes;
 }
 
 export function showNearestPreview({ previews }, wanted) {
@@ -33,8 +34,8 @@ export function showNearestPreview({ previews }, wanted) {
 
 export function dropPreviews(renderer) {
     show(renderer.previews, null);
-    renderer.previews.ready.forEach((standIns) => {
-        for (const { span } of standIns) release(renderer.heap, span);
+    renderer.previews.ready.forEach((previewMeshes) => {
+        for (const { span } of previewMeshes) release(renderer.heap, span);
     });
     renderer.previews = createPreviews();
 }

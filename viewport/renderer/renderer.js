@@ -3,7 +3,7 @@
 import { bindQuadIndexes } from './drawSurfaces.js';
 import { createHeap, release } from './heap.js';
 import { createPageLists } from './pageList.js';
-import { dropPiece, placePiece, updatePiece, upload } from './pieces.js';
+import { dropRenderChunk, positionRenderChunk, updateRenderChunk, upload } from './renderChunks.js';
 import { UNITS } from './programs.js';
 import { addPreview, createPreviews, dropPreviews } from './previews.js';
 import { createWordTexture, MOST_TEXELS, textureBytes, writeWords } from './wordTexture.js';
@@ -15,7 +15,7 @@ const emptyMemory = (gl) => ({
     memory: createWordTexture(gl, UNITS.uMemory),
     heap: createHeap(MOST_TEXELS),
     objects: new Map(),
-    pieces: [],
+    renderChunks: [],
     overlays: new Map(),
     previews: createPreviews(),
 });
@@ -38,7 +38,7 @@ export function createRenderer(gl, programs = {}) {
         palette: createWordTexture(gl, UNITS.uPalette),
         atlas: createWordTexture(gl, UNITS.uAtlas),
         display: null,
-        coarseStep: 0,
+        lodBias: 0,
         draws: 0,
         triangles: 0,
     };
@@ -54,23 +54,23 @@ function clearMemory(renderer) {
 }
 
 function updateObject(renderer, { id, transform, isShown, isCutter }) {
-    if (!renderer.objects.has(id)) renderer.objects.set(id, { pieces: new Set() });
+    if (!renderer.objects.has(id)) renderer.objects.set(id, { renderChunks: new Set() });
     const object = renderer.objects.get(id);
     Object.assign(object, { transform, scale: transform.scale, isShown, isCutter });
-    object.pieces.forEach((piece) => placePiece(renderer, piece));
+    object.renderChunks.forEach((renderChunk) => positionRenderChunk(renderer, renderChunk));
 }
 
-/** Tiles in neighbouring places go up together. */
-function uploadTiles({ gl, atlas }, { places, words }) {
-    for (let start = 0, end = 1; start < places.length; start = end++) {
-        while (end < places.length && places[end] === places[end - 1] + 1) end++;
+/** Tiles in neighbouring atlas slots go up together. */
+function uploadTiles({ gl, atlas }, { atlasSlots, words }) {
+    for (let start = 0, end = 1; start < atlasSlots.length; start = end++) {
+        while (end < atlasSlots.length && atlasSlots[end] === atlasSlots[end - 1] + 1) end++;
         const run = words.subarray(start * TILE_WORDS, end * TILE_WORDS);
-        writeWords(gl, atlas, (places[start] * TILE_WORDS) / 4, run);
+        writeWords(gl, atlas, (atlasSlots[start] * TILE_WORDS) / 4, run);
     }
 }
 
-function updatePaintEntries({ gl, memory, pieces }, { slot, indexes, words }) {
-    const { paint } = pieces[slot];
+function updatePaintEntries({ gl, memory, renderChunks }, { slot, indexes, words }) {
+    const { paint } = renderChunks[slot];
     for (let at = 0; paint !== null && at < indexes.length; at++) {
         writeWords(gl, memory, paint.start + indexes[at], words.subarray(4 * at, 4 * at + 4));
     }
@@ -82,7 +82,7 @@ function updateOverlay(renderer, { name, overlay, words }) {
     else renderer.overlays.set(name, { ...overlay, span: upload(renderer, words) });
 }
 
-/** Applies one plain-data message from the scene; see scene/outbox.js. */
+/** Applies one plain-data message from the scene; see scene/uploadQueue.js. */
 export function receive(renderer, message) {
     switch (message.type) {
         case 'clearMemory':
@@ -95,10 +95,10 @@ export function receive(renderer, message) {
             return updateObject(renderer, message);
         case 'dropObject':
             return renderer.objects.delete(message.id);
-        case 'piece':
-            return updatePiece(renderer, message);
-        case 'dropPieces':
-            return message.slots.forEach((slot) => dropPiece(renderer, slot));
+        case 'renderChunk':
+            return updateRenderChunk(renderer, message);
+        case 'dropRenderChunks':
+            return message.slots.forEach((slot) => dropRenderChunk(renderer, slot));
         case 'paintEntries':
             return updatePaintEntries(renderer, message);
         case 'overlay':

@@ -1,33 +1,33 @@
-import { byNearness } from './stock.js';
+import { byNearness } from './sceneState.js';
 
 const RESORT_MS = 500;
 
-/** A set of pieces that hands out the nearest first. */
-export function createBacklog(stock) {
+/** A set of render chunks that hands out the nearest first. */
+export function createBacklog(state) {
     const members = new Set();
-    // Furthest first. It may still hold pieces that have left.
+    // Furthest first. It may still hold render chunks that have left.
     let order = [];
     let isSorted = true;
     let sortedFor = { eye: null, at: 0 };
 
     return {
         size: () => members.size,
-        has: (piece) => members.has(piece),
-        delete: (piece) => members.delete(piece),
-        add(piece) {
-            members.add(piece);
+        has: (renderChunk) => members.has(renderChunk),
+        delete: (renderChunk) => members.delete(renderChunk),
+        add(renderChunk) {
+            members.add(renderChunk);
             isSorted = false;
         },
         take() {
-            const hasMoved = sortedFor.eye !== stock.eye && Date.now() > sortedFor.at + RESORT_MS;
+            const hasMoved = sortedFor.eye !== state.eye && Date.now() > sortedFor.at + RESORT_MS;
             if (!isSorted || hasMoved) {
-                order = byNearness(stock, [...members]).reverse();
+                order = byNearness(state, [...members]).reverse();
                 isSorted = true;
-                sortedFor = { eye: stock.eye, at: Date.now() };
+                sortedFor = { eye: state.eye, at: Date.now() };
             }
-            let piece = order.pop();
-            while (!members.delete(piece)) piece = order.pop();
-            return piece;
+            let renderChunk = order.pop();
+            while (!members.delete(renderChunk)) renderChunk = order.pop();
+            return renderChunk;
         },
     };
 }

@@ -18,7 +18,7 @@ function partsOf(width, height) {
 }
 
 /** Takes pictures a tile at a time. `until(test)` resolves once that test passes. */
-export function createCapturer({ stock, outbox, residency, builder }, until) {
+export function createCapturer({ state, uploads, residency, scheduler }, until) {
     const answers = new Map();
     let tickets = 0;
     // Grows whenever a renderer goes away.
@@ -35,10 +35,10 @@ export function createCapturer({ stock, outbox, residency, builder }, until) {
             if (isOff()) throw new Refusal('common.cancelled');
         }
 
-        async function drawPart(part, asItIs) {
+        async function drawPart(part, acceptsCoarse) {
             const ticket = tickets++;
             answers.set(ticket, null);
-            outbox.post({
+            uploads.post({
                 type: 'capture',
                 ticket,
                 camera: { ...camera, target: [...camera.target] },
@@ -46,7 +46,7 @@ export function createCapturer({ stock, outbox, residency, builder }, until) {
                 part,
                 background,
                 isDraft: draft,
-                asItIs,
+                acceptsCoarse,
             });
             try {
                 await waitFor(() => answers.get(ticket) !== null);
@@ -59,12 +59,12 @@ export function createCapturer({ stock, outbox, residency, builder }, until) {
         async function pixelsOf(part) {
             const { pixels, missing } = await drawPart(part, draft);
             if (pixels !== null) return pixels;
-            await residency.bringBack(missing.map(stock.atSlot), { atAnyRange: true });
-            await waitFor(builder.isIdle);
+            await residency.bringBack(missing.map(state.atSlot), { atAnyRange: true });
+            await waitFor(scheduler.isIdle);
             return (await drawPart(part, true)).pixels;
         }
 
-        await waitFor(() => hasRenderer && (draft ? builder.hasWholeView() : builder.isIdle()));
+        await waitFor(() => hasRenderer && (draft ? scheduler.hasWholeView() : scheduler.isIdle()));
         const picture = new Uint8Array(4 * width * height);
         const parts = partsOf(width, height);
         for (const [done, part] of parts.entries()) {

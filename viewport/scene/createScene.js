@@ -1,19 +1,19 @@
-import { createBuilder } from './builder.js';
+import { createMeshScheduler } from './meshScheduler.js';
 import { createCapturer } from './capture.js';
-import { followDocument } from './follow.js';
-import { createOutbox } from './outbox.js';
+import { syncWithDocument } from './documentSync.js';
+import { createUploadQueue } from './uploadQueue.js';
 import { startPacker } from '../../engine/project/chunkPacker.js';
-import { createPaint } from './paint.js';
-import { createStock } from './stock.js';
+import { createPaintAtlas } from './paintAtlas.js';
+import { createSceneState } from './sceneState.js';
 import { createResidency } from './residency.js';
-import { createTasks } from './tasks.js';
+import { createMeshRequests } from './meshRequests.js';
 import { createPreviews } from './previews.js';
 
 const MEGABYTE = 2 ** 20;
 
 const BUDGETS = {
-    // Level-0 meshes in memory.
-    fineBytes: 64 * MEGABYTE,
+    // LOD 0 meshes in memory.
+    lod0Bytes: 64 * MEGABYTE,
     // Meshes with effects, in memory and in the cache folder together.
     effectBytes: 512 * MEGABYTE,
     atlasTiles: 2 ** 17,
@@ -28,7 +28,7 @@ const lockAlone = async () => () => null;
  */
 export function createScene(document, options) {
     const { mesh, files, lock = lockAlone, onNotice, log = console.debug, budgets } = options;
-    const { fineBytes, effectBytes, atlasTiles } = { ...BUDGETS, ...budgets };
+    const { lod0Bytes, effectBytes, atlasTiles } = { ...BUDGETS, ...budgets };
     const waiters = new Set();
     const progressListeners = new Set();
     let progress = 1;
@@ -36,25 +36,28 @@ export function createScene(document, options) {
     let connection = null;
     let isRestoring = false;
 
-    const stock = createStock(document.project);
-    const outbox = createOutbox(stock, onChange);
-    const paint = createPaint(stock, outbox, atlasTiles);
-    const onLost = (piece) => builder.edited([piece]);
-    const residency = createResidency(stock, outbox, { files, lock, fineBytes, onLost });
-    const tasks = createTasks({ stock, outbox, paint, residency }, { effectBytes, onNotice });
-    const previews = createPreviews(document, { stock, outbox, tasks });
-    const builder = createBuilder(
-        { stock, outbox, paint, residency, tasks, previews },
+    const state = createSceneState(document.project);
+    const uploads = createUploadQueue(state, onChange);
+    const paint = createPaintAtlas(state, uploads, atlasTiles);
+    const onLost = (renderChunk) => scheduler.edited([renderChunk]);
+    const residency = createResidency(state, uploads, { files, lock, lod0Bytes, onLost });
+    const meshRequests = createMeshRequests(
+        { state, uploads, paint, residency },
+        { effectBytes, onNotice },
+    );
+    const previews = createPreviews(document, { state, uploads, meshRequests });
+    const scheduler = createMeshScheduler(
+        { state, uploads, paint, residency, meshRequests, previews },
         { mesh, log, onChange },
     );
-    const capturer = createCapturer({ stock, outbox, residency, builder }, until);
-    const unfollow = followDocument(document, { stock, outbox, paint, builder });
-    const packer = startPacker(document);
+    const capturer = createCapturer({ state, uploads, residency, scheduler }, until);
+    const stopSync = syncWithDocument(document, { state, uploads, paint, scheduler });
+    const chunkPacker = startPacker(document);
 
     function onChange() {
         [...waiters].forEach((check) => check());
-        if (builder.progress() === progress) return;
-        progress = builder.progress();
+        if (scheduler.progress() === progress) return;
+        progress = scheduler.progress();
         progressListeners.forEach((listener) => listener(progress));
     }
 
@@ -74,10 +77,10 @@ export function createScene(document, options) {
 
     async function followFrame(frame) {
         lastFrame = frame;
-        if (frame.eye.some((value, axis) => value !== stock.eye[axis])) stock.eye = frame.eye;
+        if (frame.eye.some((value, axis) => value !== state.eye[axis])) state.eye = frame.eye;
         previews.follow(frame.previewStep);
         paint.balance();
-        const evicted = frame.missing.map(stock.atSlot).filter(residency.isEvicted);
+        const evicted = frame.missing.map(state.atSlot).filter(residency.isEvicted);
         if (isRestoring || evicted.length === 0) return;
         isRestoring = true;
         await residency.bringBack(evicted);
@@ -88,7 +91,7 @@ export function createScene(document, options) {
     function disconnect() {
         if (connection !== null) capturer.loseRenderer();
         connection = null;
-        outbox.connect(null);
+        uploads.connect(null);
     }
 
     return {
@@ -106,29 +109,29 @@ export function createScene(document, options) {
             };
             connection = own;
             capturer.gainRenderer();
-            outbox.connect(send);
+            uploads.connect(send);
             return own;
         },
         /** Merges in any of `{ grid, blockLines, texelGrid, cutters, background }`; gives the old. */
         setDisplay(changes) {
-            const before = stock.display;
-            stock.display = { ...before, ...changes };
-            outbox.display();
+            const before = state.display;
+            state.display = { ...before, ...changes };
+            uploads.display();
             return before;
         },
         /** `overlay` is `{ objectId?, lines?, triangles?, points?, colour, width?, onTop? }`. */
         setOverlay(name, overlay) {
-            if (overlay !== null) stock.overlays.set(name, overlay);
-            if (overlay !== null || stock.overlays.delete(name)) outbox.overlay(name);
+            if (overlay !== null) state.overlays.set(name, overlay);
+            if (overlay !== null || state.overlays.delete(name)) uploads.overlay(name);
         },
         /** Meshes `command(edit, n)` for each n of `{ first, last, start }`, changing nothing. */
         preparePreviews(range, command) {
             previews.begin(range, command);
-            builder.wake();
+            scheduler.wake();
         },
         clearPreviews() {
             previews.end();
-            builder.wake();
+            scheduler.wake();
         },
         capture: capturer.capture,
         onProgress(listener) {
@@ -136,11 +139,11 @@ export function createScene(document, options) {
             return () => progressListeners.delete(listener);
         },
         /** Resolves once the renderer has been sent every mesh. */
-        idle: () => until(() => builder.isIdle() && outbox.isEmpty() && !isRestoring),
-        /** Resolves once it has been sent something, if only a sketch, for every chunk. */
-        sketched: () => until(() => builder.hasWholeView() && outbox.isEmpty()),
+        idle: () => until(() => scheduler.isIdle() && uploads.isEmpty() && !isRestoring),
+        /** Resolves once it has been sent something, if only a proxy mesh, for every chunk. */
+        firstView: () => until(() => scheduler.hasWholeView() && uploads.isEmpty()),
         stats: () => ({
-            ...builder.counts,
+            ...scheduler.counts,
             draws: lastFrame.draws,
             triangles: lastFrame.triangles,
             bytes: residency.bytes(),
@@ -150,12 +153,12 @@ export function createScene(document, options) {
         async shedMemory() {
             const before = residency.bytes();
             await residency.shed();
-            if (residency.bytes() < before) outbox.resendAll();
+            if (residency.bytes() < before) uploads.resendAll();
         },
         dispose() {
-            unfollow();
-            builder.stop();
-            packer.stop();
+            stopSync();
+            scheduler.stop();
+            chunkPacker.stop();
             disconnect();
             capturer.loseRenderer();
             residency.close();

@@ -20,8 +20,8 @@ export function paletteMessage({ entries }, first) {
 export function tilesMessage(atlas, tiles) {
     const texels = new Uint16Array(tiles.length * TILE_TEXELS);
     tiles.forEach((tile, at) => texels.set(tile, at * TILE_TEXELS));
-    const places = new Int32Array(tiles.map((tile) => atlas.get(tile).place));
-    return { type: 'tiles', places, words: new Int32Array(texels.buffer) };
+    const atlasSlots = new Int32Array(tiles.map((tile) => atlas.get(tile).atlasSlot));
+    return { type: 'tiles', atlasSlots, words: new Int32Array(texels.buffer) };
 }
 
 export const objectMessage = ({ id, transform: { axes, scale, position }, isShown, isCutter }) => ({
@@ -41,24 +41,24 @@ function paintEntriesMessage({ slot, paint }) {
     return { type: 'paintEntries', slot, indexes, words };
 }
 
-/** What has changed in a piece; `stale` is true for each of 'fine', 'far' and 'paint' that has. */
-export function pieceMessages(piece, stale) {
-    const { slot, model, origin, bounds, paint } = piece;
+/** What has changed in a render chunk; `stale` is true for each of 'lod0', 'coarseLods' and 'paint' that has. */
+export function renderChunkMessages(renderChunk, stale) {
+    const { slot, renderObject, origin, bounds, paint } = renderChunk;
     const hasPaint = Boolean(stale.paint) && paint !== null;
     const byEntry = hasPaint && !stale.isNew && paint.stale?.size <= MOST_SINGLE_ENTRIES;
-    const messages = byEntry ? [paintEntriesMessage(piece)] : [];
+    const messages = byEntry ? [paintEntriesMessage(renderChunk)] : [];
     if (hasPaint) paint.stale = new Set();
-    if (byEntry && !stale.fine && !stale.far) return messages;
+    if (byEntry && !stale.lod0 && !stale.coarseLods) return messages;
     return [
         ...messages,
         {
-            type: 'piece',
+            type: 'renderChunk',
             slot,
-            object: model.id,
+            object: renderObject.id,
             origin: [...origin],
             bounds: { min: [...bounds.min], max: [...bounds.max] },
-            ...(stale.fine && { fine: copy(piece.fine) }),
-            ...(stale.far && { far: copy(piece.far) }),
+            ...(stale.lod0 && { lod0: copy(renderChunk.lod0) }),
+            ...(stale.coarseLods && { coarseLods: copy(renderChunk.coarseLods) }),
             ...(hasPaint && !byEntry && { paint: copy(paint.words) }),
         },
     ];

@@ -1,6 +1,6 @@
 // A chunk's painted faces, as the hash table that the shaders search. An entry is four words:
-// the tile key plus one, the tile's place in the atlas (0 for none), its mean tint, and its
-// shares with the count of painted texels above them. Collisions move to the next entry.
+// the tile key plus one, the tile's slot in the atlas (0 for none), its mean tint, and its
+// shares with the count of painted texels above them. It uses open addressing with linear probing.
 
 // Small enough that no product overflows, which shaders need not survive.
 export const PAINT_HASH = { multiplier: 5779, lowShift: 7, highShift: 17 };
@@ -34,14 +34,14 @@ function grow(table) {
     table.stale = null;
 }
 
-export function setPaintEntry(table, key, place, { tint, shares, painted }) {
+export function setPaintEntry(table, key, atlasSlot, { tint, shares, painted }) {
     if (table.words[4 * indexOf(table.words, key)] === 0) {
         table.count++;
         if (2 * table.count > table.words.length / 4) grow(table);
     }
     const index = indexOf(table.words, key);
     table.words[4 * index] = key + 1;
-    table.words[4 * index + 1] = place;
+    table.words[4 * index + 1] = atlasSlot;
     table.words[4 * index + 2] = tint;
     table.words[4 * index + 3] = shares | (painted << 16);
     table.stale?.add(index);

@@ -1,20 +1,21 @@
 import { keysReachedBy } from '../../engine/mesh/reach.js';
 
 /** Meshes each depth of a push ahead of time, so that the UI thread has only to pick one. */
-export function createPreviews(document, { stock, outbox, tasks }) {
+export function createPreviews(document, { state, uploads, meshRequests }) {
     let session = null;
     let hasEnded = false;
     let current = 0;
 
-    function ordersFor(patch) {
-        const pieces = new Set();
+    function requestsFor(patch) {
+        const renderChunks = new Set();
         for (const part of patch.chunks) {
-            const model = stock.models.get(part.objectId);
-            for (const key of keysReachedBy(stock.project, part, model.hasEffects)) {
-                if (model.pieces.has(key)) pieces.add(model.pieces.get(key));
+            const renderObject = state.renderObjects.get(part.objectId);
+            for (const key of keysReachedBy(state.project, part, renderObject.hasEffects)) {
+                if (renderObject.renderChunks.has(key))
+                    renderChunks.add(renderObject.renderChunks.get(key));
             }
         }
-        return [...pieces].map(tasks.preview);
+        return [...renderChunks].map(meshRequests.preview);
     }
 
     /** What is on screen stays there until `dropEnded`, which follows the meshes of the commit. */
@@ -22,7 +23,7 @@ export function createPreviews(document, { stock, outbox, tasks }) {
         if (session === null) return;
         session = null;
         hasEnded = true;
-        outbox.post({ type: 'holdPreview' });
+        uploads.post({ type: 'holdPreview' });
     }
 
     return {
@@ -35,7 +36,7 @@ export function createPreviews(document, { stock, outbox, tasks }) {
         },
         follow: (number) => (current = number),
         dropEnded() {
-            if (hasEnded) outbox.post({ type: 'dropPreviews' });
+            if (hasEnded) uploads.post({ type: 'dropPreviews' });
             hasEnded = false;
         },
         hasWork: () => session !== null && session.waiting.length > 0,
@@ -44,16 +45,16 @@ export function createPreviews(document, { stock, outbox, tasks }) {
             const number = waiting
                 .sort((a, b) => Math.abs(b - current) - Math.abs(a - current))
                 .pop();
-            const orders = document.dryRun((edit) => command(edit, number), ordersFor);
-            return { session, number, orders };
+            const requests = document.dryRun((edit) => command(edit, number), requestsFor);
+            return { session, number, requests };
         },
-        show(preview, orders) {
+        show(preview, requests) {
             if (preview.session !== session) return;
-            const meshes = orders.map(({ piece, result }) => ({
-                slot: piece.slot,
-                fine: result?.fine ?? null,
+            const meshes = requests.map(({ renderChunk, result }) => ({
+                slot: renderChunk.slot,
+                lod0: result?.lod0 ?? null,
             }));
-            outbox.post({ type: 'preview', number: preview.number, meshes });
+            uploads.post({ type: 'preview', number: preview.number, meshes });
         },
     };
 }

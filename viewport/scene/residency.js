@@ -1,7 +1,7 @@
 import { createId } from '../../engine/project/project.js';
-import { byNearness } from './stock.js';
+import { byNearness } from './sceneState.js';
 
-// Keeps level-0 meshes within a byte budget. Far ones go to the cache folder, and come back from
+// Keeps LOD 0 meshes within a byte budget. Far ones go to the cache folder, and come back from
 // it when the camera wants them, so that moving never rebuilds.
 
 const FOLDER = 'meshes';
@@ -10,10 +10,10 @@ const EVICT_TO_SHARE = 0.85;
 const SWAP_MARGIN = 1.3;
 const FAR_BLOCKS = 256;
 
-export function createResidency(stock, outbox, { files, lock, fineBytes, onLost }) {
+export function createResidency(state, uploads, { files, lock, lod0Bytes, onLost }) {
     const id = createId();
     const folder = `${FOLDER}/${id}`;
-    let budget = fineBytes;
+    let budget = lod0Bytes;
     let bytes = 0;
     let serial = 0;
     let isFull = false;
@@ -37,85 +37,86 @@ export function createResidency(stock, outbox, { files, lock, fineBytes, onLost 
 
     const resident = () =>
         byNearness(
-            stock,
-            stock.all().filter(({ fine }) => fine !== null),
+            state,
+            state.all().filter(({ lod0 }) => lod0 !== null),
         );
 
-    function keep(piece, fine) {
-        bytes += (fine?.byteLength ?? 0) - (piece.fine?.byteLength ?? 0);
-        piece.fine = fine;
-        outbox.piece(piece, 'fine');
+    function keep(renderChunk, lod0) {
+        bytes += (lod0?.byteLength ?? 0) - (renderChunk.lod0?.byteLength ?? 0);
+        renderChunk.lod0 = lod0;
+        uploads.renderChunk(renderChunk, 'lod0');
     }
 
-    async function evict(piece) {
-        const { fine } = piece;
-        if (fine === null) return;
-        if (piece.cachePath === null) {
+    async function evict(renderChunk) {
+        const { lod0 } = renderChunk;
+        if (lod0 === null) return;
+        if (renderChunk.cachePath === null) {
             const path = `${folder}/${serial++}`;
-            const stored = new Uint8Array(fine.buffer, fine.byteOffset, fine.byteLength);
+            const stored = new Uint8Array(lod0.buffer, lod0.byteOffset, lod0.byteLength);
             isFull = await files.write(path, stored).then(
                 () => false,
                 () => true,
             );
-            if (isFull || piece.fine !== fine) return remove(path);
-            piece.cachePath = path;
+            if (isFull || renderChunk.lod0 !== lod0) return remove(path);
+            renderChunk.cachePath = path;
         }
-        return keep(piece, null);
+        return keep(renderChunk, null);
     }
 
-    async function evictFurthest(pieces, shouldGo) {
-        while (pieces.length > 0 && shouldGo(pieces[pieces.length - 1])) {
-            await evict(pieces.pop());
+    async function evictFurthest(renderChunks, shouldGo) {
+        while (renderChunks.length > 0 && shouldGo(renderChunks[renderChunks.length - 1])) {
+            await evict(renderChunks.pop());
             if (isFull) return;
         }
     }
 
-    async function restore(piece) {
-        const { cachePath } = piece;
+    async function restore(renderChunk) {
+        const { cachePath } = renderChunk;
         const stored = await files.read(cachePath).catch(() => null);
-        if (piece.cachePath !== cachePath) return;
-        if (stored?.length === piece.fineBytes) {
-            keep(piece, new Int32Array(new Uint8Array(stored).buffer));
+        if (renderChunk.cachePath !== cachePath) return;
+        if (stored?.length === renderChunk.lod0Bytes) {
+            keep(renderChunk, new Int32Array(new Uint8Array(stored).buffer));
         } else {
-            piece.cachePath = null;
-            onLost(piece);
+            renderChunk.cachePath = null;
+            onLost(renderChunk);
         }
     }
 
-    const isEvicted = (piece) => Boolean(piece?.cachePath) && piece.fine === null;
+    const isEvicted = (renderChunk) => Boolean(renderChunk?.cachePath) && renderChunk.lod0 === null;
 
     return {
         bytes: () => bytes,
         /** Whether the cache refused its last write. */
         isFull: () => isFull,
         isEvicted,
-        /** Gives a piece a new level 0, or null as it goes. */
-        replace(piece, fine) {
-            if (piece.cachePath !== null) remove(piece.cachePath);
-            piece.cachePath = null;
-            piece.fineBytes = fine?.byteLength ?? 0;
-            keep(piece, fine);
+        /** Gives a render chunk a new LOD 0, or null as it goes. */
+        replace(renderChunk, lod0) {
+            if (renderChunk.cachePath !== null) remove(renderChunk.cachePath);
+            renderChunk.cachePath = null;
+            renderChunk.lod0Bytes = lod0?.byteLength ?? 0;
+            keep(renderChunk, lod0);
         },
         trim: () =>
             bytes <= budget
                 ? null
                 : inTurn(() => evictFurthest(resident(), () => bytes > budget * EVICT_TO_SHARE)),
-        /** Brings evicted pieces back, as far as there is room. `atAnyRange` makes more room. */
-        bringBack: (pieces, { atAnyRange = false } = {}) =>
+        /** Brings evicted render chunks back, as far as there is room. `atAnyRange` makes more room. */
+        bringBack: (renderChunks, { atAnyRange = false } = {}) =>
             inTurn(async () => {
                 const others = resident();
-                for (const piece of byNearness(stock, pieces.filter(isEvicted))) {
-                    const lacksRoom = () => bytes + piece.fineBytes > budget;
-                    const yields = ({ range }) => atAnyRange || range > piece.range * SWAP_MARGIN;
+                for (const renderChunk of byNearness(state, renderChunks.filter(isEvicted))) {
+                    const lacksRoom = () => bytes + renderChunk.lod0Bytes > budget;
+                    const yields = ({ range }) =>
+                        atAnyRange || range > renderChunk.range * SWAP_MARGIN;
                     await evictFurthest(others, (other) => lacksRoom() && yields(other));
-                    if (!lacksRoom() && isEvicted(piece)) await restore(piece);
+                    if (!lacksRoom() && isEvicted(renderChunk)) await restore(renderChunk);
                 }
             }),
         /** For a low-memory warning: evicts all that is far, and halves the budget. */
         shed: () =>
             inTurn(async () => {
                 await evictFurthest(resident(), ({ range }) => range > FAR_BLOCKS);
-                budget = Math.max(budget / 2, fineBytes / 4);
+                budget = Math.max(budget / 2, lod0Bytes / 4);
                 await evictFurthest(resident(), () => bytes > budget);
             }),
         close: () =>

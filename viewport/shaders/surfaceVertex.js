@@ -11,8 +11,9 @@ import { FACE_NORMALS, FACE_U, FACE_V, STEPS } from '../../engine/project/lattic
 import { dot } from '../../engine/vector.js';
 import { PRELUDE, PROJECTION } from './common.js';
 
-// There are no vertex buffers. A vertex finds its page in the frame's page list, and through that
-// its words in the mesh memory and its chunk's record, so one draw covers any number of chunks.
+// Vertex pulling: there are no vertex buffers. From its number, a vertex finds its page in the
+// frame's page list, and through that its words in the mesh memory and its chunk's RenderRecord.
+// So one draw covers any number of chunks.
 
 /** GLSL for the one of these six axis directions that `face` picks, from a hex digit each. */
 function directionFor(list) {

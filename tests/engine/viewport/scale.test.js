@@ -6,6 +6,8 @@ import { createMemoryFiles } from '../../support/memoryFiles.js';
 import { openChunk } from '../../../engine/project/chunk.js';
 import { paletteIndex } from '../../../engine/project/palette.js';
 import { volumeOf } from '../../../engine/project/project.js';
+import { fillBox } from '../../../engine/project/volume.js';
+import { add } from '../../../engine/vector.js';
 import { addEffect } from '../../../engine/tree/effects.js';
 import { allocate, createHeap, release } from '../../../viewport/renderer/heap.js';
 import { startPacker } from '../../../engine/project/chunkPacker.js';
@@ -27,18 +29,18 @@ async function visit({ scene, draw }, camera) {
 }
 
 const residentOrigins = (mirror) =>
-    Object.entries(mirror.pieces()).flatMap(([name, { fine }]) =>
-        fine ? [parseInt(name.split(' ')[1], 10)] : [],
+    Object.entries(mirror.renderChunks()).flatMap(([name, { lod0 }]) =>
+        lod0 ? [parseInt(name.split(' ')[1], 10)] : [],
     );
 
-test('a large project is sketched whole before any of it is meshed, with progress', async (t) => {
+test('a large project gets proxy meshes before any of it is meshed, with progress', async (t) => {
     const { scene, sent } = mirrorScene(t, openSpans(...PILLARS).document);
     const shares = [];
     scene.onProgress((share) => shares.push(share));
     await scene.idle();
-    const pieces = sent.flat().filter(({ type }) => type === 'piece');
+    const renderChunks = sent.flat().filter(({ type }) => type === 'renderChunk');
     assert.equal(
-        pieces.findIndex(({ fine }) => fine),
+        renderChunks.findIndex(({ lod0 }) => lod0),
         40,
     );
     assert.deepEqual(shares, [...shares].sort());
@@ -48,7 +50,7 @@ test('a large project is sketched whole before any of it is meshed, with progres
 test('levels follow size on screen, and do not flicker at a threshold', async (t) => {
     const { scene, draw, renderer } = mirrorScene(t, openSpans(PILLARS[0]).document);
     await scene.idle();
-    const levelAt = (distance) => (draw(lookAt(10, distance)), renderer.pieces[0].level);
+    const levelAt = (distance) => (draw(lookAt(10, distance)), renderer.renderChunks[0].level);
     assert.deepEqual([500, 2200, 4400, 9000, 4400, 2200, 500].map(levelAt), [0, 1, 2, 3, 2, 1, 0]);
     assert.deepEqual(
         [1500, 1600, 1500, 1800, 1600, 1500, 1600].map(levelAt),
@@ -56,8 +58,27 @@ test('levels follow size on screen, and do not flicker at a threshold', async (t
     );
 });
 
+test('a view too heavy for the triangle budget takes coarser levels until it fits', async (t) => {
+    const { document, objectId, grey } = openSpans([0, 0, 0, 1, 1, 1]);
+    // Lone blocks, as nothing merges there: 12 triangles each, and 589,824 in all.
+    const volume = volumeOf(document.project, objectId);
+    for (let at = 0; at < 12 * 16 ** 3; at++) {
+        const low = [2 * (at % 64), 2 * ((at >> 6) % 16), 2 * (at >> 10)];
+        fillBox(volume, low, add(low, [1, 1, 1]), grey);
+    }
+    const { scene, draw, renderer } = mirrorScene(t, document);
+    await scene.idle();
+    const levels = () => renderer.renderChunks.map(({ level }) => level);
+    const fromAfar = { target: [64, 16, 48], yaw: 0, pitch: 1, distance: 900 };
+    assert.ok(draw(fromAfar).triangles <= 490000);
+    assert.ok(levels().some((level) => level > 0));
+    // The same distance, with most of it out of view, leaves room for full detail.
+    draw({ ...fromAfar, target: [470, 16, 48] });
+    assert.equal(renderer.lodBias, 0);
+});
+
 test('evicted meshes come back from the cache, and moving rebuilds nothing', async (t) => {
-    const mirror = mirrorScene(t, openSpans(...PILLARS).document, { budgets: { fineBytes: 640 } });
+    const mirror = mirrorScene(t, openSpans(...PILLARS).document, { budgets: { lod0Bytes: 640 } });
     await mirror.scene.idle();
     const { rebuilds } = mirror.scene.stats();
     for (const x of [1258, 10, 650, 1258]) {
@@ -78,7 +99,7 @@ test('evicted meshes come back from the cache, and moving rebuilds nothing', asy
 test("a second tab leaves the first one's cache alone, and clears what no tab holds", async (t) => {
     const held = new Set();
     const lock = async (id) => (held.has(id) ? null : (held.add(id), () => held.delete(id)));
-    const options = { lock, files: createMemoryFiles(), budgets: { fineBytes: 640 } };
+    const options = { lock, files: createMemoryFiles(), budgets: { lod0Bytes: 640 } };
     await options.files.write('meshes/crashed/0', new Uint8Array(8));
     const first = mirrorScene(t, openSpans(...PILLARS).document, options);
     await first.scene.idle();
@@ -95,20 +116,20 @@ test("a second tab leaves the first one's cache alone, and clears what no tab ho
 });
 
 test('a mesh that cannot be written to the cache stays in memory', async (t) => {
-    const mirror = mirrorScene(t, openSpans(...PILLARS).document, { budgets: { fineBytes: 640 } });
+    const mirror = mirrorScene(t, openSpans(...PILLARS).document, { budgets: { lod0Bytes: 640 } });
     mirror.files.fault = () => 3;
     await mirror.scene.idle();
     assert.equal(residentOrigins(mirror).length, 40);
 });
 
-test('a low-memory warning evicts the level 0 of far chunks', async (t) => {
+test('a low-memory warning evicts the LOD 0 of far chunks', async (t) => {
     const mirror = mirrorScene(t, openSpans(...PILLARS).document);
     await visit(mirror, lookAt(10));
     const { rebuilds } = mirror.scene.stats();
     await mirror.scene.shedMemory();
     await mirror.scene.idle();
     assert.equal(Math.max(...residentOrigins(mirror)), 224);
-    assert.equal(Object.keys(mirror.pieces()).length, 40);
+    assert.equal(Object.keys(mirror.renderChunks()).length, 40);
     assert.deepEqual((await visit(mirror, lookAt(1258))).missing, []);
     assert.equal(mirror.scene.stats().rebuilds, rebuilds);
 });
@@ -117,10 +138,10 @@ test('effects past their limit are left off the furthest chunks, with one notice
     const { document, project } = openSpans(...PILLARS);
     const notices = [];
     const options = { budgets: { effectBytes: 1 }, onNotice: (code) => notices.push(code) };
-    const { scene, pieces } = mirrorScene(t, document, options);
+    const { scene, renderChunks } = mirrorScene(t, document, options);
     document.run('bevel', (edit) => addEffect(edit, project.layerOrder[0], 'bevel'));
     await scene.idle();
-    const shaped = Object.entries(pieces()).filter(([, { fine }]) => fine[1] > 0);
+    const shaped = Object.entries(renderChunks()).filter(([, { lod0 }]) => lod0[1] > 0);
     assert.deepEqual(
         shaped.map(([name]) => name.split(' ')[1]),
         ['0,0,0'],
@@ -128,7 +149,7 @@ test('effects past their limit are left off the furthest chunks, with one notice
     assert.deepEqual(notices, ['viewport.effectsLimited']);
 });
 
-test('equal tiles share a place, and a full atlas goes to the nearest paint', async (t) => {
+test('equal tiles share an atlas slot, and a full atlas goes to the nearest paint', async (t) => {
     const { document, project, objectId } = openSpans(...PILLARS);
     const red = paletteIndex(project.palette, { rgb: 0xff0000 });
     document.run('paint', (edit) =>
@@ -139,14 +160,14 @@ test('equal tiles share a place, and a full atlas goes to the nearest paint', as
     );
     const mirror = mirrorScene(t, document, { budgets: { atlasTiles: 12 } });
     const sharp = () =>
-        Object.entries(mirror.pieces())
+        Object.entries(mirror.renderChunks())
             .filter(([, { faces }]) => Object.values(faces).every(({ texels }) => texels !== null))
             .map(([name]) => name.split(' ')[1]);
     await mirror.scene.idle();
     assert.equal(sharp().length, 12);
     await visit(mirror, lookAt(1258));
     assert.equal(sharp().length, 12);
-    const { faces } = mirror.pieces()[`${objectId} 1248,0,0`];
+    const { faces } = mirror.renderChunks()[`${objectId} 1248,0,0`];
     assert.deepEqual(Object.values(faces)[0].texels, new Uint16Array(256).fill(red, 39));
 });
 

@@ -45,7 +45,11 @@ test('after any actions the renderer holds what a fresh scene would give it', as
             if (step % 6 !== 0) continue;
             const fresh = mirrorScene(t, document);
             await Promise.all([followed.scene.idle(), fresh.scene.idle()]);
-            assert.deepEqual(followed.pieces(), fresh.pieces(), `seed ${seed}, step ${step}`);
+            assert.deepEqual(
+                followed.renderChunks(),
+                fresh.renderChunks(),
+                `seed ${seed}, step ${step}`,
+            );
             fresh.scene.dispose();
         }
     }
@@ -55,7 +59,7 @@ test('an edit remeshes only the chunks that it reaches, and they swap together',
     const { objectId, rebuildsOf, sent } = await open(t, [0, 0, 0, 96, 4, 4]);
     assert.equal(await rebuildsOf((edit) => setBlock(edit, objectId, 40, 3, 3, 0)), 1);
     assert.equal(await rebuildsOf((edit) => setBlock(edit, objectId, 32, 3, 3, 0)), 2);
-    assert.deepEqual(sent.map(typesIn), [['piece', 'piece']]);
+    assert.deepEqual(sent.map(typesIn), [['renderChunk', 'renderChunk']]);
 });
 
 test('moving, hiding and renaming remesh nothing, unless there is a cut', async (t) => {
@@ -83,7 +87,7 @@ test('a dab is sent before any timer runs, and only new glass remeshes', async (
             handle.show();
             await null;
             assert.ok(typesIn(sent.flat()).includes('tiles'));
-            assert.ok(sent.flat().every(({ fine }) => fine === undefined));
+            assert.ok(sent.flat().every(({ lod0 }) => lod0 === undefined));
         }
         return rebuildsFor(handle.finish);
     }
@@ -95,15 +99,15 @@ test('a dab is sent before any timer runs, and only new glass remeshes', async (
 });
 
 test('removing an effect gives back the same mesh bytes', async (t) => {
-    const { project, pieces, rebuildsOf } = await open(t, [-2, 0, 0, 3, 2, 2]);
+    const { project, renderChunks, rebuildsOf } = await open(t, [-2, 0, 0, 3, 2, 2]);
     const [layerId] = project.layerOrder;
-    const before = pieces();
+    const before = renderChunks();
     await rebuildsOf((edit) => addEffect(edit, layerId, 'bevel'));
-    assert.notDeepEqual(pieces(), before);
+    assert.notDeepEqual(renderChunks(), before);
     await rebuildsOf((edit) =>
         removeEffect(edit, layerId, project.layers.get(layerId).effects[0].id),
     );
-    assert.deepEqual(pieces(), before);
+    assert.deepEqual(renderChunks(), before);
 });
 
 test('a push preview is what release commits, and stays until that arrives', async (t) => {
@@ -126,18 +130,23 @@ test('a push preview is what release commits, and stays until that arrives', asy
         scene.clearPreviews();
         document.run('push', (edit) => applyPush(edit, plan, 9));
     });
-    assert.deepEqual(typesIn(sent.flat()), ['holdPreview', 'piece', 'piece', 'dropPreviews']);
-    const bySlot = (meshes) => new Map(meshes.map(({ slot, fine }) => [slot, fine]));
-    const committed = sent.flat().filter(({ type }) => type === 'piece');
+    assert.deepEqual(typesIn(sent.flat()), [
+        'holdPreview',
+        'renderChunk',
+        'renderChunk',
+        'dropPreviews',
+    ]);
+    const bySlot = (meshes) => new Map(meshes.map(({ slot, lod0 }) => [slot, lod0]));
+    const committed = sent.flat().filter(({ type }) => type === 'renderChunk');
     assert.deepEqual(bySlot(committed), bySlot(previews.find(({ number }) => number === 9).meshes));
 });
 
 test('a new renderer is given everything with no rebuild', async (t) => {
-    const { pieces, rebuildsFor, reattach, sent } = await open(t, [0, 0, 0, 70, 2, 2]);
-    const before = pieces();
+    const { renderChunks, rebuildsFor, reattach, sent } = await open(t, [0, 0, 0, 70, 2, 2]);
+    const before = renderChunks();
     assert.equal(await rebuildsFor(reattach), 0);
-    assert.equal(typesIn(sent.flat()).filter((type) => type === 'piece').length, 3);
-    assert.deepEqual(pieces(), before);
+    assert.equal(typesIn(sent.flat()).filter((type) => type === 'renderChunk').length, 3);
+    assert.deepEqual(renderChunks(), before);
 });
 
 test('a capture is refused when it is cancelled or its viewport goes', async (t) => {

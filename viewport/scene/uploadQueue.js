@@ -2,14 +2,14 @@ import {
     objectMessage,
     overlayMessage,
     paletteMessage,
-    pieceMessages,
+    renderChunkMessages,
     tilesMessage,
 } from './messages.js';
 
 // Notes what the renderer has yet to hear, and sends it. All that goes in one flush is shown in
 // one frame. With no renderer attached it notes nothing, as a new one is told everything.
 
-const PIECES_AT_ONCE = 512;
+const CHUNKS_AT_ONCE = 512;
 const TILES_AT_ONCE = 8192;
 // Background results wait this long for company, so that drawing them does not slow their making.
 const LAZY_MS = 400;
@@ -17,9 +17,9 @@ const LAZY_MS = 400;
 const nothingStale = () => ({
     first: [],
     tiles: new Set(),
-    models: new Set(),
+    renderObjects: new Set(),
     droppedSlots: [],
-    pieces: new Map(),
+    renderChunks: new Map(),
     overlays: new Set(),
     last: [],
 });
@@ -41,8 +41,8 @@ function takeSome(collection, most, keep) {
     return taken;
 }
 
-export function createOutbox(stock, onFlush) {
-    const { palette } = stock.project;
+export function createUploadQueue(state, onFlush) {
+    const { palette } = state.project;
     let send = null;
     let stale = nothingStale();
     let paletteSent = 0;
@@ -54,22 +54,26 @@ export function createOutbox(stock, onFlush) {
     const overlaysSent = new Map();
 
     function overlayChanges(name) {
-        const overlay = stock.overlays.get(name);
+        const overlay = state.overlays.get(name);
         if (sameOverlay(overlay, overlaysSent.get(name))) return [];
         overlaysSent.set(name, overlay);
         return [overlayMessage(name, overlay)];
     }
 
     function gather() {
-        const { first, tiles, models, droppedSlots, pieces, overlays, last } = stale;
-        stale = { ...nothingStale(), tiles, pieces };
+        const { first, tiles, renderObjects, droppedSlots, renderChunks, overlays, last } = stale;
+        stale = { ...nothingStale(), tiles, renderChunks };
         const hasNewColours = paletteSent < palette.entries.length;
         const colours = hasNewColours ? [paletteMessage(palette, paletteSent)] : [];
         paletteSent = palette.entries.length;
-        const someTiles = takeSome(tiles, TILES_AT_ONCE, (texels) => stock.atlas.has(texels));
-        // A table must not name a place before its tile is there.
-        const most = tiles.size > 0 ? 0 : PIECES_AT_ONCE;
-        const somePieces = takeSome(pieces, most, (piece) => !piece.isDropped && piece.bounds);
+        const someTiles = takeSome(tiles, TILES_AT_ONCE, (texels) => state.atlas.has(texels));
+        // A table must not name an atlas slot before its tile is there.
+        const most = tiles.size > 0 ? 0 : CHUNKS_AT_ONCE;
+        const someChunks = takeSome(
+            renderChunks,
+            most,
+            (renderChunk) => !renderChunk.isDropped && renderChunk.bounds,
+        );
         if (!isEmpty()) stale.last = last.splice(0);
         return [
             ...first,
@@ -77,24 +81,26 @@ export function createOutbox(stock, onFlush) {
             ...(someTiles.length > 0
                 ? [
                       tilesMessage(
-                          stock.atlas,
+                          state.atlas,
                           someTiles.map(([tile]) => tile),
                       ),
                   ]
                 : []),
-            ...(droppedSlots.length > 0 ? [{ type: 'dropPieces', slots: droppedSlots }] : []),
-            ...[...models].map((id) =>
-                stock.models.has(id)
-                    ? objectMessage(stock.models.get(id))
+            ...(droppedSlots.length > 0 ? [{ type: 'dropRenderChunks', slots: droppedSlots }] : []),
+            ...[...renderObjects].map((id) =>
+                state.renderObjects.has(id)
+                    ? objectMessage(state.renderObjects.get(id))
                     : { type: 'dropObject', id },
             ),
-            ...somePieces.flatMap(([piece, fields]) => pieceMessages(piece, fields)),
+            ...someChunks.flatMap(([renderChunk, fields]) =>
+                renderChunkMessages(renderChunk, fields),
+            ),
             ...[...overlays].flatMap(overlayChanges),
             ...last,
         ];
     }
 
-    const isEmpty = () => stale.tiles.size + stale.pieces.size === 0;
+    const isEmpty = () => stale.tiles.size + stale.renderChunks.size === 0;
 
     function flush() {
         clearTimeout(timer);
@@ -120,17 +126,19 @@ export function createOutbox(stock, onFlush) {
             schedule();
         };
 
-    const showDisplay = () => stale.first.push({ type: 'display', display: { ...stock.display } });
+    const showDisplay = () => stale.first.push({ type: 'display', display: { ...state.display } });
 
     function resendAll() {
-        const everything = { isNew: true, fine: true, far: true, paint: true };
+        const everything = { isNew: true, lod0: true, coarseLods: true, paint: true };
         stale = {
             ...nothingStale(),
             first: [{ type: 'clearMemory' }],
-            tiles: new Set(stock.atlas.keys()),
-            models: new Set(stock.models.keys()),
-            pieces: new Map(stock.all().map((piece) => [piece, { ...everything }])),
-            overlays: new Set(stock.overlays.keys()),
+            tiles: new Set(state.atlas.keys()),
+            renderObjects: new Set(state.renderObjects.keys()),
+            renderChunks: new Map(
+                state.all().map((renderChunk) => [renderChunk, { ...everything }]),
+            ),
+            overlays: new Set(state.overlays.keys()),
             last: stale.last,
         };
         paletteSent = 0;
@@ -142,12 +150,12 @@ export function createOutbox(stock, onFlush) {
         flush,
         isEmpty,
         tile: noting((texels) => stale.tiles.add(texels)),
-        model: noting(({ id }) => stale.models.add(id)),
-        droppedPiece: noting(({ slot }) => stale.droppedSlots.push(slot)),
-        /** `field` is 'fine', 'far' or 'paint'. */
-        piece: noting((piece, field) => {
-            if (!stale.pieces.has(piece)) stale.pieces.set(piece, {});
-            stale.pieces.get(piece)[field] = true;
+        renderObject: noting(({ id }) => stale.renderObjects.add(id)),
+        droppedRenderChunk: noting(({ slot }) => stale.droppedSlots.push(slot)),
+        /** `field` is 'lod0', 'coarseLods' or 'paint'. */
+        renderChunk: noting((renderChunk, field) => {
+            if (!stale.renderChunks.has(renderChunk)) stale.renderChunks.set(renderChunk, {});
+            stale.renderChunks.get(renderChunk)[field] = true;
         }),
         overlay: noting((name) => stale.overlays.add(name)),
         display: noting(showDisplay),

@@ -7,8 +7,19 @@ import { add, length, subtract, times } from '../../engine/vector.js';
 import { allocate, release } from './heap.js';
 import { writeWords } from './wordTexture.js';
 
-// A piece is one chunk of one object as the renderer holds it, found by its slot. Its `levels`
+// A render chunk is one chunk of one object as the renderer holds it, found by its slot. Its `levels`
 // are four `{ parts, triangles }`, where each part that is not empty says where its pages lie.
+
+/**
+ * What the shaders know of a render chunk: three texels of the records texture, at its slot.
+ *
+ * @typedef {object} RenderRecord
+ * @property {number[]} cell - Words 0 to 2: the whole part of its origin in the world.
+ * @property {number[]} rest - Words 4 to 6, floats: the fraction of that origin.
+ * @property {number} scale - Word 7, a float.
+ * @property {number[]} axes - Words 8 and 9: the world faces that its x and y axes point at.
+ * @property {number[]} paint - Words 10 and 11: its paint table's first texel and index mask.
+ */
 
 const RECORD_WORDS = 12;
 export const NO_MESH = { parts: [], triangles: 0 };
@@ -45,31 +56,36 @@ export function levelsAt(span, words) {
 
 const faceOf = ([x, y, z]) => (x ? 0 : y ? 2 : 4) + (x + y + z < 0 ? 1 : 0);
 
-/** Works out a piece's place in the world, and the record that tells the shaders. */
-export function placePiece(renderer, piece) {
-    const { transform } = piece.object;
-    const { min, max } = piece.bounds;
+/** Works out a render chunk's position in the world, and its RenderRecord. */
+export function positionRenderChunk(renderer, renderChunk) {
+    const { transform } = renderChunk.object;
+    const { min, max } = renderChunk.bounds;
     const centre = toWorld(transform, times(add(min, max), 0.5));
-    piece.x = centre[0];
-    piece.y = centre[1];
-    piece.z = centre[2];
+    renderChunk.x = centre[0];
+    renderChunk.y = centre[1];
+    renderChunk.z = centre[2];
     // Pushes and effects reach a little outside the cells.
-    piece.radius = (length(subtract(max, min)) / 2 + 2) * transform.scale;
+    renderChunk.radius = (length(subtract(max, min)) / 2 + 2) * transform.scale;
 
-    const at = piece.slot * RECORD_WORDS;
+    const at = renderChunk.slot * RECORD_WORDS;
     if (at >= renderer.recordWords.length) {
         renderer.recordWords = enlarged(renderer.recordWords, 2 * (at + RECORD_WORDS));
     }
-    const origin = toWorld(transform, piece.origin);
+    const origin = toWorld(transform, renderChunk.origin);
     const cell = origin.map(Math.floor);
-    const paintMask = piece.paint === null ? 0 : piece.paint.size - 1;
+    const paintMask = renderChunk.paint === null ? 0 : renderChunk.paint.size - 1;
     renderer.recordWords.set(cell, at);
     new Float32Array(renderer.recordWords.buffer, 4 * (at + 4), 4).set([
         ...subtract(origin, cell),
         transform.scale,
     ]);
     renderer.recordWords.set(
-        [faceOf(transform.axes[0]), faceOf(transform.axes[1]), piece.paint?.start ?? 0, paintMask],
+        [
+            faceOf(transform.axes[0]),
+            faceOf(transform.axes[1]),
+            renderChunk.paint?.start ?? 0,
+            paintMask,
+        ],
         at + 8,
     );
     renderer.staleRecords[0] = Math.min(renderer.staleRecords[0], at);
@@ -83,16 +99,17 @@ export function uploadRecords(renderer) {
     renderer.staleRecords = [Infinity, 0];
 }
 
-export function dropPiece(renderer, slot) {
-    const piece = renderer.pieces[slot];
-    if (!piece) return;
-    for (const span of [piece.fine, piece.far, piece.paint]) release(renderer.heap, span);
-    piece.object.pieces.delete(piece);
-    renderer.pieces[slot] = null;
+export function dropRenderChunk(renderer, slot) {
+    const renderChunk = renderer.renderChunks[slot];
+    if (!renderChunk) return;
+    for (const span of [renderChunk.lod0, renderChunk.coarseLods, renderChunk.paint])
+        release(renderer.heap, span);
+    renderChunk.object.renderChunks.delete(renderChunk);
+    renderer.renderChunks[slot] = null;
 }
 
-function addPiece(renderer, { slot, object, origin }) {
-    const piece = {
+function addRenderChunk(renderer, { slot, object, origin }) {
+    const renderChunk = {
         slot,
         object: renderer.objects.get(object),
         origin,
@@ -101,37 +118,38 @@ function addPiece(renderer, { slot, object, origin }) {
         y: 0,
         z: 0,
         radius: 0,
-        fine: null,
-        far: null,
+        lod0: null,
+        coarseLods: null,
         paint: null,
         levels: [null, NO_MESH, NO_MESH, NO_MESH],
         // The level last chosen, which it keeps near a threshold.
         level: 0,
         // Blocks to a point on screen, in this frame.
-        smallness: 0,
-        // A level 0 that stands in for the piece's own during a push.
+        blocksPerPoint: 0,
+        // A LOD 0 that stands in for the render chunk's own during a push.
         preview: null,
     };
-    while (renderer.pieces.length < slot) renderer.pieces.push(null);
-    renderer.pieces[slot] = piece;
-    piece.object.pieces.add(piece);
-    return piece;
+    while (renderer.renderChunks.length < slot) renderer.renderChunks.push(null);
+    renderer.renderChunks[slot] = renderChunk;
+    renderChunk.object.renderChunks.add(renderChunk);
+    return renderChunk;
 }
 
-/** `fine`, `far` and `paint` are new words, null for none, or absent if unchanged. */
-export function updatePiece(renderer, message) {
-    const piece = renderer.pieces[message.slot] ?? addPiece(renderer, message);
-    for (const field of ['far', 'paint', 'fine']) {
+/** `lod0`, `coarseLods` and `paint` are new words, null for none, or absent if unchanged. */
+export function updateRenderChunk(renderer, message) {
+    const renderChunk = renderer.renderChunks[message.slot] ?? addRenderChunk(renderer, message);
+    for (const field of ['coarseLods', 'paint', 'lod0']) {
         if (message[field] === undefined) continue;
-        release(renderer.heap, piece[field]);
-        piece[field] = message[field] && upload(renderer, message[field]);
+        release(renderer.heap, renderChunk[field]);
+        renderChunk[field] = message[field] && upload(renderer, message[field]);
     }
-    if (message.fine !== undefined) piece.levels[0] = levelsAt(piece.fine, message.fine)[0] ?? null;
-    if (message.far !== undefined) {
-        const far = levelsAt(piece.far, message.far);
+    if (message.lod0 !== undefined)
+        renderChunk.levels[0] = levelsAt(renderChunk.lod0, message.lod0)[0] ?? null;
+    if (message.coarseLods !== undefined) {
+        const coarseLods = levelsAt(renderChunk.coarseLods, message.coarseLods);
         for (let level = 1; level < 4; level++)
-            piece.levels[level] = far[level - 1] ?? far[0] ?? NO_MESH;
+            renderChunk.levels[level] = coarseLods[level - 1] ?? coarseLods[0] ?? NO_MESH;
     }
-    piece.bounds = message.bounds;
-    placePiece(renderer, piece);
+    renderChunk.bounds = message.bounds;
+    positionRenderChunk(renderer, renderChunk);
 }

@@ -1,0 +1,182 @@
+import { nextTurn } from '../../engine/jobs.js';
+import { clamp } from '../../engine/vector.js';
+import { createBacklog } from './backlog.js';
+
+// Decides what the mesh worker does next: edits, then the push preview, then proxy meshes of all that
+// has no mesh yet, then the backlog, nearest first, and last the coarse LODs of new paint.
+
+/** An edit of up to this many chunks is shown in one frame; a larger one fills in. */
+const MOST_AT_ONCE = 128;
+// A chunk with effects counts as this many.
+const EFFECT_WEIGHT = 4;
+const MOST_RENEWED_AT_ONCE = 8;
+// Background batches are sized to take about this long, as an edit has to wait for one.
+const BATCH_MS = 40;
+const PREPARE_MS = 10;
+const MOST_IN_BATCH = 512;
+// What each kind of background work counts for in the progress.
+const SHARES = { proxy: 0.125, background: 1, repaint: 0 };
+
+export function createMeshScheduler(
+    { state, uploads, paint, residency, meshRequests, previews },
+    options,
+) {
+    const { mesh, log, onChange } = options;
+    const edits = new Set();
+    const proxies = new Set();
+    const repaints = new Set();
+    const backlog = createBacklog(state);
+    const batchSizes = { proxy: 64, background: 1, repaint: 1 };
+    const counts = { builds: 0, rebuilds: 0, repaints: 0 };
+    let workDone = 0;
+    let running = null;
+    let isStopped = false;
+
+    async function run(cause, requests) {
+        record(cause, requests);
+        const sent = requests.filter(({ task }) => task !== null);
+        const results = sent.length > 0 ? await mesh(sent.map(({ task }) => task)) : [];
+        sent.forEach((request, at) => (request.result = results[at]));
+        return isStopped ? [] : requests;
+    }
+
+    /** A chunk's first mesh is a build, and any later one a rebuild. */
+    function record(cause, requests) {
+        const again = requests.filter(({ renderChunk }) => renderChunk.isMeshed).length;
+        const first = requests.length - again;
+        if (first > 0) log('mesh build', cause, first);
+        if (again > 0)
+            log(cause === 'repaint' ? 'coarse LODs repainted' : 'mesh rebuild', cause, again);
+        counts.builds += first;
+        counts[cause === 'repaint' ? 'repaints' : 'rebuilds'] += again;
+    }
+
+    function defer(renderChunks) {
+        for (const renderChunk of renderChunks) {
+            edits.delete(renderChunk);
+            backlog.add(renderChunk);
+            if (renderChunk.bounds === null) proxies.add(renderChunk);
+        }
+    }
+
+    async function runEdits() {
+        const renderChunks = [...edits];
+        edits.clear();
+        for (const renderChunk of renderChunks) forget(renderChunk);
+        (await run('edit', renderChunks.map(meshRequests.edit))).forEach(meshRequests.accept);
+    }
+
+    async function runPaint() {
+        await nextTurn();
+        paint.catchUp();
+    }
+
+    async function runPreview() {
+        const preview = previews.dryRunNext();
+        previews.show(preview, await run('preview', preview.requests));
+    }
+
+    async function runBatch(kind, take, remaining) {
+        const start = Date.now();
+        const requests = [];
+        do requests.push(meshRequests[kind](take()));
+        while (
+            remaining() > 0 &&
+            requests.length < batchSizes[kind] &&
+            Date.now() < start + PREPARE_MS
+        );
+        const done = await run(kind, requests);
+        uploads.lazily(() => done.forEach(meshRequests.accept));
+        const fitting = (requests.length * BATCH_MS) / Math.max(1, Date.now() - start);
+        batchSizes[kind] = clamp(
+            Math.floor(fitting),
+            1,
+            Math.min(MOST_IN_BATCH, 2 * requests.length),
+        );
+        workDone += requests.length * SHARES[kind];
+        if (remaining() === 0) uploads.flush();
+    }
+
+    function runFrom(kind, set) {
+        const renderChunks = set.values();
+        const take = () => {
+            const { value } = renderChunks.next();
+            set.delete(value);
+            return value;
+        };
+        return runBatch(kind, take, () => set.size);
+    }
+
+    function nextStep() {
+        const weigh = (sum, { renderObject }) =>
+            sum + (renderObject.hasEffects ? EFFECT_WEIGHT : 1);
+        if ([...edits].reduce(weigh, 0) > MOST_AT_ONCE) defer([...edits]);
+        if (edits.size > 0) return ['edit', runEdits];
+        previews.dropEnded();
+        if (paint.isBehind()) return ['edit', runPaint];
+        if (previews.hasWork()) return ['preview', runPreview];
+        if (proxies.size > 0) return ['proxy', () => runFrom('proxy', proxies)];
+        if (backlog.size() > 0)
+            return ['background', () => runBatch('background', backlog.take, backlog.size)];
+        return repaints.size > 0 ? ['repaint', () => runFrom('repaint', repaints)] : null;
+    }
+
+    async function work() {
+        try {
+            for (let step = nextStep(); step !== null && !isStopped; step = nextStep()) {
+                running = step[0];
+                await step[1]();
+                await residency.trim();
+                onChange();
+            }
+        } finally {
+            running = null;
+            workDone = 0;
+            onChange();
+        }
+    }
+
+    function wake() {
+        if (running !== null) return;
+        running = 'edit';
+        Promise.resolve().then(work);
+    }
+
+    function forget(renderChunk) {
+        for (const queue of [edits, proxies, repaints, backlog]) queue.delete(renderChunk);
+    }
+
+    function edited(renderChunks) {
+        for (const renderChunk of renderChunks) edits.add(renderChunk);
+        if (renderChunks.length > 0) wake();
+    }
+
+    return {
+        counts,
+        wake,
+        edited,
+        /** For all the render chunks of an object that is new, or has to be meshed another way. */
+        renew(renderChunks) {
+            renderChunks.forEach(meshRequests.forgetEffects);
+            if (renderChunks.length > MOST_RENEWED_AT_ONCE) defer(renderChunks);
+            else edited(renderChunks);
+            wake();
+        },
+        repainted(renderChunk) {
+            if (!backlog.has(renderChunk)) repaints.add(renderChunk);
+            wake();
+        },
+        drop(renderChunk) {
+            forget(renderChunk);
+            meshRequests.drop(renderChunk);
+        },
+        isIdle: () => running === null,
+        /** Whether everything has some mesh, if only a proxy mesh, and every edit is shown. */
+        hasWholeView: () => edits.size + proxies.size === 0 && !['edit', 'proxy'].includes(running),
+        progress() {
+            const left = backlog.size() + proxies.size * SHARES.proxy;
+            return left === 0 ? 1 : workDone / (workDone + left);
+        },
+        stop: () => (isStopped = true),
+    };
+}
