@@ -2,13 +2,26 @@
 
 import { add, clamp, cross, dot, length, normalise, subtract, times } from '../engine/vector.js';
 
-// A camera is plain data, `{ target, yaw, pitch, distance }`, in world blocks and radians.
+/**
+ * Plain data, in world blocks and radians.
+ *
+ * @typedef {object} Camera
+ * @property {number[]} target
+ * @property {number} yaw - 0 looks from +z, and a quarter turn from +x.
+ * @property {number} pitch - From -π/2, straight below, to π/2.
+ * @property {number} distance - From the target to the eye.
+ * @property {boolean} [orthographic] - Shows everything, behind the eye too, at the scale that the
+ *   target has in perspective.
+ */
+
 // A `size` is the viewport's `{ width, height }`, and screen points run from its top left.
 
 /** The tangent of half the vertical field of view. */
 export const HALF_VIEW = Math.tan(Math.PI / 12);
 
-const MAX_PITCH = Math.PI / 2 - 0.001;
+const MAX_PITCH = Math.PI / 2;
+// An orthographic ray starts this far back, outside any model.
+const ORTHOGRAPHIC_STANDOFF = 2 ** 24;
 const DISTANCE_RANGE = [0.25, 2 ** 24];
 const ORBIT_RADIANS_PER_POINT = 0.008;
 const FRAMED_SHARE = { height: 2 / 3, width: 0.55 };
@@ -21,20 +34,24 @@ export const EMPTY_VIEW = {
     distance: 22,
 };
 
+// The cosine of a quarter turn is not quite 0, and a side view should run exactly along an axis.
+const exact = (vector) => vector.map((value) => (Math.abs(value) < 1e-12 ? 0 : value));
+
 export function cameraBasis({ target, yaw, pitch, distance }) {
     const level = Math.cos(pitch);
-    const back = [Math.sin(yaw) * level, Math.sin(pitch), Math.cos(yaw) * level];
-    const right = [Math.cos(yaw), 0, -Math.sin(yaw)];
-    return { eye: add(target, times(back, distance)), right, up: cross(back, right), back };
+    const back = exact([Math.sin(yaw) * level, Math.sin(pitch), Math.cos(yaw) * level]);
+    const right = exact([Math.cos(yaw), 0, -Math.sin(yaw)]);
+    return { eye: add(target, times(back, distance)), right, up: exact(cross(back, right)), back };
 }
 
 /** Screen points to a block, at a depth in front of the eye. */
 export const pointsPerBlock = (size, depth) => size.height / (2 * HALF_VIEW * depth);
 
+/** `depth` is the one that sets its scale, so it is the same for all points if orthographic. */
 export function toScreen(camera, size, point) {
     const { eye, right, up, back } = cameraBasis(camera);
     const offset = subtract(point, eye);
-    const depth = -dot(offset, back);
+    const depth = camera.orthographic ? camera.distance : -dot(offset, back);
     const zoom = pointsPerBlock(size, depth);
     return {
         x: size.width / 2 + dot(offset, right) * zoom,
@@ -45,10 +62,13 @@ export function toScreen(camera, size, point) {
 
 export function rayThrough(camera, size, { x, y }) {
     const { eye, right, up, back } = cameraBasis(camera);
-    const zoom = pointsPerBlock(size, 1);
+    const zoom = pointsPerBlock(size, camera.orthographic ? camera.distance : 1);
     const across = times(right, (x - size.width / 2) / zoom);
     const upward = times(up, (size.height / 2 - y) / zoom);
-    return { origin: eye, direction: normalise(subtract(add(across, upward), back)) };
+    const aside = add(across, upward);
+    if (!camera.orthographic) return { origin: eye, direction: normalise(subtract(aside, back)) };
+    const origin = add(add(eye, aside), times(back, ORTHOGRAPHIC_STANDOFF));
+    return { origin, direction: subtract([0, 0, 0], back) };
 }
 
 /** Turns the camera about `pivot`, which keeps its place on screen, for a drag of `dx`, `dy`. */
@@ -86,20 +106,27 @@ export function zoom(camera, size, focus, factor) {
 /** The same view with its target as deep as `point`, so that pans and zooms keep pace with it. */
 export function focusAt(camera, point) {
     const { eye, back } = cameraBasis(camera);
-    const distance = Math.max(DISTANCE_RANGE[0], dot(subtract(eye, point), back));
+    const depth = dot(subtract(eye, point), back);
+    if (camera.orthographic) return { ...camera, target: subtract(eye, times(back, depth)) };
+    const distance = Math.max(DISTANCE_RANGE[0], depth);
     return { ...camera, distance, target: subtract(eye, times(back, distance)) };
 }
 
-/** The standard view of a box, or of an empty ground cell for null. */
-export function frame(box, size) {
-    if (box === null) return EMPTY_VIEW;
+/**
+ * The view of a box, or of an empty ground cell for null. `from` may give any of a camera's `yaw`,
+ * `pitch` and `orthographic`, in place of the standard view's.
+ */
+export function frame(box, size, from) {
+    const view = { ...EMPTY_VIEW, ...from, target: EMPTY_VIEW.target };
+    if (box === null) return { ...view, distance: EMPTY_VIEW.distance };
     const half = times(subtract(box.max, box.min), 0.5);
-    const { right, up } = cameraBasis(EMPTY_VIEW);
+    const { right, up } = cameraBasis(view);
     const reach = (direction) => dot(half, direction.map(Math.abs));
     const halfHeight = Math.max(
         reach(up) / FRAMED_SHARE.height,
         (reach(right) * size.height) / size.width / FRAMED_SHARE.width,
     );
-    const distance = Math.max(halfHeight / HALF_VIEW, length(half) * 1.5, LEAST_FRAMED_DISTANCE);
-    return { ...EMPTY_VIEW, target: add(box.min, half), distance };
+    const clearance = view.orthographic ? 0 : length(half) * 1.5;
+    const distance = Math.max(halfHeight / HALF_VIEW, clearance, LEAST_FRAMED_DISTANCE);
+    return { ...view, target: add(box.min, half), distance };
 }

@@ -112,7 +112,7 @@ export function createScene(document, options) {
             uploads.connect(send);
             return own;
         },
-        /** Merges in any of `{ grid, blockLines, texelGrid, cutters, background }`; gives the old. */
+        /** Merges changes into the scene state's `display`, and gives the old one. */
         setDisplay(changes) {
             const before = state.display;
             state.display = { ...before, ...changes };

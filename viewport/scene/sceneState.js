@@ -74,6 +74,8 @@ export function createSceneState(project) {
             texelGrid: false,
             cutters: true,
             background: null,
+            flatLight: false,
+            solo: null,
         },
         // Where the camera was at the last frame.
         eye: [0, 0, 0],

@@ -42,7 +42,8 @@ function groundSpot(stage, pointer) {
     const ray = stage.ray(pointer);
     const point = meetPlane(ray, 1, 0);
     const reach = Math.max(stage.camera().distance, Math.abs(ray.origin[1])) * GROUND_REACH;
-    if (point === null || length(subtract(point, ray.origin)) > reach) return null;
+    if (point === null) return null;
+    if (!stage.camera().orthographic && length(subtract(point, ray.origin)) > reach) return null;
     return { point: [point[0], 0, point[2]], normal: [0, 1, 0] };
 }
 
