@@ -5,6 +5,7 @@ import exporting from './exporting.js';
 import fileJob from './fileJob.js';
 import importing from './importing.js';
 import layers from './layers.js';
+import mirror from './mirror.js';
 import paint from './paint.js';
 import painting from './painting.js';
 import projects from './projects.js';
@@ -23,6 +24,7 @@ export default {
     fileJob,
     importing,
     layers,
+    mirror,
     paint,
     painting,
     projects,

@@ -1,0 +1,26 @@
+import { create } from 'zustand';
+
+const NO_AXES = [];
+
+// Not remembered: every launch starts with Mirror off.
+export const useMirrorStore = create(() => ({
+    isOn: false,
+    // The axes that the switch turns on, in order. Never empty.
+    axes: [0],
+    // The object whose planes are shown, or null for the active one.
+    objectId: null,
+}));
+
+export const axesInUse = ({ isOn, axes }) => (isOn ? axes : NO_AXES);
+
+/** The object's own axes along which edits are mirrored now. */
+export const mirrorAxes = () => axesInUse(useMirrorStore.getState());
+
+export const switchMirror = (isOn) => useMirrorStore.setState({ isOn });
+
+/** Taking the last axis away switches Mirror off. */
+export function toggleMirrorAxis(axis) {
+    const used = mirrorAxes();
+    const axes = [0, 1, 2].filter((at) => used.includes(at) !== (at === axis));
+    useMirrorStore.setState(axes.length > 0 ? { isOn: true, axes } : { isOn: false });
+}

@@ -1,0 +1,52 @@
+import { objectSummary } from '../project/bounds.js';
+import { COORDINATE_LIMIT } from '../project/lattice.js';
+import { changeObject } from '../tree/records.js';
+import { clamp } from '../vector.js';
+
+// An object has a mirror plane square to each of its own axes. A plane is held as its `span`, twice
+// its coordinate, so corner c lies opposite corner `span - c`, and cell c opposite `span - 1 - c`.
+// Until it is first used or moved it is not stored, and passes through the object's middle.
+
+const UNSET = [null, null, null];
+
+const storedSpans = (project, objectId) => project.objects.get(objectId)?.mirrorPlanes ?? UNSET;
+
+function middleSpans(project, objectId) {
+    const { bounds } = objectSummary(project, objectId);
+    return bounds?.min.map((low, axis) => low + bounds.max[axis]) ?? [0, 0, 0];
+}
+
+export function mirrorSpans(project, objectId) {
+    const stored = storedSpans(project, objectId);
+    if (!stored.includes(null)) return stored;
+    const middle = middleSpans(project, objectId);
+    return stored.map((span, axis) => span ?? middle[axis]);
+}
+
+function storeSpans(edit, objectId, change) {
+    const stored = storedSpans(edit.project, objectId);
+    const mirrorPlanes = stored.map(change);
+    if (mirrorPlanes.some((span, axis) => span !== stored[axis])) {
+        changeObject(edit, objectId, { mirrorPlanes });
+    }
+}
+
+/** Keeps the planes of `axes` where an edit has used them, however the object grows. */
+export const pinPlanes = (edit, objectId, axes, spans) =>
+    storeSpans(edit, objectId, (span, axis) => (axes.includes(axis) ? spans[axis] : span));
+
+export function movePlane(edit, objectId, axis, span) {
+    const within = clamp(span, -2 * COORDINATE_LIMIT, 2 * COORDINATE_LIMIT);
+    storeSpans(edit, objectId, (stored, at) => (at === axis ? within : stored));
+}
+
+export const centrePlanes = (edit, objectId, axes) =>
+    pinPlanes(edit, objectId, axes, middleSpans(edit.project, objectId));
+
+/** Every way to reflect in one or more of the planes of `axes`, each as the axes that it flips. */
+export const reflectionsOf = (axes) =>
+    axes.reduce((sets, axis) => [...sets, ...sets.map((set) => [...set, axis])], [[]]).slice(1);
+
+/** The image of a flat list of x, y, z in the planes of the `flipped` axes. */
+export const reflectPoints = (points, flipped, spans) =>
+    points.map((value, at) => (flipped.includes(at % 3) ? spans[at % 3] - value : value));
