@@ -10,7 +10,7 @@ import { cellAt } from '../project/lattice.js';
  * A quad is two words. The first is its lowest cell's index, its width and height less one, and its
  * face, at the shifts below; the second is a palette index.
  * Width runs along the lower of the two axes in the face's plane, and height along the higher.
- * A quad of LOD 1 to 3 has FAR_QUAD set in its first word, and a tint (see tint.js) as its second.
+ * A quad of LOD 1 to 3 has LOD_QUAD set in its first word, and a tint (see tint.js) as its second.
  *
  * A triangle is three vertices of four words:
  *   x | y << 16,   z | palette index << 16,   u | v << 16,   a quad's first word for that face
@@ -27,9 +27,9 @@ export const SIZE_MASK = 31;
 export const FACE_SHIFT = 25;
 export const FACE_MASK = 7;
 
-export const FAR_QUAD = 1 << 28;
+export const LOD_QUAD = 1 << 28;
 /** An LOD quad on a chunk's border, buried unless the next chunk is drawn in more detail. */
-export const PLUG_QUAD = 1 << 29;
+export const SKIRT_QUAD = 1 << 29;
 /** An LOD quad that is one step of a slope, and is lit as that slope is. */
 export const SLOPE_QUAD = 1 << 30;
 

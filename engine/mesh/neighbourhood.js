@@ -1,6 +1,6 @@
 'worklet';
 
-import { CHUNK_ROWS, CHUNK_SIZE } from '../project/lattice.js';
+import { CHUNK_ROWS, CHUNK_SIZE, CORNER_STEPS, FACE_CORNERS } from '../project/lattice.js';
 
 // A job sees its chunk in the middle of 3x3x3 chunks, and pushed corners a little way into them.
 
@@ -15,6 +15,11 @@ const CORNER_BIAS = 8;
 /** Names a corner within a few cells of the chunk. Keys add up as their coordinates do. */
 export const cornerKey = (x, y, z) =>
     x + CORNER_BIAS + ((y + CORNER_BIAS) << 6) + ((z + CORNER_BIAS) << 12);
+
+/** For each face, what its four corners add to the key of its cell's low corner. */
+export const FACE_CORNER_KEYS = FACE_CORNERS.map((corners) =>
+    corners.map((corner) => cornerKey(...CORNER_STEPS[corner]) - cornerKey(0, 0, 0)),
+);
 
 const cornerAlong = (key, axis) => ((key >> (6 * axis)) & 63) - CORNER_BIAS;
 

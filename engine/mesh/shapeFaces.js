@@ -1,9 +1,9 @@
 'worklet';
 
-import { FACE_CORNERS, STEPS } from '../project/lattice.js';
+import { STEPS } from '../project/lattice.js';
 import { faceShapeOfOffsets } from '../geometry/faceShape.js';
 import { FACE_SHIFT, packUv, POSITION_BIAS, POSITION_STEPS } from './meshFormat.js';
-import { cornerKey } from './neighbourhood.js';
+import { cornerKey, FACE_CORNER_KEYS } from './neighbourhood.js';
 
 // Both functions turn single faces, given as quads, into the words of triangles.
 
@@ -25,10 +25,6 @@ function pushedTemplate(face, offsets) {
 }
 
 export function pushedTriangles(faces, { offsets }) {
-    const zero = cornerKey(0, 0, 0);
-    const steps = FACE_CORNERS.map((corners) =>
-        corners.map((corner) => cornerKey(corner & 1, (corner >> 1) & 1, corner >> 2) - zero),
-    );
     // A roof repeats a few shapes many times.
     const templates = new Map();
     const words = [];
@@ -39,7 +35,7 @@ export function pushedTriangles(faces, { offsets }) {
         const y = (word >> 5) & 31;
         const z = (word >> 10) & 31;
         const low = cornerKey(x, y, z);
-        const step = steps[face];
+        const step = FACE_CORNER_KEYS[face];
         const four = [
             offsets.get(low + step[0]) ?? 0,
             offsets.get(low + step[1]) ?? 0,

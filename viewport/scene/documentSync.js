@@ -1,6 +1,6 @@
 import { effectsOn } from '../../engine/mesh/chunkJob.js';
 import { cutSignature, cutTargetIds, rowsAfterCuts } from '../../engine/cuts/cuts.js';
-import { keysReachedBy, keysReachedByRows } from '../../engine/mesh/reach.js';
+import { keysDirtiedBy, keysDirtiedByRows } from '../../engine/mesh/dirtyChunks.js';
 import { isShown, volumeOf } from '../../engine/project/project.js';
 import { transformOf } from '../../engine/project/transform.js';
 
@@ -72,7 +72,7 @@ export function syncWithDocument(document, { state, uploads, paint, scheduler })
         scheduler.edited(
             renderChunksAt(
                 renderObject,
-                keysReachedByRows(key, before, rows, renderObject.hasEffects),
+                keysDirtiedByRows(key, before, rows, renderObject.hasEffects),
             ),
         );
     }
@@ -88,7 +88,7 @@ export function syncWithDocument(document, { state, uploads, paint, scheduler })
         const renderObject = renderObjects.get(part.objectId);
         if (renderObject === undefined) return;
         scheduler.edited(
-            renderChunksAt(renderObject, keysReachedBy(project, part, renderObject.hasEffects)),
+            renderChunksAt(renderObject, keysDirtiedBy(project, part, renderObject.hasEffects)),
         );
         const renderChunk = renderObject.renderChunks.get(part.key);
         if (renderChunk === undefined) return;

@@ -1,5 +1,5 @@
 import { chunkJob } from '../../engine/mesh/chunkJob.js';
-import { paintTints, slotTints } from '../../engine/mesh/far/tint.js';
+import { paintTints, slotTints } from '../../engine/mesh/lod/tint.js';
 import { chunkBounds } from '../../engine/project/bounds.js';
 import { chunkRuns } from '../../engine/project/chunk.js';
 import { subtract } from '../../engine/vector.js';

@@ -1,4 +1,4 @@
-import { entryShares, entryTint } from '../../engine/mesh/far/tint.js';
+import { entryShares, entryTint } from '../../engine/mesh/lod/tint.js';
 import { TILE_TEXELS } from '../../engine/project/lattice.js';
 
 // The renderer's messages. Each holds fresh copies: between runtimes an array is cached by its

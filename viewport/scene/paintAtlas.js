@@ -1,4 +1,4 @@
-import { meanOfTexels, meanOfTile } from '../../engine/mesh/far/tint.js';
+import { meanOfTexels, meanOfTile } from '../../engine/mesh/lod/tint.js';
 import { createPaintTable, setPaintEntry } from './paintTable.js';
 import { byNearness } from './sceneState.js';
 

@@ -1,4 +1,4 @@
-import { keysReachedBy } from '../../engine/mesh/reach.js';
+import { keysDirtiedBy } from '../../engine/mesh/dirtyChunks.js';
 
 /** Meshes each depth of a push ahead of time, so that the UI thread has only to pick one. */
 export function createPreviews(document, { state, uploads, meshRequests }) {
@@ -10,7 +10,7 @@ export function createPreviews(document, { state, uploads, meshRequests }) {
         const renderChunks = new Set();
         for (const part of patch.chunks) {
             const renderObject = state.renderObjects.get(part.objectId);
-            for (const key of keysReachedBy(state.project, part, renderObject.hasEffects)) {
+            for (const key of keysDirtiedBy(state.project, part, renderObject.hasEffects)) {
                 if (renderObject.renderChunks.has(key))
                     renderChunks.add(renderObject.renderChunks.get(key));
             }

@@ -1,11 +1,17 @@
 import {
-    FAR_QUAD,
+    CELL_MASK,
+    FACE_MASK,
+    FACE_SHIFT,
+    HEIGHT_SHIFT,
+    LOD_QUAD,
     PAGE_SIZE,
-    PLUG_QUAD,
+    SKIRT_QUAD,
     POSITION_BIAS,
     POSITION_STEPS,
     SLOPE_QUAD,
+    SIZE_MASK,
     UV_STEPS,
+    WIDTH_SHIFT,
 } from '../../engine/mesh/meshFormat.js';
 import { FACE_NORMALS, FACE_U, FACE_V, STEPS } from '../../engine/project/lattice.js';
 import { dot } from '../../engine/vector.js';
@@ -118,9 +124,9 @@ void main() {
     ivec4 pair = fetch(uMemory, page.x + (quad % ${PAGE_SIZE}) / 2);
     ivec2 words = (quad & 1) == 0 ? pair.xy : pair.zw;
     Chunk chunk = chunkAt(page.y);
-    int face = (words.x >> 25) & 7;
+    int face = (words.x >> ${FACE_SHIFT}) & ${FACE_MASK};
     vec3 cell = vec3((ivec3(words.x) >> ivec3(0, 5, 10)) & 31);
-    vec2 extra = vec2((ivec2(words.x) >> ivec2(15, 20)) & 31);
+    vec2 extra = vec2((ivec2(words.x) >> ivec2(${WIDTH_SHIFT}, ${HEIGHT_SHIFT})) & ${SIZE_MASK});
     vec3 more = face < 2 ? vec3(0, extra) : face < 4 ? vec3(extra.x, 0, extra.y) : vec3(extra, 0);
     vec3 normal = directionOf(face);
     vec3 u = ${directionFor(FACE_U)};
@@ -133,9 +139,9 @@ void main() {
     vec2 place = corner * (size + 1.0);
     float overlap = overlapAt(chunk, start + u * place.x + v * place.y, normal);
     // A plug that overlapped would poke through the surface that buries it.
-    place += (2.0 * corner - 1.0) * ((words.x & ${PLUG_QUAD}) == 0 ? overlap : -0.5 * overlap);
+    place += (2.0 * corner - 1.0) * ((words.x & ${SKIRT_QUAD}) == 0 ? overlap : -0.5 * overlap);
 
-    bool isFar = (words.x & ${FAR_QUAD}) != 0;
+    bool isFar = (words.x & ${LOD_QUAD}) != 0;
     ivec2 look = isFar ? ivec2(words.y, 0) : fetch(uPalette, words.y).xy;
     if (isFar) chunk.paint = ivec2(0);
     vPlace = place;
@@ -176,7 +182,7 @@ void main() {
     vec3 outward = -(normalize(next) + normalize(last)) / max(sine, 0.25);
 
     vPlace = vec2(ivec2(words.z, words.z >> 16) & 0xffff) / ${UV_STEPS * STEPS}.0;
-    vTiles = ivec4(((words.w & 0x7fff) << 3) | (words.w >> 25), 0, 0, 0);
+    vTiles = ivec4(((words.w & ${CELL_MASK}) << 3) | (words.w >> ${FACE_SHIFT}), 0, 0, 0);
     local += outward * overlapAt(chunk, local, normal);
     emit(chunk, local, normal, fetch(uPalette, (words.y >> 16) & 0xffff).xy);
     if (area == vec3(0.0)) gl_Position = NOWHERE;

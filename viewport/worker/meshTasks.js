@@ -1,8 +1,8 @@
 'worklet';
 
 import { joinArrays } from '../../engine/arrays.js';
-import { farLevels } from '../../engine/mesh/far/farLevels.js';
-import { sketchChunk } from '../../engine/mesh/far/sketch.js';
+import { lodMeshes } from '../../engine/mesh/lod/lodMeshes.js';
+import { proxyMesh } from '../../engine/mesh/lod/proxyMesh.js';
 import { findFaces, meshChunk } from '../../engine/mesh/meshChunk.js';
 
 /**
@@ -12,11 +12,11 @@ import { findFaces, meshChunk } from '../../engine/mesh/meshChunk.js';
  */
 export function runMeshTasks(tasks) {
     return tasks.map(({ proxy, job, wantsLod0, outline }) => {
-        if (proxy) return { lod0: null, coarseLods: sketchChunk(proxy) };
+        if (proxy) return { lod0: null, coarseLods: proxyMesh(proxy) };
         const faces = findFaces(job);
         return {
             lod0: wantsLod0 ? meshChunk(job, faces) : null,
-            coarseLods: outline ? joinArrays(Int32Array, farLevels(job, faces, outline)) : null,
+            coarseLods: outline ? joinArrays(Int32Array, lodMeshes(job, faces, outline)) : null,
         };
     });
 }

@@ -1,6 +1,6 @@
 'worklet';
 
-import { FACE_CORNERS, offsetAlong, STEPS } from '../../project/lattice.js';
+import { CORNER_STEPS, FACE_CORNERS, offsetAlong, STEPS } from '../../project/lattice.js';
 import { length, subtract, times } from '../../vector.js';
 import { createJunctionFinder, jointOf } from './junctions.js';
 import { buildFaceMesh } from './faceMesh.js';
@@ -98,12 +98,8 @@ export function createFaceMeshCache(region, radius, subdivide) {
         const corners = FACE_CORNERS[face];
         let name = '' + face;
         for (let at = 0; at < 4; at++) {
-            const corner = corners[at];
-            const junction = atPlainCorner(
-                x + (corner & 1),
-                y + ((corner >> 1) & 1),
-                z + (corner >> 2),
-            );
+            const step = CORNER_STEPS[corners[at]];
+            const junction = atPlainCorner(x + step[0], y + step[1], z + step[2]);
             if (junction === null) return null;
             name += ':' + junction.serial;
         }

@@ -1,6 +1,6 @@
 'worklet';
 
-import { FACE_CORNERS, FACE_NORMALS, STEPS } from '../../project/lattice.js';
+import { CORNER_STEPS, FACE_CORNERS, FACE_NORMALS, STEPS } from '../../project/lattice.js';
 import { faceShapeOfOffsets } from '../../geometry/faceShape.js';
 import { add, cross, dot, length, normalise, subtract, times } from '../../vector.js';
 import { cornerKey } from '../neighbourhood.js';
@@ -93,7 +93,7 @@ function blockPolygons(region, x, y, z) {
         const facing = region.kindAt(x + normal[0], y + normal[1], z + normal[2]);
         if (facing === kind) continue;
         const offsets = FACE_CORNERS[face].map((corner) =>
-            region.offsetAt(x + (corner & 1), y + ((corner >> 1) & 1), z + (corner >> 2)),
+            region.offsetAt(...add([x, y, z], CORNER_STEPS[corner])),
         );
         polygons.push(...facePolygons(offsets, [x, y, z], face, kind, facing !== 0));
     }

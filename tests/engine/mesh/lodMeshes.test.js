@@ -2,14 +2,14 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { chunkJob } from '../../../engine/mesh/chunkJob.js';
-import { farLevels } from '../../../engine/mesh/far/farLevels.js';
-import { sketchChunk } from '../../../engine/mesh/far/sketch.js';
-import { paintTints, slotTints } from '../../../engine/mesh/far/tint.js';
+import { lodMeshes } from '../../../engine/mesh/lod/lodMeshes.js';
+import { proxyMesh } from '../../../engine/mesh/lod/proxyMesh.js';
+import { paintTints, slotTints } from '../../../engine/mesh/lod/tint.js';
 import { findFaces, meshChunk } from '../../../engine/mesh/meshChunk.js';
 import {
     forEachQuad,
     HEADER_WORDS,
-    PLUG_QUAD,
+    SKIRT_QUAD,
     SLOPE_QUAD,
 } from '../../../engine/mesh/meshFormat.js';
 import { chunkBounds } from '../../../engine/project/bounds.js';
@@ -31,8 +31,8 @@ function quadsByLevel({ project, objectId }) {
             paint: paintTints(project.palette, chunk),
             bounds: { min: subtract(min, chunk.origin), max: subtract(max, chunk.origin) },
         };
-        const proxy = sketchChunk({ ...outline, runs: chunkRuns(chunk) });
-        return [meshChunk(job), ...farLevels(job, findFaces(job), outline), proxy].map((mesh) => {
+        const proxy = proxyMesh({ ...outline, runs: chunkRuns(chunk) });
+        return [meshChunk(job), ...lodMeshes(job, findFaces(job), outline), proxy].map((mesh) => {
             const quads = [];
             forEachQuad(mesh, (quad) => {
                 const word = mesh[HEADER_WORDS + 2 * quads.length];
@@ -141,6 +141,6 @@ test('an LOD face that the next chunk buries is a skirt, even over a window sill
     const model = openSpans([0, 24, 0, 8, 40, 3], [0, 24, 3, 8, 31, 4], [0, 36, 3, 8, 40, 4]);
     for (const quads of quadsByLevel(model)[0].slice(1, 4)) {
         const buried = quads.filter(({ face, cell }) => face === 2 && cell[1] === 31);
-        assert.ok(buried.length > 0 && buried.every(({ word }) => word & PLUG_QUAD));
+        assert.ok(buried.length > 0 && buried.every(({ word }) => word & SKIRT_QUAD));
     }
 });

@@ -62,7 +62,7 @@ function addGlassChanges(used, palette, chunk, tiles) {
 }
 
 /** The keys of the chunks to mesh again after one chunk's part of a patch; some may not exist. */
-export function keysReachedBy(project, { objectId, key, cells, offsets, tiles }, hasEffects) {
+export function keysDirtiedBy(project, { objectId, key, cells, offsets, tiles }, hasEffects) {
     const chunk = project.volumes.get(objectId).chunks.get(key);
     const used = usedBy(cells);
     if (chunk !== undefined) addGlassChanges(used, project.palette, chunk, tiles);
@@ -73,7 +73,7 @@ export function keysReachedBy(project, { objectId, key, cells, offsets, tiles },
 }
 
 /** The same for a chunk whose occupancy went from `before`, or from unknown for null, to `after`. */
-export function keysReachedByRows(key, before, after, hasEffects) {
+export function keysDirtiedByRows(key, before, after, hasEffects) {
     if (before === null) return keysForCells(key, [-1, -1, -1], hasEffects);
     const used = [0, 0, 0];
     for (let row = 0; row < CHUNK_ROWS; row++) {

@@ -3,7 +3,7 @@
 import {
     FACE_SHIFT,
     HEIGHT_SHIFT,
-    FAR_QUAD,
+    LOD_QUAD,
     WIDTH_SHIFT,
     HEIGHT_AXES,
     WIDTH_AXES,
@@ -33,7 +33,7 @@ function isNear(a, b, tolerance) {
 function quadWord({ level, bounds }, cell, width, height, face) {
     const shift = 5 - level;
     const normalAxis = face >> 1;
-    let word = FAR_QUAD | (face << FACE_SHIFT);
+    let word = LOD_QUAD | (face << FACE_SHIFT);
     for (let axis = 0; axis < 3; axis++) {
         const first = (cell >> (shift * axis)) & ((1 << shift) - 1);
         const isWidth = axis === WIDTH_AXES[normalAxis];

@@ -1,9 +1,9 @@
 'worklet';
 
-import { CHUNK_ROWS, FACE_CORNERS, offsetAlong, STEPS } from '../../project/lattice.js';
+import { CHUNK_ROWS, cornerPosition, FACE_CORNERS } from '../../project/lattice.js';
 import { cross, dot, subtract } from '../../vector.js';
 import { FACE_SHIFT } from '../meshFormat.js';
-import { cornerKey, regionOf } from '../neighbourhood.js';
+import { cornerKey, FACE_CORNER_KEYS, regionOf } from '../neighbourhood.js';
 
 // A face is a slope when it tilts at least 20° from both level and upright: this sine, squared.
 const LEAST_TILT = 0.117;
@@ -12,7 +12,7 @@ const TOP = 2;
 /** The faces that a coarse LOD shows in place of one whose corners have these offsets. */
 function stepsFor(face, offsets) {
     const [a, b, c, d] = FACE_CORNERS[face].map((corner, at) =>
-        [0, 1, 2].map((axis) => ((corner >> axis) & 1) * STEPS + offsetAlong(offsets[at], axis)),
+        cornerPosition(corner, offsets[at]),
     );
     const normal = cross(subtract(c, a), subtract(d, b));
     const [x, y, z] = normal;
@@ -32,10 +32,6 @@ export function slopeRows(job, faces) {
     const rows = [null, null, null, null, null, null];
     if (job.corners.length === 0) return rows;
     const { offsets } = regionOf(job);
-    const zero = cornerKey(0, 0, 0);
-    const rings = FACE_CORNERS.map((ring) =>
-        ring.map((corner) => cornerKey(corner & 1, (corner >> 1) & 1, corner >> 2)),
-    );
     // A roof repeats a few shapes many times.
     const known = new Map();
     const last = [0, 0, 0, 0];
@@ -45,10 +41,10 @@ export function slopeRows(job, faces) {
         for (let at = 0; at < singles.length; at += 2) {
             const word = singles[at];
             const face = word >> FACE_SHIFT;
-            const cell = cornerKey(word & 31, (word >> 5) & 31, (word >> 10) & 31) - zero;
+            const cell = cornerKey(word & 31, (word >> 5) & 31, (word >> 10) & 31);
             let isSame = face === lastFace;
             for (let side = 0; side < 4; side++) {
-                const offset = offsets.get(cell + rings[face][side]) ?? 0;
+                const offset = offsets.get(cell + FACE_CORNER_KEYS[face][side]) ?? 0;
                 if (offset !== last[side]) isSame = false;
                 last[side] = offset;
             }

@@ -8,7 +8,7 @@ import { mergeCoarseFaces } from './coarseQuads.js';
  * A quick stand-in for a chunk at LOD 3, straight from its packed runs. It knows nothing of neighbours,
  * cuts or paint, and each row of cells takes the colour of the longest run that meets it.
  */
-export function sketchChunk({ runs, tints, bounds }) {
+export function proxyMesh({ runs, tints, bounds }) {
     const blocks = new Int32Array(16);
     const longest = new Int32Array(16);
     const cellTints = new Int32Array(64);

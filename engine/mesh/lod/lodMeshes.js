@@ -8,7 +8,7 @@ import {
     WIDTH_SHIFT,
     HEIGHT_AXES,
     packMesh,
-    PLUG_QUAD,
+    SKIRT_QUAD,
     SLOPE_QUAD,
     WIDTH_AXES,
 } from '../meshFormat.js';
@@ -127,7 +127,7 @@ function takeMeans(sums, grid, masks, tints) {
  * `paint` of tint.js, and the `bounds` of the blocks within the chunk.
  * At these LODs glass is opaque, effects are left out, and a slope is steps that keep its light.
  */
-export function farLevels(job, faces, summary) {
+export function lodMeshes(job, faces, summary) {
     if (faces.every((quads) => quads.length === 0)) return [];
     const beyond = FACING_NEIGHBOURS.map((place) => shellRows(job, place, false));
     const masks = new Int32Array(16 * 16);
@@ -149,7 +149,7 @@ export function farLevels(job, faces, summary) {
             addSamples(sums, grid.level, masks, samples[face], face);
             skirts[face] = takeMeans(sums, grid, masks, tints);
             slopes[face] = slopes[face] && halveRows(slopes[face], grid.level - 1);
-            mergeChosen(grid, masks, touchedCells(grid, face), tints, face, quads, PLUG_QUAD);
+            mergeChosen(grid, masks, touchedCells(grid, face), tints, face, quads, SKIRT_QUAD);
             mergeChosen(grid, masks, slopes[face], tints, face, quads, SLOPE_QUAD);
             mergeCoarseFaces(grid, masks, tints, face, quads);
             samples[face] = [];
@@ -158,7 +158,7 @@ export function farLevels(job, faces, summary) {
             }
         }
         for (let face = 0; face < 6; face++) {
-            mergeChosen(grid, skirts[face], skirts[face], tints, face, quads, PLUG_QUAD);
+            mergeChosen(grid, skirts[face], skirts[face], tints, face, quads, SKIRT_QUAD);
         }
         meshes.push(packMesh([quads, [], [], []]));
     }
