@@ -13,6 +13,8 @@ export const ICON_SIZE = {
     phone: { disc: 42, cell: 48 },
 };
 
+export const SIDE_PANEL_WIDTH = 264;
+
 export const SHEET_WIDTH = { phone: 372, tablet: 400 };
 
 /** A window narrower or lower than this takes the phone layout. */

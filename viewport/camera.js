@@ -114,9 +114,10 @@ export function focusAt(camera, point) {
 
 /**
  * The view of a box, or of an empty ground cell for null. `from` may give any of a camera's `yaw`,
- * `pitch` and `orthographic`, in place of the standard view's.
+ * `pitch` and `orthographic`, in place of the standard view's. It comes no nearer than suits a
+ * block of `blockSize`.
  */
-export function frame(box, size, from) {
+export function frame(box, size, from, blockSize = 1) {
     const view = { ...EMPTY_VIEW, ...from, target: EMPTY_VIEW.target };
     if (box === null) return { ...view, distance: EMPTY_VIEW.distance };
     const half = times(subtract(box.max, box.min), 0.5);
@@ -127,6 +128,6 @@ export function frame(box, size, from) {
         (reach(right) * size.height) / size.width / FRAMED_SHARE.width,
     );
     const clearance = view.orthographic ? 0 : length(half) * 1.5;
-    const distance = Math.max(halfHeight / HALF_VIEW, clearance, LEAST_FRAMED_DISTANCE);
+    const distance = Math.max(halfHeight / HALF_VIEW, clearance, LEAST_FRAMED_DISTANCE * blockSize);
     return { ...view, target: add(box.min, half), distance };
 }

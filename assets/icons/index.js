@@ -48,4 +48,5 @@ export const ICONS = {
     duplicate: { dark: require('./dark/duplicate.png'), light: require('./light/duplicate.png') },
     plus: { dark: require('./dark/plus.png'), light: require('./light/plus.png') },
     minus: { dark: require('./dark/minus.png'), light: require('./light/minus.png') },
+    views: { dark: require('./dark/views.png'), light: require('./light/views.png') },
 };

@@ -13,6 +13,7 @@ import render from './render.js';
 import samples from './samples.js';
 import sculpt from './sculpt.js';
 import viewport from './viewport.js';
+import views from './views.js';
 import vox from './vox.js';
 
 /** English, by area: the key 'common.locked' is `locked` in common.js. */
@@ -32,5 +33,6 @@ export default {
     samples,
     sculpt,
     viewport,
+    views,
     vox,
 };

@@ -17,6 +17,7 @@ export const createId = () =>
  * @property {Map<string, VoxelObject>} objects
  * @property {Map<string, import('./volume.js').Volume>} volumes - By object id. A deleted
  *   object's volume stays while undo can bring it back.
+ * @property {?string} soloId - The one object that the Editor shows and touches. It is never stored.
  * @property {number} revision - Grows with every change, finished or not.
  * @property {number} recordRevision - The same, for records alone.
  */
@@ -59,6 +60,7 @@ export function createProject(name) {
         volumes: new Map(),
         palette: createPalette(),
         extras: {},
+        soloId: null,
         revision: 0,
         recordRevision: 0,
     };
@@ -116,11 +118,19 @@ export const objectsInOrder = (project) =>
 export const isShown = (project, object) =>
     object.visible && project.layers.get(object.layerId).visible;
 
+/** Shown, and not left out by Solo: what a tool can touch. */
+export const isInView = (project, object) =>
+    isShown(project, object) && (project.soloId === null || project.soloId === object.id);
+
 /** A cutter is only a wireframe: it is not painted, pushed or rendered. */
-export const isShownSolid = (project, object) => !object.isCutter && isShown(project, object);
+export const isShownSolid = (project, object) => !object.isCutter && isInView(project, object);
 
 export const shownSolids = (project) =>
     objectsInOrder(project).filter((object) => isShownSolid(project, object));
 
 export const shownObjects = (project) =>
-    objectsInOrder(project).filter((object) => isShown(project, object));
+    objectsInOrder(project).filter((object) => isInView(project, object));
+
+/** What a thumbnail or a render shows, whatever Solo says. */
+export const renderedObjects = (project) =>
+    objectsInOrder(project).filter((object) => !object.isCutter && isShown(project, object));

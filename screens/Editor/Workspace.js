@@ -14,6 +14,7 @@ import TabletControls from './Controls/TabletControls.js';
 import ModelView from './Stage/ModelView.js';
 import { useRoomForSheet } from './Stage/useRoomForSheet.js';
 import { useStage } from './Stage/useStage.js';
+import { useViewSettings } from './Views/useViewSettings.js';
 import { useSaveOnLeaving } from './useSaveOnLeaving.js';
 import { useStepBack } from './useStepBack.js';
 import { useThumbnailRefresh } from './useThumbnailRefresh.js';
@@ -31,6 +32,7 @@ export default function Workspace({ document, saveThumbnail, save }) {
     const refreshThumbnail = useThumbnailRefresh(stage, saveThumbnail, isFocused);
     useSaveOnLeaving(document, refreshThumbnail, save);
     useRoomForSheet(stage, isPhone && sheet !== null);
+    useViewSettings(stage);
     useStepBack(isFocused && sheet === null);
     useUndoKeys(document, isFocused);
 

@@ -2,7 +2,7 @@ import { useCallback, useEffect, useRef } from 'react';
 
 import { withImage } from '../../components/skiaPixels.js';
 import { worldBounds } from '../../engine/project/bounds.js';
-import { shownSolids } from '../../engine/project/project.js';
+import { renderedObjects } from '../../engine/project/project.js';
 import { Refusal } from '../../engine/Refusal.js';
 import { frame } from '../../viewport/camera.js';
 
@@ -22,7 +22,7 @@ export function useThumbnailRefresh({ document, scene }, saveThumbnail, isShowin
         if (!isStale.current || document.openEdit() !== null) return;
         isStale.current = false;
         const { project } = document;
-        const framed = frame(worldBounds(project, shownSolids(project)), SIZE);
+        const framed = frame(worldBounds(project, renderedObjects(project)), SIZE);
         const camera = { ...framed, distance: framed.distance * NEARER };
         try {
             const rgba = await scene.capture({

@@ -1,6 +1,6 @@
 import { boxCentre, boxToWorld, joinBoxes, volumeSummary } from '../../engine/project/bounds.js';
 import { offsetAlong, STEPS } from '../../engine/project/lattice.js';
-import { shownSolids, volumeOf } from '../../engine/project/project.js';
+import { renderedObjects, volumeOf } from '../../engine/project/project.js';
 import { transformOf } from '../../engine/project/transform.js';
 import { subtract } from '../../engine/vector.js';
 
@@ -39,7 +39,7 @@ function objectBox(project, object) {
  * Its `tiers` are a stack of boxes about `centre`, which hug a house on a lawn as one box cannot.
  */
 export function subjectOf(project) {
-    const boxes = shownSolids(project)
+    const boxes = renderedObjects(project)
         .map((object) => objectBox(project, object))
         .filter((box) => box !== null);
     if (boxes.length === 0) return null;

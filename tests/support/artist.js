@@ -1,8 +1,20 @@
-import { EMPTY_VIEW, frame, orbit, toScreen } from '../../viewport/camera.js';
+import { SIDE_PANEL_WIDTH } from '../../constants/spacing.js';
+import { frameBox } from '../../screens/Editor/Stage/framing.js';
+import { EMPTY_VIEW, orbit, toScreen } from '../../viewport/camera.js';
 import { openApp, WINDOWS } from './browser.js';
 import { readGlb } from './exportReaders.js';
 
 const HOLD_MS = 600;
+
+// Yaw and pitch, in quarter turns.
+const SIDES = {
+    Front: [0, 0],
+    Rear: [2, 0],
+    Side: [1, 0],
+    'Other side': [-1, 0],
+    Top: [0, 1],
+    Bottom: [0, -1],
+};
 
 // The starter colours, in any light.
 export const isOrange = ([red, green, blue]) => red > 110 && red > green + 30 && green > blue + 30;
@@ -29,6 +41,11 @@ export async function openArtist({ name = 'Test', size = 'tablet', vox, ...optio
         const box = await locator.boundingBox();
         return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
     };
+
+    async function framing() {
+        const hasPanel = size === 'tablet' && (await app.button('Brush').isVisible());
+        return { covered: hasPanel ? SIDE_PANEL_WIDTH : 0, orthographic: camera.orthographic };
+    }
 
     const artist = {
         app,
@@ -62,8 +79,22 @@ export async function openArtist({ name = 'Test', size = 'tablet', vox, ...optio
         /** Taps View, which frames the model; `min` and `max` say where that is. */
         frame: counted(async (min, max) => {
             await app.pointer.tap(await centreOf(app.button('View')));
-            artist.expectFramed(min, max);
+            artist.expectFramed(min, max, await framing());
         }),
+        /** Turns a switch under Views over, such as Orthographic or Solo. It counts as three taps. */
+        async switchView(name) {
+            await artist.press('Views');
+            await counted(() => app.page.getByRole('switch', { name }).click())();
+            await artist.press('Close');
+            if (name === 'Orthographic') camera = { ...camera, orthographic: !camera.orthographic };
+        },
+        /** Chooses one of SIDES under Views; `min` and `max` say what that frames. */
+        async lookFrom(side, min, max) {
+            await artist.press('Views');
+            await artist.press(side);
+            const [yaw, pitch] = SIDES[side].map((quarters) => (quarters * Math.PI) / 2);
+            artist.expectFramed(min, max, { ...(await framing()), yaw, pitch });
+        },
         /** Exports a GLB with a block to the metre, returns to the Editor and reads the file. */
         async exported() {
             await app.press('Export');
@@ -85,7 +116,7 @@ export async function openArtist({ name = 'Test', size = 'tablet', vox, ...optio
         },
         /** Waits until the pixel at a point of the world passes `isWanted`. */
         seeAt: (point, isWanted) => app.seePixels((pixels) => isWanted(pixels.at(at(point)))),
-        expectFramed: (min, max) => (camera = frame({ min, max }, window)),
+        expectFramed: (min, max, options) => (camera = frameBox({ min, max }, window, options)),
         /** Drags from View by `dx` and `dy`. */
         orbit: counted(async (dx, dy) => {
             const from = await centreOf(app.button('View'));

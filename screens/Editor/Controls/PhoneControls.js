@@ -8,6 +8,7 @@ import { usePaintStore } from '../../../data/store/paintStore.js';
 import { useToastStore } from '../../../data/store/toastStore.js';
 import { useSafePadding } from '../../../hooks/useSafePadding.js';
 import { leaveTool, useToolInHand } from '../tools/index.js';
+import ViewButtons from '../Views/ViewButtons.js';
 import Hint from './Hint.js';
 import HistoryButtons from './HistoryButtons.js';
 import OpenButtons from './OpenButtons.js';
@@ -17,7 +18,6 @@ import StatusLine from './StatusLine.js';
 import StylusSwitch from './StylusSwitch.js';
 import ToolButtons from './ToolButtons.js';
 import ToolOptions from './ToolOptions.js';
-import ViewButton from './ViewButton.js';
 
 export default function PhoneControls({ stage, sheet, onOpen, onBack }) {
     const { t } = useTranslation();
@@ -64,14 +64,16 @@ export default function PhoneControls({ stage, sheet, onOpen, onBack }) {
                         {canvasShown && layout && <layout.Canvas stage={stage} />}
                         <Popovers stage={stage} />
                     </Stack>
+                    <Stack>
+                        <StylusSwitch />
+                    </Stack>
                 </Stack>
                 <ToolOptions stage={stage} />
             </Stack>
             <Stack spread>
                 <HistoryButtons document={stage.document} />
                 <OpenButtons places={['layers', 'effects']} sheet={sheet} onOpen={onOpen} />
-                <StylusSwitch />
-                <ViewButton stage={stage} />
+                <ViewButtons stage={stage} covered={sheet === null ? 0 : SHEET_WIDTH.phone} />
                 <OpenButtons places={['export']} onOpen={onOpen} />
             </Stack>
         </Stack>

@@ -11,12 +11,18 @@ import { usePaintPanel } from '../Paint/usePaintPanel.js';
 import Stack from './Stack.js';
 
 /** A panel that rises from the options bar, or stands at the top if `high` or typed in. */
-export default function Popover({ width, clearOfClose, high, children }) {
+export default function Popover({ width, clearOfClose, high, right, children }) {
     const { t } = useTranslation();
     const hasPanel = usePaintPanel().isShown;
     const isTyping = useKeyboardHeight() > 0;
     return (
-        <Stack style={[styles.area, !isTyping && !high && styles.low, hasPanel && styles.right]}>
+        <Stack
+            style={[
+                styles.area,
+                !isTyping && !high && styles.low,
+                (right || hasPanel) && styles.right,
+            ]}
+        >
             <Panel style={[styles.panel, { width }]}>
                 <FormScroll contentStyle={[styles.content, clearOfClose && styles.narrow]}>
                     {children}

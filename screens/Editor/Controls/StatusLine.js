@@ -7,6 +7,7 @@ import PixelText from '../../../components/PixelText.js';
 import ProgressBar from '../../../components/ProgressBar.js';
 import { GAP } from '../../../constants/index.js';
 import { useEditorStore } from '../../../data/store/editorStore.js';
+import { useViewStore } from '../../../data/store/viewStore.js';
 
 // An edit's own remesh is over sooner than this, and should not flash a bar.
 const SLOW_MS = 400;
@@ -30,6 +31,7 @@ export default function StatusLine({ stage, narrow }) {
     const { t, i18n } = useTranslation();
     const count = useEditorStore((state) => state.blockCount);
     const saveState = useEditorStore((state) => state.saveState);
+    const solo = useViewStore((state) => state.solo);
     const progress = useSlowProgress(stage.scene);
     const shown =
         count < 1e7
@@ -43,6 +45,7 @@ export default function StatusLine({ stage, narrow }) {
                         {stage.document.project.name}
                     </PixelText>
                 )}
+                {solo && <PixelText ink="yellow">{t('views.soloOn')}</PixelText>}
                 <PixelText ink="yellow">{t('editor.blocks', { count, shown })}</PixelText>
                 <PixelText
                     ink={saveState === 'failed' ? 'error' : 'muted'}

@@ -2,9 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import IconButton from '../../../components/IconButton.js';
-import { GAP } from '../../../constants/index.js';
+import { GAP, SHEET_WIDTH, SIDE_PANEL_WIDTH } from '../../../constants/index.js';
 import { useSafePadding } from '../../../hooks/useSafePadding.js';
 import { useToolInHand } from '../tools/index.js';
+import ViewButtons from '../Views/ViewButtons.js';
 import Hint from './Hint.js';
 import HistoryButtons from './HistoryButtons.js';
 import OpenButtons from './OpenButtons.js';
@@ -14,12 +15,13 @@ import StatusLine from './StatusLine.js';
 import StylusSwitch from './StylusSwitch.js';
 import ToolButtons from './ToolButtons.js';
 import ToolOptions from './ToolOptions.js';
-import ViewButton from './ViewButton.js';
 
 export default function TabletControls({ stage, sheet, onOpen, onBack }) {
     const { t } = useTranslation();
     const { layout } = useToolInHand();
     const padding = useSafePadding(GAP.medium);
+    const panelWidth = layout ? SIDE_PANEL_WIDTH : 0;
+    const covered = sheet === null ? panelWidth : SHEET_WIDTH.tablet;
     return (
         <Stack grow style={[styles.gapped, padding]}>
             <Stack row style={styles.top}>
@@ -37,9 +39,9 @@ export default function TabletControls({ stage, sheet, onOpen, onBack }) {
                 <Stack grow style={styles.low}>
                     <Popovers stage={stage} />
                 </Stack>
-                <Stack style={styles.low}>
+                <Stack style={[styles.low, { marginRight: covered - panelWidth }]}>
                     <StylusSwitch />
-                    <ViewButton stage={stage} />
+                    <ViewButtons stage={stage} covered={covered} />
                 </Stack>
                 {layout && <layout.SidePanel stage={stage} />}
             </Stack>

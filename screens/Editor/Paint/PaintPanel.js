@@ -1,7 +1,7 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import Panel from '../../../components/Panel.js';
-import { GAP } from '../../../constants/index.js';
+import { GAP, SIDE_PANEL_WIDTH } from '../../../constants/index.js';
 import MaterialChoice from '../Colour/MaterialChoice.js';
 import FlatCanvas from './FlatCanvas.js';
 import HardnessSlider from './HardnessSlider.js';
@@ -9,7 +9,7 @@ import PaintExtras from './PaintExtras.js';
 import PaintToolButtons from './PaintToolButtons.js';
 import { usePaintPanel } from './usePaintPanel.js';
 
-const CANVAS_SIDE = 240;
+const CANVAS_SIDE = SIDE_PANEL_WIDTH - 2 * GAP.medium;
 
 /** The tablet's side panel in Paint. */
 export default function PaintPanel({ stage }) {
@@ -33,7 +33,7 @@ export default function PaintPanel({ stage }) {
 
 const styles = StyleSheet.create({
     panel: {
-        width: CANVAS_SIDE + 2 * GAP.medium,
+        width: SIDE_PANEL_WIDTH,
         alignSelf: 'flex-start',
         maxHeight: '100%',
         paddingBottom: GAP.tiny,

@@ -3,19 +3,19 @@ import { useWindowDimensions } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
 import { pickBlock } from '../../../engine/picking/pickBlock.js';
-import { worldBounds } from '../../../engine/project/bounds.js';
 import { shownObjects } from '../../../engine/project/project.js';
 import { useScene } from '../../../hooks/useScene.js';
-import { frame, rayThrough } from '../../../viewport/camera.js';
-
-const framed = (project, size) => frame(worldBounds(project, shownObjects(project)), size);
+import { rayThrough } from '../../../viewport/camera.js';
+import { frameObjects } from './framing.js';
 
 /** All that a tool needs of the viewport. `shared` holds the values that the UI thread reads. */
 export function useStage(document) {
     const scene = useScene();
     const { width, height } = useWindowDimensions();
     const size = useSharedValue({ width, height });
-    const camera = useSharedValue(() => framed(document.project, { width, height }));
+    const camera = useSharedValue(() =>
+        frameObjects(document.project, shownObjects(document.project), { width, height }),
+    );
     // The last point touched on the model, which the camera turns about.
     const touched = useSharedValue(null);
     const constraint = useSharedValue(null);
@@ -32,9 +32,9 @@ export function useStage(document) {
             size: () => size.get(),
             ray,
             pick: (pointer, objects) => pickBlock(document.project, ray(pointer), { objects }),
-            frameModel() {
+            look(next) {
                 touched.set(null);
-                camera.set(framed(document.project, size.get()));
+                camera.set(next);
             },
             /** Lets the UI thread pick the push preview as the pointer moves, until given null. */
             followConstraint(next) {

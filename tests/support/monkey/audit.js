@@ -39,11 +39,11 @@ async function reachEditor(monkey) {
 }
 
 async function modelPicture(monkey) {
+    await monkey.app.button('View').press('Enter');
     await inPage(monkey, async () => {
-        const { scene, frameModel } = window.probe.stage();
+        const { scene } = window.probe.stage();
         // Which object is active is no part of the work.
         scene.setOverlay('outline', null);
-        frameModel();
         await scene.idle();
         for (let frame = 0; frame < 4; frame++) await new Promise(requestAnimationFrame);
     });

@@ -9,7 +9,7 @@ import { usePressSpring } from '../../../hooks/usePressSpring.js';
 import { useStageActions } from '../Stage/useStageActions.js';
 
 /** For when the model fills the screen: a drag from here orbits, and a tap frames the model. */
-export default function ViewButton({ stage }) {
+export default function ViewButton({ stage, onFrame }) {
     const { t } = useTranslation();
     const spring = usePressSpring();
     const { onPressIn, onPressOut } = spring.handlers;
@@ -23,18 +23,18 @@ export default function ViewButton({ stage }) {
             cancel: onPressOut,
             release() {
                 onPressOut();
-                stage.frameModel();
+                onFrame();
             },
         };
-    }, [stage, onPressIn, onPressOut]);
+    }, [stage, onFrame, onPressIn, onPressOut]);
 
     return (
         <PointerSurface
             accessible
             role="button"
             aria-label={t('editor.view')}
-            onAccessibilityTap={stage.frameModel}
-            onKeyDown={({ key }) => (key === 'Enter' || key === ' ') && stage.frameModel()}
+            onAccessibilityTap={() => onFrame()}
+            onKeyDown={({ key }) => (key === 'Enter' || key === ' ') && onFrame()}
             onPointer={useGestures(startGesture, useStageActions(stage))}
         >
             <Animated.View style={spring.style}>

@@ -1,0 +1,31 @@
+export default {
+    title: 'Views',
+    sides: {
+        front: 'Front',
+        side: 'Side',
+        top: 'Top',
+        rear: 'Rear',
+        otherSide: 'Other side',
+        bottom: 'Bottom',
+    },
+    switches: { orthographic: 'Orthographic', solo: 'Solo', flatLight: 'Flat light' },
+    soloOn: 'Solo on',
+    help: 'Help',
+    gestures: [
+        ['Tap', 'use the tool'],
+        ['Drag on the model', 'push or paint'],
+        ['Hold, then drag', 'mark an area'],
+        ['Any other drag', 'orbit'],
+        ['Drag from View', 'orbit, at any zoom'],
+        ['Tap View', 'frame selection, then all'],
+        ['Two fingers', 'pan and zoom'],
+        ['Add a finger', 'cancel a drag'],
+        ['Two-finger tap', 'undo'],
+        ['Three-finger tap', 'redo'],
+        ['Hold an icon', 'see its name'],
+    ],
+    mouseGestures: [
+        ['Mouse right, middle', 'orbit, pan; wheel zooms'],
+        ['Ctrl+Z, Ctrl+Y', 'undo, redo'],
+    ],
+};
