@@ -1,5 +1,5 @@
 import { createPackIndex, markPackForRewrite, outdate } from './packIndex.js';
-import { chunkEntryKey, recordKey } from './format/entries.js';
+import { chunkEntryKey, paletteKeys, recordKey } from './format/entries.js';
 import { createTileStore } from './tileStore.js';
 
 /** How an open project stands against its folder. */
@@ -31,6 +31,10 @@ export function noteStep(context, type, patch) {
     if (type === 'edit') context.stepOf.set(patch, context.step);
     for (const { table, id } of patch.records) context.dirty.add(recordKey(table, id));
     for (const { objectId, key } of patch.chunks) context.dirty.add(chunkEntryKey(objectId, key));
+    for (let at = 0; at < patch.colours?.length; at += 3) {
+        const index = patch.colours[at];
+        paletteKeys(index, index + 1).forEach((key) => context.dirty.add(key));
+    }
 }
 
 export function markAllDirty({ project, dirty }) {

@@ -11,6 +11,7 @@ import {
     createChunkChange,
     draftTile,
 } from './chunkChange.js';
+import { createColourSlots } from './colourSlots.js';
 import { checkObjectLock, checkRecordLock } from './locks.js';
 import { dropIfBlank, readRecord, writeRecord } from './patch.js';
 
@@ -55,6 +56,20 @@ export function createEdit(project, kind) {
 
     const changeAt = (objectId, x, y, z) => changeIn(objectId, chunkKeyAt(x, y, z));
 
+    const setTile = (objectId, x, y, z, face, texels) =>
+        changeTile(
+            changeAt(objectId, x, y, z),
+            tileKey(cellIndex(x, y, z), face),
+            texels && shareTile(texels),
+        );
+
+    const colours = createColourSlots(project, setTile);
+
+    function colourIndex(colour) {
+        refuseIfClosed();
+        return colours.indexOf(colour);
+    }
+
     function setRecord(table, id, after, { ignoresLock = false } = {}) {
         refuseIfClosed();
         const current = readRecord(project, table, id);
@@ -79,7 +94,8 @@ export function createEdit(project, kind) {
         isClosed = true;
         project.revision++;
         const changed = [...records.values()].filter((at) => !sameRecord(at.before, at.after));
-        return { kind, at: Date.now(), records: changed, chunks };
+        const patch = { kind, at: Date.now(), records: changed, chunks };
+        return colours.rewrites.length > 0 ? { ...patch, colours: colours.rewrites } : patch;
     }
 
     /** The records and drafts written since the last call. */
@@ -102,6 +118,10 @@ export function createEdit(project, kind) {
         project,
         /** Refuses now if the object is locked, rather than at the first write. */
         claim,
+        /** The palette index of exactly this colour, good until the edit closes. */
+        colourIndex,
+        /** For an edit that will mix many colours: call it before the first `colourIndex`. */
+        reserveColours: colours.reserve,
         setOffset: (objectId, x, y, z, offset) =>
             changeOffsets(changeAt(objectId, x, y, z), [cellIndex(x, y, z)], [offset]),
         /** Sets cells of one chunk to a palette index. 0 removes the blocks and their tiles. */
@@ -110,12 +130,7 @@ export function createEdit(project, kind) {
         setOffsets: (objectId, chunkKey, indexes, offsets) =>
             changeOffsets(changeIn(objectId, chunkKey), indexes, offsets),
         /** Gives a face finished texels, which must not be written to again, or null. */
-        setTile: (objectId, x, y, z, face, texels) =>
-            changeTile(
-                changeAt(objectId, x, y, z),
-                tileKey(cellIndex(x, y, z), face),
-                texels && shareTile(texels),
-            ),
+        setTile,
         /** A face's `{ texels, before }` for a stroke to write in until the edit closes. */
         draftTile: (objectId, x, y, z, face) =>
             draftTile(changeAt(objectId, x, y, z), tileKey(cellIndex(x, y, z), face)),

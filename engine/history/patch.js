@@ -1,6 +1,7 @@
 import { isBlank, writeCellTriples, writeOffsetTriples, writeTile } from '../project/chunk.js';
 import { volumeOf } from '../project/project.js';
 import { chunkForWriting } from '../project/volume.js';
+import { applyColours } from './colourSlots.js';
 
 /**
  * One undo step's changes, with the values before and after. What does not exist is null.
@@ -10,6 +11,7 @@ import { chunkForWriting } from '../project/volume.js';
  * @property {number} at
  * @property {RecordChange[]} records
  * @property {ChunkChange[]} chunks
+ * @property {number[]} [colours] - Flat triples of palette index, colour key before and after.
  */
 
 /**
@@ -48,6 +50,7 @@ export function dropIfBlank(volume, chunk) {
 
 /** Puts the project in the patch's `side`: 'after' redoes it and 'before' undoes it. */
 export function applyPatch(project, patch, side) {
+    applyColours(project.palette, patch, side);
     for (const change of patch.records) writeRecord(project, change.table, change.id, change[side]);
     const column = side === 'before' ? 1 : 2;
     for (const { objectId, key, cells, offsets, tiles } of patch.chunks) {

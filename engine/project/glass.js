@@ -7,9 +7,9 @@ export const isGlassColour = (palette, index) => palette.entries[index]?.materia
 
 export function tileHasGlass(palette, texels) {
     if (texels === null || !palette.hasGlass) return false;
-    // Equal tiles are shared between projects, whose palettes differ.
-    if (!glassByTile.has(palette)) glassByTile.set(palette, new WeakMap());
-    const known = glassByTile.get(palette);
+    // Equal tiles are shared between projects, and outlive a rewrite of the palette.
+    if (!glassByTile.has(palette.edition)) glassByTile.set(palette.edition, new WeakMap());
+    const known = glassByTile.get(palette.edition);
     if (!known.has(texels)) {
         known.set(
             texels,
@@ -34,7 +34,9 @@ function findGlass(palette, chunk) {
     return rows;
 }
 
-/** Row masks of the blocks that have any glass on them, or null if none has. Drafts do not count. */
+/**
+ * Row masks of the blocks that have any glass on them, or null if none has. Drafts do not count.
+ */
 export function glassRows(palette, chunk) {
     if (!palette.hasGlass) return null;
     if (chunk.glass === undefined) chunk.glass = findGlass(palette, chunk);

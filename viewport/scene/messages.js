@@ -8,9 +8,9 @@ const MOST_SINGLE_ENTRIES = 32;
 
 const copy = (words) => words && new Int32Array(words);
 
-export function paletteMessage({ entries }, first) {
-    const words = new Int32Array(4 * (entries.length - first));
-    for (let index = first; index < entries.length; index++) {
+export function paletteMessage({ entries }, first, end) {
+    const words = new Int32Array(4 * (end - first));
+    for (let index = first; index < end; index++) {
         words[4 * (index - first)] = entryTint(entries[index]);
         words[4 * (index - first) + 1] = entryShares(entries[index]);
     }
@@ -41,7 +41,10 @@ function paintEntriesMessage({ slot, paint }) {
     return { type: 'paintEntries', slot, indexes, words };
 }
 
-/** What has changed in a render chunk; `stale` is true for each of 'lod0', 'coarseLods' and 'paint' that has. */
+/**
+ * What has changed in a render chunk; `stale` is true for each of 'lod0', 'coarseLods' and 'paint'
+ * that has.
+ */
 export function renderChunkMessages(renderChunk, stale) {
     const { slot, renderObject, origin, bounds, paint } = renderChunk;
     const hasPaint = Boolean(stale.paint) && paint !== null;

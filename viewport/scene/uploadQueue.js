@@ -1,3 +1,4 @@
+import { PALETTE_PAGE } from '../../engine/project/palette.js';
 import {
     objectMessage,
     overlayMessage,
@@ -45,6 +46,8 @@ export function createUploadQueue(state, onFlush) {
     const { palette } = state.project;
     let send = null;
     let stale = nothingStale();
+    const rewritesSent = new Uint32Array(palette.pageRewrites);
+    let editionSent = palette.edition;
     let paletteSent = 0;
     let isDue = false;
     let isLazy = false;
@@ -60,12 +63,26 @@ export function createUploadQueue(state, onFlush) {
         return [overlayMessage(name, overlay)];
     }
 
+    function paletteChanges() {
+        const messages = [];
+        const { entries, pageRewrites, edition } = palette;
+        for (let page = 0; edition !== editionSent && page * PALETTE_PAGE < paletteSent; page++) {
+            if (pageRewrites[page] === rewritesSent[page]) continue;
+            messages.push(paletteMessage(palette, page * PALETTE_PAGE, (page + 1) * PALETTE_PAGE));
+        }
+        if (paletteSent < entries.length) {
+            messages.push(paletteMessage(palette, paletteSent, entries.length));
+        }
+        paletteSent = entries.length;
+        editionSent = edition;
+        rewritesSent.set(pageRewrites);
+        return messages;
+    }
+
     function gather() {
         const { first, tiles, renderObjects, droppedSlots, renderChunks, overlays, last } = stale;
         stale = { ...nothingStale(), tiles, renderChunks };
-        const hasNewColours = paletteSent < palette.entries.length;
-        const colours = hasNewColours ? [paletteMessage(palette, paletteSent)] : [];
-        paletteSent = palette.entries.length;
+        const colours = paletteChanges();
         const someTiles = takeSome(tiles, TILES_AT_ONCE, (texels) => state.atlas.has(texels));
         // A table must not name an atlas slot before its tile is there.
         const most = tiles.size > 0 ? 0 : CHUNKS_AT_ONCE;

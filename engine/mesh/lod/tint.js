@@ -43,7 +43,7 @@ const meansByPalette = new WeakMap();
 
 /** The same for a finished tile, worked out once. */
 export function meanOfTile(palette, texels) {
-    const means = remembered(meansByPalette, palette, () => new WeakMap());
+    const means = remembered(meansByPalette, palette.edition, () => new WeakMap());
     return remembered(means, texels, () => meanOfTexels(palette, texels));
 }
 

@@ -99,7 +99,7 @@ export function* fill(edit, view, chosenSettings, point) {
     }
     const region = yield* asPart(regionAt(edit.project, surfacePoint, settings), 0, 0.5);
     if (mirror !== null) yield* asPart(addMirrorImage(region, mirror), 0.5, 0.6);
-    const inkOn = createInk(edit.project.palette, settings, mirror);
+    const inkOn = createInk(edit, settings, mirror);
     const tiles = yield* asPart(tilesFor(region, inkOn), 0.6, 0.8);
     let done = 0;
     for (const { x, y, z, direction } of region.keys()) {

@@ -1,6 +1,5 @@
 import { asPart } from '../../jobs.js';
 import { cellAt, cellIndex, chunkKeyAt, chunkOrigin } from '../../project/lattice.js';
-import { paletteIndex } from '../../project/palette.js';
 import { Refusal } from '../../Refusal.js';
 import { countListed, listBits } from '../../geometry/chunkLists.js';
 import { folded } from '../ink/ink.js';
@@ -27,7 +26,7 @@ export function* fillBlocks(edit, face, { colour, stencil, keepToFace }, mirror)
     if (colour === null || stencil?.kind === 'tile') throw new Refusal('painting.blocksNeedColour');
     const { objectId, shape } = face.surface;
     const lists = yield* asPart(blocksFrom(edit.project, face, keepToFace), 0, 0.3);
-    const index = paletteIndex(edit.project.palette, colour);
+    const index = edit.colourIndex(colour);
     const pattern = stencil && patternOf(stencil, colour);
 
     function isCovered(cell) {

@@ -1,5 +1,4 @@
 import { STEPS, TILE_TEXELS } from '../../project/lattice.js';
-import { paletteIndex } from '../../project/palette.js';
 import { clamp } from '../../vector.js';
 import { uprightTurn } from '../surface/surfacePoint.js';
 import { chartPoint } from '../surface/chart.js';
@@ -13,8 +12,8 @@ export const MASKED = -1;
 export const turnTexel = (texel, turn) =>
     turn === 0 ? texel : turnTexel((15 - (texel >> 4)) | ((texel & 15) << 4), turn - 1);
 
-function pickedTileInk(palette, { colours, texels }) {
-    const indexes = colours.map((colour) => paletteIndex(palette, colour));
+function pickedTileInk(edit, { colours, texels }) {
+    const indexes = colours.map((colour) => edit.colourIndex(colour));
     const byTurn = [0, 1, 2, 3].map((turn) => {
         const ink = new Int32Array(TILE_TEXELS);
         texels.forEach((slot, texel) => (ink[turnTexel(texel, turn)] = indexes[slot]));
@@ -74,9 +73,9 @@ function patternInk({ period, covers }, index, mirror) {
  * Gives the function from a face to its ink: for each texel, the palette index that full coverage
  * leaves there (0 for the eraser), or MASKED. Faces that take the same ink get the same array.
  */
-export function createInk(palette, { colour, stencil }, mirror) {
-    if (colour !== null && stencil?.kind === 'tile') return pickedTileInk(palette, stencil);
-    const index = colour === null ? 0 : paletteIndex(palette, colour);
+export function createInk(edit, { colour, stencil }, mirror) {
+    if (colour !== null && stencil?.kind === 'tile') return pickedTileInk(edit, stencil);
+    const index = colour === null ? 0 : edit.colourIndex(colour);
     if (colour !== null && stencil) return patternInk(patternOf(stencil, colour), index, mirror);
     const ink = new Int32Array(TILE_TEXELS).fill(index);
     return () => ink;

@@ -14,8 +14,9 @@ export function createPainter(edit, settings) {
     const { project } = edit;
     const coverage = createCoverage(ringCount(settings));
     const mirror = settings.mirror === null ? null : createMirror(project, settings.mirror);
-    const inkOn = createInk(project.palette, settings, mirror);
-    const blend = createBlender(project.palette);
+    if (ringCount(settings) > 1) edit.reserveColours(8192);
+    const inkOn = createInk(edit, settings, mirror);
+    const blend = createBlender(edit);
     let onlyFace = null;
     let solid = ringCount(settings) === 1 && !settings.stencil && !mirror && !settings.keepToFace;
 

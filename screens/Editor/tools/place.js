@@ -1,7 +1,6 @@
 import { activateObject, useEditorStore } from '../../../data/store/editorStore.js';
 import { currentColour, noteColourUsed } from '../../../data/store/toolStore.js';
 import { FACE_NORMALS } from '../../../engine/project/lattice.js';
-import { paletteIndex } from '../../../engine/project/palette.js';
 import { createObject, isShown } from '../../../engine/project/project.js';
 import {
     directionToLocal,
@@ -71,7 +70,7 @@ function place(edit, box) {
     const { project } = edit;
     const object = project.objects.get(objectToBuild(edit));
     if (!isShown(project, object)) throw new Refusal('editor.hidden', { name: object.name });
-    placeBlocks(edit, object.id, box, paletteIndex(project.palette, currentColour()));
+    placeBlocks(edit, object.id, box, edit.colourIndex(currentColour()));
     return object.id;
 }
 

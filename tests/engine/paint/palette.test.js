@@ -1,0 +1,99 @@
+import assert from 'node:assert/strict';
+import test from 'node:test';
+
+import { pickColour } from '../../../engine/paint/index.js';
+import { channelsOf } from '../../../engine/project/colour.js';
+import {
+    colourKey,
+    MATERIALS,
+    PALETTE_LIMIT,
+    paletteIndex,
+} from '../../../engine/project/palette.js';
+import { storedShape } from '../../../engine/project/shape.js';
+import { at, boxes, CENTRE, drag, fromFront, paintedTexels } from '../../support/painting.js';
+import { setBlock } from '../../support/projects.js';
+import { seededRandom } from '../../support/random.js';
+
+const GLASS = { rgb: 0x88ccff, material: 'glass', emissiveStrength: 0 };
+
+/** As an old project can be: no entry is left, and none of these is shown. */
+function withFullPalette(model) {
+    const { palette } = model.project;
+    for (let rgb = 0; palette.entries.length < PALETTE_LIMIT; rgb++) paletteIndex(palette, { rgb });
+    return model;
+}
+
+const picture = (model) =>
+    paintedTexels(model)
+        .map(({ name, colour }) => `${name} ${colourKey(colour)}`)
+        .join();
+
+test('with a full palette, strokes, undo and redo give what they give in a new project', () => {
+    const results = [boxes('0,0,0 2,1,1'), withFullPalette(boxes('0,0,0 2,1,1'))].map((model) => {
+        const random = seededRandom(3);
+        const { document, project } = model;
+        const point = () => at(random.between(-15, 15), random.between(-7, 7));
+        const pictures = [];
+        for (let step = 0; step < 120; step++) {
+            const colour = { rgb: random.between(0, 0xffffff), material: random.pick(MATERIALS) };
+            const settings = { colour, size: 12, hardness: random.pick([0, 0, 1]) };
+            drag(model, fromFront(project, [1, 0.5, 1]), settings, [point(), point()]);
+            for (let back = random.pick([0, 0, 0, 1, 3]); back > 0; back--) document.undo();
+            if (random.next() < 0.3) document.redo();
+            // Any edit may set off a census, which must leave what the history needs.
+            if (step % 20 === 0) project.palette.unused = null;
+            if (step % 8 === 0) pictures.push(picture(model));
+        }
+        while (document.undo())
+            if (document.history.cursor % 8 === 0) pictures.push(picture(model));
+        while (document.redo());
+        return [...pictures, picture(model)];
+    });
+    results[0].forEach((expected, step) => assert.ok(results[1][step] === expected, `${step}`));
+});
+
+test('an entry that undo brings back is not handed out again', () => {
+    const model = withFullPalette(boxes('0,0,0 2,1,1'));
+    const view = () => fromFront(model.project, [1, 0.5, 1]);
+    const dab = (rgb, x) => drag(model, view(), { colour: { rgb }, size: 4 }, [at(x, 0)]);
+    // Both are in the palette, near its start, and the second hides the first.
+    dab(2, -8);
+    dab(3, -8);
+    dab(0xabcdef, 8);
+    model.document.undo();
+    model.document.undo();
+    for (let rgb = 0xff0000; rgb < 0xff0008; rgb++) dab(rgb, 8);
+    assert.equal(pickColour(view(), at(-8, 0)).rgb, 2);
+});
+
+test('a model that shows 65,535 colours still takes a chosen one exactly, and barely changes', () => {
+    const model = withFullPalette(boxes('0,0,0 17,16,1'));
+    const { document, project, objectId } = model;
+    document.run('paint', (edit) => {
+        for (let face = 0; face < 256; face++) {
+            const texels = Uint16Array.from({ length: 256 }, (_, texel) => face * 256 + texel);
+            edit.setTile(objectId, face & 15, face >> 4, 0, 4, texels);
+        }
+    });
+    const shape = storedShape(project, objectId);
+    const shown = () =>
+        Array.from({ length: 256 }, (_, face) =>
+            Array.from(
+                shape.tile(face & 15, face >> 4, 0, 4),
+                (it) => project.palette.entries[it]?.rgb ?? 0,
+            ),
+        ).flat();
+    const before = shown();
+    const view = fromFront(project, [16.5, 0.5, 1]);
+    drag(model, view, { colour: GLASS }, [CENTRE]);
+    assert.deepEqual(pickColour(view, CENTRE), GLASS);
+    shown().forEach((rgb, texel) => {
+        const old = channelsOf(before[texel]);
+        assert.ok(channelsOf(rgb).every((value, channel) => Math.abs(value - old[channel]) <= 1));
+    });
+    document.undo();
+    assert.deepEqual(shown(), before);
+    const metal = { ...GLASS, material: 'metal' };
+    document.run('place', (edit) => setBlock(edit, objectId, 20, 0, 0, edit.colourIndex(metal)));
+    assert.deepEqual(project.palette.entries[shape.colour(20, 0, 0)], metal);
+});
