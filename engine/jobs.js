@@ -71,6 +71,15 @@ export function* inBatches(count, work, size = 4096) {
     }
 }
 
+/** A job that calls `visit(value, key)` for each entry of a Map or Set, `size` at a time. */
+export function* overEntries(collection, visit, size = 1) {
+    let done = 0;
+    for (const entry of collection.entries()) {
+        visit(entry[1], entry[0]);
+        if (++done % size === 0) yield done / collection.size;
+    }
+}
+
 /** A job that runs `jobOf(item, index)` for each item, and gives their results. */
 export function* inTurn(items, jobOf, weightOf = () => 1) {
     const weights = items.map(weightOf);

@@ -1,13 +1,13 @@
-import { volumeSummary } from '../project/bounds.js';
 import { openChunk } from '../project/chunk.js';
 import { CHUNK_SIZE, chunkKeyAt } from '../project/lattice.js';
-import { volumeOf } from '../project/project.js';
-import { cutLinks } from './cutLinks.js';
+import { remembered } from '../remembered.js';
+import { cutLinks, reaches, reachOf } from './cutLinks.js';
 import { subtractOverlap } from './cutRows.js';
 
 // Boolean subtraction, point-sampled: a target loses each cell whose centre is in a cutter.
 
-// Keyed on a chunk's open rows, so packing an idle chunk frees its cut too.
+// Keyed on a chunk's open rows, so packing an idle chunk frees its cut too, and then by object,
+// as copies share their chunks.
 const cutByRows = new WeakMap();
 
 // A chunk that is emptied and made again counts its revisions afresh, so it needs a new name.
@@ -39,13 +39,12 @@ function spansAlong({ axis, start, step }, origin, { min, max }) {
 }
 
 /** The cutters' chunks that the target's chunk at `origin` has a centre in. */
-function findOverlaps(project, links, origin) {
+function findOverlaps(links, origin) {
     const overlaps = [];
     const place = [0, 0, 0];
     for (const link of links) {
-        const volume = volumeOf(project, link.cutterId);
-        const { bounds } = volumeSummary(volume);
-        if (bounds === null) continue;
+        if (!reaches(reachOf(link), origin)) continue;
+        const { bounds } = link.reach;
         const [xs, ys, zs] = link.axes.map((along, at) => spansAlong(along, origin[at], bounds));
         for (const x of xs) {
             for (const y of ys) {
@@ -53,7 +52,7 @@ function findOverlaps(project, links, origin) {
                     place[x.axis] = x.origin;
                     place[y.axis] = y.origin;
                     place[z.axis] = z.origin;
-                    const chunk = volume.chunks.get(chunkKeyAt(place[0], place[1], place[2]));
+                    const chunk = link.volume.chunks.get(chunkKeyAt(place[0], place[1], place[2]));
                     if (chunk?.count > 0) overlaps.push({ link, chunk, spans: [x, y, z] });
                 }
             }
@@ -67,9 +66,9 @@ const signatureOf = (overlaps) =>
         .map(({ link, chunk }) => `${link.placement} ${serialOf(chunk)}.${chunk.revision};`)
         .join('');
 
-function cutterRevisions(project, links) {
+function cutterRevisions(links) {
     let sum = 0;
-    for (let at = 0; at < links.length; at++) sum += volumeOf(project, links[at].cutterId).revision;
+    for (let at = 0; at < links.length; at++) sum += links[at].volume.revision;
     return sum;
 }
 
@@ -85,26 +84,25 @@ export function rowsAfterCuts(project, objectId, chunk) {
     const { rows, revision } = openChunk(chunk);
     const links = cutLinks(project).get(objectId);
     if (links === undefined) return rows;
-    const cutters = cutterRevisions(project, links);
-    const known = cutByRows.get(rows);
+    const cutters = cutterRevisions(links);
+    const byObject = remembered(cutByRows, rows, () => new Map());
+    const known = byObject.get(objectId);
     const sameTarget = known?.revision === revision;
     if (sameTarget && known.links === links && known.cutters === cutters) return known.left;
-    const overlaps = findOverlaps(project, links, chunk.origin);
+    const overlaps = findOverlaps(links, chunk.origin);
     const signature = signatureOf(overlaps);
     const left = sameTarget && known.signature === signature ? known.left : cutRows(rows, overlaps);
-    cutByRows.set(rows, { revision, links, cutters, signature, left });
+    byObject.set(objectId, { revision, links, cutters, signature, left });
     return left;
 }
 
 export const hasCuts = (project, objectId) => cutLinks(project).has(objectId);
 
-export const cutTargetIds = (project) => [...cutLinks(project).keys()];
-
 /**
  * Text that changes whenever what the cutters take from a chunk may have, and is empty when none
  * reaches it. It opens no target chunk, and holds only while the project stays open.
  */
-export function cutSignature(project, objectId, chunk) {
+export function cutSignature(project, objectId, { origin }) {
     const links = cutLinks(project).get(objectId);
-    return links === undefined ? '' : signatureOf(findOverlaps(project, links, chunk.origin));
+    return links === undefined ? '' : signatureOf(findOverlaps(links, origin));
 }

@@ -1,102 +1,74 @@
-import { openChunk, writeCellTriples, writeOffsetTriples, writeTile } from '../project/chunk.js';
-import { CHUNK_ROWS, TILE_TEXELS, tileCellIndex } from '../project/lattice.js';
-import { sameTile, shareTile } from '../project/tiles.js';
+import { readCells, writeCellTriples, writeOffsetTriples, writeTile } from '../project/chunk.js';
+import { CHUNK_ROWS } from '../project/lattice.js';
+import { sameTile } from '../project/tiles.js';
 
-// What one edit does to one chunk. Writes go straight to the chunk, and what was there is kept:
-// `cells` and `offsets` list every change as a patch's triple, and `tiles` has each first `before`.
+/**
+ * A patch's change to one chunk: either lists of what differs, or the chunk `replaced` whole.
+ *
+ * @typedef {object} ChunkChange
+ * @property {string} objectId
+ * @property {number} key
+ * @property {Uint16Array} cells - Flat triples of cell index, colour before and colour after.
+ * @property {Int32Array} offsets - The same, for corners.
+ * @property {{ key: number, before: ?Uint16Array, after: ?Uint16Array }[]} tiles
+ * @property {{ before: ?object, after: ?object }} [replaced] - Shared chunks. The lists are empty.
+ */
 
-// Finished tiles are shared, so a stroke that outlives its edit is left to write in this.
-const SCRAP_TEXELS = new Uint16Array(TILE_TEXELS);
+/** Past this many differing cells, two whole chunks are about as small and far quicker to apply. */
+const MOST_LISTED_CELLS = 1024;
 
-export const createChunkChange = (objectId, volume, chunk) => ({
-    objectId,
-    volume,
-    chunk,
-    cells: [],
-    offsets: [],
-    tiles: new Map(),
-});
+const NO_LISTS = { cells: new Uint16Array(0), offsets: new Int32Array(0), tiles: [] };
 
-export function changeTile({ chunk, tiles }, key, texels) {
-    if (!tiles.has(key)) tiles.set(key, chunk.tiles.get(key) ?? null);
-    writeTile(chunk, key, texels);
+/** Writes one `side` of a change's lists to a chunk, and gives the chunk. */
+export function writeChunkChange(chunk, { cells, offsets, tiles }, side) {
+    const column = side === 'before' ? 1 : 2;
+    writeCellTriples(chunk, cells, column);
+    writeOffsetTriples(chunk, offsets, column);
+    for (const change of tiles) writeTile(chunk, change.key, change[side]);
+    return chunk;
 }
 
-export function changeCells(change, indexes, colour) {
-    const { chunk, cells } = change;
-    const { rows, slots, table } = openChunk(chunk);
-    const from = cells.length;
-    for (let at = 0, end = indexes.length; at < end; at++) {
-        const before = table[slots[indexes[at]]];
-        if (before !== colour) cells.push(indexes[at], before, colour);
+/** The triples of the cells that differ, or null if there are too many. */
+function differingCells(before, after) {
+    const { rows: oldRows, slots: oldSlots } = readCells(before);
+    const { rows: newRows, slots: newSlots } = readCells(after);
+    const [oldTable, newTable] = [before.table, after.table];
+    const triples = [];
+    for (let row = 0; row < CHUNK_ROWS; row++) {
+        if ((oldRows[row] | newRows[row]) === 0) continue;
+        for (let index = row << 5, end = index + 32; index < end; index++) {
+            if (oldTable[oldSlots[index]] === newTable[newSlots[index]]) continue;
+            triples.push(index, oldTable[oldSlots[index]], newTable[newSlots[index]]);
+        }
+        if (triples.length > 3 * MOST_LISTED_CELLS) return null;
     }
-    writeCellTriples(chunk, cells, 2, from);
-    if (colour !== 0) return;
-    chunk.tiles.forEach((_, key) => {
-        const index = tileCellIndex(key);
-        if ((rows[index >> 5] & (1 << (index & 31))) === 0) changeTile(change, key, null);
-    });
+    return new Uint16Array(triples);
 }
 
-export function changeOffsets({ chunk, offsets }, indexes, values) {
-    const known = chunk.offsets.size > 0 ? chunk.offsets : null;
-    const from = offsets.length;
-    for (let at = 0, end = indexes.length; at < end; at++) {
-        const before = known?.get(indexes[at]) ?? 0;
-        if (before !== values[at]) offsets.push(indexes[at], before, values[at]);
-    }
-    writeOffsetTriples(chunk, offsets, 2, from);
+function forEachDifference(before, after, absent, visit) {
+    before.forEach(
+        (old, key) => old !== after.get(key) && visit(key, old, after.get(key) ?? absent),
+    );
+    after.forEach((value, key) => before.has(key) || visit(key, absent, value));
 }
 
-export function draftTile(change, key) {
-    const { chunk } = change;
-    chunk.drafts ??= new Map();
-    if (!chunk.drafts.has(key)) {
-        const before = chunk.tiles.get(key) ?? null;
-        const texels = new Uint16Array(before ?? TILE_TEXELS);
-        chunk.drafts.set(key, { change, key, before, texels });
-    }
-    return chunk.drafts.get(key);
-}
-
-/** One triple for each place that differs from its first `before`, from a list of writes. */
-function netChanges(writes, Triples) {
-    if (writes.length === 0) return new Triples(0);
-    const seen = new Int32Array(CHUNK_ROWS);
-    let isNet = true;
-    for (let at = 0, end = writes.length; at < end && isNet; at += 3) {
-        const index = writes[at];
-        isNet = (seen[index >> 5] & (1 << (index & 31))) === 0;
-        seen[index >> 5] |= 1 << (index & 31);
-    }
-    if (isNet) return new Triples(writes);
-    const firsts = new Map();
-    for (let at = 0; at < writes.length; at += 3) {
-        if (firsts.has(writes[at])) writes[firsts.get(writes[at]) + 2] = writes[at + 2];
-        else firsts.set(writes[at], at);
-    }
-    const net = [];
-    firsts.forEach((at, index) => {
-        if (writes[at + 1] !== writes[at + 2]) net.push(index, writes[at + 1], writes[at + 2]);
-    });
-    return new Triples(net);
-}
-
-/** Finishes the drafts and gives this chunk's part of the patch, or null if it is as it was. */
-export function closeChunkChange(change) {
-    const { objectId, chunk } = change;
-    chunk.drafts?.forEach((draft, key) => {
-        changeTile(change, key, shareTile(draft.texels));
-        draft.texels = SCRAP_TEXELS;
-    });
-    chunk.drafts = null;
-    const cells = netChanges(change.cells, Uint16Array);
-    const offsets = netChanges(change.offsets, Int32Array);
+function differences(before, after) {
+    const cells = differingCells(before, after);
+    if (cells === null) return null;
+    const offsets = [];
     const tiles = [];
-    change.tiles.forEach((before, key) => {
-        const after = chunk.tiles.get(key) ?? null;
-        if (!sameTile(before, after)) tiles.push({ key, before, after });
+    forEachDifference(before.offsets, after.offsets, 0, (...triple) => offsets.push(...triple));
+    forEachDifference(before.tiles, after.tiles, null, (key, old, texels) => {
+        if (!sameTile(old, texels)) tiles.push({ key, before: old, after: texels });
     });
-    if (cells.length + offsets.length + tiles.length === 0) return null;
-    return { objectId, key: chunk.key, cells, offsets, tiles };
+    return { cells, offsets: new Int32Array(offsets), tiles };
+}
+
+/** @returns {ChunkChange} From one chunk to another: as lists if it `compares` and few differ. */
+export function replacement(objectId, key, before, after, compares = false) {
+    if (before === after) return { objectId, key, ...NO_LISTS };
+    const lists = compares && before !== null && after !== null && differences(before, after);
+    if (lists) return { objectId, key, ...lists };
+    if (after !== null) after.isShared = true;
+    return { objectId, key, ...NO_LISTS, replaced: { before, after } };
 }

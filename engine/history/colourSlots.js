@@ -93,8 +93,9 @@ export function applyColours(palette, { colours = [], records, chunks }, side) {
     for (let at = 0; at < colours.length; at += 3) {
         rewriteEntry(palette, colours[at], colours[at + column]);
     }
-    // An object may bring back a volume that the last census passed over.
-    if (records.some(({ before, after }) => before === null || after === null)) {
+    // An object or a whole chunk may come back that the last census passed over.
+    const comesOrGoes = ({ before, after }) => before === null || after === null;
+    if (records.some(comesOrGoes) || chunks.some(({ replaced }) => replaced)) {
         palette.unused = null;
     }
     if (palette.unused === null) return;

@@ -29,7 +29,7 @@ export function pushPatch(history, patch) {
  * meshing, the interface) hear of it after it is made:
  *
  *   { type: 'edit' | 'undo' | 'redo', patch }   a finished step
- *   { type: 'draft', records, drafts }          progress of an open edit
+ *   { type: 'draft', records, drafts, chunks }  progress of an open edit
  *   { type: 'cancel', patch }                   an open edit was taken back, or came to nothing
  */
 export function createDocument(project, history = createHistory()) {
@@ -80,7 +80,7 @@ export function createDocument(project, history = createHistory()) {
             tentative,
             flush: onFlush ?? (() => (tentative ? handle.cancel() : handle.finish())),
             isOpen: () => open === handle,
-            show: () => open === handle && announce({ type: 'draft', ...edit.takeFresh() }),
+            show: () => open === handle && announce({ type: 'draft', ...edit.takeUnshown() }),
             cancel: ending(takeBack),
             finish: ending((patch) => {
                 if (isEmptyPatch(patch)) return takeBack(patch);

@@ -1,6 +1,6 @@
-import { isBlank, writeCellTriples, writeOffsetTriples, writeTile } from '../project/chunk.js';
 import { volumeOf } from '../project/project.js';
-import { chunkForWriting } from '../project/volume.js';
+import { chunkForWriting, putChunk, shareChunks } from '../project/volume.js';
+import { writeChunkChange } from './chunkChange.js';
 import { applyColours } from './colourSlots.js';
 
 /**
@@ -9,26 +9,11 @@ import { applyColours } from './colourSlots.js';
  * @typedef {object} Patch
  * @property {string} kind - The tool or command that made it.
  * @property {number} at
- * @property {RecordChange[]} records
- * @property {ChunkChange[]} chunks
+ * @property {import('./recordChange.js').RecordChange[]} records
+ * @property {{ objectId: string, sourceId: string }[]} [copies] - New objects that start with the
+ *   chunks that another had before the step. No blocks need be stored for them.
+ * @property {import('./chunkChange.js').ChunkChange[]} chunks
  * @property {number[]} [colours] - Flat triples of palette index, colour key before and after.
- */
-
-/**
- * @typedef {object} RecordChange
- * @property {'layers' | 'objects' | 'layerOrder'} table
- * @property {string} id
- * @property {?object} before
- * @property {?object} after
- */
-
-/**
- * @typedef {object} ChunkChange
- * @property {string} objectId
- * @property {number} key
- * @property {Uint16Array} cells - Flat triples of cell index, colour before and colour after.
- * @property {Int32Array} offsets - The same, for corners.
- * @property {{ key: number, before: ?Uint16Array, after: ?Uint16Array }[]} tiles
  */
 
 export const isEmptyPatch = (patch) => patch.records.length === 0 && patch.chunks.length === 0;
@@ -44,22 +29,45 @@ export function writeRecord(project, table, id, record) {
     project.recordRevision++;
 }
 
-export function dropIfBlank(volume, chunk) {
-    if (isBlank(chunk)) volume.chunks.delete(chunk.key);
+function applyRecordChange(project, change, side) {
+    const { table, id, orderAt } = change;
+    const wanted = change[side];
+    const other = side === 'before' ? change.after : change.before;
+    if (table === 'layerOrder' || wanted === null || other === null) {
+        writeRecord(project, table, id, wanted);
+        return;
+    }
+    const current = project[table].get(id);
+    const record = { ...current, ...wanted };
+    for (const field in other) if (wanted[field] === undefined) delete record[field];
+    if (orderAt !== undefined) {
+        const rest = current.objectOrder.slice(orderAt + other.objectOrder.length);
+        record.objectOrder = current.objectOrder.slice(0, orderAt).concat(wanted.objectOrder, rest);
+    }
+    writeRecord(project, table, id, record);
+}
+
+function applyChunkChange(project, change, side) {
+    const volume = volumeOf(project, change.objectId);
+    const chunk = change.replaced
+        ? change.replaced[side]
+        : writeChunkChange(chunkForWriting(volume, change.key), change, side);
+    putChunk(volume, change.key, chunk);
 }
 
 /** Puts the project in the patch's `side`: 'after' redoes it and 'before' undoes it. */
 export function applyPatch(project, patch, side) {
+    const { records, copies = [], chunks } = patch;
     applyColours(project.palette, patch, side);
-    for (const change of patch.records) writeRecord(project, change.table, change.id, change[side]);
-    const column = side === 'before' ? 1 : 2;
-    for (const { objectId, key, cells, offsets, tiles } of patch.chunks) {
+    for (const change of records) applyRecordChange(project, change, side);
+    for (const { objectId, sourceId } of side === 'after' ? copies : []) {
+        shareChunks(volumeOf(project, objectId), volumeOf(project, sourceId));
+    }
+    for (const change of chunks) applyChunkChange(project, change, side);
+    for (const { objectId } of side === 'before' ? copies : []) {
         const volume = volumeOf(project, objectId);
-        const chunk = chunkForWriting(volume, key);
-        writeCellTriples(chunk, cells, column);
-        writeOffsetTriples(chunk, offsets, column);
-        for (const change of tiles) writeTile(chunk, change.key, change[side]);
-        dropIfBlank(volume, chunk);
+        volume.chunks.clear();
+        volume.revision++;
     }
     project.revision++;
 }

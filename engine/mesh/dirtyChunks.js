@@ -6,6 +6,8 @@ import { EFFECT_MARGIN } from './effects/shaper.js';
 // Which chunks' meshes a change to one chunk makes dirty. `used` is three masks: the x, y and z of
 // the cells or corners that changed.
 
+const ALL = [-1, -1, -1];
+
 function markUsed(used, index) {
     used[0] |= 1 << (index & 31);
     used[1] |= 1 << ((index >> 5) & 31);
@@ -62,7 +64,11 @@ function addGlassChanges(used, palette, chunk, tiles) {
 }
 
 /** The keys of the chunks to mesh again after one chunk's part of a patch; some may not exist. */
-export function keysDirtiedBy(project, { objectId, key, cells, offsets, tiles }, hasEffects) {
+export function keysDirtiedBy(project, change, hasEffects) {
+    const { objectId, key, cells, offsets, tiles, replaced } = change;
+    if (replaced) {
+        return [...keysForCells(key, ALL, hasEffects), ...keysForCorners(key, ALL, hasEffects)];
+    }
     const chunk = project.volumes.get(objectId).chunks.get(key);
     const used = usedBy(cells);
     if (chunk !== undefined) addGlassChanges(used, project.palette, chunk, tiles);
@@ -74,7 +80,7 @@ export function keysDirtiedBy(project, { objectId, key, cells, offsets, tiles },
 
 /** The same for a chunk whose occupancy went from `before`, or from unknown for null, to `after`. */
 export function keysDirtiedByRows(key, before, after, hasEffects) {
-    if (before === null) return keysForCells(key, [-1, -1, -1], hasEffects);
+    if (before === null) return keysForCells(key, ALL, hasEffects);
     const used = [0, 0, 0];
     for (let row = 0; row < CHUNK_ROWS; row++) {
         if (before[row] === after[row]) continue;

@@ -1,6 +1,7 @@
 import { lowestBit } from '../bits.js';
+import { subtract } from '../vector.js';
 import { openChunk } from './chunk.js';
-import { CHUNK_ROWS } from './lattice.js';
+import { CHUNK_ROWS, CORNER_STEPS } from './lattice.js';
 import { volumeOf } from './project.js';
 import { toWorld, transformOf } from './transform.js';
 
@@ -12,8 +13,8 @@ import { toWorld, transformOf } from './transform.js';
  */
 
 export const boxBetween = (a, b) => ({
-    min: a.map((value, axis) => Math.min(value, b[axis])),
-    max: a.map((value, axis) => Math.max(value, b[axis])),
+    min: [Math.min(a[0], b[0]), Math.min(a[1], b[1]), Math.min(a[2], b[2])],
+    max: [Math.max(a[0], b[0]), Math.max(a[1], b[1]), Math.max(a[2], b[2])],
 });
 
 export const boxToWorld = (transform, { min, max }) =>
@@ -21,11 +22,23 @@ export const boxToWorld = (transform, { min, max }) =>
 
 export const boxCentre = ({ min, max }) => min.map((value, axis) => (value + max[axis]) / 2);
 
+export const boxSize = ({ min, max }) => subtract(max, min);
+
 /** Numbered as a block's corners are. */
 export const boxCorners = ({ min, max }) =>
-    Array.from({ length: 8 }, (_, corner) =>
-        min.map((low, axis) => ((corner >> axis) & 1 ? max[axis] : low)),
-    );
+    CORNER_STEPS.map((steps) => steps.map((step, axis) => (step ? max : min)[axis]));
+
+const emptyBox = () => ({
+    min: [Infinity, Infinity, Infinity],
+    max: [-Infinity, -Infinity, -Infinity],
+});
+
+function growBox({ min, max }, box) {
+    for (let axis = 0; axis < 3; axis++) {
+        if (box.min[axis] < min[axis]) min[axis] = box.min[axis];
+        if (box.max[axis] > max[axis]) max[axis] = box.max[axis];
+    }
+}
 
 export function joinBoxes(a, b) {
     if (a === null || b === null) return a ?? b;
@@ -38,9 +51,7 @@ export const boundsOfBits = (origin, used) => ({
     max: used.map((bits, axis) => origin[axis] + 32 - Math.clz32(bits)),
 });
 
-export function chunkBounds(chunk) {
-    if (chunk.count === 0 || chunk.bounds !== null) return chunk.bounds;
-    const { rows, origin } = openChunk(chunk);
+export function boundsOfRows(origin, rows) {
     const used = [0, 0, 0];
     for (let row = 0; row < CHUNK_ROWS; row++) {
         if (rows[row] === 0) continue;
@@ -48,39 +59,50 @@ export function chunkBounds(chunk) {
         used[1] |= 1 << (row & 31);
         used[2] |= 1 << (row >> 5);
     }
-    chunk.bounds = boundsOfBits(origin, used);
+    return boundsOfBits(origin, used);
+}
+
+export function chunkBounds(chunk) {
+    if (chunk.count > 0) chunk.bounds ??= boundsOfRows(chunk.origin, openChunk(chunk).rows);
     return chunk.bounds;
 }
 
 /** An object's stored blocks: their `count`, and their `bounds` in its own coordinates. */
 export function volumeSummary(volume) {
     if (volume.summary?.revision === volume.revision) return volume.summary;
-    const min = [Infinity, Infinity, Infinity];
-    const max = [-Infinity, -Infinity, -Infinity];
+    const all = emptyBox();
     let count = 0;
     volume.chunks.forEach((chunk) => {
         if (chunk.count === 0) return;
         count += chunk.count;
-        const box = chunk.bounds ?? chunkBounds(chunk);
-        for (let axis = 0; axis < 3; axis++) {
-            if (box.min[axis] < min[axis]) min[axis] = box.min[axis];
-            if (box.max[axis] > max[axis]) max[axis] = box.max[axis];
-        }
+        growBox(all, chunk.bounds ?? chunkBounds(chunk));
     });
-    volume.summary = { revision: volume.revision, count, bounds: count > 0 ? { min, max } : null };
+    volume.summary = { revision: volume.revision, count, bounds: count > 0 ? all : null };
     return volume.summary;
 }
 
 export const objectSummary = (project, objectId) => volumeSummary(volumeOf(project, objectId));
 
-export function worldBounds(project, objects) {
-    let all = null;
-    for (const object of objects) {
-        const { bounds } = objectSummary(project, object.id);
-        if (bounds === null) continue;
-        all = joinBoxes(all, boxToWorld(transformOf(object), bounds));
+const boxByRecord = new WeakMap();
+
+/** The box round an object's stored blocks in the world. It must not be written to. */
+export function worldBox(project, object) {
+    const { bounds } = objectSummary(project, object.id);
+    let known = boxByRecord.get(object);
+    if (known?.bounds !== bounds) {
+        known = { bounds, box: bounds && boxToWorld(transformOf(object), bounds) };
+        boxByRecord.set(object, known);
     }
-    return all;
+    return known.box;
+}
+
+export function worldBounds(project, objects) {
+    const all = emptyBox();
+    for (const object of objects) {
+        const box = worldBox(project, object);
+        if (box !== null) growBox(all, box);
+    }
+    return all.min[0] === Infinity ? null : all;
 }
 
 export function blockCount(project) {

@@ -21,6 +21,8 @@ const NO_RUNS = new Uint16Array([CHUNK_CELLS, 0]);
  * @property {Map<number, number>} offsets - Corner index to packed offset, for pushed corners.
  * @property {Map<number, Uint16Array>} tiles - Tile key to texels, which are never written to.
  * @property {?Map<number, object>} drafts - The tiles that an unfinished stroke is writing.
+ * @property {boolean} isShared - Whether other volumes or undo steps may hold it too. If so, it
+ *   never changes again: a write goes to a copy (copy-on-write, see volume.js).
  * @property {number} revision - Grows whenever a cell changes.
  * @property {?import('./bounds.js').Box} bounds - Cached by bounds.js.
  * @property {?Int32Array} [glass] - Cached by glass.js.
@@ -38,6 +40,7 @@ export const createChunk = (key) => ({
     offsets: new Map(),
     tiles: new Map(),
     drafts: null,
+    isShared: false,
     revision: 0,
     bounds: null,
     glass: undefined,
@@ -51,6 +54,22 @@ export function openChunk(chunk) {
     }
     return chunk;
 }
+
+/** A chunk's `{ rows, slots }`, for one reading: a packed chunk stays packed. */
+export const readCells = (chunk) =>
+    chunk.rows === null ? unpackRuns(chunk.runs, chunk.table.length) : chunk;
+
+/** An equal chunk that may be written to. */
+export const copyChunk = (chunk) => ({
+    ...chunk,
+    rows: chunk.rows && new Int32Array(chunk.rows),
+    slots: chunk.slots && new chunk.slots.constructor(chunk.slots),
+    table: [...chunk.table],
+    offsets: new Map(chunk.offsets),
+    tiles: new Map(chunk.tiles),
+    drafts: null,
+    isShared: false,
+});
 
 export function chunkRuns(chunk) {
     chunk.runs ??= packRuns(chunk.rows, chunk.slots);
@@ -86,14 +105,15 @@ function compactTable(chunk) {
     chunk.table = kept;
 }
 
-function slotFor(chunk, colour) {
+/** A colour's slot, added if need be. That may replace the open chunk's `slots` and `table`. */
+export function slotFor(chunk, colour) {
     const known = chunk.table.indexOf(colour);
     if (known >= 0) return known;
     if (chunk.table.length % 256 === 0) compactTable(chunk);
     return chunk.table.push(colour) - 1;
 }
 
-function noteCellsChanged(chunk) {
+export function noteCellsChanged(chunk) {
     chunk.runs = null;
     chunk.bounds = null;
     chunk.glass = undefined;

@@ -42,6 +42,7 @@ export const createId = () =>
  * @property {number[]} position - Where the origin of its own coordinates is in the world.
  * @property {number[]} rotation - Quarter turns about x, then y, then z.
  * @property {number} scale
+ * @property {string} [pivot] - See pivot.js.
  * @property {boolean} isCutter
  * @property {string[]} cutTargets
  */
@@ -85,6 +86,7 @@ export const createObject = (name, layerId, fields) => ({
     position: [0, 0, 0],
     rotation: [0, 0, 0],
     scale: 1,
+    pivot: 'base',
     isCutter: false,
     cutTargets: [],
     ...fields,

@@ -1,7 +1,7 @@
 import { rowsAfterCuts } from '../cuts/cuts.js';
 import { openChunk } from './chunk.js';
 import { glassRows } from './glass.js';
-import { cellIndex, chunkKeyAt, offsetAlong, STEPS, tileKey } from './lattice.js';
+import { cellIndex, chunkKeyAt, CORNER_STEPS, offsetAlong, STEPS, tileKey } from './lattice.js';
 import { volumeOf } from './project.js';
 
 export const EMPTY = 0;
@@ -61,11 +61,11 @@ function createReader(project, objectId, rowsOf) {
         corners(x, y, z, out) {
             let pushed = 0;
             for (let corner = 0; corner < 8; corner++) {
-                const moved = offset(x + (corner & 1), y + ((corner >> 1) & 1), z + (corner >> 2));
+                const steps = CORNER_STEPS[corner];
+                const moved = offset(x + steps[0], y + steps[1], z + steps[2]);
                 pushed |= moved;
                 for (let axis = 0; axis < 3; axis++) {
-                    out[corner * 3 + axis] =
-                        ((corner >> axis) & 1) * STEPS + offsetAlong(moved, axis);
+                    out[corner * 3 + axis] = steps[axis] * STEPS + offsetAlong(moved, axis);
                 }
             }
             return pushed !== 0;

@@ -10,10 +10,18 @@ function quarterTurn(vector, axis) {
 }
 
 /**
- * Where an object's own x, y and z `axes` point in the world. It is scaled, then turned
- * anticlockwise about x, y and z in that order, all about its own origin, then moved.
+ * A scale, then a turn, then a move, all about the origin of the coordinates that it takes.
+ *
+ * @typedef {object} Transform
+ * @property {number[][]} axes - Where x, y and z point afterwards. Never written to.
+ * @property {number} scale
+ * @property {number[]} position - Where the origin goes.
  */
-export function transformOf({ position, rotation, scale }) {
+
+// A rotation is Euler angles in quarter turns: anticlockwise about x, then y, then z.
+const ROTATIONS = Array.from({ length: 64 }, (_, at) => [at & 3, (at >> 2) & 3, at >> 4]);
+
+const AXES_BY_ROTATION = ROTATIONS.map((rotation) => {
     let axes = [
         [1, 0, 0],
         [0, 1, 0],
@@ -24,11 +32,29 @@ export function transformOf({ position, rotation, scale }) {
             axes = axes.map((vector) => quarterTurn(vector, axis));
         }
     }
-    return { axes, scale, position };
+    return axes;
+});
+
+/** @returns {Transform} From an object's own coordinates to the world's. */
+export const transformOf = ({ position, rotation, scale }) => ({
+    axes: AXES_BY_ROTATION[rotation[0] | (rotation[1] << 2) | (rotation[2] << 4)],
+    scale,
+    position,
+});
+
+/** The rotation that gives these axes, which must not reflect, by turns about the fewest axes. */
+export function rotationOf(axes) {
+    const axesUsed = (rotation) => rotation.filter((turns) => turns > 0).length;
+    return ROTATIONS.filter((_, at) =>
+        AXES_BY_ROTATION[at].every((axis, own) => dot(axis, axes[own]) > 0),
+    ).sort((a, b) => axesUsed(a) - axesUsed(b))[0];
 }
 
-export const directionToWorld = ({ axes }, [x, y, z]) =>
-    add(add(times(axes[0], x), times(axes[1], y)), times(axes[2], z));
+export const directionToWorld = ({ axes }, direction) => {
+    const along = (at) =>
+        axes[0][at] * direction[0] + axes[1][at] * direction[1] + axes[2][at] * direction[2];
+    return [along(0), along(1), along(2)];
+};
 
 export const directionToLocal = ({ axes }, direction) => axes.map((axis) => dot(axis, direction));
 

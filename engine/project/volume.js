@@ -1,4 +1,4 @@
-import { createChunk, writeCells } from './chunk.js';
+import { copyChunk, createChunk, isBlank, writeCells } from './chunk.js';
 import { cellIndex, chunkKeyAt } from './lattice.js';
 
 /**
@@ -12,12 +12,36 @@ import { cellIndex, chunkKeyAt } from './lattice.js';
 
 export const createVolume = () => ({ chunks: new Map(), revision: 0, summary: null });
 
-/** The chunk with this key, made if need be. The caller is about to change it. */
+/** The chunk with this key, made or unshared if need be. The caller is about to change it. */
 export function chunkForWriting(volume, key) {
-    if (!volume.chunks.has(key)) volume.chunks.set(key, createChunk(key));
+    let chunk = volume.chunks.get(key);
+    if (chunk === undefined || chunk.isShared) {
+        chunk = chunk === undefined ? createChunk(key) : copyChunk(chunk);
+        volume.chunks.set(key, chunk);
+    }
     volume.revision++;
-    return volume.chunks.get(key);
+    return chunk;
 }
+
+/** Puts a whole chunk in place. A blank one, or null, leaves none there. */
+export function putChunk(volume, key, chunk) {
+    if (chunk === null || isBlank(chunk)) volume.chunks.delete(key);
+    else volume.chunks.set(key, chunk);
+    volume.revision++;
+}
+
+/** Gives `volume` the very chunks of `source`. Either copies one only when it writes to it. */
+export function shareChunks(volume, source) {
+    source.chunks.forEach((chunk, key) => {
+        chunk.isShared = true;
+        volume.chunks.set(key, chunk);
+    });
+    volume.revision++;
+    return volume;
+}
+
+/** A copy-on-write copy of a volume. */
+export const forkVolume = (source) => shareChunks(createVolume(), source);
 
 /**
  * Fills the cells from `min` up to, but not including, `max`, with no undo step.

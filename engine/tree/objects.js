@@ -1,3 +1,4 @@
+import { checkObjectLock } from '../history/locks.js';
 import { createObject } from '../project/project.js';
 import { checkedName } from './names.js';
 import { shifted, without } from './order.js';
@@ -20,7 +21,7 @@ export const renameObject = (edit, id, name) => changeObject(edit, id, { name: c
 
 /** Moves an object `steps` down its layer's list, or up if negative. */
 export function reorderObject(edit, id, steps) {
-    edit.claim(id);
+    checkObjectLock(edit.project, edit.project.objects.get(id));
     changeOrder(edit, edit.project.objects.get(id).layerId, (order) => shifted(order, id, steps));
 }
 

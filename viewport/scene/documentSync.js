@@ -1,14 +1,33 @@
 import { effectsOn } from '../../engine/mesh/chunkJob.js';
-import { cutSignature, cutTargetIds, rowsAfterCuts } from '../../engine/cuts/cuts.js';
+import { reaches } from '../../engine/cuts/cutLinks.js';
+import { cutSignature, rowsAfterCuts } from '../../engine/cuts/cuts.js';
+import { createCutWatcher } from '../../engine/cuts/cutWatcher.js';
+import { inBatches, overEntries } from '../../engine/jobs.js';
 import { keysDirtiedBy, keysDirtiedByRows } from '../../engine/mesh/dirtyChunks.js';
 import { isShown, volumeOf } from '../../engine/project/project.js';
 import { transformOf } from '../../engine/project/transform.js';
 
-/** Mirrors a document in the scene state, and tells the scheduler what to mesh. Gives `unsubscribe`. */
+const RECORDS_A_STEP = 32;
+
+/** The tiles that a change to a chunk may have touched, as `{ key }`. */
+function tilesOf({ tiles, replaced }) {
+    if (!replaced) return tiles;
+    const keys = [replaced.before, replaced.after].flatMap((chunk) => [
+        ...(chunk?.tiles.keys() ?? []),
+    ]);
+    return keys.map((key) => ({ key }));
+}
+
+/**
+ * Keeps the scene state in step with a document, and tells the scheduler what to mesh. A large
+ * change is taken in over several frames. Gives `unsubscribe`.
+ */
 export function syncWithDocument(document, { state, uploads, paint, scheduler }) {
     const { project } = document;
     const { renderObjects } = state;
-    let targetIds = [];
+    const takeCutChanges = createCutWatcher(project);
+    // Each layer's record as it was last taken in.
+    const layers = new Map(project.layers);
 
     /** The render chunk for a chunk that has blocks or had them, or undefined. */
     function renderChunkAt(renderObject, key) {
@@ -53,66 +72,87 @@ export function syncWithDocument(document, { state, uploads, paint, scheduler })
         );
     }
 
-    function syncRecords(records) {
-        const ids = records.flatMap(({ table, id }) => {
-            if (table === 'layers') return project.layers.get(id)?.objectOrder ?? [];
-            return table === 'objects' ? [id] : [];
-        });
-        new Set(ids).forEach(syncRenderObject);
+    function* syncRecords(records) {
+        const ids = new Set();
+        function note({ table, id }) {
+            if (table === 'objects') ids.add(id);
+            if (table !== 'layers') return;
+            const [old, layer] = [layers.get(id), project.layers.get(id)];
+            if (layer === undefined) layers.delete(id);
+            else layers.set(id, layer);
+            if (old?.visible === layer?.visible && old?.effects === layer?.effects) return;
+            layer?.objectOrder.forEach((objectId) => ids.add(objectId));
+        }
+        yield* inBatches(records.length, (from, to) => records.slice(from, to).forEach(note));
+        yield* overEntries(ids, syncRenderObject, RECORDS_A_STEP);
     }
 
     function syncCut(renderChunk) {
         const { renderObject, key, cut } = renderChunk;
+        const signature = cutSignature(project, renderObject.id, renderChunk);
+        if (signature === cut.signature) return;
+        renderChunk.cut = { signature, rows: null };
         const chunk = state.chunkOf(renderChunk);
-        const signature = chunk === undefined ? '' : cutSignature(project, renderObject.id, chunk);
-        if (chunk === undefined || signature === cut.signature) return;
+        if (chunk === undefined) return;
         const rows = rowsAfterCuts(project, renderObject.id, chunk);
+        if (signature !== '') renderChunk.cut.rows = new Int32Array(rows);
         const before = cut.signature === '' ? chunk.rows : cut.rows;
-        renderChunk.cut = { signature, rows: signature === '' ? null : new Int32Array(rows) };
-        scheduler.edited(
-            renderChunksAt(
-                renderObject,
-                keysDirtiedByRows(key, before, rows, renderObject.hasEffects),
-            ),
-        );
+        const keys = keysDirtiedByRows(key, before, rows, renderObject.hasEffects);
+        scheduler.edited(renderChunksAt(renderObject, keys));
     }
 
-    function syncCuts() {
-        const earlier = targetIds;
-        targetIds = cutTargetIds(project);
-        for (const id of new Set([...earlier, ...targetIds]))
-            renderObjects.get(id)?.renderChunks.forEach(syncCut);
+    function* syncCuts() {
+        for (const [id, changed] of takeCutChanges()) {
+            const all = [...(renderObjects.get(id)?.renderChunks.values() ?? [])];
+            for (const renderChunk of all) {
+                if (!changed.some((reach) => reaches(reach, renderChunk.origin))) continue;
+                if (!renderChunk.isDropped) syncCut(renderChunk);
+                yield;
+            }
+        }
     }
 
-    function syncChunk(part) {
-        const renderObject = renderObjects.get(part.objectId);
-        if (renderObject === undefined) return;
-        scheduler.edited(
-            renderChunksAt(renderObject, keysDirtiedBy(project, part, renderObject.hasEffects)),
-        );
-        const renderChunk = renderObject.renderChunks.get(part.key);
+    /** `isLate` if the project has changed again since. */
+    function syncChunk(change, isLate) {
+        const renderObject = renderObjects.get(change.objectId);
+        if (renderObject === undefined || !project.objects.has(change.objectId)) return;
+        // Which blocks gained or lost their glass can no longer be told from the chunk.
+        const isUnknown = isLate && change.tiles.length > 0 && project.palette.hasGlass;
+        const dirtied = isUnknown ? { ...change, replaced: true } : change;
+        const keys = keysDirtiedBy(project, dirtied, renderObject.hasEffects);
+        scheduler.edited(renderChunksAt(renderObject, keys));
+        const renderChunk = renderObject.renderChunks.get(change.key);
         if (renderChunk === undefined) return;
-        if (part.cells.length > 0) renderChunk.cut.rows = null;
-        if (part.tiles.length === 0) return;
-        if (renderChunk.isMeshed) paint.changed(renderChunk, part.tiles);
+        if (change.replaced || change.cells.length > 0) renderChunk.cut.rows = null;
+        const tiles = tilesOf(change);
+        if (tiles.length === 0) return;
+        if (renderChunk.isMeshed) paint.changed(renderChunk, tiles);
         scheduler.repainted(renderChunk);
     }
 
     function showDraft({ objectId, chunkKey, key, texels }) {
+        if (!renderObjects.has(objectId)) return;
         const renderChunk = renderChunkAt(renderObjects.get(objectId), chunkKey);
         if (renderChunk?.isMeshed) paint.showDraft(renderChunk, key, texels);
         else if (renderChunk !== undefined) scheduler.edited([renderChunk]);
     }
 
-    for (const id of project.objects.keys()) syncRenderObject(id);
-    targetIds = cutTargetIds(project);
-
-    return document.subscribe(({ patch, drafts, records = patch.records }) => {
+    function* sync({ patch, drafts = [] }, { records, chunks }, revision) {
         if (patch) paint.endDrafts();
-        syncRecords(records);
-        if (patch) patch.chunks.forEach(syncChunk);
-        else drafts.forEach(showDraft);
-        if (patch) paint.catchUp();
-        if (patch || records.length > 0) syncCuts();
-    });
+        yield* syncRecords(records);
+        for (const change of chunks) {
+            syncChunk(change, project.revision !== revision);
+            yield;
+        }
+        drafts.forEach(showDraft);
+        if (!patch && records.length + chunks.length === 0) return;
+        yield* syncCuts();
+        paint.catchUp();
+    }
+
+    for (const id of project.objects.keys()) syncRenderObject(id);
+
+    return document.subscribe((event) =>
+        scheduler.beforeMeshing(sync(event, event.patch ?? event, project.revision)),
+    );
 }

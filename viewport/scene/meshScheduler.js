@@ -1,4 +1,4 @@
-import { nextTurn } from '../../engine/jobs.js';
+import { nextTurn, startSlice } from '../../engine/jobs.js';
 import { clamp } from '../../engine/vector.js';
 import { createBacklog } from './backlog.js';
 
@@ -22,6 +22,8 @@ export function createMeshScheduler(
     options,
 ) {
     const { mesh, log, onChange } = options;
+    // Jobs that bring the scene state up to date, oldest first. Nothing is meshed until they end.
+    const updates = [];
     const edits = new Set();
     const proxies = new Set();
     const repaints = new Set();
@@ -66,6 +68,16 @@ export function createMeshScheduler(
         (await run('edit', renderChunks.map(meshRequests.edit))).forEach(meshRequests.accept);
     }
 
+    function advanceUpdates() {
+        const isOver = startSlice();
+        while (updates.length > 0 && !isOver()) if (updates[0].next().done) updates.shift();
+    }
+
+    async function runUpdates() {
+        await nextTurn();
+        if (!isStopped) advanceUpdates();
+    }
+
     async function runPaint() {
         await nextTurn();
         paint.catchUp();
@@ -108,6 +120,7 @@ export function createMeshScheduler(
     }
 
     function nextStep() {
+        if (updates.length > 0) return ['edit', runUpdates];
         const weigh = (sum, { renderObject }) =>
             sum + (renderObject.hasEffects ? EFFECT_WEIGHT : 1);
         if ([...edits].reduce(weigh, 0) > MOST_AT_ONCE) defer([...edits]);
@@ -155,6 +168,11 @@ export function createMeshScheduler(
         counts,
         wake,
         edited,
+        /** Runs a job that updates the scene state: at once if it is short, and otherwise in slices. */
+        beforeMeshing(job) {
+            if (updates.push(job) === 1) advanceUpdates();
+            if (updates.length > 0) wake();
+        },
         /** For all the render chunks of an object that is new, or has to be meshed another way. */
         renew(renderChunks) {
             renderChunks.forEach(meshRequests.forgetEffects);
@@ -172,7 +190,9 @@ export function createMeshScheduler(
         },
         isIdle: () => running === null,
         /** Whether everything has some mesh, if only a proxy mesh, and every edit is shown. */
-        hasWholeView: () => edits.size + proxies.size === 0 && !['edit', 'proxy'].includes(running),
+        hasWholeView: () =>
+            updates.length + edits.size + proxies.size === 0 &&
+            !['edit', 'proxy'].includes(running),
         progress() {
             const left = backlog.size() + proxies.size * SHARES.proxy;
             return left === 0 ? 1 : workDone / (workDone + left);
