@@ -1,14 +1,22 @@
 import { asPart, inTurn } from '../../jobs.js';
 import { cutSignature, rowsAfterCuts } from '../../cuts/cuts.js';
-import { boxToWorld, chunkBounds, joinBoxes, objectSummary } from '../../project/bounds.js';
+import {
+    boxCentre,
+    boxToWorld,
+    chunkBounds,
+    joinBoxes,
+    objectSummary,
+    worldBounds,
+} from '../../project/bounds.js';
 import { chunkRuns, createChunk, forEachBit, openChunk, writeCells } from '../../project/chunk.js';
 import { cellAt, tileCellIndex } from '../../project/lattice.js';
 import { volumeOf } from '../../project/project.js';
 import { cutShape } from '../../project/shape.js';
 import { transformOf } from '../../project/transform.js';
 import { Refusal } from '../../Refusal.js';
+import { createColourVote } from './colourVote.js';
+import { createOutsideColours } from './outsideColour.js';
 import { enlarge, shrink } from './resample.js';
-import { commonestColour } from './visibleColour.js';
 
 // VOX and SCHEM hold unit blocks of one colour each.
 
@@ -19,10 +27,10 @@ import { commonestColour } from './visibleColour.js';
  * @property {object[]} chunks - They may be the project's own, so they are never written to.
  */
 
-const PAINTED_BLOCKS_A_STEP = 32;
+const PAINTED_BLOCKS_A_STEP = 16;
 
 /** A job that gives a chunk with its cuts made and its paint turned into block colours. */
-function* plainChunk(project, shape, chunk) {
+function* plainChunk(project, shape, chunk, colourAt) {
     yield 0;
     const isCut = cutSignature(project, shape.objectId, chunk) !== '';
     if (!isCut && chunk.tiles.size === 0) return chunk;
@@ -36,21 +44,23 @@ function* plainChunk(project, shape, chunk) {
     let done = 0;
     for (const index of new Set([...chunk.tiles.keys()].map(tileCellIndex))) {
         const [x, y, z] = cellAt(chunk.origin, index);
-        if (shape.has(x, y, z)) writeCells(copy, index, 1, commonestColour(shape, x, y, z));
+        if (shape.has(x, y, z)) writeCells(copy, index, 1, colourAt(x, y, z));
         if (++done % PAINTED_BLOCKS_A_STEP === 0) yield done / chunk.tiles.size;
     }
     return copy;
 }
 
-function* blockModelOf(project, object) {
+function* blockModelOf(project, object, middle, vote) {
     const shape = cutShape(project, object.id);
+    const colourAt = createOutsideColours(project, object, shape, middle, vote);
     const stored = [...volumeOf(project, object.id).chunks.values()];
-    const plain = inTurn(stored, (chunk) => plainChunk(project, shape, chunk));
+    const plain = inTurn(stored, (chunk) => plainChunk(project, shape, chunk, colourAt));
     const all = yield* asPart(plain, 0, object.scale === 1 ? 1 : 0.2);
     let chunks = all.filter(({ count }) => count > 0);
     if (object.scale > 1) chunks = yield* asPart(enlarge(chunks, object.scale), 0.2, 1);
     if (object.scale < 1) chunks = yield* asPart(shrink(chunks, object.scale, shape), 0.2, 1);
-    return { object, transform: transformOf({ ...object, scale: 1 }), chunks };
+    const position = object.position.map(Math.round);
+    return { object, transform: transformOf({ ...object, position, scale: 1 }), chunks };
 }
 
 /** The world box round some of a block model's chunks. */
@@ -66,9 +76,12 @@ export function* toBlockModels(project, objects, blockLimit) {
     const countOf = ({ id }) => objectSummary(project, id).count;
     checkCount(objects.reduce((sum, object) => sum + countOf(object) * object.scale ** 3, 0));
 
+    const box = worldBounds(project, objects);
+    const middle = box && boxCentre(box);
+    const vote = createColourVote(project.palette);
     let made = 0;
     function* countedModel(object) {
-        const blockModel = yield* blockModelOf(project, object);
+        const blockModel = yield* blockModelOf(project, object, middle, vote);
         for (const chunk of blockModel.chunks) {
             // Packing is the slow part of what follows, and here it can yield.
             chunkRuns(chunk);

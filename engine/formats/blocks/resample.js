@@ -1,7 +1,7 @@
 import { forEachBit, openChunk, readCell } from '../../project/chunk.js';
 import { cellAt, FACE_NORMALS } from '../../project/lattice.js';
 import { createVolume, fillBox } from '../../project/volume.js';
-import { isFaceVisible } from './visibleColour.js';
+import { isFaceVisible } from './exposure.js';
 
 const ROWS_A_STEP = 1024;
 

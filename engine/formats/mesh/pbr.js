@@ -1,4 +1,5 @@
 import { channelsOf } from '../../project/colour.js';
+import { toLinear } from '../oklab.js';
 
 // What each paint material is in a physically based renderer.
 const PBR_PARAMETERS = {
@@ -12,8 +13,6 @@ const PBR_PARAMETERS = {
 export const pbrOf = ({ material }) => PBR_PARAMETERS[material];
 
 export const toByte = (share) => Math.round(share * 255);
-
-const toLinear = (share) => (share <= 0.04045 ? share / 12.92 : ((share + 0.055) / 1.055) ** 2.4);
 
 const toSrgb = (light) => (light <= 0.0031308 ? light * 12.92 : 1.055 * light ** (1 / 2.4) - 0.055);
 

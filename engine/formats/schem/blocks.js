@@ -1,4 +1,4 @@
-import { colourDistance } from '../../project/colour.js';
+import { perceptualDistance, toOklab } from '../oklab.js';
 
 /** Minecraft 1.13.2, which has every block below. Later versions and their tools upgrade it. */
 export const DATA_VERSION = 1631;
@@ -55,14 +55,20 @@ export const BLOCKS = [
         colours.map((rgb, kind) => [`${dye}_${DYED_KINDS[kind]}`, rgb]),
     ),
     ...Object.entries(UNDYED),
-].map(([name, rgb]) => ({ name: `minecraft:${name}`, rgb, isGlass: name.endsWith('glass') }));
+].map(([name, rgb]) => ({
+    name: `minecraft:${name}`,
+    rgb,
+    oklab: toOklab(rgb),
+    isGlass: name.endsWith('glass'),
+}));
 
 const GLASS_BLOCKS = BLOCKS.filter(({ isGlass }) => isGlass);
 const OPAQUE_BLOCKS = BLOCKS.filter(({ isGlass }) => !isGlass);
 
-/** The name of the block nearest to a palette entry. Glass, and only glass, becomes glass. */
+/** The name of the block that looks most like a palette entry. Glass, and only glass, becomes glass. */
 export function nearestBlock({ rgb, material }) {
     const blocks = material === 'glass' ? GLASS_BLOCKS : OPAQUE_BLOCKS;
-    const distances = blocks.map((block) => colourDistance(block.rgb, rgb));
+    const oklab = toOklab(rgb);
+    const distances = blocks.map((block) => perceptualDistance(block.oklab, oklab));
     return blocks[distances.indexOf(Math.min(...distances))].name;
 }

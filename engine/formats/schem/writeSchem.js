@@ -11,7 +11,7 @@ import { createLayout } from '../blocks/layout.js';
 import { boxRound, toBlockModels } from '../blocks/blockModels.js';
 import { compress } from '../compress.js';
 import { DATA_VERSION, nearestBlock } from './blocks.js';
-import { byteArray, compound, int, short } from './nbt.js';
+import { byteArray, compound, int, intArray, short } from './nbt.js';
 
 // Version 2 is the one that WorldEdit, Amulet and Litematica all read.
 const SPONGE_VERSION = 2;
@@ -94,6 +94,12 @@ export function* writeSchem(project, objects) {
         short('Width', sides[0]),
         short('Height', sides[1]),
         short('Length', sides[2]),
+        // The specification makes these two optional, but WorldEdit 7.0.0 requires them.
+        intArray('Offset', [0, 0, 0]),
+        compound(
+            'Metadata',
+            ['X', 'Y', 'Z'].map((axis) => int(`WEOffset${axis}`, 0)),
+        ),
         // WorldEdit wants the number of entries here, not the highest id.
         int('PaletteMax', names.length),
         compound('Palette', names.map(int)),

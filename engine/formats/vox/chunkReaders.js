@@ -5,8 +5,8 @@ import { keyframeTransform } from './nodeTransform.js';
 
 const OLD_MATERIAL_TYPES = ['_diffuse', '_metal', '_glass', '_emit'];
 
-// The frame count, the palette's display order and notes, and render settings.
-const NOT_NEEDED = 'PACK IMAP NOTE META rOBJ rCAM rLIT rAIR rLEN rDIS POST'.split(' ');
+// The palette's display order and notes, and render settings.
+const NOT_NEEDED = 'IMAP NOTE META rOBJ rCAM rLIT rAIR rLEN rDIS POST'.split(' ');
 
 const firstFrame = (frames) =>
     frames.reduce((a, b) => (Number(b._f ?? 0) < Number(a._f ?? 0) ? b : a), frames[0]);
@@ -14,17 +14,23 @@ const firstFrame = (frames) =>
 const labelsOf = ({ _name = '', _hidden }) => ({ name: _name, hidden: _hidden === '1' });
 
 const readers = {
+    PACK(file) {
+        file.hasPack = true;
+    },
+
     SIZE(file, { int }) {
         file.size = null;
         const size = [int(), int(), int()];
         check(size.every((side) => side >= 0));
         file.size = size;
+        file.awaitsVoxels = true;
     },
 
     XYZI(file, { int, take }) {
         // Shapes name a model by its index in the file, so a bad one keeps its index.
         const model = { size: file.size, records: new Int32Array(0) };
         file.models.push(model);
+        file.awaitsVoxels = false;
         check(model.size !== null);
         const bytes = take(int() * 4);
         // A record is x, y, z and a colour index. Read as one integer, it must be aligned.
@@ -32,10 +38,12 @@ const readers = {
         model.records = new Int32Array(buffer, byteOffset, bytes.length / 4);
     },
 
-    RGBA(file, { take }) {
-        const rgba = take(COLOUR_LIMIT * 4);
+    RGBA(file, { rest }) {
+        // Some writers list only the colours in use.
+        const rgba = rest().subarray(0, COLOUR_LIMIT * 4);
+        check(rgba.length >= 4);
         // Index 0 is the empty cell, so index i is entry i - 1. Alpha means nothing.
-        for (let at = 0; at < rgba.length; at += 4) {
+        for (let at = 0; at + 4 <= rgba.length; at += 4) {
             file.colours[at / 4 + 1] = (rgba[at] << 16) | (rgba[at + 1] << 8) | rgba[at + 2];
         }
     },
@@ -61,7 +69,9 @@ const readers = {
         const children = [int()];
         int(); // Reserved.
         const layerId = int();
-        const transform = keyframeTransform(firstFrame(list(dictionary)));
+        const keyframes = list(dictionary);
+        const transform = keyframeTransform(firstFrame(keyframes));
+        file.laterKeyframes += Math.max(0, keyframes.length - 1);
         file.nodes.set(id, { type: 'nTRN', ...labels, children, layerId, transform });
     },
 
@@ -76,6 +86,7 @@ const readers = {
         dictionary();
         const frames = list(() => ({ modelId: int(), _f: dictionary()._f }));
         check(frames.length > 0);
+        if (frames.length > 1) frames.forEach(({ modelId }) => file.frameModelIds.add(modelId));
         file.nodes.set(id, { type: 'nSHP', children: [], modelId: firstFrame(frames).modelId });
     },
 };

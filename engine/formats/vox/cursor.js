@@ -33,5 +33,5 @@ export function createCursor(bytes) {
 
     const dictionary = () => Object.fromEntries(list(() => [text(), text()]));
 
-    return { take, int, float, list, dictionary };
+    return { rest: () => take(bytes.length - at), take, int, float, list, dictionary };
 }

@@ -10,13 +10,12 @@ const CHUNK_HEADER = 12;
 
 const idAt = (bytes, at) => strFromU8(bytes.subarray(at, at + 4), true).replace(/[^ -~]/g, '?');
 
-/** The chunk that starts at `at`, or null if it runs past the end of the file. */
+/** The chunk that starts at `at`, or null if the file ends in its header. */
 function chunkAt(bytes, view, at) {
     const start = at + CHUNK_HEADER;
     if (start > bytes.length) return null;
     const childrenAt = start + view.getUint32(at + 4, true);
     const end = childrenAt + view.getUint32(at + 8, true);
-    if (end > bytes.length) return null;
     return { id: idAt(bytes, at), content: bytes.subarray(start, childrenAt), childrenAt, end };
 }
 
@@ -42,21 +41,29 @@ export function* parseVox(bytes) {
     const file = {
         // Of the model that comes next.
         size: null,
+        awaitsVoxels: false,
         models: [],
         nodes: new Map(),
         layers: new Map(),
         colours: [],
         materials: new Map(),
+        // The rest are for omissions.js.
+        isShorterThanStated: main.end > bytes.length,
+        hasPack: false,
+        frameModelIds: new Set(),
+        laterKeyframes: 0,
+        emptyVoxels: 0,
+        outsideVoxels: 0,
         unknown: new Set(),
         invalid: new Set(),
     };
-    // Chunks after MAIN's stated end are read too, in case its writer miscounted.
+    // Writers miscount MAIN's size in both directions, so the file's own end is what counts.
     for (let at = main.childrenAt, count = 1; at < bytes.length; count++) {
         if (count > FILE_CHUNK_LIMIT) {
             throw new Refusal('vox.tooManyChunks', { limit: FILE_CHUNK_LIMIT });
         }
         const chunk = chunkAt(bytes, view, at);
-        if (chunk === null) {
+        if (chunk === null || chunk.end > bytes.length) {
             const id = idAt(bytes, at);
             if (at < main.end || CHUNK_READERS.has(id)) throw new Refusal('vox.cutOff');
             file.unknown.add(id);
@@ -66,5 +73,6 @@ export function* parseVox(bytes) {
         at = chunk.end;
         if (count % 64 === 0) yield at / bytes.length;
     }
+    if (file.isShorterThanStated && file.awaitsVoxels) throw new Refusal('vox.cutOff');
     return file;
 }

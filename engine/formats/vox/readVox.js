@@ -9,13 +9,12 @@ import { add, subtract } from '../../vector.js';
 import { defaultColour } from './colours.js';
 import { fitName, seedInstances } from './layers.js';
 import { createWorkspace, modelChunks } from './modelChunks.js';
+import { countStrays, nothingToImport, warningsOf } from './omissions.js';
 import { chunkFrom } from './packedChunk.js';
 import { parseVox } from './parseVox.js';
 import { transformPoint } from './nodeTransform.js';
 import { listInstances } from './sceneGraph.js';
 import { usedRanges } from './usedRanges.js';
-
-const NAMES_IN_A_WARNING = 12;
 
 /** Where the low corner of a model's used ranges lands. It is a cell's centre that is placed. */
 function lowCorner({ model, transform }, ranges) {
@@ -41,17 +40,19 @@ function createBuilder(file, palette) {
         const { model, transform } = instance;
         yield 0;
         if (!known.has(model)) {
-            known.set(model, {
-                ranges: yield* asPart(usedRanges(model), 0, 0.2),
-                turns: new Map(),
-            });
+            const ranges = yield* asPart(usedRanges(model), 0, 0.2);
+            known.set(model, { ranges, turns: new Map() });
         }
         const { ranges, turns } = known.get(model);
-        if (ranges === null) return null;
         const turn = `${transform.columns} ${transform.signs}`;
         if (!turns.has(turn)) {
-            const job = modelChunks(model, ranges, transform, workspace, paletteIndexOf);
-            turns.set(turn, yield* asPart(job, 0.2, 1));
+            const job = ranges && modelChunks(model, ranges, transform, workspace, paletteIndexOf);
+            const chunks = job ? yield* asPart(job, 0.2, 1) : [];
+            const blocks = chunks.reduce((sum, { count }) => sum + count, 0);
+            if (turns.size === 0 && blocks < model.records.length) {
+                yield* asPart(countStrays(file, model), 1, 1);
+            }
+            turns.set(turn, chunks);
         }
         const volume = createVolume();
         for (const packed of turns.get(turn)) volume.chunks.set(packed.key, chunkFrom(packed));
@@ -76,18 +77,6 @@ function* standOnGround(instances) {
     }
 }
 
-function warningsOf(file) {
-    const listed = (ids) =>
-        ids.slice(0, NAMES_IN_A_WARNING).join(', ') +
-        (ids.length > NAMES_IN_A_WARNING ? '...' : '');
-    return [
-        ['vox.unknownChunks', file.unknown],
-        ['vox.invalidChunks', file.invalid],
-    ]
-        .filter(([, ids]) => ids.size > 0)
-        .map(([code, ids]) => ({ code, values: { names: listed([...ids]) } }));
-}
-
 /**
  * A job that turns a MagicaVoxel file into `{ project, warnings }`. Layers and objects that the
  * file does not name are numbered after `layerName` and `objectName`.
@@ -99,8 +88,8 @@ export function* readVox(bytes, { name, layerName, objectName }) {
     const build = createBuilder(file, project.palette);
     const building = inTurn(listed, build, ({ model }) => model.records.length);
     const instances = (yield* asPart(building, 0.05, 1)).filter((built) => built !== null);
-    if (instances.length === 0) throw new Refusal('vox.noModels');
+    if (instances.length === 0) throw nothingToImport(file);
     yield* standOnGround(instances);
     seedInstances(project, instances, file.layers, { layerName, objectName });
-    return { project, warnings: warningsOf(file) };
+    return { project, warnings: warningsOf(file, listed) };
 }

@@ -101,9 +101,9 @@ function descend(above, node, layers) {
 
 /** A job that lists a file's instances, each `{ model, transform, name, hidden, layerId }`. */
 export function* listInstances(file) {
-    // With no graph, the models after the first are frames of an animation.
-    const root =
-        file.nodes.size > 0 ? sizeUp(file) : branch(null, file.models.slice(0, 1).map(leaf));
+    // With no graph, nothing says where a second model would stand.
+    const first = file.models.filter(({ records }) => records.length > 0).slice(0, 1);
+    const root = file.nodes.size > 0 ? sizeUp(file) : branch(null, first.map(leaf));
     checkTotals(root);
     const instances = [];
     const waiting = [[root, AT_ROOT]];

@@ -10,6 +10,12 @@ test('any project name gives a safe file name', () => {
         'a[1] 100%#?': 'a-1-100.glb',
         '🏠': 'model.glb',
         '小屋が 집': '小屋が-집.glb',
+        Йога: 'Йога.glb',
+        ['Ёлка'.normalize('NFD')]: 'Ёлка.glb',
+        'Ἀθῆναι, σπίτι': 'Ἀθῆναι-σπίτι.glb',
+        'น้ำ 𠮷々': 'น้ำ-𠮷々.glb',
+        'Việt Ｎａｍ': 'Viet-Nam.glb',
+        'a／b\u202ec': 'a-b-c.glb',
         nul: 'nul-model.glb',
         ['ﬃ'.repeat(60)]: `${'ffi'.repeat(20)}.glb`,
     };

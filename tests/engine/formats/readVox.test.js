@@ -199,7 +199,7 @@ test('unknown and invalid chunks are skipped and named, and their neighbours kep
             DOT,
             [transform(0, 1), group(1, [2, 3]), shape(2, 1)],
             [transform(3, 4, { frame: { _r: '0' } }), shape(4, 2)],
-            chunk('RGBA', ints(1)),
+            chunk('RGBA'),
         ),
     );
     assert.equal(project.objects.size, 2);
@@ -214,10 +214,12 @@ test('empty, foreign, cut-off and looping files are refused', () => {
     refuses(new Uint8Array(0), 'importing.emptyFile');
     refuses(Buffer.from('GIF89a and so on, and so on'), 'importing.wrongType');
     refuses(voxFile(palette([1])), 'vox.noModels');
-    refuses(voxFile(model([2, 2, 2], []), model([1, 1, 1], [[0, 0, 0, 0]])), 'vox.noModels');
+    refuses(voxFile(model([2, 2, 2], [])), 'vox.noModels');
     refuses(voxFile(DOT, transform(0, 1), group(1, [0])), 'vox.loop');
-    for (let length = 4; length < SCENE.length; length++) {
-        refuses(SCENE.subarray(0, length), 'vox.cutOff');
+    const sizes = Buffer.from(SCENE);
+    for (let length = 4, nextChunk = 20; length < SCENE.length; length++) {
+        if (length === nextChunk) nextChunk += 12 + sizes.readInt32LE(length + 4);
+        else refuses(SCENE.subarray(0, length), 'vox.cutOff');
     }
 });
 

@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { gunzipSync } from 'node:zlib';
 
-import { BLOCKS } from '../../../engine/formats/schem/blocks.js';
+import { STARTER_COLOURS } from '../../../constants/colours.js';
+import { BLOCKS, nearestBlock } from '../../../engine/formats/schem/blocks.js';
 import { writeSchem } from '../../../engine/formats/schem/writeSchem.js';
 import { runToEnd } from '../../../engine/jobs.js';
 import { paletteIndex } from '../../../engine/project/palette.js';
@@ -74,8 +75,25 @@ test('every block is a plain full block of the stated version, and PaletteMax co
     const intAfter = (name) => nbt.readInt32BE(nbt.indexOf(name) + name.length);
     assert.equal(nbt.toString('latin1', 0, 12), '\x0a\x00\x09Schematic');
     assert.equal(intAfter('Version'), 2);
+    assert.ok(nbt.includes('\x0b\x00\x06Offset\x00\x00\x00\x03'));
+    assert.ok(nbt.includes('\x0a\x00\x08Metadata'));
+    assert.deepEqual(schematic.offset.toArray(), [0, 0, 0]);
     assert.equal(intAfter('PaletteMax'), schematic.palette.length);
     assert.equal(schematic.palette.length, BLOCKS.length + 1);
+});
+
+test('the starter colours become blocks of those colours', () => {
+    for (const name of ['orange', 'red', 'yellow', 'black', 'purple', 'brown']) {
+        const block = nearestBlock({ rgb: STARTER_COLOURS[name], material: 'matte' });
+        assert.match(
+            block,
+            name === 'yellow'
+                ? /yellow|gold/
+                : name === 'brown'
+                  ? /brown|spruce/
+                  : new RegExp(name),
+        );
+    }
 });
 
 test('where objects overlap, the highest shown one stays', async () => {
