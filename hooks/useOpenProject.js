@@ -7,7 +7,8 @@ import { showDocument, useEditorStore } from '../data/store/editorStore.js';
 import { showToast } from '../data/store/toastStore.js';
 import { Refusal } from '../engine/Refusal.js';
 
-const OPENING = { status: 'opening', progress: 0, problem: null };
+const OPENING = { status: 'opening', progress: 0, problem: null, losses: [] };
+const VERIFY_MS = 3000;
 
 const setSaveState = (saveState) => useEditorStore.setState({ saveState });
 
@@ -15,12 +16,14 @@ const setSaveState = (saveState) => useEditorStore.setState({ saveState });
 function present(handle) {
     const hide = showDocument(handle.document);
     setSaveState(handle.saveState());
-    if (handle.notice !== null) showToast(handle.notice);
+    // Storage can be cleared at any moment, and tells no one.
+    const watch = setInterval(handle.verify, VERIFY_MS);
     askToKeepStorage();
     const subscription = AppState.addEventListener('change', (state) => {
-        if (state !== 'active') handle.flush();
+        if (state !== 'active') handle.flushAtOnce();
     });
     return () => {
+        clearInterval(watch);
         subscription.remove();
         handle.close();
         hide();
@@ -29,8 +32,9 @@ function present(handle) {
 
 /**
  * Keeps a project open and saved while the caller is mounted. `status` is 'opening', 'open' or
- * 'failed', with a `problem` of `{ code, values }`. `save()` saves now, and gives whether all is
- * written; work that is not stays in memory and is retried, even after unmounting.
+ * 'failed', with a `problem` of `{ code, values }`; `losses` lists what damage has taken, likewise.
+ * `save()` saves now, and gives whether all is written; work that is not stays in memory and is
+ * retried, even after unmounting.
  */
 export function useOpenProject(projectId) {
     const [state, setState] = useState(OPENING);
@@ -44,7 +48,10 @@ export function useOpenProject(projectId) {
             if (signal.aborted) return handle.close();
             opened.current = handle;
             dismiss = present(handle);
-            return setState({ status: 'open', progress: 1, problem: null });
+            // A force quit can cut the last step short, which is too slight to stop the artist for.
+            const isSlight = handle.losses[0]?.code === 'projects.interrupted';
+            if (isSlight) showToast(handle.losses[0].code);
+            return setState({ ...OPENING, status: 'open', losses: isSlight ? [] : handle.losses });
         };
         const onFailure = (error) => {
             const { code, values } =
@@ -65,5 +72,6 @@ export function useOpenProject(projectId) {
 
     const saveThumbnail = useCallback((png) => projects.saveThumbnail(projectId, png), [projectId]);
     const save = useCallback(async () => (await opened.current?.flush()) ?? true, []);
-    return { ...state, saveThumbnail, save };
+    const dismissLosses = () => setState({ ...state, losses: [] });
+    return { ...state, dismissLosses, saveThumbnail, save };
 }

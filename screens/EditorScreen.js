@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import MessageDialog from '../components/MessageDialog.js';
 import Panel from '../components/Panel.js';
 import PixelText from '../components/PixelText.js';
 import ProgressBar from '../components/ProgressBar.js';
@@ -11,13 +12,21 @@ import Workspace from './Editor/Workspace.js';
 
 export default function EditorScreen({ navigation, route }) {
     const { t } = useTranslation();
-    const { status, progress, problem, saveThumbnail, save } = useOpenProject(
-        route.params.projectId,
-    );
+    const { status, progress, problem, losses, dismissLosses, saveThumbnail, save } =
+        useOpenProject(route.params.projectId);
     const document = useEditorStore((state) => state.document);
 
     if (status === 'open' && document !== null) {
-        return <Workspace document={document} saveThumbnail={saveThumbnail} save={save} />;
+        return (
+            <>
+                <Workspace document={document} saveThumbnail={saveThumbnail} save={save} />
+                <MessageDialog
+                    title={t('projects.damageTitle')}
+                    messages={losses}
+                    onClose={dismissLosses}
+                />
+            </>
+        );
     }
     return (
         <ScreenFrame onBack={navigation.goBack}>

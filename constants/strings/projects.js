@@ -43,5 +43,18 @@ export default {
     gone: 'This project no longer exists',
     openElsewhere: 'This project is open in another tab. Close it there first',
     historyDamaged: 'Part of the undo history was damaged and is gone. The model is whole',
+    recovered: 'Recovered',
+    damageTitle: 'This project was damaged',
+    changesLost:
+        'The last {{count}} changes are missing. All before them is whole, and the damaged files are kept.',
+    salvaged:
+        'All that could be read is here. Some blocks, paint, colours or placements may be missing, and the undo history is gone. The damaged files are kept.',
+    salvagedNameless_one: 'One object lost its name and place, and is now called Recovered.',
+    salvagedNameless_other:
+        '{{count}} objects lost their names and places, and are now called Recovered.',
+    salvagedEmpty: 'These have no blocks: {{names}}',
+    rewritten: 'Storage was cleared, so this project is being saved again',
+    rewrittenShorter:
+        'Storage was cleared, so this project is being saved again. Older undo steps are gone',
     interrupted: 'The app stopped while saving, so the very last change is missing',
 };

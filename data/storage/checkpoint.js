@@ -1,120 +1,116 @@
+import { chunkArrays, snapshotChunk } from '../../engine/serialise/chunkCodec.js';
+import { captureEntry } from './format/entries.js';
+import { encodeFile } from './format/storedFile.js';
 import { outdate, retirePacks } from './packIndex.js';
-import { captureEntry, chunkNamed, paletteKeys, prepareChunk } from './format/entries.js';
-import { encodeContainer } from './format/container.js';
-import { releaseLostSteps } from './saveContext.js';
 import { createPackWriter } from './packWriter.js';
+import { runPaced } from './pacing.js';
+import { historySteps, markNewColoursDirty, releaseDeleted } from './saveContext.js';
 
-// A checkpoint is prepared in slices, captured in one go, and written in slices from the capture.
-// So edits can go on throughout, and none of them reaches it.
+// A checkpoint is captured and then written, both in slices, so edits can go on throughout. What
+// one changes during the capture is dirty again, and is captured again.
 
-export async function prepareCheckpoint({ project, dirty }, pacer) {
-    let done = 0;
+export const detailsOf = ({ name, createdAt, updatedAt, voxelSizeM }) => ({
+    name,
+    createdAt,
+    updatedAt,
+    voxelSizeM,
+});
+
+/** Gives false if it had to stop for an open edit, whose work no checkpoint may hold. */
+async function captureDirty(context, pacer, isEditOpen) {
+    const { dirty, captured, packIndex } = context;
     for (const key of dirty) {
-        const chunk = chunkNamed(project, key);
-        if (chunk) prepareChunk(chunk);
-        done++;
-        if (pacer.isDue()) await pacer.rest(done / dirty.size / 2);
+        if (isEditOpen()) return false;
+        dirty.delete(key);
+        outdate(packIndex, key);
+        captured.set(key, captureEntry(context, key));
+        if (pacer.isDue()) await pacer.rest(captured.size / (captured.size + dirty.size) / 2);
     }
+    return true;
 }
 
-/** Lists what to write. It is read as it is written, so this alone suits only a closed project. */
-export function planCheckpoint(context) {
-    const { project, history, packIndex, dirty, tiles } = context;
-    releaseLostSteps(context);
-    const colours = project.palette.entries.length;
-    paletteKeys(context.packedColours, colours).forEach((key) => dirty.add(key));
-    context.packedColours = colours;
-
-    dirty.forEach((key) => outdate(packIndex, key));
-    const movedTiles = [];
-    for (const key of retirePacks(packIndex)) {
-        if (tiles.withKey(key)) movedTiles.push(key);
+/** Gives what to write, or null if an edit was opened. The next call carries on from there. */
+export async function captureCheckpoint(context, pacer, isEditOpen = () => false) {
+    const { dirty, shared, history } = context;
+    await runPaced(releaseDeleted(context), pacer);
+    markNewColoursDirty(context);
+    if (!(await captureDirty(context, pacer, isEditOpen))) return null;
+    for (const key of retirePacks(context.packIndex)) {
+        if (shared.withKey(key)) context.displaced.push(key);
         else dirty.add(key);
     }
-    const keys = [...dirty];
-    dirty.clear();
-
-    const { name, createdAt, updatedAt, voxelSizeM } = project;
+    for (markNewColoursDirty(context); dirty.size > 0; markNewColoursDirty(context)) {
+        if (!(await captureDirty(context, pacer, isEditOpen))) return null;
+    }
+    const { captured, displaced } = context;
+    Object.assign(context, { captured: new Map(), displaced: [] });
     const manifest = {
         step: context.step,
-        details: { name, createdAt, updatedAt, voxelSizeM },
+        details: detailsOf(context.project),
         loggedColours: context.loggedColours,
-        history: history.patches.map((patch) => context.stepOf.get(patch)),
+        history: historySteps(context),
         undoCursor: history.cursor,
     };
-    return { keys, entryAt: (at) => captureEntry(project, keys[at]), movedTiles, manifest };
+    return { captured, displaced, manifest };
 }
 
-/** A plan that holds its own copy of all that has changed. No edit may be open. */
-export function captureCheckpoint(context) {
-    const plan = planCheckpoint(context);
-    const entries = plan.keys.map((key, at) => plan.entryAt(at));
-    return { ...plan, entryAt: (at) => entries[at] };
-}
-
-/** Gives a chunk's tiles as pairs of tile key and tile id, and adds the new ones to the pack. */
-function storeTiles(store, packs, chunkKey, { keys, texels }) {
-    const pairs = new Int32Array(keys.length * 2);
-    const tiles = texels.map((face, at) => {
-        let tile = store.find(face);
+/** Adds a chunk under `key`, with those of its tiles that are not stored yet. */
+function* addChunk(shared, packs, key, snapshot) {
+    const used = [];
+    const arrays = yield* chunkArrays(snapshot, (texels) => {
+        let tile = shared.findTile(texels);
         if (tile === undefined) {
-            tile = store.add(face);
-            packs.add(tile.key, true, [face]);
+            tile = shared.addTile(texels);
+            packs.add(tile.key, true, [texels]);
         }
-        pairs[at * 2] = keys[at];
-        pairs[at * 2 + 1] = tile.id;
-        return tile;
+        used.push(tile);
+        return tile.id;
     });
-    store.assign(chunkKey, tiles);
-    return pairs;
+    packs.add(key, snapshot.value, arrays);
+    yield* shared.assign(key, used);
+}
+
+function* addShared(shared, packs, { key, texels, chunk }) {
+    if (texels) packs.add(key, true, [texels]);
+    else yield* addChunk(shared, packs, key, snapshotChunk(chunk));
+}
+
+function* addCaptured({ shared, packIndex }, packs, key, entry) {
+    const { value, arrays = [], snapshot, sharedChunk } = entry;
+    if (snapshot) {
+        yield* addChunk(shared, packs, key, snapshot);
+    } else if (sharedChunk) {
+        let target = shared.findChunk(sharedChunk);
+        if (!target) yield* addShared(shared, packs, (target = shared.addChunk(sharedChunk)));
+        packs.add(key, target.key, []);
+        yield* shared.assign(key, [target]);
+    } else {
+        // A tombstone is needed only while some pack still has the key.
+        if (value !== null || packIndex.locations.has(key)) packs.add(key, value, arrays);
+        yield* shared.assign(key, []);
+    }
 }
 
 /** Writes the packs, then the manifest that commits them. Its steps must be written already. */
-export async function writeCheckpoint(context, plan, write, pacer) {
-    const { keys, entryAt, movedTiles, manifest } = plan;
-    const { packIndex, tiles } = context;
-    const packs = createPackWriter(packIndex, write);
-    for (let at = 0; at < keys.length; at++) {
-        const key = keys[at];
-        const { value, arrays, tiles: faces } = entryAt(at);
-        if (faces) arrays.push(storeTiles(tiles, packs, key, faces));
-        else tiles.assign(key, []);
-        // A deletion needs recording only while some pack still has the key.
-        if (value !== null || packIndex.locations.has(key)) packs.add(key, value, arrays);
+export async function writeCheckpoint(context, { captured, displaced, manifest }, write, pacer) {
+    const { packIndex, shared } = context;
+    const packs = createPackWriter(packIndex, write, pacer);
+    let done = 0;
+    async function add(job) {
+        await runPaced(job, pacer);
         if (packs.isFull()) await packs.flush();
-        if (pacer.isDue()) await pacer.rest((1 + at / keys.length) / 2);
+        done++;
+        if (pacer.isDue()) await pacer.rest((1 + done / (captured.size + displaced.length)) / 2);
     }
-    for (const key of movedTiles) {
-        const tile = tiles.withKey(key);
-        if (tile) packs.add(key, true, [tile.texels]);
-        if (packs.isFull()) await packs.flush();
-        if (pacer.isDue()) await pacer.rest();
+    for (const [key, entry] of captured) await add(addCaptured(context, packs, key, entry));
+    for (const key of displaced) {
+        if (shared.withKey(key)) await add(addShared(shared, packs, shared.withKey(key)));
     }
     await packs.flush();
 
     const listed = [...packIndex.packs].map(({ number, checksum }) => [number, checksum]);
-    const whole = { ...manifest, packs: listed };
-    await write('manifest', whole.step, encodeContainer(whole).bytes);
-    context.manifests = [whole, ...context.manifests].slice(0, 2);
-}
-
-/** Deletes what neither of the last two manifests needs. */
-export async function collectGarbage({ folder, manifests }, pacer) {
-    const newest = manifests[0];
-    const oldest = manifests[manifests.length - 1];
-    const packs = new Set(newest.packs.concat(oldest.packs).map((pack) => pack[0]));
-    // The newer history adds only steps that come after the older manifest.
-    const history = new Set(oldest.history);
-    const isNeeded = {
-        manifest: (number) => number >= newest.step || number === oldest.step,
-        pack: (number) => packs.has(number),
-        step: (number) => number > oldest.step || history.has(number),
-    };
-    for (const kind of ['manifest', 'pack', 'step']) {
-        for (const number of [...folder.numbers[kind]].filter((at) => !isNeeded[kind](at))) {
-            // A file that will not go does no harm, and is tried again at the next collection.
-            await folder.remove(kind, number).catch(() => null);
-            if (pacer.isDue()) await pacer.rest();
-        }
-    }
+    const whole = { ...manifest, packs: listed, savedAt: Date.now() };
+    await write('manifest', whole.step, (await runPaced(encodeFile(whole), pacer)).bytes);
+    // The write may have been retried for a long time.
+    context.manifests.unshift({ ...whole, savedAt: Date.now() });
 }

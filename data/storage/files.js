@@ -25,7 +25,8 @@ function filesUnder(getRoot) {
         },
         async list(path) {
             const folder = folderAt(path);
-            return folder.exists ? folder.list().map(({ name }) => name) : [];
+            // `list()` would parse two URLs for each name in JavaScript: 250 ms for 500 files.
+            return folder.exists ? folder.info().files : [];
         },
         async remove(path) {
             [fileAt(path), folderAt(path)].find(({ exists }) => exists)?.delete();

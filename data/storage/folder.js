@@ -1,7 +1,11 @@
 import { Refusal } from '../../engine/Refusal.js';
-import { decodeContainer } from './format/container.js';
+import { checksumsOf, wordsOf } from '../../engine/serialise/container.js';
+import { decodeFile, decodeRemains } from './format/storedFile.js';
+import { runPaced } from './pacing.js';
 
 export const PROJECTS_FOLDER = 'projects';
+export const QUARANTINE_FOLDER = 'damaged';
+export const FILE_KINDS = ['manifest', 'pack', 'step'];
 
 const NUMBERED_NAME = /^(manifest|pack|step)-(\d+)$/;
 
@@ -12,30 +16,71 @@ function refuseToRead() {
     throw new Refusal('projects.unreadable');
 }
 
-/** One project's numbered files. `numbers` follows which of each kind exist. */
+/** One project's numbered files. It follows which exist, and which were found damaged. */
 export async function openFolder(files, id) {
     const pathOf = (kind, number) => `${projectPath(id)}/${kind}-${number}`;
-    const numbers = { manifest: new Set(), pack: new Set(), step: new Set() };
-    for (const name of await files.list(projectPath(id)).catch(refuseToRead)) {
-        const match = NUMBERED_NAME.exec(name);
-        if (match) numbers[match[1]].add(Number(match[2]));
+    const readBytes = (kind, number) => files.read(pathOf(kind, number)).catch(refuseToRead);
+    const toQuarantine = new Set();
+    let existing;
+
+    async function refresh() {
+        const found = { manifest: new Set(), pack: new Set(), step: new Set() };
+        for (const name of await files.list(projectPath(id)).catch(refuseToRead)) {
+            const match = NUMBERED_NAME.exec(name);
+            if (match) found[match[1]].add(Number(match[2]));
+        }
+        existing = found;
     }
+
+    /** Has a copy of a file kept for good, at the next `quarantine()`. */
+    const markDamaged = (kind, number) => toQuarantine.add(`${kind}-${number}`);
+
+    await refresh();
     return {
         id,
-        numbers,
-        newestFirst: (kind) => [...numbers[kind]].sort((a, b) => b - a),
-        /** The decoded file, or null if it is missing or unfinished. */
-        async read(kind, number) {
-            const bytes = await files.read(pathOf(kind, number)).catch(refuseToRead);
-            return bytes && decodeContainer(bytes);
+        refresh,
+        markDamaged,
+        has: (kind, number) => existing[kind].has(number),
+        /** Lowest first. */
+        numbers: (kind) => [...existing[kind]].sort((a, b) => a - b),
+        newest: (kind) => [...existing[kind]].reduce((a, b) => Math.max(a, b), 0),
+        /** Gives a StoredFile (format/storedFile.js), or null if it is missing or damaged. */
+        async read(kind, number, pacer) {
+            const bytes = await readBytes(kind, number);
+            const file = bytes && (await runPaced(decodeFile(bytes, kind, number), pacer));
+            if (bytes && (file === null || file.wasCorrected)) markDamaged(kind, number);
+            return file;
         },
-        write(kind, number, bytes) {
-            numbers[kind].add(number);
-            return files.write(pathOf(kind, number), bytes);
+        readRemains: (kind, number) =>
+            readBytes(kind, number).then((at) => at && decodeRemains(at)),
+        async write(kind, number, bytes) {
+            try {
+                await files.write(pathOf(kind, number), bytes);
+            } finally {
+                existing[kind].add(number);
+            }
         },
         async remove(kind, number) {
             await files.remove(pathOf(kind, number));
-            numbers[kind].delete(number);
+            existing[kind].delete(number);
+        },
+        /** Copies are named by their contents, as a number can be used again and damaged again. */
+        async quarantine(pacer) {
+            for (const name of toQuarantine) {
+                const bytes = await files.read(`${projectPath(id)}/${name}`);
+                if (bytes !== null) {
+                    const words = wordsOf(new Uint8Array(bytes));
+                    const tag = ((await runPaced(checksumsOf(words), pacer)).mix >>> 0).toString(
+                        36,
+                    );
+                    await files.write(
+                        `${projectPath(id)}/${QUARANTINE_FOLDER}/${name}-${tag}`,
+                        bytes,
+                    );
+                }
+                toQuarantine.delete(name);
+                if (pacer.isDue()) await pacer.rest();
+            }
         },
     };
 }

@@ -1,66 +1,84 @@
 import { pushPatch } from '../../engine/history/document.js';
 import { applyPatch } from '../../engine/history/patch.js';
+import { writeExtra } from '../../engine/project/extras.js';
 import { appendEntry } from '../../engine/project/palette.js';
-import { damaged } from './format/container.js';
-import { decodeStep } from './format/stepFile.js';
-import { noteStep } from './saveContext.js';
+import { extraKey } from './format/entries.js';
+import { markPatchDirty } from './saveContext.js';
+import { evictPatches, loadPatch } from './storedHistory.js';
+
+// Makes the steps of the journal (see format/stepFile.js), and replays them.
+
+/** Stands in for a palette entry that damage has taken. */
+const LOST_COLOUR = { rgb: 0x808080, material: 'matte', emissiveStrength: 0 };
+
+function nextStep(context, type, fields) {
+    const { name, updatedAt } = context.project;
+    return { number: ++context.step, type, name, updatedAt, ...fields };
+}
 
 /** The step for a document event that has just happened. */
 export function recordStep(context, { type, patch }) {
-    const { name, updatedAt, palette } = context.project;
-    noteStep(context, type, patch);
-    const step = { number: context.step, type, name, updatedAt };
+    const step = nextStep(context, type);
+    if (type === 'edit') context.stepOf.set(patch, { number: step.number });
+    markPatchDirty(context, patch);
     if (type !== 'edit') return step;
+    const { entries } = context.project.palette;
     const from = context.loggedColours;
-    context.loggedColours = palette.entries.length;
-    return { ...step, patch, colours: { from, entries: palette.entries.slice(from) } };
+    context.loggedColours = entries.length;
+    return { ...step, patch, newColours: { from, entries: entries.slice(from) } };
 }
 
-/** The step for a change to the project's own `details`, which is no undo step. */
+/** The step for a change to the project's own `details`, such as its name. */
 export function recordDetails(context, details) {
-    const { name, updatedAt } = Object.assign(context.project, details);
-    return { number: ++context.step, type: 'details', name, updatedAt, details };
+    Object.assign(context.project, details);
+    return nextStep(context, 'details', { details });
 }
 
-/** Does again what a stored step did. */
-export function replayStep(context, step) {
+export function recordExtra(context, name) {
+    context.dirty.add(extraKey(name));
+    return nextStep(context, 'extra', { extra: { name, value: context.project.extras[name] } });
+}
+
+/** Gives a palette those of the `entries` from index `from` on that it lacks. */
+export function restoreColours(palette, { from, entries }) {
+    while (palette.entries.length < from) appendEntry(palette, LOST_COLOUR);
+    entries.forEach((entry, at) => {
+        if (from + at === palette.entries.length) appendEntry(palette, entry);
+        else if (palette.entries[from + at] === LOST_COLOUR) palette.entries[from + at] = entry;
+    });
+}
+
+/** Replays a step if it is one of details or an extra, which depend on no other. Gives whether. */
+export function replayIndependent({ project, dirty }, { details, extra }) {
+    Object.assign(project, details);
+    if (extra) {
+        writeExtra(project, extra.name, extra.value);
+        dirty.add(extraKey(extra.name));
+    }
+    return Boolean(details ?? extra);
+}
+
+/** Does again what a stored step did. Gives false, with no change, if its patch is lost. */
+export async function replayStep(context, step, pacer, apply = applyPatch) {
     const { project, history } = context;
-    project.name = step.name;
-    project.updatedAt = step.updatedAt;
-    if (step.type === 'details') {
-        Object.assign(project, step.details);
-        context.step++;
-        return;
+    const { number, type, name, updatedAt, size } = step;
+    if (!replayIndependent(context, step)) {
+        const at = history.cursor - (type === 'undo' ? 1 : 0);
+        const patch = step.patch ?? (await loadPatch(context, history.patches[at], pacer));
+        if (patch === null) return false;
+        if (type === 'edit') {
+            restoreColours(project.palette, step.newColours);
+            context.loggedColours = step.newColours.from + step.newColours.entries.length;
+            context.stepOf.set(patch, { number, size });
+            pushPatch(history, patch);
+        } else {
+            history.cursor += type === 'undo' ? -1 : 1;
+        }
+        apply(project, patch, type === 'undo' ? 'before' : 'after');
+        markPatchDirty(context, patch);
+        evictPatches(context);
     }
-    if (step.type === 'edit') {
-        const { from, entries } = step.colours;
-        const unseen = entries.slice(project.palette.entries.length - from);
-        for (const entry of unseen) appendEntry(project.palette, entry);
-        context.loggedColours = from + entries.length;
-        pushPatch(history, step.patch);
-    } else {
-        history.cursor += step.type === 'undo' ? -1 : 1;
-    }
-    const patch = history.patches[history.cursor - (step.type === 'undo' ? 0 : 1)];
-    applyPatch(project, patch, step.type === 'undo' ? 'before' : 'after');
-    noteStep(context, step.type, patch);
-}
-
-export async function readStep(folder, number, pacer) {
-    const file = await folder.read('step', number);
-    if (file === null) throw damaged();
-    return decodeStep(file, number, pacer);
-}
-
-/**
- * The number of the last finished step, and whether an unfinished one follows it. Steps are written
- * in turn, and a manifest only after its steps, so only the very last file can be unfinished.
- */
-export async function findJournalEnd(folder) {
-    const committed = folder.newestFirst('manifest')[0];
-    if (committed === undefined) throw damaged();
-    const newest = folder.newestFirst('step')[0] ?? 0;
-    if (newest <= committed) return { last: committed, wasInterrupted: false };
-    const wasInterrupted = (await folder.read('step', newest)) === null;
-    return { last: wasInterrupted ? newest - 1 : newest, wasInterrupted };
+    Object.assign(project, { name, updatedAt });
+    context.step = number;
+    return true;
 }

@@ -1,8 +1,8 @@
+import { createPacer } from '../../engine/jobs.js';
 import { createId } from '../../engine/project/project.js';
 import { Refusal } from '../../engine/Refusal.js';
 import { openFolder } from './folder.js';
-import { readSummary } from './loadProject.js';
-import { createPacer } from './pacer.js';
+import { loadProject, readSummary } from './loadProject.js';
 import { startSession } from './sessions.js';
 import * as folders from './projectFolders.js';
 
@@ -11,10 +11,17 @@ import * as folders from './projectFolders.js';
  * Slow calls take `{ signal, onProgress }`.
  *
  *   lock(id)          gives a function that unlocks, or null if another tab has the project
- *   onSaveFailed()    an open project's writes have begun to fail
+ *   onNotice(code)    an open project's writes have begun to fail, or it has lost something
  *   onRisk(isAtRisk)  whether quitting now would lose an edit
+ *   recoveredName     the name for whatever damage has left with none
  */
-export function createLibrary({ files, lock = async () => () => null, onSaveFailed, onRisk }) {
+export function createLibrary({
+    files,
+    lock = async () => () => null,
+    onNotice = () => null,
+    onRisk = () => null,
+    recoveredName = 'Recovered',
+}) {
     const sessions = new Map();
     const listeners = new Set();
     const turns = new Map();
@@ -65,16 +72,22 @@ export function createLibrary({ files, lock = async () => () => null, onSaveFail
     }
 
     const reportRisk = () =>
-        onRisk?.([...sessions.values()].some(({ autosave }) => autosave.hasUnwrittenSteps()));
+        onRisk([...sessions.values()].some(({ autosave }) => autosave.hasUnwrittenWork()));
 
     async function load(id, options) {
+        await refuseIfGone(id);
+        return loadProject(await openFolder(files, id), createPacer(options), recoveredName);
+    }
+
+    async function beginSession(id, options) {
         const unlock = await lockOrRefuse(id);
         let wasFailing = false;
-        const onChange = () => {
-            const isFailing = sessions.get(id).autosave.state() === 'failed';
-            if (isFailing && !wasFailing) onSaveFailed?.();
-            wasFailing = isFailing;
+        const onChange = (state) => {
             reportRisk();
+            if (wasFailing === (state === 'failed')) return;
+            wasFailing = !wasFailing;
+            if (wasFailing) onNotice('common.saveFailed');
+            announce();
         };
         const onEnd = () => {
             sessions.delete(id);
@@ -82,22 +95,23 @@ export function createLibrary({ files, lock = async () => () => null, onSaveFail
             reportRisk();
         };
         try {
-            await refuseIfGone(id);
-            const pacer = createPacer(options);
-            sessions.set(id, await startSession(files, id, pacer, { onChange, onEnd }));
+            sessions.set(id, startSession(await load(id, options), { onChange, onNotice, onEnd }));
         } catch (error) {
             unlock();
             throw error;
         }
     }
 
-    async function describe(id) {
+    async function describe(id, pacer) {
+        const session = sessions.get(id);
+        const isUnsaved = session?.autosave.state() === 'failed';
         try {
             const { name, updatedAt } =
-                sessions.get(id)?.project ?? (await readSummary(await openFolder(files, id)));
-            return { id, name, updatedAt, problem: null };
+                session?.project ?? (await readSummary(await openFolder(files, id), pacer));
+            return { id, name, updatedAt, isUnsaved, problem: null };
         } catch (error) {
-            return { id, name: null, updatedAt: 0, problem: error.code ?? 'projects.damaged' };
+            const problem = error.code ?? 'projects.damaged';
+            return { id, name: null, updatedAt: 0, isUnsaved, problem };
         }
     }
 
@@ -109,14 +123,15 @@ export function createLibrary({ files, lock = async () => () => null, onSaveFail
         }).catch(() => null);
 
     return {
-        /** Each project's `{ id, name, updatedAt, problem }`, where `problem` is a string key. */
+        /** Each project's `{ id, name, updatedAt, isUnsaved, problem }`. A problem is a string key. */
         async list() {
             const { whole, unfinished } = await folders.listFolders(files);
             for (const id of unfinished) inTurn(id, () => clearIfAbandoned(id));
             const pacer = createPacer();
             const projects = [];
-            for (const id of whole) {
-                projects.push(await describe(id));
+            // Work that could not be saved may have no folder at all.
+            for (const id of new Set([...whole, ...sessions.keys()])) {
+                projects.push(await describe(id, pacer));
                 if (pacer.isDue()) await pacer.rest();
             }
             return projects;
@@ -132,13 +147,23 @@ export function createLibrary({ files, lock = async () => () => null, onSaveFail
         /** Gives a handle (see sessions.js). `options.onSaveState` hears of its save state. */
         open: (id, options) =>
             inTurn(id, async () => {
-                if (!sessions.has(id)) await load(id, options);
+                if (!sessions.has(id)) await beginSession(id, options);
                 return sessions.get(id).join(options?.onSaveState);
+            }),
+
+        /** Gives a `project` to read but not to change, unsaved work included, and its `losses`. */
+        read: (id, options) =>
+            inTurn(id, async () => {
+                if (sessions.has(id)) return { project: sessions.get(id).project, losses: [] };
+                const { context, losses } = await whileLocked(id, () => load(id, options));
+                return { project: context.project, losses };
             }),
 
         rename: (id, name) =>
             whileClosed(id, () =>
-                refuseIfGone(id).then(() => folders.writeDetails(files, id, { name })),
+                refuseIfGone(id).then(() =>
+                    folders.writeDetails(files, id, { name }, createPacer()),
+                ),
             ),
 
         /** For a project that is open. It is saved as an edit is, but is no undo step. */

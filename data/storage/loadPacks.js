@@ -1,63 +1,83 @@
 import { writeRecord } from '../../engine/history/patch.js';
-import { appendEntry } from '../../engine/project/palette.js';
+import { writeExtra } from '../../engine/project/extras.js';
+import { PALETTE_PAGE } from '../../engine/project/palette.js';
 import { volumeOf } from '../../engine/project/project.js';
 import { shareTile } from '../../engine/project/tiles.js';
+import { readChunkArrays, restoreChunk, restoreTiles } from '../../engine/serialise/chunkCodec.js';
+import { restoreArrays } from '../../engine/serialise/typedJson.js';
+import { restoreColours } from './journal.js';
 import { addEntry, addPack, outdateIfSpent } from './packIndex.js';
-import { restoreChunk } from './format/entries.js';
-import { damaged } from './format/container.js';
 
-/** Fills a save context's empty project, and its packIndex, from the packs that a manifest lists. */
-export async function loadPacks(context, manifest, pacer, share) {
-    const { folder, project, packIndex, tiles } = context;
+/**
+ * Fills a save context's empty project, and its pack index. Run the job `add(number, file)` for
+ * each pack, newest first, so that the first value met for a key is its current one; then `finish`.
+ */
+export function createPackLoader(context) {
+    const { project, packIndex, shared } = context;
     const palettePages = [];
     const tilesById = new Map();
     const painted = [];
+    const references = [];
 
     function restore(key, value, arrayAt, first) {
         const [kind, id, chunkKey] = key.split('/');
-        if (kind === 'chunk') {
-            const { chunk, tilePairs } = restoreChunk(Number(chunkKey), value, arrayAt, first);
-            volumeOf(project, id).chunks.set(chunk.key, chunk);
-            if (tilePairs.length > 0) painted.push({ key, chunk, tilePairs });
-        } else if (kind === 'tile') {
+        if (kind === 'tile') {
             const texels = shareTile(arrayAt(first, Uint16Array));
-            tilesById.set(Number(id), tiles.add(texels, Number(id)));
+            if (texels) tilesById.set(Number(id), shared.addTile(texels, Number(id)));
+        } else if (kind === 'chunk' && typeof value === 'string') {
+            references.push({ key, objectId: id, target: value });
+        } else if (kind === 'chunk' || kind === 'shared') {
+            const arrays = readChunkArrays(arrayAt, first);
+            const chunk = restoreChunk(Number(chunkKey), value, arrays);
+            if (kind === 'chunk') volumeOf(project, id).chunks.set(chunk.key, chunk);
+            else shared.addChunk(Object.assign(chunk, { isShared: true }), Number(id));
+            if (arrays.tilePairs.length > 0) painted.push({ key, chunk, arrays });
         } else if (kind === 'palette') {
             palettePages[Number(id)] = value;
+        } else if (kind === 'extra') {
+            writeExtra(project, id, restoreArrays(value, arrayAt, first));
+        } else if (kind === 'deleted') {
+            context.deleted.set(id, value);
         } else {
             writeRecord(project, kind, id, value);
         }
     }
 
-    // Newest first, so that the first value met for a key is its current one.
-    const packs = [...manifest.packs].sort((a, b) => b[0] - a[0]);
-    for (const [done, [number, checksum]] of packs.entries()) {
-        const file = await folder.read('pack', number);
-        if (file?.checksum !== checksum) throw damaged();
-        const pack = addPack(packIndex, number);
-        pack.checksum = checksum;
-        for (let at = 0; at < file.value.length; at++) {
-            const entry = file.value[at];
-            const isCurrent = addEntry(packIndex, pack, entry[0], entry[1], entry[3]);
-            if (isCurrent && entry[1] !== null) restore(entry[0], entry[1], file.arrayAt, entry[2]);
-            if (pacer.isDue()) await pacer.rest((share * done) / packs.length);
+    function* add(number, { value: entries, arrayAt, checksum, wasCorrected }) {
+        const pack = Object.assign(addPack(packIndex, number), { checksum });
+        if (wasCorrected) pack.mustRewrite = true;
+        for (const [key, value, first, size] of entries) {
+            const isCurrent = addEntry(packIndex, pack, key, value, size);
+            if (isCurrent && value !== null) restore(key, value, arrayAt, first);
+            yield 0;
         }
     }
 
-    packIndex.locations.forEach((location, key) => outdateIfSpent(packIndex, location, key));
-
-    for (const entry of palettePages.flat().slice(1)) appendEntry(project.palette, entry);
-    context.packedColours = project.palette.entries.length;
-
-    for (const { key, chunk, tilePairs } of painted) {
-        const used = [];
-        for (let at = 0; at < tilePairs.length; at += 2) {
-            const tile = tilesById.get(tilePairs[at + 1]);
-            chunk.tiles.set(tilePairs[at], tile.texels);
-            used.push(tile);
+    function* finish() {
+        packIndex.locations.forEach((location, key) => outdateIfSpent(packIndex, location, key));
+        palettePages.forEach((entries, page) =>
+            restoreColours(project.palette, { from: page * PALETTE_PAGE, entries }),
+        );
+        context.packedColours = project.palette.entries.length;
+        for (const { key, chunk, arrays } of painted) {
+            const used = [];
+            yield* restoreTiles(chunk, arrays, (id) => {
+                const tile = tilesById.get(id);
+                if (tile) used.push(tile);
+                return tile?.texels;
+            });
+            yield* shared.assign(key, used);
+            yield 0;
         }
-        tiles.assign(key, used);
-        if (pacer.isDue()) await pacer.rest(share);
+        for (const { key, objectId, target } of references) {
+            const entry = shared.withKey(target);
+            if (entry === undefined) continue;
+            volumeOf(project, objectId).chunks.set(entry.chunk.key, entry.chunk);
+            yield* shared.assign(key, [entry]);
+            yield 0;
+        }
+        yield* shared.releaseUnused();
     }
-    tiles.dropUnused();
+
+    return { add, finish };
 }

@@ -1,88 +1,117 @@
 import { createHistory } from '../../engine/history/document.js';
 import { createProject } from '../../engine/project/project.js';
 import { Refusal } from '../../engine/Refusal.js';
-import { damaged } from './format/container.js';
-import { findJournalEnd, readStep, replayStep } from './journal.js';
+import { replayIndependent, replayStep } from './journal.js';
+import { createPackLoader } from './loadPacks.js';
+import { runPaced } from './pacing.js';
+import { salvageProject } from './salvage/salvageProject.js';
 import { createSaveContext } from './saveContext.js';
-import { loadPacks } from './loadPacks.js';
+import { readStep, restoreHistory } from './storedHistory.js';
 
 // How the progress bar is divided: the rest is for the steps.
 const PACK_SHARE = 0.8;
 
-/** Gives null where the files are at fault, and passes on any other refusal. */
-function unlessDamaged(error) {
-    if (error instanceof Refusal && error.code !== damaged().code) throw error;
-    return null;
-}
+/**
+ * @typedef {object} Loaded
+ * @property {import('./saveContext.js').SaveContext} context
+ * @property {{ code: string, values?: object }[]} losses - What is missing, as messages.
+ * @property {[string, number][]} abandoned - The kinds and numbers of files that lead nowhere.
+ *   They must go before another step is written.
+ */
+
+/** The number of the last step that any file speaks of. */
+export const lastStepIn = (folder) => Math.max(folder.newest('step'), folder.newest('manifest'));
 
 /** The manifests that can be read, newest first. */
-async function readManifests(folder) {
+async function readManifests(folder, pacer) {
     const manifests = [];
-    for (const number of folder.newestFirst('manifest')) {
-        const file = await folder.read('manifest', number).catch(unlessDamaged);
-        if (file?.value.step === number) manifests.push(file.value);
+    for (const number of folder.numbers('manifest').reverse()) {
+        const file = await folder.read('manifest', number, pacer);
+        if (file !== null) manifests.push(file.value);
+        if (pacer.isDue()) await pacer.rest();
     }
     return manifests;
 }
 
-/** Restores the undo steps, as far as they can be read on each side of the cursor. */
-async function loadHistory({ history, stepOf }, manifest, read) {
-    const patches = [];
-    for (const number of manifest.history) {
-        const patch = (await read(number).catch(unlessDamaged))?.patch ?? null;
-        if (patch !== null) stepOf.set(patch, number);
-        patches.push(patch);
-    }
-    const first = patches.slice(0, manifest.undoCursor).lastIndexOf(null) + 1;
-    const end = [...patches, null].indexOf(null, manifest.undoCursor);
-    history.patches = patches.slice(first, end);
-    history.cursor = manifest.undoCursor - first;
-    return { isWhole: history.patches.length === patches.length };
-}
-
-async function loadFrom(folder, manifest, lastStep, pacer) {
+/** Gives the save context of a checkpoint, or null after adding to the set of `lostPacks`. */
+async function loadCheckpoint(folder, manifest, lostPacks, pacer) {
+    if (manifest.packs.some((pack) => lostPacks.has(pack.join()))) return null;
     const project = { ...createProject(''), ...manifest.details, id: folder.id };
     const context = createSaveContext(folder, project, createHistory());
-    await loadPacks(context, manifest, pacer, PACK_SHARE);
-    context.step = manifest.step;
-    context.loggedColours = manifest.loggedColours;
-
-    const total = manifest.history.length + lastStep - manifest.step;
-    let done = 0;
-    async function read(number) {
-        if (pacer.isDue()) await pacer.rest(PACK_SHARE + ((1 - PACK_SHARE) * done) / total);
-        done++;
-        return readStep(folder, number, pacer);
+    const loader = createPackLoader(context);
+    const packs = [...manifest.packs].sort((a, b) => b[0] - a[0]);
+    for (const [done, [number, checksum]] of packs.entries()) {
+        const file = await folder.read('pack', number, pacer);
+        if (file?.checksum !== checksum) {
+            lostPacks.add(packs[done].join());
+            folder.markDamaged('pack', number);
+            return null;
+        }
+        await runPaced(loader.add(number, file), pacer, (PACK_SHARE * done) / packs.length);
     }
-    const { isWhole } = await loadHistory(context, manifest, read);
-    while (context.step < lastStep) replayStep(context, await read(context.step + 1));
-    return { context, notice: isWhole ? null : 'projects.historyDamaged' };
+    await runPaced(loader.finish(), pacer);
+    // Version 1 did not say which step can bring a deleted object back.
+    for (const id of project.volumes.keys()) {
+        if (project.objects.has(id) || context.deleted.has(id)) continue;
+        context.deleted.set(id, { upTo: manifest.step });
+    }
+    restoreHistory(context, manifest);
+    return Object.assign(context, { step: manifest.step, loggedColours: manifest.loggedColours });
+}
+
+/** Replays the steps after a checkpoint up to the first that is lost. Gives how many changes are. */
+async function replayJournal(context, pacer) {
+    const { folder, step: start } = context;
+    const last = lastStepIn(folder);
+    let lost = 0;
+    for (let number = start + 1; number <= last; number++) {
+        const step = await readStep(folder, number, pacer);
+        const isNext = number === context.step + 1;
+        const replay = isNext ? replayStep : replayIndependent;
+        if (step === null || !(await replay(context, step, pacer))) lost++;
+        const share = (number - start) / (last - start);
+        if (pacer.isDue()) await pacer.rest(PACK_SHARE + (1 - PACK_SHARE) * share);
+    }
+    return lost;
 }
 
 /**
- * Gives the `context` of a project as it was after its last finished step, and a `notice` (a string
- * key, or null) of anything lost. An older manifest is used only if the steps lead to that point.
+ * Loads the latest state that the files lead to: the newest whole checkpoint, and the steps after
+ * it. With no whole checkpoint, it salvages what it can. It writes nothing.
+ *
+ * @returns {Promise<Loaded>}
  */
-export async function loadProject(folder, pacer) {
-    const manifests = await readManifests(folder);
-    const { last, wasInterrupted } = await findJournalEnd(folder);
+export async function loadProject(folder, pacer, recoveredName) {
+    const manifests = await readManifests(folder, pacer);
+    const lostPacks = new Set();
     for (const [age, manifest] of manifests.entries()) {
-        const loaded = await loadFrom(folder, manifest, last, pacer).catch(unlessDamaged);
-        if (loaded === null) continue;
-        loaded.context.manifests = manifests.slice(age, age + 2);
-        if (!wasInterrupted) return loaded;
-        await folder.remove('step', last + 1).catch(() => null);
-        return { ...loaded, notice: 'projects.interrupted' };
+        const context = await loadCheckpoint(folder, manifest, lostPacks, pacer);
+        if (context === null) continue;
+        context.manifests = manifests.slice(age);
+        const count = await replayJournal(context, pacer);
+        const filesAfter = (kind, last) =>
+            folder.numbers(kind).flatMap((number) => (number > last ? [[kind, number]] : []));
+        const abandoned = [
+            ...filesAfter('step', context.step),
+            ...filesAfter('manifest', manifest.step),
+        ];
+        const loss = { code: count === 1 ? 'projects.interrupted' : 'projects.changesLost' };
+        return { context, losses: count === 0 ? [] : [{ ...loss, values: { count } }], abandoned };
     }
-    throw damaged();
+    const { context, losses } = await salvageProject(folder, manifests[0], recoveredName, pacer);
+    return { context: Object.assign(context, { step: lastStepIn(folder) }), losses, abandoned: [] };
 }
 
-/** A project's `name`, `updatedAt` and `lastStep`, without reading its blocks. */
-export async function readSummary(folder) {
-    const [manifest] = await readManifests(folder);
-    const { last } = await findJournalEnd(folder);
-    const latest =
-        manifest?.step === last ? manifest.details : (await folder.read('step', last))?.value;
-    if (typeof latest?.name !== 'string') throw damaged();
-    return { name: latest.name, updatedAt: latest.updatedAt, lastStep: last };
+/** A project's `name` and `updatedAt`, from its newest good file, without reading its blocks. */
+export async function readSummary(folder, pacer) {
+    const newestFirst = ['manifest', 'step']
+        .flatMap((kind) => folder.numbers(kind).map((number) => ({ kind, number })))
+        .sort((a, b) => b.number - a.number || (a.kind === 'manifest' ? -1 : 1));
+    for (const { kind, number } of newestFirst) {
+        const file = await folder.read(kind, number, pacer);
+        if (file === null) continue;
+        const { name, updatedAt } = kind === 'manifest' ? file.value.details : file.value;
+        return { name, updatedAt };
+    }
+    throw new Refusal('projects.damaged');
 }

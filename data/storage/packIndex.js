@@ -1,4 +1,5 @@
-// Which pack holds each entry's current value, and which packs are worth rewriting.
+// Which pack holds each entry's current value, and which packs are worth compacting, as in any
+// log-structured store.
 
 export const PACK_BYTES = 512 * 1024;
 const SMALL_PACK_BYTES = PACK_BYTES / 4;
@@ -6,7 +7,7 @@ const SMALL_PACK_LIMIT = 8;
 
 /**
  * A pack is `{ number, checksum, keys, bytes, liveBytes }`. A location is
- * `{ pack, bytes, isDeletion, copies }`, where `copies` counts the packs that have the key, with a
+ * `{ pack, bytes, isTombstone, copies }`, where `copies` counts the packs that have the key, with a
  * current value or an old one.
  */
 export const createPackIndex = (nextPack) => ({ packs: new Set(), locations: new Map(), nextPack });
@@ -21,7 +22,7 @@ export function addPack(packIndex, number = packIndex.nextPack++) {
 export function addEntry(packIndex, pack, key, value, bytes) {
     let location = packIndex.locations.get(key);
     if (location === undefined) {
-        location = { pack: null, bytes: 0, isDeletion: false, copies: 0 };
+        location = { pack: null, bytes: 0, isTombstone: false, copies: 0 };
         packIndex.locations.set(key, location);
     }
     location.copies++;
@@ -30,7 +31,7 @@ export function addEntry(packIndex, pack, key, value, bytes) {
     if (location.pack !== null) return false;
     location.pack = pack;
     location.bytes = bytes;
-    location.isDeletion = value === null;
+    location.isTombstone = value === null;
     pack.liveBytes += bytes;
     return true;
 }
@@ -43,9 +44,9 @@ export function outdate(packIndex, key) {
     location.pack = null;
 }
 
-/** A deletion that hides no older value any more need not be kept. */
+/** A tombstone that hides no older value any more need not be kept. */
 export function outdateIfSpent(packIndex, location, key) {
-    if (location.isDeletion && location.copies === 1) outdate(packIndex, key);
+    if (location.isTombstone && location.copies === 1) outdate(packIndex, key);
 }
 
 /** Has the pack that holds a key retired at the next chance, however full it is. */
@@ -54,7 +55,7 @@ export function markPackForRewrite(packIndex, key) {
     if (pack) pack.mustRewrite = true;
 }
 
-// Merging packs of like size means that an entry is moved only a few times in its life.
+// Size-tiered compaction: by merging packs of like size, an entry is moved only a few times in its life.
 function smallestOfLikeSize(packs) {
     packs.sort((a, b) => a.liveBytes - b.liveBytes);
     let total = packs[0].liveBytes + packs[1].liveBytes;

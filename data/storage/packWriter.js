@@ -1,5 +1,6 @@
 import { addEntry, addPack, PACK_BYTES } from './packIndex.js';
-import { encodeContainer } from './format/container.js';
+import { encodeFile } from './format/storedFile.js';
+import { runPaced } from './pacing.js';
 
 // A pack's value lists `[key, value, index of its first array, size]` for each entry.
 
@@ -8,7 +9,7 @@ const sizeOf = (key, value, arrays) =>
     JSON.stringify(value).length;
 
 /** Gathers entries into new packs, which go to `write(kind, number, bytes)`. */
-export function createPackWriter(packIndex, write) {
+export function createPackWriter(packIndex, write, pacer) {
     let open = null;
     return {
         add(key, value, arrays) {
@@ -23,7 +24,7 @@ export function createPackWriter(packIndex, write) {
             if (open === null) return;
             const { pack, entries, arrays } = open;
             open = null;
-            const { bytes, checksum } = encodeContainer(entries, arrays);
+            const { bytes, checksum } = await runPaced(encodeFile(entries, arrays), pacer);
             pack.checksum = checksum;
             await write('pack', pack.number, bytes);
         },

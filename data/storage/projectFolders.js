@@ -1,11 +1,13 @@
 import { createHistory } from '../../engine/history/document.js';
+import { runToEnd } from '../../engine/jobs.js';
 import { Refusal } from '../../engine/Refusal.js';
-import { planCheckpoint, prepareCheckpoint, writeCheckpoint } from './checkpoint.js';
-import { openFolder, projectPath, PROJECTS_FOLDER } from './folder.js';
-import { encodeContainer, decodeContainer } from './format/container.js';
+import { captureCheckpoint, writeCheckpoint } from './checkpoint.js';
+import { openFolder, projectPath, PROJECTS_FOLDER, QUARANTINE_FOLDER } from './folder.js';
 import { encodeStep } from './format/stepFile.js';
+import { decodeFile, encodeFile } from './format/storedFile.js';
+import { lastStepIn, readSummary } from './loadProject.js';
+import { runPaced } from './pacing.js';
 import { createSaveContext, markAllDirty } from './saveContext.js';
-import { readSummary } from './loadProject.js';
 
 // What can be done to whole project folders while no one has them open.
 
@@ -51,18 +53,21 @@ export const writeNewFolder = (files, project, pacer) =>
     makeWholeOrNothing(files, project.id, async () => {
         const folder = await openFolder(files, project.id);
         const context = createSaveContext(folder, project, createHistory());
-        markAllDirty(context);
-        await prepareCheckpoint(context, pacer);
-        await writeCheckpoint(context, planCheckpoint(context), folder.write, pacer);
+        await runPaced(markAllDirty(context), pacer);
+        await writeCheckpoint(
+            context,
+            await captureCheckpoint(context, pacer),
+            folder.write,
+            pacer,
+        );
     });
 
-/** New details, such as a name, are a step like any other, so that either manifest leads to them. */
-export async function writeDetails(files, id, details) {
+/** New details, such as a name, are a step like any other, so that any manifest leads to them. */
+export async function writeDetails(files, id, details, pacer) {
     const folder = await openFolder(files, id);
-    const { lastStep, ...summary } = await readSummary(folder);
-    const { name, updatedAt } = { ...summary, ...details };
-    const step = { number: lastStep + 1, type: 'details', name, updatedAt, details };
-    await folder.write('step', step.number, encodeStep(step)).catch(async (error) => {
+    const { name, updatedAt } = { ...(await readSummary(folder, pacer)), ...details };
+    const step = { number: lastStepIn(folder) + 1, type: 'details', name, updatedAt, details };
+    await folder.write('step', step.number, runToEnd(encodeStep(step))).catch(async (error) => {
         await folder.remove('step', step.number).catch(() => null);
         refuseToSave(error);
     });
@@ -71,23 +76,23 @@ export async function writeDetails(files, id, details) {
 /** Files do not hold their project's id, so they are copied without being decoded. */
 export const copyFolder = (files, id, copyId, name, pacer) =>
     makeWholeOrNothing(files, copyId, async () => {
-        const names = await files.list(projectPath(id));
+        const names = (await files.list(projectPath(id))).filter((at) => at !== QUARANTINE_FOLDER);
         for (const [done, file] of names.entries()) {
             const bytes = await files.read(`${projectPath(id)}/${file}`);
             await files.write(`${projectPath(copyId)}/${file}`, bytes);
             if (pacer.isDue()) await pacer.rest(done / names.length);
         }
         const now = Date.now();
-        await writeDetails(files, copyId, { name, createdAt: now, updatedAt: now });
+        await writeDetails(files, copyId, { name, createdAt: now, updatedAt: now }, pacer);
     });
 
 export const writeThumbnail = (files, id, png) =>
-    files.write(thumbnailPath(id), encodeContainer(null, [png]).bytes);
+    files.write(thumbnailPath(id), runToEnd(encodeFile(null, [png])).bytes);
 
 /** PNG bytes, or null. A thumbnail is no one's work, so a spoiled one is simply none. */
 export const readThumbnail = (files, id) =>
     files
         .read(thumbnailPath(id))
-        .then((bytes) => bytes && decodeContainer(bytes))
+        .then((bytes) => bytes && runToEnd(decodeFile(bytes, 'thumbnail')))
         .then((file) => file && file.arrayAt(0, Uint8Array))
         .catch(() => null);

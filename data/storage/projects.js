@@ -1,3 +1,4 @@
+import { i18n } from '../../constants/index.js';
 import { showToast } from '../store/toastStore.js';
 import { documentFiles } from './files';
 import { lockProject, warnBeforeQuitting } from './platform';
@@ -7,6 +8,7 @@ import { createLibrary } from './library.js';
 export const projects = createLibrary({
     files: documentFiles,
     lock: lockProject,
-    onSaveFailed: () => showToast('common.saveFailed'),
+    onNotice: showToast,
+    recoveredName: i18n.t('projects.recovered'),
     onRisk: warnBeforeQuitting,
 });

@@ -1,73 +1,125 @@
+import { PALETTE_PAGE } from '../../engine/project/palette.js';
+import { chunkEntryKey, deletedKey, extraKey, paletteKey, recordKey } from './format/entries.js';
 import { createPackIndex, markPackForRewrite, outdate } from './packIndex.js';
-import { chunkEntryKey, paletteKeys, recordKey } from './format/entries.js';
-import { createTileStore } from './tileStore.js';
+import { createSharedEntries } from './sharedEntries.js';
 
-/** How an open project stands against its folder. */
-export function createSaveContext(folder, project, history) {
-    const packIndex = createPackIndex((folder.newestFirst('pack')[0] ?? 0) + 1);
+/**
+ * How an open project stands against its folder.
+ *
+ * @typedef {object} SaveContext
+ * @property {object} folder - See folder.js.
+ * @property {import('../../engine/project/project.js').Project} project
+ * @property {import('../../engine/history/document.js').History} history
+ * @property {number} step - The number of the last step, written or not.
+ * @property {WeakMap<object, { number: number, size?: number }>} stepOf - The step that holds each
+ *   patch or stub of the history. It has a size once it is written.
+ * @property {Map<string, { step: number } | { upTo: number }>} deleted - For each deleted object
+ *   whose blocks are kept: the step that can bring it back, or the latest that may.
+ * @property {number} loggedColours - How much of the palette the steps hold.
+ * @property {number} packedColours - How much of it the packs hold, or are about to.
+ * @property {Set<string>} dirty - The keys of the entries that changed since they were captured.
+ * @property {Map<string, object>} captured - Entries that wait for the next checkpoint.
+ * @property {string[]} displaced - Shared entries that wait for it, as their pack was retired.
+ * @property {object} packIndex - See packIndex.js.
+ * @property {object} shared - See sharedEntries.js.
+ * @property {object[]} manifests - Those that are kept, newest first.
+ * @property {Function} [onUnloadable] - Set by the session; see storedHistory.js.
+ */
+
+function nothingStored(folder, leastPack = 1) {
+    const packIndex = createPackIndex(Math.max(leastPack, folder.newest('pack') + 1));
     return {
-        folder,
-        project,
-        history,
-        packIndex,
-        tiles: createTileStore((key) => outdate(packIndex, key)),
-        // The number of the last step, written or not.
-        step: 0,
-        // The step that holds each patch of the history, and each that has lately left it.
-        stepOf: new Map(),
-        // The keys of the entries changed since the last checkpoint.
-        dirty: new Set(),
-        // How much of the palette the steps hold, and how much the packs do.
-        loggedColours: project.palette.entries.length,
         packedColours: 0,
-        // The last manifest and the one before it, where there are such.
+        dirty: new Set(),
+        captured: new Map(),
+        displaced: [],
+        packIndex,
+        shared: createSharedEntries((key) => outdate(packIndex, key)),
         manifests: [],
     };
 }
 
-/** Takes note of the next step, which has been applied to the project. */
-export function noteStep(context, type, patch) {
-    context.step++;
-    if (type === 'edit') context.stepOf.set(patch, context.step);
-    for (const { table, id } of patch.records) context.dirty.add(recordKey(table, id));
-    for (const { objectId, key } of patch.chunks) context.dirty.add(chunkEntryKey(objectId, key));
-    for (let at = 0; at < patch.colours?.length; at += 3) {
-        const index = patch.colours[at];
-        paletteKeys(index, index + 1).forEach((key) => context.dirty.add(key));
-    }
+/** @returns {SaveContext} */
+export const createSaveContext = (folder, project, history) => ({
+    folder,
+    project,
+    history,
+    step: 0,
+    stepOf: new WeakMap(),
+    deleted: new Map(),
+    loggedColours: project.palette.entries.length,
+    ...nothingStored(folder),
+});
+
+function markVolumeDirty({ project, dirty }, objectId, likeId = objectId) {
+    project.volumes
+        .get(likeId)
+        ?.chunks.forEach((_, key) => dirty.add(chunkEntryKey(objectId, key)));
 }
 
-export function markAllDirty({ project, dirty }) {
+/** Takes note of a patch that has been applied to the project, in either direction. */
+export function markPatchDirty(context, patch) {
+    const { project, dirty, deleted } = context;
+    const step = context.stepOf.get(patch).number;
+    for (const { table, id, before, after } of patch.records) {
+        dirty.add(recordKey(table, id));
+        if (table !== 'objects' || (before !== null && after !== null)) continue;
+        if (!project.objects.has(id)) deleted.set(id, { step });
+        if (!project.objects.has(id) || deleted.delete(id)) dirty.add(deletedKey(id));
+    }
+    for (const { objectId, key } of patch.chunks) dirty.add(chunkEntryKey(objectId, key));
+    for (const { objectId, sourceId } of patch.copies ?? []) {
+        markVolumeDirty(context, objectId, sourceId);
+        markVolumeDirty(context, objectId);
+    }
+    // The source is stored again too, so that it comes back sharing its chunks.
+    new Set(patch.copies?.map(({ sourceId }) => sourceId)).forEach((sourceId) =>
+        markVolumeDirty(context, sourceId),
+    );
+    for (let at = 0; at < patch.colours?.length; at += 3) dirty.add(paletteKey(patch.colours[at]));
+}
+
+export function markNewColoursDirty(context) {
+    const { length } = context.project.palette.entries;
+    if (context.packedColours === length) return;
+    const from = context.packedColours - (context.packedColours % PALETTE_PAGE);
+    for (let at = from; at < length; at += PALETTE_PAGE) context.dirty.add(paletteKey(at));
+    context.packedColours = length;
+}
+
+/** A job that forgets what is stored, so that the next checkpoint writes the whole project. */
+export function* markAllDirty(context) {
+    Object.assign(context, nothingStored(context.folder, context.packIndex.nextPack));
+    const { project, dirty, deleted } = context;
     dirty.add(recordKey('layerOrder', ''));
     for (const id of project.layers.keys()) dirty.add(recordKey('layers', id));
-    for (const id of project.objects.keys()) {
-        dirty.add(recordKey('objects', id));
-        project.volumes.get(id)?.chunks.forEach((chunk, key) => dirty.add(chunkEntryKey(id, key)));
+    for (const name of Object.keys(project.extras)) dirty.add(extraKey(name));
+    for (const id of [...project.objects.keys(), ...deleted.keys()]) {
+        dirty.add(deleted.has(id) ? deletedKey(id) : recordKey('objects', id));
+        markVolumeDirty(context, id);
+        yield 0;
     }
 }
 
-function forEachObjectId({ records, chunks }, visit) {
-    records.forEach(({ table, id }) => table === 'objects' && visit(id));
-    chunks.forEach(({ objectId }) => visit(objectId));
-}
+export const historySteps = ({ history, stepOf }) =>
+    history.patches.map((patch) => stepOf.get(patch).number);
 
-/** Forgets the patches that have left the history, and the volumes that only they could restore. */
-export function releaseLostSteps({ project, history, stepOf, dirty, packIndex }) {
-    if (stepOf.size === history.patches.length) return;
-    const kept = new Set(history.patches);
-    const deleted = new Set();
-    stepOf.forEach((step, patch) => {
-        if (kept.has(patch)) return;
-        stepOf.delete(patch);
-        forEachObjectId(patch, (id) => project.objects.has(id) || deleted.add(id));
-    });
+/** A job that drops the blocks of the deleted objects that no undo or redo can bring back. */
+export function* releaseDeleted(context) {
+    const { project, deleted, dirty, packIndex } = context;
     if (deleted.size === 0) return;
-    for (const patch of history.patches) forEachObjectId(patch, (id) => deleted.delete(id));
-    for (const id of deleted) {
-        project.volumes.get(id)?.chunks.forEach((chunk, key) => {
-            dirty.add(chunkEntryKey(id, key));
-            markPackForRewrite(packIndex, chunkEntryKey(id, key));
-        });
+    const steps = historySteps(context);
+    const kept = new Set(steps);
+    const known = context.step;
+    for (const [id, { step, upTo }] of deleted) {
+        if (step > known || kept.has(step) || steps[0] <= upTo) continue;
+        markVolumeDirty(context, id);
+        project.volumes
+            .get(id)
+            ?.chunks.forEach((_, key) => markPackForRewrite(packIndex, chunkEntryKey(id, key)));
         project.volumes.delete(id);
+        deleted.delete(id);
+        dirty.add(deletedKey(id));
+        yield 0;
     }
 }

@@ -1,25 +1,35 @@
 import { createDocument } from '../../engine/history/document.js';
 import { startAutosave } from './autosave.js';
-import { openFolder } from './folder.js';
-import { loadProject } from './loadProject.js';
+import { detailsOf } from './checkpoint.js';
+import { cutHistoryAt } from './storedHistory.js';
 
 /**
- * Loads a project and keeps it saved. The session outlives its last user until all is written, so
- * that work which could not be saved is still there, and still being retried, after leaving it.
+ * Keeps a loaded project (see loadProject.js) saved. The session outlives its last user until all
+ * is written, so that work which could not be saved is still there, and still being retried.
  */
-export async function startSession(files, id, pacer, { onChange, onEnd }) {
-    const { context, notice } = await loadProject(await openFolder(files, id), pacer);
+export function startSession(loaded, { onChange, onNotice, onEnd }) {
+    const { context } = loaded;
     const document = createDocument(context.project, context.history);
     const listeners = new Set();
-    let users = 0;
+    let wasLeft = false;
     let isEnded = false;
-    let untoldNotice = notice;
+    let untoldLosses = loaded.losses;
 
-    const autosave = startAutosave(document, context, () => {
-        if (isEnded) return;
-        onChange();
-        listeners.forEach((listener) => listener(autosave.state()));
+    const autosave = startAutosave(document, loaded, {
+        onNotice,
+        onChange() {
+            if (isEnded) return;
+            onChange(autosave.state());
+            listeners.forEach((listener) => listener(autosave.state()));
+            if (wasLeft && listeners.size === 0 && autosave.isIdle()) end();
+        },
     });
+
+    context.onUnloadable = (stub, error) => {
+        if (error) onNotice(error.code ?? 'projects.unreadable');
+        else if (cutHistoryAt(document, (item) => item === stub))
+            onNotice('projects.historyDamaged');
+    };
 
     function end() {
         if (isEnded) return;
@@ -28,30 +38,31 @@ export async function startSession(files, id, pacer, { onChange, onEnd }) {
         onEnd();
     }
 
-    function endIfDone() {
-        if (users === 0 && autosave.isCommitted()) end();
-    }
-
     function join(onSaveState) {
         const listener = (state) => onSaveState?.(state);
         const handle = {
             document,
-            /** The string key of anything that opening found to be lost, or null. */
-            notice: untoldNotice,
+            /** What opening found to be missing, as `{ code, values }`. */
+            losses: untoldLosses,
             saveState: autosave.state,
             flush: autosave.flush,
+            /** The same without resting, for when the app goes to the background. */
+            flushAtOnce: autosave.flushAtOnce,
+            verify: autosave.verify,
             /** Leaves the project. Gives whether all is written; if not, saving goes on. */
             close() {
-                if (listeners.delete(listener)) users--;
-                autosave.save().then(endIfDone);
+                document.flush();
+                listeners.delete(listener);
+                wasLeft = true;
                 return autosave.flush();
             },
         };
-        users++;
-        untoldNotice = null;
         listeners.add(listener);
+        // What was recovered is committed soon, with any name that an abandoned step gave it.
+        if (untoldLosses.length > 0) autosave.setDetails(detailsOf(context.project));
+        untoldLosses = [];
         return handle;
     }
 
-    return { project: context.project, autosave, join, end, isInUse: () => users > 0 };
+    return { project: context.project, autosave, join, end, isInUse: () => listeners.size > 0 };
 }

@@ -2,9 +2,11 @@
 // is replaced whole by `document.setExtra`, and is undefined until then.
 
 /** Each extra's name, with a check that a value from someone else's file is fit to use. */
-export const EXTRAS = {
+const EXTRAS = {
     activeObjectId: (id) => typeof id === 'string',
 };
+
+export const isValidExtra = (name, value) => Object.hasOwn(EXTRAS, name) && EXTRAS[name](value);
 
 export function writeExtra(project, name, value) {
     const extras = { ...project.extras, [name]: value };

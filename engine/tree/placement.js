@@ -3,7 +3,7 @@ import { Refusal } from '../Refusal.js';
 import { add } from '../vector.js';
 import { changeObject } from './records.js';
 
-const SCALE_LIMITS = { least: 0.001, most: 1000 };
+export const SCALE_LIMITS = { least: 0.001, most: 1000 };
 
 function setPosition(edit, id, position) {
     if (!position.every((value) => Math.abs(value) <= COORDINATE_LIMIT)) {

@@ -74,7 +74,7 @@ async function editAndReopen(seed) {
     const { document } = second;
     const reopened = digestWork(document.project);
     const exports = exportAll(document.project);
-    while (document.undo());
+    while (await document.undo());
     await second.close();
     return { start, kinds, edited, reopened, exports, undone: digestWork(document.project) };
 }

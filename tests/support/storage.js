@@ -23,9 +23,20 @@ export async function storeAndOpen(project, options) {
     return restart(files.contents, project.id, options);
 }
 
+/** Replaces the clock with one that moves only by `t.mock.timers.tick`, so nothing ever rests. */
+export const stopClock = (t) => t.mock.timers.enable({ apis: ['Date'], now: Date.now() });
+
+export const lossesOf = ({ handle }) => handle.losses.map(({ code }) => code);
+
 /** A document's work and its place in its history, as text. */
 export const stateOf = ({ project, history }) =>
-    JSON.stringify([project.name, contentsOf(project), history.cursor, history.patches.length]);
+    JSON.stringify([
+        project.name,
+        contentsOf(project),
+        history.cursor,
+        history.patches.length,
+        project.extras,
+    ]);
 
 export const bytesIn = (contents, kind = '') =>
     [...contents].reduce((sum, [path, { length }]) => sum + (path.includes(kind) ? length : 0), 0);

@@ -1,91 +1,40 @@
 import { readRecord } from '../../../engine/history/patch.js';
-import { chunkBounds } from '../../../engine/project/bounds.js';
-import { chunkRuns, createChunk, packChunk } from '../../../engine/project/chunk.js';
+import { PALETTE_PAGE } from '../../../engine/project/palette.js';
+import { snapshotChunk } from '../../../engine/serialise/chunkCodec.js';
+import { splitArrays } from '../../../engine/serialise/typedJson.js';
 
 // A project is stored as entries, each with a key, a JSON value and perhaps typed arrays.
-// The value null says that what older packs hold under the key is gone.
-
-const COLOURS_PER_PAGE = 256;
-const NO_PAIRS = new Int32Array(0);
+// The value null is a tombstone: what older packs hold under the key is gone.
 
 export const recordKey = (table, id) => `${table}/${id}`;
 export const chunkEntryKey = (objectId, key) => `chunk/${objectId}/${key}`;
+export const sharedChunkKey = (id, key) => `shared/${id}/${key}`;
 export const tileEntryKey = (id) => `tile/${id}`;
-const paletteKey = (page) => `palette/${page}`;
+export const extraKey = (name) => `extra/${name}`;
+export const deletedKey = (objectId) => `deleted/${objectId}`;
 
-/** The keys of the palette pages that hold the entries from `from` up to `to`. */
-export function paletteKeys(from, to) {
-    const keys = new Set();
-    for (let index = from; index < to; index++) {
-        keys.add(paletteKey(Math.floor(index / COLOURS_PER_PAGE)));
-    }
-    return keys;
-}
-
-/** The chunk that a key names, if it names one and the project has it. */
-export function chunkNamed(project, key) {
-    const [kind, objectId, chunkKey] = key.split('/');
-    if (kind !== 'chunk') return undefined;
-    return project.volumes.get(objectId)?.chunks.get(Number(chunkKey));
-}
-
-/** Does the slow part of capturing a chunk, whose results the chunk keeps. */
-export function prepareChunk(chunk) {
-    const wasPacked = chunk.rows === null;
-    chunkRuns(chunk);
-    chunkBounds(chunk);
-    if (wasPacked && chunk.rows !== null) packChunk(chunk);
-}
-
-function pairsOf(map) {
-    if (map.size === 0) return NO_PAIRS;
-    const pairs = new Int32Array(map.size * 2);
-    let at = 0;
-    map.forEach((value, key) => {
-        pairs[at++] = key;
-        pairs[at++] = value;
-    });
-    return pairs;
-}
-
-function captureChunk(chunk) {
-    prepareChunk(chunk);
-    const { count, bounds, table, runs, offsets, tiles } = chunk;
-    return {
-        value: [count, bounds && [bounds.min, bounds.max], [...table]],
-        arrays: [runs, pairsOf(offsets)],
-        tiles: { keys: [...tiles.keys()], texels: [...tiles.values()] },
-    };
-}
+/** The key of the page that holds a palette index. */
+export const paletteKey = (index) => `palette/${Math.floor(index / PALETTE_PAGE)}`;
 
 /**
- * What the project now holds under a key, as `{ value, arrays }` that later edits leave alone.
- * A chunk also has its `tiles`, whose ids become its last array.
+ * What a save context now holds under a key, in a form that later edits leave alone: a
+ * `{ value, arrays? }`, a chunk's `{ snapshot }`, or a `{ sharedChunk }`, which never changes.
  */
-export function captureEntry(project, key) {
-    const [kind, id] = key.split('/');
+export function captureEntry({ project, deleted }, key) {
+    const [kind, id, chunkKey] = key.split('/');
     if (kind === 'chunk') {
-        const chunk = chunkNamed(project, key);
-        return chunk ? captureChunk(chunk) : { value: null, arrays: [] };
+        const chunk = project.volumes.get(id)?.chunks.get(Number(chunkKey));
+        if (chunk === undefined) return { value: null };
+        return chunk.isShared ? { sharedChunk: chunk } : { snapshot: snapshotChunk(chunk) };
     }
     if (kind === 'palette') {
-        const start = Number(id) * COLOURS_PER_PAGE;
-        return {
-            value: project.palette.entries.slice(start, start + COLOURS_PER_PAGE),
-            arrays: [],
-        };
+        const start = Number(id) * PALETTE_PAGE;
+        return { value: project.palette.entries.slice(start, start + PALETTE_PAGE) };
     }
-    return { value: readRecord(project, kind, id), arrays: [] };
-}
-
-/** Gives a packed `chunk` with no tiles yet, and `tilePairs` of tile key and tile id. */
-export function restoreChunk(key, [count, bounds, table], arrayAt, first) {
-    const chunk = createChunk(key);
-    chunk.count = count;
-    chunk.bounds = bounds && { min: bounds[0], max: bounds[1] };
-    chunk.table = table;
-    chunk.runs = arrayAt(first, Uint16Array);
-    const offsets = arrayAt(first + 1, Int32Array);
-    for (let at = 0; at < offsets.length; at += 2) chunk.offsets.set(offsets[at], offsets[at + 1]);
-    return { chunk, tilePairs: arrayAt(first + 2, Int32Array) };
+    if (kind === 'extra') {
+        const arrays = [];
+        return { value: splitArrays(project.extras[id] ?? null, arrays), arrays };
+    }
+    if (kind === 'deleted') return { value: deleted.get(id) ?? null };
+    return { value: readRecord(project, kind, id) };
 }

@@ -1,13 +1,15 @@
-import { Refusal } from '../../../engine/Refusal.js';
-
 // A project's files are never rewritten in place, so one folder can mix versions, and each file is
-// upgraded as it is read. To change the format, add a function here that turns the
-// `{ value, arrayAt }` of a file of the last version into that of the next.
-const MIGRATIONS = [];
+// upgraded as it is read. To change the format, add an item here. For each kind of file that
+// changes, it turns the value of the last version into that of the next.
+const MIGRATIONS = [
+    {
+        manifest: (manifest) => ({ ...manifest, savedAt: manifest.details.updatedAt }),
+        step: ({ colours, ...step }) =>
+            step.type === 'edit' ? { ...step, newColours: colours, recordPages: [] } : step,
+    },
+];
 
 export const FORMAT_VERSION = MIGRATIONS.length + 1;
 
-export function upgrade(file, version) {
-    if (version > FORMAT_VERSION) throw new Refusal('projects.newerFormat');
-    return MIGRATIONS.slice(version - 1).reduce((older, migrate) => migrate(older), file);
-}
+export const upgrade = (kind, value, version) =>
+    MIGRATIONS.slice(version - 1).reduce((older, to) => to[kind]?.(older) ?? older, value);

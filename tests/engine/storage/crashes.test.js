@@ -7,7 +7,9 @@ import { openBoxes } from '../../support/projects.js';
 import { seededRandom } from '../../support/random.js';
 import { randomAction } from '../../support/randomActions.js';
 import {
+    lossesOf,
     restart,
+    stopClock,
     letWritesFinish,
     stateOf,
     storeAndOpen,
@@ -30,7 +32,8 @@ function killsAt(contents, { path, bytes }, random) {
 }
 
 /** Edits and saves, and gives every possible kill with the state that it must reopen in. */
-async function workAndListKills(app, random, actions) {
+async function workAndListKills(app, random, actions, tick) {
+    await letWritesFinish();
     const kills = [];
     let written = stateOf(app.document);
     watchChanges(app.files, (change) => {
@@ -42,24 +45,30 @@ async function workAndListKills(app, random, actions) {
     for (let action = 0; action < actions; action++) {
         randomAction(app.document, random);
         await letWritesFinish();
+        tick(random.between(0, 20000));
         if (random.next() < 0.4) assert.ok(await app.handle.flush());
     }
     await app.handle.close();
     return kills;
 }
 
-test('killed or cut short at any write, a project reopens with every finished edit', async () => {
+test('killed or cut short at any write, a project reopens with every finished edit', async (t) => {
+    stopClock(t);
+    const tick = (ms) => t.mock.timers.tick(ms);
     const random = seededRandom(1);
     const first = await storeAndOpen(smallProject());
-    const kills = await workAndListKills(first, random, 45);
+    const kills = await workAndListKills(first, random, 45, tick);
     assert.ok(kills.length > 120);
     let secondKills = 0;
     for (const [index, { contents, expected, at }] of kills.entries()) {
         const second = await restart(contents, first.id);
         assert.equal(stateOf(second.document), expected, at);
-        assert.notEqual(second.handle.notice, 'projects.historyDamaged');
+        assert.ok(
+            lossesOf(second).every((code) => code === 'projects.interrupted'),
+            at,
+        );
         if (index % 5 !== 0) continue;
-        for (const again of await workAndListKills(second, random, 2)) {
+        for (const again of await workAndListKills(second, random, 2, tick)) {
             const third = await restart(again.contents, first.id);
             assert.equal(stateOf(third.document), again.expected, `${at}, then ${again.at}`);
             secondKills++;
@@ -95,7 +104,8 @@ test('a kill while adding, copying, renaming or deleting leaves only whole proje
     assert.deepEqual([...seen], ['', 'Test', 'Test,Copy', 'Renamed,Copy', 'Copy']);
 });
 
-test('slow and failing writes, with edits going on among them, never tear a project', async () => {
+test('slow and failing writes, with edits going on among them, never tear a project', async (t) => {
+    stopClock(t);
     const random = seededRandom(7);
     const app = await storeAndOpen(smallProject());
     const { write } = app.files;
@@ -111,6 +121,7 @@ test('slow and failing writes, with edits going on among them, never tear a proj
     };
     for (let round = 0; round < 250; round++) {
         randomAction(app.document, random);
+        t.mock.timers.tick(5000);
         if (random.next() < 0.5) app.handle.flush();
         const unfinished = app.document.begin('tree');
         unfinished.edit.setLayerOrder([]);

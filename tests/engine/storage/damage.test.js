@@ -1,106 +1,282 @@
 import assert from 'node:assert/strict';
-import { before, test } from 'node:test';
+import { before, mock, test } from 'node:test';
 
-import { encodeContainer } from '../../../data/storage/format/container.js';
+import { decodeFile, encodeFile } from '../../../data/storage/format/storedFile.js';
+import { FORMAT_VERSION } from '../../../data/storage/format/version.js';
 import { createLibrary } from '../../../data/storage/library.js';
+import { exportProject } from '../../../engine/formats/exportProject.js';
+import { scopedObjects } from '../../../engine/formats/exportSettings.js';
+import { runToEnd } from '../../../engine/jobs.js';
+import { blockCount } from '../../../engine/project/bounds.js';
+import { encodeContainer } from '../../../engine/serialise/container.js';
 import { createMemoryFiles } from '../../support/memoryFiles.js';
-import { contentsOf, openBoxes } from '../../support/projects.js';
+import { contentsOf, openBoxes, openSpans, setBlock } from '../../support/projects.js';
 import { seededRandom } from '../../support/random.js';
 import { randomAction } from '../../support/randomActions.js';
-import { restart, letWritesFinish, stateOf, storeAndOpen } from '../../support/storage.js';
+import {
+    letWritesFinish,
+    lossesOf,
+    restart,
+    stateOf,
+    storeAndOpen,
+    watchChanges,
+} from '../../support/storage.js';
 
 let saved;
 
+const nameOf = (path) => path.split('/')[2];
+const numberOf = (path) => Number(path.split('-').pop());
 const pathsOf = (contents, kind) =>
     [...contents.keys()]
-        .filter((path) => path.includes(`/${kind}-`))
-        .sort((a, b) => a.localeCompare(b, 'en', { numeric: true }));
+        .filter((path) => nameOf(path).startsWith(kind))
+        .sort((a, b) => numberOf(a) - numberOf(b));
 
-// Several checkpoints, and then steps that none has taken in.
+// Some minutes' work: several checkpoints, of which the first are gone, then steps that none has.
 before(async () => {
+    mock.timers.enable({ apis: ['Date'], now: Date.now() });
     const random = seededRandom(3);
-    const app = await storeAndOpen(
-        openBoxes([
-            [-2, -2, -2],
-            [1, 0, 1],
-        ]).project,
-    );
-    for (let action = 1; action < 36; action++) {
-        randomAction(app.document, random);
-        if (action % 6 === 0) await app.handle.flush();
+    const app = await storeAndOpen(openSpans([-2, -2, -2, 1, 0, 1]).project);
+    const states = [stateOf(app.document)];
+    const written = [];
+    const packsOf = new Map();
+    app.document.subscribe(({ type }) => type === 'cancel' || states.push(stateOf(app.document)));
+    watchChanges(app.files, ({ path, bytes }) => {
+        if (bytes) written.push(path);
+        if (!bytes || !path.includes('manifest')) return;
+        const { packs } = runToEnd(decodeFile(bytes, 'manifest', numberOf(path))).value;
+        packsOf.set(
+            numberOf(path),
+            packs.map(([number]) => `pack-${number}`),
+        );
+    });
+    while (states.length < 24) {
+        const stepped = randomAction(app.document, random);
+        mock.timers.tick(stepped ? 6000 : 0);
+        await (stepped && states.length % 3 === 1 ? app.handle.flush() : letWritesFinish());
     }
-    await letWritesFinish();
     const contents = new Map(app.files.contents);
+    const newest = written.slice(-7);
     await app.handle.close();
-    saved = { id: app.id, contents, state: stateOf(app.document), work: contentsOf(app.project) };
+    saved = { id: app.id, contents, states, newest, packsOf, work: contentsOf(app.project) };
 });
 
-const MUTATIONS = {
-    flip(bytes, random) {
-        const at = random.between(0, random.pick([27, bytes.length - 1]));
-        return bytes.map((byte, index) =>
-            index === at ? byte ^ (1 << random.between(0, 7)) : byte,
-        );
-    },
+/** The last step that can be reached exactly without the `lost` files, or null: by brute force. */
+function lastReachable(lost) {
+    const good = new Set([...saved.contents.keys()].filter((at) => !lost.includes(at)).map(nameOf));
+    const ends = [...saved.packsOf]
+        .filter(([step, packs]) => [`manifest-${step}`, ...packs].every((name) => good.has(name)))
+        .map(([step]) => {
+            while (good.has(`step-${step + 1}`)) step++;
+            return step;
+        });
+    return ends.length === 0 ? null : Math.max(...ends);
+}
+
+const SPOILERS = {
+    empty: () => new Uint8Array(0),
+    zero: (bytes) => new Uint8Array(bytes.length),
+    cut: (bytes, random) => bytes.slice(0, random.between(1, bytes.length - 1)),
     scribble(bytes, random) {
-        const at = random.between(0, bytes.length - 1);
-        return bytes.slice().fill(random.pick([0, 255, 48]), at, at + random.between(1, 64));
+        const at = random.between(0, bytes.length - 64);
+        return bytes.map((byte, index) => (index >= at && index < at + 64 ? ~byte : byte));
     },
-    cut: (bytes, random) => bytes.slice(0, random.between(0, bytes.length - 1)),
-    lengthen: (bytes, random) => new Uint8Array([...bytes, ...Array(random.between(1, 9)).fill(0)]),
-    swap: (bytes, random) => random.pick([...saved.contents.values()]),
-    remove: () => null,
+    swap: (bytes, random) => random.pick([...saved.contents.values()].filter((at) => at !== bytes)),
 };
 
-test('a mutated project opens as it was, or says what is wrong', async () => {
+/** Opens the project with these files spoiled, and checks what must hold whatever was lost. */
+async function openSpoiled(lost, spoil, random) {
+    const contents = new Map(saved.contents);
+    for (const path of lost) contents.set(path, spoil(contents.get(path), random));
+    const notices = [];
+    const app = await restart(contents, saved.id, { onNotice: (code) => notices.push(code) });
+    const opened = { state: stateOf(app.document), work: contentsOf(app.project) };
+    const label = `${spoil.name} ${lost.map(nameOf)}`;
+    assert.equal((await app.library.list())[0].problem, null, label);
+
+    // It can be worked on, and saves whole.
+    while (!randomAction(app.document, random)) await letWritesFinish();
+    await app.handle.close();
+    const again = await restart(app.files.contents, saved.id);
+    assert.deepEqual(
+        [stateOf(again.document), lossesOf(again)],
+        [stateOf(app.document), []],
+        label,
+    );
+    const isKept = (path) =>
+        [...app.files.contents.values()].some((at) => Buffer.from(at).equals(contents.get(path)));
+    const wasInUse = (path) =>
+        saved.newest.includes(path) || [...saved.packsOf.values()].at(-1).includes(nameOf(path));
+    assert.ok(lost.filter(wasInUse).every(isKept), `${label} is kept`);
+    return { ...app, ...opened, label, notices };
+}
+
+function assertMostIsOpened(app, lost) {
+    const last = lastReachable(lost);
+    if (last === null) return assert.equal(lossesOf(app)[0], 'projects.salvaged', app.label);
+    const missing = saved.states.length - 1 - last;
+    const told = app.handle.losses[0]?.values.count ?? 0;
+    // Replaying an undo needs the step that it takes back, too.
+    assert.equal(app.state, saved.states[saved.states.length - 1 - told], app.label);
+    const replayed = pathsOf(saved.contents, 'step').slice(-told);
+    const needsLost = (path) => /"(undo|redo)"/.test(Buffer.from(saved.contents.get(path)));
+    assert.ok(told === missing || (told > missing && needsLost(replayed[0])), app.label);
+}
+
+test('with any one file spoiled in any way, the most that can be saved is opened', async () => {
     const random = seededRandom(4);
-    const lastStep = pathsOf(saved.contents, 'step').pop();
     const outcomes = new Set();
-    for (let round = 0; round < 500; round++) {
-        const contents = new Map(saved.contents);
-        const kind = random.pick(['step', 'pack', 'manifest']);
-        const path = random.pick(pathsOf(contents, kind));
-        const mutation = random.pick(Object.keys(MUTATIONS));
-        // With its last step gone, a folder is just what it was before that step was made.
-        if (path === lastStep && mutation === 'remove') continue;
-        const bytes = MUTATIONS[mutation](contents.get(path), random);
-        if (bytes === null) contents.delete(path);
-        else contents.set(path, bytes);
-
-        const label = `${mutation} ${path}`;
-        assert.equal(
-            (await createLibrary({ files: createMemoryFiles(contents) }).list()).length,
-            1,
-        );
-        const app = await restart(contents, saved.id).catch((error) => error);
-        const outcome = app.code ?? app.handle.notice;
-        outcomes.add(outcome);
-        if (outcome === null) assert.equal(stateOf(app.document), saved.state, label);
-        else if (outcome === 'projects.interrupted') assert.equal(path, lastStep, label);
-        else if (outcome === 'projects.damaged') assert.ok(kind !== 'manifest', label);
-        else assert.deepEqual(contentsOf(app.project), saved.work, label);
-    }
-    const expected = [null, 'projects.damaged', 'projects.historyDamaged'];
-    assert.ok(expected.every((outcome) => outcomes.has(outcome)));
-});
-
-test('a project that was opened from its older manifest, or with less history, saves whole', async () => {
-    const random = seededRandom(5);
-    const { contents: good } = saved;
-    const spoiled = [pathsOf(good, 'manifest').pop(), pathsOf(good, 'pack').pop()];
-    for (const path of [...spoiled, pathsOf(good, 'step')[2]]) {
-        const app = await restart(new Map(good).set(path, new Uint8Array(99).fill(7)), saved.id);
-        assert.deepEqual(contentsOf(app.project), saved.work);
-        for (let action = 0; action < 12; action++) {
-            randomAction(app.document, random);
-            await (action % 2 ? app.handle.flush() : letWritesFinish());
-            const again = await restart(app.files.contents, saved.id);
-            assert.equal(stateOf(again.document), stateOf(app.document));
+    for (const path of saved.contents.keys()) {
+        for (const spoil of [SPOILERS.zero, random.pick(Object.values(SPOILERS))]) {
+            const app = await openSpoiled([path], spoil, random);
+            assertMostIsOpened(app, [path]);
+            outcomes.add(lossesOf(app)[0]);
         }
     }
+    assert.ok(outcomes.has(undefined) && outcomes.has('projects.interrupted'));
+    assert.ok(outcomes.has('projects.changesLost'));
 });
 
-test('a damaged project says so, harms no other and can be deleted', async () => {
+test('with any of the newest files empty or zeroed, it opens at the last whole step', async () => {
+    const random = seededRandom(5);
+    assert.equal(new Set(saved.newest.map((path) => nameOf(path).split('-')[0])).size, 3);
+    for (let subset = 1; subset < 2 ** saved.newest.length; subset++) {
+        const lost = saved.newest.filter((_, at) => (subset >> at) & 1);
+        const app = await openSpoiled(lost, random.pick([SPOILERS.empty, SPOILERS.zero]), random);
+        assert.notEqual(lastReachable(lost), null);
+        assertMostIsOpened(app, lost);
+    }
+});
+
+test('one bad bit or byte in every file at once loses nothing', async () => {
+    const random = seededRandom(6);
+    const flip = (bytes) => {
+        const at = random.between(0, random.pick([27, bytes.length - 1, bytes.length - 1]));
+        const bits = random.pick([1 << random.between(0, 7), random.between(1, 255)]);
+        return bytes.map((byte, index) => (index === at ? byte ^ bits : byte));
+    };
+    for (let round = 0; round < 10; round++) {
+        const app = await openSpoiled([...saved.contents.keys()], flip, random);
+        assert.deepEqual([app.state, lossesOf(app)], [saved.states.at(-1), []]);
+    }
+});
+
+test('a bad bit in a large file is put right, and worse damage is never passed as whole', () => {
+    const random = seededRandom(7);
+    const runs = Uint16Array.from({ length: 100000 }, () => random.pick([0, 0, 1, 3, 32]));
+    const { bytes } = runToEnd(encodeFile([], [runs]));
+    let corrected = 0;
+    for (let round = 0; round < 300; round++) {
+        const spoiled = bytes.slice();
+        const flips = round < 200 ? 1 : random.between(2, 4);
+        for (let flip = 0; flip < flips; flip++) {
+            spoiled[random.between(0, bytes.length - 1)] ^= 1 << random.between(0, 7);
+        }
+        const file = runToEnd(decodeFile(spoiled, 'pack'));
+        if (file !== null)
+            assert.ok(
+                Buffer.from(file.arrayAt(0, Uint16Array).buffer).equals(Buffer.from(runs.buffer)),
+            );
+        if (file !== null) corrected++;
+    }
+    assert.ok(corrected >= 190, `${corrected} of 200`);
+});
+
+test('with every manifest lost, the packs and steps still give the whole model', async () => {
+    const app = await openSpoiled(
+        pathsOf(saved.contents, 'manifest'),
+        SPOILERS.zero,
+        seededRandom(8),
+    );
+    assert.deepEqual([lossesOf(app)[0], app.work], ['projects.salvaged', saved.work]);
+});
+
+test('with every pack lost, the steps rebuild what was made since the project began', async () => {
+    const { project, objectId } = openBoxes();
+    const app = await storeAndOpen(project);
+    for (let x = 0; x < 40; x++) {
+        app.document.run('place', (edit) =>
+            setBlock(edit, objectId, x, 0, 0, edit.colourIndex({ rgb: x })),
+        );
+        if (x === 30) app.document.undo();
+        if (x % 7 === 0) await app.handle.flush();
+    }
+    app.document.undo();
+    await app.handle.close();
+    const { contents } = app.files;
+    pathsOf(contents, 'pack').forEach((path) => contents.delete(path));
+    const salvaged = await restart(contents, app.id);
+    const [object] = contentsOf(salvaged.project).objects;
+    assert.deepEqual(lossesOf(salvaged), ['projects.salvaged', 'projects.salvagedNameless']);
+    assert.deepEqual([salvaged.project.name, object.name], ['Test', 'Recovered 1']);
+    assert.deepEqual(object.chunks, contentsOf(app.project).objects[0].chunks);
+    await salvaged.handle.close();
+});
+
+test('a hole in the only pack costs only the chunks that were in it', async () => {
+    const { project } = openSpans([0, 0, 0, 320, 1, 32]);
+    const files = createMemoryFiles();
+    await createLibrary({ files }).add(project);
+    const [path] = pathsOf(files.contents, 'pack');
+    files.contents.get(path).fill(0, -200, -150);
+    const app = await restart(files.contents, project.id);
+    assert.deepEqual([lossesOf(app), blockCount(app.project)], [['projects.salvaged'], 9 * 1024]);
+    await app.handle.close();
+});
+
+test('with half of all files spoiled, what is salvaged can be edited, saved and exported', async () => {
+    const random = seededRandom(9);
+    let salvaged = 0;
+    for (let round = 0; round < 40; round++) {
+        const lost = [...saved.contents.keys()].filter(() => random.next() < 0.5);
+        const app = await openSpoiled(
+            lost,
+            random.pick(Object.values(SPOILERS).slice(0, 4)),
+            random,
+        );
+        if (lossesOf(app)[0] !== 'projects.salvaged') continue;
+        salvaged++;
+        if (scopedObjects(app.project, 'project').length === 0) continue;
+        assert.ok(
+            runToEnd(exportProject(app.project, { format: 'glb', version: '1' })).bytes.length,
+        );
+    }
+    assert.ok(salvaged > 15);
+});
+
+test('a step that only undo needs ends the history when it is reached, and says so', async () => {
+    const { project, objectId, grey } = openBoxes();
+    const first = await storeAndOpen(project);
+    for (let x = 0; x < 5; x++)
+        first.document.run('place', (edit) => setBlock(edit, objectId, x, 0, 0, grey));
+    await first.handle.close();
+    const { contents } = first.files;
+    contents.get(pathsOf(contents, 'step')[1]).fill(0);
+    const onNotice = mock.fn();
+    const app = await restart(contents, first.id, { onNotice });
+    while (await app.document.undo());
+    assert.deepEqual([blockCount(app.project), app.document.history.cursor], [2, 0]);
+    assert.deepEqual(
+        onNotice.mock.calls.map((call) => call.arguments),
+        [['projects.historyDamaged']],
+    );
+    await app.handle.close();
+    const again = await restart(app.files.contents, app.id);
+    while (await again.document.redo());
+    assert.equal(blockCount(again.project), 5);
+    await again.handle.close();
+});
+
+test('a name given to a project with a torn step is kept', async () => {
+    const contents = new Map(saved.contents).set(saved.newest.at(-1), new Uint8Array(0));
+    await createLibrary({ files: createMemoryFiles(contents) }).rename(saved.id, 'Other');
+    const app = await restart(contents, saved.id);
+    await letWritesFinish();
+    assert.deepEqual(lossesOf(app), ['projects.interrupted']);
+    assert.equal((await restart(app.files.contents, saved.id)).project.name, 'Other');
+    await app.handle.close();
+});
+
+test('a project with nothing left to read says so, harms no other and can be deleted', async () => {
     const contents = new Map([...saved.contents].map(([path, bytes]) => [path, bytes.slice(9)]));
     const library = createLibrary({ files: createMemoryFiles(contents) });
     const otherId = await library.add(openBoxes().project);
@@ -114,13 +290,14 @@ test('a damaged project says so, harms no other and can be deleted', async () =>
 });
 
 test('a project that a newer version has saved is refused and left alone', async () => {
+    const { bytes } = runToEnd(encodeContainer({}, [], FORMAT_VERSION + 1));
     for (const kind of ['manifest', 'step']) {
         const contents = new Map(saved.contents);
-        contents.set(pathsOf(contents, kind).pop(), encodeContainer({}, [], 2).bytes);
+        contents.set(pathsOf(contents, kind)[0].replace(/\d+$/, 99), bytes);
         const library = createLibrary({ files: createMemoryFiles(contents) });
         await assert.rejects(library.open(saved.id), { code: 'projects.newerFormat' });
         assert.equal((await library.list())[0].problem, 'projects.newerFormat');
-        assert.equal(contents.size, saved.contents.size);
+        assert.equal(contents.size, saved.contents.size + 1);
     }
 });
 
@@ -131,5 +308,5 @@ test('a failure to read is not taken for damage', async () => {
     files.read = (path) => (path.includes('pack') ? Promise.reject(new Error('busy')) : read(path));
     await assert.rejects(library.open(saved.id), { code: 'projects.unreadable' });
     files.read = read;
-    assert.equal(stateOf((await library.open(saved.id)).document), saved.state);
+    assert.equal(stateOf((await library.open(saved.id)).document), saved.states.at(-1));
 });

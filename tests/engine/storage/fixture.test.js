@@ -21,7 +21,7 @@ test('a version 1 project opens with its tree, cut and effects', async () => {
     const { project, handle } = await openFixture();
     const [tools, ground] = project.layerOrder.map((id) => project.layers.get(id));
     const [door, hut] = objectsInOrder(project);
-    assert.equal(handle.notice, null);
+    assert.deepEqual(handle.losses, []);
     assert.deepEqual([project.name, project.voxelSizeM, blockCount(project)], ['Hütte', 0.1, 22]);
     assert.deepEqual(
         [tools.name, door.name, ground.name, hut.name],
@@ -64,16 +64,16 @@ test('a version 1 project opens with its pushes and paint', async () => {
 test('a version 1 project opens with its undo and redo, and saves again', async () => {
     const { project, document, handle, files } = await openFixture();
     assert.deepEqual([document.history.cursor, document.history.patches.length], [10, 11]);
-    document.redo();
+    await document.redo();
     const chimney = storedShape(project, objectsInOrder(project)[1].id).colour(0, 2, 1);
     assert.equal(project.palette.entries[chimney].material, 'metal');
     const counts = [];
-    while (document.undo()) counts.push(blockCount(project));
+    while (await document.undo()) counts.push(blockCount(project));
     assert.deepEqual(counts, [22, 22, 22, 22, 22, 20, 20, 20, 20, 20, 0]);
     await handle.close();
 
     const again = await restart(files.contents, 'v1');
-    while (again.document.redo());
+    while (await again.document.redo());
     assert.equal(blockCount(again.project), 23);
     await again.handle.close();
 });

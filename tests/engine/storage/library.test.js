@@ -26,7 +26,7 @@ test('a duplicate has the work, history and picture of its original, and its own
 
     const copy = await library.open(copyId);
     assert.deepEqual([copy.document.project.id, blockCount(copy.document.project)], [copyId, 9]);
-    copy.document.undo();
+    await copy.document.undo();
     await copy.close();
     const counts = async (at) => blockCount((await restart(files.contents, at)).project);
     assert.deepEqual([await counts(id), await counts(copyId)], [9, 8]);

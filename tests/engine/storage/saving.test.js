@@ -84,7 +84,7 @@ test('edits made while a checkpoint is written do not reach it', async () => {
     await app.handle.flush();
     const document = await reopened(app);
     assert.equal(blockCount(document.project), 2);
-    document.undo();
+    await document.undo();
     assert.equal(blockCount(document.project), 1);
     await app.handle.close();
     assert.equal(blockCount((await reopened(app)).project), 3, 'closing finishes an open edit');
@@ -93,15 +93,17 @@ test('edits made while a checkpoint is written do not reach it', async () => {
 for (const kind of ['step', 'pack', 'manifest']) {
     test(`a failing ${kind} write is reported and retried, also after leaving`, async (t) => {
         t.mock.timers.enable({ apis: ['setTimeout', 'Date'] });
-        const onSaveFailed = t.mock.fn();
+        const onNotice = t.mock.fn();
         let isLocked = false;
         const lock = async () => (isLocked = true) && (() => (isLocked = false));
-        const app = await openEmpty({ onSaveFailed, lock });
+        const app = await openEmpty({ onNotice, lock });
         app.files.fault = (path) => (path.includes(kind) ? 30 : null);
         app.place(0);
         app.place(1);
         assert.equal(await app.handle.close(), false);
-        assert.equal(onSaveFailed.mock.callCount(), 1);
+        assert.equal(onNotice.mock.callCount(), 1);
+        assert.equal((await app.library.list())[0].isUnsaved, true);
+        assert.equal(blockCount((await app.library.read(app.id)).project), 2);
         await assert.rejects(app.library.duplicate(app.id, 'Copy'), { code: 'common.saveFailed' });
 
         const again = await app.library.open(app.id);

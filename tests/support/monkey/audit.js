@@ -75,18 +75,20 @@ function objectsOverlap(project) {
 }
 
 /** Undoes every step by the keys and redoes them. Gives the state at each end. */
-function retrace() {
+async function retrace() {
     const { history } = window.probe.stage().document;
     const { cursor, patches } = history;
-    function repeat(key) {
+    async function repeat(key, end) {
         for (let step = 0; step < cursor; step++) {
             document.body.dispatchEvent(
                 new KeyboardEvent('keydown', { key, ctrlKey: true, bubbles: true }),
             );
         }
+        // Steps that are on disk take a moment each.
+        while (history.cursor !== end) await new Promise(requestAnimationFrame);
         return window.probe.digest();
     }
-    return { first: repeat('z'), last: repeat('y'), steps: patches.length };
+    return { first: await repeat('z', 0), last: await repeat('y', cursor), steps: patches.length };
 }
 
 /** Holds the project in use against its files, a fresh opening, and its own history. */

@@ -1,0 +1,106 @@
+import { createHistory } from '../../../engine/history/document.js';
+import { applyPatch } from '../../../engine/history/patch.js';
+import { objectSummary } from '../../../engine/project/bounds.js';
+import { createProject, objectsInOrder } from '../../../engine/project/project.js';
+import { Refusal } from '../../../engine/Refusal.js';
+import { FILE_KINDS } from '../folder.js';
+import { replayStep, restoreColours } from '../journal.js';
+import { createPackLoader } from '../loadPacks.js';
+import { runPaced } from '../pacing.js';
+import { createSaveContext, markAllDirty } from '../saveContext.js';
+import { readStep, restoreHistory } from '../storedHistory.js';
+import { mendProject } from './mendProject.js';
+import { soundEntries } from './soundEntries.js';
+
+// The last resort, when no checkpoint is whole. It takes every entry that any pack still has, then
+// every step on top: a step sets values outright, so one that the packs had taken in does no harm.
+
+const MOST_NAMED = 5;
+
+async function loadRemains(context, pacer) {
+    const { folder } = context;
+    const loader = createPackLoader(context);
+    for (const number of folder.numbers('pack').reverse()) {
+        let file = await folder.read('pack', number, pacer);
+        if (file === null) {
+            const remains = await folder.readRemains('pack', number);
+            file = remains && { ...remains, value: await runPaced(soundEntries(remains), pacer) };
+        }
+        if (file !== null) await runPaced(loader.add(number, file), pacer);
+    }
+    await runPaced(loader.finish(), pacer);
+}
+
+/** Applies each part of a patch on its own, and skips one that builds on something lost. */
+function applyWhatFits(project, { records, chunks, copies = [], colours }, side) {
+    // A copy that the packs have is older than its source is now.
+    const isLost = ({ objectId }) => !project.volumes.get(objectId)?.chunks.size;
+    const parts = [
+        ...records.map((record) => ({ records: [record] })),
+        { colours },
+        { copies: side === 'after' ? copies.filter(isLost) : [], chunks },
+    ];
+    for (const part of parts) {
+        try {
+            applyPatch(project, { records: [], chunks: [], ...part }, side);
+        } catch {
+            // The mending makes up for it.
+        }
+    }
+}
+
+async function replayAll(context, manifest, pacer) {
+    const { folder, project } = context;
+    const { history = [], undoCursor = 0, step: last = 0 } = manifest ?? {};
+    const undone = history.slice(undoCursor).reverse();
+    for (const number of [...undone, ...history.slice(0, undoCursor)]) {
+        const step = await readStep(folder, number, pacer);
+        if (pacer.isDue()) await pacer.rest();
+        if (!step?.patch) continue;
+        restoreColours(project.palette, step.newColours);
+        applyWhatFits(project, step.patch, undone.includes(number) ? 'before' : 'after');
+        for (const { table, id, before, after } of step.patch.records) {
+            if (table === 'objects' && !(before && after))
+                context.deleted.set(id, { step: number });
+        }
+    }
+    restoreHistory(context, { history, undoCursor });
+    for (const number of folder.numbers('step').filter((at) => at > last)) {
+        const step = await readStep(folder, number, pacer);
+        if (step !== null) await replayStep(context, step, pacer, applyWhatFits);
+        if (pacer.isDue()) await pacer.rest();
+    }
+}
+
+function describeLosses(project, renamed) {
+    const empty = objectsInOrder(project)
+        .filter(({ id }) => objectSummary(project, id).count === 0)
+        .map(({ name }) => name);
+    const names = [...empty.slice(0, MOST_NAMED), ...(empty.length > MOST_NAMED ? ['…'] : [])];
+    return [
+        { code: 'projects.salvaged' },
+        renamed > 0 && { code: 'projects.salvagedNameless', values: { count: renamed } },
+        empty.length > 0 && { code: 'projects.salvagedEmpty', values: { names: names.join(', ') } },
+    ].filter(Boolean);
+}
+
+/**
+ * Gives a save `context` with no history and nothing stored, and the `losses` to tell of.
+ * `manifest` is the newest that can be read, if any. Whatever has lost its name gets `name`.
+ */
+export async function salvageProject(folder, manifest, name, pacer) {
+    const project = { ...createProject(name), ...manifest?.details, id: folder.id };
+    const remains = createSaveContext(folder, project, createHistory());
+    await loadRemains(remains, pacer);
+    await replayAll(remains, manifest, pacer);
+    if (!manifest && project.volumes.size + project.objects.size === 0) {
+        throw new Refusal('projects.damaged');
+    }
+    const renamed = await runPaced(mendProject(project, remains.deleted, name), pacer);
+
+    for (const kind of FILE_KINDS)
+        folder.numbers(kind).forEach((at) => folder.markDamaged(kind, at));
+    const context = createSaveContext(folder, project, createHistory());
+    await runPaced(markAllDirty(context), pacer);
+    return { context, losses: describeLosses(project, renamed) };
+}
