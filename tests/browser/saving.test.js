@@ -81,19 +81,30 @@ for (const [how, initScripts] of [
     });
 }
 
-test('a damaged project says so, and another still opens', async (t) => {
+test('a damaged project opens with what is left, and cleared storage is written again', async (t) => {
     const app = await openApp({ test: t });
     await createWithBlock(app, 'Ruin');
     await app.press('Back');
     await app.button('Ruin').waitFor();
     await app.page.evaluate(spoilPacks);
-    await createWithBlock(app, 'Hut');
-    await app.press('Back');
     await app.reload();
     await app.press('Ruin');
-    await app.see('This project is damaged and cannot be opened');
-    await app.press('Back');
-    await app.press('Hut');
+    await app.see('This project was damaged');
+    await app.press('Close');
     await app.see('1 block');
+    await app.mouse.tap(MIDDLE);
+    await app.see('2 blocks');
+    await app.see('Saved');
+
+    const session = await app.context.newCDPSession(app.page);
+    const { origin } = new URL(app.url);
+    await session.send('Storage.clearDataForOrigin', { origin, storageTypes: 'indexeddb' });
+    await app.see(/^Storage was cleared/);
+    await app.see('Saved');
+    await app.forceQuit();
+    await app.press('Ruin');
+    await app.see('2 blocks');
     assert.equal(await app.page.getByText('damaged').count(), 0);
+    await app.press('Undo');
+    await app.see('1 block');
 });

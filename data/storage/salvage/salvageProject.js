@@ -17,14 +17,15 @@ import { soundEntries } from './soundEntries.js';
 
 const MOST_NAMED = 5;
 
-async function loadRemains(context, pacer) {
+async function loadRemains(context, manifest, pacer) {
     const { folder } = context;
     const loader = createPackLoader(context);
     for (const number of folder.numbers('pack').reverse()) {
         let file = await folder.read('pack', number, pacer);
         if (file === null) {
             const remains = await folder.readRemains('pack', number);
-            file = remains && { ...remains, value: await runPaced(soundEntries(remains), pacer) };
+            const sifting = remains && soundEntries(remains, manifest?.loggedColours);
+            file = remains && { ...remains, value: await runPaced(sifting, pacer) };
         }
         if (file !== null) await runPaced(loader.add(number, file), pacer);
     }
@@ -91,7 +92,7 @@ function describeLosses(project, renamed) {
 export async function salvageProject(folder, manifest, name, pacer) {
     const project = { ...createProject(name), ...manifest?.details, id: folder.id };
     const remains = createSaveContext(folder, project, createHistory());
-    await loadRemains(remains, pacer);
+    await loadRemains(remains, manifest, pacer);
     await replayAll(remains, manifest, pacer);
     if (!manifest && project.volumes.size + project.objects.size === 0) {
         throw new Refusal('projects.damaged');

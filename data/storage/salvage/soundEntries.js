@@ -21,8 +21,10 @@ const CHECKS = {
     deleted: () => true,
     chunk: (entry) => isId(entry.id) && (typeof entry.value === 'string' || isChunk(entry)),
     shared: (entry) => isNumber(entry.id) && isChunk(entry),
-    tile: ({ id, arrayAt, first }) =>
-        isNumber(id) && arrayAt(first, Uint16Array).length === TILE_TEXELS,
+    tile({ id, arrayAt, first, colours }) {
+        const texels = arrayAt(first, Uint16Array);
+        return isNumber(id) && texels.length === TILE_TEXELS && texels.every((at) => at < colours);
+    },
     palette: ({ id, value }) =>
         isNumber(id) &&
         id * PALETTE_PAGE < PALETTE_LIMIT &&
@@ -32,24 +34,24 @@ const CHECKS = {
         isValidExtra(id, restoreArrays(value, arrayAt, first)),
 };
 
-function isSound(entry, arrayAt) {
+function isSound(entry, arrayAt, colours) {
     try {
         const [key, value, first] = entry;
         const [kind, id, part] = key.split('/');
         if (!Object.hasOwn(CHECKS, kind)) return false;
         return value === null
             ? kind !== 'layerOrder'
-            : CHECKS[kind]({ id, part, value, arrayAt, first });
+            : CHECKS[kind]({ id, part, value, arrayAt, first, colours });
     } catch {
         return false;
     }
 }
 
-/** A job that gives those entries of a damaged pack that still make sense. */
-export function* soundEntries({ value, arrayAt }) {
+/** A job that gives those entries of a damaged pack that still make sense in so many `colours`. */
+export function* soundEntries({ value, arrayAt }, colours = PALETTE_LIMIT) {
     const sound = [];
     for (const entry of Array.isArray(value) ? value : []) {
-        if (isSound(entry, arrayAt)) sound.push(entry);
+        if (isSound(entry, arrayAt, colours)) sound.push(entry);
         yield 0;
     }
     return sound;
