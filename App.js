@@ -11,7 +11,9 @@ import { Platform, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import GuardedRoot from './components/GuardedRoot';
 import ToastHost from './components/ToastHost.js';
+import TooltipHost from './components/TooltipHost.js';
 import { i18n, INK, PIXEL_FONT } from './constants/index.js';
 import EditorScreen from './screens/EditorScreen.js';
 import ExportScreen from './screens/ExportScreen.js';
@@ -37,24 +39,27 @@ export default function App() {
             <NavigationBar hidden />
             <I18nextProvider i18n={i18n}>
                 <SafeAreaProvider>
-                    <ActionSheetProvider
-                        useCustomActionSheet
-                        useNativeDriver={Platform.OS !== 'web'}
-                    >
-                        <NavigationContainer
-                            theme={THEME}
-                            documentTitle={KEEP_PAGE_TITLE}
-                            onReady={SplashScreen.hide}
+                    <GuardedRoot>
+                        <ActionSheetProvider
+                            useCustomActionSheet
+                            useNativeDriver={Platform.OS !== 'web'}
                         >
-                            <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
-                                <Stack.Screen name="Projects" component={ProjectsScreen} />
-                                <Stack.Screen name="Editor" component={EditorScreen} />
-                                <Stack.Screen name="Export" component={ExportScreen} />
-                                <Stack.Screen name="Render" component={RenderScreen} />
-                            </Stack.Navigator>
-                        </NavigationContainer>
-                    </ActionSheetProvider>
-                    <ToastHost />
+                            <NavigationContainer
+                                theme={THEME}
+                                documentTitle={KEEP_PAGE_TITLE}
+                                onReady={SplashScreen.hide}
+                            >
+                                <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+                                    <Stack.Screen name="Projects" component={ProjectsScreen} />
+                                    <Stack.Screen name="Editor" component={EditorScreen} />
+                                    <Stack.Screen name="Export" component={ExportScreen} />
+                                    <Stack.Screen name="Render" component={RenderScreen} />
+                                </Stack.Navigator>
+                            </NavigationContainer>
+                        </ActionSheetProvider>
+                        <ToastHost />
+                        <TooltipHost />
+                    </GuardedRoot>
                 </SafeAreaProvider>
             </I18nextProvider>
         </GestureHandlerRootView>

@@ -17,14 +17,7 @@ const ORIENTATIONS = ['landscape', 'portrait'];
  * a button before them, named `closeLabel` or Cancel, which Escape and Android's back also press.
  * A tap outside does nothing, so that typed text is never lost by accident.
  */
-export default function Dialog({
-    title,
-    actions = [],
-    onClose,
-    closeLabel,
-
-    children,
-}) {
+export default function Dialog({ title, actions = [], onClose, closeLabel, children }) {
     const { t } = useTranslation();
     const { isPhone } = useWindowSize();
     const padding = useSafePadding(GAP.small);

@@ -14,7 +14,6 @@ export default function NumberField({ signed, ...field }) {
     return (
         <TextField
             keyboardType={signed ? SIGNED_KEYPAD : 'decimal-pad'}
-            maxLength={24}
             selectTextOnFocus
             {...field}
         />

@@ -1,11 +1,20 @@
 import { useMemo } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Gesture, GestureDetector, PointerType } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 
-import { trackPressure, trackTouches, NO_TOUCHES } from '../hooks/gestures/trackTouches.js';
+import {
+    pencilPressure,
+    trackPressure,
+    trackTouches,
+    NO_TOUCHES,
+} from '../hooks/gestures/trackTouches.js';
 
 const KINDS = { [PointerType.STYLUS]: 'pen', [PointerType.MOUSE]: 'mouse' };
+const HAS_APPLE_PENCIL = Platform.OS === 'ios';
+
+// Quick taps on a surface all count, so GuardedRoot is not told of them.
+const keepFromRoot = (event) => event.stopPropagation();
 
 /** Sends raw pointer events (see hooks/gestures/recognise.js) to the worklet `onPointer`. */
 export default function PointerSurface({ onPointer, onHover, onWheel, ...viewProps }) {
@@ -27,7 +36,9 @@ export default function PointerSurface({ onPointer, onHover, onWheel, ...viewPro
             };
         const onPressure = ({ stylusData }) => {
             'worklet';
-            dispatch(trackPressure(tracked.get(), stylusData?.pressure));
+            const share = stylusData?.pressure;
+            const pressure = HAS_APPLE_PENCIL && stylusData ? pencilPressure(share) : share;
+            dispatch(trackPressure(tracked.get(), pressure));
         };
         const touches = Gesture.Pan()
             .onBegin(onPressure)
@@ -44,7 +55,7 @@ export default function PointerSurface({ onPointer, onHover, onWheel, ...viewPro
 
     return (
         <GestureDetector gesture={gesture}>
-            <View collapsable={false} {...viewProps} />
+            <View collapsable={false} onTouchEnd={keepFromRoot} {...viewProps} />
         </GestureDetector>
     );
 }

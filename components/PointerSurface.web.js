@@ -1,9 +1,19 @@
 import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { touchGuard } from '../hooks/gestures/touchGuard.js';
+import { pencilPressure } from '../hooks/gestures/trackTouches.js';
+
 const BUTTONS = [undefined, 'middle', 'right'];
 const ZOOM_PER_WHEEL_PIXEL = 0.0015;
 const PIXELS_PER_WHEEL_LINE = 32;
+// Every browser on an iPad names this vendor.
+const HAS_APPLE_PENCIL = navigator.vendor.startsWith('Apple') && navigator.maxTouchPoints > 0;
+
+function pressureOf({ pointerType, pressure }) {
+    if (pointerType !== 'pen') return 1;
+    return HAS_APPLE_PENCIL ? pencilPressure(pressure) : pressure;
+}
 
 /** The browser's own events also tell mouse buttons, hovering and the wheel. */
 export default function PointerSurface({ onPointer, onHover, onWheel, style, ...viewProps }) {
@@ -23,10 +33,13 @@ export default function PointerSurface({ onPointer, onHover, onWheel, style, ...
                 time: event.timeStamp,
                 kind: event.pointerType || 'mouse',
                 button: BUTTONS[event.button],
-                pressure: event.pointerType === 'pen' ? event.pressure : 1,
+                pressure: pressureOf(event),
+                size: Math.max(event.width, event.height),
             });
         const listeners = {
             pointerdown(event) {
+                // Quick taps on a surface all count, whatever it shows after the first.
+                touchGuard.forget(event.pointerId);
                 element.setPointerCapture(event.pointerId);
                 forward('down', event);
             },
@@ -38,7 +51,7 @@ export default function PointerSurface({ onPointer, onHover, onWheel, style, ...
             },
             pointerup: (event) => forward('up', event),
             pointercancel: (event) => forward('cancel', event),
-            pointerleave: () => onHover?.(null),
+            pointerleave: ({ pointerType }) => pointerType !== 'touch' && onHover?.(null),
             // Otherwise Chrome takes a quick drag for a fling, and swallows the tap that follows.
             touchmove: (event) => event.preventDefault(),
             contextmenu: (event) => event.preventDefault(),

@@ -3,7 +3,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 
 import { GAP, INK, TOUCH_SIZE } from '../constants/index.js';
 import { clamp } from '../engine/vector.js';
-import { DRAG_STYLE, useDragResponder } from '../hooks/useDragResponder.js';
+import { useSidewaysResponder } from '../hooks/useDragResponder.js';
 import Caption from './Caption.js';
 
 const KNOB_WIDTH = 16;
@@ -18,7 +18,6 @@ const ACTIONS = Object.keys(STEPS_BY_ACTION).map((name) => ({ name }));
  */
 export default function Slider({
     label,
-
     value,
     valueText = String(value),
     min,
@@ -39,7 +38,7 @@ export default function Slider({
         return Number(clamp(stepped, min, max).toFixed(6));
     }
 
-    const responder = useDragResponder({
+    const responder = useSidewaysResponder({
         onStart() {
             dragged.current = value;
             onStart?.();
@@ -63,14 +62,13 @@ export default function Slider({
     }
 
     return (
-        <View style={[inline && styles.inline, style]}>
+        <View style={[inline && styles.inline, style]} {...responder.parent}>
             <Caption label={label} value={valueText} />
             <View
                 accessible
                 role="slider"
                 tabIndex={0}
                 aria-label={label}
-
                 aria-valuetext={valueText}
                 // Devices take only whole numbers here, and read the text instead.
                 {...Platform.select({
@@ -82,7 +80,7 @@ export default function Slider({
                 }
                 onKeyDown={(event) => nudge(STEPS_BY_KEY[event.nativeEvent.key])}
                 onLayout={(event) => (width.current = event.nativeEvent.layout.width)}
-                {...responder}
+                {...responder.track}
                 style={[styles.touchArea, inline && styles.inlineTrack]}
             >
                 <View style={styles.track}>
@@ -103,8 +101,9 @@ const styles = StyleSheet.create({
         minWidth: 2 * TOUCH_SIZE,
         paddingHorizontal: KNOB_WIDTH / 2,
         justifyContent: 'center',
-        ...DRAG_STYLE,
-        ...Platform.select({ web: { cursor: 'pointer' } }),
+        ...Platform.select({
+            web: { cursor: 'pointer', touchAction: 'pan-y', userSelect: 'none' },
+        }),
     },
     track: { height: 8, backgroundColor: INK.track, pointerEvents: 'none' },
     filled: { height: '100%', backgroundColor: INK.yellow },

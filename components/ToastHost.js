@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GAP, INK } from '../constants/index.js';
@@ -15,7 +15,7 @@ const TOP = { phone: 42, tablet: 82 };
 
 const readingTimeMs = (text) => 3000 + 50 * text.length;
 
-/** Shows the latest toast under the top bar, for as long as it takes to read. */
+/** Shows the latest toast under the top bar, for as long as it takes to read or until tapped. */
 export default function ToastHost() {
     const { t } = useTranslation();
     const { top } = useSafeAreaInsets();
@@ -35,17 +35,25 @@ export default function ToastHost() {
     if (toast === null || hasReadout) return null;
     return (
         <View style={[styles.band, { top: top + TOP[isPhone ? 'phone' : 'tablet'] }]}>
-            <Panel role="alert" style={styles.toast}>
-                <PixelText>{text}</PixelText>
-            </Panel>
+            <Pressable accessible={false} tabIndex={-1} style={styles.toast} onPress={hideToast}>
+                <Panel role="alert" style={styles.panel}>
+                    <PixelText>{text}</PixelText>
+                </Panel>
+            </Pressable>
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    band: { position: 'absolute', left: 0, right: 0, alignItems: 'center', pointerEvents: 'none' },
-    toast: {
-        maxWidth: '70%',
+    band: {
+        position: 'absolute',
+        left: 0,
+        right: 0,
+        alignItems: 'center',
+        pointerEvents: 'box-none',
+    },
+    toast: { maxWidth: '70%' },
+    panel: {
         paddingVertical: GAP.small,
         backgroundColor: INK.black,
         borderColor: INK.white,

@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { deliverFile } from '../data/sharing';
 import { Refusal } from '../engine/Refusal.js';
+import { DOUBLE_TAP_MS } from './gestures/touchGuard.js';
 import { useTask } from './useTask.js';
 
 const IDLE = { state: 'idle', fileName: null, warnings: [], problem: null, undelivered: null };
@@ -36,9 +37,12 @@ export function useFileJob() {
 
     const save = (make) =>
         run(null, async (control) => {
+            // However small the file, the job outlasts a double tap, which would save it twice.
+            const doubleTap = new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS));
             const file = await make(control);
             if (control.signal.aborted) throw new Refusal('common.cancelled');
             setOutcome(await deliver(file));
+            await doubleTap;
         });
 
     return {

@@ -6,6 +6,10 @@ export default {
     captionedValue: '{{label}}: {{value}}',
     close: 'Close',
     locked: '{{name}} is locked',
+    notChanged: 'Not changed. {{why}}',
     notNumber: 'Enter a number',
     saveFailed: 'Could not save file',
+    // The arrow also sets the text apart from the icon's accessible name.
+    tooltip: { above: '▼ {{label}}', left: '{{label}} ▶', right: '◀ {{label}}' },
+    unclearComma: 'Type {{whole}} or {{fraction}}, with no comma',
 };

@@ -1,5 +1,6 @@
 import common from './common.js';
 import editor from './editor.js';
+import edits from './edits.js';
 import effects from './effects.js';
 import exporting from './exporting.js';
 import fileJob from './fileJob.js';
@@ -20,6 +21,7 @@ import vox from './vox.js';
 export default {
     common,
     editor,
+    edits,
     effects,
     exporting,
     fileJob,

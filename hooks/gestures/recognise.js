@@ -4,18 +4,29 @@
  * Turns pointer events into actions. It runs on the UI thread, where the model cannot be read, so
  * each press is sent to the tools, whose `claim` says what a drag from there would mean.
  *
- *   event   { type: 'down' | 'move' | 'up' | 'cancel', id, x, y, time, kind, button, pressure }
+ *   event   { type: 'down' | 'move' | 'up' | 'cancel', id, x, y, time, kind, button, pressure },
+ *           with `size` in a browser, and `pageX` and `pageY` on a device
  *   claim   { press, drags: 'now' | 'held' | 'never' }
- *   actions { type: 'press' | 'drag' | 'release' | 'cancel' | 'undo' | 'redo', pointer }
+ *   actions { type: 'press' | 'drag' | 'release' | 'cancel', pointer }
+ *           { type: 'undo' | 'redo', time, size } and { type: 'penUp', time }
  *           { type: 'orbit', dx, dy } and { type: 'panZoom', dx, dy, focus, factor }
  */
 
 export const HOLD_MS = 350;
 const TAP_MS = 400;
 const SLOP = { touch: 10, pen: 6, mouse: 4 };
+// Fingers that part or close by twice this are a pinch, however little each has moved.
+const PINCH_SLOP = 3;
 const MOUSE_MODES = { right: 'orbit', middle: 'panZoom' };
 
-export const IDLE = { mode: 'idle', press: 0, contacts: [], startTime: 0, peakContacts: 0 };
+export const IDLE = {
+    mode: 'idle',
+    press: 0,
+    contacts: [],
+    startTime: 0,
+    peakContacts: 0,
+    size: 0,
+};
 
 const distance = (a, b) => Math.hypot(a.x - b.x, a.y - b.y);
 
@@ -29,6 +40,15 @@ function centroid(contacts) {
     return { ...centre, radius: mean((contact) => distance(contact, centre)) };
 }
 
+const isPinch = (contacts) =>
+    Math.abs(centroid(contacts).radius - centroid(contacts.map(({ start }) => start)).radius) >
+    PINCH_SLOP;
+
+const hasMoved = (contacts) => contacts.some(isPastSlop) || isPinch(contacts);
+
+const movedTo = (contacts, { id, x, y }) =>
+    contacts.map((at) => (at.id === id ? { ...at, x, y } : at));
+
 function panZoom(from, to) {
     const before = centroid(from);
     const after = centroid(to);
@@ -41,17 +61,29 @@ function panZoom(from, to) {
     };
 }
 
+const cancel = (state) => ({
+    state: { ...IDLE, press: state.press },
+    actions: usesTool(state) ? [{ type: 'cancel' }] : [],
+});
+
 function down(state, event) {
     const { id, x, y, kind } = event;
     const contact = { id, x, y, kind, start: { x, y } };
-    const cancel = usesTool(state) ? [{ type: 'cancel' }] : [];
+    const cancelling = cancel(state).actions;
     // A hand resting on the glass neither blocks the stylus nor interrupts it.
     if (state.contacts.length === 0 || kind === 'pen') {
         const mode = MOUSE_MODES[event.button] ?? 'pressed';
         const press = state.press + 1;
         return {
-            state: { mode, press, contacts: [contact], startTime: event.time, peakContacts: 1 },
-            actions: [...cancel, { type: 'press', pointer: event, press }],
+            state: {
+                mode,
+                press,
+                contacts: [contact],
+                startTime: event.time,
+                peakContacts: 1,
+                size: event.size ?? 0,
+            },
+            actions: [...cancelling, { type: 'press', pointer: event, press }],
         };
     }
     if (kind !== 'touch' || state.contacts[0].kind !== 'touch') return { state, actions: [] };
@@ -64,7 +96,7 @@ function down(state, event) {
             contacts,
             peakContacts: Math.max(state.peakContacts, contacts.length),
         },
-        actions: cancel,
+        actions: cancelling,
     };
 }
 
@@ -74,9 +106,9 @@ function dragMode(state, event, claim) {
 }
 
 function move(state, event, claim) {
-    const { id, x, y } = event;
-    const contacts = state.contacts.map((at) => (at.id === id ? { ...at, x, y } : at));
-    const moved = contacts.some(isPastSlop);
+    const { x, y } = event;
+    const contacts = movedTo(state.contacts, event);
+    const moved = hasMoved(contacts);
     const answered = claim.press === state.press;
     const actions = [];
     let { mode, contacts: from } = state;
@@ -93,29 +125,28 @@ function move(state, event, claim) {
 }
 
 function up(state, event) {
+    const moved = hasMoved(movedTo(state.contacts, event));
+    const mode = state.mode === 'multiTap' && moved ? 'panZoom' : state.mode;
     const contacts = state.contacts.filter(({ id }) => id !== event.id);
-    if (contacts.length > 0) return { state: { ...state, contacts }, actions: [] };
+    if (contacts.length > 0) return { state: { ...state, mode, contacts }, actions: [] };
+    const { startTime, peakContacts, size } = state;
     const actions = [];
     if (usesTool(state)) {
-        const moved = isPastSlop({ ...state.contacts[0], x: event.x, y: event.y });
-        actions.push({ type: 'release', pointer: event, mode: state.mode, moved });
-    } else if (
-        state.mode === 'multiTap' &&
-        event.time - state.startTime <= TAP_MS &&
-        state.peakContacts <= 3
-    ) {
-        actions.push({ type: state.peakContacts === 2 ? 'undo' : 'redo' });
+        actions.push({ type: 'release', pointer: event, mode, moved });
+    } else if (mode === 'multiTap' && event.time - startTime <= TAP_MS && peakContacts <= 3) {
+        actions.push({ type: peakContacts === 2 ? 'undo' : 'redo', time: startTime, size });
     }
     return { state: { ...IDLE, press: state.press }, actions };
 }
 
-export function recognise(state, event, claim) {
+export function recognise(before, event, claim) {
+    // A palm spreads as it lands, so the largest size counts.
+    const state = event.size > before.size ? { ...before, size: event.size } : before;
     if (event.type === 'down') return down(state, event);
-    if (!state.contacts.some(({ id }) => id === event.id)) return { state, actions: [] };
+    const contact = state.contacts.find(({ id }) => id === event.id);
+    if (contact === undefined) return { state, actions: [] };
     if (event.type === 'move') return move(state, event, claim);
-    if (event.type === 'up') return up(state, event);
-    return {
-        state: { ...IDLE, press: state.press },
-        actions: usesTool(state) ? [{ type: 'cancel' }] : [],
-    };
+    const next = event.type === 'up' ? up(state, event) : cancel(state);
+    if (contact.kind === 'pen') next.actions.push({ type: 'penUp', time: event.time });
+    return next;
 }

@@ -18,8 +18,16 @@ const includes = (touches, { id }) => touches.some((touch) => touch.id === id);
 const withPressure = (events, pressure) =>
     events.map((event) => ({ ...event, pressure: event.kind === 'pen' ? (pressure ?? 1) : 1 }));
 
+// Apple reports a share of the most that its Pencil can sense, which is this many ordinary touches.
+const PENCIL_FORCE_RANGE = 25 / 6;
+
+/** The pressure of an Apple Pencil, with an ordinary touch as the full one. */
+export const pencilPressure = (share) => Math.min(1, share * PENCIL_FORCE_RANGE);
+
 /** A stylus that cannot sense pressure reports none, or NaN, and some report more than 1. */
 export function trackPressure(state, reported) {
+    // A hand that lands first says nothing of the stylus that follows.
+    if (reported === undefined && state.deferred.length === 0) return { state, events: [] };
     const pressure = reported >= 0 ? Math.min(reported, 1) : 1;
     return {
         state: { ...state, pressure, deferred: [] },
@@ -38,13 +46,13 @@ function touchesDown(state, { kind, time, changedTouches, allTouches }) {
             .map((at) => ({ ...at, type: 'cancel', time })),
     ];
     const deferred = [];
-    for (const { id, x, y } of changedTouches) {
+    for (const { id, x, y, absoluteX: pageX, absoluteY: pageY } of changedTouches) {
         // What lands beside a stylus is the hand that holds it.
         const isHand = contacts.some((contact) => contact.kind === 'pen');
         const contact = { id, x, y, kind: isHand ? 'touch' : kind };
         const waits = contact.kind === 'pen' && state.pressure === null;
         contacts.push(contact);
-        (waits ? deferred : events).push({ ...contact, type: 'down', time });
+        (waits ? deferred : events).push({ ...contact, type: 'down', time, pageX, pageY });
     }
     return {
         state: { ...state, contacts, deferred },

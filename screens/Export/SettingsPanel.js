@@ -7,7 +7,7 @@ import LabelButton from '../../components/LabelButton.js';
 import NumberField from '../../components/NumberField.js';
 import Panel from '../../components/Panel.js';
 import { DISABLED_OPACITY, GAP } from '../../constants/index.js';
-import { SCOPES, UP_AXES, VOXEL_SIZE_RANGE } from '../../engine/formats/exportSettings.js';
+import { SCOPES, UP_AXES } from '../../engine/formats/exportSettings.js';
 import { EXPORT_FORMATS, formatById } from '../../engine/formats/index.js';
 import { useActionMenu } from '../../hooks/useActionMenu.js';
 import { useWindowSize } from '../../hooks/useWindowSize.js';
@@ -16,7 +16,7 @@ export default function SettingsPanel({ form, disabled, style }) {
     const { t } = useTranslation();
     const showMenu = useActionMenu();
     const { isPhone } = useWindowSize();
-    const { format, scope, voxelSizeM, upAxis } = form.settings;
+    const { format, scope, upAxis } = form.settings;
     const isMesh = formatById(format).holds === 'mesh';
     const unitsFixed = disabled || !isMesh;
 
@@ -61,14 +61,9 @@ export default function SettingsPanel({ form, disabled, style }) {
                 <NumberField
                     label={t('exporting.voxelSize')}
                     caption={t('exporting.voxelSizeCaption')}
-                    value={form.voxelSizeText}
-                    error={
-                        isMesh &&
-                        voxelSizeM === null &&
-                        t('exporting.voxelSizeRange', VOXEL_SIZE_RANGE)
-                    }
+                    {...form.voxelSizeField}
+                    error={isMesh && form.voxelSizeField.error}
                     readOnly={unitsFixed}
-                    onChangeText={form.setVoxelSizeText}
                     style={[styles.size, unitsFixed && styles.off]}
                 />
                 <ChoiceRow

@@ -2,16 +2,38 @@ import { useState } from 'react';
 
 import { projects } from '../../data/storage/projects.js';
 import { useExportStore } from '../../data/store/exportStore.js';
-import { EXPORT_DEFAULTS, isVoxelSize } from '../../engine/formats/exportSettings.js';
+import {
+    EXPORT_DEFAULTS,
+    isVoxelSize,
+    VOXEL_SIZE_RANGE,
+} from '../../engine/formats/exportSettings.js';
 import { formatById } from '../../engine/formats/index.js';
 import { parseNumber } from '../../engine/parseNumber.js';
+import { Refusal } from '../../engine/Refusal.js';
+import { useCommittedText } from '../../hooks/useCommittedText.js';
+
+function readVoxelSize(text) {
+    const metres = parseNumber(text);
+    if (!isVoxelSize(metres)) throw new Refusal('exporting.voxelSizeRange', VOXEL_SIZE_RANGE);
+    return metres;
+}
+
+function storeVoxelSize(project, text) {
+    const metres = readVoxelSize(text);
+    projects.setVoxelSize(project.id, metres);
+    useExportStore.setState({ voxelSizeM: metres });
+}
 
 /** The Export screen's choices. `settings.voxelSizeM` is null while its text is no valid size. */
 export function useExportForm(project, onChange) {
     const remembered = useExportStore();
     const [scope, setScope] = useState(EXPORT_DEFAULTS.scope);
-    const [voxelSizeText, setTypedSize] = useState(String(project.voxelSizeM));
-    const voxelSizeM = isVoxelSize(parseNumber(voxelSizeText)) ? parseNumber(voxelSizeText) : null;
+    const field = useCommittedText(
+        project.voxelSizeM,
+        (text) => storeVoxelSize(project, text),
+        readVoxelSize,
+    );
+    const voxelSizeM = field.error ? null : readVoxelSize(field.value);
     const chosen = formatById(remembered.format);
     const upAxis = chosen.holds === 'mesh' ? remembered.upAxis : chosen.upAxis;
 
@@ -21,7 +43,7 @@ export function useExportForm(project, onChange) {
     };
     return {
         settings: { ...remembered, scope, voxelSizeM, upAxis },
-        voxelSizeText,
+        voxelSizeField: { ...field, onChangeText: changing(field.onChangeText) },
         setScope: changing(setScope),
         setFormat: changing((format) => {
             // A Z-up left over from an OBJ would lay a GLB on its side.
@@ -30,12 +52,5 @@ export function useExportForm(project, onChange) {
             useExportStore.setState(resets ? { format, upAxis: expected } : { format });
         }),
         setUpAxis: changing((axis) => useExportStore.setState({ upAxis: axis })),
-        setVoxelSizeText: changing((text) => {
-            setTypedSize(text);
-            const metres = parseNumber(text);
-            if (!isVoxelSize(metres)) return;
-            projects.setVoxelSize(project.id, metres);
-            useExportStore.setState({ voxelSizeM: metres });
-        }),
     };
 }

@@ -24,13 +24,11 @@ export default function BackgroundFields({ form, disabled }) {
                 <View style={styles.row}>
                     <TextField
                         label={t('render.background')}
-                        value={form.textOf('colour')}
-                        error={form.isWrong('colour') && t('render.notHex')}
                         autoCapitalize="characters"
                         selectTextOnFocus
                         readOnly={disabled}
                         style={styles.hex}
-                        onChangeText={(text) => form.type('colour', text)}
+                        {...form.fields.colour}
                     />
                     <View style={styles.swatches}>
                         {Object.entries(COLOURS).map(([name, rgb]) => (

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import NumberField from '../../components/NumberField.js';
 import { GAP } from '../../constants/index.js';
-import { RENDER_RANGES } from '../../data/store/renderStore.js';
 
 export default function SizeFields({ form, disabled }) {
     const { t } = useTranslation();
@@ -13,11 +12,9 @@ export default function SizeFields({ form, disabled }) {
                 <NumberField
                     key={key}
                     label={t(`render.${key}`)}
-                    value={form.textOf(key)}
-                    error={form.isWrong(key) && t('render.outOfRange', RENDER_RANGES[key])}
                     readOnly={disabled}
                     style={styles.field}
-                    onChangeText={(text) => form.type(key, text)}
+                    {...form.fields[key]}
                 />
             ))}
         </View>

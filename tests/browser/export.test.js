@@ -61,6 +61,7 @@ test('a 10-block cube exports as a GLB of one metre, and settings are remembered
     await app.press('Export');
     assert.equal(await app.field('Voxel size').inputValue(), '0.25');
     await app.fill('Voxel size', '0.1');
+    await app.field('Voxel size').press('Enter');
 
     await app.reload();
     await app.press('Crate');

@@ -78,7 +78,7 @@ export async function openArtist({ name = 'Test', size = 'tablet', vox, ...optio
         }),
         /** Taps View, which frames the model; `min` and `max` say where that is. */
         frame: counted(async (min, max) => {
-            await app.pointer.tap(await centreOf(app.button('View')));
+            await app.press('View');
             artist.expectFramed(min, max, await framing());
         }),
         /** Turns a switch under Views over, such as Orthographic or Solo. It counts as three taps. */

@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
+import { setTimeout as pause } from 'node:timers/promises';
 
 import serveFiles from 'serve-handler';
 
 import { DIST, ensureWebBuild } from '../../scripts/support/webBuild.js';
+import { DOUBLE_TAP_MS, DOUBLE_TAP_SLOP } from '../../hooks/gestures/touchGuard.js';
 import { createFingers, createPointer } from './browserInput.js';
 import { readPixels } from './browserPixels.js';
 import { isProblem, launchChromium, serveLocally } from './chromium.js';
@@ -40,9 +42,33 @@ async function watchForProblems(context, url, app) {
     );
 }
 
+/** Runs in the page, before the app's own listeners. */
+function keepLastPress() {
+    addEventListener('pointerdown', (event) => (globalThis.lastPress = event), true);
+}
+
+const readLastPress = () => {
+    const { clientX, clientY, defaultPrevented } = globalThis.lastPress;
+    return { x: clientX, y: clientY, wasIgnored: defaultPrevented };
+};
+
+/** A test is quicker than a hand, and must not be taken for the second half of a double tap. */
+async function outwaitDoubleTap(app, { x, y }) {
+    const last = app.lastPress;
+    if (last && Math.hypot(x - last.x, y - last.y) <= DOUBLE_TAP_SLOP + 1) {
+        await pause(Math.max(0, last.time + DOUBLE_TAP_MS - Date.now()));
+    }
+}
+
 function createActions(app, touch) {
     const button = (name) => app.page.getByRole('button', { name, exact: true });
-    const press = (name) => (touch ? button(name).first().tap() : button(name).first().click());
+    async function press(name) {
+        const pressOnce = () => (touch ? button(name).first().tap() : button(name).first().click());
+        await pressOnce();
+        const last = await app.page.evaluate(readLastPress);
+        if (last.wasIgnored) await pause(DOUBLE_TAP_MS).then(pressOnce);
+        app.lastPress = { ...last, time: Date.now() };
+    }
     const perform = (action) => (typeof action === 'string' ? press(action) : action());
     const field = (name) => app.page.getByRole('textbox', { name, exact: true });
 
@@ -117,7 +143,12 @@ export async function openApp({ test, size = 'tablet', touch = false, initScript
     const { server, origin } = await serveLocally(serveBuild);
     const url = origin + FOLDER;
     let session = null;
-    const send = (method, params) => session.send(method, params);
+    async function send(method, params) {
+        const lands = params?.type === 'mousePressed' || params?.type === 'touchStart';
+        if (lands && !params.timestamp)
+            await outwaitDoubleTap(app, params.touchPoints?.[0] ?? params);
+        return session.send(method, params);
+    }
 
     const app = {
         url,
@@ -136,7 +167,7 @@ export async function openApp({ test, size = 'tablet', touch = false, initScript
 
     const context = await browser.newContext({ viewport: WINDOWS[size], hasTouch: touch });
     await watchForProblems(context, url, app);
-    for (const script of [refuseWhatDevicesLack, ...initScripts])
+    for (const script of [refuseWhatDevicesLack, keepLastPress, ...initScripts])
         await context.addInitScript(script);
 
     const started = () => app.page.getByRole('button').first().waitFor();

@@ -65,12 +65,22 @@ export function createPointer(send, pointerType) {
     return { ...gestures, wheel };
 }
 
-/** `down` and `move` also take a list, with a point for every finger that is then on the glass. */
+/**
+ * `down` and `move` also take a list, with a point for every finger that is then on the glass. A
+ * point may carry the `radius` of its contact.
+ */
 export function createFingers(send) {
-    const dispatch = (type, points) =>
+    const dispatch = (type, points, timestamp) =>
         send('Input.dispatchTouchEvent', {
             type,
-            touchPoints: [points].flat().map(({ x, y }, id) => ({ x, y, id })),
+            timestamp,
+            touchPoints: [points].flat().map(({ x, y, radius = 1 }, id) => ({
+                x,
+                y,
+                id,
+                radiusX: radius,
+                radiusY: radius,
+            })),
         });
     const down = (points) => dispatch('touchStart', points);
     const move = (points) => dispatch('touchMove', points);
@@ -85,5 +95,14 @@ export function createFingers(send) {
     }
 
     const tapMany = (points) => dragMany(points.map((point) => [point]));
-    return { ...withGestures({ down, move, up }), dragMany, tapMany };
+
+    /** A brief tap that bears this time, in seconds since 1970, however late it is delivered. */
+    async function tapAt(points, timestamp) {
+        await Promise.all([
+            dispatch('touchStart', points, timestamp),
+            dispatch('touchEnd', [], timestamp + 0.04),
+        ]);
+    }
+
+    return { ...withGestures({ down, move, up }), dragMany, tapMany, tapAt };
 }

@@ -1,37 +1,29 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import TextField from '../../../components/TextField.js';
 import { useToolStore } from '../../../data/store/toolStore.js';
 import { parseHex, toHex } from '../../../engine/project/colour.js';
+import { Refusal } from '../../../engine/Refusal.js';
+import { useCommittedText } from '../../../hooks/useCommittedText.js';
+
+function chooseHex(text) {
+    const rgb = parseHex(text);
+    if (rgb === null) throw new Refusal('editor.colour.notHex');
+    useToolStore.setState({ rgb });
+}
 
 export default function HexField({ style }) {
     const { t } = useTranslation();
     const rgb = useToolStore((state) => state.rgb);
-    // What was typed stands until the colour is changed some other way.
-    const [typed, setTyped] = useState(null);
-    const shown = typed?.rgb === rgb ? typed : { text: toHex(rgb).toUpperCase() };
-
-    function type(text) {
-        const next = parseHex(text) ?? rgb;
-        setTyped({ text, rgb: next });
-        useToolStore.setState({ rgb: next });
-    }
-
-    const finish = () =>
-        setTyped(parseHex(shown.text) === null ? { ...typed, isWrong: true } : null);
-
+    const field = useCommittedText(toHex(rgb).toUpperCase(), chooseHex);
     return (
         <TextField
             label={t('editor.colour.hex')}
             caption={t('editor.colour.hexCaption')}
-            value={shown.text}
-            error={shown.isWrong && t('editor.colour.notHex')}
             autoCapitalize="characters"
             selectTextOnFocus
             style={style}
-            onChangeText={type}
-            onBlur={finish}
+            {...field}
         />
     );
 }

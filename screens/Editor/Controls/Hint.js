@@ -51,7 +51,6 @@ const styles = StyleSheet.create({
         paddingVertical: GAP.tiny,
         backgroundColor: INK.panel,
         borderRadius: CORNER.panel,
-        pointerEvents: 'none',
     },
     text: { textAlign: 'center' },
 });

@@ -38,7 +38,13 @@ export default function PhoneControls({ stage, sheet, onOpen, onBack }) {
                     <ToolButtons />
                 )}
                 {layout ? (
-                    <IconButton light icon="done" label={t('paint.done')} onPress={leaveTool} />
+                    <IconButton
+                        key="done"
+                        light
+                        icon="done"
+                        label={t('paint.done')}
+                        onPress={leaveTool}
+                    />
                 ) : (
                     <IconButton icon="back" label={t('common.back')} onPress={onBack} />
                 )}

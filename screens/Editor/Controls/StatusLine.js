@@ -62,7 +62,7 @@ export default function StatusLine({ stage, narrow }) {
 }
 
 const styles = StyleSheet.create({
-    panel: { maxWidth: '100%', paddingVertical: GAP.small, pointerEvents: 'none' },
+    panel: { maxWidth: '100%', paddingVertical: GAP.small },
     row: { flexDirection: 'row', columnGap: GAP.large },
     wrapped: { flexWrap: 'wrap', justifyContent: 'center' },
     name: { flexShrink: 1 },

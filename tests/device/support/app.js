@@ -35,7 +35,7 @@ export const see = (text) =>
 export const control = (role, name) => eventually(() => screen.getAllByRole(role, { name })[0]);
 
 export async function press(name, role = 'button') {
-    const button = await control(role, name);
+    const button = await eventually(() => screen.getAllByRole(role, { name, disabled: false })[0]);
     await act(async () => void fireEvent.press(button));
 }
 

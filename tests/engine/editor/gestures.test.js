@@ -24,7 +24,7 @@ function play(drags, events, { answers = true } = {}) {
                 const answer = { press: action.press, drags: driver.press(action.pointer) };
                 if (answers) claim = answer;
             } else if (driver[action.type]) driver[action.type](action);
-            else note(action.type)();
+            else if (action.type !== 'penUp') note(action.type)();
         }
     }
     return heard.join(' ');
@@ -86,6 +86,15 @@ test('quick taps of two and three fingers undo and redo; slow ones and pinches d
         ['up', 2, 120],
     ];
     assert.equal(play('now', pinch), 'press cancel panZoom');
+});
+
+test('the smallest pinch is no undo, even if only its end is reported; a shaky tap is one', () => {
+    const fingers = (type, half) => [1, 2].map((id) => [type, id, 200 + (id === 1 ? -half : half)]);
+    const from70 = (...rest) => play('now', [fingers('down', 35), ...rest].flat());
+    assert.equal(from70(fingers('move', 43), fingers('up', 43)), 'press cancel panZoom');
+    assert.equal(from70(fingers('move', 30), fingers('up', 30)), 'press cancel panZoom');
+    assert.equal(from70(fingers('up', 43)), 'press cancel');
+    assert.equal(from70(fingers('move', 37), fingers('up', 37)), 'press cancel undo');
 });
 
 test('the right button orbits and the middle one pans', () => {

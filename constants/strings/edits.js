@@ -1,0 +1,18 @@
+export default {
+    undo: { done: 'Undone: {{edit}}', nothing: 'Nothing to undo' },
+    redo: { done: 'Redone: {{edit}}', nothing: 'Nothing to redo' },
+
+    // By the kind given to `document.run` or `document.begin`.
+    kinds: {
+        place: 'placing blocks',
+        erase: 'erasing blocks',
+        push: 'a push',
+        move: 'a move',
+        cut: 'a cut',
+        paint: 'painting',
+        fill: 'a fill',
+        text: 'lettering',
+        tree: 'a change to a layer, object or effect',
+    },
+    otherKind: 'an edit',
+};
