@@ -13,6 +13,7 @@ import projects from './projects.js';
 import render from './render.js';
 import samples from './samples.js';
 import sculpt from './sculpt.js';
+import smooth from './smooth.js';
 import viewport from './viewport.js';
 import views from './views.js';
 import vox from './vox.js';
@@ -34,6 +35,7 @@ export default {
     render,
     samples,
     sculpt,
+    smooth,
     viewport,
     views,
     vox,

@@ -4,17 +4,15 @@ export default {
     along: 'Mirror along',
     off: 'Off',
     axis: 'Mirror along {{axis}}',
-    centre: 'Centre planes',
+    centre: 'Centre',
     makeSymmetric: 'Make symmetric',
     otherHalf: 'Other half',
-    keeps: 'It copies the half in yellow.',
     planeAt: '{{axis}} plane at {{place}}',
 
     missed: 'The mirrored edit had nowhere to land',
     heldByPlane: 'The mirror plane holds that in place',
     clash: 'That would run into its own mirror image',
     tooLarge: 'With Mirror on, one edit can change up to {{limit}} blocks and corners',
-    outOfRange: 'The mirror image would lie outside the world',
     emptyHalf: 'That half has no blocks to copy',
     alreadySymmetric: 'It is symmetric already',
 };

@@ -7,7 +7,9 @@ export const useMirrorStore = create(() => ({
     isOn: false,
     // The axes that the switch turns on, in order. Never empty.
     axes: [0],
-    // The object whose planes are shown, or null for the active one.
+    // Whether the tool in hand obeys it.
+    isObeyed: false,
+    // The object last edited, whose planes are shown; or null for the active one.
     objectId: null,
 }));
 

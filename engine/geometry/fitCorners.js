@@ -10,17 +10,20 @@ const CELLS_A_STEP = 256;
 const offsets = new Int32Array(8);
 
 // Blocks along a slope are mostly alike, so the last verdict is kept.
-const judged = { offsets: new Int32Array(8), isValid: true };
+const judged = { offsets: new Int32Array(8), verdict: VALID };
 
-function isValid(chunks, x, y, z) {
-    if (!readOffsets(chunks, x, y, z, offsets)) return true;
+/** The `blockValidity` of the block that is in a cell, or would be. */
+export function validityAt(chunks, x, y, z) {
+    if (!readOffsets(chunks, x, y, z, offsets)) return VALID;
     for (let at = 0; at < 8; at++) {
         if (offsets[at] === judged.offsets[at]) continue;
         judged.offsets.set(offsets);
-        judged.isValid = blockValidity(offsets) === VALID;
+        judged.verdict = blockValidity(offsets);
     }
-    return judged.isValid;
+    return judged.verdict;
 }
+
+const isValid = (chunks, x, y, z) => validityAt(chunks, x, y, z) === VALID;
 
 export function hasBlock(chunks, x, y, z) {
     const chunk = chunks.get(chunkKeyAt(x, y, z));

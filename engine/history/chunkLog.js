@@ -83,13 +83,14 @@ function netChanges(writes, Triples) {
     }
     if (isNet) return new Triples(writes);
     const firsts = new Map();
+    const lasts = new Map();
     for (let at = 0; at < writes.length; at += 3) {
-        if (firsts.has(writes[at])) writes[firsts.get(writes[at]) + 2] = writes[at + 2];
-        else firsts.set(writes[at], at);
+        if (!firsts.has(writes[at])) firsts.set(writes[at], at);
+        lasts.set(writes[at], writes[at + 2]);
     }
     const net = [];
     firsts.forEach((at, index) => {
-        if (writes[at + 1] !== writes[at + 2]) net.push(index, writes[at + 1], writes[at + 2]);
+        if (writes[at + 1] !== lasts.get(index)) net.push(index, writes[at + 1], lasts.get(index));
     });
     return new Triples(net);
 }
@@ -102,7 +103,8 @@ function finishDrafts(log) {
     if (log.chunk !== null) log.chunk.drafts = null;
 }
 
-function loggedChange(log) {
+/** The net change of a log whose chunk has not been replaced, in the shape of a patch's. */
+export function loggedChange(log) {
     const { objectId, key, chunk } = log;
     const cells = netChanges(log.cells, Uint16Array);
     const offsets = netChanges(log.offsets, Int32Array);

@@ -43,6 +43,9 @@ export function movePlane(edit, objectId, axis, span) {
 export const centrePlanes = (edit, objectId, axes) =>
     pinPlanes(edit, objectId, axes, middleSpans(edit.project, objectId));
 
+export const withOffsetAlong = (offset, axis, value) =>
+    (offset & ~(255 << (8 * axis))) | ((value & 255) << (8 * axis));
+
 /** Every way to reflect in one or more of the planes of `axes`, each as the axes that it flips. */
 export const reflectionsOf = (axes) =>
     axes.reduce((sets, axis) => [...sets, ...sets.map((set) => [...set, axis])], [[]]).slice(1);

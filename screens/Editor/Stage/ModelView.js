@@ -6,6 +6,8 @@ import { closePopover } from '../../../data/store/editorStore.js';
 import { mayUseTools } from '../../../data/store/toolStore.js';
 import { useGestures } from '../../../hooks/gestures/useGestures.js';
 import Viewport from '../../../viewport/Viewport.js';
+import { dragPlane } from '../Mirror/dragPlane.js';
+import MirrorPlanes from '../Mirror/MirrorPlanes.js';
 import { clearHighlight } from '../tools/highlight.js';
 import { useToolInHand } from '../tools/index.js';
 import Marquee from './Marquee.js';
@@ -31,9 +33,8 @@ export default function ModelView({ stage }) {
             clearHighlight(stage);
             closePopover();
             const hit = touch(pointer);
-            return !pointer.button && mayUseTools(pointer)
-                ? tool.gesture(stage, pointer, hit)
-                : null;
+            if (pointer.button || !mayUseTools(pointer)) return null;
+            return (tool.mirrors && dragPlane(stage, pointer)) || tool.gesture(stage, pointer, hit);
         },
         [stage, tool, touch],
     );
@@ -76,6 +77,7 @@ export default function ModelView({ stage }) {
                 style={[styles.fill, styles.inert]}
             />
             {tool.levels.map(({ id, Overlay }) => Overlay && <Overlay key={id} stage={stage} />)}
+            {tool.mirrors && <MirrorPlanes stage={stage} />}
             <Marquee />
         </PointerSurface>
     );

@@ -13,6 +13,7 @@
  * @property {(project) => object[]} targets - The objects that it can touch.
  * @property {Function} gesture - From `(stage, pointer, hit)` to null or a gesture for toolDriver.js.
  * @property {Function} [hover] - Takes the same, and shows what a press would touch.
+ * @property {boolean} [mirrors] - Whether it obeys Mirror, so that the planes are shown.
  * @property {() => void} [enter] - Runs when it is chosen.
  * @property {Function} [Options] - Its part of the bar under the viewport.
  * @property {Function} [LastOptions] - A part that follows those of its modes.
@@ -43,6 +44,7 @@ export function combine(levels) {
         name,
         icon,
         hint: levels.filter((level) => level.hint).pop().hint,
+        mirrors: levels.reduce((outer, { mirrors }) => mirrors ?? outer, false),
         targets: outermost('targets'),
         gesture: outermost('gesture'),
         hover: outermost('hover'),

@@ -1,0 +1,14 @@
+export default {
+    name: 'Smooth',
+    all: 'Smooth all',
+    squareUp: 'Square up',
+    hint: 'Brush over stair steps to turn them into slopes',
+    squareUpHint: 'Brush over slopes to take their pushes out',
+
+    nothingHere: 'No stair steps to smooth there',
+    nothingLeft: '{{name}} has no stair steps left to smooth',
+    nothingPushed: 'Nothing is pushed there',
+    cannotSquare: 'That would break the slope beside it. Brush more of it at once.',
+    noObject: 'Touch an object to smooth first',
+    tooLarge: 'Too large: Smooth all takes up to {{limit}} blocks on edges. Use the brush.',
+};
