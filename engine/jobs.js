@@ -71,6 +71,14 @@ export function* inBatches(count, work, size = 4096) {
     }
 }
 
+/** A job that calls `visit(item)` for each item of an array, `size` at a time. */
+export const overItems = (items, visit, size = 64) =>
+    inBatches(
+        items.length,
+        (from, to) => items.slice(from, to).forEach((item) => visit(item)),
+        size,
+    );
+
 /** A job that calls `visit(value, key)` for each entry of a Map or Set, `size` at a time. */
 export function* overEntries(collection, visit, size = 1) {
     let done = 0;

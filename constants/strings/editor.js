@@ -31,8 +31,6 @@ export default {
         placeInto: 'tap to add to {{name}}',
         erase: 'tap, or hold and drag for many',
         push: 'drag a face, edge or corner inward',
-        select: 'tap, or hold and drag for a box',
-        move: 'drag an arrow to move',
         cut: 'tap the object to cut with',
         cutTargets: 'tap what {{name}} should cut',
     },

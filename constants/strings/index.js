@@ -14,6 +14,7 @@ import render from './render.js';
 import samples from './samples.js';
 import sculpt from './sculpt.js';
 import smooth from './smooth.js';
+import select from './select.js';
 import viewport from './viewport.js';
 import views from './views.js';
 import vox from './vox.js';
@@ -36,6 +37,7 @@ export default {
     samples,
     sculpt,
     smooth,
+    select,
     viewport,
     views,
     vox,

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 
 import { isLocked } from '../../engine/history/locks.js';
-import { blockCount } from '../../engine/project/bounds.js';
+import { createBlockCounter } from '../../engine/project/bounds.js';
 import { isShown, objectsInOrder } from '../../engine/project/project.js';
 
 const CLOSED = {
@@ -14,9 +14,11 @@ const CLOSED = {
     // The component that is open over the options bar, or null.
     popover: null,
     activeLayerId: null,
+    // The object that Place builds on. Change it, and the selection, by the functions below.
     activeObjectId: null,
-    // Object ids.
+    // Object ids, with the active one among them. Only Select and Cut can leave it empty.
     selection: [],
+    foldedLayerIds: [],
     // Grows when a layer or object record changes; read the records from `document.project`.
     treeRevision: 0,
     blockCount: 0,
@@ -26,63 +28,140 @@ const CLOSED = {
     saveState: 'saved',
 };
 
+// What is saved with the project, as its extras.
+const REMEMBERED = ['activeObjectId', 'foldedLayerIds'];
+
 export const useEditorStore = create(() => CLOSED);
+
+/** Of some objects, the best one to build on: Place should not start on a cutter. */
+function bestToBuild(project, objects) {
+    const isEditable = (object) => isShown(project, object) && !isLocked(project, object);
+    const isSolid = ({ isCutter }) => !isCutter;
+    return (
+        objects.find((at) => isSolid(at) && isEditable(at)) ?? objects.find(isSolid) ?? objects[0]
+    );
+}
+
+const objectsOf = ({ objects }, ids) => ids.map((id) => objects.get(id));
+
+function choicesFor(project, selection, activeId) {
+    const active = selection.includes(activeId)
+        ? project.objects.get(activeId)
+        : bestToBuild(project, objectsOf(project, selection));
+    return { selection, activeObjectId: active.id, activeLayerId: active.layerId };
+}
+
+function choicesInLayer(project, layerId) {
+    const { objectOrder = [] } = project.layers.get(layerId) ?? {};
+    const object = bestToBuild(project, objectsOf(project, objectOrder));
+    if (object !== undefined) return choicesFor(project, [object.id], object.id);
+    return { selection: [], activeObjectId: null, activeLayerId: layerId ?? null };
+}
 
 /** Keeps the active and selected things among those that exist. */
 function survivingChoices(project, { activeLayerId, activeObjectId, selection }) {
-    const object =
-        project.objects.get(activeObjectId) ??
-        (project.layers.has(activeLayerId)
-            ? project.objects.get(project.layers.get(activeLayerId).objectOrder[0])
-            : firstEditable(project));
-    const keptLayerId = project.layers.has(activeLayerId) ? activeLayerId : project.layerOrder[0];
-    return {
-        activeObjectId: object?.id ?? null,
-        activeLayerId: object?.layerId ?? keptLayerId ?? null,
-        selection: selection.filter((id) => project.objects.has(id)),
-    };
+    const exists = (id) => project.objects.has(id);
+    const left = selection.every(exists) ? selection : selection.filter(exists);
+    if (left.length > 0) return choicesFor(project, left, activeObjectId);
+    if (exists(activeObjectId))
+        return { activeLayerId: project.objects.get(activeObjectId).layerId };
+    if (project.layers.has(activeLayerId)) return choicesInLayer(project, activeLayerId);
+    const object = bestToBuild(project, objectsInOrder(project));
+    return choicesInLayer(project, object?.layerId ?? project.layerOrder[0]);
 }
 
-function firstEditable(project) {
-    const objects = objectsInOrder(project);
-    const isEditable = (object) => isShown(project, object) && !isLocked(project, object);
-    return objects.find(isEditable) ?? objects[0];
+/** The objects that an undo or a redo has brought back. */
+function restoredIds({ type, patch }) {
+    if (type !== 'undo' && type !== 'redo') return [];
+    const absentSide = type === 'undo' ? 'after' : 'before';
+    const isRestored = (change) => change.table === 'objects' && change[absentSide] === null;
+    return patch.records.filter(isRestored).map(({ id }) => id);
 }
 
-function syncStore({ project, history }, treeChanged) {
-    useEditorStore.setState((state) => ({
-        blockCount: blockCount(project),
-        undoCursor: history.cursor,
-        undoLength: history.patches.length,
-        ...(treeChanged && {
-            treeRevision: state.treeRevision + 1,
-            ...survivingChoices(project, state),
-        }),
-    }));
+function choicesAfter(project, event) {
+    const restored = restoredIds(event);
+    const state = useEditorStore.getState();
+    return survivingChoices(project, restored.length > 0 ? { selection: restored } : state);
+}
+
+/** The objects whose blocks may differ in number after a patch. */
+function recountedIds({ records, chunks }) {
+    const ids = new Set(chunks.map(({ objectId }) => objectId));
+    for (const { id, before, after } of records) if (before === null || after === null) ids.add(id);
+    return ids;
 }
 
 /** Makes `document` the open project, until the returned function is called. */
 export function showDocument(document) {
-    useEditorStore.setState({ ...CLOSED, document });
-    syncStore(document, true);
-    const unsubscribe = document.subscribe(({ patch, records = patch.records }) => {
-        if (patch || records.length > 0) syncStore(document, records.length > 0);
+    const { project, history } = document;
+    const countBlocks = createBlockCounter(project);
+    const figures = (changedIds) => ({
+        blockCount: countBlocks(changedIds),
+        undoCursor: history.cursor,
+        undoLength: history.patches.length,
+    });
+    const { activeObjectId, foldedLayerIds = [] } = project.extras;
+    useEditorStore.setState({
+        ...CLOSED,
+        document,
+        foldedLayerIds,
+        ...figures(project.objects.keys()),
+        ...survivingChoices(project, { selection: [activeObjectId] }),
+    });
+
+    const stopFollowing = document.subscribe((event) => {
+        const { patch, records = patch.records } = event;
+        if (!patch && records.length === 0) return;
+        useEditorStore.setState(({ treeRevision }) => ({
+            ...(patch && figures(recountedIds(patch))),
+            ...(records.length > 0 && {
+                treeRevision: treeRevision + 1,
+                ...choicesAfter(project, event),
+            }),
+        }));
+    });
+    const stopRemembering = useEditorStore.subscribe((state, old) => {
+        for (const name of REMEMBERED) {
+            if (state.document === document && state[name] !== old[name])
+                document.setExtra(name, state[name] ?? undefined);
+        }
     });
     return () => {
-        unsubscribe();
+        stopFollowing();
+        stopRemembering();
         useEditorStore.setState(CLOSED);
     };
 }
 
-export function activateObject(id) {
-    const { layerId } = useEditorStore.getState().document.project.objects.get(id);
-    useEditorStore.setState({ activeObjectId: id, activeLayerId: layerId });
+/** The active object stays so if it is among them. With none, it is kept for the next tool. */
+export function selectObjects(ids) {
+    const { document, activeObjectId } = useEditorStore.getState();
+    useEditorStore.setState(
+        ids.length > 0 ? choicesFor(document.project, ids, activeObjectId) : { selection: ids },
+    );
 }
 
-export function activateLayer(id) {
-    const { objectOrder } = useEditorStore.getState().document.project.layers.get(id);
-    useEditorStore.setState({ activeObjectId: objectOrder[0] ?? null, activeLayerId: id });
+/** Makes one object the active one, and the whole selection. */
+export function activateObject(id) {
+    const { selection } = useEditorStore.getState();
+    if (selection.length !== 1 || selection[0] !== id) selectObjects([id]);
 }
+
+export function selectActiveObject() {
+    const { activeObjectId } = useEditorStore.getState();
+    if (activeObjectId !== null) activateObject(activeObjectId);
+}
+
+export const activateLayer = (id) =>
+    useEditorStore.setState(({ document }) => choicesInLayer(document.project, id));
+
+export const setFolded = (layerId, isFolded) =>
+    useEditorStore.setState(({ document, foldedLayerIds }) => {
+        const others = foldedLayerIds.filter(
+            (id) => id !== layerId && document.project.layers.has(id),
+        );
+        return { foldedLayerIds: isFolded ? [...others, layerId] : others };
+    });
 
 export const togglePopover = (Popover) =>
     useEditorStore.setState(({ popover }) => ({ popover: popover === Popover ? null : Popover }));

@@ -1,9 +1,10 @@
-import { countBits, spanMask } from '../bits.js';
+import { countBits } from '../bits.js';
+import { listBits } from '../geometry/chunkLists.js';
 import { overEntries } from '../jobs.js';
-import { boundsOfRows, joinBoxes } from '../project/bounds.js';
+import { boundsOfRows, boxRows, joinBoxes } from '../project/bounds.js';
 import { readCells } from '../project/chunk.js';
-import { CHUNK_ROWS, CHUNK_SIZE, chunkOrigin } from '../project/lattice.js';
-import { clamp } from '../vector.js';
+import { CHUNK_ROWS, chunkOrigin } from '../project/lattice.js';
+import { Refusal } from '../Refusal.js';
 
 /**
  * A set of cells in one volume: by chunk key, rows of a bit a cell, none of them all empty.
@@ -11,6 +12,13 @@ import { clamp } from '../vector.js';
  *
  * @typedef {Map<number, Int32Array>} Mask
  */
+
+/** The most blocks that are selected, flipped or merged at once. */
+export const BLOCK_LIMIT = 2 ** 24;
+
+export function checkBlockCount(count) {
+    if (count > BLOCK_LIMIT) throw new Refusal('select.tooManyBlocks', { limit: BLOCK_LIMIT });
+}
 
 /** A job that gives the mask of the rows, or null, that `rowsOf(value, key)` makes of each entry. */
 export function* buildMask(map, rowsOf) {
@@ -27,21 +35,26 @@ export const wholeMask = ({ chunks }) =>
     buildMask(chunks, (chunk) => (chunk.count > 0 ? new Int32Array(readCells(chunk).rows) : null));
 
 /** A job that gives the mask of a volume's blocks within a box. */
-export const boxMask = ({ chunks }, { min, max }) =>
+export const boxMask = ({ chunks }, box) =>
     buildMask(chunks, (chunk) => {
-        const within = (point) =>
-            point.map((at, axis) => clamp(at - chunk.origin[axis], 0, CHUNK_SIZE));
-        const [low, high] = [within(min), within(max)];
-        if (chunk.count === 0 || low.some((at, axis) => at >= high[axis])) return null;
+        if (chunk.count === 0) return null;
         const { rows } = readCells(chunk);
-        const inside = new Int32Array(CHUNK_ROWS);
-        const span = spanMask(low[0], high[0]);
-        for (let z = low[2]; z < high[2]; z++) {
-            for (let row = low[1] | (z << 5); row < high[1] + (z << 5); row++) {
-                inside[row] = rows[row] & span;
+        return boxRows(box, chunk.origin).map((bits, row) => bits & rows[row]);
+    });
+
+/** A job that gives the mask of a volume's blocks of one palette index. */
+export const colourMask = ({ chunks }, colour) =>
+    buildMask(chunks, (chunk) => {
+        const slot = chunk.table.indexOf(colour);
+        if (slot < 0 || chunk.count === 0) return null;
+        const { rows, slots } = readCells(chunk);
+        const alike = new Int32Array(CHUNK_ROWS);
+        for (let row = 0; row < CHUNK_ROWS; row++) {
+            for (let bit = rows[row] === 0 ? 32 : 0; bit < 32; bit++) {
+                if (slots[(row << 5) | bit] === slot) alike[row] |= 1 << bit;
             }
         }
-        return inside;
+        return alike;
     });
 
 export const maskUnion = (a, b) =>
@@ -52,6 +65,15 @@ export const maskUnion = (a, b) =>
 
 export const maskDifference = (a, b) =>
     buildMask(a, (rows, key) => b.get(key)?.map((bits, row) => rows[row] & ~bits) ?? rows);
+
+/** A job that gives a mask's cells listed by chunk, as in geometry/chunkLists.js. */
+export function* listMask(mask) {
+    const lists = new Map();
+    yield* overEntries(mask, (rows, key) =>
+        rows.forEach((bits, row) => listBits(lists, key, row << 5, bits)),
+    );
+    return lists;
+}
 
 /** A job that gives a mask's `count` of cells and their `bounds`. */
 export function* measureMask(mask) {

@@ -1,6 +1,6 @@
 import { someCellAround } from '../geometry/blockOffsets.js';
 import { fitCorners, hasBlock } from '../geometry/fitCorners.js';
-import { asPart, inBatches, overEntries } from '../jobs.js';
+import { asPart, overEntries, overItems } from '../jobs.js';
 import { noteCellsChanged, openChunk, readCells, slotFor, writeOffset } from '../project/chunk.js';
 import { cellAt, cellIndex, CHUNK_ROWS, chunkKeyAt } from '../project/lattice.js';
 import { chunkForWriting, putChunk } from '../project/volume.js';
@@ -9,7 +9,6 @@ import { buildMask } from './mask.js';
 import { cornerKeys, deleteBlocks } from './splitBlocks.js';
 
 const NO_OFFSETS = new Map();
-const CLASHES_A_STEP = 512;
 
 /** Adds the corners under one key that are new, and calls `onClash(x, y, z)` where two differ. */
 function addCorners(volume, blocks, key, onClash) {
@@ -74,9 +73,8 @@ export function* pasteBlocks(volume, blocks) {
     const noteCell = (x, y, z) => {
         if (isNew(x, y, z)) suspects.push(x, y, z);
     };
-    const noteSome = (from, to) =>
-        clashes.slice(from, to).forEach((corner) => someCellAround(...corner, noteCell));
-    yield* asPart(inBatches(clashes.length, noteSome, CLASHES_A_STEP), 0.45, 0.5);
+    const noteCells = (corner) => someCellAround(...corner, noteCell);
+    yield* asPart(overItems(clashes, noteCells), 0.45, 0.5);
     const reset = (x, y, z) =>
         writeOffset(chunkForWriting(volume, chunkKeyAt(x, y, z)), cellIndex(x, y, z), 0);
     yield* asPart(fitCorners(volume.chunks, suspects, isNew, reset), 0.5, 0.6);

@@ -1,7 +1,7 @@
 import { spanMask } from '../bits.js';
 import { orientFace, orientOffset, tileOrienter } from '../geometry/orientation.js';
 import { asPart, inTurn, overEntries } from '../jobs.js';
-import { boxBetween, boxToWorld, chunkBounds } from '../project/bounds.js';
+import { boxBetween, boxToWorld, chunkBounds, forEachChunkIn } from '../project/bounds.js';
 import { createChunk, packChunk, readCells } from '../project/chunk.js';
 import {
     cellIndex,
@@ -37,13 +37,7 @@ function listTargets(sourcesByKey, transform, chunk) {
     if ([...min, ...max].some((value) => Math.abs(value) > COORDINATE_LIMIT)) {
         throw new Refusal('sculpt.outOfRange', { limit: COORDINATE_LIMIT });
     }
-    for (let z = min[2]; z < max[2]; z = (z | 31) + 1) {
-        for (let y = min[1]; y < max[1]; y = (y | 31) + 1) {
-            for (let x = min[0]; x < max[0]; x = (x | 31) + 1) {
-                remembered(sourcesByKey, chunkKeyAt(x, y, z), () => []).push(chunk);
-            }
-        }
-    }
+    forEachChunkIn({ min, max }, (key) => remembered(sourcesByKey, key, () => []).push(chunk));
 }
 
 /** Copies the blocks of `source` that land in the open chunk `target`. */

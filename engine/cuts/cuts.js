@@ -1,5 +1,7 @@
+import { countBits } from '../bits.js';
+import { boxRows, forEachChunkIn } from '../project/bounds.js';
 import { openChunk } from '../project/chunk.js';
-import { CHUNK_SIZE, chunkKeyAt } from '../project/lattice.js';
+import { CHUNK_SIZE, chunkKeyAt, chunkOrigin } from '../project/lattice.js';
 import { remembered } from '../remembered.js';
 import { cutLinks, reaches, reachOf } from './cutLinks.js';
 import { subtractOverlap } from './cutRows.js';
@@ -94,6 +96,21 @@ export function rowsAfterCuts(project, objectId, chunk) {
     const left = sameTarget && known.signature === signature ? known.left : cutRows(rows, overlaps);
     byObject.set(objectId, { revision, links, cutters, signature, left });
     return left;
+}
+
+/** How many of a box's cells, filled or not, an object's cutters take away. */
+export function countCutCells(project, objectId, { min, max }) {
+    const links = cutLinks(project).get(objectId) ?? [];
+    let count = 0;
+    if (links.length === 0) return count;
+    forEachChunkIn({ min, max }, (key) => {
+        const origin = chunkOrigin(key);
+        const overlaps = findOverlaps(links, origin);
+        if (overlaps.length === 0) return;
+        const rows = boxRows({ min, max }, origin);
+        cutRows(rows, overlaps).forEach((left, row) => (count += countBits(rows[row] ^ left)));
+    });
+    return count;
 }
 
 export const hasCuts = (project, objectId) => cutLinks(project).has(objectId);

@@ -1,3 +1,4 @@
+import { boxSize, boxToWorld } from '../project/bounds.js';
 import {
     FACE_NORMALS,
     FACE_U,
@@ -8,8 +9,8 @@ import {
     TILE_TEXELS,
 } from '../project/lattice.js';
 import { shareTile } from '../project/tiles.js';
-import { directionToWorld, toWorld } from '../project/transform.js';
-import { alongAxis, dot } from '../vector.js';
+import { directionToWorld, toWorld, transformOf } from '../project/transform.js';
+import { alongAxis, dot, subtract } from '../vector.js';
 
 /**
  * A transform (project/transform.js) that maps the lattice onto itself: its `axes` are one of the
@@ -37,6 +38,20 @@ export const reflection = (axis, span) =>
         AXES.map((at) => alongAxis(at, at === axis ? -1 : 1)),
         alongAxis(axis, span),
     );
+
+/**
+ * Turns a box a quarter turn anticlockwise about `axis`, or clockwise for a `sign` of -1, as nearly
+ * about its centre as the lattice allows. Two such turns bring the box back exactly.
+ */
+export function turnInPlace(box, axis, sign = 1) {
+    const { axes } = transformOf({ rotation: alongAxis(axis, sign > 0 ? 1 : 3) });
+    const turned = boxToWorld(gridTransform(axes), box);
+    const [oldSize, newSize] = [boxSize(box), boxSize(turned)];
+    const min = box.min.map((low, at) => low + Math.trunc((oldSize[at] - newSize[at]) / 2));
+    return gridTransform(axes, subtract(min, turned.min));
+}
+
+export const flipInPlace = ({ min, max }, axis) => reflection(axis, min[axis] + max[axis]);
 
 export const orientCell = (transform, cell) =>
     toWorld(

@@ -1,7 +1,7 @@
-import { lowestBit } from '../bits.js';
-import { subtract } from '../vector.js';
+import { lowestBit, spanMask } from '../bits.js';
+import { clamp, subtract } from '../vector.js';
 import { openChunk } from './chunk.js';
-import { CHUNK_ROWS, CORNER_STEPS } from './lattice.js';
+import { CHUNK_ROWS, CHUNK_SIZE, chunkKeyAt, CORNER_STEPS } from './lattice.js';
 import { volumeOf } from './project.js';
 import { toWorld, transformOf } from './transform.js';
 
@@ -43,6 +43,26 @@ function growBox({ min, max }, box) {
 export function joinBoxes(a, b) {
     if (a === null || b === null) return a ?? b;
     return { min: boxBetween(a.min, b.min).min, max: boxBetween(a.max, b.max).max };
+}
+
+/** Calls `visit(key)` for each chunk, existing or not, that a box has a cell in. */
+export function forEachChunkIn({ min, max }, visit) {
+    for (let z = min[2]; z < max[2]; z = (z | 31) + 1) {
+        for (let y = min[1]; y < max[1]; y = (y | 31) + 1) {
+            for (let x = min[0]; x < max[0]; x = (x | 31) + 1) visit(chunkKeyAt(x, y, z));
+        }
+    }
+}
+
+/** The rows of the chunk at `origin`, with a bit for each of a box's cells. */
+export function boxRows({ min, max }, origin) {
+    const within = (point) => point.map((at, axis) => clamp(at - origin[axis], 0, CHUNK_SIZE));
+    const [low, high] = [within(min), within(max)];
+    const rows = new Int32Array(CHUNK_ROWS);
+    for (let z = low[2]; z < high[2] && low[0] < high[0]; z++) {
+        rows.fill(spanMask(low[0], high[0]), low[1] + (z << 5), high[1] + (z << 5));
+    }
+    return rows;
 }
 
 /** The box round a chunk's blocks, given a mask of the places in use along each axis. */
@@ -105,8 +125,19 @@ export function worldBounds(project, objects) {
     return all.min[0] === Infinity ? null : all;
 }
 
-export function blockCount(project) {
-    let count = 0;
-    for (const id of project.objects.keys()) count += objectSummary(project, id).count;
-    return count;
+/** Gives `update(ids)`: the project's blocks, counting again only those of the objects named. */
+export function createBlockCounter(project) {
+    const counts = new Map();
+    let total = 0;
+    return (ids) => {
+        for (const id of ids) {
+            const count = project.objects.has(id) ? objectSummary(project, id).count : 0;
+            total += count - (counts.get(id) ?? 0);
+            if (count > 0) counts.set(id, count);
+            else counts.delete(id);
+        }
+        return total;
+    };
 }
+
+export const blockCount = (project) => createBlockCounter(project)(project.objects.keys());

@@ -4,6 +4,7 @@
 /** Each extra's name, with a check that a value from someone else's file is fit to use. */
 const EXTRAS = {
     activeObjectId: (id) => typeof id === 'string',
+    foldedLayerIds: (ids) => Array.isArray(ids) && ids.every((id) => typeof id === 'string'),
 };
 
 export const isValidExtra = (name, value) => Object.hasOwn(EXTRAS, name) && EXTRAS[name](value);

@@ -124,6 +124,12 @@ export const isShown = (project, object) =>
 export const isInView = (project, object) =>
     isShown(project, object) && (project.soloId === null || project.soloId === object.id);
 
+/** Those of the objects with these ids that exist and are in view. */
+export const objectsInView = (project, ids) =>
+    ids
+        .map((id) => project.objects.get(id))
+        .filter((object) => object && isInView(project, object));
+
 /** A cutter is only a wireframe: it is not painted, pushed or rendered. */
 export const isShownSolid = (project, object) => !object.isCutter && isInView(project, object);
 

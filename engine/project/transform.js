@@ -58,6 +58,12 @@ export const directionToWorld = ({ axes }, direction) => {
 
 export const directionToLocal = ({ axes }, direction) => axes.map((axis) => dot(axis, direction));
 
+/** The object's own `axis` that runs along one of the world's, with the `sign` 1 if the same way. */
+export function ownAxis({ axes }, worldAxis) {
+    const axis = axes.findIndex((direction) => direction[worldAxis] !== 0);
+    return { axis, sign: axes[axis][worldAxis] };
+}
+
 export const toWorld = (transform, point) =>
     add(transform.position, times(directionToWorld(transform, point), transform.scale));
 

@@ -1,7 +1,7 @@
 import { refuseIfLocked } from '../history/locks.js';
 import { createLayer } from '../project/project.js';
 import { checkedName } from './names.js';
-import { discardObjects } from './objects.js';
+import { deleteObjects } from './objects.js';
 import { shifted, without } from './order.js';
 import { changeLayer } from './records.js';
 
@@ -21,9 +21,9 @@ export function reorderLayer(edit, id, steps) {
     edit.setLayerOrder(shifted(edit.project.layerOrder, id, steps));
 }
 
-/** Deletes a layer with its objects. A lock on any of them refuses it. */
-export function deleteLayer(edit, id) {
-    discardObjects(edit, edit.project.layers.get(id).objectOrder);
+/** A job that deletes a layer with its objects. A lock on any of them refuses it. */
+export function* deleteLayer(edit, id) {
+    yield* deleteObjects(edit, edit.project.layers.get(id).objectOrder);
     edit.setLayer(id, null);
     edit.setLayerOrder(without(edit.project.layerOrder, id));
 }

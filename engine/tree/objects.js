@@ -1,10 +1,11 @@
 import { checkObjectLock } from '../history/locks.js';
+import { overItems, runToEnd } from '../jobs.js';
 import { createObject } from '../project/project.js';
 import { checkedName } from './names.js';
 import { shifted, without } from './order.js';
 import { changeLayer, changeObject } from './records.js';
 
-function changeOrder(edit, layerId, change) {
+export function changeOrder(edit, layerId, change) {
     const objectOrder = change(edit.project.layers.get(layerId).objectOrder);
     changeLayer(edit, layerId, { objectOrder });
 }
@@ -33,20 +34,21 @@ export function moveObjectToLayer(edit, id, layerId) {
     changeOrder(edit, layerId, (order) => [id, ...order]);
 }
 
-/** Deletes these objects' records and every cut link to them. Their layer's list is the caller's. */
-export function discardObjects(edit, ids) {
-    for (const id of ids) edit.setObject(id, null);
+/** A job that deletes objects and every cut link to them. */
+export function* deleteObjects(edit, ids) {
     const { objects } = edit.project;
-    for (const { id, cutTargets } of objects.values()) {
-        const kept = cutTargets.filter((targetId) => objects.has(targetId));
-        if (kept.length < cutTargets.length) {
-            changeObject(edit, id, { cutTargets: kept }, { ignoresLock: true });
-        }
+    const layerIds = new Set();
+    function discard(id) {
+        layerIds.add(objects.get(id).layerId);
+        edit.setObject(id, null);
     }
+    yield* overItems(ids, discard);
+    const isLeft = (id) => objects.has(id);
+    objects.forEach(({ id, cutTargets }) => {
+        if (cutTargets.every(isLeft)) return;
+        changeObject(edit, id, { cutTargets: cutTargets.filter(isLeft) }, { ignoresLock: true });
+    });
+    for (const layerId of layerIds) changeOrder(edit, layerId, (order) => order.filter(isLeft));
 }
 
-export function deleteObject(edit, id) {
-    const { layerId } = edit.project.objects.get(id);
-    discardObjects(edit, [id]);
-    changeOrder(edit, layerId, (order) => without(order, id));
-}
+export const deleteObject = (edit, id) => runToEnd(deleteObjects(edit, [id]));

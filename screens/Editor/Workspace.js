@@ -12,6 +12,7 @@ import LayersSheet from './Layers/LayersSheet.js';
 import PhoneControls from './Controls/PhoneControls.js';
 import TabletControls from './Controls/TabletControls.js';
 import ModelView from './Stage/ModelView.js';
+import SelectionOutline from './Stage/SelectionOutline.js';
 import { useRoomForSheet } from './Stage/useRoomForSheet.js';
 import { useStage } from './Stage/useStage.js';
 import { useViewSettings } from './Views/useViewSettings.js';
@@ -57,6 +58,7 @@ export default function Workspace({ document, saveThumbnail, save }) {
             <ModelView stage={stage} />
             <Controls stage={stage} sheet={sheet} onOpen={open} onBack={navigation.goBack} />
             <ImportWarnings />
+            {sheet === 'layers' && <SelectionOutline stage={stage} />}
             {sheet === 'layers' && <LayersSheet onClose={closeSheet} />}
             {sheet === 'effects' && <EffectsSheet onClose={closeSheet} />}
         </View>

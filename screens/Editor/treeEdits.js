@@ -20,13 +20,11 @@ export function runOnRecord(command, id, ...args) {
 
 const nextName = (table, code) => unusedName(table, (number) => i18n.t(code, { number }));
 
+export const nextObjectName = (project) => nextName(project.objects, 'layers.objectName');
+
 export const addNumberedLayer = (edit) =>
     addLayer(edit, nextName(edit.project.layers, 'layers.layerName'));
 
 /** Adds an object to a layer, or for null to a new one, and gives its id. */
 export const addNumberedObject = (edit, layerId) =>
-    addObject(
-        edit,
-        layerId ?? addNumberedLayer(edit),
-        nextName(edit.project.objects, 'layers.objectName'),
-    );
+    addObject(edit, layerId ?? addNumberedLayer(edit), nextObjectName(edit.project));

@@ -13,7 +13,7 @@ import * as placement from '../../engine/tree/placement.js';
 import { changeLayer, changeObject } from '../../engine/tree/records.js';
 import { contentsOf, openBoxes } from '../support/projects.js';
 import { seededRandom } from '../support/random.js';
-import { randomTreeEdit } from '../support/treeEdits.js';
+import { finish, randomTreeEdit } from '../support/treeEdits.js';
 
 /** A cube on the bottom layer, and an empty object on a layer above it. */
 function openTwoLayers() {
@@ -25,7 +25,8 @@ function openTwoLayers() {
         [0, 0, 0],
         [2, 2, 2],
     ]);
-    const run = (command, ...args) => document.run('tree', (edit) => command(edit, ...args));
+    const run = (command, ...args) =>
+        document.run('tree', (edit) => finish(command(edit, ...args)));
     const [bottom] = project.layerOrder;
     const top = run(layers.addLayer, 'Top');
     const drill = run(objects.addObject, top, 'Drill');
@@ -76,7 +77,7 @@ test('a position is whole and within the limit, and one object too far stops the
 
 test('turns wrap round, and a scale must be above 0', () => {
     const { project, run, assertRefused, cube } = openTwoLayers();
-    for (let turn = 0; turn < 5; turn++) run(placement.turnObject, cube, 2);
+    for (let turn = 0; turn < 5; turn++) run(placement.turnObjects, [cube], 2);
     run(placement.setScale, cube, 0.5);
     assert.deepEqual(project.objects.get(cube).rotation, [0, 0, 1]);
     assert.equal(project.objects.get(cube).scale, 0.5);
@@ -130,7 +131,7 @@ for (const holder of ['object', 'layer']) {
             [objects.deleteObject, cube],
             [layers.deleteLayer, bottom],
             [placement.moveObjects, [drill, cube], [1, 0, 0]],
-            [placement.turnObject, cube, 0],
+            [placement.turnObjects, [cube], 0],
             [placement.setScale, cube, 2],
             [setCutter, cube, true],
             [toggleCutTarget, cube, drill],

@@ -1,9 +1,16 @@
+import { runToEnd } from '../../engine/jobs.js';
 import { setCutter, toggleCutTarget } from '../../engine/tree/cutters.js';
+import { duplicateObjects } from '../../engine/tree/duplicate.js';
 import * as effects from '../../engine/tree/effects.js';
+import { flipObjects } from '../../engine/tree/flip.js';
 import * as layers from '../../engine/tree/layers.js';
+import { mergeObjects } from '../../engine/tree/merge.js';
 import * as objects from '../../engine/tree/objects.js';
 import * as placement from '../../engine/tree/placement.js';
 import { changeLayer, changeObject } from '../../engine/tree/records.js';
+
+/** What a command gives, whether or not it is a job. */
+export const finish = (result) => (result?.next ? runToEnd(result) : result);
 
 /** Makes one random change to the layers, objects, cuts or effects. A lock may refuse it. */
 export function randomTreeEdit(edit, { next, between, pick }) {
@@ -31,7 +38,10 @@ export function randomTreeEdit(edit, { next, between, pick }) {
         [objects.deleteObject, object],
         [changeObject, object, flags],
         [placement.moveObjects, [object], [0, 1, 2].map(() => between(-3, 3))],
-        [placement.turnObject, object, between(0, 2)],
+        [placement.turnObjects, [object], between(0, 2)],
+        [flipObjects, [object], between(0, 2)],
+        [duplicateObjects, [object], [between(-9, 9), 0, between(-9, 9)]],
+        ...(other === object ? [] : [[mergeObjects, object, [other]]]),
         [placement.setScale, object, pick([0.5, 1, 2])],
         [setCutter, object, next() < 0.5],
         [toggleCutTarget, object, other],
@@ -48,5 +58,5 @@ export function randomTreeEdit(edit, { next, between, pick }) {
         ...(object ? onObject() : []),
         ...(effect ? onEffect() : []),
     ]);
-    command(edit, ...args);
+    finish(command(edit, ...args));
 }

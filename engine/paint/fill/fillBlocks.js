@@ -4,7 +4,8 @@ import { Refusal } from '../../Refusal.js';
 import { countListed, listBits } from '../../geometry/chunkLists.js';
 import { folded } from '../ink/ink.js';
 import { patternOf } from '../ink/patterns.js';
-import { joinedBlocks } from './joinedBlocks.js';
+import { joinedMask } from '../../blocks/joinedMask.js';
+import { listMask } from '../../blocks/mask.js';
 
 /** The most blocks that one fill recolours, not counting their mirror images. */
 const FILL_BLOCK_LIMIT = 2 ** 19;
@@ -16,9 +17,12 @@ const listCell = (lists, [x, y, z]) => listBits(lists, chunkKeyAt(x, y, z), cell
 function* blocksFrom(project, { surface: { objectId, shape }, x, y, z }, keepToFace) {
     if (keepToFace) return new Map([[chunkKeyAt(x, y, z), [cellIndex(x, y, z)]]]);
     const colour = shape.colour(x, y, z);
-    const lists = yield* joinedBlocks(project, objectId, [x, y, z], colour, FILL_BLOCK_LIMIT);
-    if (lists === null) throw new Refusal('painting.tooManyBlocks', { limit: FILL_BLOCK_LIMIT });
-    return lists;
+    const mask = yield* joinedMask(project, objectId, [x, y, z], {
+        colour,
+        limit: FILL_BLOCK_LIMIT,
+    });
+    if (mask === null) throw new Refusal('painting.tooManyBlocks', { limit: FILL_BLOCK_LIMIT });
+    return yield* asPart(listMask(mask), 1, 1);
 }
 
 /** A job that recolours whole blocks. Stripes and speckle then count in blocks, not in texels. */

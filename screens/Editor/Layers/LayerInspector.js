@@ -5,7 +5,7 @@ import LabelButton from '../../../components/LabelButton.js';
 import { deleteLayer, renameLayer, reorderLayer } from '../../../engine/tree/layers.js';
 import NameField from './NameField.js';
 import OrderButtons from './OrderButtons.js';
-import { tryTreeEdit } from '../treeEdits.js';
+import { runJob } from '../runJob.js';
 
 export default function LayerInspector({ project, record: layer }) {
     const { t } = useTranslation();
@@ -16,7 +16,7 @@ export default function LayerInspector({ project, record: layer }) {
             <LabelButton
                 destructive
                 label={t('layers.layer.delete')}
-                onPress={() => tryTreeEdit(deleteLayer, layer.id)}
+                onPress={() => runJob('tree', (edit) => deleteLayer(edit, layer.id))}
             />
         </FormScroll>
     );

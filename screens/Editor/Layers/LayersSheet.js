@@ -22,7 +22,6 @@ export default function LayersSheet({ onClose }) {
     const { t } = useTranslation();
     const project = useProjectTree();
     const [{ page, id }, setPlace] = useState({ page: null, id: null });
-    const [folded, setFolded] = useState([]);
     const open = useCallback((next, nextId) => setPlace({ page: next, id: nextId }), []);
     if (!project) return null;
 
@@ -34,7 +33,7 @@ export default function LayersSheet({ onClose }) {
     if (record === undefined) {
         return (
             <Sheet title={t('layers.title')} onClose={onClose}>
-                <TreeList startId={id} folded={folded} onFold={setFolded} onOpen={open} />
+                <TreeList startId={id} onOpen={open} />
             </Sheet>
         );
     }

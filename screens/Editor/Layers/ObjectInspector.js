@@ -18,7 +18,7 @@ export default function ObjectInspector({ project, record: object, onOpen }) {
     return (
         <FormScroll>
             <NameField record={object} rename={renameObject} />
-            <PlacementFields object={object} />
+            <PlacementFields project={project} object={object} />
             <View style={styles.row}>
                 <Toggle
                     label={t('layers.cutter')}

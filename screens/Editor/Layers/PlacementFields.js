@@ -2,27 +2,40 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import Caption from '../../../components/Caption.js';
+import ChoiceRow from '../../../components/ChoiceRow.js';
 import LabelButton from '../../../components/LabelButton.js';
 import NumberField from '../../../components/NumberField.js';
 import PixelText from '../../../components/PixelText.js';
 import { AXIS_NAMES, GAP } from '../../../constants/index.js';
+import { useEditorStore } from '../../../data/store/editorStore.js';
 import { requireNumber } from '../../../engine/parseNumber.js';
-import { setCoordinate, setScale, turnObject } from '../../../engine/tree/placement.js';
+import { PIVOTS } from '../../../engine/project/pivot.js';
+import {
+    setCoordinate,
+    setPivot,
+    setScale,
+    standingPoint,
+    turnObjects,
+} from '../../../engine/tree/placement.js';
 import { useCommittedText } from '../../../hooks/useCommittedText.js';
+import { runJob } from '../runJob.js';
 import { runOnRecord, tryTreeEdit } from '../treeEdits.js';
 
-const useCoordinate = ({ id, position }, axis) =>
+const useCoordinate = (id, position, axis) =>
     useCommittedText(position[axis], (text) =>
         runOnRecord(setCoordinate, id, axis, requireNumber(text)),
     );
 
-/** An object's exact position, scale and rotation. */
-export default function PlacementFields({ object }) {
+/** An object's exact place, scale, rotation and pivot. */
+export default function PlacementFields({ project, object }) {
     const { t } = useTranslation();
+    // Building moves an object's corner, though not its record.
+    useEditorStore(({ undoCursor, blockCount }) => `${undoCursor} ${blockCount}`);
+    const position = standingPoint(project, object);
     const coordinates = [
-        useCoordinate(object, 0),
-        useCoordinate(object, 1),
-        useCoordinate(object, 2),
+        useCoordinate(object.id, position, 0),
+        useCoordinate(object.id, position, 1),
+        useCoordinate(object.id, position, 2),
     ];
     const positionError = coordinates.find(({ error }) => error)?.error;
     const scale = useCommittedText(object.scale, (text) =>
@@ -62,10 +75,30 @@ export default function PlacementFields({ object }) {
                                 degrees: 90 * turns,
                             })}
                             style={styles.third}
-                            onPress={() => tryTreeEdit(turnObject, object.id, axis)}
+                            onPress={() =>
+                                runJob('tree', (edit) => turnObjects(edit, [object.id], axis))
+                            }
                         />
                     ))}
                 </View>
+            </View>
+            <View style={styles.group}>
+                <Caption
+                    label={t('layers.pivot')}
+                    value={object.pivot ? undefined : t('layers.ownPivot')}
+                />
+                <ChoiceRow
+                    options={PIVOTS.map((value) => {
+                        const text = t(`layers.pivots.${value}`);
+                        return {
+                            value,
+                            text,
+                            label: t('layers.pivotAt', { place: text.toLowerCase() }),
+                        };
+                    })}
+                    value={object.pivot}
+                    onChange={(pivot) => tryTreeEdit(setPivot, object.id, pivot)}
+                />
             </View>
         </>
     );

@@ -1,41 +1,48 @@
-import { useCallback, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import LabelButton from '../../../components/LabelButton.js';
 import { GAP } from '../../../constants/index.js';
-import { activateLayer, activateObject, useEditorStore } from '../../../data/store/editorStore.js';
-import { without } from '../../../engine/tree/order.js';
+import {
+    activateLayer,
+    activateObject,
+    setFolded,
+    useEditorStore,
+} from '../../../data/store/editorStore.js';
 import { useProjectTree } from '../../../hooks/useProjectTree.js';
 import RowList from './RowList.js';
 import { addNumberedLayer, addNumberedObject, tryTreeEdit } from '../treeEdits.js';
 import TreeRow from './TreeRow.js';
 
-const rowsOf = (project, folded) =>
-    project.layerOrder.flatMap((layerId) => {
+function rowsOf(project, folded) {
+    const rows = [];
+    for (const layerId of project.layerOrder) {
         const layer = project.layers.get(layerId);
-        const objectIds = folded.includes(layerId) ? [] : layer.objectOrder;
-        return [layer, ...objectIds.map((id) => project.objects.get(id))];
-    });
+        rows.push(layer);
+        if (!folded.includes(layerId))
+            layer.objectOrder.forEach((id) => rows.push(project.objects.get(id)));
+    }
+    return rows;
+}
 
-/** Every layer with its objects, but for those of the `folded` layers. */
-export default function TreeList({ startId, folded, onFold, onOpen }) {
+/** Every layer with its objects, but for those of the folded layers. */
+export default function TreeList({ startId, onOpen }) {
     const { t } = useTranslation();
     const project = useProjectTree();
     const activeLayerId = useEditorStore((state) => state.activeLayerId);
     const activeObjectId = useEditorStore((state) => state.activeObjectId);
+    const selection = useEditorStore((state) => state.selection);
+    const folded = useEditorStore((state) => state.foldedLayerIds);
+    const selected = useMemo(() => new Set(selection), [selection]);
     // The list starts again at each new thing, which may be far out of sight.
     const [addedId, setAddedId] = useState(null);
     const rows = rowsOf(project, folded);
     const wantedId = addedId ?? startId ?? activeObjectId;
 
-    const toggleFold = useCallback(
-        (id) => onFold((ids) => (ids.includes(id) ? without(ids, id) : [...ids, id])),
-        [onFold],
-    );
-
     function createLayer() {
         const id = tryTreeEdit(addNumberedLayer);
+        if (id === undefined) return;
         setAddedId(id);
         activateLayer(id);
     }
@@ -43,7 +50,7 @@ export default function TreeList({ startId, folded, onFold, onOpen }) {
     function createObject() {
         const id = tryTreeEdit(addNumberedObject, activeLayerId);
         if (id === undefined) return;
-        onFold(without(folded, project.objects.get(id).layerId));
+        setFolded(project.objects.get(id).layerId, false);
         setAddedId(id);
         activateObject(id);
     }
@@ -58,9 +65,10 @@ export default function TreeList({ startId, folded, onFold, onOpen }) {
                 renderRow={(record) => (
                     <TreeRow
                         record={record}
-                        active={record.id === activeLayerId || record.id === activeObjectId}
+                        active={record.id === activeLayerId || selected.has(record.id)}
                         folded={folded.includes(record.id)}
-                        onFold={toggleFold}
+                        layerHidden={project.layers.get(record.layerId)?.visible === false}
+                        layerLocked={project.layers.get(record.layerId)?.locked}
                         onOpen={onOpen}
                     />
                 )}

@@ -6,22 +6,20 @@ import IconButton from '../../../components/IconButton.js';
 import PixelText from '../../../components/PixelText.js';
 import SpringButton from '../../../components/SpringButton.js';
 import { BORDER_WIDTH, CORNER, GAP, ICON_SIZE, INK } from '../../../constants/index.js';
-import { activateLayer, activateObject, useEditorStore } from '../../../data/store/editorStore.js';
+import { activateLayer, activateObject, setFolded } from '../../../data/store/editorStore.js';
 import { changeLayer, changeObject } from '../../../engine/tree/records.js';
 import { tryTreeEdit } from '../treeEdits.js';
 
-function chooseObject(id) {
-    activateObject(id);
-    useEditorStore.setState({ selection: [id] });
-}
-
 const KINDS = {
     layer: { change: changeLayer, choose: activateLayer },
-    object: { change: changeObject, choose: chooseObject },
+    object: { change: changeObject, choose: activateObject },
 };
 
-/** A layer or an object. Its eye and padlock turn white while it is hidden or locked. */
-function TreeRow({ record, active, folded, onFold, onOpen }) {
+/**
+ * A layer or an object. Its eye and padlock turn white while it is hidden or locked, and close, but
+ * stay black, while only its layer is.
+ */
+function TreeRow({ record, active, folded, layerHidden, layerLocked, onOpen }) {
     const { t } = useTranslation();
     const { id, name, visible, locked, isCutter } = record;
     const isLayer = record.objectOrder !== undefined;
@@ -38,11 +36,24 @@ function TreeRow({ record, active, folded, onFold, onOpen }) {
         />
     );
     const flip = (field) => () => tryTreeEdit(change, id, { [field]: !record[field] });
+    const note = [
+        isCutter && t('layers.cuts', { count: record.cutTargets.length }),
+        layerHidden && t('layers.layerHidden'),
+        layerLocked && t('layers.layerLocked'),
+    ].find(Boolean);
+    const isShown = visible && !layerHidden;
+
+    function edit() {
+        if (!isLayer) activateObject(id);
+        onOpen(kind, id);
+    }
 
     return (
         <View style={[styles.row, isLayer ? styles.layer : styles.object]}>
             {isLayer &&
-                button(folded ? 'right' : 'down', folded ? 'unfold' : 'fold', () => onFold(id))}
+                button(folded ? 'right' : 'down', folded ? 'unfold' : 'fold', () =>
+                    setFolded(id, !folded),
+                )}
             <SpringButton
                 label={name}
                 selected={active}
@@ -50,28 +61,28 @@ function TreeRow({ record, active, folded, onFold, onOpen }) {
                 faceStyle={[styles.nameFace, active && styles.active]}
                 onPress={() => choose(id)}
             >
-                <PixelText numberOfLines={isCutter ? 1 : 2} ink={visible ? 'white' : 'muted'}>
+                <PixelText numberOfLines={note ? 1 : 2} ink={isShown ? 'white' : 'muted'}>
                     {name}
                 </PixelText>
-                {isCutter && (
+                {note && (
                     <PixelText numberOfLines={1} ink="muted">
-                        {t('layers.cuts', { count: record.cutTargets.length })}
+                        {note}
                     </PixelText>
                 )}
             </SpringButton>
             {button(
-                visible ? 'shown' : 'hidden',
+                isShown ? 'shown' : 'hidden',
                 visible ? 'hide' : 'show',
                 flip('visible'),
                 !visible,
             )}
             {button(
-                locked ? 'locked' : 'unlocked',
+                locked || layerLocked ? 'locked' : 'unlocked',
                 locked ? 'unlock' : 'lock',
                 flip('locked'),
                 locked,
             )}
-            {button('settings', 'edit', () => onOpen(kind, id))}
+            {button('settings', 'edit', edit)}
         </View>
     );
 }

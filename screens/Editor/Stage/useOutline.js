@@ -1,20 +1,41 @@
-import { useEffect } from 'react';
+import { useCallback, useEffect, useId } from 'react';
 
 import { useEditorStore } from '../../../data/store/editorStore.js';
-import { worldBounds } from '../../../engine/project/bounds.js';
-import { boxLines } from '../tools/highlight.js';
-import { shownSelection } from '../tools/select/gesture.js';
+import { overItems } from '../../../engine/jobs.js';
+import { worldBounds, worldBox } from '../../../engine/project/bounds.js';
+import { objectsInView } from '../../../engine/project/project.js';
+import { useJobResult } from '../../../hooks/useJobResult.js';
+import { boxLines, shiftPoints } from '../tools/highlight.js';
+
+/** More objects than this have one box round them all. */
+const MOST_BOXES = 256;
+
+function* boxesOf(project, ids) {
+    const objects = objectsInView(project, ids);
+    yield* overItems(objects, (object) => worldBox(project, object));
+    const all = worldBounds(project, objects);
+    const each = objects.length > MOST_BOXES ? [all] : objects.map((at) => worldBox(project, at));
+    return { all, each: each.filter((box) => box !== null) };
+}
+
+/** The boxes round `each` of these objects that is in view, and round them `all`; at first null. */
+export function useBoxes({ document: { project } }, ids) {
+    const version = useEditorStore(
+        ({ treeRevision, undoCursor, blockCount }) => `${treeRevision} ${undoCursor} ${blockCount}`,
+    );
+    return useJobResult(
+        useCallback(() => version && boxesOf(project, ids), [project, ids, version]),
+    );
+}
 
 /** Draws a box round each of the objects, in the overlay's `look`, and follows their edits. */
-export function useOutline({ scene, document: { project } }, ids, look) {
-    const treeRevision = useEditorStore((state) => state.treeRevision);
-    const undoCursor = useEditorStore((state) => state.undoCursor);
-    const blockCount = useEditorStore((state) => state.blockCount);
+export function useOutline(stage, ids, look, shift = null) {
+    const { scene } = stage;
+    const name = useId();
+    const boxes = useBoxes(stage, ids);
     useEffect(() => {
-        const lines = shownSelection(project, ids)
-            .map((object) => worldBounds(project, [object]))
-            .flatMap((box) => (box === null ? [] : boxLines(box)));
-        scene.setOverlay('outline', { lines, ...look });
-        return () => scene.setOverlay('outline', null);
-    }, [scene, project, ids, look, treeRevision, undoCursor, blockCount]);
+        const lines = shiftPoints(boxes?.each.flatMap(boxLines) ?? [], shift);
+        scene.setOverlay(name, { lines, ...look });
+        return () => scene.setOverlay(name, null);
+    }, [scene, name, boxes, look, shift]);
 }

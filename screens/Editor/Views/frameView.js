@@ -1,25 +1,39 @@
 import { useEditorStore } from '../../../data/store/editorStore.js';
+import { useSelectStore } from '../../../data/store/selectStore.js';
 import { useViewStore } from '../../../data/store/viewStore.js';
+import { blocksBox } from '../../../engine/blocks/blockSelection.js';
 import { worldBounds } from '../../../engine/project/bounds.js';
-import { shownObjects } from '../../../engine/project/project.js';
-import { frameObjects } from '../Stage/framing.js';
+import { objectsInView, shownObjects } from '../../../engine/project/project.js';
+import { frameBox, frameObjects } from '../Stage/framing.js';
 
 const isSameView = (a, b) =>
     ['yaw', 'pitch', 'distance', 'target'].every((key) => String(a[key]) === String(b[key]));
 
 /**
- * Frames the selection, or the whole model if that is framed already or there is none. `options`
+ * Frames what is outlined, or the whole model if that is framed already or there is none. `options`
  * may give a `yaw` and `pitch` in place of the standard view's, and the points that are `covered`.
  */
 export function frameView(stage, options) {
     const { project } = stage.document;
     const { orthographic } = useViewStore.getState();
-    const selection = new Set(useEditorStore.getState().selection);
+    const { blocks, outlines } = useSelectStore.getState();
     const viewOf = (objects) =>
         frameObjects(project, objects, stage.size(), { ...options, orthographic });
 
-    const all = shownObjects(project);
-    const selected = all.filter(({ id }) => selection.has(id));
-    const close = worldBounds(project, selected) && viewOf(selected);
-    stage.look(close && !isSameView(close, stage.camera()) ? close : viewOf(all));
+    function closeView() {
+        if (blocks !== null) {
+            const blockSize = Math.min(1, project.objects.get(blocks.objectId).scale);
+            return frameBox(blocksBox(project, blocks), stage.size(), {
+                ...options,
+                orthographic,
+                blockSize,
+            });
+        }
+        const selected =
+            outlines > 0 ? objectsInView(project, useEditorStore.getState().selection) : [];
+        return worldBounds(project, selected) && viewOf(selected);
+    }
+
+    const close = closeView();
+    stage.look(close && !isSameView(close, stage.camera()) ? close : viewOf(shownObjects(project)));
 }

@@ -1,4 +1,4 @@
-import { useEditorStore } from '../../../data/store/editorStore.js';
+import { selectObjects, useEditorStore } from '../../../data/store/editorStore.js';
 import { showToast } from '../../../data/store/toastStore.js';
 import { shownObjects, shownSolids } from '../../../engine/project/project.js';
 import { toggleCutTarget } from '../../../engine/tree/cutters.js';
@@ -25,7 +25,7 @@ export default {
         const cutter = objects.get(chosenCutter(useEditorStore.getState()));
         return cutter ? ['editor.hints.cutTargets', { name: cutter.name }] : ['editor.hints.cut'];
     },
-    enter: () => useEditorStore.setState({ selection: [] }),
+    enter: () => selectObjects([]),
     targets(project) {
         const cutterId = chosenCutter(useEditorStore.getState());
         if (cutterId === null) return shownObjects(project);
@@ -36,7 +36,7 @@ export default {
         release() {
             const cutterId = chosenCutter(useEditorStore.getState());
             if (hit && cutterId) cut(stage, cutterId, hit.objectId);
-            else useEditorStore.setState({ selection: hit ? [hit.objectId] : [] });
+            else selectObjects(hit ? [hit.objectId] : []);
         },
     }),
     Overlay: SelectionOutline,

@@ -17,6 +17,10 @@ export function boxLines(box) {
     return lines;
 }
 
+/** A flat list of points moved by `offset`, which may be null. */
+export const shiftPoints = (points, offset) =>
+    offset === null ? points : points.map((value, at) => value + offset[at % 3]);
+
 /** Shows what the tool is about to act on. */
 export const highlight = (stage, overlay) =>
     stage.scene.setOverlay('tool', { colour: YELLOW, width: 2, ...overlay });

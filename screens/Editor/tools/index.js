@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from 'react';
 
-import { useEditorStore } from '../../../data/store/editorStore.js';
+import { selectActiveObject, useEditorStore } from '../../../data/store/editorStore.js';
 import cut from './cut.js';
 import { combine, levelsOf, modeOf } from './descriptor.js';
 import erase from './erase.js';
@@ -31,6 +31,7 @@ export const useToolInHand = (read = (tool) => tool) =>
 
 export function chooseTool(tool) {
     useEditorStore.setState({ tool, popover: null, ...(!tool.layout && { toolBefore: tool }) });
+    if (useEditorStore.getState().selection.length === 0) selectActiveObject();
     tool.enter?.();
 }
 

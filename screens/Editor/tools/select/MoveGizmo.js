@@ -1,21 +1,14 @@
-import { useEditorStore } from '../../../../data/store/editorStore.js';
-import { boxCentre, worldBounds } from '../../../../engine/project/bounds.js';
+import { useSelectStore } from '../../../../data/store/selectStore.js';
+import { boxCentre } from '../../../../engine/project/bounds.js';
+import { add } from '../../../../engine/vector.js';
 import GizmoArm from '../../Stage/GizmoArm.js';
-import SelectionOutline from '../../Stage/SelectionOutline.js';
-import { shownSelection } from './gesture.js';
 
-/** The selection, with the arrows that move it. */
-export default function MoveGizmo({ stage }) {
-    const { selection } = useEditorStore();
-    const { project } = stage.document;
-    const box = worldBounds(project, shownSelection(project, selection));
-    return (
-        <>
-            <SelectionOutline stage={stage} />
-            {box !== null &&
-                [0, 1, 2].map((axis) => (
-                    <GizmoArm key={axis} stage={stage} centre={boxCentre(box)} axis={axis} />
-                ))}
-        </>
-    );
+/** The arrows that move the selection, at the middle of its `box`. */
+export default function MoveGizmo({ stage, box }) {
+    const shift = useSelectStore((state) => state.shift);
+    if (box === null) return null;
+    const centre = add(boxCentre(box), shift ?? [0, 0, 0]);
+    return [0, 1, 2].map((axis) => (
+        <GizmoArm key={axis} stage={stage} centre={centre} axis={axis} />
+    ));
 }

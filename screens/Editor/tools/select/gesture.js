@@ -1,82 +1,72 @@
 import { AXIS_NAMES, i18n } from '../../../../constants/index.js';
-import { activateObject, useEditorStore } from '../../../../data/store/editorStore.js';
 import { useFeedbackStore } from '../../../../data/store/feedbackStore.js';
-import { boxCentre, boxCorners, worldBounds } from '../../../../engine/project/bounds.js';
-import { isShown, shownObjects } from '../../../../engine/project/project.js';
-import { moveObjects } from '../../../../engine/tree/placement.js';
-import { alongAxis } from '../../../../engine/vector.js';
-import { toScreen } from '../../../../viewport/camera.js';
-import { grabbedArm } from './gizmo.js';
-import { clearHighlight } from '../highlight.js';
+import { useSelectStore } from '../../../../data/store/selectStore.js';
+import { frustumOf } from '../../../../engine/picking/frustum.js';
+import { boxCentre } from '../../../../engine/project/bounds.js';
 import { stepAlong } from '../dragConstraint.js';
+import { clearHighlight } from '../highlight.js';
+import { grabbedArm } from './gizmo.js';
 
 // Without this, one point of drag would jump several blocks in a distant view.
-const LEAST_POINTS_PER_BLOCK = 2;
+const LEAST_POINTS_PER_STEP = 2;
 
-export const shownSelection = (project, selection) =>
-    selection.map((id) => project.objects.get(id)).filter((object) => isShown(project, object));
+/**
+ * What one of Select's modes does with the pointer.
+ *
+ * @typedef {object} Selector
+ * @property {(project) => ?object} box - Round its selection, in the world.
+ * @property {(stage, hit) => void} tap
+ * @property {(stage, frustum, centre) => void} enclose - `centre` is the marquee's, on screen.
+ * @property {(stage, axis) => object} beginMove - Gives `{ stepSize, show(steps), finish(steps),
+ *   cancel() }` for a drag along one of the world's axes, with the length of a step in the world.
+ */
 
-function select(ids) {
-    useEditorStore.setState({ selection: ids });
-    if (ids.length > 0) activateObject(ids[0]);
-}
-
-function moveGesture(stage, origin, objects, { axis, direction }) {
-    const pointsPerStep = Math.max(LEAST_POINTS_PER_BLOCK, direction.points);
-    const constraint = {
-        origin,
-        direction,
-        pointsPerStep,
-        start: 0,
-        least: -Infinity,
-        most: Infinity,
-    };
-    const ids = objects.map(({ id }) => id);
-    const drag = stage.document.begin('move');
-    let moved = 0;
-    const ending = (end) => () => {
-        end();
+function dragGesture(stage, origin, { axis, direction }, selector, tap) {
+    let move = null;
+    let steps = 0;
+    function end() {
+        useSelectStore.setState({ shift: null });
         clearHighlight(stage);
-    };
+    }
     return {
         drags: 'now',
         move(pointer) {
-            const blocks = stepAlong(constraint, pointer);
-            if (blocks === moved) return;
-            moveObjects(drag.edit, ids, alongAxis(axis, blocks - moved));
-            moved = blocks;
-            drag.show();
-            useFeedbackStore.setState({
-                readout: i18n.t(`editor.readouts.${blocks > 0 ? 'forward' : 'backward'}`, {
-                    axis: AXIS_NAMES[axis],
-                    blocks,
-                }),
-            });
+            move ??= selector.beginMove(stage, axis);
+            const pointsPerStep = Math.max(LEAST_POINTS_PER_STEP, direction.points * move.stepSize);
+            const range = { start: 0, least: -Infinity, most: Infinity };
+            const blocks = stepAlong({ origin, direction, pointsPerStep, ...range }, pointer);
+            if (blocks === steps) return;
+            move.show((steps = blocks));
+            const key = `editor.readouts.${blocks > 0 ? 'forward' : 'backward'}`;
+            useFeedbackStore.setState({ readout: i18n.t(key, { axis: AXIS_NAMES[axis], blocks }) });
         },
-        release: ending(drag.finish),
-        cancel: ending(drag.cancel),
+        release() {
+            end();
+            if (move === null) tap();
+            else move.finish(steps);
+        },
+        cancel() {
+            end();
+            move?.cancel();
+        },
     };
 }
 
-/** The objects whose outline on screen meets the rectangle between two points. */
-function objectsUnder(stage, from, to) {
-    const { project } = stage.document;
-    const [camera, size] = [stage.camera(), stage.size()];
-    return shownObjects(project).filter((object) => {
-        const box = worldBounds(project, [object]);
-        if (box === null) return false;
-        const corners = boxCorners(box)
-            .map((corner) => toScreen(camera, size, corner))
-            .filter(({ depth }) => depth > 0);
-        return ['x', 'y'].every(
-            (side) =>
-                corners.some((corner) => corner[side] >= Math.min(from[side], to[side])) &&
-                corners.some((corner) => corner[side] <= Math.max(from[side], to[side])),
-        );
-    });
+function enclose(stage, from, to, selector) {
+    // A marquee with no width would have no inside.
+    const [left, right] = [Math.min(from.x, to.x) - 0.5, Math.max(from.x, to.x) + 0.5];
+    const [top, bottom] = [Math.min(from.y, to.y) - 0.5, Math.max(from.y, to.y) + 0.5];
+    const corners = [
+        { x: left, y: top },
+        { x: right, y: top },
+        { x: right, y: bottom },
+        { x: left, y: bottom },
+    ];
+    const centre = { x: (left + right) / 2, y: (top + bottom) / 2 };
+    selector.enclose(stage, frustumOf(corners.map(stage.ray)), centre);
 }
 
-function choosingGesture(stage, origin, hit) {
+function marqueeGesture(stage, origin, selector, tap) {
     let corner = null;
     const showMarquee = (to) => useFeedbackStore.setState({ marquee: [origin, to] });
     return {
@@ -85,18 +75,19 @@ function choosingGesture(stage, origin, hit) {
         move: (pointer) => showMarquee((corner = pointer)),
         release() {
             clearHighlight(stage);
-            if (corner) select(objectsUnder(stage, origin, corner).map(({ id }) => id));
-            else select(hit ? [hit.objectId] : []);
+            if (corner) enclose(stage, origin, corner, selector);
+            else tap();
         },
         cancel: () => clearHighlight(stage),
     };
 }
 
-export function selectGesture(stage, pointer, hit) {
-    const { project } = stage.document;
-    const objects = shownSelection(project, useEditorStore.getState().selection);
-    const box = worldBounds(project, objects);
+/** A drag on an arrow moves the selection. Any tap selects, and a held drag draws a marquee. */
+export const selectGesture = (selector) => (stage, pointer, hit) => {
+    const box = selector.box(stage.document.project);
     const arm = box && grabbedArm(stage.camera(), stage.size(), boxCentre(box), pointer);
-    if (arm) return moveGesture(stage, pointer, objects, arm);
-    return choosingGesture(stage, pointer, hit);
-}
+    const tap = () => selector.tap(stage, hit);
+    return arm
+        ? dragGesture(stage, pointer, arm, selector, tap)
+        : marqueeGesture(stage, pointer, selector, tap);
+};

@@ -1,18 +1,17 @@
-import { useEditorStore } from '../../../../data/store/editorStore.js';
+import { useSelectStore } from '../../../../data/store/selectStore.js';
 import { shownObjects } from '../../../../engine/project/project.js';
-import { selectGesture } from './gesture.js';
-import MoveGizmo from './MoveGizmo.js';
+import ModeChoice from '../../Controls/ModeChoice.js';
+import blocks from './blocks.js';
+import objects from './objects.js';
 
 export default {
     id: 'select',
     name: 'editor.tools.select',
     icon: 'select',
-    hint: () => [
-        useEditorStore.getState().selection.length > 0
-            ? 'editor.hints.move'
-            : 'editor.hints.select',
-    ],
+    settings: useSelectStore,
+    modes: [objects, blocks],
+    modeKey: 'mode',
     targets: shownObjects,
-    gesture: selectGesture,
-    Overlay: MoveGizmo,
+    enter: () => useSelectStore.setState({ mode: null, combine: 'replace' }),
+    Options: ModeChoice,
 };

@@ -1,30 +1,31 @@
-import { countBits, runsTouching } from '../../bits.js';
-import { rowsAfterCuts } from '../../cuts/cuts.js';
-import { cellIndex, CHUNK_ROWS, chunkKeyAt, FACE_NORMALS } from '../../project/lattice.js';
-import { volumeOf } from '../../project/project.js';
-import { listBits } from '../../geometry/chunkLists.js';
+import { countBits, runsTouching } from '../bits.js';
+import { rowsAfterCuts } from '../cuts/cuts.js';
+import { cellIndex, CHUNK_ROWS, chunkKeyAt, FACE_NORMALS } from '../project/lattice.js';
+import { volumeOf } from '../project/project.js';
 
 const KEY_STEPS = FACE_NORMALS.map(([x, y, z]) => chunkKeyAt(x << 5, y << 5, z << 5));
 const ROWS_A_TURN = 256;
 
 /**
- * A job that gives the blocks of one colour joined to a cell, listed by chunk, or null as soon as
- * there are more than `limit`. It floods a row of 32 at a time, and lists nothing until it ends.
+ * A job that gives the mask of the blocks joined to a cell, or null as soon as there are more than
+ * `limit`. With a `colour`, only blocks of that palette index count. It is a scanline flood fill,
+ * a row of 32 at a time.
  */
-export function* joinedBlocks(project, objectId, [x, y, z], colour, limit) {
+export function* joinedMask(project, objectId, [x, y, z], { colour, limit }) {
     const { chunks } = volumeOf(project, objectId);
     const parts = new Map();
     const waiting = [];
-    const found = [];
+    const mask = new Map();
 
     /** `room` has the blocks not yet found, and those of other colours go as a row is `sifted`. */
-    function elementAt(key) {
+    function partAt(key) {
         if (!parts.has(key)) {
             const chunk = chunks.get(key);
-            const slot = chunk?.count ? chunk.table.indexOf(colour) : -1;
-            const room = slot < 0 ? null : new Int32Array(rowsAfterCuts(project, objectId, chunk));
-            const sifted = room && new Uint8Array(CHUNK_ROWS);
-            parts.set(key, room && { key, slot, slots: chunk.slots, room, sifted });
+            const slot = colour === undefined ? 0 : chunk?.table.indexOf(colour);
+            const hasRoom = chunk?.count > 0 && slot >= 0;
+            const room = hasRoom ? new Int32Array(rowsAfterCuts(project, objectId, chunk)) : null;
+            const sifted = room && new Uint8Array(CHUNK_ROWS).fill(colour === undefined ? 1 : 0);
+            parts.set(key, room && { key, slot, slots: chunk.slots, room, sifted, found: null });
         }
         return parts.get(key);
     }
@@ -38,13 +39,13 @@ export function* joinedBlocks(project, objectId, [x, y, z], colour, limit) {
         }
     }
 
-    const beyond = (part, face) => elementAt(part.key + KEY_STEPS[face]);
+    const beyond = (part, face) => partAt(part.key + KEY_STEPS[face]);
 
     function enter(part, row, seeds) {
         if (part !== null && (part.room[row] & seeds) !== 0) waiting.push(part, row, seeds);
     }
 
-    enter(elementAt(chunkKeyAt(x, y, z)), cellIndex(x, y, z) >> 5, 1 << (x & 31));
+    enter(partAt(chunkKeyAt(x, y, z)), cellIndex(x, y, z) >> 5, 1 << (x & 31));
     for (let count = 0, turn = 1; waiting.length > 0; turn++) {
         if (turn % ROWS_A_TURN === 0) yield count / (count + 20000);
         const seeds = waiting.pop();
@@ -56,7 +57,8 @@ export function* joinedBlocks(project, objectId, [x, y, z], colour, limit) {
         count += countBits(bits);
         if (count > limit) return null;
         part.room[row] ^= bits;
-        found.push(part.key, row, bits);
+        if (part.found === null) mask.set(part.key, (part.found = new Int32Array(CHUNK_ROWS)));
+        part.found[row] |= bits;
         if (bits < 0) enter(beyond(part, 0), row, 1);
         if (bits & 1) enter(beyond(part, 1), row, 1 << 31);
         if ((row & 31) < 31) enter(part, row + 1, bits);
@@ -66,10 +68,5 @@ export function* joinedBlocks(project, objectId, [x, y, z], colour, limit) {
         enter(row < CHUNK_ROWS - 32 ? part : beyond(part, 4), (row + 32) & (CHUNK_ROWS - 1), bits);
         enter(row >= 32 ? part : beyond(part, 5), (row - 32) & (CHUNK_ROWS - 1), bits);
     }
-    const lists = new Map();
-    for (let at = 0; at < found.length; at += 3) {
-        if (at % (3 * ROWS_A_TURN) === 3 * ROWS_A_TURN - 3) yield 1;
-        listBits(lists, found[at], found[at + 1] << 5, found[at + 2]);
-    }
-    return lists;
+    return mask;
 }

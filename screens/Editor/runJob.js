@@ -1,0 +1,34 @@
+import { i18n } from '../../constants/index.js';
+import { useEditorStore } from '../../data/store/editorStore.js';
+import { useFeedbackStore } from '../../data/store/feedbackStore.js';
+import { explain } from '../../data/store/toastStore.js';
+import { runSlicedEdit } from '../../engine/history/slicedEdit.js';
+
+const showProgress = (share) =>
+    useFeedbackStore.setState({
+        readout: i18n.t('select.working', { percent: Math.floor(share * 100) }),
+    });
+
+/**
+ * Runs the job `command(edit)` as one undo step, with its progress as the readout and a refusal as
+ * a toast. `onDone` is given its result as soon as the step is made, before any other can begin.
+ */
+export async function runJob(kind, command, onDone) {
+    const { document } = useEditorStore.getState();
+    let stopListening = null;
+    function* job(edit) {
+        const result = yield* command(edit);
+        stopListening = document.subscribe(() => {
+            stopListening();
+            onDone?.(result);
+        });
+    }
+    try {
+        await runSlicedEdit(document, kind, job, showProgress);
+    } catch (error) {
+        explain(error);
+    } finally {
+        stopListening?.();
+        useFeedbackStore.setState({ readout: null });
+    }
+}

@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import Caption from '../../../../components/Caption.js';
+import Swatch from '../../../../components/Swatch.js';
+import { STARTER_COLOURS } from '../../../../constants/colours.js';
+import { closePopover } from '../../../../data/store/editorStore.js';
+import { useToolStore } from '../../../../data/store/toolStore.js';
+import { toHex } from '../../../../engine/project/colour.js';
+import MaterialChoice from '../../Colour/MaterialChoice.js';
+import Popover from '../../Controls/Popover.js';
+import { recolour } from './blockActions.js';
+
+/** A tap on a swatch gives the selected blocks that colour, in the material that is chosen. */
+export default function RecolourPopover() {
+    const { t } = useTranslation();
+    const current = useToolStore((state) => state.rgb);
+
+    function choose(rgb) {
+        useToolStore.setState({ rgb });
+        closePopover();
+        recolour();
+    }
+
+    return (
+        <Popover width={480} clearOfClose>
+            <View>
+                <Caption label={t('select.recolourCaption')} />
+                <View style={styles.grid}>
+                    {[['mixed', current], ...Object.entries(STARTER_COLOURS)].map(
+                        ([name, rgb], at) => (
+                            <Swatch
+                                key={name}
+                                label={t(`editor.colour.names.${name}`)}
+                                colour={toHex(rgb)}
+                                selected={at === 0}
+                                onPress={() => choose(rgb)}
+                            />
+                        ),
+                    )}
+                </View>
+            </View>
+            <MaterialChoice />
+        </Popover>
+    );
+}
+
+const styles = StyleSheet.create({
+    grid: { flexDirection: 'row', flexWrap: 'wrap' },
+});

@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import IconButton from '../../../../components/IconButton.js';
+import { DISABLED_OPACITY } from '../../../../constants/index.js';
+import { useEditorStore } from '../../../../data/store/editorStore.js';
+import { useSelectStore } from '../../../../data/store/selectStore.js';
+import OptionPanel from '../../Controls/OptionPanel.js';
+
+const ICONS = {
+    duplicate: 'duplicate',
+    flip: 'flip',
+    turn: 'turn',
+    remove: 'delete',
+    merge: 'merge',
+    recolour: 'fill',
+    split: 'split',
+};
+
+/** How a tap selects, and then the mode's `actions`. One that cannot act is faded, and says why. */
+export default function SelectBar({ stage, tool: { actions, canAct, takesColours } }) {
+    const { t } = useTranslation();
+    const { combine, byColour } = useSelectStore();
+    useEditorStore((state) => state.selection);
+    const toggle = (icon, name, isOn, change) => (
+        <IconButton
+            small
+            icon={icon}
+            label={t(`select.${name}`)}
+            selected={isOn}
+            onPress={() => useSelectStore.setState(change)}
+        />
+    );
+    const combining = (icon, way) =>
+        toggle(icon, way, combine === way, { combine: combine === way ? 'replace' : way });
+    return (
+        <>
+            <OptionPanel style={styles.tight}>
+                {combining('plus', 'add')}
+                {combining('minus', 'take')}
+                {takesColours &&
+                    toggle('eyedropper', 'byColour', byColour, { byColour: !byColour })}
+            </OptionPanel>
+            <OptionPanel style={styles.tight}>
+                {Object.entries(actions).map(([id, act]) => (
+                    <IconButton
+                        key={id}
+                        small
+                        icon={ICONS[id]}
+                        label={t(`select.actions.${id}`)}
+                        style={!canAct(id) && styles.faded}
+                        onPress={() => act(stage)}
+                    />
+                ))}
+            </OptionPanel>
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    tight: { gap: 0 },
+    faded: { opacity: DISABLED_OPACITY },
+});

@@ -1,0 +1,102 @@
+import { selectObjects, useEditorStore } from '../../../../data/store/editorStore.js';
+import { useSelectStore } from '../../../../data/store/selectStore.js';
+import { showToast } from '../../../../data/store/toastStore.js';
+import { asPart } from '../../../../engine/jobs.js';
+import { boxSize } from '../../../../engine/project/bounds.js';
+import { isInView } from '../../../../engine/project/project.js';
+import { Refusal } from '../../../../engine/Refusal.js';
+import { duplicateObjects } from '../../../../engine/tree/duplicate.js';
+import { flipObjects } from '../../../../engine/tree/flip.js';
+import { mergeObjects } from '../../../../engine/tree/merge.js';
+import { deleteObjects } from '../../../../engine/tree/objects.js';
+import { measureObjects, turnObjects } from '../../../../engine/tree/placement.js';
+import { alongAxis, subtract } from '../../../../engine/vector.js';
+import { runJob } from '../../runJob.js';
+import { axisAcross } from './screenAxis.js';
+
+const COPY_GAP = 1;
+
+export const named = (project, id) => ({ name: project.objects.get(id).name });
+
+/** The selected objects that Select acts on: those in view, with any hidden cutters that go along. */
+export function chosenIds(project) {
+    const { selection } = useEditorStore.getState();
+    const isSeen = (id) => isInView(project, project.objects.get(id));
+    if (selection.length === 0) throw new Refusal('select.noObjects');
+    if (!selection.some(isSeen)) throw new Refusal('editor.hidden', named(project, selection[0]));
+    return selection.filter((id) => isSeen(id) || project.objects.get(id).isCutter);
+}
+
+function* boxOf(project, ids) {
+    const box = yield* asPart(measureObjects(project, ids), 0, 0);
+    if (box === null) throw new Refusal('select.emptyObject', named(project, ids[0]));
+    return box;
+}
+
+/** Runs the job `command(edit, ids, box)` on the selected objects, which must have blocks. */
+const arrange = (command, onDone) =>
+    runJob(
+        'objects',
+        function* (edit) {
+            const ids = chosenIds(edit.project);
+            return yield* command(edit, ids, yield* boxOf(edit.project, ids));
+        },
+        onDone,
+    );
+
+/** How far the selection has come from its original if it is the last copy; or else, beside it. */
+function copyOffset(stage, box) {
+    const { lastCopy } = useSelectStore.getState();
+    if (lastCopy?.ids === useEditorStore.getState().selection) {
+        const offset = subtract(box.min, lastCopy.copiedFrom).map(Math.round);
+        if (offset.some((blocks) => blocks !== 0)) return offset;
+    }
+    const { axis, sign } = axisAcross(stage.camera());
+    return alongAxis(axis, sign * (Math.ceil(boxSize(box)[axis]) + COPY_GAP));
+}
+
+function duplicate(stage) {
+    function* command(edit, originals, box) {
+        const offset = copyOffset(stage, box);
+        const ids = yield* duplicateObjects(edit, originals, offset);
+        return { ids, copiedFrom: subtract((yield* boxOf(edit.project, ids)).min, offset) };
+    }
+    arrange(command, (lastCopy) => {
+        selectObjects(lastCopy.ids);
+        useSelectStore.setState({ lastCopy });
+    });
+}
+
+function merge() {
+    function* command(edit, ids) {
+        if (ids.length < 2) throw new Refusal('select.oneObject');
+        const { activeObjectId } = useEditorStore.getState();
+        const targetId = ids.includes(activeObjectId) ? activeObjectId : ids[0];
+        const cornersChanged = yield* mergeObjects(
+            edit,
+            targetId,
+            ids.filter((id) => id !== targetId),
+        );
+        return [
+            cornersChanged ? 'select.cornersChanged' : 'select.merged',
+            named(edit.project, targetId),
+        ];
+    }
+    arrange(command, (toast) => showToast(...toast));
+}
+
+/** By the id of each button of the bar, what it does. */
+export const OBJECT_ACTIONS = {
+    duplicate,
+    flip: (stage) =>
+        arrange((edit, ids) => flipObjects(edit, ids, axisAcross(stage.camera()).axis)),
+    turn: () => arrange((edit, ids) => turnObjects(edit, ids, 1)),
+    // Nothing is selected afterwards, so that a second tap deletes no more.
+    remove: () =>
+        runJob(
+            'objects',
+            (edit) => deleteObjects(edit, chosenIds(edit.project)),
+            () => selectObjects([]),
+        ),
+    merge,
+};

@@ -1,0 +1,96 @@
+import { selectObjects, useEditorStore } from '../../../../data/store/editorStore.js';
+import { useSelectStore } from '../../../../data/store/selectStore.js';
+import { showToast } from '../../../../data/store/toastStore.js';
+import { isLocked } from '../../../../engine/history/locks.js';
+import { overItems } from '../../../../engine/jobs.js';
+import { objectsInside } from '../../../../engine/picking/frustum.js';
+import { objectSummary, worldBounds } from '../../../../engine/project/bounds.js';
+import { objectsInView, shownObjects } from '../../../../engine/project/project.js';
+import { moveObjects } from '../../../../engine/tree/placement.js';
+import { alongAxis } from '../../../../engine/vector.js';
+import { runJob } from '../../runJob.js';
+import { selectGesture } from './gesture.js';
+import { chosenIds, OBJECT_ACTIONS } from './objectActions.js';
+import ObjectsOverlay from './ObjectsOverlay.js';
+import SelectBar from './SelectBar.js';
+
+/** More objects than this stay where they are until the drag ends, and only their box moves. */
+const MOST_MOVED_LIVE = 256;
+
+const selected = () => useEditorStore.getState().selection;
+
+function choose(ids, combine) {
+    const given = new Set(ids);
+    const others = combine === 'replace' ? [] : selected().filter((id) => !given.has(id));
+    selectObjects(combine === 'take' ? others : [...others, ...ids]);
+}
+
+function tap(stage, hit) {
+    const { combine } = useSelectStore.getState();
+    const drops = combine === 'add' && selected().includes(hit?.objectId);
+    if (hit !== null || combine === 'replace')
+        choose(hit ? [hit.objectId] : [], drops ? 'take' : combine);
+}
+
+function enclose({ document: { project } }, frustum) {
+    const { combine } = useSelectStore.getState();
+    const objects = shownObjects(project).filter(
+        (object) => combine === 'take' || !isLocked(project, object),
+    );
+    runJob(
+        'objects',
+        () => objectsInside(project, objects, frustum),
+        (inside) => {
+            if (inside.length === 0) showToast('select.nothingInBox');
+            choose(
+                inside.map(({ id }) => id),
+                combine,
+            );
+        },
+    );
+}
+
+function moveLive(document, ids, axis) {
+    const drag = document.begin('move');
+    let moved = 0;
+    function show(steps) {
+        moveObjects(drag.edit, ids, alongAxis(axis, steps - moved));
+        moved = steps;
+        drag.show();
+    }
+    return { stepSize: 1, show, finish: drag.finish, cancel: drag.cancel };
+}
+
+const moveAll = (ids, offset) =>
+    runJob('move', (edit) => overItems(ids, (id) => moveObjects(edit, [id], offset)));
+
+function beginMove({ document }, axis) {
+    const ids = chosenIds(document.project);
+    if (ids.length <= MOST_MOVED_LIVE) return moveLive(document, ids, axis);
+    return {
+        stepSize: 1,
+        show: (steps) => useSelectStore.setState({ shift: alongAxis(axis, steps) }),
+        finish: (steps) => steps !== 0 && moveAll(ids, alongAxis(axis, steps)),
+        cancel() {},
+    };
+}
+
+const box = (project) => worldBounds(project, objectsInView(project, selected()));
+
+export default {
+    id: 'objects',
+    name: 'select.modes.objects',
+    hint(project) {
+        const { combine } = useSelectStore.getState();
+        if (combine !== 'replace') return [`select.hints.${combine}`];
+        const canMove = selected().some(
+            (id) => project.objects.has(id) && objectSummary(project, id).count > 0,
+        );
+        return [canMove ? 'select.hints.move' : 'select.hints.objects'];
+    },
+    gesture: selectGesture({ box, tap, enclose, beginMove }),
+    actions: OBJECT_ACTIONS,
+    canAct: (id) => selected().length >= (id === 'merge' ? 2 : 1),
+    Options: SelectBar,
+    Overlay: ObjectsOverlay,
+};
