@@ -1,9 +1,11 @@
 import BottomSheet from '@gorhom/bottom-sheet';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CORNER, GAP, INK, SHEET_WIDTH } from '../constants/index.js';
+import { useToastStore } from '../data/store/toastStore.js';
 import { useBackButton } from '../hooks/useBackButton.js';
 import { useWindowSize } from '../hooks/useWindowSize.js';
 import IconButton from './IconButton.js';
@@ -27,6 +29,11 @@ export default function Sheet({ title, leading, onClose, children }) {
     const top = insets.top + (isPhone ? GAP.tiny : icon.cell + GAP.large);
     // Until the sheet has measured itself it sets no height, and a list would mount every row.
     const fit = { maxHeight: height - top, paddingBottom: Math.max(insets.bottom, GAP.small) };
+
+    useEffect(() => {
+        useToastStore.setState({ covered: width - left });
+        return () => useToastStore.setState({ covered: 0 });
+    }, [width, left]);
 
     return (
         <View style={[styles.dock, { top, left, right }]}>

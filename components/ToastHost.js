@@ -21,6 +21,7 @@ export default function ToastHost() {
     const { top } = useSafeAreaInsets();
     const { isPhone } = useWindowSize();
     const toast = useToastStore((state) => state.toast);
+    const covered = useToastStore((state) => state.covered);
     // It would lie over the figure that a drag has reached.
     const hasReadout = useFeedbackStore((state) => state.readout !== null);
     const text = toast && t(toast.code, toast.values);
@@ -34,7 +35,9 @@ export default function ToastHost() {
 
     if (toast === null || hasReadout) return null;
     return (
-        <View style={[styles.band, { top: top + TOP[isPhone ? 'phone' : 'tablet'] }]}>
+        <View
+            style={[styles.band, { top: top + TOP[isPhone ? 'phone' : 'tablet'], right: covered }]}
+        >
             <Pressable accessible={false} tabIndex={-1} style={styles.toast} onPress={hideToast}>
                 <Panel role="alert" style={styles.panel}>
                     <PixelText>{text}</PixelText>
@@ -48,7 +51,6 @@ const styles = StyleSheet.create({
     band: {
         position: 'absolute',
         left: 0,
-        right: 0,
         alignItems: 'center',
         pointerEvents: 'box-none',
     },

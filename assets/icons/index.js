@@ -49,4 +49,7 @@ export const ICONS = {
     plus: { dark: require('./dark/plus.png'), light: require('./light/plus.png') },
     minus: { dark: require('./dark/minus.png'), light: require('./light/minus.png') },
     views: { dark: require('./dark/views.png'), light: require('./light/views.png') },
+    flip: { dark: require('./dark/flip.png'), light: require('./light/flip.png') },
+    merge: { dark: require('./dark/merge.png'), light: require('./light/merge.png') },
+    split: { dark: require('./dark/split.png'), light: require('./light/split.png') },
 };

@@ -2,8 +2,11 @@ import { create } from 'zustand';
 
 import { Refusal } from '../../engine/Refusal.js';
 
-/** `toast` is `{ code, values }`, a string key with what fills it, or null. */
-export const useToastStore = create(() => ({ toast: null }));
+/**
+ * `toast` is `{ code, values }`, a string key with what fills it, or null. `covered` is the width
+ * at the right of the window that it must keep clear of.
+ */
+export const useToastStore = create(() => ({ toast: null, covered: 0 }));
 
 export const showToast = (code, values = {}) => useToastStore.setState({ toast: { code, values } });
 

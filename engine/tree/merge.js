@@ -18,7 +18,6 @@ const GRID_TOLERANCE = 1e-3;
 /** The grid transform from one object's own coordinates to another's, or a refusal if none fits. */
 function transformInto(target, object) {
     const names = { name: object.name, target: target.name };
-    if (object.isCutter !== target.isCutter) throw new Refusal('select.mergeCutter', names);
     if (object.scale !== target.scale) throw new Refusal('select.mergeScale', names);
     const to = transformOf(target);
     const position = toLocal(to, object.position);
@@ -60,6 +59,7 @@ export function* mergeObjects(edit, targetId, ids) {
     function plan(id) {
         const object = project.objects.get(id);
         checkBlocksLock(project, object);
+        if (object.isCutter !== target.isCutter) throw new Refusal('select.mergeCutter');
         checkBlockCount((count += countOf(id)));
         if (countOf(id) > 0) transforms.set(id, transformInto(target, object));
     }

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -20,10 +21,21 @@ export default function EffectsSheet({ onClose }) {
     const layer = project?.layers.get(activeLayerId);
     const effects = layer?.effects ?? [];
     const title = layer ? t('effects.title', { name: layer.name }) : t('effects.noLayer');
+    const list = useRef(null);
+    const hasNewEffect = useRef(false);
+
+    function add(type) {
+        hasNewEffect.current = tryTreeEdit(addEffect, layer.id, type) !== undefined;
+    }
+
+    function showNewEffect() {
+        if (hasNewEffect.current) list.current.scrollToEnd({ animated: false });
+        hasNewEffect.current = false;
+    }
 
     return (
         <Sheet title={title} onClose={onClose}>
-            <FormScroll contentStyle={styles.cards}>
+            <FormScroll ref={list} contentStyle={styles.cards} onContentSizeChange={showNewEffect}>
                 {effects.length === 0 && (
                     <PixelText ink="muted" style={styles.empty}>
                         {t(layer ? 'effects.empty' : 'effects.needLayer')}
@@ -40,7 +52,7 @@ export default function EffectsSheet({ onClose }) {
                         label={t('effects.add', { name: t(name) })}
                         disabled={layer === undefined}
                         style={styles.button}
-                        onPress={() => tryTreeEdit(addEffect, layer.id, id)}
+                        onPress={() => add(id)}
                     />
                 ))}
             </View>

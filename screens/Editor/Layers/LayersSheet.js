@@ -8,13 +8,15 @@ import CutTargetList from './CutTargetList.js';
 import LayerChoiceList from './LayerChoiceList.js';
 import LayerInspector from './LayerInspector.js';
 import ObjectInspector from './ObjectInspector.js';
+import SourceList from './SourceList.js';
 import TreeList from './TreeList.js';
 
-// The pages that open over the list. Each is about one record, and goes back to its `parent`.
+// The pages that open over the list. Each goes back to its `parent`, and most are about a record.
 const PAGES = {
     layer: { Page: LayerInspector, table: 'layers', parent: null },
     object: { Page: ObjectInspector, table: 'objects', parent: null },
     targets: { Page: CutTargetList, table: 'objects', parent: 'object' },
+    sources: { Page: SourceList, parent: null },
     home: { Page: LayerChoiceList, table: 'objects', parent: 'object' },
 };
 
@@ -28,9 +30,10 @@ export default function LayersSheet({ onClose }) {
     const { Page, table, parent } = PAGES[page] ?? {};
     const record = project[table]?.get(id);
     // Its record was deleted, here or by an undo.
-    if (page !== null && record === undefined) open(null, null);
+    const isGone = table !== undefined && record === undefined;
+    if (isGone) open(null, null);
 
-    if (record === undefined) {
+    if (page === null || isGone) {
         return (
             <Sheet title={t('layers.title')} onClose={onClose}>
                 <TreeList startId={id} onOpen={open} />
@@ -47,7 +50,7 @@ export default function LayersSheet({ onClose }) {
     );
     return (
         <Sheet
-            title={t(`layers.pages.${page}`, { name: record.name })}
+            title={t(`layers.pages.${page}`, { name: record?.name })}
             leading={back}
             onClose={onClose}
         >

@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import IconButton from '../../../components/IconButton.js';
 import LabelButton from '../../../components/LabelButton.js';
 import { GAP } from '../../../constants/index.js';
 import {
@@ -84,12 +85,18 @@ export default function TreeList({ startId, onOpen }) {
                     style={styles.button}
                     onPress={createObject}
                 />
+                <IconButton
+                    small
+                    icon="import"
+                    label={t('layers.addFrom')}
+                    onPress={() => onOpen('sources', null)}
+                />
             </View>
         </>
     );
 }
 
 const styles = StyleSheet.create({
-    buttons: { flexDirection: 'row', gap: GAP.small },
-    button: { flex: 1 },
+    buttons: { flexDirection: 'row', alignItems: 'center', gap: GAP.tiny },
+    button: { flexGrow: 1 },
 });

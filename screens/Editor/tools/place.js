@@ -1,5 +1,12 @@
-import { activateObject, useEditorStore } from '../../../data/store/editorStore.js';
+import {
+    activateObject,
+    selectActiveObject,
+    useEditorStore,
+} from '../../../data/store/editorStore.js';
+import { showToast } from '../../../data/store/toastStore.js';
 import { currentColour, noteColourUsed } from '../../../data/store/toolStore.js';
+import { countCutCells } from '../../../engine/cuts/cuts.js';
+import { boxSize } from '../../../engine/project/bounds.js';
 import { FACE_NORMALS } from '../../../engine/project/lattice.js';
 import { createObject, isShown } from '../../../engine/project/project.js';
 import {
@@ -66,11 +73,20 @@ function objectToBuild(edit) {
     return activeObjectId ?? addNumberedObject(edit, activeLayerId);
 }
 
+/** Blocks in a cut would not show. Some may go there, so that a wall is whole if the cutter moves. */
+function checkCuts(project, objectId, box) {
+    const hidden = countCutCells(project, objectId, box);
+    if (hidden === boxSize(box).reduce((cells, side) => cells * side))
+        throw new Refusal('select.insideCut');
+    if (hidden > 0) showToast('select.partlyInsideCut');
+}
+
 function place(edit, box) {
     const { project } = edit;
     const object = project.objects.get(objectToBuild(edit));
     if (!isShown(project, object)) throw new Refusal('editor.hidden', { name: object.name });
     placeBlocks(edit, object.id, box, edit.colourIndex(currentColour()));
+    checkCuts(project, object.id, box);
     return object.id;
 }
 
@@ -83,6 +99,7 @@ export default {
         if (objects.size <= 1 || active === undefined) return ['editor.hints.place'];
         return ['editor.hints.placeInto', { name: active.name }];
     },
+    enter: selectActiveObject,
     targets: buildableObjects,
     hover(stage, pointer, hit) {
         const start = startCell(stage, pointer, hit);
