@@ -70,6 +70,14 @@ export async function openArtist({ name = 'Test', size = 'tablet', vox, ...optio
             }
             await app.pointer.up();
         }),
+        /** Drags Select's arrow along `axis`, 0 to 2, by whole blocks. `centre` is the selection's. */
+        shift: counted(async (centre, axis, blocks) => {
+            const grip = await centreOf(app.page.getByTestId(`gizmo-${'xyz'[axis]}`));
+            const from = at(centre);
+            const toward = at(centre.map((value, on) => value + (on === axis ? 0.01 : 0)));
+            const along = (side) => grip[side] + (toward[side] - from[side]) * 100 * blocks;
+            await app.pointer.drag([grip, { x: along('x'), y: along('y') }]);
+        }),
         slide: counted(async (label, share) => {
             const slider = app.page.getByRole('slider', { name: label, exact: true });
             await slider.scrollIntoViewIfNeeded();
