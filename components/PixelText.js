@@ -4,7 +4,7 @@ import { INK } from '../constants/index.js';
 import { pixelType } from './pixelType.js';
 
 // Every character is as wide as it is high, so larger system text is followed only so far.
-const LARGEST_SYSTEM_SCALE = 1.3;
+export const LARGEST_SYSTEM_SCALE = 1.3;
 
 /** `size` is a key of TYPE_SCALE and `ink` one of INK. `shadow` is for text over a picture. */
 export default function PixelText({ size = 'small', ink = 'white', shadow, style, ...rest }) {

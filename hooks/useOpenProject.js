@@ -70,7 +70,10 @@ export function useOpenProject(projectId) {
         };
     }, [projectId]);
 
-    const saveThumbnail = useCallback((png) => projects.saveThumbnail(projectId, png), [projectId]);
+    const saveThumbnail = useCallback(
+        (thumbnail) => projects.saveThumbnail(projectId, thumbnail),
+        [projectId],
+    );
     const save = useCallback(async () => (await opened.current?.flush()) ?? true, []);
     const dismissLosses = () => setState({ ...state, losses: [] });
     return { ...state, dismissLosses, saveThumbnail, save };

@@ -9,13 +9,16 @@ import { meshInBackground } from '../viewport/worker/meshWorker';
 
 const scenes = new WeakMap();
 
-function openScene(document) {
-    const scene = createScene(document, {
+export const createAppScene = (document, onNotice = () => null) =>
+    createScene(document, {
         mesh: meshInBackground,
         files: cacheFiles,
         lock: lockProject,
-        onNotice: showToast,
+        onNotice,
     });
+
+function openScene(document) {
+    const scene = createAppScene(document, showToast);
     // A browser has no such event, and gives no subscription.
     const warnings = AppState.addEventListener('memoryWarning', scene.shedMemory);
     const unsubscribe = useEditorStore.subscribe((state) => {

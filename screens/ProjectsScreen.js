@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,7 +9,9 @@ import DeleteDialog from './Projects/DeleteDialog.js';
 import EmptyState from './Projects/EmptyState.js';
 import NameDialog from './Projects/NameDialog.js';
 import ProjectGrid from './Projects/ProjectGrid.js';
-import StartButtons, { STARTS } from './Projects/StartButtons.js';
+import SafetyWarnings from './Projects/SafetyWarnings.js';
+import StaleThumbnails from './Projects/StaleThumbnails.js';
+import StartButtons from './Projects/StartButtons.js';
 import TaskDialog from './Projects/TaskDialog.js';
 import { SAMPLES, useProjectActions } from './Projects/useProjectActions.js';
 import { useProjectIndex } from './Projects/useProjectIndex.js';
@@ -16,16 +19,14 @@ import { useProjectIndex } from './Projects/useProjectIndex.js';
 export default function ProjectsScreen() {
     const { t } = useTranslation();
     const showMenu = useActionMenu();
+    const isFocused = useIsFocused();
     const index = useProjectIndex();
     // `{ kind: 'new' | 'rename' | 'delete', project? }`, or null.
     const [dialog, setDialog] = useState(null);
     const closeDialog = () => setDialog(null);
 
-    // A card is known by its name, so no other card or button here may have it.
-    const takenNames = [
-        ...STARTS.map((start) => t(`projects.${start}`)),
-        ...(index ?? []).filter(({ id }) => id !== dialog?.project?.id).map(({ name }) => name),
-    ];
+    const others = (index ?? []).filter(({ id }) => id !== dialog?.project?.id);
+    const takenNames = others.map(({ name }) => name);
     const actions = useProjectActions(takenNames);
 
     function showProjectMenu(project) {
@@ -33,6 +34,7 @@ export default function ProjectsScreen() {
         const whenWhole = [
             { label: t('projects.rename'), onPress: ask('rename') },
             { label: t('projects.duplicate'), onPress: () => actions.duplicate(project) },
+            { label: t('projects.saveFile'), onPress: () => actions.saveFile(project) },
         ];
         showMenu({
             title: t('projects.menuTitle', { name: project.name }),
@@ -56,7 +58,8 @@ export default function ProjectsScreen() {
         <StartButtons
             onPress={{
                 new: () => setDialog({ kind: 'new' }),
-                import: actions.importVox,
+                import: actions.importFile,
+                openFile: actions.importFile,
                 samples: showSamplesMenu,
             }}
         />
@@ -69,6 +72,7 @@ export default function ProjectsScreen() {
                 <ProjectGrid
                     index={index}
                     selectedId={dialog?.project?.id}
+                    header={<SafetyWarnings index={index} />}
                     onOpen={({ id }) => actions.open(id)}
                     onMenu={showProjectMenu}
                 />
@@ -99,6 +103,7 @@ export default function ProjectsScreen() {
                     onClose={closeDialog}
                 />
             )}
+            {isFocused && <StaleThumbnails />}
             {actions.task && <TaskDialog {...actions.task} />}
         </ScreenFrame>
     );

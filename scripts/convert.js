@@ -67,7 +67,9 @@ function convert([input, output, ...rest]) {
     const names = { name: parse(input).name, layerName: 'Layer', objectName: 'Object' };
     const bytes = onFile('read', input, () => readInput(input));
     const { project, warnings } = runToEnd(importProject(bytes, names));
-    const file = runToEnd(exportProject(project, { format, version }));
+    const file = runToEnd(
+        exportProject(project, { format, version, voxelSizeM: project.voxelSizeM }),
+    );
     onFile('write', output, () => writeWhole(output, file.bytes));
     return [...warnings, ...file.warnings];
 }

@@ -4,7 +4,10 @@ export default {
     emptyHint: 'Start with a single block, bring in a model, or look round a sample.',
     new: 'New',
     import: 'Import .vox',
+    openFile: 'Open project file',
+    saveFile: 'Save project file',
     samples: 'Samples',
+    likeButton: 'Project {{name}}',
     actionsFor: 'Actions for {{name}}',
     rename: 'Rename',
     duplicate: 'Duplicate',
@@ -13,6 +16,12 @@ export default {
         '{{date, datetime(month: short; day: numeric; hour: numeric; minute: numeric)}}',
     editedEarlier: '{{date, datetime(year: numeric; month: short; day: numeric)}}',
     cannotOpen: 'Cannot be opened',
+    isDamaged: 'Damaged',
+    notSaved: 'Not saved',
+    unsavedWarning:
+        'Changes to {{names}} could not be saved. Keep the app open, and free some space or use Save project file.',
+    storageWarning:
+        "This browser may clear your projects. Keep copies with Save project file, in a card's menu.",
     nameless: 'Unknown project',
 
     newTitle: 'New project',
@@ -33,7 +42,23 @@ export default {
     importing: 'Importing {{name}}',
     building: 'Building {{name}}',
     copying: 'Copying {{name}}',
+    saving: 'Saving {{name}}',
     progress: 'Progress',
+
+    file: {
+        saved: 'Saved {{name}}',
+        damaged: 'This project file is damaged or cut off',
+        newer: 'This project file is from a newer version of the app. Update the app to open it',
+        fileTooLarge: 'A project file can be at most {{limit}} MB',
+        tooMany: {
+            megabytes: 'A project file can hold at most {{limit}} MB of blocks and paint',
+            objects: 'A project file can hold at most {{limit, number}} objects',
+            layers: 'A project file can hold at most {{limit, number}} layers',
+            chunks: 'A project file can reach into at most {{limit, number}} cubes of 32 blocks a side',
+            details:
+                'A project file can hold at most {{limit, number}} pushed corners and painted faces',
+        },
+    },
 
     damaged: 'This project is damaged and cannot be opened',
     newerFormat: 'This project was saved by a newer version of the app. Update the app to open it',

@@ -180,10 +180,10 @@ export function createLibrary({
             whileClosed(id, () => folders.removeFolder(files, id), { isDeleting: true }),
 
         /** A picture that cannot be stored is no loss, so this never fails. */
-        saveThumbnail: (id, png) =>
+        saveThumbnail: (id, thumbnail) =>
             inTurn(id, async () => {
                 await refuseIfGone(id);
-                await folders.writeThumbnail(files, id, png);
+                await folders.writeThumbnail(files, id, thumbnail);
                 announce();
             }).catch(() => null),
 

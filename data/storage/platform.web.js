@@ -32,6 +32,8 @@ export const lockProject = (id) => (navigator.locks ? lockWithBrowser(id) : lock
 /** Without this, a browser that is short of space may clear the projects. */
 export const askToKeepStorage = () => navigator.storage?.persist().catch(() => false);
 
+export const isStorageKept = async () => (await navigator.storage?.persisted()) === true;
+
 const askFirst = (event) => event.preventDefault();
 
 export function warnBeforeQuitting(isAtRisk) {

@@ -83,16 +83,30 @@ export const copyFolder = (files, id, copyId, name, pacer) =>
             if (pacer.isDue()) await pacer.rest(done / names.length);
         }
         const now = Date.now();
+        const thumbnail = await readThumbnail(files, id);
+        const { updatedAt } = await readSummary(await openFolder(files, id), pacer);
+        if (thumbnail?.updatedAt >= updatedAt) {
+            await writeThumbnail(files, copyId, { ...thumbnail, updatedAt: now });
+        }
         await writeDetails(files, copyId, { name, createdAt: now, updatedAt: now }, pacer);
     });
 
-export const writeThumbnail = (files, id, png) =>
-    files.write(thumbnailPath(id), runToEnd(encodeFile(null, [png])).bytes);
+/** A thumbnail is `{ png, updatedAt }`: a picture or null, and the time of the edit that it shows. */
+export const writeThumbnail = (files, id, { png, updatedAt }) =>
+    files.write(
+        thumbnailPath(id),
+        runToEnd(encodeFile({ updatedAt }, [png ?? new Uint8Array(0)])).bytes,
+    );
 
-/** PNG bytes, or null. A thumbnail is no one's work, so a spoiled one is simply none. */
-export const readThumbnail = (files, id) =>
-    files
-        .read(thumbnailPath(id))
-        .then((bytes) => bytes && runToEnd(decodeFile(bytes, 'thumbnail')))
-        .then((file) => file && file.arrayAt(0, Uint8Array))
-        .catch(() => null);
+/** A thumbnail is no one's work, so a spoiled one is simply null, like a missing one. */
+export async function readThumbnail(files, id) {
+    try {
+        const { value, arrayAt } = runToEnd(
+            decodeFile(await files.read(thumbnailPath(id)), 'thumbnail'),
+        );
+        const png = arrayAt(0, Uint8Array);
+        return { png: png.length > 0 ? png : null, updatedAt: value.updatedAt };
+    } catch {
+        return null;
+    }
+}

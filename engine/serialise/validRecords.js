@@ -11,19 +11,19 @@ const LONGEST_NAME = 1000;
 const FARTHEST = 2 ** 32;
 
 const isBoolean = (value) => typeof value === 'boolean';
-const isName = (name) => typeof name === 'string' && name.length <= LONGEST_NAME;
+export const isName = (name) => typeof name === 'string' && name.length <= LONGEST_NAME;
 const optional = (check) => (value) => value === undefined || value === null || check(value);
 const tripleOf = (check) => (list) => listOf(check)(list) && list.length === 3;
 
 export const isId = (id) => typeof id === 'string' && /^[\w-]{1,64}$/.test(id);
 export const listOf = (check) => (list) => Array.isArray(list) && list.every((at) => check(at));
-export const within = (least, most) => (value) =>
+const within = (least, most) => (value) =>
     typeof value === 'number' && value >= least && value <= most;
-export const wholeWithin = (least, most) => (value) =>
+const wholeWithin = (least, most) => (value) =>
     Number.isInteger(value) && value >= least && value <= most;
 
 /** A check that a record has valid `fields`, and no others. */
-export const recordOf = (fields) => (record) =>
+const recordOf = (fields) => (record) =>
     typeof record === 'object' &&
     record !== null &&
     Object.keys(record).every((name) => Object.hasOwn(fields, name)) &&
@@ -59,6 +59,9 @@ export const OBJECT_FIELDS = {
     pivot: optional((pivot) => PIVOTS.includes(pivot)),
     mirrorPlanes: optional(tripleOf(optional(wholeWithin(-FARTHEST, FARTHEST)))),
 };
+
+export const isLayer = recordOf(LAYER_FIELDS);
+export const isObject = recordOf(OBJECT_FIELDS);
 
 export const isPaletteEntry = recordOf({
     rgb: wholeWithin(0, 0xffffff),

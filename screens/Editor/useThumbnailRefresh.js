@@ -1,18 +1,10 @@
 import { useCallback, useEffect, useRef } from 'react';
 
-import { withImage } from '../../components/skiaPixels.js';
-import { worldBounds } from '../../engine/project/bounds.js';
-import { renderedObjects } from '../../engine/project/project.js';
 import { Refusal } from '../../engine/Refusal.js';
-import { frame } from '../../viewport/camera.js';
+import { captureThumbnail } from '../Projects/captureThumbnail.js';
 
-const SIZE = { width: 480, height: 360 };
-const BACKGROUND = 0x2b3045;
-// A card has no toolbars to leave room for.
-const NEARER = 0.85;
-const IDLE_MS = 4000;
-
-const encode = (rgba) => withImage(rgba, SIZE.width, SIZE.height, (image) => image.encodeToBytes());
+// Sooner than the status turns to "Saved".
+const IDLE_MS = 1500;
 
 /** Redraws the project's card whenever work pauses, and gives a function that does it now. */
 export function useThumbnailRefresh({ document, scene }, saveThumbnail, isShowing) {
@@ -22,16 +14,12 @@ export function useThumbnailRefresh({ document, scene }, saveThumbnail, isShowin
         if (!isStale.current || document.openEdit() !== null) return;
         isStale.current = false;
         const { project } = document;
-        const framed = frame(worldBounds(project, renderedObjects(project)), SIZE);
-        const camera = { ...framed, distance: framed.distance * NEARER };
+        const { updatedAt, revision } = project;
         try {
-            const rgba = await scene.capture({
-                ...SIZE,
-                camera,
-                background: BACKGROUND,
-                draft: true,
-            });
-            await saveThumbnail(encode(rgba));
+            const png = await captureThumbnail(project, scene);
+            // It may show part of a gesture that began meanwhile.
+            if (project.revision !== revision) isStale.current = true;
+            else await saveThumbnail({ png, updatedAt });
         } catch (error) {
             if (!(error instanceof Refusal)) throw error;
             isStale.current = true;

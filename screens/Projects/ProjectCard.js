@@ -1,12 +1,21 @@
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import Icon from '../../components/Icon.js';
 import IconButton from '../../components/IconButton.js';
-import PixelText from '../../components/PixelText.js';
+import PixelText, { LARGEST_SYSTEM_SCALE } from '../../components/PixelText.js';
 import SpringButton from '../../components/SpringButton.js';
-import { BORDER_WIDTH, CORNER, DISABLED_OPACITY, GAP, INK } from '../../constants/index.js';
+import {
+    BORDER_WIDTH,
+    CORNER,
+    DISABLED_OPACITY,
+    GAP,
+    INK,
+    TYPE_SCALE,
+} from '../../constants/index.js';
+import { shortenMiddle } from '../../engine/shortenMiddle.js';
 import { useWindowSize } from '../../hooks/useWindowSize.js';
+import { STARTS } from './StartButtons.js';
 import { useThumbnailUri } from './useThumbnailUri.js';
 
 // A phone's is lower, so that the next row shows.
@@ -20,13 +29,23 @@ function editedText(t, updatedAt) {
 
 export default function ProjectCard({ project, width, selected, onOpen, onMenu }) {
     const { t } = useTranslation();
-    const { id, name, updatedAt, problem } = project;
+    const { id, name, updatedAt, isUnsaved, problem } = project;
+    const { fontScale } = useWindowDimensions();
+    const room = width - 2 * (BORDER_WIDTH + GAP.small);
+    const length = Math.floor(
+        room / (TYPE_SCALE.small * Math.min(fontScale, LARGEST_SYSTEM_SCALE)),
+    );
+    // A card is known by its name, unless a button of this screen has that name too.
+    const isLikeButton = STARTS.some((start) => t(`projects.${start}`) === name);
+    const trouble = isUnsaved
+        ? 'notSaved'
+        : problem && (problem === 'projects.damaged' ? 'isDamaged' : 'cannotOpen');
     const aspectRatio = PICTURE_ASPECT[useWindowSize().isPhone ? 'phone' : 'tablet'];
     const uri = useThumbnailUri(id);
     return (
         <View style={{ width }}>
             <SpringButton
-                label={name}
+                label={isLikeButton ? t('projects.likeButton', { name }) : name}
                 faceStyle={[styles.card, selected && styles.selected]}
                 onPress={onOpen}
                 onLongPress={onMenu}
@@ -40,9 +59,9 @@ export default function ProjectCard({ project, width, selected, onOpen, onMenu }
                     )}
                 </View>
                 <View style={styles.caption}>
-                    <PixelText numberOfLines={1}>{name}</PixelText>
-                    <PixelText numberOfLines={1} ink={problem ? 'error' : 'muted'}>
-                        {problem ? t('projects.cannotOpen') : editedText(t, updatedAt)}
+                    <PixelText numberOfLines={1}>{shortenMiddle(name, length)}</PixelText>
+                    <PixelText numberOfLines={1} ink={trouble ? 'error' : 'muted'}>
+                        {trouble ? t(`projects.${trouble}`) : editedText(t, updatedAt)}
                     </PixelText>
                 </View>
             </SpringButton>

@@ -8,7 +8,7 @@ import ProjectCard from './ProjectCard.js';
 // Wide enough for a date and a time in the pixel font.
 const LEAST_CARD_WIDTH = { tablet: 250, phone: 220 };
 
-export default function ProjectGrid({ index, selectedId, onOpen, onMenu }) {
+export default function ProjectGrid({ index, selectedId, header, onOpen, onMenu }) {
     const { isPhone } = useWindowSize();
     const [room, setRoom] = useState(0);
     const gap = isPhone ? GAP.medium : GAP.large;
@@ -22,6 +22,7 @@ export default function ProjectGrid({ index, selectedId, onOpen, onMenu }) {
                     // A list cannot change its number of columns.
                     key={columns}
                     data={index}
+                    ListHeaderComponent={header}
                     numColumns={columns}
                     columnWrapperStyle={columns > 1 && { gap }}
                     contentContainerStyle={{ gap }}

@@ -6,7 +6,7 @@ import PixelText from '../../components/PixelText.js';
 import SpringButton from '../../components/SpringButton.js';
 import { CORNER, GAP, INK } from '../../constants/index.js';
 
-const ICON_OF = { samples: 'samples', import: 'import', new: 'plus' };
+const ICON_OF = { samples: 'samples', openFile: 'new', import: 'import', new: 'plus' };
 
 /** The ways to begin a project, by string key. The main one is last. */
 export const STARTS = Object.keys(ICON_OF);

@@ -1,12 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { deliverFile } from '../../data/sharing';
 import { pickFile } from '../../data/storage/pickFile';
 import { freeName } from '../../data/storage/projectNames.js';
 import { projects } from '../../data/storage/projects.js';
 import { useExportStore } from '../../data/store/exportStore.js';
 import { hideToast, showToast } from '../../data/store/toastStore.js';
+import { exportProject } from '../../engine/formats/exportProject.js';
 import { checkFileSize, importProject } from '../../engine/formats/importProject.js';
+import { IMPORT_FORMATS } from '../../engine/formats/index.js';
 import { partOfTask, runInSlices } from '../../engine/jobs.js';
 import { createStarterProject } from '../../engine/project/project.js';
 import { Refusal } from '../../engine/Refusal.js';
@@ -16,14 +19,30 @@ import { useTask } from '../../hooks/useTask.js';
 
 // The share of the progress bar that building a project takes; the rest is for storing it.
 const BUILD_SHARE = 0.8;
+// The share that loading a project takes, before it is written to a file.
+const READ_SHARE = 0.2;
+
+const EXTENSIONS = IMPORT_FORMATS.map(({ extension }) => `.${extension}`);
 
 export const SAMPLES = { cottage: buildCottage, city: buildCity };
 
 const refuse = (code, values) => Promise.reject(new Refusal(code, values));
 
-function add(project, options) {
-    project.voxelSizeM = useExportStore.getState().voxelSizeM;
-    return projects.add(project, options);
+const atUsualScale = (project) =>
+    Object.assign(project, { voxelSizeM: useExportStore.getState().voxelSizeM });
+
+async function saveProjectFile(id, options) {
+    const { project, losses } = await projects.read(id, partOfTask(options, 0, READ_SHARE));
+    const writing = exportProject(project, { format: 'voxproj' });
+    const file = await runInSlices(writing, partOfTask(options, READ_SHARE, 1));
+    await deliverFile(file).catch((error) =>
+        refuse(error.code === 'common.cancelled' ? error.code : 'common.saveFailed'),
+    );
+    const { code, values } = losses[0] ?? {
+        code: 'projects.file.saved',
+        values: { name: file.name },
+    };
+    showToast(code, values);
 }
 
 /** What the Projects screen can do. `takenNames` are those that a new project may not have. */
@@ -44,16 +63,16 @@ export function useProjectActions(takenNames) {
 
     function store(project, options) {
         project.name = freeName(project.name, takenNames);
-        return add(project, partOfTask(options, BUILD_SHARE, 1));
+        return projects.add(project, partOfTask(options, BUILD_SHARE, 1));
     }
 
     async function importPicked(file, options) {
         checkFileSize(file.size);
         const bytes = await file.read().catch(() => refuse('projects.fileUnreadable'));
-        const name = file.name.replace(/\.vox$/i, '');
+        const name = file.name.replace(/\.vox\w*$/i, '');
         const job = importProject(bytes, { name, layerName, objectName });
-        const { project, warnings } = await build(job, options);
-        open(await store(project, options), warnings);
+        const { project, warnings, hasVoxelSize } = await build(job, options);
+        open(await store(hasVoxelSize ? project : atUsualScale(project), options), warnings);
     }
 
     return {
@@ -61,18 +80,18 @@ export function useProjectActions(takenNames) {
         open,
         async create(name) {
             const first = (code) => t(code, { number: 1 });
-            open(
-                await add(
-                    createStarterProject(
-                        name,
-                        first('layers.layerName'),
-                        first('layers.objectName'),
-                    ),
-                ),
+            const project = createStarterProject(
+                name,
+                first('layers.layerName'),
+                first('layers.objectName'),
             );
+            open(await projects.add(atUsualScale(project)));
         },
-        async importVox() {
-            const file = await pickFile('.vox').catch(() => showToast('projects.fileUnreadable'));
+        /** Either button takes either kind of file. */
+        async importFile() {
+            const file = await pickFile(EXTENSIONS).catch(() =>
+                showToast('projects.fileUnreadable'),
+            );
             if (!file) return;
             const title = t('projects.importing', { name: file.name });
             await run(title, (options) => importPicked(file, options));
@@ -80,10 +99,13 @@ export function useProjectActions(takenNames) {
         },
         makeSample(sample) {
             const title = t('projects.building', { name: t(`samples.${sample}.name`) });
-            run(title, async (options) =>
-                open(await store(await build(SAMPLES[sample](t), options), options)),
-            );
+            run(title, async (options) => {
+                const project = await build(SAMPLES[sample](t), options);
+                open(await store(atUsualScale(project), options));
+            });
         },
+        saveFile: ({ id, name }) =>
+            run(t('projects.saving', { name }), (options) => saveProjectFile(id, options)),
         duplicate({ id, name }) {
             const copyName = freeName(name, takenNames, t('projects.copySuffix'));
             run(t('projects.copying', { name }), (options) =>

@@ -12,7 +12,9 @@ export function useThumbnailUri(id) {
     const [uri, setUri] = useState(undefined);
     useEffect(() => {
         let isWanted = true;
-        projects.readThumbnail(id).then((png) => isWanted && setUri(png && dataUri(png)));
+        projects
+            .readThumbnail(id)
+            .then((read) => isWanted && setUri(read?.png ? dataUri(read.png) : null));
         return () => {
             isWanted = false;
         };

@@ -43,6 +43,7 @@ test('a failed write is shown, and its work outlasts leaving and is then saved',
     await app.mouse.tap(MIDDLE);
     await app.see('Could not save file');
     await app.press('Back');
+    await app.see(/^Changes to "Hut" could not be saved/);
     await app.press('Hut');
     await app.see('2 blocks');
     await app.see('Not saved');

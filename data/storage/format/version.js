@@ -6,6 +6,8 @@ const MIGRATIONS = [
         manifest: (manifest) => ({ ...manifest, savedAt: manifest.details.updatedAt }),
         step: ({ colours, ...step }) =>
             step.type === 'edit' ? { ...step, newColours: colours, recordPages: [] } : step,
+        // Taken to be up to date.
+        thumbnail: () => ({ updatedAt: Infinity }),
     },
 ];
 

@@ -8,8 +8,9 @@ import { fileURLToPath } from 'node:url';
 
 import { Schematic } from 'prismarine-schematic';
 
-import { assertNear, assertValidGlb } from '../../support/exportChecks.js';
+import { assertNear, assertValidGlb, exportFile } from '../../support/exportChecks.js';
 import { readGlb, readObjZip } from '../../support/exportReaders.js';
+import { openSpans } from '../../support/projects.js';
 import { boxRound } from '../../support/triangles.js';
 import {
     chunk,
@@ -83,4 +84,17 @@ test('a failed conversion prints one line, exits non-zero and writes nothing', (
     }
     assert.deepEqual(readdirSync(cwd), before);
     assert.equal(read('old.glb').toString(), 'earlier work');
+});
+
+test('convert reads and writes project files, and keeps their voxel size', (t) => {
+    const { project } = openSpans([0, 0, 0, 2, 4, 6]);
+    const { bytes } = exportFile({ ...project, voxelSizeM: 0.5 }, { format: 'voxproj' });
+    const { convert, read } = folderWith(t, { 'in.voxproj': bytes });
+    assert.equal(convert('in.voxproj', 'again.voxproj').status, 0);
+    assert.deepEqual(read('again.voxproj'), Buffer.from(bytes));
+    assert.equal(convert('again.voxproj', 'out.glb').status, 0);
+    const points = readGlb(read('out.glb')).objects[0].triangles.flatMap((at) => at.points);
+    const along = (axis) => points.map((point) => point[axis]);
+    const size = [0, 1, 2].map((axis) => Math.max(...along(axis)) - Math.min(...along(axis)));
+    assertNear(size, [1, 2, 3]);
 });

@@ -17,12 +17,14 @@ test('a duplicate has the work, history and picture of its original, and its own
     ]);
     const { id, files, library, handle, document } = await storeAndOpen(project);
     document.run('place', (edit) => setBlock(edit, objectId, 5, 0, 0, grey));
-    await library.saveThumbnail(id, new Uint8Array([1, 2, 3]));
+    const png = new Uint8Array([1, 2, 3]);
+    await library.saveThumbnail(id, { png, updatedAt: document.project.updatedAt });
     handle.close();
     const copyId = await library.duplicate(id, 'Copy');
     await library.rename(id, 'Original');
     assert.deepEqual(await names(library), ['Original', 'Copy']);
-    assert.deepEqual(await library.readThumbnail(copyId), new Uint8Array([1, 2, 3]));
+    const { updatedAt } = (await library.list())[1];
+    assert.deepEqual(await library.readThumbnail(copyId), { png, updatedAt });
 
     const copy = await library.open(copyId);
     assert.deepEqual([copy.document.project.id, blockCount(copy.document.project)], [copyId, 9]);

@@ -132,7 +132,7 @@ test('a project whose writes fail can be deleted, and stays deleted', async (t) 
     await app.handle.close();
     await app.library.remove(app.id);
     app.files.fault = null;
-    await app.library.saveThumbnail(app.id, new Uint8Array(5));
+    await app.library.saveThumbnail(app.id, { png: new Uint8Array(5), updatedAt: 0 });
     t.mock.timers.tick(10000);
     await letWritesFinish();
     assert.equal(app.files.contents.size, 0);
