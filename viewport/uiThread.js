@@ -4,14 +4,15 @@ import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 
 import { showToast } from '../data/store/toastStore.js';
 import { nextTurn } from '../engine/jobs.js';
+import { createFrameWaiter } from './frameWaiter.js';
 import { readTile } from './readTile.js';
 import { closeHost, openHost, postToHost, resumeHost } from './renderer/host.js';
 import { linkProgram, PROGRAM_NAMES } from './renderer/programs.js';
 
 // A GL call that has an answer waits for expo-gl's own thread. On iOS that thread needs the UI
 // thread to resize a surface, and stops while the app is inactive, until the UI thread says
-// otherwise. Waiting there would hang the app for good. So linking and reading pixels are done
-// here, on the JavaScript thread, each while the renderer is paused.
+// otherwise. Waiting there would hang the app for good. So linking, reading pixels and waiting
+// for a frame are done here, on the JavaScript thread, each while the renderer is paused.
 
 function openOnUI(id, contextId, values, onReport) {
     'worklet';
@@ -37,6 +38,7 @@ export const SURFACE_PROPS = { enableExperimentalWorkletSupport: true, msaaSampl
 
 /** Starts a renderer for this context on the UI runtime, and gives the way to reach it. */
 export function startRenderer(id, gl, values, onReport) {
+    const waiter = createFrameWaiter(gl);
     let isStopped = false;
 
     async function linkAll() {
@@ -52,12 +54,18 @@ export function startRenderer(id, gl, values, onReport) {
     }
 
     async function hear(report) {
-        if (!report.unread) return onReport(report);
+        const isFrame = report.type === 'frame';
+        if (isFrame) {
+            onReport(report);
+            await waiter.rest(report);
+        }
         await whenActive();
         if (isStopped) return;
-        const tile = readTile(gl, report);
+        if (isFrame) waiter.flush();
+        else if (!report.unread) gl.flushEXP();
+        const whole = report.unread ? readTile(gl, report) : report;
         scheduleOnUI(resumeHost, id);
-        if (tile !== null) onReport(tile);
+        if (!isFrame && whole !== null) onReport(whole);
     }
 
     scheduleOnUI(openOnUI, id, gl.contextId, values, hear);

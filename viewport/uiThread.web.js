@@ -8,9 +8,10 @@ export const SURFACE_PROPS = {
 /** A browser has one thread, and going through the UI scheduler would cost a frame. */
 export function startRenderer(id, gl, values, onReport) {
     openHost(id, gl, values, (report) => {
-        if (!report.unread) return onReport(report);
-        onReport(readTile(gl, report));
+        // The browser itself holds back animation frames until the last is drawn.
+        const whole = report.unread ? readTile(gl, report) : report;
         resumeHost(id);
+        onReport(whole);
     });
     resumeHost(id);
     return { send: (messages) => postToHost(id, messages), stop: () => closeHost(id) };

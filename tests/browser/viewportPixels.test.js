@@ -28,7 +28,10 @@ test('four materials on one face look plainly different', async () => {
         const { colour } = await show(document);
         const inks = ['matte', 'glass', 'metal', 'emissive'].map((name) => colour(0xc06020, name));
         const stripes = new Uint16Array(256).map((_, texel) => inks[(texel & 15) >> 2]);
-        document.run('paint', (edit) => edit.setTile(objectId, 0, 0, 0, 4, stripes));
+        document.run('paint', (edit) => {
+            edit.setTile(objectId, 0, 0, 0, 4, stripes);
+            edit.setTile(objectId, 0, 0, 0, 5, new Uint16Array(256).fill(inks[1]));
+        });
     });
     const stripes = [1, 3, 5, 7].map((eighths) => [eighths / 8, 0.5, 1]);
     const seen = [];
@@ -198,7 +201,8 @@ test('a capture is top-down with straight alpha and smooth edges, and its tiles 
         scene.setOverlay('tool', { lines: [-9, 1, 2, 9, 1, 2], colour: [0, 1, 0, 1], width: 9 });
         document.run('paint', (edit) => setBlock(edit, objectId, 0, 1, 0, colour(0xff0000)));
         const camera = { target: [0.5, 1, 0.5], yaw: 0.5, pitch: 0.3, distance: 5 };
-        const rgba = await scene.capture({ camera, width: 1030, height: 600, background: null });
+        const lighting = { groundShadow: false };
+        const rgba = await scene.capture({ camera, width: 1030, height: 600, lighting });
         const at = (x, y) => [...rgba.subarray(4 * (x + 1030 * y), 4 * (x + 1030 * y) + 4)];
         const all = Array.from({ length: 1030 * 600 }, (_, index) =>
             at(index % 1030, Math.floor(index / 1030)),

@@ -18,6 +18,7 @@ import {
     redrawHost,
     resumeHost,
 } from '../../viewport/renderer/host.js';
+import { PROGRAM_NAMES } from '../../viewport/renderer/programs.js';
 import { createScene } from '../../viewport/scene/createScene.js';
 import { runMeshTasks } from '../../viewport/worker/meshTasks.js';
 import { openSpans } from '../support/projects.js';
@@ -53,12 +54,19 @@ function createPlayer(makeRuntime) {
         previewStep: { value: 1 },
         loupe: { value: LOUPE },
     };
-    copy(openHost)('id', recordingGl(calls), copy(values), (report) =>
-        reports.push(copyOut(report)),
-    );
+    const hosted = copy(values);
+    copy(openHost)('id', recordingGl(calls), hosted, (report) => reports.push(copyOut(report)));
+    // Frames are slow, and the camera turns in the first few.
+    let frameCount = 0;
     function run(worklet, ...args) {
         call(worklet, 'id', ...args);
-        while (frames.length > 0) frames.shift()();
+        while (frames.length > 0) {
+            if (++frameCount < 8) {
+                hosted.camera.value = copy({ ...EMPTY_VIEW, yaw: frameCount, orthographic: true });
+            }
+            frames.shift()(100 * frameCount);
+            call(resumeHost, 'id');
+        }
     }
     run(resumeHost);
     return { calls, reports, run };
@@ -107,6 +115,7 @@ async function useEverything(model, scene) {
     document.run('effects', (edit) =>
         ['bevel', 'roughen'].map((type) => addEffect(edit, layerId, type)),
     );
+    scene.setDisplay({ chequerboard: true, solo: objectId });
     await scene.capture({ camera: EMPTY_VIEW, width: 16, height: 16, background: null });
     document.run('delete', (edit) => deleteObject(edit, cutterId));
     await scene.idle();
@@ -139,7 +148,6 @@ test('worklets give the same meshes and GL calls in runtimes of their own', asyn
     const link = scene.attach((messages) => {
         const heard = device.reports.length;
         for (const { run } of players) run(postToHost, messages);
-        for (const { run } of players) run(resumeHost);
         for (const report of device.reports.slice(heard)) {
             const whole = report.unread ? readTile(recordingGl([]), report) : report;
             queueMicrotask(() => link.onReport(whole));
@@ -153,7 +161,9 @@ test('worklets give the same meshes and GL calls in runtimes of their own', asyn
     for (const { run } of players) [redrawHost, closeHost].forEach((worklet) => run(worklet));
 
     expect([...taskKinds]).toEqual(expect.arrayContaining(['proxy', 0, 2]));
-    expect(device.calls.filter((call) => call.includes('linkProgram'))).toHaveLength(13);
+    expect(device.calls.filter((call) => call.includes('linkProgram'))).toHaveLength(
+        PROGRAM_NAMES.length,
+    );
     expect(device.calls).toEqual(reference.calls);
     expect(device.reports).toEqual(reference.reports);
 });

@@ -9,6 +9,7 @@ import { refuseWhatDevicesLack } from './deviceGl.js';
 
 const pageOf = ({ width, height }) => `<!doctype html><link rel="icon" href="data:,">
 <body style="margin:0"><canvas width="${width}" height="${height}" style="display:block"></canvas>
+<script type="importmap">{ "imports": { "fflate": "/node_modules/fflate/esm/browser.js" } }</script>
 <script type="module">
     Object.assign(window, await import('/tests/support/projects.js'));
     Object.assign(window, await import('/tests/support/bareViewportPage.js'));

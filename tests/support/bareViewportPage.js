@@ -33,13 +33,17 @@ export async function show(opened, budgets) {
     const scene = createScene(opened, { mesh, files: createMemoryFiles(), log() {}, budgets });
     const camera = frame(worldBounds(project, shownObjects(project)), size);
     const values = { camera: { value: camera }, previewStep: { value: 0 }, loupe: { value: null } };
-    const renderer = startRenderer('stage', gl, values, (report) => link.onReport(report));
+    const renderer = startRenderer('stage', gl, values, (report) => {
+        stage.reports.push(report);
+        link.onReport(report);
+    });
     const link = scene.attach(renderer.send);
     renderer.send([{ type: 'size', size }]);
     scene.setDisplay({ grid: false, blockLines: false });
     const stage = {
         scene,
         values,
+        reports: [],
         document: opened,
         nextFrame,
         colour: (rgb, material, emissiveStrength) =>
@@ -59,6 +63,7 @@ export async function show(opened, budgets) {
             await scene.idle();
             await nextFrame();
             await nextFrame();
+            while (globalThis.viewportHosts.get('stage').motion.isReduced) await nextFrame();
         },
         look(changes) {
             values.camera.value = { ...values.camera.value, ...changes };

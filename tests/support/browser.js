@@ -73,7 +73,16 @@ function createActions(app, touch) {
     const field = (name) => app.page.getByRole('textbox', { name, exact: true });
 
     /** The window's pixels. With a `path`, the picture is also saved there. */
-    const screenshot = async (path) => readPixels(await app.page.screenshot({ path }));
+    async function screenshot(path) {
+        // Slow frames are drawn at reduced quality until the camera rests.
+        await app.page.waitForFunction(
+            () =>
+                ![...(globalThis.viewportHosts?.values() ?? [])].some(
+                    ({ motion }) => motion.isReduced,
+                ),
+        );
+        return readPixels(await app.page.screenshot({ path }));
+    }
 
     /** Gives the first screenshot for which `isWanted(pixels)` holds, since meshes arrive late. */
     async function seePixels(isWanted) {

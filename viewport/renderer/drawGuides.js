@@ -1,7 +1,7 @@
 'worklet';
 
 import { toWorld, transformOf } from '../../engine/project/transform.js';
-import { clamp, subtract, times } from '../../engine/vector.js';
+import { alongAxis, clamp, subtract, times } from '../../engine/vector.js';
 import { drawVertices } from './drawSurfaces.js';
 import { chooseProgram, setUniforms } from './programs.js';
 
@@ -9,21 +9,38 @@ import { chooseProgram, setUniforms } from './programs.js';
 const FINEST_GRID_DISTANCE = 200;
 const WIDEST_LINES = 64;
 const RIM_POINTS = 1;
+const HEAD_ON = 0.995;
+
+/**
+ * The grid's `middle`, and the axes `across` and `along` it. It lies on the ground, but where a
+ * side view would see that edge on, it stands behind the model like graph paper.
+ */
+function gridPlane({ camera, back, reach }) {
+    const middle = [...camera.target];
+    const facing = [0, 2].find((axis) => camera.orthographic && Math.abs(back[axis]) > HEAD_ON);
+    if (facing === undefined) return { middle: [middle[0], 0, middle[2]], across: 0, along: 2 };
+    const behind = subtract(middle, times(back, 0.85 * reach));
+    return { middle: behind, across: 2 - facing, along: 1 };
+}
 
 export function drawGrid(renderer, view) {
     const { gl } = renderer;
-    const { target, distance } = view.camera;
-    const range = Math.max(distance, Math.abs(view.eye[1]));
+    const { distance, orthographic } = view.camera;
+    const { middle, across, along } = gridPlane(view);
+    const range = orthographic ? distance : Math.max(distance, Math.abs(view.eye[1]));
     const octave = Math.log(range / FINEST_GRID_DISTANCE) / Math.log(8) + 1;
     const spacing = 8 ** Math.max(0, Math.floor(octave));
     const fineness = clamp(3 * (Math.max(0, Math.floor(octave)) + 1 - octave), 0, 1);
     const radius = Math.max(12, range);
-    const cellsAlong = (axis) => (target[axis] / spacing) % WIDEST_LINES;
+    const cellsAlong = (axis) => (middle[axis] / spacing) % WIDEST_LINES;
     chooseProgram(renderer, 'grid', {
         ...view.uniforms,
-        uGround: [...subtract([target[0], 0, target[2]], view.eye), radius],
-        uCells: [cellsAlong(0), cellsAlong(2), radius / spacing, fineness],
-        uOpacity: view.eye[1] < 0 ? 0.5 : 1,
+        uGridMiddle: [...subtract(middle, view.eye), radius],
+        uAcross: alongAxis(across, 1),
+        uAlong: alongAxis(along, 1),
+        uGroundLine: along === 1 ? -middle[1] / radius : 2,
+        uCells: [cellsAlong(across), cellsAlong(along), radius / spacing, fineness],
+        uOpacity: along === 2 && view.eye[1] < 0 ? 0.5 : 1,
     });
     // Faces that lie on the ground win over the grid.
     gl.enable(gl.POLYGON_OFFSET_FILL);

@@ -3,6 +3,7 @@
 import { PAGE_SIZE } from '../../engine/mesh/meshFormat.js';
 import { CUTTER_LIST } from './pageList.js';
 import { chooseProgram, setUniforms } from './programs.js';
+import { drawInto, readFrom } from './target.js';
 
 // As many quads as 16-bit indexes reach; 65535 itself would restart the primitive.
 const QUADS_A_DRAW = 16380;
@@ -46,44 +47,88 @@ function drawShell(renderer, pass, quads, triangles, uniforms) {
     drawVertices(renderer, renderer.gl.TRIANGLES, 3 * PAGE_SIZE * triangles.count);
 }
 
-const surfaceUniforms = (view, { blockLines, texelGrid }, overlap) => ({
-    ...view.uniforms,
+/** Draws a program over the whole of what is bound. */
+export function drawFullScreen(renderer, name, uniforms) {
+    chooseProgram(renderer, name, uniforms);
+    drawVertices(renderer, renderer.gl.TRIANGLES, 3);
+}
+
+const PLAIN = { uOverlap: 0, uLift: 0, uSide: 1 };
+
+export const lineUniforms = ({ blockLines, texelGrid }) => ({
     uLines: [blockLines ? BLOCK_LINE_STRENGTH : 0, texelGrid ? TEXEL_GRID_STRENGTH : 0],
-    uOverlap: overlap,
-    uLift: 0,
 });
 
-/** Clears the bound target and draws all that is opaque, leaving it set up for blending. */
-export function drawOpaque(renderer, view, lists, display) {
-    const { gl } = renderer;
+/** Sets up for surfaces that hide what is behind them, and with `clears` empties what is bound. */
+export function beginOpaque({ gl }, clears) {
     gl.depthMask(true);
-    gl.clearColor(0, 0, 0, 0);
-    gl.clear(gl.COLOR_BUFFER_BIT | gl.DEPTH_BUFFER_BIT);
     gl.enable(gl.DEPTH_TEST);
-    gl.enable(gl.CULL_FACE);
     gl.disable(gl.BLEND);
-    const uniforms = surfaceUniforms(view, display, OVERLAP_PIXELS);
-    drawShell(renderer, 'solid', lists[0], lists[1], uniforms);
-    drawShell(renderer, 'frame', lists[2], lists[3], uniforms);
-    gl.depthMask(false);
+    if (clears) gl.clear(gl.COLOR_BUFFER_BIT | gl.DEPTH_BUFFER_BIT);
+}
+
+export function drawOpaque(renderer, ranges, shared) {
+    const { gl } = renderer;
+    const uniforms = { ...shared, ...PLAIN, uOverlap: OVERLAP_PIXELS };
+    gl.enable(gl.CULL_FACE);
+    drawShell(renderer, 'solid', ranges[0], ranges[1], uniforms);
+    drawShell(renderer, 'cutout', ranges[2], ranges[3], uniforms);
+    // Through glass, the far side's opaque texels are seen from behind.
+    gl.cullFace(gl.FRONT);
+    drawShell(renderer, 'cutout', ranges[2], ranges[3], { ...uniforms, uSide: -1 });
+    gl.cullFace(gl.BACK);
     gl.disable(gl.CULL_FACE);
+}
+
+/** Both sides of every face are drawn, so that no light comes through a crack in one. */
+export function drawCasters(renderer, ranges, shared) {
+    const uniforms = { ...shared, ...PLAIN };
+    drawShell(renderer, 'solidShadow', ranges[0], ranges[1], uniforms);
+    drawShell(renderer, 'cutoutShadow', ranges[2], ranges[3], uniforms);
+}
+
+/**
+ * Finds the nearest glass at each pixel, for `drawGlass`: one layer of depth peeling, which needs
+ * no sorting and so keeps the page lists as they are.
+ */
+export function peelGlass(renderer, target, ranges, shared) {
+    const { gl } = renderer;
+    if (ranges[2].count + ranges[3].count === 0) return;
+    // A program may not read the texture that it draws into, even to ignore it.
+    readFrom(renderer, target, 'sceneDepth', 'uDepth');
+    drawInto(renderer, target, null, 'glassDepth');
+    beginOpaque(renderer, true);
+    gl.enable(gl.CULL_FACE);
+    drawShell(renderer, 'glass', ranges[2], ranges[3], { ...shared, ...PLAIN, uPeel: 0 });
+    gl.disable(gl.CULL_FACE);
+    readFrom(renderer, target, 'glassDepth', 'uDepth');
+}
+
+/** Sets up for all that is blended over the lit picture. */
+export function beginBlending(renderer, target) {
+    const { gl } = renderer;
+    drawInto(renderer, target, 'picture', 'sceneDepth');
+    gl.depthMask(false);
+    gl.enable(gl.DEPTH_TEST);
     gl.enable(gl.BLEND);
 }
 
-export function drawGlass(renderer, view, lists, display) {
+/** The nearest glass goes on last. Faces do not overlap here, as that would blend twice. */
+export function drawGlass(renderer, ranges, shared) {
     const { gl } = renderer;
     gl.enable(gl.CULL_FACE);
-    // Overlapping glass would blend twice and show its seams.
-    drawShell(renderer, 'glass', lists[2], lists[3], surfaceUniforms(view, display, 0));
+    for (const uPeel of [1, -1]) {
+        drawShell(renderer, 'glass', ranges[2], ranges[3], { ...shared, ...PLAIN, uPeel });
+    }
     gl.disable(gl.CULL_FACE);
 }
 
 /** Wireframes: faint through everything, and strong where nothing is in front. */
-export function drawCutters(renderer, view, lists) {
+export function drawCutters(renderer, view, ranges) {
     const { gl } = renderer;
-    const uniforms = { ...view.uniforms, uOverlap: 1, uLift: 1 };
+    const uniforms = { ...view.uniforms, uOverlap: 1, uLift: 1, uSide: 1 };
     gl.disable(gl.DEPTH_TEST);
-    drawQuads(renderer, 'cutterQuads', lists[CUTTER_LIST], { ...uniforms, uOpacity: 0.22 });
+    drawQuads(renderer, 'cutterQuads', ranges[CUTTER_LIST], { ...uniforms, uOpacity: 0.22 });
     gl.enable(gl.DEPTH_TEST);
-    drawQuads(renderer, 'cutterQuads', lists[CUTTER_LIST], { ...uniforms, uOpacity: 0.85 });
+    drawQuads(renderer, 'cutterQuads', ranges[CUTTER_LIST], { ...uniforms, uOpacity: 0.85 });
 }

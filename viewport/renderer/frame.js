@@ -1,18 +1,30 @@
 'worklet';
 
-import { chooseCaptureLevels, chooseLevels, missingDetail, chunksInView } from './levelOfDetail.js';
+import { pageListsOf } from './chunkGroups.js';
 import { drawGrid, drawOverlays } from './drawGuides.js';
-import { drawCutters, drawGlass, drawOpaque, drawVertices } from './drawSurfaces.js';
+import {
+    beginBlending,
+    drawCutters,
+    drawFullScreen,
+    drawGlass,
+    drawOpaque,
+    peelGlass,
+} from './drawSurfaces.js';
+import { chooseLevels, missingDetail, TRIANGLE_BUDGET } from './levelOfDetail.js';
+import { drawLight } from './lightPasses.js';
 import { uploadPageLists } from './pageList.js';
-import { uploadRecords } from './renderChunks.js';
-import { chooseProgram } from './programs.js';
-import { gpuBytes } from './renderer.js';
-import { backgroundUniform, bindTarget, readFromTarget } from './target.js';
 import { showNearestPreview } from './previews.js';
-import { createView } from './view.js';
+import { gpuBytes } from './renderer.js';
+import { bindSurfaces, createShot, lightShot } from './shot.js';
+import { backgroundUniform, readFrom } from './target.js';
+import { inView } from './view.js';
 
-const CAPTURE_DENSITY = 2;
-const MOST_MISSING = { frame: 16, capture: 1024 };
+const MOST_MISSING = 16;
+const CHEQUER_POINTS = 8;
+
+// Shares of the screen's resolution and of the triangle budget, and the occlusion's texel in points.
+const FULL = { name: 'screen', resolution: 1, budget: 1, cellPoints: 3, taps: 6 };
+const REDUCED = { name: 'reduced', resolution: 0.5, budget: 0.5, cellPoints: 6, taps: 5 };
 
 function drawLoupe(renderer, { width, height, density }, { focus, centre, radius, zoom }) {
     const { gl } = renderer;
@@ -22,45 +34,80 @@ function drawLoupe(renderer, { width, height, density }, { focus, centre, radius
     );
     gl.viewport(x, y, side, side);
     gl.enable(gl.BLEND);
-    chooseProgram(renderer, 'loupe', {
+    drawFullScreen(renderer, 'loupe', {
         uBackground: backgroundUniform(renderer.display.background),
         uFocus: [focus.x / width, 1 - focus.y / height, reach / width, reach / height],
         uRadius: radius,
     });
-    drawVertices(renderer, gl.TRIANGLES, 3);
+}
+
+/** A blit would be refused by iOS's multisampled screen. */
+function present(renderer, { target }, size, isReduced) {
+    const { gl } = renderer;
+    const [width, height] = [size.width, size.height].map((side) =>
+        Math.round(side * size.density),
+    );
+    gl.bindFramebuffer(gl.FRAMEBUFFER, null);
+    gl.viewport(0, 0, width, height);
+    gl.disable(gl.BLEND);
+    readFrom(renderer, target, 'picture', 'uFrame');
+    const { background, chequerboard, hardAlpha } = renderer.display;
+    drawFullScreen(renderer, chequerboard ? 'chequer' : isReduced ? 'enlarge' : 'present', {
+        uBackground: backgroundUniform(background),
+        uChequer: CHEQUER_POINTS * size.density,
+        uHardAlpha: hardAlpha,
+        uTexel: [1 / width, 1 / height],
+    });
+}
+
+/** The groups in view, each with its level set. */
+function chooseGroups(renderer, { view, selection }, tier) {
+    const { display, lodBias } = renderer;
+    const { solids, cutters } = selection;
+    const seen = inView(view, display.cutters ? solids.concat(cutters) : solids);
+    if (display.fullDetail && tier === FULL) for (const group of seen) group.level = 0;
+    else
+        lodBias[tier.name] = chooseLevels(
+            view,
+            seen,
+            TRIANGLE_BUDGET * tier.budget,
+            lodBias[tier.name] ?? 0,
+        );
+    return seen;
 }
 
 /**
  * Draws one frame on a screen of `size`, `{ width, height, density }` in points, and gives the
- * report that the scene steers by.
+ * report that the scene steers by. `isReduced` trades quality for speed.
  */
-export function drawFrame(renderer, size, { camera, previewStep, loupe }) {
+export function drawFrame(renderer, size, { camera, previewStep, loupe, isReduced = false }) {
     const { gl, display } = renderer;
-    const { density } = size;
-    const view = createView(camera, size, { x: 0, y: 0, ...size }, density);
-    const [width, height] = [size.width, size.height].map((side) => Math.round(side * density));
-    renderer.draws = renderer.triangles = 0;
-    uploadRecords(renderer);
+    const tier = isReduced ? REDUCED : FULL;
+    const density = size.density * tier.resolution;
+    const quality = { cell: Math.max(1, Math.round(tier.cellPoints * density)), taps: tier.taps };
+    renderer.draws = renderer.triangles = renderer.shadowTexels = 0;
     showNearestPreview(renderer, previewStep);
-    const seen = chunksInView(renderer, view, true);
-    chooseLevels(renderer, seen);
-    const lists = uploadPageLists(renderer, seen);
+    const part = { x: 0, y: 0, ...size };
+    const shot = createShot(renderer, tier.name, { camera, size, part, density, display, quality });
+    const { view, target, uniforms } = shot;
+    lightShot(renderer, shot, renderer.shadowMaps);
+    const shadowTriangles = renderer.triangles;
+    const seen = chooseGroups(renderer, shot, tier);
+    const ranges = uploadPageLists(
+        renderer,
+        seen.map((group) => pageListsOf(group, group.level)),
+    );
 
-    bindTarget(renderer, 'screen', width, height);
-    drawOpaque(renderer, view, lists, display);
+    bindSurfaces(renderer, shot, true);
+    drawOpaque(renderer, ranges, uniforms);
+    if (shot.light !== null) drawLight(renderer, shot, null);
+    peelGlass(renderer, target, ranges, uniforms);
+    beginBlending(renderer, target);
     if (display.grid) drawGrid(renderer, view);
-    drawGlass(renderer, view, lists, display);
-    drawCutters(renderer, view, lists);
+    drawGlass(renderer, ranges, uniforms);
+    drawCutters(renderer, view, ranges);
     drawOverlays(renderer, view);
-
-    // A blit would be refused by iOS's multisampled screen.
-    gl.bindFramebuffer(gl.FRAMEBUFFER, null);
-    readFromTarget(renderer, 'screen');
-    chooseProgram(renderer, 'present', {
-        uBackground: backgroundUniform(display.background),
-        uTexel: [1 / width, 1 / height],
-    });
-    drawVertices(renderer, gl.TRIANGLES, 3);
+    present(renderer, shot, size, isReduced);
     if (loupe) drawLoupe(renderer, size, loupe);
     gl.endFrameEXP();
 
@@ -68,35 +115,11 @@ export function drawFrame(renderer, size, { camera, previewStep, loupe }) {
         type: 'frame',
         eye: view.eye,
         previewStep,
-        missing: missingDetail(seen, MOST_MISSING.frame),
+        isReduced,
+        missing: missingDetail(view, seen, MOST_MISSING),
         draws: renderer.draws,
-        triangles: renderer.triangles,
+        triangles: renderer.triangles - shadowTriangles,
+        shadowTexels: renderer.shadowTexels,
         bytes: gpuBytes(renderer),
     };
-}
-
-/**
- * Draws the `part` of a picture and leaves it bound, as `unread`, for readTile.js. Unless `acceptsCoarse`,
- * a part that lacks evicted meshes is not drawn, and the report names them.
- */
-export function captureTile(renderer, { camera, size, part, background, isDraft, acceptsCoarse }) {
-    const { gl } = renderer;
-    const view = createView(camera, size, part, CAPTURE_DENSITY);
-    uploadRecords(renderer);
-    const seen = chunksInView(renderer, view, false);
-    chooseCaptureLevels(seen, isDraft);
-    const missing = acceptsCoarse ? [] : missingDetail(seen, MOST_MISSING.capture);
-    if (missing.length > 0) return { type: 'tile', missing, unread: null, pixels: null };
-    const lists = uploadPageLists(renderer, seen);
-    const plain = { blockLines: false, texelGrid: false };
-
-    bindTarget(renderer, 'samples', part.width * CAPTURE_DENSITY, part.height * CAPTURE_DENSITY);
-    drawOpaque(renderer, view, lists, plain);
-    drawGlass(renderer, view, lists, plain);
-
-    bindTarget(renderer, 'tile', part.width, part.height);
-    readFromTarget(renderer, 'samples');
-    chooseProgram(renderer, 'capture', { uBackground: backgroundUniform(background) });
-    drawVertices(renderer, gl.TRIANGLES, 3);
-    return { type: 'tile', missing, unread: part };
 }

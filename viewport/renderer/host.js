@@ -1,10 +1,13 @@
 'worklet';
 
-import { captureTile, drawFrame } from './frame.js';
+import { captureStep } from './captureTile.js';
+import { drawFrame } from './frame.js';
+import { createMotion, followMotion } from './motion.js';
 import { createRenderer, receive } from './renderer.js';
 
-// Runs the renderer on the UI runtime, inside animation frames. It is paused whenever the
-// JavaScript thread has the context (see uiThread.js), as expo-gl's queue has no lock.
+// Runs the renderer on the UI runtime, inside animation frames. It pauses with every report, and
+// the JavaScript thread then has the context (see uiThread.js), as expo-gl's queue has no lock.
+// That thread resumes it once the drawing is done, so at most one frame is ever in flight.
 
 // A resized surface may take a frame or two to follow its view.
 const FRAMES_AFTER_RESIZE = 3;
@@ -21,51 +24,57 @@ function apply(host, message) {
         host.framesOwed = FRAMES_AFTER_RESIZE;
     } else {
         receive(host.renderer, message);
-        host.framesOwed = Math.max(host.framesOwed, 1);
+        if (message.type !== 'endCapture') host.framesOwed ||= 1;
     }
 }
 
-function drawOwedFrame(host) {
-    const isReady = host.size !== null && host.renderer.display !== null;
-    if (!isReady) host.framesOwed = 0;
-    if (host.framesOwed === 0) return;
-    host.framesOwed--;
-    const { camera, previewStep, loupe } = host.values;
-    const state = {
-        camera: camera.value,
-        previewStep: previewStep?.value ?? 0,
-        loupe: loupe?.value,
-    };
-    host.report(drawFrame(host.renderer, host.size, state));
+function reportAndPause(host, report) {
+    host.isPaused = true;
+    host.report(report);
 }
 
-/** A capture comes last in its frame, so that its tile is still bound when it is read. */
-function runFrame(host) {
+function drawOwedFrame(host, now) {
+    const { motion, values } = host;
+    const camera = values.camera.value;
+    if (followMotion(motion, camera, now)) host.framesOwed ||= 1;
+    if (host.size === null || host.renderer.display === null) host.framesOwed = 0;
+    if (host.framesOwed === 0) return;
+    host.framesOwed--;
+    const report = drawFrame(host.renderer, host.size, {
+        camera,
+        previewStep: values.previewStep?.value ?? 0,
+        loupe: values.loupe?.value,
+        isReduced: motion.isReduced,
+    });
+    reportAndPause(host, { ...report, isMoving: motion.isMoving });
+}
+
+/** A step of a capture has an animation frame to itself, so its tile is still bound when read. */
+function runFrame(host, now) {
     const { inbox } = host;
     host.renderer ??= createRenderer(host.gl, host.programs);
     const captureAt = inbox.findIndex(({ type }) => type === 'capture');
     const messages = inbox.splice(0, captureAt < 0 ? inbox.length : captureAt);
     for (const message of messages) apply(host, message);
-    drawOwedFrame(host);
-    if (captureAt < 0) return;
-    const request = inbox.shift();
-    const tile = captureTile(host.renderer, request);
-    host.isPaused = tile.unread !== null;
-    host.report({ ...tile, ticket: request.ticket });
+    if (captureAt < 0) return drawOwedFrame(host, now);
+    const step = inbox.shift();
+    return reportAndPause(host, { ...captureStep(host.renderer, step), ticket: step.ticket });
 }
 
 const hasWork = (host) =>
-    !host.isPaused && host.framesOwed + host.inbox.length > 0 && !host.gl.isContextLost();
+    !host.isPaused &&
+    (host.framesOwed + host.inbox.length > 0 || host.motion.isMoving) &&
+    !host.gl.isContextLost();
 
 function askForFrame(id) {
     const host = hosts().get(id);
     const ask = () => {
         if (host.isAsked || !hasWork(host)) return;
         host.isAsked = true;
-        requestAnimationFrame(() => {
+        requestAnimationFrame((now) => {
             host.isAsked = false;
             if (hosts().get(id) !== host || !hasWork(host)) return;
-            runFrame(host);
+            runFrame(host, now);
             ask();
         });
     };
@@ -75,7 +84,13 @@ function askForFrame(id) {
 /** It starts paused. `values` are the shared values that a frame reads; `report` answers the scene. */
 export function openHost(id, gl, values, report) {
     const host = { gl, values, report, programs: {}, renderer: null, size: null, inbox: [] };
-    hosts().set(id, { ...host, framesOwed: 0, isAsked: false, isPaused: true });
+    hosts().set(id, {
+        ...host,
+        motion: createMotion(),
+        framesOwed: 0,
+        isAsked: false,
+        isPaused: true,
+    });
 }
 
 /** `programs` are any that were linked during the pause. */
@@ -102,6 +117,6 @@ export function postToHost(id, messages) {
 export function redrawHost(id) {
     const host = hosts().get(id);
     if (host === undefined) return;
-    host.framesOwed = Math.max(host.framesOwed, 1);
+    host.framesOwed ||= 1;
     askForFrame(id);
 }

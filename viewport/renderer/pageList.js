@@ -1,52 +1,71 @@
 'worklet';
 
 import { enlarged } from '../../engine/arrays.js';
+import { PAGE_SIZE, PART_WORDS } from '../../engine/mesh/meshFormat.js';
 import { writeWords } from './wordTexture.js';
 
-// A frame draws lists of pages, each page a pair of first texel and slot. This is what batches
+// A pass draws lists of pages, each page a pair of first texel and slot. This is what batches
 // chunks: a list is drawn whole, whatever it holds.
 
 /** The lists are a mesh's four parts, and then the quads of cutters. */
 export const CUTTER_LIST = 4;
+const LISTS = 5;
+const PAGE_TEXELS = PART_WORDS.map((words) => (PAGE_SIZE * words) / 4);
 
-export const createPageLists = () =>
-    [0, 1, 2, 3, 4].map(() => ({ words: new Int32Array(4), length: 0 }));
+export const createPageBuffer = () => ({ words: new Int32Array(4), batches: [], ranges: null });
 
-/** A part's pages are listed when it is first drawn, and copied from then on. */
-function listPages(part, slot) {
-    const words = new Int32Array(2 * part.pages);
-    for (let at = 0, texel = part.start; at < words.length; at += 2, texel += part.pageTexels) {
-        words[at] = texel;
-        words[at + 1] = slot;
+/** The five page lists of `{ slot, mesh }` items, each null if it is empty. */
+export function listPages(items, areCutters) {
+    const lists = [null, null, null, null, null];
+    for (let part = 0; part < 4; part++) {
+        let pages = 0;
+        for (let item = 0; item < items.length; item++) pages += items[item].mesh.pages[part];
+        if (pages === 0) continue;
+        const words = new Int32Array(2 * pages);
+        const stride = PAGE_TEXELS[part];
+        for (let item = 0, at = 0; item < items.length; item++) {
+            const { slot, mesh } = items[item];
+            let texel = mesh.start;
+            for (let before = 0; before < part; before++)
+                texel += mesh.pages[before] * PAGE_TEXELS[before];
+            for (const end = at + 2 * mesh.pages[part]; at < end; texel += stride) {
+                words[at++] = texel;
+                words[at++] = slot;
+            }
+        }
+        lists[areCutters && part === 0 ? CUTTER_LIST : part] = words;
     }
-    part.words = words;
-    return words;
+    return lists;
 }
 
-/** Uploads the pages of these render chunks, and gives each list's `{ first, count }`. */
-export function uploadPageLists({ gl, pages, pageLists }, seen) {
-    for (const list of pageLists) list.length = 0;
-    for (let at = 0; at < seen.length; at++) {
-        const renderChunk = seen[at];
-        const { parts } =
-            renderChunk.preview ?? renderChunk.levels[renderChunk.level] ?? renderChunk.levels[1];
-        for (let next = 0; next < parts.length; next++) {
-            const part = parts[next];
-            const words = part.words ?? listPages(part, renderChunk.slot);
-            const list =
-                pageLists[part.kind === 0 && renderChunk.object.isCutter ? CUTTER_LIST : part.kind];
-            const end = list.length + words.length;
-            if (end > list.words.length) list.words = enlarged(list.words, 4 * end);
-            list.words.set(words, list.length);
-            list.length = end;
+function isSame(batches, others) {
+    if (batches.length !== others.length) return false;
+    for (let at = 0; at < batches.length; at++) if (batches[at] !== others[at]) return false;
+    return true;
+}
+
+/**
+ * Joins and uploads `batches` from `listPages`, unless they are the ones already there. Gives each
+ * list's `{ first, count }`.
+ */
+export function uploadPageLists({ gl, pages, pageBuffer }, batches) {
+    if (pageBuffer.ranges !== null && isSame(batches, pageBuffer.batches)) return pageBuffer.ranges;
+    const ranges = [];
+    let { words } = pageBuffer;
+    let length = 0;
+    for (let list = 0; list < LISTS; list++) {
+        const first = length / 2;
+        for (let at = 0; at < batches.length; at++) {
+            const more = batches[at][list];
+            if (more === null) continue;
+            const end = length + more.length;
+            if (end > words.length) words = enlarged(words, 4 * end);
+            words.set(more, length);
+            length = end;
         }
+        ranges.push({ first, count: length / 2 - first });
     }
-    let texel = 0;
-    return pageLists.map(({ words, length }) => {
-        const first = 2 * texel;
-        const texels = Math.ceil(length / 4);
-        if (texels > 0) writeWords(gl, pages, texel, words.subarray(0, 4 * texels));
-        texel += texels;
-        return { first, count: length / 2 };
-    });
+    writeWords(gl, pages, 0, words.subarray(0, 4 * Math.ceil(length / 4)));
+    Object.assign(pageBuffer, { words, batches, ranges });
+    return ranges;
 }

@@ -9,34 +9,68 @@ import {
     STROKE_VERTEX,
 } from '../shaders/guides.js';
 import {
+    BLOOM_BLUR_FRAGMENT,
+    BLOOM_GATHER_FRAGMENT,
+    LIGHT_FRAGMENT,
+    SHADE_FRAGMENT,
+    OCCLUSION_FRAGMENT,
+} from '../shaders/lighting.js';
+import {
     CAPTURE_FRAGMENT,
+    CHEQUER_FRAGMENT,
+    ENLARGE_FRAGMENT,
     LOUPE_FRAGMENT,
     PRESENT_FRAGMENT,
     SCREEN_VERTEX,
 } from '../shaders/present.js';
 import {
+    CUTOUT_FRAGMENT,
+    CUTOUT_SHADOW_FRAGMENT,
     CUTTER_FRAGMENT,
-    FRAME_FRAGMENT,
     GLASS_FRAGMENT,
     SOLID_FRAGMENT,
+    SOLID_SHADOW_FRAGMENT,
 } from '../shaders/surfaceFragment.js';
 import { QUAD_VERTEX, TRIANGLE_VERTEX } from '../shaders/surfaceVertex.js';
 
 /** The texture unit of each sampler. */
-export const UNITS = { uMemory: 0, uRecords: 1, uPages: 2, uPalette: 3, uAtlas: 4, uFrame: 5 };
+export const UNITS = {
+    uMemory: 0,
+    uRecords: 1,
+    uPages: 2,
+    uPalette: 3,
+    uAtlas: 4,
+    uFrame: 5,
+    uDepth: 6,
+    uOcclusion: 7,
+    uBloom: 8,
+    uWholeMap: 9,
+    uFocusMap: 10,
+};
 
 const SOURCES = {
     solidQuads: [QUAD_VERTEX, SOLID_FRAGMENT],
     solidTriangles: [TRIANGLE_VERTEX, SOLID_FRAGMENT],
-    frameQuads: [QUAD_VERTEX, FRAME_FRAGMENT],
-    frameTriangles: [TRIANGLE_VERTEX, FRAME_FRAGMENT],
+    cutoutQuads: [QUAD_VERTEX, CUTOUT_FRAGMENT],
+    cutoutTriangles: [TRIANGLE_VERTEX, CUTOUT_FRAGMENT],
     glassQuads: [QUAD_VERTEX, GLASS_FRAGMENT],
     glassTriangles: [TRIANGLE_VERTEX, GLASS_FRAGMENT],
+    solidShadowQuads: [QUAD_VERTEX, SOLID_SHADOW_FRAGMENT],
+    solidShadowTriangles: [TRIANGLE_VERTEX, SOLID_SHADOW_FRAGMENT],
+    cutoutShadowQuads: [QUAD_VERTEX, CUTOUT_SHADOW_FRAGMENT],
+    cutoutShadowTriangles: [TRIANGLE_VERTEX, CUTOUT_SHADOW_FRAGMENT],
     cutterQuads: [QUAD_VERTEX, CUTTER_FRAGMENT],
     grid: [GRID_VERTEX, GRID_FRAGMENT],
     fill: [FILL_VERTEX, FILL_FRAGMENT],
     stroke: [STROKE_VERTEX, STROKE_FRAGMENT],
+    occlusion: [SCREEN_VERTEX, OCCLUSION_FRAGMENT],
+    shade: [SCREEN_VERTEX, SHADE_FRAGMENT],
+    bloomGather: [SCREEN_VERTEX, BLOOM_GATHER_FRAGMENT],
+    bloomBlur: [SCREEN_VERTEX, BLOOM_BLUR_FRAGMENT],
+    light: [SCREEN_VERTEX, LIGHT_FRAGMENT],
     present: [SCREEN_VERTEX, PRESENT_FRAGMENT],
+    chequer: [SCREEN_VERTEX, CHEQUER_FRAGMENT],
+    enlarge: [SCREEN_VERTEX, ENLARGE_FRAGMENT],
     loupe: [SCREEN_VERTEX, LOUPE_FRAGMENT],
     capture: [SCREEN_VERTEX, CAPTURE_FRAGMENT],
 };
@@ -74,17 +108,17 @@ export function linkProgram(gl, name) {
 
 /** Sets those of `values` that the current program uses. */
 export function setUniforms({ gl, program }, values) {
-    for (const name in values) {
-        if (program.uniforms[name] === undefined) continue;
-        const { type, location } = program.uniforms[name];
+    for (const name in program.uniforms) {
         const value = values[name];
+        if (value === undefined) continue;
+        const { type, location } = program.uniforms[name];
         if (type === 'float') gl.uniform1f(location, value);
         else if (type === 'vec2') gl.uniform2fv(location, value);
         else if (type === 'vec3') gl.uniform3fv(location, value);
         else if (type === 'vec4') gl.uniform4fv(location, value);
         else if (type === 'ivec3') gl.uniform3iv(location, value);
         else if (type === 'mat3') gl.uniformMatrix3fv(location, false, value);
-        else gl.uniform1i(location, value);
+        else gl.uniform1i(location, Number(value));
     }
 }
 

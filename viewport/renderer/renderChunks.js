@@ -1,20 +1,19 @@
 'worklet';
 
 import { enlarged } from '../../engine/arrays.js';
-import { PAGE_SIZE, pageCount, PART_WORDS, partStart } from '../../engine/mesh/meshFormat.js';
 import { toWorld } from '../../engine/project/transform.js';
-import { add, length, subtract, times } from '../../engine/vector.js';
-import { allocate, release } from './heap.js';
+import { subtract } from '../../engine/vector.js';
+import { leaveGroup, regroup } from './chunkGroups.js';
+import { release } from './heap.js';
+import { meshesAt, NO_MESH, upload } from './meshMemory.js';
 import { writeWords } from './wordTexture.js';
-
-// A render chunk is one chunk of one object as the renderer holds it, found by its slot. Its `levels`
-// are four `{ parts, triangles }`, where each part that is not empty says where its pages lie.
 
 /**
  * What the shaders know of a render chunk: three texels of the records texture, at its slot.
  *
  * @typedef {object} RenderRecord
  * @property {number[]} cell - Words 0 to 2: the whole part of its origin in the world.
+ * @property {number} rank - Word 3: see scene/depthRanks.js.
  * @property {number[]} rest - Words 4 to 6, floats: the fraction of that origin.
  * @property {number} scale - Word 7, a float.
  * @property {number[]} axes - Words 8 and 9: the world faces that its x and y axes point at.
@@ -22,74 +21,28 @@ import { writeWords } from './wordTexture.js';
  */
 
 const RECORD_WORDS = 12;
-export const NO_MESH = { parts: [], triangles: 0 };
-
-// Glass is drawn twice: its opaque texels, and then the rest.
-const TRIANGLES_BY_PART = [2, 1, 4, 2];
-
-/** Copies words to the mesh memory and gives their span, or null if there is no room. */
-export function upload(renderer, words) {
-    const span = allocate(renderer.heap, words.length / 4);
-    if (span !== null) writeWords(renderer.gl, renderer.memory, span.start, words);
-    return span;
-}
-
-/** The levels of the meshes that lie end to end in `words`, uploaded at `span`. */
-export function levelsAt(span, words) {
-    const levels = [];
-    for (let at = 0; span !== null && at < words.length;) {
-        const counts = [words[at], words[at + 1], words[at + 2], words[at + 3]];
-        const level = { parts: [], triangles: 0 };
-        for (let kind = 0; kind < 4; kind++) {
-            const pages = pageCount(counts[kind]);
-            if (pages === 0) continue;
-            const start = span.start + (at + partStart(counts, kind)) / 4;
-            const pageTexels = (PAGE_SIZE * PART_WORDS[kind]) / 4;
-            level.parts.push({ kind, start, pages, pageTexels, words: null });
-            level.triangles += PAGE_SIZE * pages * TRIANGLES_BY_PART[kind];
-        }
-        levels.push(level);
-        at += partStart(counts, 4);
-    }
-    return levels;
-}
+// Pushes and effects reach this many blocks outside the cells.
+const MARGIN = 2;
 
 const faceOf = ([x, y, z]) => (x ? 0 : y ? 2 : 4) + (x + y + z < 0 ? 1 : 0);
 
-/** Works out a render chunk's position in the world, and its RenderRecord. */
-export function positionRenderChunk(renderer, renderChunk) {
-    const { transform } = renderChunk.object;
-    const { min, max } = renderChunk.bounds;
-    const centre = toWorld(transform, times(add(min, max), 0.5));
-    renderChunk.x = centre[0];
-    renderChunk.y = centre[1];
-    renderChunk.z = centre[2];
-    // Pushes and effects reach a little outside the cells.
-    renderChunk.radius = (length(subtract(max, min)) / 2 + 2) * transform.scale;
-
-    const at = renderChunk.slot * RECORD_WORDS;
+function writeRecord(renderer, { slot, object, origin, paint }) {
+    const { transform, depthRank } = object;
+    const { axes, scale } = transform;
+    const at = slot * RECORD_WORDS;
     if (at >= renderer.recordWords.length) {
         renderer.recordWords = enlarged(renderer.recordWords, 2 * (at + RECORD_WORDS));
+        renderer.recordFloats = new Float32Array(renderer.recordWords.buffer);
     }
-    const origin = toWorld(transform, renderChunk.origin);
-    const cell = origin.map(Math.floor);
-    const paintMask = renderChunk.paint === null ? 0 : renderChunk.paint.size - 1;
-    renderer.recordWords.set(cell, at);
-    new Float32Array(renderer.recordWords.buffer, 4 * (at + 4), 4).set([
-        ...subtract(origin, cell),
-        transform.scale,
-    ]);
-    renderer.recordWords.set(
-        [
-            faceOf(transform.axes[0]),
-            faceOf(transform.axes[1]),
-            renderChunk.paint?.start ?? 0,
-            paintMask,
-        ],
-        at + 8,
-    );
-    renderer.staleRecords[0] = Math.min(renderer.staleRecords[0], at);
-    renderer.staleRecords[1] = Math.max(renderer.staleRecords[1], at + RECORD_WORDS);
+    const { recordWords, recordFloats, staleRecords } = renderer;
+    const inWorld = toWorld(transform, origin);
+    const cell = inWorld.map(Math.floor);
+    recordWords.set([...cell, depthRank], at);
+    recordFloats.set([...subtract(inWorld, cell), scale], at + 4);
+    const table = paint === null ? [0, 0] : [paint.start, paint.size - 1];
+    recordWords.set([faceOf(axes[0]), faceOf(axes[1]), ...table], at + 8);
+    staleRecords[0] = Math.min(staleRecords[0], at);
+    staleRecords[1] = Math.max(staleRecords[1], at + RECORD_WORDS);
 }
 
 export function uploadRecords(renderer) {
@@ -99,11 +52,26 @@ export function uploadRecords(renderer) {
     renderer.staleRecords = [Infinity, 0];
 }
 
+/** To be called whenever a render chunk's meshes or its object change. */
+export function positionRenderChunk(renderer, renderChunk) {
+    const { transform } = renderChunk.object;
+    const bounds = renderChunk.preview?.bounds ?? renderChunk.bounds;
+    const [from, to] = [toWorld(transform, bounds.min), toWorld(transform, bounds.max)];
+    leaveGroup(renderer, renderChunk);
+    renderChunk.box = {
+        min: from.map((value, axis) => Math.min(value, to[axis])),
+        max: from.map((value, axis) => Math.max(value, to[axis])),
+    };
+    renderChunk.margin = MARGIN * transform.scale;
+    regroup(renderer, renderChunk);
+    writeRecord(renderer, renderChunk);
+}
+
 export function dropRenderChunk(renderer, slot) {
     const renderChunk = renderer.renderChunks[slot];
     if (!renderChunk) return;
-    for (const span of [renderChunk.lod0, renderChunk.coarseLods, renderChunk.paint])
-        release(renderer.heap, span);
+    for (const field of ['lod0', 'coarseLods', 'paint']) release(renderer.heap, renderChunk[field]);
+    leaveGroup(renderer, renderChunk);
     renderChunk.object.renderChunks.delete(renderChunk);
     renderer.renderChunks[slot] = null;
 }
@@ -113,20 +81,19 @@ function addRenderChunk(renderer, { slot, object, origin }) {
         slot,
         object: renderer.objects.get(object),
         origin,
+        // Round its blocks, in its object and in the world.
         bounds: null,
-        x: 0,
-        y: 0,
-        z: 0,
-        radius: 0,
+        box: null,
+        margin: 0,
+        group: null,
+        // Spans of the mesh memory.
         lod0: null,
         coarseLods: null,
         paint: null,
+        // An UploadedMesh for each LOD. The first is null while it is evicted or not yet made.
         levels: [null, NO_MESH, NO_MESH, NO_MESH],
-        // The level last chosen, which it keeps near a threshold.
-        level: 0,
-        // Blocks to a point on screen, in this frame.
-        blocksPerPoint: 0,
-        // A LOD 0 that stands in for the render chunk's own during a push.
+        lacksEffects: false,
+        // `{ mesh, bounds }` that stand in for its own during a push.
         preview: null,
     };
     while (renderer.renderChunks.length < slot) renderer.renderChunks.push(null);
@@ -138,18 +105,21 @@ function addRenderChunk(renderer, { slot, object, origin }) {
 /** `lod0`, `coarseLods` and `paint` are new words, null for none, or absent if unchanged. */
 export function updateRenderChunk(renderer, message) {
     const renderChunk = renderer.renderChunks[message.slot] ?? addRenderChunk(renderer, message);
+    const { levels } = renderChunk;
     for (const field of ['coarseLods', 'paint', 'lod0']) {
         if (message[field] === undefined) continue;
         release(renderer.heap, renderChunk[field]);
         renderChunk[field] = message[field] && upload(renderer, message[field]);
     }
-    if (message.lod0 !== undefined)
-        renderChunk.levels[0] = levelsAt(renderChunk.lod0, message.lod0)[0] ?? null;
+    if (message.lod0 !== undefined) levels[0] = meshesAt(renderChunk.lod0, message.lod0)[0] ?? null;
     if (message.coarseLods !== undefined) {
-        const coarseLods = levelsAt(renderChunk.coarseLods, message.coarseLods);
+        const meshes = meshesAt(renderChunk.coarseLods, message.coarseLods);
         for (let level = 1; level < 4; level++)
-            renderChunk.levels[level] = coarseLods[level - 1] ?? coarseLods[0] ?? NO_MESH;
+            levels[level] = meshes[level - 1] ?? meshes[0] ?? NO_MESH;
     }
+    const isOnlyPaint = message.lod0 === undefined && message.coarseLods === undefined;
+    if (isOnlyPaint && renderChunk.bounds !== null) return writeRecord(renderer, renderChunk);
     renderChunk.bounds = message.bounds;
-    positionRenderChunk(renderer, renderChunk);
+    renderChunk.lacksEffects = message.lacksEffects;
+    return positionRenderChunk(renderer, renderChunk);
 }

@@ -1,11 +1,16 @@
 'worklet';
 
+import { endCapture } from './captureTile.js';
+import { createGroups } from './chunkGroups.js';
 import { bindQuadIndexes } from './drawSurfaces.js';
 import { createHeap, release } from './heap.js';
-import { createPageLists } from './pageList.js';
-import { dropRenderChunk, positionRenderChunk, updateRenderChunk, upload } from './renderChunks.js';
+import { upload } from './meshMemory.js';
+import { createPageBuffer } from './pageList.js';
+import { dropRenderChunk, positionRenderChunk, updateRenderChunk } from './renderChunks.js';
 import { UNITS } from './programs.js';
 import { addPreview, createPreviews, dropPreviews } from './previews.js';
+import { createShadowMaps } from './shadowMaps.js';
+import { targetBytes } from './target.js';
 import { createWordTexture, MOST_TEXELS, textureBytes, writeWords } from './wordTexture.js';
 
 const TILE_WORDS = 128;
@@ -16,6 +21,9 @@ const emptyMemory = (gl) => ({
     heap: createHeap(MOST_TEXELS),
     objects: new Map(),
     renderChunks: [],
+    groups: createGroups(),
+    shadowMaps: createShadowMaps('screen'),
+    capture: null,
     overlays: new Map(),
     previews: createPreviews(),
 });
@@ -23,6 +31,7 @@ const emptyMemory = (gl) => ({
 /** All that is held for one GL context. It changes only through `receive`. */
 export function createRenderer(gl, programs = {}) {
     bindQuadIndexes(gl);
+    gl.clearColor(0, 0, 0, 0);
     gl.blendFunc(gl.ONE, gl.ONE_MINUS_SRC_ALPHA);
     return {
         gl,
@@ -32,32 +41,56 @@ export function createRenderer(gl, programs = {}) {
         ...emptyMemory(gl),
         records: createWordTexture(gl, UNITS.uRecords),
         recordWords: new Int32Array(0),
+        recordFloats: null,
         staleRecords: [Infinity, 0],
         pages: createWordTexture(gl, UNITS.uPages),
-        pageLists: createPageLists(),
+        pageBuffer: createPageBuffer(),
         palette: createWordTexture(gl, UNITS.uPalette),
         atlas: createWordTexture(gl, UNITS.uAtlas),
         display: null,
-        lodBias: 0,
+        // Whether the palette has any emissive colour.
+        hasGlow: false,
+        // At each quality.
+        lodBias: {},
         draws: 0,
         triangles: 0,
+        shadowTexels: 0,
     };
 }
 
-export const gpuBytes = ({ memory, records, pages, palette, atlas }) =>
-    [memory, records, pages, palette, atlas].reduce((sum, store) => sum + textureBytes(store), 0);
+export const gpuBytes = ({ memory, records, pages, palette, atlas, targets }) =>
+    [memory, records, pages, palette, atlas].reduce((sum, store) => sum + textureBytes(store), 0) +
+    Object.values(targets).reduce((sum, target) => sum + targetBytes(target), 0);
 
 /** Forgets all that is in the mesh memory, and gives that memory back. */
 function clearMemory(renderer) {
+    endCapture(renderer);
     renderer.gl.deleteTexture(renderer.memory.texture);
     Object.assign(renderer, emptyMemory(renderer.gl));
 }
 
-function updateObject(renderer, { id, transform, isShown, isCutter }) {
-    if (!renderer.objects.has(id)) renderer.objects.set(id, { renderChunks: new Set() });
+function positionObject(renderer, id) {
+    const renderChunks = renderer.objects.get(id)?.renderChunks;
+    renderChunks?.forEach((renderChunk) => positionRenderChunk(renderer, renderChunk));
+}
+
+function updateObject(renderer, { id, transform, isShown, isCutter, depthRank }) {
+    if (!renderer.objects.has(id)) renderer.objects.set(id, { id, renderChunks: new Set() });
     const object = renderer.objects.get(id);
-    Object.assign(object, { transform, scale: transform.scale, isShown, isCutter });
-    object.renderChunks.forEach((renderChunk) => positionRenderChunk(renderer, renderChunk));
+    Object.assign(object, { transform, isShown, isCutter, depthRank });
+    positionObject(renderer, id);
+}
+
+function updateDisplay(renderer, { display }) {
+    const lastSolo = renderer.display?.solo;
+    renderer.display = display;
+    if (display.solo !== lastSolo)
+        for (const id of [lastSolo, display.solo]) positionObject(renderer, id);
+}
+
+function updatePalette(renderer, { first, words, hasGlow }) {
+    writeWords(renderer.gl, renderer.palette, first, words);
+    renderer.hasGlow ||= hasGlow;
 }
 
 /** Tiles in neighbouring atlas slots go up together. */
@@ -88,7 +121,7 @@ export function receive(renderer, message) {
         case 'clearMemory':
             return clearMemory(renderer);
         case 'palette':
-            return writeWords(renderer.gl, renderer.palette, message.first, message.words);
+            return updatePalette(renderer, message);
         case 'tiles':
             return uploadTiles(renderer, message);
         case 'object':
@@ -104,13 +137,15 @@ export function receive(renderer, message) {
         case 'overlay':
             return updateOverlay(renderer, message);
         case 'display':
-            return (renderer.display = message.display);
+            return updateDisplay(renderer, message);
         case 'preview':
             return addPreview(renderer, message);
         case 'holdPreview':
             return (renderer.previews.isHeld = true);
         case 'dropPreviews':
             return dropPreviews(renderer);
+        case 'endCapture':
+            return endCapture(renderer);
         default:
             throw new Error(`Unknown renderer message: ${message.type}`);
     }

@@ -21,11 +21,14 @@ export function createTexture(gl, unit, format, width, height, filter) {
     return texture;
 }
 
-/** A framebuffer on this texture, left bound. */
-export function createFramebuffer(gl, texture) {
+/** A framebuffer on these textures, either of which may be null. It is left bound. */
+export function createFramebuffer(gl, colour, depth) {
     const framebuffer = gl.createFramebuffer();
     gl.bindFramebuffer(gl.FRAMEBUFFER, framebuffer);
-    gl.framebufferTexture2D(gl.FRAMEBUFFER, gl.COLOR_ATTACHMENT0, gl.TEXTURE_2D, texture, 0);
+    if (colour)
+        gl.framebufferTexture2D(gl.FRAMEBUFFER, gl.COLOR_ATTACHMENT0, gl.TEXTURE_2D, colour, 0);
+    if (depth)
+        gl.framebufferTexture2D(gl.FRAMEBUFFER, gl.DEPTH_ATTACHMENT, gl.TEXTURE_2D, depth, 0);
     return framebuffer;
 }
 
@@ -37,7 +40,7 @@ export const createWordTexture = (gl, unit) => ({
 
 function grow(gl, store, texels) {
     const rows = Math.min(MOST_ROWS, Math.ceil((texels * 1.5) / ROW));
-    const source = createFramebuffer(gl, store.texture);
+    const source = createFramebuffer(gl, store.texture, null);
     const larger = createTexture(gl, store.unit, gl.RGBA32I, ROW, rows, gl.NEAREST);
     gl.copyTexSubImage2D(gl.TEXTURE_2D, 0, 0, 0, 0, 0, ROW, store.rows);
     gl.bindFramebuffer(gl.FRAMEBUFFER, null);

@@ -1,5 +1,6 @@
 import { createMeshScheduler } from './meshScheduler.js';
 import { createCapturer } from './capture.js';
+import { watchDepthRanks } from './depthRanks.js';
 import { syncWithDocument } from './documentSync.js';
 import { createUploadQueue } from './uploadQueue.js';
 import { startPacker } from '../../engine/project/chunkPacker.js';
@@ -50,8 +51,9 @@ export function createScene(document, options) {
         { state, uploads, paint, residency, meshRequests, previews },
         { mesh, log, onChange },
     );
-    const capturer = createCapturer({ state, uploads, residency, scheduler }, until);
     const stopSync = syncWithDocument(document, { state, uploads, paint, scheduler });
+    const ranks = watchDepthRanks(document, { state, uploads }, onChange);
+    const capturer = createCapturer({ state, uploads, scheduler, ranks }, { until, fullMeshes });
     const chunkPacker = startPacker(document);
 
     function onChange() {
@@ -73,6 +75,19 @@ export function createScene(document, options) {
             signal?.addEventListener('abort', check);
             check();
         });
+    }
+
+    /** For a still: `{ slot, lod0 }` with every effect, read back or made anew, and not kept. */
+    async function fullMeshes(renderChunks) {
+        const meshes = [];
+        for (const renderChunk of renderChunks) {
+            const isStored = !renderChunk.lacksEffects && residency.isEvicted(renderChunk);
+            let lod0 = isStored ? await residency.readBack(renderChunk) : null;
+            const task = lod0 === null ? meshRequests.preview(renderChunk).task : null;
+            if (task !== null) [{ lod0 }] = await mesh([task]);
+            if (lod0 !== null) meshes.push({ slot: renderChunk.slot, lod0 });
+        }
+        return meshes;
     }
 
     async function followFrame(frame) {
@@ -112,7 +127,7 @@ export function createScene(document, options) {
             uploads.connect(send);
             return own;
         },
-        /** Merges changes into the scene state's `display`, and gives the old one. */
+        /** Merges changes into the Display (see display.js), and gives the old one. */
         setDisplay(changes) {
             const before = state.display;
             state.display = { ...before, ...changes };
@@ -157,6 +172,7 @@ export function createScene(document, options) {
         },
         dispose() {
             stopSync();
+            ranks.stop();
             scheduler.stop();
             chunkPacker.stop();
             disconnect();

@@ -98,6 +98,8 @@ export function createMeshRequests(
             uploads.renderChunk(renderChunk, 'coarseLods');
             if (result.lod0 === null) return;
             residency.replace(renderChunk, result.lod0);
+            renderChunk.lacksEffects =
+                renderChunk.renderObject.hasEffects && task.job.effects.length === 0;
             countEffects(renderChunk, task.job.effects.length > 0 ? result.lod0.byteLength : 0);
             if (!renderChunk.isMeshed) paint.load(renderChunk);
             renderChunk.isMeshed = true;

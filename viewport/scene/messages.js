@@ -14,7 +14,8 @@ export function paletteMessage({ entries }, first, end) {
         words[4 * (index - first)] = entryTint(entries[index]);
         words[4 * (index - first) + 1] = entryShares(entries[index]);
     }
-    return { type: 'palette', first, words };
+    const hasGlow = entries.slice(first, end).some((entry) => entry?.emissiveStrength > 0);
+    return { type: 'palette', first, words, hasGlow };
 }
 
 export function tilesMessage(atlas, tiles) {
@@ -24,12 +25,16 @@ export function tilesMessage(atlas, tiles) {
     return { type: 'tiles', atlasSlots, words: new Int32Array(texels.buffer) };
 }
 
-export const objectMessage = ({ id, transform: { axes, scale, position }, isShown, isCutter }) => ({
+export const objectMessage = (
+    { id, transform: { axes, scale, position }, isShown, isCutter },
+    depthRank,
+) => ({
     type: 'object',
     id,
     transform: { axes: axes.map((axis) => [...axis]), scale, position: [...position] },
     isShown,
     isCutter,
+    depthRank,
 });
 
 function paintEntriesMessage({ slot, paint }) {
@@ -46,7 +51,7 @@ function paintEntriesMessage({ slot, paint }) {
  * that has.
  */
 export function renderChunkMessages(renderChunk, stale) {
-    const { slot, renderObject, origin, bounds, paint } = renderChunk;
+    const { slot, renderObject, origin, bounds, paint, lacksEffects } = renderChunk;
     const hasPaint = Boolean(stale.paint) && paint !== null;
     const byEntry = hasPaint && !stale.isNew && paint.stale?.size <= MOST_SINGLE_ENTRIES;
     const messages = byEntry ? [paintEntriesMessage(renderChunk)] : [];
@@ -59,6 +64,7 @@ export function renderChunkMessages(renderChunk, stale) {
             slot,
             object: renderObject.id,
             origin: [...origin],
+            lacksEffects,
             bounds: { min: [...bounds.min], max: [...bounds.max] },
             ...(stale.lod0 && { lod0: copy(renderChunk.lod0) }),
             ...(stale.coarseLods && { coarseLods: copy(renderChunk.coarseLods) }),

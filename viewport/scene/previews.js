@@ -50,9 +50,10 @@ export function createPreviews(document, { state, uploads, meshRequests }) {
         },
         show(preview, requests) {
             if (preview.session !== session) return;
-            const meshes = requests.map(({ renderChunk, result }) => ({
+            const meshes = requests.map(({ renderChunk, bounds, result }) => ({
                 slot: renderChunk.slot,
                 lod0: result?.lod0 ?? null,
+                bounds: bounds && { min: [...bounds.min], max: [...bounds.max] },
             }));
             uploads.post({ type: 'preview', number: preview.number, meshes });
         },

@@ -70,12 +70,18 @@ export function createResidency(state, uploads, { files, lock, lod0Bytes, onLost
         }
     }
 
+    /** An evicted mesh, or null if the cache has lost it. */
+    async function readBack({ cachePath, lod0Bytes: length }) {
+        const stored = await files.read(cachePath).catch(() => null);
+        return stored?.length === length ? new Int32Array(new Uint8Array(stored).buffer) : null;
+    }
+
     async function restore(renderChunk) {
         const { cachePath } = renderChunk;
-        const stored = await files.read(cachePath).catch(() => null);
+        const lod0 = await readBack(renderChunk);
         if (renderChunk.cachePath !== cachePath) return;
-        if (stored?.length === renderChunk.lod0Bytes) {
-            keep(renderChunk, new Int32Array(new Uint8Array(stored).buffer));
+        if (lod0 !== null) {
+            keep(renderChunk, lod0);
         } else {
             renderChunk.cachePath = null;
             onLost(renderChunk);
@@ -89,6 +95,7 @@ export function createResidency(state, uploads, { files, lock, lod0Bytes, onLost
         /** Whether the cache refused its last write. */
         isFull: () => isFull,
         isEvicted,
+        readBack,
         /** Gives a render chunk a new LOD 0, or null as it goes. */
         replace(renderChunk, lod0) {
             if (renderChunk.cachePath !== null) remove(renderChunk.cachePath);
@@ -100,14 +107,13 @@ export function createResidency(state, uploads, { files, lock, lod0Bytes, onLost
             bytes <= budget
                 ? null
                 : inTurn(() => evictFurthest(resident(), () => bytes > budget * EVICT_TO_SHARE)),
-        /** Brings evicted render chunks back, as far as there is room. `atAnyRange` makes more room. */
-        bringBack: (renderChunks, { atAnyRange = false } = {}) =>
+        /** Brings evicted render chunks back, as far as there is room. */
+        bringBack: (renderChunks) =>
             inTurn(async () => {
                 const others = resident();
                 for (const renderChunk of byNearness(state, renderChunks.filter(isEvicted))) {
                     const lacksRoom = () => bytes + renderChunk.lod0Bytes > budget;
-                    const yields = ({ range }) =>
-                        atAnyRange || range > renderChunk.range * SWAP_MARGIN;
+                    const yields = ({ range }) => range > renderChunk.range * SWAP_MARGIN;
                     await evictFurthest(others, (other) => lacksRoom() && yields(other));
                     if (!lacksRoom() && isEvicted(renderChunk)) await restore(renderChunk);
                 }

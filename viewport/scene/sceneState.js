@@ -1,5 +1,6 @@
 import { CHUNK_SIZE, chunkOrigin } from '../../engine/project/lattice.js';
 import { toWorld } from '../../engine/project/transform.js';
+import { EDITOR_DISPLAY } from './display.js';
 
 // Hidden things come after all that can be seen.
 const HIDDEN_RANGE = 2 ** 40;
@@ -28,6 +29,7 @@ const HIDDEN_RANGE = 2 ** 40;
  * @property {?Int32Array} coarseLods - LODs 1 to 3 end to end, or at first the proxy mesh alone.
  * @property {?string} cachePath - Where LOD 0 was written when it was evicted.
  * @property {boolean} isMeshed - Whether it has had more than a proxy mesh.
+ * @property {boolean} lacksEffects - Whether its LOD 0 was made without them, to save memory.
  * @property {?object} paint - See paintTable.js.
  * @property {Map<number, Uint16Array>} held - Tile key to the texels that it keeps in the atlas.
  */
@@ -50,6 +52,7 @@ export function createSceneState(project) {
             effectBytes: 0,
             cachePath: null,
             isMeshed: false,
+            lacksEffects: false,
             paint: null,
             held: new Map(),
             cut: { signature: '', rows: null },
@@ -68,15 +71,9 @@ export function createSceneState(project) {
         // A tile's texels to `{ atlasSlot, users }`.
         atlas: new Map(),
         overlays: new Map(),
-        display: {
-            grid: true,
-            blockLines: true,
-            texelGrid: false,
-            cutters: true,
-            background: null,
-            flatLight: false,
-            solo: null,
-        },
+        display: EDITOR_DISPLAY,
+        // By object id, where it is not 0: see depthRanks.js.
+        depthRanks: new Map(),
         // Where the camera was at the last frame.
         eye: [0, 0, 0],
         addRenderChunk,

@@ -106,7 +106,7 @@ export function createUploadQueue(state, onFlush) {
             ...(droppedSlots.length > 0 ? [{ type: 'dropRenderChunks', slots: droppedSlots }] : []),
             ...[...renderObjects].map((id) =>
                 state.renderObjects.has(id)
-                    ? objectMessage(state.renderObjects.get(id))
+                    ? objectMessage(state.renderObjects.get(id), state.depthRanks.get(id) ?? 0)
                     : { type: 'dropObject', id },
             ),
             ...someChunks.flatMap(([renderChunk, fields]) =>

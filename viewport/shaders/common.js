@@ -10,35 +10,42 @@ precision highp float;
 precision highp int;
 precision highp sampler2D;
 precision highp isampler2D;
+precision highp sampler2DShadow;
 
 ivec4 fetch(isampler2D words, int texel) {
     return texelFetch(words, ivec2(texel & ${2 ** ROW_BITS - 1}, texel >> ${ROW_BITS}), 0);
 }
 `;
 
+/** Perspective and orthographic alike: they differ only in uDepthMap. */
 export const PROJECTION = `
 uniform mat3 uToCamera;
 // The scale and shift from tangents to the target's -1..1.
 uniform vec4 uLens;
-uniform float uNear;
+// From a depth in front of the eye, clip z is depth * x + y, and clip w is depth * z + w.
+uniform vec4 uDepthMap;
 // The tangent that one pixel spans.
 uniform float uPixel;
 
-// There is no far plane.
 vec4 project(vec3 offset) {
     vec3 seen = uToCamera * offset;
-    float depth = -seen.z;
-    return vec4(seen.xy * uLens.xy + uLens.zw * depth, depth * 0.999999 - 2.0 * uNear, depth);
+    vec2 zw = uDepthMap.yw - seen.z * uDepthMap.xz;
+    return vec4(seen.xy * uLens.xy + uLens.zw * zw.y, zw);
 }
 
-// What lies on the surface is drawn this much nearer, which keeps its place on screen.
-const float LIFT = 0.996;
+// The line of sight through a point, scaled to its clip w. Moving along it changes only depth.
+vec3 sightThrough(vec3 offset) {
+    return offset * uDepthMap.z - vec3(0.0, 0.0, uDepthMap.w) * uToCamera;
+}
+
+// What lies on the surface is drawn this share of the way nearer.
+const float LIFT = 0.004;
 `;
 
 export const LINES = `
-// How much of this pixel is on a line at whole values of place, of this width in pixels.
-float onLines(vec2 place, vec2 perPixel, float width) {
-    vec2 pixels = abs(fract(place + 0.5) - 0.5) / max(perPixel, 1e-6);
+// How much of this pixel is on a line at whole values of position, of this width in pixels.
+float onLines(vec2 position, vec2 perPixel, float width) {
+    vec2 pixels = abs(fract(position + 0.5) - 0.5) / max(perPixel, 1e-6);
     return clamp(0.5 * width + 0.5 - min(pixels.x, pixels.y), 0.0, 1.0);
 }
 `;

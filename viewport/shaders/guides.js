@@ -4,34 +4,42 @@ import { LINES, PRELUDE, PROJECTION } from './common.js';
 
 export const GRID_VERTEX = `${PRELUDE}${PROJECTION}
 // The middle of the grid as an offset, and its radius.
-uniform vec4 uGround;
+uniform vec4 uGridMiddle;
+// The directions of its lines.
+uniform vec3 uAcross;
+uniform vec3 uAlong;
 out vec2 vFromMiddle;
 
 void main() {
     vFromMiddle = vec2(gl_VertexID & 1, gl_VertexID >> 1) * 2.0 - 1.0;
-    gl_Position = project(uGround.xyz + vec3(vFromMiddle.x, 0.0, vFromMiddle.y) * uGround.w);
+    vec3 arm = uAcross * vFromMiddle.x + uAlong * vFromMiddle.y;
+    gl_Position = project(uGridMiddle.xyz + arm * uGridMiddle.w);
 }
 `;
 
 export const GRID_FRAGMENT = `${PRELUDE}${LINES}
-// In cells of the finest lines: the middle's place, the radius, and how strong those lines are.
+// In cells of the finest lines: the middle's position, the radius, and how strong those lines are.
 uniform vec4 uCells;
 uniform float uDensity;
 uniform float uOpacity;
+// Where an upright grid crosses the ground, in radii from its middle.
+uniform float uGroundLine;
 in vec2 vFromMiddle;
 out vec4 colour;
 
-float linesEvery(float cells, vec2 place, vec2 perPixel) {
+float linesEvery(float cells, vec2 position, vec2 perPixel) {
     float crowding = smoothstep(0.06, 0.3, max(perPixel.x, perPixel.y) * uDensity / cells);
-    return onLines(place / cells, perPixel / cells, uDensity) * (1.0 - crowding);
+    return onLines(position / cells, perPixel / cells, uDensity) * (1.0 - crowding);
 }
 
 void main() {
-    vec2 place = uCells.xy + vFromMiddle * uCells.z;
-    vec2 perPixel = fwidth(place);
-    float fine = linesEvery(1.0, place, perPixel) * 0.17 * uCells.w;
-    float middling = linesEvery(8.0, place, perPixel) * (0.17 + 0.17 * uCells.w);
-    float wide = linesEvery(64.0, place, perPixel) * 0.34;
+    vec2 position = uCells.xy + vFromMiddle * uCells.z;
+    vec2 perPixel = fwidth(position);
+    float fine = linesEvery(1.0, position, perPixel) * 0.17 * uCells.w;
+    float middling = linesEvery(8.0, position, perPixel) * (0.17 + 0.17 * uCells.w);
+    float wide = linesEvery(64.0, position, perPixel) * 0.34;
+    float ground = abs(vFromMiddle.y - uGroundLine) * uCells.z / perPixel.y;
+    wide = max(wide, 0.38 * clamp(uDensity + 0.5 - ground, 0.0, 1.0));
     float fade = 1.0 - smoothstep(0.1, 1.0, length(vFromMiddle));
     float alpha = (max(fine, max(middling, wide)) + 0.035) * fade * fade * uOpacity;
     colour = vec4(0.68, 0.76, 0.92, 1.0) * alpha;
@@ -46,7 +54,8 @@ uniform vec3 uAnchor;
 
 vec4 pointAt(int index) {
     vec3 point = intBitsToFloat(fetch(uMemory, uFirstTexel + index).xyz);
-    return project((uAnchor + uTurn * point) * LIFT);
+    vec3 offset = uAnchor + uTurn * point;
+    return project(offset - sightThrough(offset) * LIFT);
 }
 `;
 
@@ -68,6 +77,7 @@ void main() {
 /** A segment is a quad round its two points; equal points make a dot. */
 export const STROKE_VERTEX = `${OVERLAY_POINTS}
 uniform vec2 uHalfTarget;
+uniform float uNear;
 uniform float uRadius;
 // Pixels along and across the segment from its start, and its length.
 out vec3 vStroke;
@@ -92,7 +102,8 @@ void main() {
     vec4 end = (corner & 1) == 0 ? from : to;
     vec2 shift = (along * side.x + vec2(-along.y, along.x) * side.y) / uHalfTarget;
     // Wider strokes are lifted further, so that the surface does not cut into their edges.
-    float depth = (end.z - 4.0 * uNear * uPixel * uRadius) / end.w;
+    float steepness = uDepthMap.x * uDepthMap.w - uDepthMap.y * uDepthMap.z;
+    float depth = max((end.z - 2.0 * steepness * uPixel * uRadius) / end.w, -1.0);
     vStroke = vec3(side.x + float(corner & 1) * span, side.y, span);
     gl_Position = vec4(end.xy / end.w + shift, depth, 1.0);
     if (max(first.w, second.w) < 1.01 * uNear) gl_Position = vec4(2.0, 2.0, 2.0, 1.0);

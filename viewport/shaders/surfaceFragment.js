@@ -1,6 +1,8 @@
 import { MAX_EMISSIVE_STRENGTH } from '../../engine/project/palette.js';
 import { PAINT_HASH } from '../scene/paintTable.js';
-import { LINES, PRELUDE } from './common.js';
+import { LINES, PRELUDE, PROJECTION } from './common.js';
+import { LIGHT_CODE } from './lighting.js';
+import { SUNLIGHT } from './sunlight.js';
 import { SURFACE_VARYINGS } from './surfaceVertex.js';
 
 const HEAD = `${PRELUDE}${LINES}${SURFACE_VARYINGS('in')}
@@ -15,15 +17,15 @@ uniform isampler2D uAtlas;
 uniform isampler2D uPalette;
 
 // A colour with its glow, and its shares of glass and metal.
-struct Look { highp vec4 tint; highp vec2 shares; };
+struct Material { highp vec4 tint; highp vec2 shares; };
 
-Look unpack(ivec2 words) {
+Material unpack(ivec2 words) {
     vec4 tint = vec4((ivec4(words.x) >> ivec4(16, 8, 0, 24)) & 255);
-    return Look(tint / 255.0, vec2(ivec2(words.y, words.y >> 8) & 255) / 255.0);
+    return Material(tint / 255.0, vec2(ivec2(words.y, words.y >> 8) & 255) / 255.0);
 }
 
-Look blend(Look from, Look to, float amount) {
-    return Look(mix(from.tint, to.tint, amount), mix(from.shares, to.shares, amount));
+Material blend(Material from, Material to, float amount) {
+    return Material(mix(from.tint, to.tint, amount), mix(from.shares, to.shares, amount));
 }
 
 // The face's entry in its chunk's paint table, or zeros.
@@ -32,117 +34,147 @@ ivec4 paintEntry(int key) {
     int at = (product >> ${PAINT_HASH.lowShift}) ^ (product >> ${PAINT_HASH.highShift});
     ivec4 entry;
     do {
-        entry = fetch(uMemory, vLook.z + (at++ & vLook.w));
+        entry = fetch(uMemory, vMaterial.z + (at++ & vMaterial.w));
     } while (entry.x != 0 && entry.x != key + 1);
     return entry;
 }
 
-Look texelAt(int tile, vec2 place) {
-    ivec2 texel = ivec2(clamp(place * 16.0, 0.0, 15.5));
+Material texelAt(int tile, vec2 uv) {
+    ivec2 texel = ivec2(clamp(uv * 16.0, 0.0, 15.5));
     ivec4 eight = fetch(uAtlas, tile * 32 + texel.y * 2 + (texel.x >> 3));
     ivec2 four = (texel.x & 4) == 0 ? eight.xy : eight.zw;
     int index = (((texel.x & 2) == 0 ? four.x : four.y) >> (16 * (texel.x & 1))) & 0xffff;
-    return unpack(index == 0 ? vLook.xy : fetch(uPalette, index).xy);
+    return unpack(index == 0 ? vMaterial.xy : fetch(uPalette, index).xy);
 }
 
 // One texel up close, four across the pixel as texels shrink, and at last the tile's mean.
-Look surfaceLook(vec2 across, vec2 down, float texelsPerPixel) {
-    Look look = unpack(vLook.xy);
-    if (vLook.w == 0) return look;
-    ivec2 cell = clamp(ivec2(vPlace), ivec2(0), ivec2(vTiles.w & 31, vTiles.w >> 5));
+Material surfaceMaterial(vec2 across, vec2 down, float texelsPerPixel) {
+    Material material = unpack(vMaterial.xy);
+    if (vMaterial.w == 0) return material;
+    ivec2 cell = clamp(ivec2(vUv), ivec2(0), ivec2(vTiles.w & 31, vTiles.w >> 5));
     ivec4 entry = paintEntry(vTiles.x + cell.x * vTiles.y + cell.y * vTiles.z);
-    Look mean = blend(look, unpack(entry.zw), float(entry.w >> 16) / 256.0);
+    Material mean = blend(material, unpack(entry.zw), float(entry.w >> 16) / 256.0);
     float blur = smoothstep(2.0, 5.0, texelsPerPixel);
     if (entry.y == 0 || blur == 1.0) return mean;
     int taps = texelsPerPixel > 0.4 ? 4 : 1;
     vec2 arm = taps == 1 ? vec2(0.0) : vec2(0.375, 0.125);
     for (int tap = 1; tap <= taps; tap++) {
-        vec2 place = vPlace - vec2(cell) + across * arm.x + down * arm.y;
-        look = blend(look, texelAt(entry.y, place), 1.0 / float(tap));
+        vec2 uv = vUv - vec2(cell) + across * arm.x + down * arm.y;
+        material = blend(material, texelAt(entry.y, uv), 1.0 / float(tap));
         arm = vec2(-arm.y, arm.x);
     }
-    return blend(look, mean, blur);
+    return blend(material, mean, blur);
 }
 `;
 
-const LIGHT = `
+const SHADING = `${PROJECTION}${SUNLIGHT}${LIGHT_CODE}
+uniform bool uFlatLight;
 // The strength of the block lines and the texel grid.
 uniform vec2 uLines;
 
 // 0 to 1, in bands that slide over the surface as the camera turns.
 float streak(vec3 view, float blocksPerPixel) {
-    float slide = dot(reflect(view, vFacing.xyz), vec3(1.3, 0.9, -0.8));
+    float slide = dot(reflect(view, vNormal), vec3(1.3, 0.9, -0.8));
     float wave = abs(fract(vStreak + slide) * 2.0 - 1.0);
     return mix(wave, abs(fract(slide) * 2.0 - 1.0) * 0.8, smoothstep(0.03, 0.15, blocksPerPixel));
 }
 
-vec3 opaqueColour(Look look, float shine) {
-    vec3 base = look.tint.rgb;
+// The lit colour, with a light code in place of its alpha.
+vec4 opaqueColour(Material material, float shine) {
+    vec3 base = material.tint.rgb;
+    if (uFlatLight) return vec4(base, 1.0);
+    float light = vLight.x;
+    if (vLight.y > 0.0) light += vLight.y * sunSeen(vOffset, vNormal);
+    float shade = sqrt(light);
     float glint = smoothstep(0.68, 1.0, shine);
-    vec3 metal = base * vFacing.w * (0.62 + 0.45 * shine) + (0.2 + 0.14 * base) * glint;
-    vec3 lit = mix(base * vFacing.w, metal, look.shares.y);
-    float strength = look.tint.a * ${MAX_EMISSIVE_STRENGTH}.0;
+    vec3 metal = base * shade * (0.62 + 0.45 * shine) + (0.2 + 0.14 * base) * glint;
+    vec3 lit = mix(base * shade, metal, material.shares.y);
+    float strength = material.tint.a * ${MAX_EMISSIVE_STRENGTH}.0;
     float peak = max(base.r, max(base.g, base.b));
     vec3 glowing = base * (1.13 + 0.03 * strength) + peak * (0.09 + 0.025 * strength);
-    return mix(lit, glowing, min(strength, 1.0));
+    return vec4(mix(lit, glowing, min(strength, 1.0)), lightCode(vLight.x / light, material.tint.a));
 }
 
 // Premultiplied.
-vec4 glassColour(Look look, vec3 view, float shine) {
-    float graze = 1.0 - abs(dot(view, vFacing.xyz));
+vec4 glassColour(Material material, vec3 view, float shine) {
+    if (uFlatLight) return vec4(material.tint.rgb, 1.0) * 0.5;
+    float graze = 1.0 - abs(dot(view, vNormal));
     float alpha = 0.4 + 0.3 * graze * graze * graze;
-    vec4 pane = vec4(mix(look.tint.rgb, vec3(1.0), 0.12) * (0.6 + 0.4 * vFacing.w), 1.0) * alpha;
+    float shade = 0.6 + 0.4 * (vLight.x + vLight.y);
+    vec4 pane = vec4(mix(material.tint.rgb, vec3(1.0), 0.12) * shade, 1.0) * alpha;
     return mix(pane, vec4(1.0), 0.16 * smoothstep(0.87, 0.93, shine));
 }
 
 // Lines darken light colours and lighten dark ones, and fade before they crowd.
 vec4 withLines(vec4 shown, vec2 perPixel) {
     float blocksPerPoint = max(perPixel.x, perPixel.y) * uDensity;
-    float blocks = onLines(vPlace, perPixel, uDensity) * (1.0 - smoothstep(0.05, 0.2, blocksPerPoint));
-    float texels = onLines(vPlace * 16.0, perPixel * 16.0, uDensity);
+    float blocks = onLines(vUv, perPixel, uDensity) * (1.0 - smoothstep(0.05, 0.2, blocksPerPoint));
+    float texels = onLines(vUv * 16.0, perPixel * 16.0, uDensity);
     texels *= 1.0 - smoothstep(0.008, 0.014, blocksPerPoint);
     float ink = dot(shown.rgb, vec3(0.3, 0.5, 0.2)) < 0.13 * shown.a ? 0.55 : 0.0;
     return mix(shown, vec4(vec3(ink), 1.0), max(blocks * uLines.x, texels * uLines.y));
 }
 `;
 
-const surface = (ending) => `${HEAD}${PAINT}${LIGHT}
-void main() {
-    vec2 across = dFdx(vPlace);
-    vec2 down = dFdy(vPlace);
+const FIND_MATERIAL = `
+    vec2 across = dFdx(vUv);
+    vec2 down = dFdy(vUv);
     vec2 perPixel = sqrt(across * across + down * down);
-    float blocksPerPixel = max(perPixel.x, perPixel.y);
-    Look look = surfaceLook(across, down, 16.0 * sqrt(perPixel.x * perPixel.y));
-    vec3 view = normalize(vOffset);
-    float shine = streak(view, blocksPerPixel);
+    Material material = surfaceMaterial(across, down, 16.0 * sqrt(perPixel.x * perPixel.y));
+    bool isGlass = material.shares.x >= 0.5;
+`;
+
+const surface = (ending, declarations = '') => `${HEAD}${PAINT}${SHADING}${declarations}
+void main() {
+    ${FIND_MATERIAL}
+    vec3 view = normalize(sightThrough(vOffset));
+    float shine = streak(view, max(perPixel.x, perPixel.y));
     ${ending}
-    colour = withLines(clamp(shown, 0.0, 1.0), perPixel);
 }
 `;
 
-const OPAQUE = 'vec4 shown = vec4(opaqueColour(look, shine), 1.0);';
+const opaque = (retouch = '') => `
+    vec4 lit = clamp(opaqueColour(material, shine), 0.0, 1.0);
+    ${retouch}
+    colour = vec4(withLines(vec4(lit.rgb, 1.0), perPixel).rgb, lit.a);
+`;
 
 /** Solid blocks. Glass on them is a stroke still being drawn, which shows frosted until it ends. */
 export const SOLID_FRAGMENT = surface(
-    `${OPAQUE} shown.rgb = mix(shown.rgb, vec3(0.6 + 0.3 * shine), 0.3 * look.shares.x);`,
+    opaque('lit.rgb = mix(lit.rgb, vec3(0.6 + 0.3 * shine), 0.3 * material.shares.x);'),
 );
 
 /** The opaque texels of blocks that have glass on them. */
-export const FRAME_FRAGMENT = surface(`if (look.shares.x >= 0.5) discard; ${OPAQUE}`);
+export const CUTOUT_FRAGMENT = surface(`if (isGlass) discard; ${opaque()}`);
 
+/** Depth peeling: `uPeel` is -1 for the nearest glass, 1 for all that is behind it, or 0 for both. */
 export const GLASS_FRAGMENT = surface(
-    'if (look.shares.x < 0.5) discard; vec4 shown = glassColour(look, view, shine);',
+    `float nearest = texelFetch(uDepth, ivec2(gl_FragCoord.xy), 0).r;
+    if (!isGlass || uPeel * (gl_FragCoord.z - nearest - 3e-7) < 0.0) discard;
+    colour = withLines(clamp(glassColour(material, view, shine), 0.0, 1.0), perPixel);`,
+    'uniform sampler2D uDepth;\nuniform float uPeel;',
 );
+
+export const SOLID_SHADOW_FRAGMENT = `${PRELUDE}void main() {}`;
+
+/** Glass covers one texel in four, which the shadow's filter blends to an even, light shade. */
+export const CUTOUT_SHADOW_FRAGMENT = `${HEAD}${PAINT}
+void main() {
+    ${FIND_MATERIAL}
+    if (isGlass && (ivec2(gl_FragCoord.xy) & 1) != ivec2(0)) discard;
+    colour = vec4(0.0);
+}
+`;
 
 export const CUTTER_FRAGMENT = `${HEAD}
 uniform float uOpacity;
 
 void main() {
-    vec2 perPixel = fwidth(vPlace);
+    vec2 perPixel = fwidth(vUv);
     vec2 size = vec2(vTiles.w & 31, vTiles.w >> 5) + 1.0;
-    float rim = onLines(vPlace / size, perPixel / size, 2.0 * uDensity);
+    float rim = onLines(vUv / size, perPixel / size, 2.0 * uDensity);
     float crowding = smoothstep(0.05, 0.2, max(perPixel.x, perPixel.y) * uDensity);
-    float cells = 0.45 * onLines(vPlace, perPixel, uDensity) * (1.0 - crowding);
+    float cells = 0.45 * onLines(vUv, perPixel, uDensity) * (1.0 - crowding);
     colour = vec4(1.0, 0.38, 0.3, 1.0) * max(rim, cells) * uOpacity;
 }
 `;

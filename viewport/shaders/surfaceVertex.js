@@ -29,14 +29,15 @@ function directionFor(list) {
 
 export const SURFACE_VARYINGS = (way) => `
 // Blocks along the face's u and v, from the corner of the quad.
-${way} vec2 vPlace;
+${way} vec2 vUv;
 ${way} vec3 vOffset;
 // Where streaks of light lie on metal and glass.
 ${way} float vStreak;
-// The normal, and the light that falls on it.
-flat ${way} vec4 vFacing;
+flat ${way} vec3 vNormal;
+// The light that it gets from the sky, and from the sun if nothing is in the way.
+flat ${way} vec2 vLight;
 // The block's tint and shares, and the first texel and index mask of the chunk's paint table.
-flat ${way} ivec4 vLook;
+flat ${way} ivec4 vMaterial;
 // The tile key at the quad's corner, its steps along u and v, and the quad's size less one.
 flat ${way} ivec4 vTiles;
 `;
@@ -49,7 +50,9 @@ uniform isampler2D uPalette;
 uniform int uFirstPage;
 uniform ivec3 uEyeCell;
 uniform vec3 uEyeRest;
-uniform vec3 uKeyLight;
+uniform vec3 uSun;
+// 1 for the fronts of faces, and -1 for their backs.
+uniform float uSide;
 // Pixels by which faces overlap their neighbours, which closes the cracks of T-junctions.
 uniform float uOverlap;
 uniform float uLift;
@@ -65,6 +68,7 @@ struct Chunk {
     highp vec3 cell;
     highp vec3 rest;
     highp ivec2 paint;
+    highp float rank;
 };
 
 // The first texel of this item's page, and its chunk's slot.
@@ -81,7 +85,7 @@ Chunk chunkAt(int slot) {
     vec3 x = directionOf(more.x);
     vec3 y = directionOf(more.y);
     vec3 cell = vec3(whole.xyz - uEyeCell);
-    return Chunk(mat3(x, y, cross(x, y)), rest.w, cell, rest.xyz - uEyeRest, more.zw);
+    return Chunk(mat3(x, y, cross(x, y)), rest.w, cell, rest.xyz - uEyeRest, more.zw, float(whole.w));
 }
 
 vec3 offsetOf(Chunk chunk, vec3 local) {
@@ -90,26 +94,38 @@ vec3 offsetOf(Chunk chunk, vec3 local) {
 
 // The overlap in blocks, which grows as a face turns edge on.
 float overlapAt(Chunk chunk, vec3 local, vec3 normal) {
-    vec3 offset = offsetOf(chunk, local);
-    float range = length(offset);
-    float facing = abs(dot(offset, chunk.turn * normal)) / range;
+    vec3 sight = sightThrough(offsetOf(chunk, local));
+    float range = length(sight);
+    float facing = abs(dot(sight, chunk.turn * normal)) / range;
     return uOverlap * uPixel * range / (max(facing, 0.2) * chunk.scale);
 }
 
-// Light grows evenly with the angle of tilt, so every slope differs from both wall and top.
-float lightOn(vec3 normal) {
-    float tilt = asin(clamp(normal.y, -1.0, 1.0)) / 1.5708;
-    float wall = 0.65 + 0.15 * dot(normal, uKeyLight) / max(length(normal.xz), 0.001);
-    return mix(wall, tilt > 0.0 ? 1.0 : 0.55, abs(tilt));
+// In linear light, where a sunlit top gets exactly 1 and so shows its own colour. The sun's part
+// falls evenly with tilt, as by Lambert's law alone a slope can match the top beside it. The sky
+// is bright enough to keep white white, and uneven, so that two shaded walls differ.
+vec2 lightOn(vec3 normal) {
+    float tilt = acos(clamp(normal.y, -1.0, 1.0)) / 1.5708;
+    float sky = 0.5 + 0.065 * min(tilt, 2.0 - tilt) + 0.04 * normal.x;
+    return vec2(sky, 0.5 * (1.0 - 0.45 * tilt) * clamp(2.0 * dot(normal, uSun), 0.0, 1.0));
 }
 
-void emit(Chunk chunk, vec3 local, vec3 normal, ivec2 look) {
-    vec3 facing = chunk.turn * normal;
+// Pixels by which each rank lies behind the one before: just more than rasterising can shift it.
+const float RANK_PIXELS = 0.1;
+
+// Of faces that coincide, the lowest rank wins. A back yields to the block that it touches.
+float setBack(Chunk chunk) {
+    float pixels = (chunk.rank + 1.0 - uSide) * RANK_PIXELS;
+    float w = abs(project(vOffset).w);
+    return pixels * uPixel * w / max(abs(dot(sightThrough(vOffset), vNormal)), 0.02 * w + 1e-6);
+}
+
+void emit(Chunk chunk, vec3 local, vec3 normal, ivec2 material) {
+    vNormal = chunk.turn * normal * uSide;
     vOffset = offsetOf(chunk, local);
     vStreak = (local.x + local.y + local.z) * 0.5;
-    vFacing = vec4(facing, lightOn(facing));
-    vLook = ivec4(look, chunk.paint);
-    gl_Position = project(vOffset * mix(1.0, LIFT, uLift));
+    vLight = lightOn(vNormal);
+    vMaterial = ivec4(material, chunk.paint);
+    gl_Position = project(vOffset + sightThrough(vOffset) * (setBack(chunk) - LIFT * uLift));
 }
 
 const vec4 NOWHERE = vec4(2.0, 2.0, 2.0, 1.0);
@@ -136,25 +152,25 @@ void main() {
     vec3 start = firstCell + backward + max(normal, 0.0);
     vec2 size = vec2(dot(abs(u), more), dot(abs(v), more));
     vec2 corner = vec2(gl_VertexID & 1, (gl_VertexID >> 1) & 1);
-    vec2 place = corner * (size + 1.0);
-    float overlap = overlapAt(chunk, start + u * place.x + v * place.y, normal);
-    // A plug that overlapped would poke through the surface that buries it.
-    place += (2.0 * corner - 1.0) * ((words.x & ${SKIRT_QUAD}) == 0 ? overlap : -0.5 * overlap);
+    vec2 uv = corner * (size + 1.0);
+    float overlap = overlapAt(chunk, start + u * uv.x + v * uv.y, normal);
+    // A skirt that overlapped would poke through the surface that buries it.
+    uv += (2.0 * corner - 1.0) * ((words.x & ${SKIRT_QUAD}) == 0 ? overlap : -0.5 * overlap);
 
-    bool isFar = (words.x & ${LOD_QUAD}) != 0;
-    ivec2 look = isFar ? ivec2(words.y, 0) : fetch(uPalette, words.y).xy;
-    if (isFar) chunk.paint = ivec2(0);
-    vPlace = place;
+    bool isCoarse = (words.x & ${LOD_QUAD}) != 0;
+    ivec2 material = isCoarse ? ivec2(words.y, 0) : fetch(uPalette, words.y).xy;
+    if (isCoarse) chunk.paint = ivec2(0);
+    vUv = uv;
     vTiles = ivec4(
         int(dot(firstCell, KEY_STEPS)) + face,
         dot(u, KEY_STEPS),
         dot(v, KEY_STEPS),
         size.x + 32.0 * size.y);
-    emit(chunk, start + u * place.x + v * place.y, normal, look);
+    emit(chunk, start + u * uv.x + v * uv.y, normal, material);
     // A tread does not know which way its slope faces, so it takes the mean of them all.
     if ((words.x & ${SLOPE_QUAD}) != 0) {
-        vec3 tilted = normalize(vFacing.xyz + chunk.turn[1]);
-        vFacing.w = face == 2 ? 0.5 * (vFacing.w + 0.65) : lightOn(tilted);
+        vec3 tilted = normalize(vNormal + chunk.turn[1]);
+        vLight = face == 2 ? vLight * vec2(1.0, 0.6) : lightOn(tilted);
     }
     if (words == ivec2(0)) gl_Position = NOWHERE;
 }
@@ -181,7 +197,7 @@ void main() {
     float sine = length(area) / (length(next) * length(last));
     vec3 outward = -(normalize(next) + normalize(last)) / max(sine, 0.25);
 
-    vPlace = vec2(ivec2(words.z, words.z >> 16) & 0xffff) / ${UV_STEPS * STEPS}.0;
+    vUv = vec2(ivec2(words.z, words.z >> 16) & 0xffff) / ${UV_STEPS * STEPS}.0;
     vTiles = ivec4(((words.w & ${CELL_MASK}) << 3) | (words.w >> ${FACE_SHIFT}), 0, 0, 0);
     local += outward * overlapAt(chunk, local, normal);
     emit(chunk, local, normal, fetch(uPalette, (words.y >> 16) & 0xffff).xy);
