@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { deliverFile } from '../data/sharing';
 import { Refusal } from '../engine/Refusal.js';
@@ -35,19 +35,27 @@ export function useFileJob() {
     const { undelivered, ...job } =
         task === null ? outcome : { ...IDLE, ...task, state: 'running' };
 
-    const save = (make) =>
-        run(null, async (control) => {
-            // However small the file, the job outlasts a double tap, which would save it twice.
-            const doubleTap = new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS));
+    // A small file is done before the second tap of a double tap, which would save it again.
+    const [isJustPressed, setJustPressed] = useState(false);
+    useEffect(() => {
+        if (!isJustPressed) return undefined;
+        const timer = setTimeout(() => setJustPressed(false), DOUBLE_TAP_MS);
+        return () => clearTimeout(timer);
+    }, [isJustPressed]);
+
+    function save(make) {
+        setJustPressed(true);
+        return run(null, async (control) => {
             const file = await make(control);
             if (control.signal.aborted) throw new Refusal('common.cancelled');
             setOutcome(await deliver(file));
-            await doubleTap;
         });
+    }
 
     return {
         ...job,
         save,
+        canSave: task === null && !isJustPressed,
         retry: undelivered && (() => save(() => undelivered)),
         /** Forgets the last outcome, once the settings that gave it have changed. */
         reset: () => setOutcome(IDLE),

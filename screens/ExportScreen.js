@@ -33,7 +33,7 @@ export default function ExportScreen({ navigation, route }) {
     const actions = (
         <View style={styles.actions}>
             <LabelButton label={t('exporting.render')} disabled={isRunning} onPress={openRender} />
-            <LabelButton main label={t('fileJob.save')} disabled={isRunning} onPress={save} />
+            <LabelButton main label={t('fileJob.save')} disabled={!job.canSave} onPress={save} />
         </View>
     );
     return (

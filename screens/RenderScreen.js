@@ -53,7 +53,7 @@ export default function RenderScreen({ navigation, route }) {
                 <LabelButton
                     main
                     label={t('fileJob.save')}
-                    disabled={subject === null || isRunning || !form.isSound}
+                    disabled={subject === null || !job.canSave || !form.isSound}
                     onPress={() => job.save(makeFile)}
                 />
             }
