@@ -37,3 +37,8 @@ writePicture(asset('icon.png'), drawEmblem(128, { onSky: true }), 8);
 // Android masks all but the middle two thirds of an adaptive icon and of a splash picture.
 writePicture(asset('emblem.png'), drawEmblem(192, { onSky: false }), 5);
 writePicture(asset('favicon.png'), drawEmblem(112, { onSky: false }), 1);
+
+// For a browser's home screen: see public/manifest.json.
+writePicture(asset('../public/icon-192.png'), drawEmblem(192, { onSky: true }), 1);
+writePicture(asset('../public/icon-512.png'), drawEmblem(128, { onSky: true }), 4);
+writePicture(asset('../public/icon-maskable.png'), drawEmblem(192, { onSky: true }), 3);

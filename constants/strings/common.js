@@ -12,4 +12,5 @@ export default {
     // The arrow also sets the text apart from the icon's accessible name.
     tooltip: { above: '▼ {{label}}', left: '{{label}} ▶', right: '◀ {{label}}' },
     unclearComma: 'Type {{whole}} or {{fraction}}, with no comma',
+    updateReady: 'An update is ready for the next start',
 };

@@ -2,6 +2,8 @@
 
 export default {
     save: 'Save file',
+    share: 'Share',
+    saveToFolder: 'Save to folder',
     progress: 'Progress',
     done: '{{name}} is ready',
     retry: 'Retry',

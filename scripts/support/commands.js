@@ -10,14 +10,14 @@ export const inRoot = (...parts) => join(ROOT, ...parts);
 
 const readJson = (path) => JSON.parse(readFileSync(path, 'utf8'));
 
-/** Runs a program in the project's folder, and throws if it fails. */
+/** Runs a program in the project's folder, and gives its `stdout` if piped. It throws on failure. */
 export function run(program, args, options) {
     const { status, error, stdout, stderr } = spawnSync(program, args, {
         cwd: ROOT,
         stdio: 'inherit',
         ...options,
     });
-    if (status === 0) return;
+    if (status === 0) return { stdout };
     const output = [error?.message, stdout, stderr].filter(Boolean).join('\n');
     throw new Error(`${[program, ...args].join(' ')} failed\n${output}`);
 }

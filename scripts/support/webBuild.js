@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { copyCanvasKit, inRoot, ROOT, runExpo } from './commands.js';
+import { writeServiceWorker } from './offlineBuild.js';
 
 export const DIST = inRoot('dist');
 
@@ -32,6 +33,7 @@ export function buildWeb(options) {
         env: { WEB_BASE_URL: '.' },
         ...options,
     });
+    writeServiceWorker(DIST);
     mkdirSync(inRoot('build'), { recursive: true });
     writeFileSync(STAMP, stamp);
 }

@@ -1,10 +1,11 @@
-import { expect, test } from '@jest/globals';
+import { expect, jest, test } from '@jest/globals';
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { strFromU8 } from 'fflate';
 import { GifReader } from 'omggif';
 import { PNG } from 'pngjs';
+import { Alert, Platform } from 'react-native';
 
 import { model, voxFile } from '../support/voxFiles.js';
 import {
@@ -48,6 +49,10 @@ test('a picked .vox opens as a project, which is renamed, duplicated and deleted
     });
     await press('Import .vox');
     await see('2 blocks');
+    // On Android that was the user's own file, read in place.
+    const isInPlace = Platform.OS === 'android';
+    expect(getDocumentAsync).toHaveBeenLastCalledWith({ copyToCacheDirectory: !isInPlace });
+    expect(copy.exists).toBe(isInPlace);
     await layOut();
     await press('Back');
 
@@ -95,3 +100,33 @@ test('on a phone, Render opens from Export and shares a still and a turntable', 
     const gif = new GifReader((await share()).bytes);
     expect([gif.width, gif.numFrames()]).toEqual([64, 24]);
 });
+
+if (Platform.OS === 'android') {
+    test('a file can be saved to a folder, and either question can be cancelled', async () => {
+        const answer = (choice) =>
+            Alert.alert.mockImplementationOnce((title, message, buttons) =>
+                buttons.find(({ text }) => text === choice).onPress(),
+            );
+        const folder = new Directory(Paths.cache, 'Models');
+        folder.create();
+        const pickFolder = jest
+            .spyOn(Directory, 'pickDirectoryAsync')
+            .mockRejectedValueOnce({ code: 'ERR_PICKER_CANCELLED' })
+            .mockResolvedValueOnce(folder);
+        await startWithBlock();
+        await press('Export');
+        shareAsync.mockClear();
+        for (const [choice, outcome] of [
+            ['Cancel', 'Cancelled'],
+            ['Save to folder', 'Cancelled'],
+            ['Save to folder', 'Hut.glb is ready'],
+        ]) {
+            answer(choice);
+            await press('Save file');
+            await see(outcome);
+        }
+        expect(pickFolder).toHaveBeenCalledTimes(2);
+        expect(shareAsync).not.toHaveBeenCalled();
+        expect(strFromU8(new File(folder, 'Hut.glb').bytesSync().subarray(0, 4))).toBe('glTF');
+    });
+}

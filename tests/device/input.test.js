@@ -1,5 +1,5 @@
 import { expect, jest, test } from '@jest/globals';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler, Platform, StyleSheet } from 'react-native';
 import { PointerType } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -21,6 +21,7 @@ import {
     see,
     startWithBlock,
     touchViewport,
+    wait,
     windowCentre,
 } from './support/app.js';
 
@@ -40,6 +41,7 @@ test('two fingers undo, and a drag on the gizmo moves an object', async () => {
         await reportGesture(name, { changedTouches: fingers, allTouches: fingers });
     }
     await see('1 block');
+    await see('Undone: placing blocks');
 
     await press('Select');
     const { x, y } = windowCentre();
@@ -80,10 +82,42 @@ test('a light touch of a stylus paints lightly, whatever lands beside it', async
         await press('Undo');
         return texels.filter(Boolean).length;
     }
-    const [heavy, light] = [await texelsPainted(1), await texelsPainted(0.1)];
+    const [heavy, light] = [await texelsPainted(1), await texelsPainted(0.05)];
+    // An ordinary touch of an Apple Pencil.
+    if (Platform.OS === 'ios') expect(await texelsPainted(0.24)).toBe(heavy);
     await act(async () => useToolStore.setState({ stylusSeen: false }));
     expect(light).toBeGreaterThan(0);
     expect(light).toBeLessThan(heavy / 4);
+});
+
+test('a second tap, and a palm on Undo while the pen is down, change nothing', async () => {
+    await startWithBlock();
+    await frameModel();
+    const [point] = pathOnBlock();
+    const root = screen.getByTestId('root').props;
+    const touchOn = (target, timestamp) => ({
+        nativeEvent: { identifier: 0, pageX: point.x, pageY: point.y, target, timestamp },
+    });
+    const isTaken = (target, timestamp) =>
+        root.onStartShouldSetResponderCapture(touchOn(target, timestamp));
+    expect(isTaken('first', 1000)).toBe(false);
+    root.onTouchEnd(touchOn('first', 1050));
+    await touchViewport({ ...point, absoluteX: point.x, absoluteY: point.y });
+    expect([isTaken('other', 1200), isTaken('first', 1200)]).toEqual([true, false]);
+
+    await reportGesture('onBegin', { stylusData: { pressure: 1 } });
+    await reportTouch('onTouchesDown', point, PointerType.STYLUS);
+    await wait(20);
+    const undo = await control('button', 'Undo');
+    await act(async () =>
+        ['pressIn', 'pressOut', 'press'].forEach((name) => fireEvent(undo, name)),
+    );
+    await reportTouch('onTouchesUp', point, PointerType.STYLUS);
+    await see('2 blocks');
+    expect(openDocument().history.cursor).toBe(2);
+    await press('Undo');
+    await see('1 block');
+    await act(async () => useToolStore.setState({ stylusSeen: false }));
 });
 
 test.each(['tablet', 'phone'])('on a %s, the controls keep inside the safe area', async (size) => {

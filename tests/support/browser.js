@@ -22,10 +22,10 @@ const PATIENCE_MS = 30000;
 // The action sheet ignores presses while it slides in.
 const MENU_MS = 400;
 
-function serveBuild(request, response) {
+function serveBuild(build, request, response) {
     if (!request.url.startsWith(FOLDER)) return response.writeHead(404).end();
     request.url = request.url.slice(FOLDER.length - 1);
-    return serveFiles(request, response, { public: DIST });
+    return serveFiles(request, response, { public: build });
 }
 
 async function watchForProblems(context, url, app) {
@@ -145,11 +145,19 @@ function createActions(app, touch) {
  * Opens the web build, with empty storage, in a browser of its own. `app.close()` fails on any
  * console error or warning, page error or outside request; given the node:test context as `test`,
  * it runs when that test ends. `initScripts` are functions to run in each page before the app.
+ * `build` is another folder to serve. Only with `serviceWorkers` does the app store itself.
  */
-export async function openApp({ test, size = 'tablet', touch = false, initScripts = [] } = {}) {
+export async function openApp({
+    test,
+    size = 'tablet',
+    touch = false,
+    initScripts = [],
+    build = DIST,
+    serviceWorkers = false,
+} = {}) {
     await ensureWebBuild();
     const browser = await launchChromium();
-    const { server, origin } = await serveLocally(serveBuild);
+    const { server, origin } = await serveLocally((...exchange) => serveBuild(build, ...exchange));
     const url = origin + FOLDER;
     let session = null;
     async function send(method, params) {
@@ -166,6 +174,10 @@ export async function openApp({ test, size = 'tablet', touch = false, initScript
         mouse: createPointer(send, 'mouse'),
         pen: createPointer(send, 'pen'),
         fingers: createFingers(send),
+        stopServer() {
+            server.close();
+            server.closeAllConnections();
+        },
         async close() {
             await browser.close();
             server.close();
@@ -178,6 +190,8 @@ export async function openApp({ test, size = 'tablet', touch = false, initScript
     await watchForProblems(context, url, app);
     for (const script of [refuseWhatDevicesLack, keepLastPress, ...initScripts])
         await context.addInitScript(script);
+    if (!serviceWorkers)
+        await context.addInitScript(() => delete Navigator.prototype.serviceWorker);
 
     const started = () => app.page.getByRole('button').first().waitFor();
 

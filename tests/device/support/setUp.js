@@ -1,4 +1,5 @@
 import { afterEach, beforeEach, expect, jest } from '@jest/globals';
+import { Alert } from 'react-native';
 
 jest.mock('react-native-worklets', () =>
     require('./uiRuntime.js').isolateWorklets(require('react-native-worklets/src/mock')),
@@ -28,6 +29,10 @@ beforeEach(() => {
     const note = (...parts) => problems.push(parts.join(' '));
     jest.spyOn(console, 'error').mockImplementation(note);
     jest.spyOn(console, 'warn').mockImplementation(note);
+    // Android asks how to hand a file over.
+    jest.spyOn(Alert, 'alert').mockImplementation((title, message, buttons) =>
+        buttons.find(({ text }) => text === 'Share').onPress(),
+    );
     jest.spyOn(console, 'debug').mockImplementation(() => {});
 });
 
