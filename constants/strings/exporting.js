@@ -26,10 +26,12 @@ export default {
     emptyScope: {
         project: 'Nothing to export. Place some blocks first.',
         visible: 'Nothing to export. No visible object has blocks.',
-        selection: 'Nothing to export. Select an object that has blocks.',
+        selection: 'Nothing to export. Select a visible object that has blocks.',
     },
     allCutAway: 'Nothing to export. Cutters take away every block.',
     voxelSizeRange: 'Enter a size from {{least}} to {{most}}',
-    tooManyTriangles: 'Too large: over {{limit, number}} triangles. Export it in parts.',
+    tooLarge: 'Too large: it would need over {{limit}} MB of memory. Export it in parts.',
+    withoutNormals:
+        'To fit in memory, objects with effects have no stored normals. Readers work them out.',
     tooMuchPaint: 'Too large: over {{limit, number}} different painted faces. Export it in parts.',
 };

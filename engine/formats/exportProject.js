@@ -17,7 +17,12 @@ export function* exportProject(project, settings) {
     if (objects.length === 0 && holds !== 'project') {
         throw new Refusal(`exporting.emptyScope.${scope}`);
     }
-    const options = { ...units, name: project.name, generator: `Voxel 3D Model Editor ${version}` };
+    const options = {
+        ...units,
+        scope,
+        name: project.name,
+        generator: `Voxel 3D Model Editor ${version}`,
+    };
     const result = yield* write(project, objects, options);
     return { name: fileName(project.name, extension), mimeType, ...result };
 }

@@ -3,7 +3,7 @@ import { DEFAULT_VOXEL_SIZE_M, isShown, objectsInOrder, volumeOf } from '../proj
 export const SCOPES = {
     project: () => true,
     visible: (object, project) => isShown(project, object),
-    selection: (object, project, selected) => selected.has(object.id),
+    selection: (object, project, selected) => selected.has(object.id) && isShown(project, object),
 };
 
 export const UP_AXES = ['y', 'z'];

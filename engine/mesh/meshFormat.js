@@ -53,6 +53,19 @@ export const vertexColour = (mesh, at) => mesh[at + 1] >>> 16;
 export const vertexUv = (mesh, at) => mesh[at + 2];
 export const vertexQuad = (mesh, at) => mesh[at + 3];
 
+/** Whether the vertices in the words `from` to `to` are `words` moved elsewhere, in any one colour. */
+export function isTranslationOf(mesh, from, to, words) {
+    if (to - from !== words.length) return false;
+    const first = (mesh[from] - words[0]) | 0;
+    const second = (mesh[from + 1] - words[1]) | 0;
+    for (let at = from, known = 0; at < to; at += VERTEX_WORDS, known += VERTEX_WORDS) {
+        if (((mesh[at] - words[known]) | 0) !== first || mesh[at + 2] !== words[known + 2])
+            return false;
+        if (((mesh[at + 1] - words[known + 1]) | 0) !== second) return false;
+    }
+    return true;
+}
+
 export const packUv = (u, v) => Math.round(u * UV_STEPS) | (Math.round(v * UV_STEPS) << 16);
 
 export const WIDTH_AXES = [1, 0, 0];

@@ -1,6 +1,7 @@
 import { strToU8 } from 'fflate';
 
-import { inTurn } from '../../jobs.js';
+import { joinBytes } from '../../arrays.js';
+import { asPart, inBatches, inTurn } from '../../jobs.js';
 
 const MAGIC = 0x46546c67;
 const VERSION = 2;
@@ -9,6 +10,26 @@ const BINARY_CHUNK = 0x004e4942;
 const SPACE = 32;
 
 const aligned = (length) => Math.ceil(length / 4) * 4;
+
+/** A job giving an object's JSON. Its lists, which can be long, are written in batches. */
+function* jsonBytes(object) {
+    const parts = [];
+    for (const [key, value] of Object.entries(object)) {
+        const isList = Array.isArray(value);
+        parts.push(
+            strToU8(
+                `${parts.length === 0 ? '{' : ','}"${key}":${isList ? '[' : JSON.stringify(value)}`,
+            ),
+        );
+        if (!isList) continue;
+        const addSome = (from, to) => {
+            const items = JSON.stringify(value.slice(from, to)).slice(1, -1);
+            parts.push(strToU8(items + (to < value.length ? ',' : ']')));
+        };
+        yield* inBatches(value.length, addSome, 1024);
+    }
+    return joinBytes([...parts, strToU8('}')]);
+}
 
 /** Lays out a GLB first and fills it after, so its data is written once, straight into the file. */
 export function createContainer() {
@@ -27,7 +48,7 @@ export function createContainer() {
     /** A job giving the file's bytes. */
     function* write(gltf) {
         const buffers = [{ byteLength: dataLength }];
-        const json = strToU8(JSON.stringify({ ...gltf, accessors, bufferViews, buffers }));
+        const json = yield* asPart(jsonBytes({ ...gltf, accessors, bufferViews, buffers }), 0, 0);
         const jsonEnd = 20 + aligned(json.length);
         const dataStart = jsonEnd + 8;
         const bytes = new Uint8Array(dataStart + dataLength);

@@ -1,4 +1,5 @@
-import { inBatches } from '../../jobs.js';
+import { asPart, inBatches, inTurn } from '../../jobs.js';
+import { NORMAL_SCALE } from '../mesh/meshBuilder.js';
 
 const FLOAT = 5126;
 const UNSIGNED_SHORT = 5123;
@@ -6,74 +7,136 @@ const UNSIGNED_INT = 5125;
 const ARRAY_BUFFER = 34962;
 const ELEMENT_ARRAY_BUFFER = 34963;
 
-/** Copies two or three floats for each vertex, from where its id number `which` points. */
-function copyFloats(target, vertices, which, source, width, from, to) {
-    for (let id = from * 3 + which, at = from * width, end = to * width; at < end; id += 3) {
-        const start = vertices[id] * width;
+// Which of a vertex's three ids leads to each attribute.
+const [POINT, NORMAL, UV] = [0, 1, 2];
+
+const VERTICES_A_STEP = 16384;
+
+/** Floats are copied as their bits: with no JIT, each one read as a number would be boxed. */
+export const bitsOf = (floats) => new Int32Array(floats.buffer);
+
+/** A job giving the bits of `(triple - pivot) * unit` as floats, turned as a Placement says. */
+function* toFloats(values, { sources, signs, unit, pivot }) {
+    const floats = new Float32Array(values.length);
+    const turnSome = (from, to) => {
+        for (let axis = 0; axis < 3; axis++) {
+            const toSource = sources[axis] - axis;
+            const scale = signs[axis] * unit;
+            const start = pivot[sources[axis]];
+            for (let at = from * 3 + axis, end = to * 3; at < end; at += 3) {
+                floats[at] = (values[at + toSource] - start) * scale;
+            }
+        }
+    };
+    yield* inBatches(values.length / 3, turnSome, VERTICES_A_STEP);
+    return floats;
+}
+
+function copyPairs(target, vertices, source, from, to) {
+    for (let id = from * 3 + UV, at = from * 2, end = to * 2; at < end; id += 3) {
+        const start = vertices[id] * 2;
         target[at++] = source[start];
         target[at++] = source[start + 1];
-        if (width === 3) target[at++] = source[start + 2];
+    }
+}
+
+function copyTriples(target, vertices, which, source, from, to) {
+    for (let at = from * 3, end = to * 3; at < end; at += 3) {
+        const start = vertices[at + which] * 3;
+        target[at] = source[start];
+        target[at + 1] = source[start + 1];
+        target[at + 2] = source[start + 2];
     }
 }
 
 function widen(box, points, vertices, from, to) {
+    let [lowX, lowY, lowZ, highX, highY, highZ] = box;
     for (let id = from * 3, end = to * 3; id < end; id += 3) {
         const start = vertices[id] * 3;
         const x = points[start];
         const y = points[start + 1];
         const z = points[start + 2];
-        if (x < box[0]) box[0] = x;
-        if (y < box[1]) box[1] = y;
-        if (z < box[2]) box[2] = z;
-        if (x > box[3]) box[3] = x;
-        if (y > box[4]) box[4] = y;
-        if (z > box[5]) box[5] = z;
+        if (x < lowX) lowX = x;
+        if (y < lowY) lowY = y;
+        if (z < lowZ) lowZ = z;
+        if (x > highX) highX = x;
+        if (y > highY) highY = y;
+        if (z > highZ) highZ = z;
     }
+    box.splice(0, 6, lowX, lowY, lowZ, highX, highY, highZ);
 }
 
-/** A job giving the box round a submesh's points, exactly as 32-bit floats will hold them. */
-function* boundsOf(points, vertices) {
-    const box = new Float64Array(6).fill(Infinity, 0, 3).fill(-Infinity, 3);
-    yield* inBatches(vertices.length / 3, (from, to) => widen(box, points, vertices, from, to));
-    const sides = Array.from(box, Math.fround);
-    return { min: sides.slice(0, 3), max: sides.slice(3) };
+/** A job giving the box round a submesh's points, exactly as the file's floats will hold them. */
+function* boundsOf(points, vertices, placement) {
+    const first = [...points.subarray(vertices[0] * 3, vertices[0] * 3 + 3)];
+    const box = [...first, ...first];
+    const widenSome = (from, to) => widen(box, points, vertices, from, to);
+    yield* inBatches(vertices.length / 3, widenSome, VERTICES_A_STEP);
+    const ends = yield* asPart(toFloats(box, placement), 1, 1);
+    const sidesBy = (choose) => [0, 1, 2].map((axis) => choose(ends[axis], ends[axis + 3]));
+    return { min: sidesBy(Math.min), max: sidesBy(Math.max) };
 }
 
-/** A job that reserves a submesh's data in the `container`, and gives its glTF primitive. */
-export function* addPrimitive(container, mesh, { material, vertices, triangles }, uvs) {
-    const count = vertices.length / 3;
-    const attribute = (which, source, width, bounds) => {
-        const fill = (buffer, offset) => {
-            const target = new Float32Array(buffer, offset, count * width);
-            const copy = (from, to) => copyFloats(target, vertices, which, source, width, from, to);
-            return inBatches(count, copy);
-        };
-        const bufferView = container.addView(count * width * 4, fill, ARRAY_BUFFER);
-        const type = `VEC${width}`;
-        return container.addAccessor({ bufferView, componentType: FLOAT, type, count, ...bounds });
+function addAttribute(container, count, width, copy, bounds) {
+    const fill = (buffer, offset) => {
+        const target = new Int32Array(buffer, offset, count * width);
+        return inBatches(count, (from, to) => copy(target, from, to), VERTICES_A_STEP);
     };
-    const bounds = yield* boundsOf(mesh.points, vertices);
+    const bufferView = container.addView(count * width * 4, fill, ARRAY_BUFFER);
+    return container.addAccessor({
+        bufferView,
+        componentType: FLOAT,
+        type: `VEC${width}`,
+        count,
+        ...bounds,
+    });
+}
 
+function addIndexes(container, triangles, vertexCount) {
     // The index 65535 is reserved, for restarting strips.
-    const Indexes = count <= 65535 ? Uint16Array : Uint32Array;
-    const fillIndexes = (buffer, offset) => {
+    const Indexes = vertexCount <= 65535 ? Uint16Array : Uint32Array;
+    const fill = (buffer, offset) => {
         const target = new Indexes(buffer, offset, triangles.length);
         const copy = (from, to) => target.set(triangles.subarray(from, to), from);
         return inBatches(triangles.length, copy, 65536);
     };
-    const indexBytes = triangles.length * Indexes.BYTES_PER_ELEMENT;
-    return {
-        attributes: {
-            POSITION: attribute(0, mesh.points, 3, bounds),
-            NORMAL: attribute(1, mesh.normals, 3),
-            TEXCOORD_0: attribute(2, uvs, 2),
-        },
-        indices: container.addAccessor({
-            bufferView: container.addView(indexBytes, fillIndexes, ELEMENT_ARRAY_BUFFER),
-            componentType: Indexes === Uint16Array ? UNSIGNED_SHORT : UNSIGNED_INT,
-            type: 'SCALAR',
-            count: triangles.length,
-        }),
-        material: material.id,
-    };
+    return container.addAccessor({
+        bufferView: container.addView(
+            triangles.length * Indexes.BYTES_PER_ELEMENT,
+            fill,
+            ELEMENT_ARRAY_BUFFER,
+        ),
+        componentType: Indexes === Uint16Array ? UNSIGNED_SHORT : UNSIGNED_INT,
+        type: 'SCALAR',
+        count: triangles.length,
+    });
+}
+
+/** A job that reserves a placed mesh's data in the `container`, and gives its glTF primitives. */
+export function* addPrimitives(container, { mesh, placement }, uvs, materialOf) {
+    const points = bitsOf(yield* asPart(toFloats(mesh.points, placement), 0, 0.5));
+    const turning = { ...placement, unit: 1 / NORMAL_SCALE, pivot: [0, 0, 0] };
+    const normals =
+        mesh.normals && bitsOf(yield* asPart(toFloats(mesh.normals, turning), 0.5, 0.5));
+
+    function* addPrimitive(submesh) {
+        const { vertices, triangles } = submesh;
+        const count = vertices.length / 3;
+        const triplesOf = (which, source) => (target, from, to) =>
+            copyTriples(target, vertices, which, source, from, to);
+        const pairs = (target, from, to) => copyPairs(target, vertices, uvs, from, to);
+        const bounds = yield* boundsOf(mesh.points, vertices, placement);
+        return {
+            attributes: {
+                POSITION: addAttribute(container, count, 3, triplesOf(POINT, points), bounds),
+                ...(normals && {
+                    NORMAL: addAttribute(container, count, 3, triplesOf(NORMAL, normals)),
+                }),
+                TEXCOORD_0: addAttribute(container, count, 2, pairs),
+            },
+            indices: addIndexes(container, triangles, count),
+            material: materialOf(submesh),
+        };
+    }
+    return yield* asPart(inTurn(mesh.submeshes, addPrimitive), 0.5, 1);
 }

@@ -3,7 +3,7 @@ import { pageUvs } from '../mesh/atlasImage.js';
 import { exportMeshes } from '../mesh/exportMesh.js';
 import { createContainer } from './container.js';
 import { glbMaterials } from './materials.js';
-import { addPrimitive } from './primitives.js';
+import { addPrimitives, bitsOf } from './primitives.js';
 
 const NEAREST = 9728;
 const CLAMP_TO_EDGE = 33071;
@@ -14,6 +14,12 @@ const SAMPLER = {
     wrapT: CLAMP_TO_EDGE,
 };
 
+const TRAITS = {
+    padding: 2,
+    hasInstances: true,
+    fileBytes: { plain: 76, unmerged: 90, effect: 102, withoutNormals: 26 },
+};
+
 function addImage(container, { name, bytes }) {
     const bufferView = container.addView(bytes.length, function* (buffer, offset) {
         new Uint8Array(buffer).set(bytes, offset);
@@ -22,15 +28,21 @@ function addImage(container, { name, bytes }) {
     return { name, mimeType: 'image/png', bufferView };
 }
 
-/** A job giving a binary glTF file, with a named node for each object. */
+/** A job giving a binary glTF file, with a named node at each object's pivot. */
 export function* writeGlb(project, objects, options) {
-    const { atlas, meshes } = yield* asPart(exportMeshes(project, objects, options), 0, 0.65);
-    const { materials, images } = yield* asPart(glbMaterials(atlas), 0.65, 0.85);
-    const uvs = yield* asPart(pageUvs(atlas), 0.85, 0.85);
+    const scene = yield* asPart(exportMeshes(project, objects, options, TRAITS), 0, 0.6);
+    const { atlas, nodes, warnings } = scene;
+    const { materials, images, materialOf } = yield* asPart(glbMaterials(scene), 0.6, 0.85);
+    const uvs = bitsOf(yield* asPart(pageUvs(atlas), 0.85, 0.85));
     const container = createContainer();
-    const layOut = (mesh) =>
-        inTurn(mesh.submeshes, (submesh) => addPrimitive(container, mesh, submesh, uvs));
-    const primitives = yield* asPart(inTurn(meshes, layOut), 0.85, 0.88);
+    // Nodes with one placement have one mesh, which takes the first one's name.
+    const meshIndexes = new Map();
+    const firsts = nodes.filter(
+        ({ placement }) =>
+            !meshIndexes.has(placement) && meshIndexes.set(placement, meshIndexes.size),
+    );
+    const layOut = inTurn(firsts, (node) => addPrimitives(container, node, uvs, materialOf));
+    const primitives = yield* asPart(layOut, 0.85, 0.9);
     const extensionsUsed = [
         ...new Set(materials.flatMap(({ extensions = {} }) => Object.keys(extensions))),
     ];
@@ -38,13 +50,17 @@ export function* writeGlb(project, objects, options) {
         asset: { version: '2.0', generator: options.generator },
         ...(extensionsUsed.length > 0 && { extensionsUsed }),
         scene: 0,
-        scenes: [{ name: options.name, nodes: meshes.map((_, index) => index) }],
-        nodes: meshes.map(({ name, origin }, mesh) => ({ name, mesh, translation: origin })),
-        meshes: meshes.map(({ name }, index) => ({ name, primitives: primitives[index] })),
+        scenes: [{ name: options.name, nodes: nodes.map((_, index) => index) }],
+        nodes: nodes.map(({ name, origin, placement }) => ({
+            name,
+            mesh: meshIndexes.get(placement),
+            translation: origin,
+        })),
+        meshes: firsts.map(({ name }, index) => ({ name, primitives: primitives[index] })),
         materials,
         samplers: [SAMPLER],
         textures: images.map((_, source) => ({ sampler: 0, source })),
         images: images.map((image) => addImage(container, image)),
     };
-    return { bytes: yield* asPart(container.write(gltf), 0.88, 1), warnings: [] };
+    return { bytes: yield* asPart(container.write(gltf), 0.9, 1), warnings };
 }

@@ -1,11 +1,10 @@
 import { forEachRun } from './pixelRuns.js';
+import { COLOUR_TYPES, INDEXED_LIMIT } from './pngChunks.js';
 
 // Compression costs the same for every byte, however plain, so a picture is stored in the fewest
 // bytes that hold it exactly.
 
-const COLOUR_TYPES = { rgb: 2, indexed: 3, rgba: 6 };
 const INDEX_DEPTHS = [1, 2, 4, 8];
-const PALETTE_LIMIT = 256;
 
 function packIndexes(words, pixels, indexByPixel, depth) {
     const bytes = new Uint8Array(words.buffer);
@@ -33,7 +32,7 @@ function dropAlpha(words, pixels) {
 }
 
 /**
- * A job giving a picture's PNG `colourType`, `depth`, `bitsAPixel` and `palette` of pixels, if it
+ * A job giving a picture's PNG `colourType`, `depth`, `bitsAPixel` and RGBA `palette`, if it
  * has one, with `packRow(words, pixels)`, which writes one row in that form.
  */
 export function* chooseLayout(rgba) {
@@ -41,7 +40,7 @@ export function* chooseLayout(rgba) {
     let common = -1;
     yield* forEachRun(rgba, (pixel) => {
         common &= pixel;
-        if (indexByPixel.size <= PALETTE_LIMIT && !indexByPixel.has(pixel)) {
+        if (indexByPixel.size <= INDEXED_LIMIT && !indexByPixel.has(pixel)) {
             indexByPixel.set(pixel, indexByPixel.size);
         }
     });
@@ -51,7 +50,7 @@ export function* chooseLayout(rgba) {
             colourType: COLOUR_TYPES.indexed,
             depth,
             bitsAPixel: depth,
-            palette: [...indexByPixel.keys()],
+            palette: new Uint8Array(new Int32Array([...indexByPixel.keys()]).buffer),
             packRow: (words, pixels) => packIndexes(words, pixels, indexByPixel, depth),
         };
     }

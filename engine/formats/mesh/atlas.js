@@ -2,144 +2,138 @@ import { UV_STEPS } from '../../mesh/meshFormat.js';
 import { isGlassColour, tileHasGlass } from '../../project/glass.js';
 import { STEPS, TILE_TEXELS } from '../../project/lattice.js';
 import { createTileSet } from '../../project/tileSet.js';
-import { Refusal } from '../../Refusal.js';
+import { findPanes, glassMasks } from './glassPanes.js';
 import { createTriples, shareTriple } from './triples.js';
 
-// Pages of square cells. A cell holds one painted tile, with its edge texels repeated round it so
-// that no filter reaches a neighbour, or 25 swatches of plain colour.
+// Pages of square cells. A cell holds one painted tile, mirrored outward into its padding so that
+// no filter reaches a neighbour, or a grid of swatches of plain colour.
 
-export const PADDING = 2;
-export const CELL_SIZE = STEPS + 2 * PADDING;
 export const SWATCH_SIZE = 4;
-const SWATCHES_ACROSS = CELL_SIZE / SWATCH_SIZE;
 
 /** Unity shrinks anything larger on import, and some phones take no more. */
 const PAGE_SIZE = 2048;
-const PAGE_CELLS = Math.floor(PAGE_SIZE / CELL_SIZE) ** 2;
-const TILE_LIMIT = 300000;
-
-/** Takes the next cell. Cells fill a growing square, so the page can end at any size. */
-function takeCell(page) {
-    const ring = Math.floor(Math.sqrt(page.cells));
-    const along = page.cells++ - ring * ring;
-    while (page.size < (ring + 1) * CELL_SIZE) page.size *= 2;
-    const [column, row] = along < ring ? [ring, along] : [along - ring, ring];
-    return { page, x: column * CELL_SIZE, y: row * CELL_SIZE };
-}
-
-/** A tile with its unpainted texels in the block's colour. */
-function overColour(texels, colour) {
-    const shown = new Uint16Array(TILE_TEXELS);
-    let painted = true;
-    let plain = true;
-    for (let at = 0; at < TILE_TEXELS; at++) {
-        if (texels[at] === 0) painted = false;
-        shown[at] = texels[at] || colour;
-        if (shown[at] !== shown[0]) plain = false;
-    }
-    return { shown: painted ? texels : shown, plain };
-}
 
 /**
- * Gives each colour and tile a region, `{ id, material, x, y }`: a swatch, with its `colour` and one `uv`, or a
- * tile, with its `texels`. A material is `{ id, page, glass }`, and lists its `regions`.
+ * The part of a page that shows one colour or one tile.
+ *
+ * @typedef {object} Region
+ * @property {number} id
+ * @property {{ id, page, kind: 'opaque' | 'glass' | 'partGlass' }} material - No file holds the
+ *   last kind: cutGlass.js sorts its triangles into the other two.
+ * @property {number} x - With `y`, its top left pixel, padding included.
+ * @property {number} colour - A swatch's, or the one under a tile's unpainted texels.
+ * @property {?Uint16Array} texels - Null for a swatch.
+ * @property {number} uv - A swatch's one uv.
+ * @property {?object} glass - For a part-glass tile: its `masks` and `paneCount` (see glassPanes.js),
+ *   and the regions with the same pixels for its `glass` and `opaque` parts.
  */
-export function createAtlas(palette) {
+
+/** The one colour that a tile shows on a block of this colour, or 0. */
+function onlyColour(texels, colour) {
+    const first = texels[0] || colour;
+    for (let at = 1; at < TILE_TEXELS; at++) if ((texels[at] || colour) !== first) return 0;
+    return first;
+}
+
+/** Gives each colour and tile a Region. `padding` is in pixels, and even. */
+export function createAtlas(palette, padding) {
+    const cellSize = STEPS + 2 * padding;
+    const swatchesAcross = cellSize / SWATCH_SIZE;
+    const pageCells = Math.floor(PAGE_SIZE / cellSize) ** 2;
     const pages = [];
-    const materials = [];
     const regions = [null];
     // Triples of page, x and y from the top left, in UV_STEPS to a pixel.
     const uvs = createTriples();
     const swatches = [];
-    const tileRegions = createTileSet();
-    const regionsByFace = new Map();
+    const tiles = createTileSet();
     let swatchCell = null;
     let swatchCount = 0;
-    let tileCount = 0;
+    let materialCount = 0;
 
+    /** Cells fill a growing square, so a page can end at any size. */
     function nextCell() {
-        if (pages.length === 0 || pages[pages.length - 1].cells === PAGE_CELLS) {
-            pages.push({ id: pages.length, cells: 0, size: 1, materials: [] });
+        let page = pages[pages.length - 1];
+        if (page === undefined || page.cells === pageCells) {
+            page = { id: pages.length, cells: 0, size: 1, materials: [], regions: [] };
+            pages.push(page);
         }
-        return takeCell(pages[pages.length - 1]);
+        const ring = Math.floor(Math.sqrt(page.cells));
+        const along = page.cells++ - ring * ring;
+        while (page.size < (ring + 1) * cellSize) page.size *= 2;
+        const column = along < ring ? ring : along - ring;
+        return { page, x: column * cellSize, y: (along < ring ? along : ring) * cellSize };
     }
 
-    function addRegion(page, glass, x, y, colour, texels) {
-        let material = page.materials.find((known) => known.glass === glass);
-        if (material === undefined) {
-            material = { id: materials.length, page, glass, regions: [] };
-            materials.push(material);
-            page.materials.push(material);
-        }
-        const region = {
-            id: regions.length,
-            material,
-            x,
-            y,
-            colour,
-            texels,
-            uv: -1,
-            panes: null,
-            opaque: null,
-        };
+    function materialOn(page, kind) {
+        const known = page.materials.find((material) => material.kind === kind);
+        return (
+            known ?? page.materials[page.materials.push({ id: materialCount++, page, kind }) - 1]
+        );
+    }
+
+    function addRegion({ page, x, y }, kind, colour, texels) {
+        const material = materialOn(page, kind);
+        const region = { id: regions.length, material, x, y, colour, texels, uv: -1, glass: null };
         regions.push(region);
-        material.regions.push(region);
         return region;
     }
 
     function addSwatch(colour) {
-        const slot = swatchCount++ % SWATCHES_ACROSS ** 2;
+        const slot = swatchCount++ % swatchesAcross ** 2;
         if (slot === 0) swatchCell = nextCell();
         const { page } = swatchCell;
-        const x = swatchCell.x + (slot % SWATCHES_ACROSS) * SWATCH_SIZE;
-        const y = swatchCell.y + Math.floor(slot / SWATCHES_ACROSS) * SWATCH_SIZE;
-        const region = addRegion(page, isGlassColour(palette, colour), x, y, colour, null);
+        const x = swatchCell.x + (slot % swatchesAcross) * SWATCH_SIZE;
+        const y = swatchCell.y + Math.floor(slot / swatchesAcross) * SWATCH_SIZE;
+        const kind = isGlassColour(palette, colour) ? 'glass' : 'opaque';
+        const region = addRegion({ page, x, y }, kind, colour, null);
         const middle = SWATCH_SIZE / 2;
         region.uv = shareTriple(uvs, page.id, (x + middle) * UV_STEPS, (y + middle) * UV_STEPS);
+        page.regions.push(region);
         return region;
     }
 
     const swatch = (colour) => (swatches[colour] ??= addSwatch(colour));
 
-    function findOrAddTile(texels) {
-        const known = tileRegions.find(texels);
-        if (known !== undefined) return known;
-        if (++tileCount > TILE_LIMIT) {
-            throw new Refusal('exporting.tooMuchPaint', { limit: TILE_LIMIT });
+    function addTile(texels, colour) {
+        const plain = onlyColour(texels, colour);
+        if (plain !== 0) return swatch(plain);
+        const cell = nextCell();
+        const hasGlass = isGlassColour(palette, colour) || tileHasGlass(palette, texels);
+        const masks = hasGlass ? glassMasks(palette, texels, colour) : null;
+        const panes = hasGlass ? findPanes(masks) : [];
+        const kind = panes.length > 1 ? 'partGlass' : hasGlass ? 'glass' : 'opaque';
+        const region = addRegion(cell, kind, colour, texels);
+        if (kind === 'partGlass') {
+            const [glass, opaque] = ['glass', 'opaque'].map((part) =>
+                addRegion(cell, part, colour, texels),
+            );
+            region.glass = { masks, paneCount: panes.length, glass, opaque };
         }
-        const { page, x, y } = nextCell();
-        return tileRegions.add(addRegion(page, tileHasGlass(palette, texels), x, y, 0, texels));
+        cell.page.regions.push(region);
+        return region;
     }
 
     /** The region for a painted face of a block of this colour. */
-    function tile(texels, colour) {
-        if (!regionsByFace.has(texels)) regionsByFace.set(texels, new Map());
-        const byColour = regionsByFace.get(texels);
-        if (!byColour.has(colour)) {
-            const { shown, plain } = overColour(texels, colour);
-            byColour.set(colour, plain ? swatch(shown[0]) : findOrAddTile(shown));
+    function tile(texels, blockColour) {
+        const known =
+            tiles.find(texels) ??
+            tiles.add({ texels, showsBlock: texels.includes(0), regions: [] });
+        const colour = known.showsBlock ? blockColour : 0;
+        for (let at = 0; at < known.regions.length; at += 2) {
+            if (known.regions[at] === colour) return known.regions[at + 1];
         }
-        return byColour.get(colour);
+        const region = addTile(texels, colour);
+        known.regions = [...known.regions, colour, region];
+        return region;
     }
-
-    /** The same pixels as a tile with glass, in the page's opaque material. */
-    const opaqueRegion = (region) =>
-        (region.opaque ??= addRegion(
-            region.material.page,
-            false,
-            region.x,
-            region.y,
-            0,
-            region.texels,
-        ));
 
     /** The id of the uv that shows a face's u and v. A tile's v runs up, and a page's y down. */
     function uvAt(region, u, v) {
         if (region.texels === null) return region.uv;
-        const left = (region.x + PADDING) * UV_STEPS;
-        const bottom = (region.y + PADDING + STEPS) * UV_STEPS;
+        const left = (region.x + padding) * UV_STEPS;
+        const bottom = (region.y + padding + STEPS) * UV_STEPS;
         return shareTriple(uvs, region.material.page.id, left + u, bottom - v);
     }
 
-    return { palette, pages, materials, regions, uvs, swatch, tile, opaqueRegion, uvAt };
+    return { palette, padding, cellSize, pages, regions, uvs, swatch, tile, uvAt };
 }

@@ -16,7 +16,7 @@ export const cornerOfCell = (index) =>
 /** Room for one chunk's corners at a time. */
 export const createScratch = () => new Int32Array(SIDE ** 3);
 
-export const createCorners = ({ points, onlyPlain, scratch }, [x, y, z]) => ({
+export const createCorners = ({ points, onlyPlain = false, scratch }, [x, y, z]) => ({
     points,
     x,
     y,

@@ -1,102 +1,126 @@
-import { asPart, inTurn } from '../../jobs.js';
-import { chunkJob } from '../../mesh/chunkJob.js';
-import { findFaces } from '../../mesh/meshChunk.js';
-import { PART_WORDS } from '../../mesh/meshFormat.js';
-import { objectSummary } from '../../project/bounds.js';
+import { asPart, inBatches, inTurn } from '../../jobs.js';
+import { effectsOn } from '../../mesh/chunkJob.js';
 import { volumeOf } from '../../project/project.js';
 import { Refusal } from '../../Refusal.js';
-import { times } from '../../vector.js';
 import { createAtlas } from './atlas.js';
 import { createScratch } from './chunkCorners.js';
-import { markPolygonCorners, triangulatePolygons } from './planarPolygons.js';
+import { cutGlass } from './cutGlass.js';
+import { joinPoints } from './effectFaces.js';
+import { groupEqualObjects } from './equalObjects.js';
 import { gatherChunk } from './gatherFaces.js';
-import { emitUnmerged, markTrianglePoints } from './unmergedTriangles.js';
+import { costOf, createBudget, TILE_BYTES } from './memoryBudget.js';
+import { createMeshBuilder } from './meshBuilder.js';
 import { isUnshaped, overChunks, someChunkHas } from './overChunks.js';
-import { placementInFile, turnTriples } from './placement.js';
+import { placeInFile } from './placement.js';
+import { markPolygonCorners, triangulatePolygons } from './planarPolygons.js';
+import { planExport } from './planExport.js';
 import { emitSquares } from './rectangles.js';
-import { createMeshBuilder, UNITS, NORMAL_SCALE } from './meshBuilder.js';
 import { usedValues } from './triples.js';
+import { emitUnmerged, markTrianglePoints } from './unmergedTriangles.js';
 
-/** Counted as the mesher makes them, before rectangles are joined. */
-const TRIANGLE_LIMIT = 8000000;
+/**
+ * An object's closed surface, in its own coordinates.
+ *
+ * @typedef {object} ExportMesh
+ * @property {Int32Array | Float64Array} points - x, y and z, in UNITS to a block.
+ * @property {?Int32Array} normals - Of length NORMAL_SCALE; null if readers are to work them out.
+ * @property {object[]} submeshes - As in meshBuilder.js, with each list as its plain values.
+ */
 
-/** A scope with more blocks than this has its faces counted first, for a quick refusal. */
-const LARGE_SCOPE = 1500000;
+/**
+ * What a format asks of its meshes.
+ *
+ * @typedef {object} MeshTraits
+ * @property {number} padding - Pixels round each tile in the atlas.
+ * @property {boolean} hasInstances - Whether equal objects that are turned alike are written once.
+ * @property {object} fileBytes - The memory that its file takes for each kind of triangle.
+ */
 
-const blocksIn = (project, object) => objectSummary(project, object.id).count;
-
-function createBudget() {
-    let left = TRIANGLE_LIMIT;
-    return (triangles) => {
-        left -= triangles;
-        if (left < 0) throw new Refusal('exporting.tooManyTriangles', { limit: TRIANGLE_LIMIT });
-    };
-}
-
-function* refuseIfTooLarge(project, objects) {
-    if (objects.reduce((sum, object) => sum + blocksIn(project, object), 0) <= LARGE_SCOPE) return;
-    const spend = createBudget();
-    yield* inTurn(objects, (object) =>
-        overChunks(project, object, function* ({ key }) {
-            const lists = findFaces(chunkJob(project, object.id, key));
-            for (const quads of lists) spend((2 * quads.length) / PART_WORDS[0]);
-            yield 1;
-        }),
-    );
-}
-
-function* meshObject(project, object, options, { atlas, scratch, spend }) {
-    const onlyPlain = isUnshaped(project, object) && !someChunkHas(project, object, 'tiles');
-    const builder = createMeshBuilder(atlas, scratch, onlyPlain);
-    const gather = (chunk) => gatherChunk(builder, project, object.id, chunk, spend);
-    yield* asPart(overChunks(project, object, gather), 0, 0.5);
+function* meshObject(project, object, { atlas, scratch, budget, hasNormals }, costNow) {
+    const hasEffects = effectsOn(project, object.id).length > 0;
+    const builder = createMeshBuilder({
+        atlas,
+        scratch,
+        onlyPlain: isUnshaped(project, object) && !someChunkHas(project, object, 'tiles'),
+        hasEffects,
+        hasNormals: hasNormals || !hasEffects,
+    });
+    const spent = () => costNow(builder) + TILE_BYTES * atlas.regions.length;
+    function* gather(chunk) {
+        const before = spent();
+        yield* gatherChunk(builder, project, object.id, chunk);
+        budget.spend(spent() - before);
+    }
+    const gathered = hasEffects ? 0.9 : 0.4;
+    const stage = (job, from, to) =>
+        asPart(job, gathered + from * (1 - gathered), gathered + to * (1 - gathered));
+    yield* asPart(overChunks(project, object, gather), 0, gathered);
 
     const needed = new Uint8Array(builder.points.count);
-    yield* asPart(markPolygonCorners(builder, needed), 0.5, 0.55);
-    const offsets = yield* asPart(markTrianglePoints(builder, needed), 0.55, 0.57);
-    yield* asPart(emitUnmerged(builder, needed, offsets), 0.57, 0.7);
-    if (offsets.onlyCorners) yield* asPart(emitSquares(builder, needed), 0.7, 0.75);
-    yield* asPart(triangulatePolygons(builder, needed), 0.75, 0.97);
-    if (builder.submeshes.length === 0) return null;
-
-    const { pivot, origin, axes, unit } = placementInFile(project, object, options);
-    const points = turnTriples(builder.points, axes, times(pivot, UNITS), unit);
-    const normals = turnTriples(builder.normals, axes, [0, 0, 0], 1 / NORMAL_SCALE);
+    yield* stage(markPolygonCorners(builder, needed), 0, 0.1);
+    const offsets = yield* stage(markTrianglePoints(builder, needed), 0.1, 0.15);
+    yield* stage(emitUnmerged(builder, needed, offsets), 0.15, 0.35);
+    if (offsets.onlyCorners) yield* stage(emitSquares(builder, needed), 0.35, 0.45);
+    yield* stage(triangulatePolygons(builder, needed), 0.45, 0.9);
+    const joined = yield* stage(joinPoints(builder), 0.9, 0.95);
+    const points = yield* stage(cutGlass(builder, joined), 0.95, 1);
+    const submeshes = builder.submeshes.filter(({ triangles }) => triangles.count > 0);
+    if (submeshes.length === 0) return null;
     return {
-        name: object.name,
-        origin,
-        unit,
-        points: yield* asPart(points, 0.97, 0.99),
-        normals: yield* asPart(normals, 0.99, 1),
-        submeshes: builder.submeshes
-            .filter(Boolean)
-            .map(({ material, glassShell, vertices, triangles }) => ({
-                material,
-                glassShell,
-                vertices: usedValues(vertices),
-                triangles: usedValues(triangles),
-            })),
+        points,
+        normals: builder.hasNormals ? usedValues(builder.normals) : null,
+        submeshes: submeshes.map(({ material, flags, vertices, triangles }) => ({
+            material,
+            flags,
+            vertices: usedValues(vertices),
+            triangles: usedValues(triangles),
+        })),
     };
+}
+
+/** A job that gives a group of equal objects their nodes. Those placed alike share a placement. */
+function* placeGroup(project, objects, options, nodes) {
+    const placements = new Map();
+    const placeSome = (from, to) => {
+        for (const object of objects.slice(from, to)) {
+            const node = {
+                name: object.name,
+                mesh: null,
+                ...placeInFile(project, object, options),
+            };
+            const key = JSON.stringify(node.placement);
+            if (!placements.has(key)) placements.set(key, node.placement);
+            nodes.set(object, { ...node, placement: placements.get(key) });
+        }
+    };
+    yield* inBatches(objects.length, placeSome, 64);
+    return { objects, meshCount: placements.size };
 }
 
 /**
- * A job giving `{ atlas, meshes }`, a closed mesh for each object that has a surface:
- *
- *   { name, origin, unit, points, normals, submeshes: [{ material, glassShell, vertices, triangles }] }
- *
- * `points` are in metres from `origin`, on a grid of `unit`. Each vertex is three ids, into
- * `points`, `normals` and the atlas's `uvs`. Each triangle is three vertices, anticlockwise.
+ * A job giving `{ atlas, nodes, budget, warnings }`, with a node for each object that has a surface:
+ * `{ name, mesh, origin, fromPivot, placement }` (see placement.js). Equal objects have the very
+ * same `mesh`, and if their vertices come out equal too, the very same `placement`.
  */
-export function* exportMeshes(project, objects, options) {
-    yield* asPart(refuseIfTooLarge(project, objects), 0, 0);
-    const atlas = createAtlas(project.palette);
-    const shared = { atlas, scratch: createScratch(), spend: createBudget() };
-    const all = yield* inTurn(
-        objects,
-        (object) => meshObject(project, object, options, shared),
-        (object) => volumeOf(project, object.id).chunks.size,
-    );
-    const meshes = all.filter((mesh) => mesh !== null);
-    if (meshes.length === 0) throw new Refusal('exporting.allCutAway');
-    return { atlas, meshes };
+export function* exportMeshes(project, objects, options, traits) {
+    const byObject = new Map();
+    const equals = yield* groupEqualObjects(project, objects);
+    const placing = inTurn(equals, (group) => placeGroup(project, group, options, byObject));
+    const groups = yield* asPart(placing, 0, 0);
+    const { hasNormals } = yield* planExport(project, groups, traits);
+    const atlas = createAtlas(project.palette, traits.padding);
+    const shared = { atlas, scratch: createScratch(), budget: createBudget(), hasNormals };
+
+    function* meshGroup({ objects: group, meshCount }) {
+        const copies = traits.hasInstances ? meshCount : group.length;
+        const costNow = (builder) => costOf(builder, traits.fileBytes, copies);
+        const mesh = yield* meshObject(project, group[0], shared, costNow);
+        for (const object of group) byObject.get(object).mesh = mesh;
+    }
+    yield* inTurn(groups, meshGroup, (group) => volumeOf(project, group.objects[0].id).chunks.size);
+    const nodes = objects.map((object) => byObject.get(object)).filter(({ mesh }) => mesh !== null);
+    if (nodes.length === 0) throw new Refusal('exporting.allCutAway');
+    const lacksNormals = nodes.some(({ mesh }) => mesh.normals === null);
+    const warnings = lacksNormals ? [{ code: 'exporting.withoutNormals', values: {} }] : [];
+    return { atlas, nodes, budget: shared.budget, warnings };
 }

@@ -16,13 +16,17 @@ import {
     vertexY,
     vertexZ,
 } from '../../mesh/meshFormat.js';
-import { FACE_CORNERS, tileKey, WIDTH_AXES } from '../../project/lattice.js';
+import { cellAt, FACE_CORNERS, FACE_NORMALS, tileKey, WIDTH_AXES } from '../../project/lattice.js';
+import { cutShape } from '../../project/shape.js';
+import { add } from '../../vector.js';
 import { createCorners } from './chunkCorners.js';
+import { addEffectFace } from './effectFaces.js';
+import { countGlassTriangles } from './glassPanes.js';
 import { addRectangle, U_AXES, V_AXES } from './rectangles.js';
 import { addTriangle } from './unmergedTriangles.js';
 import { overMeshBatches } from './meshBatches.js';
 import { addPaintedFace } from './paintedFaces.js';
-import { UNITS, materialKey, triangleCount } from './meshBuilder.js';
+import { flagsOf, GLASS_SHELL, materialKey, regionOf, TWO_SIDED, UNITS } from './meshBuilder.js';
 import { shareTriple } from './triples.js';
 
 // Takes the mesher's quads and triangles, and looks up the paint that they show.
@@ -32,56 +36,100 @@ const TRIANGLE_WORDS = PART_WORDS[1];
 
 const CELL_STRIDES = [1, 32, 1024];
 
+const PAINTED_FACES_A_STEP = 128;
+
 function regionAt({ builder, tiles }, index, face, colour) {
     const texels = tiles.get(tileKey(index, face));
     return texels === undefined ? builder.atlas.swatch(colour) : builder.atlas.tile(texels, colour);
 }
 
+/** A glass shell's opaque faces are seen from behind, unless a solid block's face covers them. */
+function flagsAt({ shape, origin }, index, face, glass) {
+    if (!glass) return 0;
+    const isCovered = shape.has(...add(cellAt(origin, index), FACE_NORMALS[face]));
+    return isCovered ? GLASS_SHELL : GLASS_SHELL | TWO_SIDED;
+}
+
+function keyAt(source, index, face, colour, glass) {
+    const region = regionAt(source, index, face, colour);
+    return materialKey(region, flagsAt(source, index, face, glass));
+}
+
+function addSquares({ builder, corners }, index, face, width, key) {
+    const region = regionOf(builder, key);
+    if (region.texels === null) addRectangle(builder, corners, face, index, width, 1, key);
+    else addPaintedFace(builder, corners, index, face, region, flagsOf(key));
+}
+
 /** One row of a quad: its tiles stand alone, and the runs between them stay plain. */
 function addRow(source, first, face, width, colour, glass) {
     const stride = CELL_STRIDES[U_AXES[face]];
-    for (let start = 0, stop = 0; start < width; start = stop) {
-        const index = first + start * stride;
-        const region = regionAt(source, index, face, colour);
-        stop = start + 1;
-        if (region.texels !== null) {
-            addPaintedFace(source.builder, source.corners, index, face, region, glass);
-            continue;
-        }
-        while (stop < width && regionAt(source, first + stop * stride, face, colour) === region)
-            stop++;
-        const key = materialKey(region, glass);
-        addRectangle(source.builder, source.corners, face, index, stop - start, 1, key);
+    let key = keyAt(source, first, face, colour, glass);
+    for (let start = 0, stop = 1; start < width; stop++) {
+        const next = stop < width ? keyAt(source, first + stop * stride, face, colour, glass) : 0;
+        if (next === key && regionOf(source.builder, key).texels === null) continue;
+        addSquares(source, first + start * stride, face, stop - start, key);
+        start = stop;
+        key = next;
     }
 }
 
-function addQuads(source, start, glass, from, to) {
-    const { builder, corners, mesh, tiles } = source;
-    for (let at = start + from * QUAD_WORDS; at < start + to * QUAD_WORDS; at += QUAD_WORDS) {
+/** The width of a quad along u if `alongU`, else along v. */
+const sideOf = (word, face, alongU) =>
+    (WIDTH_AXES[face >> 1] === U_AXES[face]) === alongU ? quadWidth(word) : quadHeight(word);
+
+function addPlainQuads({ builder, corners }, mesh, from, to, flags) {
+    for (let at = from, colour = 0, key = 0; at < to; at += QUAD_WORDS) {
         const word = mesh[at];
-        const index = quadCell(word);
         const face = quadFace(word);
-        const widthIsU = WIDTH_AXES[face >> 1] === U_AXES[face];
-        const alongU = widthIsU ? quadWidth(word) : quadHeight(word);
-        const alongV = widthIsU ? quadHeight(word) : quadWidth(word);
-        if (tiles.size === 0) {
-            const key = materialKey(builder.atlas.swatch(mesh[at + 1]), glass);
-            addRectangle(builder, corners, face, index, alongU, alongV, key);
-            continue;
-        }
-        for (let row = 0; row < alongV; row++) {
-            const first = index + row * CELL_STRIDES[V_AXES[face]];
-            addRow(source, first, face, alongU, mesh[at + 1], glass);
+        if (mesh[at + 1] !== colour)
+            key = materialKey(builder.atlas.swatch((colour = mesh[at + 1])), flags);
+        addRectangle(
+            builder,
+            corners,
+            face,
+            quadCell(word),
+            sideOf(word, face, true),
+            sideOf(word, face, false),
+            key,
+        );
+    }
+}
+
+function* addQuads(source, mesh, start, count, glass) {
+    const end = start + count * QUAD_WORDS;
+    if (source.tiles.size === 0) {
+        const addSome = (from, to) =>
+            addPlainQuads(source, mesh, start + from, start + to, glass ? GLASS_SHELL : 0);
+        yield* inBatches(end - start, addSome, 2048 * QUAD_WORDS);
+        return;
+    }
+    for (let at = start, faces = 0; at < end; at += QUAD_WORDS) {
+        const word = mesh[at];
+        const face = quadFace(word);
+        const width = sideOf(word, face, true);
+        for (let row = 0, rows = sideOf(word, face, false); row < rows; row++) {
+            addRow(
+                source,
+                quadCell(word) + row * CELL_STRIDES[V_AXES[face]],
+                face,
+                width,
+                mesh[at + 1],
+                glass,
+            );
+            if ((faces += width) < PAINTED_FACES_A_STEP) continue;
+            faces = 0;
+            yield 0;
         }
     }
 }
 
-const pointAt = ({ builder, corners, mesh }, at) =>
+const pointAt = ({ builder, zero }, mesh, at) =>
     shareTriple(
         builder.points,
-        (corners.x - POSITION_BIAS) * UNITS + vertexX(mesh, at),
-        (corners.y - POSITION_BIAS) * UNITS + vertexY(mesh, at),
-        (corners.z - POSITION_BIAS) * UNITS + vertexZ(mesh, at),
+        zero[0] + vertexX(mesh, at),
+        zero[1] + vertexY(mesh, at),
+        zero[2] + vertexZ(mesh, at),
     );
 
 /** Whether a face's triangles, from `at` to `end`, are just its square, as inside a bevelled wall. */
@@ -98,63 +146,78 @@ function isWholeSquare(mesh, at, end, index, face) {
     return FACE_CORNERS[face].reduce((bits, corner) => bits | (1 << corner), 0) === found;
 }
 
-/** A face's triangles stand together, and end in the same word. */
-function addShapedFaces(source, start, count, glass) {
-    const { builder, corners, mesh } = source;
+function addPushedFace(source, mesh, from, to, key) {
+    for (let a = from; a < to; a += TRIANGLE_WORDS) {
+        const b = a + VERTEX_WORDS;
+        const c = b + VERTEX_WORDS;
+        addTriangle(
+            source.builder,
+            pointAt(source, mesh, a),
+            pointAt(source, mesh, b),
+            pointAt(source, mesh, c),
+            vertexUv(mesh, a),
+            vertexUv(mesh, b),
+            vertexUv(mesh, c),
+            key,
+        );
+    }
+}
+
+/** A face's triangles stand together, and have the same quad word. */
+function addShapedFaces(source, mesh, start, count, glass) {
+    const { builder, zero } = source;
     const last = start + count * TRIANGLE_WORDS;
     for (let at = start, end = start; at < last; at = end) {
         const word = vertexQuad(mesh, at);
         while (end < last && vertexQuad(mesh, end) === word) end += TRIANGLE_WORDS;
         const index = quadCell(word);
         const face = quadFace(word);
-        const region = regionAt(source, index, face, vertexColour(mesh, at));
-        const key = materialKey(region, glass);
+        const key = keyAt(source, index, face, vertexColour(mesh, at), glass);
         if (isWholeSquare(mesh, at, end, index, face)) {
-            if (region.texels === null) addRectangle(builder, corners, face, index, 1, 1, key);
-            else addPaintedFace(builder, corners, index, face, region, glass);
+            addSquares(source, index, face, 1, key);
             continue;
         }
-        for (let a = at; a < end; a += TRIANGLE_WORDS) {
-            const b = a + VERTEX_WORDS;
-            const c = b + VERTEX_WORDS;
-            addTriangle(
-                builder,
-                pointAt(source, a),
-                pointAt(source, b),
-                pointAt(source, c),
-                vertexUv(mesh, a),
-                vertexUv(mesh, b),
-                vertexUv(mesh, c),
-                key,
-            );
+        if (glass) countGlassTriangles(builder, regionOf(builder, key));
+        if (!builder.hasEffects) {
+            addPushedFace(source, mesh, at, end, key);
+            continue;
         }
+        const x = zero[0] + vertexX(mesh, at);
+        const y = zero[1] + vertexY(mesh, at);
+        addEffectFace(builder, mesh, at, end, key, x, y, zero[2] + vertexZ(mesh, at));
     }
 }
 
-function* addMesh(source, spend) {
-    const { builder, mesh, tiles } = source;
-    const before = triangleCount(builder);
+/** What a chunk's meshes are read with. */
+export const createSource = (builder, project, objectId, { origin, tiles }) => ({
+    builder,
+    origin,
+    tiles,
+    shape: cutShape(project, objectId),
+    corners: createCorners(builder, origin),
+    // The point that a mesh stores as 0, 0, 0.
+    zero: origin.map((cell) => (cell - POSITION_BIAS) * UNITS),
+});
+
+/** A job that adds a mesh of some of the source's faces to its builder. */
+export function* gatherMesh(source, mesh) {
     for (let part = 0; part < PART_WORDS.length; part++) {
         const count = mesh[part];
         if (count === 0) continue;
         const start = partStart(mesh, part);
         const glass = part >= 2;
         if (PART_WORDS[part] === QUAD_WORDS) {
-            const addSome = (from, to) => addQuads(source, start, glass, from, to);
-            // One painted quad can hold a thousand tiles.
-            yield* asPart(inBatches(count, addSome, tiles.size > 0 ? 4 : 2048), 0, 0);
+            yield* asPart(addQuads(source, mesh, start, count, glass), 0, 0);
         } else {
-            addShapedFaces(source, start, count, glass);
+            addShapedFaces(source, mesh, start, count, glass);
             yield 0;
         }
     }
-    spend(triangleCount(builder) - before);
 }
 
-/** A job that adds one chunk's faces to its object's surface. `spend(triangles)` may refuse. */
-export function gatherChunk(builder, project, objectId, { key, origin, tiles }, spend) {
-    const corners = createCorners(builder, origin);
-    return overMeshBatches(chunkJob(project, objectId, key), (mesh) =>
-        addMesh({ builder, corners, mesh, tiles }, spend),
-    );
+/** A job that adds one chunk's faces to its object's builder. */
+export function gatherChunk(builder, project, objectId, chunk) {
+    const source = createSource(builder, project, objectId, chunk);
+    const job = chunkJob(project, objectId, chunk.key);
+    return overMeshBatches(job, (mesh) => gatherMesh(source, mesh));
 }

@@ -1,7 +1,7 @@
 import { lowestBit } from '../../bits.js';
 import { POSITION_STEPS } from '../../mesh/meshFormat.js';
 import { FACE_NORMALS, STEPS } from '../../project/lattice.js';
-import { createTriples, shareTriple } from './triples.js';
+import { createTriples, shareTriple, trimTriples } from './triples.js';
 
 /** Points are fixed-point, in the mesher's own units, so equal ones are found exactly. */
 export const UNITS = POSITION_STEPS;
@@ -11,8 +11,26 @@ export const STEP_BITS = lowestBit(UNITS_PER_STEP);
 
 export const NORMAL_SCALE = 2 ** 20;
 
+// The flags of a material key.
+export const GLASS_SHELL = 1;
+/** An opaque face whose back can be seen through the glass of its own shell. */
+export const TWO_SIDED = 2;
+
+/** So that 16-bit indexes serve. */
+const SUBMESH_VERTICES = 65535;
+
+/**
+ * Triangles of one material, shell and sidedness.
+ *
+ * @typedef {object} Submesh
+ * @property {object} material - One of the atlas's.
+ * @property {number} flags
+ * @property {import('./triples.js').Triples} vertices - Each is the ids of a point, a normal and a uv.
+ * @property {import('./triples.js').Triples} triangles - Three vertices, anticlockwise from outside.
+ */
+
 /** One object's surface while it is built, in the object's own coordinates. */
-export function createMeshBuilder(atlas, scratch, onlyPlain) {
+export function createMeshBuilder({ atlas, scratch, onlyPlain, hasEffects, hasNormals }) {
     const normals = createTriples();
     // So a plain face's number is also the id of its normal.
     for (const [x, y, z] of FACE_NORMALS) {
@@ -20,6 +38,8 @@ export function createMeshBuilder(atlas, scratch, onlyPlain) {
     }
     return {
         atlas,
+        hasEffects,
+        hasNormals,
         // Both are for chunkCorners.js.
         scratch,
         onlyPlain,
@@ -29,29 +49,61 @@ export function createMeshBuilder(atlas, scratch, onlyPlain) {
         rectangles: FACE_NORMALS.map(createTriples),
         // Painted and pushed triangles. See unmergedTriangles.js.
         unmerged: createTriples(),
-        // By material and shell, with gaps.
+        // These three are for effectFaces.js.
+        effectPoints: createTriples(),
+        pinned: [],
+        templates: new Map(),
+        // Triangles that are in neither `rectangles` nor `unmerged`, or not yet.
+        effectTriangles: 0,
+        glassTriangles: 0,
         submeshes: [],
+        // Those being filled, by material and flags.
+        open: [],
     };
 }
 
-/** The triangles gathered so far: a rectangle is two triples, and a unmerged triangle three. */
-export const triangleCount = ({ rectangles, unmerged }) =>
-    rectangles.reduce((sum, { count }) => sum + count, unmerged.count / 3);
+/** Faces merge only if their material keys are equal: an atlas region, and flags. It is never 0. */
+export const materialKey = (region, flags) =>
+    region.id * 4 + (region.material.kind === 'glass' ? flags & GLASS_SHELL : flags);
 
-/** Faces merge only if their material keys are equal: an atlas region, and a shell. It is never 0. */
-export const materialKey = (region, glassShell) => region.id * 2 + (glassShell ? 1 : 0);
+export const flagsOf = (key) => key & 3;
 
-export const regionOf = (builder, key) => builder.atlas.regions[key >> 1];
+export const regionOf = (builder, key) => builder.atlas.regions[key >> 2];
 
-/** The triangles of one material and shell. A vertex is the ids of its point, normal and uv. */
-export function submeshOf(builder, key) {
+/** The submesh to add to. If it could not take `room` more vertices, a new one is begun. */
+export function submeshOf(builder, key, room = 0) {
     const { material } = regionOf(builder, key);
-    const slot = material.id * 2 + (key & 1);
-    let submesh = builder.submeshes[slot];
-    if (submesh === undefined) {
-        const glassShell = (key & 1) === 1;
-        submesh = { material, glassShell, vertices: createTriples(), triangles: createTriples() };
-        builder.submeshes[slot] = submesh;
+    const flags = flagsOf(key);
+    const slot = material.id * 4 + flags;
+    const open = builder.open[slot];
+    if (open !== undefined) {
+        if (room === 0 || open.vertices.count + room <= SUBMESH_VERTICES) return open;
+        trimTriples(open.vertices);
+        trimTriples(open.triangles);
     }
-    return submesh;
+    const submesh = { material, flags, vertices: createTriples(), triangles: createTriples() };
+    builder.submeshes.push(submesh);
+    return (builder.open[slot] = submesh);
+}
+
+/** The id of the normal of the triangle whose x, y and z start at `a`, `b` and `c`; -1 if it has no area. */
+export function normalOf({ normals, hasNormals }, values, a, b, c) {
+    const abX = values[b] - values[a];
+    const abY = values[b + 1] - values[a + 1];
+    const abZ = values[b + 2] - values[a + 2];
+    const acX = values[c] - values[a];
+    const acY = values[c + 1] - values[a + 1];
+    const acZ = values[c + 2] - values[a + 2];
+    const x = abY * acZ - abZ * acY;
+    const y = abZ * acX - abX * acZ;
+    const z = abX * acY - abY * acX;
+    if (x === 0 && y === 0 && z === 0) return -1;
+    if (!hasNormals) return 0;
+    const scale = NORMAL_SCALE / Math.sqrt(x * x + y * y + z * z);
+    return shareTriple(
+        normals,
+        Math.round(x * scale),
+        Math.round(y * scale),
+        Math.round(z * scale),
+    );
 }

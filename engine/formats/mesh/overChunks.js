@@ -5,12 +5,15 @@ import { volumeOf } from '../../project/project.js';
 
 const CHUNKS_BETWEEN_PACKING = 256;
 
+export const filledChunks = (project, { id }) =>
+    [...volumeOf(project, id).chunks.values()].filter(({ count }) => count > 0);
+
 /**
  * A job that runs `jobOf(chunk)` for each of an object's chunks that has blocks. Those that were
  * packed are packed again, or a city would stay unpacked after its export.
  */
 export function* overChunks(project, object, jobOf) {
-    const chunks = [...volumeOf(project, object.id).chunks.values()].filter(({ count }) => count);
+    const chunks = filledChunks(project, object);
     const packed = chunks.filter(({ rows }) => rows === null);
     try {
         yield* inTurn(chunks, (chunk, index) => {

@@ -1,5 +1,4 @@
 import { UV_STEPS } from '../../mesh/meshFormat.js';
-import { isGlassColour } from '../../project/glass.js';
 import {
     cellAt,
     CORNER_STEPS,
@@ -9,14 +8,14 @@ import {
     STEPS,
 } from '../../project/lattice.js';
 import { CORNER_STRIDES, cornerAt, cornerOfCell } from './chunkCorners.js';
+import { countGlassTriangles, findPanes } from './glassPanes.js';
 import { addTriangle } from './unmergedTriangles.js';
 import { UNITS, UNITS_PER_STEP, materialKey } from './meshBuilder.js';
 import { shareTriple } from './triples.js';
 
-// Square faces that show a tile. Engines draw blended faces without depth or shadows, so a face
-// that is only partly glass is cut into panes, and its other paint stays in the opaque material.
+// Square faces that show a tile. One that is partly glass is laid out as panes where it can be,
+// which is quicker than cutGlass.js and makes fewer triangles.
 
-/** Glass scattered more finely than this is not worth its triangles. */
 const PANE_LIMIT = 24;
 
 const CORNER_INDEX_STEPS = FACE_CORNERS.map((corners) =>
@@ -26,26 +25,6 @@ const CORNER_INDEX_STEPS = FACE_CORNERS.map((corners) =>
 );
 
 const WHOLE_FACE = { left: 0, right: STEPS, bottom: 0, top: STEPS };
-
-/** Rectangles that are all glass or all not: each row's runs, grown upward while they repeat. */
-function findPanes(palette, texels) {
-    const isGlassAt = (u, v) => isGlassColour(palette, texels[u + STEPS * v]);
-    const panes = [];
-    for (let v = 0; v < STEPS; v++) {
-        for (let left = 0, right = 0; left < STEPS; left = right) {
-            const glass = isGlassAt(left, v);
-            while (right < STEPS && isGlassAt(right, v) === glass) right++;
-            const below = panes.find(
-                (at) =>
-                    at.top === v && at.left === left && at.right === right && at.glass === glass,
-            );
-            if (below) below.top++;
-            else if (panes.push({ left, right, bottom: v, top: v + 1, glass }) > PANE_LIMIT)
-                return [];
-        }
-    }
-    return panes;
-}
 
 /** `a` to `d` are the points at the pane's corners, anticlockwise from its bottom left. */
 function addPane(builder, a, b, c, d, { left, right, bottom, top }, key) {
@@ -57,16 +36,16 @@ function addPane(builder, a, b, c, d, { left, right, bottom, top }, key) {
     addTriangle(builder, a, c, d, uvA, uvC, (left * UV_STEPS) | high, key);
 }
 
-function addPanes(builder, corners, index, face, region, glassShell) {
+function addPanes(builder, corners, index, face, parts, flags) {
     const cell = cellAt([corners.x, corners.y, corners.z], index);
     const along = (axis, u, v) =>
         (cell[axis] + CORNER_STEPS[FACE_CORNERS[face][0]][axis]) * UNITS +
         (u * FACE_U[face][axis] + v * FACE_V[face][axis]) * UNITS_PER_STEP;
     const at = (u, v) =>
         shareTriple(builder.points, along(0, u, v), along(1, u, v), along(2, u, v));
-    for (const pane of region.panes) {
+    for (const pane of (parts.panes ??= findPanes(parts.masks))) {
         const { left, right, bottom, top, glass } = pane;
-        const key = materialKey(glass ? region : builder.atlas.opaqueRegion(region), glassShell);
+        const key = materialKey(glass ? parts.glass : parts.opaque, flags);
         addPane(
             builder,
             at(left, bottom),
@@ -80,17 +59,18 @@ function addPanes(builder, corners, index, face, region, glassShell) {
 }
 
 /** Adds the face of the cell with this index, in the chunk of `corners`. */
-export function addPaintedFace(builder, corners, index, face, region, glassShell) {
-    region.panes ??= region.material.glass ? findPanes(builder.atlas.palette, region.texels) : [];
-    if (region.panes.length > 1) {
-        addPanes(builder, corners, index, face, region, glassShell);
+export function addPaintedFace(builder, corners, index, face, region, flags) {
+    // An effect's triangles would not take up the panes' corners.
+    if (region.glass?.paneCount <= PANE_LIMIT && !builder.hasEffects) {
+        addPanes(builder, corners, index, face, region.glass, flags);
         return;
     }
+    countGlassTriangles(builder, region);
     const low = cornerOfCell(index);
     const steps = CORNER_INDEX_STEPS[face];
     const a = cornerAt(corners, low + steps[0]);
     const b = cornerAt(corners, low + steps[1]);
     const c = cornerAt(corners, low + steps[2]);
     const d = cornerAt(corners, low + steps[3]);
-    addPane(builder, a, b, c, d, WHOLE_FACE, materialKey(region, glassShell));
+    addPane(builder, a, b, c, d, WHOLE_FACE, materialKey(region, flags));
 }

@@ -12,6 +12,9 @@ const PBR_PARAMETERS = {
 
 export const pbrOf = ({ material }) => PBR_PARAMETERS[material];
 
+export const hasMixedSurfaces = (entries) =>
+    entries.some((entry) => pbrOf(entry).roughness !== pbrOf(entries[0]).roughness);
+
 export const toByte = (share) => Math.round(share * 255);
 
 const toSrgb = (light) => (light <= 0.0031308 ? light * 12.92 : 1.055 * light ** (1 / 2.4) - 0.055);
@@ -30,7 +33,7 @@ export function emissionPixel(entry, fullStrength) {
 }
 
 /** A name for a material that no other in its atlas has. */
-export function materialName({ page, glass }) {
-    const kind = glass ? 'Glass' : 'Paint';
-    return page.id === 0 ? kind : `${kind}-${page.id + 1}`;
+export function materialName({ page, kind }) {
+    const name = kind === 'glass' ? 'Glass' : 'Paint';
+    return page.id === 0 ? name : `${name}-${page.id + 1}`;
 }

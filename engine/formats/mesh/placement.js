@@ -1,47 +1,45 @@
-import { inBatches } from '../../jobs.js';
 import { objectSummary } from '../../project/bounds.js';
-import { toWorld, transformOf } from '../../project/transform.js';
-import { times } from '../../vector.js';
+import { pivotPoint } from '../../project/pivot.js';
+import { toLocal, toWorld, transformOf } from '../../project/transform.js';
+import { subtract, times } from '../../vector.js';
 import { UNITS } from './meshBuilder.js';
 
 /** Past this many blocks from a mesh's origin, 32-bit floats would blur its finest detail. */
-const PIVOT_REACH = 4096;
+const PIVOT_RANGE = 4096;
 
 const toZUp = ([x, y, z]) => [x, 0 - z, y];
 
 /**
- * Where an object stands in the file. Its node sits at `origin`, in metres: the object's own
- * origin, or for blocks far from that, their corner. That point is `pivot` in the object's blocks.
- * The turn to `axes` and the `unit`, metres for each fixed-point unit, go into the vertices.
+ * What takes a mesh's point to metres from its node's origin. Quarter turns only swap axes and flip
+ * signs, so along the file's axis `a` that is `signs[a] * unit * (point - pivot)[sources[a]]`.
+ *
+ * @typedef {{ sources: number[], signs: number[], unit: number, pivot: number[] }} Placement
  */
-export function placementInFile(project, object, { voxelSizeM, upAxis }) {
+
+/**
+ * Where an object stands in the file: its `placement`, and its node's `origin` in metres. That is
+ * its pivot, or for blocks far from the pivot their corner, which `fromPivot` then measures.
+ */
+export function placeInFile(project, object, { voxelSizeM, upAxis }) {
     const upright = upAxis === 'z' ? toZUp : (vector) => vector;
+    const inMetres = (vector) => upright(times(vector, voxelSizeM));
     const transform = transformOf(object);
     const { min } = objectSummary(project, object.id).bounds;
-    const pivot = min.some((value) => Math.abs(value) > PIVOT_REACH) ? min : [0, 0, 0];
+    const wanted = pivotPoint(project, object);
+    const local = toLocal(transform, wanted);
+    const isFar = subtract(min, local).some((blocks) => Math.abs(blocks) > PIVOT_RANGE);
+    const origin = isFar ? toWorld(transform, min) : wanted;
+    const axes = transform.axes.map(upright);
+    const sources = [0, 1, 2].map((axis) => axes.findIndex((turned) => turned[axis] !== 0));
     return {
-        pivot,
-        origin: upright(times(toWorld(transform, pivot), voxelSizeM)),
-        axes: transform.axes.map(upright),
-        unit: (voxelSizeM * object.scale) / UNITS,
+        origin: inMetres(origin),
+        fromPivot: inMetres(subtract(origin, wanted)),
+        placement: {
+            sources,
+            signs: sources.map((source, axis) => axes[source][axis]),
+            unit: (voxelSizeM * object.scale) / UNITS,
+            // Rounded far below a float's precision, so that copies agree wherever they stand.
+            pivot: (isFar ? min : local).map((blocks) => Math.round(blocks * UNITS * 256) / 256),
+        },
     };
-}
-
-/** A job giving `(triple - less) * factor`, turned to `axes`, for each of a list's triples. */
-export function* turnTriples({ values, count }, axes, less, factor) {
-    const turned = new Float64Array(count * 3);
-    // Quarter turns only swap axes and flip signs.
-    const targets = axes.map((axis) => axis.findIndex((value) => value !== 0));
-    yield* inBatches(count, (from, to) => {
-        for (let axis = 0; axis < 3; axis++) {
-            const target = targets[axis] - axis;
-            const scale = axes[axis][targets[axis]] * factor;
-            const start = less[axis];
-            for (let at = from * 3 + axis; at < to * 3; at += 3) {
-                // Adding 0 turns -0 into 0.
-                turned[at + target] = (values[at] - start) * scale + 0;
-            }
-        }
-    });
-    return turned;
 }

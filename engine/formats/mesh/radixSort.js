@@ -1,6 +1,5 @@
 import { lowestBit } from '../../bits.js';
 import { inBatches } from '../../jobs.js';
-import { UNITS_PER_STEP } from './meshBuilder.js';
 
 const DIGIT_BITS = 11;
 const DIGITS = 1 << DIGIT_BITS;
@@ -8,25 +7,23 @@ const DIGITS = 1 << DIGIT_BITS;
 // These loops do little for each point.
 const BATCH = 16384;
 
-/** Adds to the `count` points listed so far, and gives their new number. */
-function listOnGrid({ ids, low, high, bits }, listed, values, from, to) {
-    let count = listed;
-    for (let point = from, at = from * 3; point < to; point++, at += 3) {
-        if (((values[at] | values[at + 1] | values[at + 2]) & (UNITS_PER_STEP - 1)) !== 0) continue;
-        ids[count++] = point;
-        for (let axis = 0; axis < 3; axis++) {
-            const value = values[at + axis];
-            if (value < low[axis]) low[axis] = value;
-            if (value > high[axis]) high[axis] = value;
-            bits[axis] |= value;
-        }
+function measureAlong(grid, values, axis, from, to) {
+    let low = grid.low[axis];
+    let high = grid.high[axis];
+    let bits = grid.bits[axis];
+    for (let at = from * 3 + axis, end = to * 3; at < end; at += 3) {
+        const value = values[at];
+        if (value < low) low = value;
+        if (value > high) high = value;
+        bits |= value;
     }
-    return count;
+    grid.low[axis] = low;
+    grid.high[axis] = high;
+    grid.bits[axis] = bits;
 }
 
 /**
- * A job giving the `ids` of the points on the grid of push steps; no other can lie on a plain
- * face's edge. For each axis it also gives their `low`, their `high` and the `bits` that any sets.
+ * A job giving the `ids` of a list's points, and for each axis their `low`, their `high` and the `bits` that any sets.
  */
 export function* gridPoints({ values, count }) {
     const grid = {
@@ -35,17 +32,18 @@ export function* gridPoints({ values, count }) {
         high: new Int32Array(3).fill(-(2 ** 31)),
         bits: new Int32Array(3),
     };
-    let listed = 0;
-    const list = (from, to) => (listed = listOnGrid(grid, listed, values, from, to));
-    yield* inBatches(count, list, BATCH);
-    return { ...grid, ids: grid.ids.subarray(0, listed) };
+    const measure = (from, to) => {
+        for (let id = from; id < to; id++) grid.ids[id] = id;
+        for (let axis = 0; axis < 3; axis++) measureAlong(grid, values, axis, from, to);
+    };
+    yield* inBatches(count, measure, BATCH);
+    return grid;
 }
 
-/** The order does not matter for counting, so it goes through the points as they lie in memory. */
-function countDigits(starts, digitOf, ids, values, axis, low, shift, from, to) {
+function countDigits(starts, digitOf, values, axis, low, shift, from, to) {
     for (let at = from; at < to; at++) {
-        const digit = ((values[ids[at] * 3 + axis] - low) >>> shift) & (DIGITS - 1);
-        digitOf[ids[at]] = digit;
+        const digit = ((values[at * 3 + axis] - low) >>> shift) & (DIGITS - 1);
+        digitOf[at] = digit;
         starts[digit + 1]++;
     }
 }
@@ -65,7 +63,7 @@ export function* sortAlong(order, { ids, low, high, bits }, { values, count }, a
         const starts = new Int32Array(digits + 1);
         const [before, after] = [sorted, new Int32Array(ids.length)];
         const tally = (from, to) =>
-            countDigits(starts, digitOf, ids, values, axis, low[axis], shift, from, to);
+            countDigits(starts, digitOf, values, axis, low[axis], shift, from, to);
         const scatter = (from, to) => scatterByDigit(starts, digitOf, before, after, from, to);
         yield* inBatches(ids.length, tally, BATCH);
         for (let digit = 1; digit < digits; digit++) starts[digit] += starts[digit - 1];

@@ -1,64 +1,103 @@
 import { enlarged } from '../../arrays.js';
 
-// Growing lists of integer triples, which hold a mesh's points, normals, vertices and triangles.
-// Triple `id` is at `values[3 * id]`. `values` is replaced when the list grows.
+/**
+ * A growing list of integer triples: a mesh's points, normals, vertices or triangles.
+ *
+ * @typedef {object} Triples
+ * @property {Int32Array} values - Triple `id` is at `3 * id`. It is replaced when the list grows.
+ * @property {number} count
+ * @property {?object[]} shards - Hash tables of the shared triples' ids, with linear probing.
+ */
 
 const FIRST_SLOTS = 256;
+
+// Rehashing millions of ids at once would hold the thread for seconds. So a table that outgrows
+// this many slots becomes many, which then grow one at a time.
+const UNSHARDED_SLOTS = 2 ** 14;
+const SHARDS = 256;
 
 export const createTriples = () => ({
     values: new Int32Array(48),
     count: 0,
-    slots: null,
-    known: 0,
+    shards: null,
+    lastShard: null,
 });
+
+/** Makes room for this many more triples, and gives `values`. */
+export function reserveTriples(list, more) {
+    const needed = (list.count + more) * 3;
+    if (needed > list.values.length) {
+        list.values = enlarged(list.values, Math.ceil(needed * (needed < 2 ** 20 ? 2 : 1.4)));
+    }
+    return list.values;
+}
 
 /** Adds a triple with no look for an equal one, and gives its id. */
 export function appendTriple(list, a, b, c) {
     const at = list.count * 3;
-    let values = list.values;
-    if (at === values.length) values = list.values = enlarged(values, at * 2);
+    const values = at + 3 > list.values.length ? reserveTriples(list, 1) : list.values;
     values[at] = a;
     values[at + 1] = b;
     values[at + 2] = c;
     return list.count++;
 }
 
-/** Linear probing: the hash slot that holds this triple's id plus one, or the free slot where it belongs. */
-function slotOf(values, slots, a, b, c) {
+/** Each shard fills to a different load, so that they do not all grow in the same moment. */
+const createShard = (slots, number) => ({
+    slots: new Int32Array(slots),
+    number,
+    room: Math.floor(slots * (0.4 + (0.3 * number) / SHARDS)),
+});
+
+/** The id of a shared triple. If there is none, `~slot` for the free slot in `lastShard`. */
+export function findTriple(list, a, b, c) {
+    const { values, shards } = list;
+    const sum = Math.imul(a, 0x9e3779b1) + Math.imul(b, 0x85ebca77) + Math.imul(c, 0xc2b2ae3d);
+    const hash = Math.imul(sum ^ (sum >>> 15), 0x27d4eb2f);
+    const { slots } = (list.lastShard = shards[(hash >>> 24) & (shards.length - 1)]);
     const mask = slots.length - 1;
-    const hash = Math.imul(a, 0x9e3779b1) + Math.imul(b, 0x85ebca77) + Math.imul(c, 0xc2b2ae3d);
-    let slot = (Math.imul(hash ^ (hash >>> 15), 0x27d4eb2f) >>> Math.clz32(mask)) & mask;
-    while (slots[slot] !== 0) {
-        const at = slots[slot] * 3 - 3;
-        if (values[at] === a && values[at + 1] === b && values[at + 2] === c) break;
+    let slot = (hash >> 8) & mask;
+    // Slots hold ids plus one.
+    for (let at = slots[slot] * 3; at !== 0; at = slots[slot] * 3) {
+        if (values[at - 3] === a && values[at - 2] === b && values[at - 1] === c) {
+            return slots[slot] - 1;
+        }
         slot = (slot + 1) & mask;
     }
-    return slot;
+    return ~slot;
 }
 
-function growSlots(list) {
-    const { values, slots: old } = list;
-    const slots = new Int32Array(old.length * (old.length < 2 ** 20 ? 4 : 2));
-    for (let slot = 0; slot < old.length; slot++) {
-        if (old[slot] === 0) continue;
-        const at = old[slot] * 3 - 3;
-        slots[slotOf(values, slots, values[at], values[at + 1], values[at + 2])] = old[slot];
+function growShard(list, { slots, number }) {
+    const { values, shards } = list;
+    if (shards.length > 1)
+        shards[number] = createShard(slots.length * (slots.length < 2 ** 12 ? 4 : 2), number);
+    else if (slots.length < UNSHARDED_SLOTS) shards[0] = createShard(slots.length * 4, 0);
+    else list.shards = Array.from({ length: SHARDS }, (_, at) => createShard(2 ** 10, at));
+    for (let old = 0; old < slots.length; old++) {
+        const at = slots[old] * 3;
+        if (at === 0) continue;
+        const slot = ~findTriple(list, values[at - 3], values[at - 2], values[at - 1]);
+        list.lastShard.slots[slot] = slots[old];
+        list.lastShard.room--;
     }
-    list.slots = slots;
 }
 
 /** The id of a triple, which is added if this function has not met it before. */
 export function shareTriple(list, a, b, c) {
-    const slots = (list.slots ??= new Int32Array(FIRST_SLOTS));
-    const slot = slotOf(list.values, slots, a, b, c);
-    if (slots[slot] !== 0) return slots[slot] - 1;
+    list.shards ??= [createShard(FIRST_SLOTS, 0)];
+    const found = findTriple(list, a, b, c);
+    if (found >= 0) return found;
     const id = appendTriple(list, a, b, c);
-    slots[slot] = id + 1;
-    if (++list.known * 2 > slots.length) growSlots(list);
+    const shard = list.lastShard;
+    shard.slots[~found] = id + 1;
+    if (--shard.room <= 0) growShard(list, shard);
     return id;
 }
 
-/** The id of a shared triple, or -1. */
-export const findTriple = ({ values, slots }, a, b, c) => slots[slotOf(values, slots, a, b, c)] - 1;
-
 export const usedValues = ({ values, count }) => values.subarray(0, count * 3);
+
+/** Frees the spare room of a list that is complete. */
+export function trimTriples(list) {
+    list.values = new Int32Array(usedValues(list));
+    list.shards = list.lastShard = null;
+}

@@ -1,9 +1,9 @@
-import { inBatches } from '../../jobs.js';
+import { asPart, inBatches } from '../../jobs.js';
 import { STEPS } from '../../project/lattice.js';
-import { UNITS_PER_STEP, NORMAL_SCALE, submeshOf, regionOf, STEP_BITS } from './meshBuilder.js';
+import { UNITS, UNITS_PER_STEP, normalOf, submeshOf, regionOf, STEP_BITS } from './meshBuilder.js';
 import { appendTriple, findTriple, shareTriple } from './triples.js';
 
-// Triangles that cannot merge: painted, pushed or shaped by an effect. Each takes three triples:
+// Triangles that cannot merge: painted or pushed. Each takes three triples:
 // its points; their uvs, packed as the mesher's are; its material key and two spares.
 
 const STRIDE = 9;
@@ -20,9 +20,11 @@ const offsetInBlock = (x, y, z) =>
     ((x >> STEP_BITS) & 15) | (((y >> STEP_BITS) & 15) << 4) | (((z >> STEP_BITS) & 15) << 8);
 
 /** A job that sets `needed` for the triangles' points, and gives the offsets in a block that they use. */
-export function* markTrianglePoints({ unmerged, points }, needed) {
+export function* markTrianglePoints({ unmerged, points, pinned }, needed) {
     const offsets = { used: new Uint8Array(STEPS ** 3), onlyCorners: true };
     offsets.used[0] = 1;
+    const pin = (from, to) => pinned.slice(from, to).forEach((point) => (needed[point] = 1));
+    yield* asPart(inBatches(pinned.length, pin, 32768), 0, 0);
     yield* inBatches(unmerged.count / 3, (from, to) => {
         const { values } = points;
         for (let at = from * STRIDE; at < to * STRIDE; at += STRIDE) {
@@ -33,7 +35,6 @@ export function* markTrianglePoints({ unmerged, points }, needed) {
                 const x = values[point * 3];
                 const y = values[point * 3 + 1];
                 const z = values[point * 3 + 2];
-                if (((x | y | z) & (UNITS_PER_STEP - 1)) !== 0) continue;
                 const offset = offsetInBlock(x, y, z);
                 offsets.used[offset] = 1;
                 if (offset !== 0) offsets.onlyCorners = false;
@@ -63,8 +64,8 @@ function pointWithin(points, needed, offsets, a, b) {
     const dx = values[b * 3] - x;
     const dy = values[b * 3 + 1] - y;
     const dz = values[b * 3 + 2] - z;
-    // Effects close their own seams, so only edges on the grid of push steps can pass a point.
-    if (((x | y | z | dx | dy | dz) & (UNITS_PER_STEP - 1)) !== 0) return null;
+    const span = (dx < 0 ? -dx : dx) | (dy < 0 ? -dy : dy) | (dz < 0 ? -dz : dz);
+    if (offsets.onlyCorners && span === UNITS) return null;
     const stops = commonDivisor(commonDivisor(dx, dy), dz) / UNITS_PER_STEP;
     const stride = offsets.onlyCorners ? STEPS : 1;
     for (let stop = stride; stop < stops; stop += stride) {
@@ -76,27 +77,6 @@ function pointWithin(points, needed, offsets, a, b) {
         if (point >= 0 && needed[point] === 1) return { point, share: stop / stops };
     }
     return null;
-}
-
-/** The id of a triangle's normal, or -1 if it has no area. */
-function normalOf({ points: { values }, normals }, a, b, c) {
-    const abX = values[b * 3] - values[a * 3];
-    const abY = values[b * 3 + 1] - values[a * 3 + 1];
-    const abZ = values[b * 3 + 2] - values[a * 3 + 2];
-    const acX = values[c * 3] - values[a * 3];
-    const acY = values[c * 3 + 1] - values[a * 3 + 1];
-    const acZ = values[c * 3 + 2] - values[a * 3 + 2];
-    const x = abY * acZ - abZ * acY;
-    const y = abZ * acX - abX * acZ;
-    const z = abX * acY - abY * acX;
-    if (x === 0 && y === 0 && z === 0) return -1;
-    const scale = NORMAL_SCALE / Math.sqrt(x * x + y * y + z * z);
-    return shareTriple(
-        normals,
-        Math.round(x * scale),
-        Math.round(y * scale),
-        Math.round(z * scale),
-    );
 }
 
 function mixUvs(from, to, share) {
@@ -137,7 +117,7 @@ export function* emitUnmerged(builder, needed, offsets) {
             const a = values[at];
             const b = values[at + 1];
             const c = values[at + 2];
-            normal = normalOf(builder, a, b, c);
+            normal = normalOf(builder, points.values, a * 3, b * 3, c * 3);
             if (normal < 0) continue;
             submesh = submeshOf(builder, values[at + 6]);
             region = regionOf(builder, values[at + 6]);

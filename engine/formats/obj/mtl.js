@@ -1,12 +1,15 @@
-import { inTurn } from '../../jobs.js';
+import { asPart, inTurn } from '../../jobs.js';
 import { drawMaps } from '../mesh/atlasImage.js';
-import { colourPixel, emissionPixel, materialName, pbrOf, toByte } from '../mesh/pbr.js';
+import {
+    colourPixel,
+    emissionPixel,
+    hasMixedSurfaces,
+    materialName,
+    pbrOf,
+    toByte,
+} from '../mesh/pbr.js';
 
 const grey = (share, alpha = 1) => [share, share, share, alpha].map(toByte);
-
-const isMetal = (entry) => pbrOf(entry).metallic > 0;
-const isMixed = (entries) =>
-    entries.some((entry) => pbrOf(entry).roughness !== pbrOf(entries[0]).roughness);
 
 // Each map, and which materials need it.
 const MAPS = [
@@ -28,17 +31,18 @@ const MAPS = [
         key: 'map_Pm',
         kind: 'metallic',
         pixelOf: (entry) => grey(pbrOf(entry).metallic),
-        neededBy: (entries) => isMixed(entries) && entries.some(isMetal),
+        neededBy: hasMixedSurfaces,
     },
     {
         key: 'map_Pr',
         kind: 'roughness',
         pixelOf: (entry) => grey(pbrOf(entry).roughness),
-        neededBy: isMixed,
+        neededBy: hasMixedSurfaces,
     },
 ];
 
-const chooseMaps = (entries) => MAPS.filter(({ neededBy }) => entries.some(neededBy));
+const chooseMaps = ({ opaque, glass }) =>
+    MAPS.filter(({ neededBy }) => neededBy(opaque) || neededBy(glass));
 
 /** Values multiply their maps, so a value that has a map is 1. */
 function describe(material, entries, imageName) {
@@ -60,15 +64,19 @@ function describe(material, entries, imageName) {
 }
 
 /** A job that stores the atlas's images in `zip`, and gives the text of the MTL file. */
-export function* writeMaterials(zip, atlas, stem) {
+export function* writeMaterials(zip, { atlas, budget }, stem) {
     const pages = yield* inTurn(atlas.pages, function* (page) {
         const imageName = (kind) => `${stem}-${kind}${page.id === 0 ? '' : `-${page.id + 1}`}.png`;
-        const { entries, images } = yield* drawMaps(atlas, page, chooseMaps);
-        for (const { kind, bytes } of images) {
-            zip.store(imageName(kind), bytes);
-            yield 1;
-        }
-        return page.materials.map((material, at) => describe(material, entries[at], imageName));
+        const { entries, images } = yield* asPart(
+            drawMaps(atlas, page, chooseMaps, budget),
+            0,
+            0.9,
+        );
+        const storing = inTurn(images, ({ kind, bytes }) => zip.add(imageName(kind), bytes, 0));
+        yield* asPart(storing, 0.9, 1);
+        return page.materials
+            .filter(({ kind }) => kind in entries)
+            .map((material) => describe(material, entries[material.kind], imageName));
     });
     return pages.flat().join('\n');
 }
