@@ -49,8 +49,9 @@ export function startAutosave(document, { context, abandoned }, { onChange, onNo
         journal = journal.then(async () => {
             let size;
             await retrier.untilDone(async () => {
-                const bytes = await runPaced(encodeStep(step), pacers.create());
-                await folder.write('step', step.number, bytes);
+                const pacer = pacers.create();
+                const bytes = await runPaced(encodeStep(step), pacer);
+                await folder.write('step', step.number, bytes, pacer);
                 size = bytes.length;
             });
             if (step.patch) context.stepOf.get(step.patch).size = size;

@@ -53,9 +53,9 @@ export async function openFolder(files, id) {
         },
         readRemains: (kind, number) =>
             readBytes(kind, number).then((at) => at && decodeRemains(at)),
-        async write(kind, number, bytes) {
+        async write(kind, number, bytes, pacer) {
             try {
-                await files.write(pathOf(kind, number), bytes);
+                await files.write(pathOf(kind, number), bytes, pacer);
             } finally {
                 existing[kind].add(number);
             }

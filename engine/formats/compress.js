@@ -13,9 +13,15 @@ export function* compress(Stream, buffers, total) {
     // fflate hands over views of much larger buffers, which a copy lets go.
     const stream = new Stream(SETTINGS, (part) => output.push(new Uint8Array(part)));
     let done = 0;
+    let hasFlushed = false;
     for (const buffer of buffers) {
         for (let at = 0; at < buffer.length; at += BATCH_BYTES) {
             stream.push(buffer.subarray(at, at + BATCH_BYTES));
+            // Until its first flush, fflate gathers 96 KB and then compresses them in one go.
+            if (!hasFlushed && done + at >= BATCH_BYTES) {
+                stream.flush();
+                hasFlushed = true;
+            }
             yield (done + at) / total;
         }
         done += buffer.length;

@@ -22,7 +22,7 @@ const BUILD_SHARE = 0.8;
 // The share that loading a project takes, before it is written to a file.
 const READ_SHARE = 0.2;
 
-const EXTENSIONS = IMPORT_FORMATS.map(({ extension }) => `.${extension}`);
+const EXTENSIONS = IMPORT_FORMATS.map(({ extension }) => `.${extension}`).join();
 
 export const SAMPLES = { cottage: buildCottage, city: buildCity };
 

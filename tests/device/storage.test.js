@@ -26,6 +26,12 @@ test("the file interface works over Expo's file classes", async () => {
     for (const path of ['a/b', 'a/two', 'a/none']) await cacheFiles.remove(path);
     expect(await cacheFiles.read('a/b/one')).toBe(null);
     expect([await cacheFiles.list('a'), await cacheFiles.list('none')]).toEqual([[], []]);
+
+    const large = new Uint8Array(5e6).map((_, at) => at % 251);
+    const pacer = { isDue: () => true, rest: jest.fn() };
+    await cacheFiles.write('large', large, pacer);
+    expect(Buffer.from(await cacheFiles.read('large')).equals(large)).toBe(true);
+    expect(pacer.rest).toHaveBeenCalledTimes(3);
 });
 
 test("a picked file is imported unless it is too large, and the picker's copy is deleted", async () => {
