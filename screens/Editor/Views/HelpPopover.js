@@ -28,7 +28,7 @@ export default function HelpPopover() {
 }
 
 const styles = StyleSheet.create({
-    list: { gap: 6 },
+    list: { gap: 5 },
     row: { flexDirection: 'row', gap: GAP.small },
     gesture: { flex: 4 },
     effect: { flex: 5 },

@@ -1,0 +1,27 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { boxCorners, worldBounds } from '../../../engine/project/bounds.js';
+import { frameObjects } from '../../../screens/Editor/Stage/framing.js';
+import { toScreen } from '../../../viewport/camera.js';
+import { openSpans } from '../../support/projects.js';
+
+const SIZE = { width: 1180, height: 820 };
+
+test('a framed object fills the uncovered part of the view, at any scale', () => {
+    for (const scale of [1 / 16, 1, 16]) {
+        for (const covered of [0, 264, 400]) {
+            for (const orthographic of [false, true]) {
+                const { project, objectId } = openSpans([100, 0, 40, 106, 3, 44]);
+                const objects = [{ ...project.objects.get(objectId), scale }];
+                const camera = frameObjects(project, objects, SIZE, { covered, orthographic });
+                const xs = boxCorners(worldBounds(project, objects)).map(
+                    (corner) => toScreen(camera, SIZE, corner).x,
+                );
+                const [left, right] = [Math.min(...xs), Math.max(...xs)];
+                const free = SIZE.width - covered;
+                assert.ok(left > 0 && right < free && right - left > free / 3, `${left} ${right}`);
+            }
+        }
+    }
+});
