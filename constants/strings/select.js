@@ -16,7 +16,7 @@ export default {
 
     hints: {
         objects: 'tap, or hold and drag for a box',
-        move: 'drag an arrow to move',
+        move: 'tap, hold for a box, or drag an arrow',
         add: 'tap or box what to add',
         take: 'tap or box what to take away',
         part: 'tap a joined part, or hold and drag for a box',

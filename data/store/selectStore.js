@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 
 import { isInView } from '../../engine/project/project.js';
-import { activateObject, useEditorStore } from './editorStore.js';
+import { activateObject, selectObjects, useEditorStore } from './editorStore.js';
 
 /** The kind of the steps that act on selected blocks. */
 export const BLOCKS_STEP = 'blocks';
@@ -25,6 +25,21 @@ export const useSelectStore = create(() => ({
     // How many parts of the screen give the selected objects their yellow boxes.
     outlines: 0,
 }));
+
+/** Selects objects in place of the others, adds them or takes them away, as `combine` says. */
+export function combineObjects(ids, combine = useSelectStore.getState().combine) {
+    const given = new Set(ids);
+    const { selection } = useEditorStore.getState();
+    const others = combine === 'replace' ? [] : selection.filter((id) => !given.has(id));
+    selectObjects(combine === 'take' ? others : [...others, ...ids]);
+}
+
+/** For a tap on an object or on its row. While adding, a second tap drops it again. */
+export function tapObject(id) {
+    const { combine } = useSelectStore.getState();
+    const drops = combine === 'add' && useEditorStore.getState().selection.includes(id);
+    combineObjects([id], drops ? 'take' : combine);
+}
 
 export function setBlocks(blocks) {
     useSelectStore.setState({ blocks });

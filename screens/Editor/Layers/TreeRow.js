@@ -7,12 +7,13 @@ import PixelText from '../../../components/PixelText.js';
 import SpringButton from '../../../components/SpringButton.js';
 import { BORDER_WIDTH, CORNER, GAP, ICON_SIZE, INK } from '../../../constants/index.js';
 import { activateLayer, activateObject, setFolded } from '../../../data/store/editorStore.js';
+import { tapObject } from '../../../data/store/selectStore.js';
 import { changeLayer, changeObject } from '../../../engine/tree/records.js';
 import { tryTreeEdit } from '../treeEdits.js';
 
 const KINDS = {
     layer: { change: changeLayer, choose: activateLayer },
-    object: { change: changeObject, choose: activateObject },
+    object: { change: changeObject, choose: tapObject },
 };
 
 /**

@@ -11,10 +11,14 @@ import MaterialChoice from '../../Colour/MaterialChoice.js';
 import Popover from '../../Controls/Popover.js';
 import { recolour } from './blockActions.js';
 
+const STARTERS = Object.entries(STARTER_COLOURS);
+
 /** A tap on a swatch gives the selected blocks that colour, in the material that is chosen. */
 export default function RecolourPopover() {
     const { t } = useTranslation();
     const current = useToolStore((state) => state.rgb);
+    const isStarter = STARTERS.some(([, rgb]) => rgb === current);
+    const swatches = isStarter ? STARTERS : [['mixed', current], ...STARTERS];
 
     function choose(rgb) {
         useToolStore.setState({ rgb });
@@ -27,17 +31,15 @@ export default function RecolourPopover() {
             <View>
                 <Caption label={t('select.recolourCaption')} />
                 <View style={styles.grid}>
-                    {[['mixed', current], ...Object.entries(STARTER_COLOURS)].map(
-                        ([name, rgb], at) => (
-                            <Swatch
-                                key={name}
-                                label={t(`editor.colour.names.${name}`)}
-                                colour={toHex(rgb)}
-                                selected={at === 0}
-                                onPress={() => choose(rgb)}
-                            />
-                        ),
-                    )}
+                    {swatches.map(([name, rgb]) => (
+                        <Swatch
+                            key={name}
+                            label={t(`editor.colour.names.${name}`)}
+                            colour={toHex(rgb)}
+                            selected={rgb === current}
+                            onPress={() => choose(rgb)}
+                        />
+                    ))}
                 </View>
             </View>
             <MaterialChoice />

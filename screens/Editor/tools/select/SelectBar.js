@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -22,6 +23,8 @@ export default function SelectBar({ stage, tool: { actions, canAct, takesColours
     const { t } = useTranslation();
     const { combine, byColour } = useSelectStore();
     useEditorStore((state) => state.selection);
+    // It also rules taps in Layers, so it must not outlast its buttons.
+    useEffect(() => () => useSelectStore.setState({ combine: 'replace' }), []);
     const toggle = (icon, name, isOn, change) => (
         <IconButton
             small

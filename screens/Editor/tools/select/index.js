@@ -12,6 +12,6 @@ export default {
     modes: [objects, blocks],
     modeKey: 'mode',
     targets: shownObjects,
-    enter: () => useSelectStore.setState({ mode: null, combine: 'replace' }),
+    enter: () => useSelectStore.setState({ mode: null }),
     Options: ModeChoice,
 };

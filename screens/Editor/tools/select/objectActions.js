@@ -1,7 +1,7 @@
 import { selectObjects, useEditorStore } from '../../../../data/store/editorStore.js';
 import { useSelectStore } from '../../../../data/store/selectStore.js';
 import { showToast } from '../../../../data/store/toastStore.js';
-import { asPart } from '../../../../engine/jobs.js';
+import { asPart, overItems } from '../../../../engine/jobs.js';
 import { boxSize } from '../../../../engine/project/bounds.js';
 import { isInView } from '../../../../engine/project/project.js';
 import { Refusal } from '../../../../engine/Refusal.js';
@@ -9,7 +9,7 @@ import { duplicateObjects } from '../../../../engine/tree/duplicate.js';
 import { flipObjects } from '../../../../engine/tree/flip.js';
 import { mergeObjects } from '../../../../engine/tree/merge.js';
 import { deleteObjects } from '../../../../engine/tree/objects.js';
-import { measureObjects, turnObjects } from '../../../../engine/tree/placement.js';
+import { measureObjects, moveObjects, turnObjects } from '../../../../engine/tree/placement.js';
 import { alongAxis, subtract } from '../../../../engine/vector.js';
 import { runJob } from '../../runJob.js';
 import { axisAcross } from './screenAxis.js';
@@ -61,7 +61,7 @@ function duplicate(stage) {
         const ids = yield* duplicateObjects(edit, originals, offset);
         return { ids, copiedFrom: subtract((yield* boxOf(edit.project, ids)).min, offset) };
     }
-    arrange(command, (lastCopy) => {
+    return arrange(command, (lastCopy) => {
         selectObjects(lastCopy.ids);
         useSelectStore.setState({ lastCopy });
     });
@@ -82,8 +82,11 @@ function merge() {
             named(edit.project, targetId),
         ];
     }
-    arrange(command, (toast) => showToast(...toast));
+    return arrange(command, (toast) => showToast(...toast));
 }
+
+export const moveAll = (ids, offset) =>
+    runJob('move', (edit) => overItems(ids, (id) => moveObjects(edit, [id], offset)));
 
 /** By the id of each button of the bar, what it does. */
 export const OBJECT_ACTIONS = {

@@ -1,8 +1,7 @@
-import { selectObjects, useEditorStore } from '../../../../data/store/editorStore.js';
-import { useSelectStore } from '../../../../data/store/selectStore.js';
+import { useEditorStore } from '../../../../data/store/editorStore.js';
+import { combineObjects, tapObject, useSelectStore } from '../../../../data/store/selectStore.js';
 import { showToast } from '../../../../data/store/toastStore.js';
 import { isLocked } from '../../../../engine/history/locks.js';
-import { overItems } from '../../../../engine/jobs.js';
 import { objectsInside } from '../../../../engine/picking/frustum.js';
 import { objectSummary, worldBounds } from '../../../../engine/project/bounds.js';
 import { objectsInView, shownObjects } from '../../../../engine/project/project.js';
@@ -10,7 +9,7 @@ import { moveObjects } from '../../../../engine/tree/placement.js';
 import { alongAxis } from '../../../../engine/vector.js';
 import { runJob } from '../../runJob.js';
 import { selectGesture } from './gesture.js';
-import { chosenIds, OBJECT_ACTIONS } from './objectActions.js';
+import { chosenIds, moveAll, OBJECT_ACTIONS } from './objectActions.js';
 import ObjectsOverlay from './ObjectsOverlay.js';
 import SelectBar from './SelectBar.js';
 
@@ -19,17 +18,9 @@ const MOST_MOVED_LIVE = 256;
 
 const selected = () => useEditorStore.getState().selection;
 
-function choose(ids, combine) {
-    const given = new Set(ids);
-    const others = combine === 'replace' ? [] : selected().filter((id) => !given.has(id));
-    selectObjects(combine === 'take' ? others : [...others, ...ids]);
-}
-
 function tap(stage, hit) {
-    const { combine } = useSelectStore.getState();
-    const drops = combine === 'add' && selected().includes(hit?.objectId);
-    if (hit !== null || combine === 'replace')
-        choose(hit ? [hit.objectId] : [], drops ? 'take' : combine);
+    if (hit !== null) tapObject(hit.objectId);
+    else combineObjects([]);
 }
 
 function enclose({ document: { project } }, frustum) {
@@ -42,10 +33,7 @@ function enclose({ document: { project } }, frustum) {
         () => objectsInside(project, objects, frustum),
         (inside) => {
             if (inside.length === 0) showToast('select.nothingInBox');
-            choose(
-                inside.map(({ id }) => id),
-                combine,
-            );
+            combineObjects(inside.map(({ id }) => id));
         },
     );
 }
@@ -60,9 +48,6 @@ function moveLive(document, ids, axis) {
     }
     return { stepSize: 1, show, finish: drag.finish, cancel: drag.cancel };
 }
-
-const moveAll = (ids, offset) =>
-    runJob('move', (edit) => overItems(ids, (id) => moveObjects(edit, [id], offset)));
 
 function beginMove({ document }, axis) {
     const ids = chosenIds(document.project);
