@@ -6,7 +6,7 @@ import { exposeFaces } from './exposedFaces.js';
 import { mergeFaces, takeSingleFaces } from './mergeFaces.js';
 import { packMesh } from './meshFormat.js';
 import { FACING_NEIGHBOURS, MIDDLE, pushedFaceRows, regionOf, shellRows } from './neighbourhood.js';
-import { effectTriangles, pushedTriangles } from './shapeFaces.js';
+import { createPushShaper } from './pushedFaces.js';
 
 /** Row masks for the exposed faces of one direction, with the chunk's colours and rows in use. */
 function createFaceMasks({ rows, slots, table }) {
@@ -46,8 +46,9 @@ export function meshChunk(job, faces) {
     const lists = faces ?? findFaces(job);
     if (lists[1].length + lists[3].length === 0) return packMesh(lists);
     const region = regionOf(job);
-    const shapeFace = job.effects.length > 0 ? createEffectShaper(region, job.effects) : null;
-    const shape = (singles) =>
-        shapeFace === null ? pushedTriangles(singles, region) : effectTriangles(singles, shapeFace);
-    return packMesh([lists[0], shape(lists[1]), lists[2], shape(lists[3])]);
+    const { effects } = job;
+    return packMesh(
+        lists,
+        effects.length > 0 ? createEffectShaper(region, effects) : createPushShaper(region),
+    );
 }

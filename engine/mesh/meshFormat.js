@@ -1,6 +1,6 @@
 'worklet';
 
-import { cellAt } from '../project/lattice.js';
+import { cellAt, FACE_NORMALS, FACE_U, FACE_V } from '../project/lattice.js';
 
 /*
  * A mesh is one Int32Array, laid out as the GPU reads it. Four counts come first, then the four
@@ -13,7 +13,10 @@ import { cellAt } from '../project/lattice.js';
  * A quad of LOD 1 to 3 has LOD_QUAD set in its first word, and a tint (see tint.js) as its second.
  *
  * A triangle is three vertices of four words:
- *   x | y << 16,   z | palette index << 16,   u | v << 16,   a quad's first word for that face
+ *   across | up << 16,   out,   u | v << 16,   tag
+ * Its position is counted from the middle of its cell, along its face's u, v and normal, so faces of
+ * one shape differ only in their tags: the first vertex has a quad's first word for that face, and
+ * the second the palette index. A face's triangles stand together.
  */
 
 export const PAGE_SIZE = 4;
@@ -38,32 +41,109 @@ export const quadFace = (word) => (word >> FACE_SHIFT) & FACE_MASK;
 export const quadWidth = (word) => ((word >> WIDTH_SHIFT) & SIZE_MASK) + 1;
 export const quadHeight = (word) => ((word >> HEIGHT_SHIFT) & SIZE_MASK) + 1;
 
-/** A stored coordinate is `(blocks + POSITION_BIAS) * POSITION_STEPS`. */
-export const POSITION_BIAS = 16;
 export const POSITION_STEPS = 1024;
+/** Added to a coordinate, in steps, as it is stored. */
+export const POSITION_BIAS = 16 * POSITION_STEPS;
 export const UV_STEPS = 2048;
 
 export const VERTEX_WORDS = 4;
 
-// Readers of the vertex that starts at the word `at`. Its coordinates are as stored.
-export const vertexX = (mesh, at) => mesh[at] & 0xffff;
-export const vertexY = (mesh, at) => mesh[at] >>> 16;
-export const vertexZ = (mesh, at) => mesh[at + 1] & 0xffff;
-export const vertexColour = (mesh, at) => mesh[at + 1] >>> 16;
-export const vertexUv = (mesh, at) => mesh[at + 2];
-export const vertexQuad = (mesh, at) => mesh[at + 3];
+const TRIANGLE_WORDS = PART_WORDS[1];
+const HASHED_WORDS = 5 * VERTEX_WORDS;
+const HALF_CELL = POSITION_STEPS / 2;
 
-/** Whether the vertices in the words `from` to `to` are `words` moved elsewhere, in any one colour. */
-export function isTranslationOf(mesh, from, to, words) {
-    if (to - from !== words.length) return false;
-    const first = (mesh[from] - words[0]) | 0;
-    const second = (mesh[from + 1] - words[1]) | 0;
-    for (let at = from, known = 0; at < to; at += VERTEX_WORDS, known += VERTEX_WORDS) {
-        if (((mesh[at] - words[known]) | 0) !== first || mesh[at + 2] !== words[known + 2])
-            return false;
-        if (((mesh[at + 1] - words[known + 1]) | 0) !== second) return false;
+/** For each face, the axis and then the sign of its u, its v and its normal. */
+const FACE_FRAMES = FACE_NORMALS.map((normal, face) =>
+    [FACE_U[face], FACE_V[face], normal].flatMap((direction) => {
+        const axis = direction.findIndex((value) => value !== 0);
+        return [axis, direction[axis]];
+    }),
+);
+
+/** Appends to `into` the face's own coordinates of a point, given in steps from its cell's low corner. */
+export function toFaceFrame(face, point, from, into) {
+    const frame = FACE_FRAMES[face];
+    into.push(
+        ((point[from + frame[0]] - HALF_CELL) * frame[1]) | 0,
+        ((point[from + frame[2]] - HALF_CELL) * frame[3]) | 0,
+        ((point[from + frame[4]] - HALF_CELL) * frame[5]) | 0,
+    );
+}
+
+/** The reverse, written to `point`. */
+export function fromFaceFrame(face, across, up, out, point) {
+    const frame = FACE_FRAMES[face];
+    point[frame[0]] = HALF_CELL + across * frame[1];
+    point[frame[2]] = HALF_CELL + up * frame[3];
+    point[frame[4]] = HALF_CELL + out * frame[5];
+    return point;
+}
+
+// Readers of the triangle, or the vertex, that starts at the word `at`.
+export const triangleQuad = (mesh, at) => mesh[at + 3];
+export const triangleColour = (mesh, at) => mesh[at + VERTEX_WORDS + 3];
+export const vertexUv = (mesh, at) => mesh[at + 2];
+
+/** Writes to `point` where a vertex of `face` is, in steps from its cell's low corner. */
+export const vertexPoint = (mesh, at, face, point) =>
+    fromFaceFrame(
+        face,
+        (mesh[at] & 0xffff) - POSITION_BIAS,
+        (mesh[at] >>> 16) - POSITION_BIAS,
+        mesh[at + 1] - POSITION_BIAS,
+        point,
+    );
+
+/**
+ * The untagged words of one face's indexed triangles. Each vertex has a packed uv, and `stride`
+ * numbers in `points`, of which the first three are its position in the face's frame.
+ */
+export function shapeWords(points, stride, uvs, triangles) {
+    const words = new Int32Array(triangles.length * VERTEX_WORDS);
+    const flats = uvs.map(
+        (_, at) =>
+            (points[at * stride] + POSITION_BIAS) |
+            ((points[at * stride + 1] + POSITION_BIAS) << 16),
+    );
+    const outs = uvs.map((_, at) => points[at * stride + 2] + POSITION_BIAS);
+    let to = 0;
+    for (let from = 0, end = triangles.length; from < end; from += 3) {
+        const a = triangles[from];
+        const b = triangles[from + 1];
+        const c = triangles[from + 2];
+        const flatA = (words[to] = flats[a]);
+        const outA = (words[to + 1] = outs[a]);
+        const flatB = (words[to + 4] = flats[b]);
+        const outB = (words[to + 5] = outs[b]);
+        const flatC = (words[to + 8] = flats[c]);
+        const outC = (words[to + 9] = outs[c]);
+        // Rounding to whole steps can bring two vertices together.
+        if (flatA === flatB && outA === outB) continue;
+        if ((flatC === flatA && outC === outA) || (flatC === flatB && outC === outB)) continue;
+        words[to + 2] = uvs[a];
+        words[to + 6] = uvs[b];
+        words[to + 10] = uvs[c];
+        to += TRIANGLE_WORDS;
     }
-    return true;
+    return to === words.length ? words : words.subarray(0, to);
+}
+
+/** A hash of the shape of the face in the words `from` to `to`. */
+export function shapeHash(mesh, from, to) {
+    let hash = to - from + quadFace(triangleQuad(mesh, from));
+    for (let at = from; at < to; at += HASHED_WORDS)
+        hash = ((hash << 5) - hash + mesh[at] + (mesh[at] >> 16) + mesh[at + 1]) & 0xffffff;
+    return hash;
+}
+
+/** Whether that face is the one in `words` on any block, in any colour. */
+export function isSameShape(mesh, from, to, words) {
+    if (to - from !== words.length) return false;
+    for (let at = from, known = 0; at < to; at += VERTEX_WORDS, known += VERTEX_WORDS) {
+        if (mesh[at] !== words[known] || mesh[at + 1] !== words[known + 1]) return false;
+        if (mesh[at + 2] !== words[known + 2]) return false;
+    }
+    return quadFace(triangleQuad(mesh, from)) === quadFace(triangleQuad(words, 0));
 }
 
 export const packUv = (u, v) => Math.round(u * UV_STEPS) | (Math.round(v * UV_STEPS) << 16);
@@ -82,12 +162,41 @@ export function partStart(counts, part) {
     return start;
 }
 
-/** Joins four lists of words. */
-export function packMesh(parts) {
-    const counts = parts.map((words, part) => words.length / PART_WORDS[part]);
+function writeShapes(mesh, start, faces, shapes) {
+    // With no JIT, a local is quicker to read than a module's constant.
+    const [stride, second] = [TRIANGLE_WORDS, VERTEX_WORDS];
+    for (let at = 0, to = start + 3; at < shapes.length; at++) {
+        const words = shapes[at];
+        const quad = faces[2 * at];
+        const colour = faces[2 * at + 1];
+        mesh.set(words, to - 3);
+        for (const end = to + words.length; to < end; to += stride) {
+            mesh[to] = quad;
+            mesh[to + second] = colour;
+        }
+    }
+}
+
+/**
+ * A mesh of four lists of quads. Those of the second and fourth are single faces, and become the
+ * triangles that `shapeOf(first word)` gives as `shapeWords`.
+ */
+export function packMesh(lists, shapeOf) {
+    const shapes = [null, [], null, []];
+    const counts = lists.map((quads, part) => {
+        if (shapes[part] === null) return quads.length / PART_WORDS[part];
+        let length = 0;
+        for (let at = 0, list = shapes[part]; at < quads.length; at += 2) {
+            length += (list[at >> 1] = shapeOf(quads[at])).length;
+        }
+        return length / TRIANGLE_WORDS;
+    });
     const mesh = new Int32Array(partStart(counts, 4));
     mesh.set(counts);
-    for (let part = 0; part < 4; part++) mesh.set(parts[part], partStart(counts, part));
+    lists.forEach((quads, part) => {
+        if (shapes[part] === null) mesh.set(quads, partStart(counts, part));
+        else writeShapes(mesh, partStart(counts, part), quads, shapes[part]);
+    });
     return mesh;
 }
 
@@ -122,20 +231,20 @@ export function forEachQuad(mesh, visit) {
  * and the three uvs in texels of the tile on that `face` of `cell`.
  */
 export function forEachTriangle(mesh, visit) {
-    const blocks = (stored) => stored / POSITION_STEPS - POSITION_BIAS;
     forEachItem(mesh, [1, 3], (start, glass) => {
-        const vertices = [start, start + VERTEX_WORDS, start + 2 * VERTEX_WORDS];
+        const vertices = [0, 1, 2].map((vertex) => start + vertex * VERTEX_WORDS);
+        const cell = cellAt([0, 0, 0], quadCell(triangleQuad(mesh, start)));
+        const face = quadFace(triangleQuad(mesh, start));
+        const inBlocks = (steps, axis) => cell[axis] + steps / POSITION_STEPS;
         visit({
-            points: vertices.map((at) =>
-                [vertexX, vertexY, vertexZ].map((read) => blocks(read(mesh, at))),
-            ),
+            points: vertices.map((at) => vertexPoint(mesh, at, face, [0, 0, 0]).map(inBlocks)),
             uvs: vertices.map((at) => [
                 (vertexUv(mesh, at) & 0xffff) / UV_STEPS,
                 (vertexUv(mesh, at) >>> 16) / UV_STEPS,
             ]),
-            cell: cellAt([0, 0, 0], quadCell(vertexQuad(mesh, start))),
-            face: quadFace(vertexQuad(mesh, start)),
-            colour: vertexColour(mesh, start),
+            cell,
+            face,
+            colour: triangleColour(mesh, start),
             glass,
         });
     });

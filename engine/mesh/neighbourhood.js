@@ -34,7 +34,45 @@ export function shellRows(job, neighbour, isGlass) {
     return shell;
 }
 
-/** The job's cells and corners as the effects read them. */
+/** Of the 3x3x3 cells round one, those that are set in some of 27 chunks' rows, a bit each with x lowest. */
+function bitsAround(chunks, x, y, z) {
+    const own = chunks[MIDDLE];
+    if (own !== null && x > 0 && x < 31 && y > 0 && y < 31 && z > 0 && z < 31) {
+        const row = y | (z << 5);
+        const low = x - 1;
+        // prettier-ignore
+        return (
+            ((own[row - 33] >> low) & 7) | (((own[row - 32] >> low) & 7) << 3) | (((own[row - 31] >> low) & 7) << 6) |
+            (((own[row - 1] >> low) & 7) << 9) | (((own[row] >> low) & 7) << 12) | (((own[row + 1] >> low) & 7) << 15) |
+            (((own[row + 31] >> low) & 7) << 18) | (((own[row + 32] >> low) & 7) << 21) | (((own[row + 33] >> low) & 7) << 24)
+        );
+    }
+    let bits = 0;
+    for (let atZ = z - 1, shift = 0; atZ <= z + 1; atZ++) {
+        for (let atY = y - 1; atY <= y + 1; atY++, shift += 3) {
+            const middle = MIDDLE + 3 * (atY >> 5) + 9 * (atZ >> 5);
+            const row = (atY & 31) | ((atZ & 31) << 5);
+            const cells = chunks[middle]?.[row] ?? 0;
+            let three =
+                x === 0 ? (cells << 1) | (chunks[middle - 1]?.[row] >>> 31) : cells >>> (x - 1);
+            if (x === 31) three |= chunks[middle + 1]?.[row] << 2;
+            bits |= (three & 7) << shift;
+        }
+    }
+    return bits;
+}
+
+/**
+ * A job's cells and corners, in its chunk's coordinates.
+ *
+ * @typedef {object} Region
+ * @property {number[]} origin
+ * @property {Map<number, number>} offsets - By `cornerKey`.
+ * @property {(x, y, z) => number} offsetAt
+ * @property {(x, y, z) => number} kindAt - 0 for an empty cell, 1 for solid and 2 for glass.
+ * @property {(x, y, z) => number} blocksAround - See `bitsAround`.
+ * @property {?(x, y, z) => number} glassAround - The same for glass, or null if there is none.
+ */
 export function regionOf(job) {
     const { rows, glass, corners } = job;
     const offsets = new Map();
@@ -43,6 +81,8 @@ export function regionOf(job) {
         origin: job.origin,
         offsets,
         offsetAt: (x, y, z) => offsets.get(cornerKey(x, y, z)) ?? 0,
+        blocksAround: (x, y, z) => bitsAround(rows, x, y, z),
+        glassAround: glass.some(Boolean) ? (x, y, z) => bitsAround(glass, x, y, z) : null,
         kindAt(x, y, z) {
             const neighbour = 13 + (x >> 5) + 3 * (y >> 5) + 9 * (z >> 5);
             const row = (y & 31) | ((z & 31) << 5);

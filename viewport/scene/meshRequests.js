@@ -3,6 +3,9 @@ import { paintTints, slotTints } from '../../engine/mesh/lod/tint.js';
 import { chunkBounds } from '../../engine/project/bounds.js';
 import { chunkRuns } from '../../engine/project/chunk.js';
 import { subtract } from '../../engine/vector.js';
+import { byNearness } from './sceneState.js';
+
+const NEAR_BLOCKS = 128;
 
 // Makes the mesh worker's tasks for render chunks, and takes in their results. A request is
 // `{ renderChunk, task, bounds }`; it has no task when the chunk has no blocks left.
@@ -69,13 +72,21 @@ export function createMeshRequests(
             outline: lodSourceOf(chunk),
         }));
 
+    const lod0Only = (renderChunk) =>
+        request(renderChunk, () => ({ job: jobFor(renderChunk, true), wantsLod0: true }));
+
     return {
         drop,
         forgetEffects: (renderChunk) => countEffects(renderChunk, 0),
-        edit: (renderChunk) => whole(renderChunk, true),
+        /** Near the eye only LOD 0 shows, so an edit there leaves the coarse LODs for `repaint`. */
+        edit(renderChunk) {
+            byNearness(state, [renderChunk]);
+            return renderChunk.isMeshed && renderChunk.range < NEAR_BLOCKS
+                ? lod0Only(renderChunk)
+                : whole(renderChunk, true);
+        },
         background: (renderChunk) => whole(renderChunk, hasRoomForEffects(renderChunk)),
-        preview: (renderChunk) =>
-            request(renderChunk, () => ({ job: jobFor(renderChunk, true), wantsLod0: true })),
+        preview: lod0Only,
         repaint: (renderChunk) =>
             request(renderChunk, (chunk) => ({
                 job: jobFor(renderChunk, false),
@@ -94,8 +105,10 @@ export function createMeshRequests(
                 return;
             }
             renderChunk.bounds = bounds;
-            renderChunk.coarseLods = result.coarseLods;
-            uploads.renderChunk(renderChunk, 'coarseLods');
+            if (result.coarseLods !== null) {
+                renderChunk.coarseLods = result.coarseLods;
+                uploads.renderChunk(renderChunk, 'coarseLods');
+            }
             if (result.lod0 === null) return;
             residency.replace(renderChunk, result.lod0);
             renderChunk.lacksEffects =

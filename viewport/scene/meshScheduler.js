@@ -3,7 +3,7 @@ import { clamp } from '../../engine/vector.js';
 import { createBacklog } from './backlog.js';
 
 // Decides what the mesh worker does next: edits, then the push preview, then proxy meshes of all that
-// has no mesh yet, then the backlog, nearest first, and last the coarse LODs of new paint.
+// has no mesh yet, then the backlog, nearest first, and last the coarse LODs of edits and paint.
 
 /** An edit of up to this many chunks is shown in one frame; a larger one fills in. */
 const MOST_AT_ONCE = 128;
@@ -65,7 +65,10 @@ export function createMeshScheduler(
         const renderChunks = [...edits];
         edits.clear();
         for (const renderChunk of renderChunks) forget(renderChunk);
-        (await run('edit', renderChunks.map(meshRequests.edit))).forEach(meshRequests.accept);
+        const requests = renderChunks.map(meshRequests.edit);
+        for (const { renderChunk, task } of requests)
+            if (task && !task.outline) repaints.add(renderChunk);
+        (await run('edit', requests)).forEach(meshRequests.accept);
     }
 
     function advanceUpdates() {

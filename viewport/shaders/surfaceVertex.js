@@ -177,9 +177,10 @@ void main() {
 `;
 
 export const TRIANGLE_VERTEX = `${SHARED}
-vec3 pointOf(ivec4 words) {
+// The frame holds the face's u, v and normal.
+vec3 pointOf(ivec4 words, mat3 frame, vec3 middle) {
     ivec3 stored = ivec3(words.x, words.x >> 16, words.y) & 0xffff;
-    return vec3(stored) / ${POSITION_STEPS}.0 - ${POSITION_BIAS}.0;
+    return middle + frame * (vec3(stored - ${POSITION_BIAS}) / ${POSITION_STEPS}.0);
 }
 
 void main() {
@@ -188,19 +189,27 @@ void main() {
     ivec2 page = pageOf(triangle);
     int first = page.x + 3 * (triangle % ${PAGE_SIZE});
     ivec4 words = fetch(uMemory, first + corner);
+    ivec4 nextWords = fetch(uMemory, first + (corner + 1) % 3);
+    ivec4 lastWords = fetch(uMemory, first + (corner + 2) % 3);
+    // The quad word and the colour: the tags of the triangle's first and second vertices.
+    ivec2 tags = corner == 0 ? ivec2(words.w, nextWords.w)
+        : corner == 1 ? ivec2(lastWords.w, words.w) : ivec2(nextWords.w, lastWords.w);
+    int face = tags.x >> ${FACE_SHIFT};
+    mat3 frame = mat3(${directionFor(FACE_U)}, ${directionFor(FACE_V)}, directionOf(face));
+    vec3 middle = vec3((ivec3(tags.x) >> ivec3(0, 5, 10)) & 31) + 0.5;
     Chunk chunk = chunkAt(page.y);
-    vec3 local = pointOf(words);
-    vec3 next = pointOf(fetch(uMemory, first + (corner + 1) % 3)) - local;
-    vec3 last = pointOf(fetch(uMemory, first + (corner + 2) % 3)) - local;
+    vec3 local = pointOf(words, frame, middle);
+    vec3 next = pointOf(nextWords, frame, middle) - local;
+    vec3 last = pointOf(lastWords, frame, middle) - local;
     vec3 area = cross(next, last);
     vec3 normal = normalize(area);
     float sine = length(area) / (length(next) * length(last));
     vec3 outward = -(normalize(next) + normalize(last)) / max(sine, 0.25);
 
     vUv = vec2(ivec2(words.z, words.z >> 16) & 0xffff) / ${UV_STEPS * STEPS}.0;
-    vTiles = ivec4(((words.w & ${CELL_MASK}) << 3) | (words.w >> ${FACE_SHIFT}), 0, 0, 0);
+    vTiles = ivec4(((tags.x & ${CELL_MASK}) << 3) | face, 0, 0, 0);
     local += outward * overlapAt(chunk, local, normal);
-    emit(chunk, local, normal, fetch(uPalette, (words.y >> 16) & 0xffff).xy);
+    emit(chunk, local, normal, fetch(uPalette, tags.y).xy);
     if (area == vec3(0.0)) gl_Position = NOWHERE;
 }
 `;

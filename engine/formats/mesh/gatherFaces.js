@@ -3,18 +3,15 @@ import { chunkJob } from '../../mesh/chunkJob.js';
 import {
     PART_WORDS,
     partStart,
-    POSITION_BIAS,
     quadCell,
     quadFace,
     quadHeight,
     quadWidth,
+    triangleColour,
+    triangleQuad,
     VERTEX_WORDS,
-    vertexColour,
-    vertexQuad,
+    vertexPoint,
     vertexUv,
-    vertexX,
-    vertexY,
-    vertexZ,
 } from '../../mesh/meshFormat.js';
 import { cellAt, FACE_CORNERS, FACE_NORMALS, tileKey, WIDTH_AXES } from '../../project/lattice.js';
 import { cutShape } from '../../project/shape.js';
@@ -124,37 +121,35 @@ function* addQuads(source, mesh, start, count, glass) {
     }
 }
 
-const pointAt = ({ builder, zero }, mesh, at) =>
-    shareTriple(
-        builder.points,
-        zero[0] + vertexX(mesh, at),
-        zero[1] + vertexY(mesh, at),
-        zero[2] + vertexZ(mesh, at),
-    );
+const point = [0, 0, 0];
 
 /** Whether a face's triangles, from `at` to `end`, are just its square, as inside a bevelled wall. */
-function isWholeSquare(mesh, at, end, index, face) {
+function isWholeSquare(mesh, at, end, face) {
     if (end - at !== 2 * TRIANGLE_WORDS) return false;
     let found = 0;
     for (let vertex = at; vertex < end; vertex += VERTEX_WORDS) {
-        const x = vertexX(mesh, vertex) / UNITS - POSITION_BIAS - (index & 31);
-        const y = vertexY(mesh, vertex) / UNITS - POSITION_BIAS - ((index >> 5) & 31);
-        const z = vertexZ(mesh, vertex) / UNITS - POSITION_BIAS - (index >> 10);
-        if (x !== (x & 1) || y !== (y & 1) || z !== (z & 1)) return false;
-        found |= 1 << (x + 2 * y + 4 * z);
+        vertexPoint(mesh, vertex, face, point);
+        if (((point[0] | point[1] | point[2]) & ~UNITS) !== 0) return false;
+        found |= 1 << ((point[0] + 2 * point[1] + 4 * point[2]) / UNITS);
     }
     return FACE_CORNERS[face].reduce((bits, corner) => bits | (1 << corner), 0) === found;
 }
 
-function addPushedFace(source, mesh, from, to, key) {
+/** Its cell's low corner is at `x`, `y` and `z`. */
+function addPushedFace(builder, mesh, from, to, key, x, y, z) {
+    const face = quadFace(triangleQuad(mesh, from));
+    function pointAt(at) {
+        vertexPoint(mesh, at, face, point);
+        return shareTriple(builder.points, x + point[0], y + point[1], z + point[2]);
+    }
     for (let a = from; a < to; a += TRIANGLE_WORDS) {
         const b = a + VERTEX_WORDS;
         const c = b + VERTEX_WORDS;
         addTriangle(
-            source.builder,
-            pointAt(source, mesh, a),
-            pointAt(source, mesh, b),
-            pointAt(source, mesh, c),
+            builder,
+            pointAt(a),
+            pointAt(b),
+            pointAt(c),
             vertexUv(mesh, a),
             vertexUv(mesh, b),
             vertexUv(mesh, c),
@@ -165,26 +160,23 @@ function addPushedFace(source, mesh, from, to, key) {
 
 /** A face's triangles stand together, and have the same quad word. */
 function addShapedFaces(source, mesh, start, count, glass) {
-    const { builder, zero } = source;
+    const { builder, origin } = source;
     const last = start + count * TRIANGLE_WORDS;
     for (let at = start, end = start; at < last; at = end) {
-        const word = vertexQuad(mesh, at);
-        while (end < last && vertexQuad(mesh, end) === word) end += TRIANGLE_WORDS;
+        const word = triangleQuad(mesh, at);
+        while (end < last && triangleQuad(mesh, end) === word) end += TRIANGLE_WORDS;
         const index = quadCell(word);
         const face = quadFace(word);
-        const key = keyAt(source, index, face, vertexColour(mesh, at), glass);
-        if (isWholeSquare(mesh, at, end, index, face)) {
+        const key = keyAt(source, index, face, triangleColour(mesh, at), glass);
+        if (isWholeSquare(mesh, at, end, face)) {
             addSquares(source, index, face, 1, key);
             continue;
         }
         if (glass) countGlassTriangles(builder, regionOf(builder, key));
-        if (!builder.hasEffects) {
-            addPushedFace(source, mesh, at, end, key);
-            continue;
-        }
-        const x = zero[0] + vertexX(mesh, at);
-        const y = zero[1] + vertexY(mesh, at);
-        addEffectFace(builder, mesh, at, end, key, x, y, zero[2] + vertexZ(mesh, at));
+        const x = (origin[0] + (index & 31)) * UNITS;
+        const y = (origin[1] + ((index >> 5) & 31)) * UNITS;
+        const z = (origin[2] + (index >> 10)) * UNITS;
+        (builder.hasEffects ? addEffectFace : addPushedFace)(builder, mesh, at, end, key, x, y, z);
     }
 }
 
@@ -195,8 +187,6 @@ export const createSource = (builder, project, objectId, { origin, tiles }) => (
     tiles,
     shape: cutShape(project, objectId),
     corners: createCorners(builder, origin),
-    // The point that a mesh stores as 0, 0, 0.
-    zero: origin.map((cell) => (cell - POSITION_BIAS) * UNITS),
 });
 
 /** A job that adds a mesh of some of the source's faces to its builder. */

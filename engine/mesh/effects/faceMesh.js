@@ -2,8 +2,8 @@
 
 import { STEPS } from '../../project/lattice.js';
 import { clamp, length, subtract, times } from '../../vector.js';
-import { packUv, POSITION_STEPS } from '../meshFormat.js';
-import { centreFrom, uvAt } from './polygons.js';
+import { packUv, POSITION_STEPS, toFaceFrame } from '../meshFormat.js';
+import { centreFrom, uvMapOf } from './polygons.js';
 import { STEPS_PER_SIXTEENTH, SHARP_JOINT } from './profiles.js';
 import { atLevel, loft, withoutRepeats } from './loft.js';
 import { fanOut, triangulate } from './triangulate.js';
@@ -17,14 +17,16 @@ export const VERTEX_SIZE = 6;
 
 const footOf = (profile) => profile[profile.length - 1];
 
-const midway = (a, b) => a.map((value, at) => Math.round((value + b[at]) / 2));
+/** Halves round toward `about`, which is the same whichever way a face is turned. */
+const midway = (a, b, about) =>
+    a.map((value, at) => about[at % 3] + Math.trunc((value + b[at]) / 2 - about[at % 3]));
 
 /** The profile halfway along an edge, or null if it is short. Both sides of the edge agree on it. */
-function middleProfile(first, second, creased) {
+function middleProfile(first, second, creased, about) {
     const [from, to] = creased ? [first, second] : [[footOf(first)], [footOf(second)]];
     if (length(subtract(from[0], to[0])) < LONG_EDGE) return null;
     const longer = from.length > to.length ? from : to;
-    return longer.map((_, level) => midway(atLevel(from, level), atLevel(to, level)));
+    return longer.map((_, level) => midway(atLevel(from, level), atLevel(to, level), about));
 }
 
 function placeProfiles({ point, joint }, low) {
@@ -37,13 +39,23 @@ function placeProfiles({ point, joint }, low) {
 /** Lofts a polygon's rim and gives the outline of the flat part within it. */
 function shapeRim({ unitNormal }, rim, low, subdivide, emit) {
     const profilesByVertex = rim.map((vertex) => placeProfiles(vertex, low));
+    const middleOfEdge = (from, to) =>
+        low.map(
+            (at, axis) =>
+                (rim[from].point[axis] + rim[to].point[axis] - 2 * at) * (STEPS_PER_SIXTEENTH / 2),
+        );
     const feet = [];
     profilesByVertex.forEach((profiles, at) => {
         const following = (at + 1) % rim.length;
         const next = profilesByVertex[following][0];
         const creased = rim[at].joint?.creaseOut || rim[following].joint?.creaseBack;
         const middle = subdivide
-            ? middleProfile(profiles[profiles.length - 1], next, creased)
+            ? middleProfile(
+                  profiles[profiles.length - 1],
+                  next,
+                  creased,
+                  middleOfEdge(at, following),
+              )
             : null;
         const run = middle === null ? [...profiles, next] : [...profiles, middle, next];
         for (let step = 0; step < run.length - 1; step++) {
@@ -74,9 +86,10 @@ function shapePolygon({ polygon, rim }, low, subdivide, emit) {
  * The indexed triangles of one face, bevelled and ready to warp.
  *
  * @typedef {object} FaceMesh
- * @property {Int32Array} vertices - Position and rest position, in steps from the cell's low corner.
+ * @property {number[]} vertices - Position and rest position, in the face's frame (meshFormat.js).
  * @property {number[]} uvs - One packed uv a vertex.
  * @property {number[]} triangles - Three vertex numbers each.
+ * @property {?Int32Array} words - Its `shapeWords`, once they have been needed.
  */
 
 /** Each of `outlines` is a polygon with its `rim`: the points round it, and any joint at each. */
@@ -87,20 +100,22 @@ export function buildFaceMesh(outlines, subdivide) {
     outlines.forEach((outline) => {
         const { polygon } = outline;
         const low = times(polygon.cell, STEPS);
-        const own = { ...polygon, points: polygon.points.map((at) => subtract(at, low)) };
+        const inSteps = (point) => times(subtract(point, low), STEPS_PER_SIXTEENTH);
+        const uvAt = uvMapOf({ ...polygon, points: polygon.points.map(inSteps) });
         const numbers = new Map();
         const numberOf = (vertex) => {
-            if (!numbers.has(vertex)) {
-                numbers.set(vertex, uvs.length);
-                const [u, v] = uvAt(own, times(vertex.slice(3), 1 / STEPS_PER_SIXTEENTH));
-                vertices.push(...vertex);
-                uvs.push(packUv(clamp(u, 0, STEPS), clamp(v, 0, STEPS)));
-            }
-            return numbers.get(vertex);
+            let number = numbers.get(vertex);
+            if (number !== undefined) return number;
+            numbers.set(vertex, (number = uvs.length));
+            const uv = uvAt(vertex[3], vertex[4], vertex[5]);
+            toFaceFrame(polygon.face, vertex, 0, vertices);
+            toFaceFrame(polygon.face, vertex, 3, vertices);
+            uvs.push(packUv(clamp(uv[0], 0, STEPS), clamp(uv[1], 0, STEPS)));
+            return number;
         };
         shapePolygon(outline, low, subdivide, (a, b, c) =>
             triangles.push(numberOf(a), numberOf(b), numberOf(c)),
         );
     });
-    return { vertices: new Int32Array(vertices), uvs, triangles };
+    return { vertices, uvs, triangles, words: null };
 }

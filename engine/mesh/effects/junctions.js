@@ -1,6 +1,7 @@
 'worklet';
 
 import { STEPS } from '../../project/lattice.js';
+import { times } from '../../vector.js';
 import { cornerKey } from '../neighbourhood.js';
 import { fansAt } from './fans.js';
 import { roundFan, SHARP_JOINT } from './profiles.js';
@@ -43,7 +44,15 @@ function findJoints(point, slack, polygonsOf, radius) {
     const polygons = [];
     for (let z = min[2]; z <= max[2]; z++) {
         for (let y = min[1]; y <= max[1]; y++) {
-            for (let x = min[0]; x <= max[0]; x++) polygons.push(...polygonsOf(x, y, z));
+            for (let x = min[0]; x <= max[0]; x++) {
+                // With no slack, only three faces of a block can touch the point.
+                const away = slack
+                    ? 0
+                    : (x > min[0] ? 1 : 2) | (y > min[1] ? 4 : 8) | (z > min[2] ? 16 : 32);
+                for (let face = 0; face < 6; face++) {
+                    if (((away >> face) & 1) === 0) polygons.push(...polygonsOf(x, y, z, face));
+                }
+            }
         }
     }
     const joints = new Map();
@@ -99,7 +108,7 @@ function pushedSurroundings({ kindAt, offsetAt }, point) {
 
 /** Finds a region's junctions. `shared` maps surroundings to junctions, for this radius. */
 export function createJunctionFinder(region, polygonsOf, radius, shared) {
-    const byCorner = new Map();
+    const plainCorners = new Map();
     const byPoint = new Map();
 
     function share(surroundings, point, slack) {
@@ -110,31 +119,23 @@ export function createJunctionFinder(region, polygonsOf, radius, shared) {
         return shared.get(surroundings);
     }
 
-    /** The junction at a lattice corner, or null if it or a corner next to it is pushed. */
-    function atPlainCorner(x, y, z) {
+    /** Whether neither a lattice corner nor any next to it is pushed. */
+    function isPlainCorner(x, y, z) {
+        if (region.offsets.size === 0) return true;
         const key = cornerKey(x, y, z);
-        let junction = byCorner.get(key);
-        if (junction !== undefined) return junction;
-        if (hasPushNear(region.offsetAt, x, y, z)) junction = null;
-        else {
-            const surroundings = radius > 0 ? plainSurroundings(region.kindAt, x, y, z) : 0;
-            junction =
-                shared.get(surroundings) ??
-                share(surroundings, [x * STEPS, y * STEPS, z * STEPS], 0);
-        }
-        byCorner.set(key, junction);
-        return junction;
+        if (!plainCorners.has(key)) plainCorners.set(key, !hasPushNear(region.offsetAt, x, y, z));
+        return plainCorners.get(key);
     }
 
     function atPoint(point) {
-        const [x, y, z] = point;
-        const plain =
-            (x | y | z) % STEPS === 0 ? atPlainCorner(x / STEPS, y / STEPS, z / STEPS) : null;
-        if (plain !== null) return plain;
+        const [x, y, z] = times(point, 1 / STEPS);
+        if ((point[0] | point[1] | point[2]) % STEPS === 0 && isPlainCorner(x, y, z)) {
+            return share(radius > 0 ? plainSurroundings(region.kindAt, x, y, z) : 0, point, 0);
+        }
         const key = point.join();
         if (!byPoint.has(key)) byPoint.set(key, share(pushedSurroundings(region, point), point, 1));
         return byPoint.get(key);
     }
 
-    return { atPlainCorner, atPoint };
+    return { isPlainCorner, atPoint };
 }

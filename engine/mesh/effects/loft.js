@@ -9,7 +9,13 @@ const LEAST_FACING = 0.15;
 /** A profile's vertex at a level. A profile with fewer levels stays at its foot. */
 export const atLevel = (profile, level) => profile[Math.min(level, profile.length - 1)];
 
-const sameVertex = (a, b) => a[0] === b[0] && a.every((value, at) => value === b[at]);
+const sameVertex = (a, b) =>
+    a[0] === b[0] &&
+    a[1] === b[1] &&
+    a[2] === b[2] &&
+    a[3] === b[3] &&
+    a[4] === b[4] &&
+    a[5] === b[5];
 
 export const withoutRepeats = (vertices) =>
     vertices.filter((vertex, at) => !sameVertex(vertex, vertices[(at + 1) % vertices.length]));

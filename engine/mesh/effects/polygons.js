@@ -23,14 +23,20 @@ export const liesBetween = (point, a, b) =>
         (a[2] - point[2]) * (b[2] - point[2]) <
         0 && parallel(subtract(a, point), subtract(b, point));
 
-/** The texel under a point of the polygon. */
-export function uvAt({ points: [a, b, c], uvs, normal }, point) {
-    const whole = dot(cross(subtract(b, a), subtract(c, a)), normal);
-    const towardB = dot(cross(subtract(point, a), subtract(c, a)), normal) / whole;
-    const towardC = dot(cross(subtract(b, a), subtract(point, a)), normal) / whole;
-    return uvs[0].map(
-        (at, axis) => at + towardB * (uvs[1][axis] - at) + towardC * (uvs[2][axis] - at),
-    );
+/** Gives the function from a point of a polygon to the texel under it. */
+export function uvMapOf({ points: [a, b, c], uvs: [uvA, uvB, uvC], normal }) {
+    const [toB, toC] = [subtract(b, a), subtract(c, a)];
+    const whole = dot(cross(toB, toC), normal);
+    const [bX, bY, bZ] = cross(toC, normal);
+    const [cX, cY, cZ] = cross(normal, toB);
+    return (x, y, z) => {
+        const towardB = ((x - a[0]) * bX + (y - a[1]) * bY + (z - a[2]) * bZ) / whole;
+        const towardC = ((x - a[0]) * cX + (y - a[1]) * cY + (z - a[2]) * cZ) / whole;
+        return [
+            uvA[0] + towardB * (uvB[0] - uvA[0]) + towardC * (uvC[0] - uvA[0]),
+            uvA[1] + towardB * (uvB[1] - uvA[1]) + towardC * (uvC[1] - uvA[1]),
+        ];
+    };
 }
 
 /** The way from `origin` to a polygon's middle: in a triangle, the point furthest from its edges. */
@@ -58,22 +64,18 @@ function isOneQuad(quad) {
     });
     return (
         convex &&
-        uvAt(quad, points[3]).every((value, axis) => Math.abs(value - uvs[3][axis]) < 1e-6)
+        uvMapOf(quad)(...points[3]).every((value, axis) => Math.abs(value - uvs[3][axis]) < 1e-6)
     );
 }
 
-function facePolygons(offsets, cell, face, kind, inner) {
+/** A face's polygons on the cell 0,0,0. */
+function localPolygons(face, offsets) {
     const { points, uvs, triangles } = faceShapeOfOffsets(face, offsets);
-    const low = times(cell, STEPS);
     const polygon = (indexes, normal, half) => ({
-        cell,
-        face,
         half,
-        kind,
-        inner,
         normal,
         unitNormal: normalise(normal),
-        points: indexes.map((index) => add(low, points[index])),
+        points: indexes.map((index) => points[index]),
         uvs: indexes.map((index) => uvs[index]),
     });
     if (triangles.length === 2) {
@@ -83,32 +85,41 @@ function facePolygons(offsets, cell, face, kind, inner) {
     return triangles.map((triangle, half) => polygon(triangle.corners, triangle.normal, half));
 }
 
-function blockPolygons(region, x, y, z) {
-    const kind = region.kindAt(x, y, z);
-    const polygons = [];
-    if (kind === 0) return polygons;
-
-    for (let face = 0; face < 6; face++) {
-        const normal = FACE_NORMALS[face];
-        const facing = region.kindAt(x + normal[0], y + normal[1], z + normal[2]);
-        if (facing === kind) continue;
-        const offsets = FACE_CORNERS[face].map((corner) =>
-            region.offsetAt(...add([x, y, z], CORNER_STEPS[corner])),
-        );
-        polygons.push(...facePolygons(offsets, [x, y, z], face, kind, facing !== 0));
-    }
-    return polygons;
-}
+const SQUARES = FACE_NORMALS.map((_, face) => localPolygons(face, [0, 0, 0, 0]));
+const NONE = [];
 
 /**
- * Gives `polygonsOf(x, y, z)`, a block's exposed polygons. Those that are `inner` lie where glass
- * meets solid; the others make up the outside of the whole.
+ * Gives `polygonsOf(x, y, z, face)`, the polygons of a face if it is exposed. Those that are `inner` lie
+ * where glass meets solid; the others make up the outside of the whole.
  */
-export function createPolygonReader(region) {
+export function createPolygonReader({ kindAt, offsetAt, offsets: pushed }) {
     const known = new Map();
-    return (x, y, z) => {
-        const key = cornerKey(x, y, z);
-        if (!known.has(key)) known.set(key, blockPolygons(region, x, y, z));
-        return known.get(key);
+    return (x, y, z, face) => {
+        const kind = kindAt(x, y, z);
+        const out = FACE_NORMALS[face];
+        const facing = kind && kindAt(x + out[0], y + out[1], z + out[2]);
+        if (facing === kind) return NONE;
+        const key = cornerKey(x, y, z) * 6 + face;
+        if (known.has(key)) return known.get(key);
+        const cell = [x, y, z];
+        const low = times(cell, STEPS);
+        const offsets =
+            pushed.size === 0
+                ? NONE
+                : FACE_CORNERS[face].map((corner) => offsetAt(...add(cell, CORNER_STEPS[corner])));
+        const local = offsets.some(Boolean) ? localPolygons(face, offsets) : SQUARES[face];
+        const polygons = local.map(({ half, normal, unitNormal, points, uvs }) => ({
+            cell,
+            face,
+            half,
+            kind,
+            inner: facing !== 0,
+            normal,
+            unitNormal,
+            points: points.map((point) => add(low, point)),
+            uvs,
+        }));
+        known.set(key, polygons);
+        return polygons;
     };
 }

@@ -46,6 +46,12 @@ function crownOver(feet, depth) {
     return { top: times(mean, pull * depth), pull };
 }
 
+/**
+ * Faces are built in one orientation and used in all, so a value must round alike whatever its sign
+ * and however the last bits of its sum fell.
+ */
+const toStep = (value) => (value + (value < 0 ? -0.500001 : 0.500001)) | 0;
+
 /** A rational quadratic from the crown over `base` to the foot: circular over an even edge. */
 function profileTo(foot, base, { top, pull }, { width, levels }) {
     const scale = width * STEPS_PER_SIXTEENTH;
@@ -61,8 +67,8 @@ function profileTo(foot, base, { top, pull }, { width, levels }) {
             const reach = foot[axis] - base[axis];
             const arc =
                 (early * top[axis] + (middle * pull + late) * reach) / (early + middle + late);
-            vertex[axis] = Math.round((base[axis] + arc) * scale);
-            vertex[axis + 3] = Math.round((base[axis] + share * reach) * scale);
+            vertex[axis] = toStep((base[axis] + arc) * scale);
+            vertex[axis + 3] = toStep((base[axis] + share * reach) * scale);
         }
         profile.push(vertex);
     }

@@ -20,12 +20,21 @@ function thinness(a, b, c, normal) {
     return sides / area;
 }
 
+function splitQuad([a, b, c, d], normal, emit) {
+    const acrossAC = thinness(a, b, c, normal) + thinness(a, c, d, normal);
+    const isAC = acrossAC < thinness(a, b, d, normal) + thinness(b, c, d, normal);
+    emit(a, isAC ? c : b, d);
+    emit(isAC ? a : b, isAC ? b : c, isAC ? c : d);
+}
+
 /**
  * Calls `emit(a, b, c)` for the best-shaped triangles that fill an outline and use all its points:
  * minimum-weight triangulation, by dynamic programming.
  */
 export function triangulate(points, normal, emit) {
     const count = points.length;
+    if (count === 3) return emit(points[0], points[1], points[2]);
+    if (count === 4) return splitQuad(points, normal, emit);
     // For the part cut off by the chord between two points: its least cost, and the apex that gives it.
     const costs = new Array(count * count).fill(0);
     const apexes = new Array(count * count).fill(0);

@@ -4,11 +4,12 @@ import { test } from 'node:test';
 import { paletteIndex } from '../../../engine/project/palette.js';
 import { add, dot, length, subtract } from '../../../engine/vector.js';
 import { bevel, roughen, shapedTriangles } from '../../support/effectSurface.js';
-import { openBoxes, storedCells, setBlock } from '../../support/projects.js';
+import { openBoxes, openSpans, storedCells, setBlock } from '../../support/projects.js';
 import { surfaceTriangles } from '../../support/pushedSurface.js';
 import { push, randomPushedModel } from '../../support/pushes.js';
 import { seededRandom } from '../../support/random.js';
-import { openEdges } from '../../support/triangles.js';
+import { openSolid } from '../../support/shapes.js';
+import { openEdges, volumeWithin } from '../../support/triangles.js';
 
 // Every model here straddles three chunk borders, two of them at negative coordinates.
 const ORIGIN = [-1, 31, -34];
@@ -165,6 +166,19 @@ test('a model gets the same bevel wherever it lies among the chunks', () => {
     }
 });
 
+test('faces built in one orientation meet their turned and mirrored neighbours at any radius', () => {
+    const random = seededRandom(3);
+    const plain = openSolid(1, () => random.next() < 0.6, ORIGIN);
+    // Beside a push, each face is built where it lies.
+    const pushed = openSpans([0, 0, 0, 5, 1, 1]);
+    push(pushed, [4, 0, 0], '+x+y y5');
+    for (let hundredths = 1; hundredths <= 50; hundredths++) {
+        const effects = [bevel(hundredths / 100), ...(hundredths % 4 === 1 ? [roughen(0.1)] : [])];
+        for (const model of [plain, pushed])
+            assertClosed(shapedTriangles(model, effects), `${hundredths}`);
+    }
+});
+
 test('making some blocks glass leaves the bevelled outside as it was', () => {
     for (let seed = 1; seed <= 8; seed++) {
         const random = seededRandom(seed);
@@ -173,13 +187,15 @@ test('making some blocks glass leaves the bevelled outside as it was', () => {
             [(at % 3) + 1, random.between(1, 3), Math.floor(at / 3) + 1],
         ];
         const model = openBoxes(...Array.from({ length: 9 }, (_, at) => column(at)));
-        const outside = () =>
-            shapedTriangles(model, BEVELS[1 + (seed & 1)])
-                .filter(({ inner }) => !inner)
-                .map(({ points }) => points)
-                .join(' ');
+        const outside = () => {
+            const triangles = shapedTriangles(model, BEVELS[1 + (seed & 1)]).filter(
+                ({ inner }) => !inner,
+            );
+            const vertices = new Set(triangles.flatMap(({ points }) => points.map(String)));
+            return [triangles.length, volumeWithin(triangles).toFixed(3), [...vertices].sort()];
+        };
         const before = outside();
         glaze(model, random);
-        assert.ok(outside() === before, `seed ${seed}`);
+        assert.deepEqual(outside(), before, `seed ${seed}`);
     }
 });

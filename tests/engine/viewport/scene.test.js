@@ -59,7 +59,11 @@ test('an edit remeshes only the chunks that it reaches, and they swap together',
     const { objectId, rebuildsOf, sent } = await open(t, [0, 0, 0, 96, 4, 4]);
     assert.equal(await rebuildsOf((edit) => setBlock(edit, objectId, 40, 3, 3, 0)), 1);
     assert.equal(await rebuildsOf((edit) => setBlock(edit, objectId, 32, 3, 3, 0)), 2);
-    assert.deepEqual(sent.map(typesIn), [['renderChunk', 'renderChunk']]);
+    // The edit is shown before its coarse LODs are made.
+    const meshesIn = (messages) =>
+        messages.map(({ lod0, coarseLods }) => [Boolean(lod0), Boolean(coarseLods)]);
+    assert.deepEqual(meshesIn(sent[0]), new Array(2).fill([true, false]));
+    assert.deepEqual(meshesIn(sent.slice(1).flat()), new Array(2).fill([false, true]));
 });
 
 test('moving, hiding and renaming remesh nothing, unless there is a cut', async (t) => {
@@ -130,14 +134,14 @@ test('a push preview is what release commits, and stays until that arrives', asy
         scene.clearPreviews();
         document.run('push', (edit) => applyPush(edit, plan, 9));
     });
-    assert.deepEqual(typesIn(sent.flat()), [
+    assert.deepEqual(typesIn(sent.flat()).slice(0, 4), [
         'holdPreview',
         'renderChunk',
         'renderChunk',
         'dropPreviews',
     ]);
     const bySlot = (meshes) => new Map(meshes.map(({ slot, lod0 }) => [slot, lod0]));
-    const committed = sent.flat().filter(({ type }) => type === 'renderChunk');
+    const committed = sent.flat().filter(({ lod0 }) => lod0);
     assert.deepEqual(bySlot(committed), bySlot(previews.find(({ number }) => number === 9).meshes));
 });
 
