@@ -69,7 +69,7 @@ test('a sheet commits typed text when it closes without a blur', async () => {
     await fill('Position X', '12');
     await fill('Scale', '0');
     await press('Close');
-    await see('The scale must be more than 0');
+    await see('Not changed. The scale must be more than 0');
     expect(firstOf('objects')).toMatchObject({ position: [12, 0, 0], scale: 1 });
 });
 
