@@ -1,5 +1,6 @@
 export default {
     back: 'Back',
+    busy: 'Still working. Wait a moment, or stop it with Undo.',
     cancel: 'Cancel',
     cancelled: 'Cancelled',
     caption: '{{label}}:',

@@ -1,24 +1,22 @@
 import { DEFAULT_SETTINGS } from '../../engine/paint/index.js';
+import { mirrorAxes } from './mirrorStore.js';
 import { createSettingsStore } from './settingsStore.js';
+import { showToast } from './toastStore.js';
 import { currentColour, useToolStore } from './toolStore.js';
 
-const { size, shape, hardness, pressure, keepToFace, wrap, fillMode } = DEFAULT_SETTINGS;
+const defaultsOf = (...names) =>
+    Object.fromEntries(names.map((name) => [name, DEFAULT_SETTINGS[name]]));
 
 const REMEMBERED = {
-    size,
-    shape,
-    hardness,
-    pressure,
-    keepToFace,
-    wrap,
-    fillMode,
-    mirrorOn: false,
-    mirrorAxis: 0,
+    ...defaultsOf('size', 'shape', 'hardness', 'pressure', 'keepToFace'),
+    ...defaultsOf('snap', 'wrap', 'filled', 'fillMode', 'endColour'),
+    gradientArea: 'surface',
     // null, or a key of `stencils`, which keep their own settings while not in use.
     stencilKind: null,
     stencils: {
         stripes: { kind: 'stripes', width: 2, gap: 2, direction: 'level' },
         speckle: { kind: 'speckle', density: 0.3, grain: 'none' },
+        edges: { kind: 'edges', side: 'outer', width: 1 },
         tile: null,
     },
     textSize: 8,
@@ -27,41 +25,50 @@ const REMEMBERED = {
 export const AWAY_FROM_MODEL = {
     // The face in the middle of the flat canvas.
     anchor: null,
-    // Where lettering that is not yet applied stands.
-    textAnchor: null,
+    // Lettering or a stamp that can still be adjusted: see tools/paint/placement.js.
+    placement: null,
+    // The region that is marked, or that the placement covers.
+    outlined: null,
+    // The Picture that the Stamp tool places, or null while it marks an area.
+    stamp: null,
     // On a phone, whether the flat canvas stands in for the viewport.
     canvasShown: false,
 };
 
 const PASSING = {
     ...AWAY_FROM_MODEL,
+    ...defaultsOf('opacity', 'shade', 'anyColour'),
     // The id of the paint tool in hand, or null for the first.
     paintTool: null,
     // The tool that the eyedropper returns to.
     colouringTool: null,
     words: '',
-    textTurns: 0,
+    // `{ words, size, mask }`, once they have been drawn.
+    lettering: null,
     canvasZoomed: false,
 };
 
 export const usePaintStore = createSettingsStore('paint', REMEMBERED, { passing: PASSING });
 
-// A tile brings its own colours, so choosing a colour means that the tile is done with.
+// A tile and a shade paint in the colour's place, so choosing a colour means that they are done
+// with.
 useToolStore.subscribe((now, before) => {
-    const isNew = now.rgb !== before.rgb || now.material !== before.material;
-    if (
-        isNew &&
-        useToolStore.persist.hasHydrated() &&
-        usePaintStore.getState().stencilKind === 'tile'
-    ) {
-        usePaintStore.setState({ stencilKind: null });
-    }
+    if (now.colourChoices === before.colourChoices) return;
+    usePaintStore.setState(({ stencilKind }) => ({
+        shade: null,
+        stencilKind: stencilKind === 'tile' ? null : stencilKind,
+    }));
 });
 
+// Stored settings may come from before a kind of stencil existed.
+const stencilNamed = ({ stencils }, kind) => stencils[kind] ?? REMEMBERED.stencils[kind] ?? null;
+
+export const stencilInUse = (state) => stencilNamed(state, state.stencilKind);
+
 export const changeStencil = (kind, fields) =>
-    usePaintStore.setState(({ stencils }) => ({
+    usePaintStore.setState((state) => ({
         stencilKind: kind,
-        stencils: { ...stencils, [kind]: { ...stencils[kind], ...fields } },
+        stencils: { ...state.stencils, [kind]: { ...stencilNamed(state, kind), ...fields } },
     }));
 
 /** The settings as engine/paint takes them. */
@@ -70,7 +77,8 @@ export function paintSettings() {
     return {
         ...state,
         colour: currentColour(),
-        stencil: state.stencils[state.stencilKind] ?? null,
-        mirror: state.mirrorOn ? state.mirrorAxis : null,
+        stencil: stencilInUse(state),
+        mirror: mirrorAxes(),
+        warn: showToast,
     };
 }

@@ -14,6 +14,8 @@ const REMEMBERED = {
 const PASSING = {
     // Forgotten on quitting, so that a mislaid stylus never locks the tools away.
     stylusSeen: false,
+    // Grows with each colour that is chosen, even the one already in hand.
+    colourChoices: 0,
 };
 
 export const useToolStore = createSettingsStore('tools', REMEMBERED, { passing: PASSING });
@@ -22,6 +24,10 @@ export function currentColour() {
     const { rgb, material, emissiveStrength } = useToolStore.getState();
     return { rgb, material, emissiveStrength };
 }
+
+/** Takes up a colour, as `{ rgb }` or whole. It ends whatever was painting in a colour's place. */
+export const chooseColour = (colour) =>
+    useToolStore.setState((state) => ({ ...colour, colourChoices: state.colourChoices + 1 }));
 
 export function noteColourUsed() {
     const { rgb, recentColours } = useToolStore.getState();

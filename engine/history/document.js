@@ -61,8 +61,10 @@ export function createDocument(project, history = createHistory()) {
      * Starts an edit that lasts for a gesture. `show` draws its drafts and records so far; `finish`
      * makes it one undo step and `cancel` takes it back. Flushing finishes it, but cancels a
      * `tentative` one such as a preview, unless that has a `onFlush()` to bring it to its end.
+     * `onOvertake()` runs before another edit begins, and may refuse it.
      */
-    function begin(kind, { tentative = false, onFlush } = {}) {
+    function begin(kind, { tentative = false, onFlush, onOvertake } = {}) {
+        open?.onOvertake?.();
         flush();
         const edit = createEdit(project, kind);
         const ending = (end) => () => {
@@ -78,6 +80,7 @@ export function createDocument(project, history = createHistory()) {
         const handle = {
             edit,
             tentative,
+            onOvertake,
             flush: onFlush ?? (() => (tentative ? handle.cancel() : handle.finish())),
             isOpen: () => open === handle,
             show: () => open === handle && announce({ type: 'draft', ...edit.takeUnshown() }),
@@ -93,7 +96,9 @@ export function createDocument(project, history = createHistory()) {
         return handle;
     }
 
-    /** Runs `command(edit)` as one undo step and gives its result. If it throws, nothing changes. */
+    /**
+     * Runs `command(edit)` as one undo step and gives its result. If it throws, nothing changes.
+     */
     function run(kind, command) {
         const handle = begin(kind);
         try {
@@ -148,6 +153,8 @@ export function createDocument(project, history = createHistory()) {
             open.cancel();
             return true;
         }
+        // The job that is running will leave nothing to redo.
+        if (open?.onOvertake) return false;
         flushEdits();
         const next = nextPatch(direction);
         return queue === null && !next?.load ? apply(direction, next) : enqueue(direction);
@@ -160,7 +167,9 @@ export function createDocument(project, history = createHistory()) {
         announce({ type: 'cancel', patch: createEdit(project, 'trim').close() });
     }
 
-    /** Replaces one of the project's extras (project/extras.js). It is saved, but is no undo step. */
+    /**
+     * Replaces one of the project's extras (project/extras.js). It is saved, but is no undo step.
+     */
     function setExtra(name, value) {
         if (project.extras[name] === value) return;
         writeExtra(project, name, value);

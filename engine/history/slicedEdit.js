@@ -1,21 +1,36 @@
-import { runInSlices, runToEnd } from '../jobs.js';
+import { runInSlices, startSlice } from '../jobs.js';
+import { Refusal } from '../Refusal.js';
+
+const endings = new WeakMap();
+
+/** Resolves once the document's sliced edit, if it has one, is over. */
+export const slicedEditEnded = async (document) => endings.get(document);
 
 /**
- * Runs the job `command(edit)` between frames, as one undo step, and gives its patch or null.
- * Undo takes it back meanwhile. Anything else that cannot wait has it run to its end at once.
+ * Runs the job `command(edit)` between frames, as one undo step, and gives its patch or null. Undo
+ * takes it back meanwhile. Another edit is refused, unless one more slice finishes this one. A
+ * flush, which cannot wait, has it run to its end at once.
  */
-export async function runSlicedEdit(document, kind, command, onProgress) {
-    let flushed = null;
+export function runSlicedEdit(document, kind, command, onProgress) {
+    let job;
+    let hurried = null;
 
-    function onFlush() {
+    function runUntil(isOver) {
         try {
-            flushed = { patch: runToEnd(job) };
+            let step = job.next();
+            while (!step.done && !isOver()) step = job.next();
+            if (step.done) hurried = { patch: step.value };
         } catch (error) {
-            flushed = { error };
+            hurried = { error };
         }
     }
 
-    function* work() {
+    function onOvertake() {
+        runUntil(startSlice());
+        if (hurried === null) throw new Refusal('common.busy');
+    }
+
+    function* work(handle) {
         try {
             yield* command(handle.edit);
             return handle.finish();
@@ -24,17 +39,31 @@ export async function runSlicedEdit(document, kind, command, onProgress) {
         }
     }
 
-    const handle = document.begin(kind, { tentative: true, onFlush });
-    const job = work();
-    const signal = {
-        get aborted() {
-            return !handle.isOpen();
-        },
-    };
-    try {
-        return await runInSlices(job, { signal, onProgress });
-    } catch (error) {
-        if (flushed === null || flushed.error) throw flushed?.error ?? error;
-        return flushed.patch;
+    async function run() {
+        const onFlush = () => runUntil(() => false);
+        const handle = document.begin(kind, { tentative: true, onFlush, onOvertake });
+        job = work(handle);
+        const signal = {
+            get aborted() {
+                return !handle.isOpen();
+            },
+        };
+        try {
+            return await runInSlices(job, { signal, onProgress });
+        } catch (error) {
+            if (hurried === null || hurried.error) throw hurried?.error ?? error;
+            return hurried.patch;
+        }
     }
+
+    const done = run();
+    if (job !== undefined)
+        endings.set(
+            document,
+            done.then(
+                () => null,
+                () => null,
+            ),
+        );
+    return done;
 }

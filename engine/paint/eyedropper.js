@@ -1,4 +1,5 @@
 import { TILE_TEXELS } from '../project/lattice.js';
+import { Refusal } from '../Refusal.js';
 import { turnTexel } from './ink/ink.js';
 import { uprightTurn } from './surface/surfacePoint.js';
 import { texelAt } from './surface/rows.js';
@@ -18,21 +19,22 @@ export function pickColour(view, point) {
 }
 
 /**
- * The face under a point as a stencil, or null: `{ kind: 'tile', colours, texels }`, where `texels`
- * are 256 indexes into `colours`, upright, from the bottom left. It refers to no project.
+ * The paint of the face under a point as a stencil, or null: `{ kind: 'tile', colours, texels }`.
+ * `texels` are 256 indexes into `colours`, upright as it is seen, from the bottom left, and a
+ * colour of null is the bare block. It refers to no project.
  */
 export function pickTile(view, point) {
     const surfacePoint = view.locate(point);
     if (surfacePoint === null) return null;
     const { face } = surfacePoint.faceChart;
-    const turn = uprightTurn(face.faceCharts[0]);
-    const shown = Array.from({ length: TILE_TEXELS }, (_, at) =>
-        shownAt(face, turnTexel(at, turn)),
-    );
-    const indexes = [...new Set(shown)];
+    const tile = tileOf(face);
+    if (tile === null) throw new Refusal('painting.noPaint');
+    const turn = uprightTurn(face.faceCharts[0], view.up);
+    const painted = Array.from({ length: TILE_TEXELS }, (_, at) => tile[turnTexel(at, turn)]);
+    const indexes = [...new Set(painted)];
     return {
         kind: 'tile',
-        colours: indexes.map((index) => ({ ...view.project.palette.entries[index] })),
-        texels: shown.map((index) => indexes.indexOf(index)),
+        colours: indexes.map((index) => view.project.palette.entries[index]),
+        texels: painted.map((index) => indexes.indexOf(index)),
     };
 }

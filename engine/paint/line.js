@@ -2,8 +2,9 @@ import { length, subtract } from '../vector.js';
 import { isUsable } from './brush/resample.js';
 import { snap, tipsFor } from './brush/tip.js';
 import { createRasteriser } from './brush/rasteriser.js';
+import { measureDrag } from './drag.js';
 import { createPainter } from './ink/painter.js';
-import { lineInPlane, lineTowards } from './linePath.js';
+import { freeLine, lineInPlane, lineTowards } from './linePath.js';
 import { withDefaults } from './settings.js';
 import { surfacePointInside, positionOf } from './surface/surfacePoint.js';
 import { bandAxis, bandFrom } from './wrap.js';
@@ -13,7 +14,7 @@ const LEAST_WRAP_DRAG = 1.5;
 
 /**
  * Starts a Line, within an open edit. Each `move` draws it afresh from the first sample to that
- * one, along a texel row, column or diagonal; with `wrap`, right round the model.
+ * one: with `snap`, along a texel row, column or diagonal, and with `wrap`, right round the model.
  */
 export function beginLine(edit, view, chosenSettings, firstSample) {
     const settings = withDefaults(chosenSettings);
@@ -21,18 +22,27 @@ export function beginLine(edit, view, chosenSettings, firstSample) {
     if (touched === null) return { move() {}, end() {} };
     const { face } = touched.faceChart;
     edit.claim(face.surface.objectId);
-    const painter = createPainter(edit, settings);
+    const painter = createPainter(edit, settings, view.up);
     const tip = tipsFor(settings)();
     const start = surfacePointInside(face, snap(tip, touched.u), snap(tip, touched.v));
+    const isFree = !settings.snap && !settings.wrap;
     let drawnAxis = null;
-    painter.startOn(face);
 
     function draw(path) {
-        painter.clear();
-        const rasteriser = createRasteriser(painter.coverage);
+        painter.coverage.clear();
+        const rasteriser = createRasteriser(painter.coverage, { isPixelPerfect: isFree });
         rasteriser.dab(tip, start);
         for (const segment of path) rasteriser.follow(tip, segment);
         painter.flush();
+    }
+
+    function moveFreely(sample) {
+        const drag = measureDrag(view, touched, sample, { keepsHeading: true });
+        if (drag === null) return;
+        const whole = tip.size & 1 ? Math.floor : Math.round;
+        const du = whole(touched.u + drag.du) - whole(touched.u);
+        const dv = whole(touched.v + drag.dv) - whole(touched.v);
+        draw(freeLine(start, du, dv, drag.path));
     }
 
     function move(sample) {
@@ -50,5 +60,5 @@ export function beginLine(edit, view, chosenSettings, firstSample) {
     }
 
     draw([]);
-    return { move, end() {} };
+    return { move: isFree ? moveFreely : move, end: painter.end };
 }

@@ -5,13 +5,14 @@ import { march } from './surface/march.js';
 import { positionOf } from './surface/surfacePoint.js';
 import { chartUv } from './surface/chart.js';
 
-// Which of the eight texel lines from a surface point a pointer means, as a path over the surface.
+// The path that a Line takes: at any angle, or along one of the eight texel lines.
 
 const HEADINGS = [-1, 0, 1]
     .flatMap((du) => [-1, 0, 1].map((dv) => [du, dv]))
     .filter(([du, dv]) => du !== 0 || dv !== 0);
 
 const MOST_SEGMENTS = 4096;
+const FARTHEST_MISS = 2;
 
 // What each texel of a line's length counts against it, so that it winds round the model only if
 // that brings it clearly nearer the pointer.
@@ -33,17 +34,38 @@ function headingsTo({ faceChart, u, v }, target) {
     }).sort((a, b) => b.ahead - a.ahead);
 }
 
-/** For a target in the unfolded plane of `start`. */
-export function lineInPlane(start, target) {
-    const [{ du, dv, ahead }] = headingsTo(start, target);
+/** The straight path of `left` texels along a heading, over whatever edges it meets. */
+function straightPath(start, du, dv, left) {
     const segments = [];
-    let left = ahead;
+    if (left <= 0) return segments;
     for (const segment of march(start, du, dv)) {
         const span = Math.hypot(segment.toU - segment.u, segment.toV - segment.v);
         if (span > left) return [...segments, shortened(segment, left / span)];
         if (segments.push(segment) === MOST_SEGMENTS) return segments;
         left -= span;
     }
+}
+
+/** For a target in the unfolded plane of `start`. */
+export function lineInPlane(start, target) {
+    const [{ du, dv, ahead }] = headingsTo(start, target);
+    return straightPath(start, du, dv, ahead);
+}
+
+const endOf = (path) => {
+    const { faceChart, toU, toV } = path[path.length - 1];
+    return positionOf(faceChart, toU, toV);
+};
+
+/**
+ * At any angle, by whole texels: the geodesic that a drag measures. Where that passes the other
+ * side of a vertex and so misses the pointer, it is the path that the drag was measured along.
+ */
+export function freeLine(start, du, dv, seenPath) {
+    const span = Math.hypot(du, dv);
+    const path = straightPath(start, du / span, dv / span, span);
+    if (path.length === 0 || seenPath === null) return path;
+    return length(subtract(endOf(path), endOf(seenPath))) <= FARTHEST_MISS ? path : seenPath;
 }
 
 /** How far a target is outside the object, even allowing for pushes. No line can end nearer. */

@@ -1,5 +1,5 @@
 import { STEPS } from '../project/lattice.js';
-import { createCoverage } from './brush/coverage.js';
+import { createCoverage, keptToFace } from './brush/coverage.js';
 import { tipsFor } from './brush/tip.js';
 import { createRasteriser } from './brush/rasteriser.js';
 import { withDefaults } from './settings.js';
@@ -7,7 +7,7 @@ import { halfEdgesOf } from './surface/edgeMap.js';
 import { pointAlong, texelPairs } from './surface/halfEdge.js';
 import { positionOf } from './surface/surfacePoint.js';
 import { clipToChart } from './surface/chart.js';
-import { forEachTexel, hasTexel } from './surface/rows.js';
+import { forEachTexel, hasTexel, isWhole } from './surface/rows.js';
 
 /** Calls `draw(from, to)` for each texel side on a face chart that parts covered from bare. */
 function traceWithin({ face, chart }, rows, draw) {
@@ -31,6 +31,7 @@ function traceWithin({ face, chart }, rows, draw) {
 function traceBorder(faceChart, rows, rowsOn, draw) {
     halfEdgesOf(faceChart).forEach((halfEdge, at) => {
         const beyond = rowsOn(faceChart.neighbours[at].face);
+        if (beyond !== null && isWhole(beyond)) return;
         for (const { near, far, from, to } of texelPairs(halfEdge)) {
             if (!hasTexel(rows, near) || (beyond !== null && hasTexel(beyond, far))) continue;
             draw(pointAlong(halfEdge.near, from), pointAlong(halfEdge.near, to));
@@ -38,35 +39,35 @@ function traceBorder(faceChart, rows, rowsOn, draw) {
     });
 }
 
-/**
- * The edge of exactly what a tap at this sample would cover, bent over the surface, or null:
- * `{ objectId, lines }`, a flat list of x, y, z pairs in the object's blocks.
- */
-export function brushOutline(view, chosenSettings, sample) {
-    const settings = { ...withDefaults(chosenSettings), hardness: 1 };
-    const surfacePoint = view.locate(sample);
-    if (surfacePoint === null) return null;
-    const coverage = createCoverage(1);
-    createRasteriser(coverage).dab(tipsFor(settings)(sample.pressure), surfacePoint);
-    const rowsOn = (face) =>
-        settings.keepToFace && face !== surfacePoint.faceChart.face
-            ? null
-            : (coverage.masks.get(face)?.rings[0] ?? null);
+/** The edge of some texels, a Map from face to rows, as a flat list of x, y, z pairs in blocks. */
+export function outlineOf(region) {
+    const rowsOn = (face) => region.get(face) ?? null;
     const lines = [];
-    for (const face of coverage.masks.keys()) {
-        const rows = rowsOn(face);
-        for (const faceChart of rows === null ? [] : face.faceCharts) {
+    for (const [face, rows] of region) {
+        for (const faceChart of face.faceCharts) {
             const draw = (from, to) => {
                 const a = positionOf(faceChart, from[0], from[1]);
                 const b = positionOf(faceChart, to[0], to[1]);
                 lines.push(a[0], a[1], a[2], b[0], b[1], b[2]);
             };
-            traceWithin(faceChart, rows, draw);
+            if (!isWhole(rows)) traceWithin(faceChart, rows, draw);
             traceBorder(faceChart, rows, rowsOn, draw);
         }
     }
-    return {
-        objectId: surfacePoint.faceChart.face.surface.objectId,
-        lines: lines.map((at) => at / STEPS),
-    };
+    return lines.map((at) => at / STEPS);
+}
+
+/** The edge of exactly what a tap at this sample would cover, as `{ objectId, lines }`, or null. */
+export function brushOutline(view, chosenSettings, sample) {
+    const settings = withDefaults(chosenSettings, { hardness: 1 });
+    const surfacePoint = view.locate(sample);
+    if (surfacePoint === null) return null;
+    const { face } = surfacePoint.faceChart;
+    const coverage = createCoverage(1);
+    const rasteriser = createRasteriser(
+        settings.keepToFace ? keptToFace(coverage, face) : coverage,
+    );
+    rasteriser.dab(tipsFor(settings)(sample.pressure), surfacePoint);
+    const region = new Map(coverage.changed.map((mask) => [mask.face, mask.rings[0]]));
+    return { objectId: face.surface.objectId, lines: outlineOf(region) };
 }

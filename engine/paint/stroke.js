@@ -1,29 +1,24 @@
 import { isLocked } from '../history/locks.js';
-import { cross, subtract } from '../vector.js';
+import { keptToFace } from './brush/coverage.js';
 import { gridCrossings, isUsable, sampleBetween } from './brush/resample.js';
 import { tipsFor } from './brush/tip.js';
 import { createRasteriser } from './brush/rasteriser.js';
+import { pathOverStep, pathSeenAlong } from './hiddenPath.js';
 import { createPainter } from './ink/painter.js';
 import { withDefaults } from './settings.js';
-import { positionOf } from './surface/surfacePoint.js';
-import { sectionBetween } from './surface/planeSection.js';
 
 // How often a move is halved to find where the pointer leaves the surface or jumps.
 const HALVINGS = 7;
 
 const isOnLocked = ({ project, objectId }) => isLocked(project, project.objects.get(objectId));
 
-/**
- * The path between two surface points as the pointer saw it, hidden stretches included, or null.
- */
-function pathBetween(view, from, to) {
+/** The path between two surface points as the pointer saw it, or null if it jumped. */
+function pathBetween(view, from, to, mayStep) {
     if (from === null || to === null) return null;
     if (from.faceChart.face.surface !== to.faceChart.face.surface) return null;
-    const move = subtract(
-        positionOf(to.faceChart, to.u, to.v),
-        positionOf(from.faceChart, from.u, from.v),
-    );
-    return sectionBetween(from, to, cross(view.sight(from, to), move), view.longestHiddenPath);
+    const sight = view.sight(from, to);
+    const path = pathSeenAlong(sight, from, to, view.longestHiddenPath);
+    return path ?? (mayStep && !view.unfolded ? pathOverStep(sight, from, to) : null);
 }
 
 /**
@@ -32,27 +27,33 @@ function pathBetween(view, from, to) {
  */
 export function beginStroke(edit, view, chosenSettings, firstSample) {
     const settings = withDefaults(chosenSettings);
-    const painter = createPainter(edit, settings);
-    const rasteriser = createRasteriser(painter.coverage);
+    const painter = createPainter(edit, settings, view.up);
     const tipFor = tipsFor(settings);
-    let started = false;
+    let rasteriser = null;
 
     function stopAt(sample, surfacePoint = view.locate(sample)) {
         const usable = surfacePoint !== null && !isOnLocked(surfacePoint.faceChart.face.surface);
         return { sample, surfacePoint: usable ? surfacePoint : null };
     }
 
+    function startOn({ face }) {
+        const coverage = settings.keepToFace
+            ? keptToFace(painter.coverage, face)
+            : painter.coverage;
+        return createRasteriser(coverage, { isPixelPerfect: true });
+    }
+
     function touch({ sample, surfacePoint }) {
         if (surfacePoint === null) return;
-        if (!started) painter.startOn(surfacePoint.faceChart.face);
-        started = true;
+        rasteriser ??= startOn(surfacePoint.faceChart);
         rasteriser.dab(tipFor(sample.pressure), surfacePoint);
     }
 
     function join(from, to, halvings) {
         if (from.surfacePoint === null && to.surfacePoint === null) return;
-        const path = pathBetween(view, from.surfacePoint, to.surfacePoint);
+        const path = pathBetween(view, from.surfacePoint, to.surfacePoint, halvings === 0);
         if (path !== null) {
+            rasteriser ??= startOn(path[0].faceChart);
             const tip = tipFor(to.sample.pressure);
             for (const segment of path) rasteriser.follow(tip, segment);
         } else if (halvings > 0) {
@@ -95,11 +96,13 @@ export function beginStroke(edit, view, chosenSettings, firstSample) {
             painter.flush();
         },
         end() {
-            if (pointer === firstSample) return;
-            advanceTo(pointer);
-            touch(reached);
-            if (tap !== null) touch(tap);
-            painter.flush();
+            if (pointer !== firstSample) {
+                advanceTo(pointer);
+                touch(reached);
+                if (tap !== null) touch(tap);
+                painter.flush();
+            }
+            painter.end();
         },
     };
 }

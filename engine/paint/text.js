@@ -1,55 +1,80 @@
-import { STEPS } from '../project/lattice.js';
+import { directionToWorld } from '../project/transform.js';
 import { Refusal } from '../Refusal.js';
-import { isPaintable, surfacePointOfAnchor } from './anchor.js';
+import { dot } from '../vector.js';
+import { areaFinder } from './anchor.js';
+import { createMirror, flipped } from './ink/mirror.js';
 import { createPainter } from './ink/painter.js';
 import { withDefaults } from './settings.js';
-import { layOut } from './surface/layout.js';
-import { addTexel } from './surface/rows.js';
-import { createSurface } from './surface/surface.js';
+import { coverCells, layOut, regionOf } from './surface/layout.js';
+import { texelAt } from './surface/rows.js';
+import { directionOn, texelCentre, uprightTurn } from './surface/surfacePoint.js';
 
 /** The largest lettering, in texels. */
 export const TEXT_LIMIT = { width: 1024, height: 128 };
 
+/** The Areas opposite one, each the right way round, so that lettering there still reads. */
+function areasOpposite(mirror, area, turns) {
+    const { faceChart, u, v } = area.surfacePoint;
+    const { transform } = faceChart.face.surface;
+    return mirror.facesOpposite(faceChart.face).flatMap(({ face, images, axes }) => {
+        const texel = images[texelAt(u, v)]?.[0];
+        if (texel === undefined) return [];
+        const surfacePoint = texelCentre(face, texel & 15, texel >> 4);
+        const imageOf = (turn) => flipped(directionOn(faceChart, turn), axes, 0);
+        const up = directionToWorld(transform, imageOf(area.turn - turns + 1));
+        const turn = uprightTurn(surfacePoint.faceChart, up) + turns;
+        const origin = [area.width, area.height].map((size, side) => {
+            const agrees =
+                dot(imageOf(area.turn + side), directionOn(surfacePoint.faceChart, turn + side)) >
+                0;
+            return agrees ? area.origin[side] : size - 1 - area.origin[side];
+        });
+        return [{ ...area, surfacePoint, turn, origin }];
+    });
+}
+
+const overlap = (region, other) =>
+    [...region].some(([face, rows]) => other.get(face)?.some((bits, row) => bits & rows[row]));
+
 /**
- * Starts lettering within an open edit. Each `show(mask, anchor, turns)` replaces the last. The
- * mask is `{ width, height, bits }`, one entry a texel from the top left, non-zero for ink. It is
- * centred on the anchor and turned from upright by quarters, anticlockwise. Lettering takes no
- * stencil and no mirror, which would make it read backwards.
+ * Starts lettering within an open edit. Each `show(mask, anchor, turns)` replaces the last, and
+ * gives the region that its box covers. The mask is `{ width, height, bits }`, one entry a texel
+ * from the top left, non-zero for ink. It is centred on the anchor and turned from upright by
+ * quarters, anticlockwise. Call `end` once. Lettering takes no stencil.
  */
-export function beginText(edit, settings) {
-    const plain = { hardness: 1, stencil: null, mirror: null };
-    const painter = createPainter(edit, { ...withDefaults(settings), ...plain });
-    const surfaces = new Map();
-
-    function cover({ width, height, bits }, surfacePoint, turn) {
-        const { windows, texels } = layOut(surfacePoint, turn, width, height);
-        for (let cell = 0; cell < windows.length; cell++) {
-            if (!bits[cell] || windows[cell] === null) continue;
-            addTexel(painter.coverage.maskOn(windows[cell].faceChart.face).rings[0], texels[cell]);
-        }
-    }
-
-    function surfacePointOf(anchor) {
-        const { objectId, uv } = anchor;
-        if (!isPaintable(edit.project, anchor)) return null;
-        edit.claim(objectId);
-        if (!surfaces.has(objectId)) surfaces.set(objectId, createSurface(edit.project, objectId));
-        const centre = uv.map((value) => Math.min(STEPS - 1, Math.floor(value)) + 0.5);
-        return surfacePointOfAnchor(surfaces.get(objectId), anchor, centre);
-    }
+export function beginText(edit, chosenSettings) {
+    const settings = withDefaults(chosenSettings, { hardness: 1, stencil: null });
+    const painter = createPainter(edit, { ...settings, mirror: [] });
+    const mirror = createMirror(edit, settings);
+    const { areaAt } = areaFinder(edit);
+    const rowsOn = (face) => painter.coverage.maskOn(face).rings[0];
+    let isCut = false;
 
     function show(mask, anchor, turns = 0) {
         if (mask.width > TEXT_LIMIT.width || mask.height > TEXT_LIMIT.height) {
             throw new Refusal('painting.textTooLarge');
         }
-        const surfacePoint = surfacePointOf(anchor);
-        painter.clear();
-        if (surfacePoint !== null) {
-            painter.startOn(surfacePoint.faceChart.face);
-            cover(mask, surfacePoint, anchor.turn + turns);
+        const area = areaAt(mask, anchor, turns);
+        const copies =
+            area === null ? [] : [area, ...(mirror ? areasOpposite(mirror, area, turns) : [])];
+        const regions = [];
+        isCut = false;
+        painter.coverage.clear();
+        for (const layout of copies.map(layOut)) {
+            const region = regionOf(layout);
+            // Lettering across a mirror plane is its own copy.
+            if (regions.some((other) => overlap(region, other))) continue;
+            regions.push(region);
+            if (coverCells(layout, mask.bits, rowsOn) > 0) isCut = true;
         }
         painter.flush();
+        return regions[0] ?? new Map();
     }
 
-    return { show };
+    function end() {
+        mirror?.end(painter.changedObjects());
+        if (isCut) settings.warn('painting.cutOff');
+    }
+
+    return { show, end };
 }

@@ -1,13 +1,21 @@
+import { mixColours } from '../project/colour.js';
 import { STEPS } from '../project/lattice.js';
+import { remembered } from '../remembered.js';
 import { anchorOf, isPaintable, surfacePointOfAnchor } from './anchor.js';
 import { QUARTER_TURNS, quartersOf } from './surface/halfEdge.js';
 import { layOut } from './surface/layout.js';
 import { march } from './surface/march.js';
+import { hasTexel } from './surface/rows.js';
 import { surfacePointInside } from './surface/surfacePoint.js';
 import { blockColourOf, createSurface, tileOf } from './surface/surface.js';
 
 const MIDDLE = [STEPS / 2, STEPS / 2];
 const GLASS_ALPHA = 150;
+// Across a band of sheen: the colour that each texel leans to, and how far.
+const SHEEN = [
+    0.1, 0.24, 0.32, 0.24, 0.1, 0, -0.05, -0.1, -0.14, -0.16, -0.16, -0.16, -0.14, -0.1, -0.05, 0,
+].map((light) => [light > 0 ? 0xffffff : 0, Math.abs(light)]);
+const SPARK = 0xfff6b0;
 const ARROWS = ['right', 'up', 'left', 'down'];
 
 /** Blanks the scraps that tearing leaves with no cells joining them to the middle face. */
@@ -31,16 +39,18 @@ function dropScraps({ width: size, windows }, face) {
     for (let cell = 0; cell < windows.length; cell++) if (joined[cell] === 0) windows[cell] = null;
 }
 
-function bordersOf({ width: size, windows }) {
-    const faceAt = (x, y) =>
-        x < 0 || y < 0 || x >= size || y >= size
-            ? null
-            : (windows[x + y * size]?.faceChart.face ?? null);
+/**
+ * The lines between cells for which `labelOf(window, texel)` differs. Blank cells count as null.
+ */
+function bordersOf({ width: size, windows, texels }, labelOf) {
+    const labels = windows.map((window, cell) => window && labelOf(window, texels[cell]));
+    const labelAt = (x, y) =>
+        x < 0 || y < 0 || x >= size || y >= size ? null : labels[x + y * size];
     const borders = [];
     for (let line = 0; line <= size; line++) {
         for (let at = 0, acrossFrom = -1, downFrom = -1; at <= size; at++) {
-            const across = faceAt(at, line - 1) !== faceAt(at, line);
-            const down = faceAt(line - 1, at) !== faceAt(line, at);
+            const across = labelAt(at, line - 1) !== labelAt(at, line);
+            const down = labelAt(line - 1, at) !== labelAt(line, at);
             if (!across && acrossFrom >= 0) borders.push(acrossFrom, line, at, line);
             if (!down && downFrom >= 0) borders.push(line, downFrom, line, at);
             acrossFrom = !across ? -1 : acrossFrom < 0 ? at : acrossFrom;
@@ -50,7 +60,30 @@ function bordersOf({ width: size, windows }) {
     return borders;
 }
 
-function readPixels({ entries }, { windows, texels }) {
+const faceName = ({ surface, x, y, z, direction }) =>
+    `${surface.objectId} ${x} ${y} ${z} ${direction}`;
+
+/** A region may come from another reading of the surface, so its faces are matched by name. */
+function regionBorders(layout, region) {
+    const byName = new Map([...region].map(([face, rows]) => [faceName(face), rows]));
+    const known = new Map();
+    return bordersOf(layout, ({ faceChart: { face } }, texel) => {
+        const rows = remembered(known, face, () => byName.get(faceName(face)) ?? null);
+        return (rows !== null && hasTexel(rows, texel)) || null;
+    });
+}
+
+/**
+ * Matte paint shows true. Metal has a slanting sheen, and emissive paint is lifted, with sparks.
+ */
+function lookOf({ rgb, material }, column, row) {
+    if (material === 'metal') return mixColours(rgb, ...SHEEN[(column + row) % SHEEN.length]);
+    if (material !== 'emissive') return rgb;
+    const isSpark = row % 2 === 0 && (column + row) % 4 === 0;
+    return isSpark ? mixColours(rgb, SPARK, 0.6) : mixColours(rgb, 0xffffff, 0.22);
+}
+
+function readPixels({ entries }, { width, windows, texels }) {
     const pixels = new Uint8Array(windows.length * 4);
     let face = null;
     let tile, block;
@@ -63,9 +96,13 @@ function readPixels({ entries }, { windows, texels }) {
         }
         const entry = entries[(tile !== null && tile[texels[cell]]) || block];
         if (entry === null) continue;
-        pixels[cell * 4] = entry.rgb >> 16;
-        pixels[cell * 4 + 1] = entry.rgb >> 8;
-        pixels[cell * 4 + 2] = entry.rgb;
+        const rgb =
+            entry.material === 'matte'
+                ? entry.rgb
+                : lookOf(entry, cell % width, Math.floor(cell / width));
+        pixels[cell * 4] = rgb >> 16;
+        pixels[cell * 4 + 1] = rgb >> 8;
+        pixels[cell * 4 + 2] = rgb;
         pixels[cell * 4 + 3] = entry.material === 'glass' ? GLASS_ALPHA : 255;
     }
     return pixels;
@@ -90,6 +127,7 @@ function anchorBeside(surfacePoint, turn, arrow) {
  *
  *   pixels()        fresh RGBA bytes from the top left, straight alpha; blank cells are clear
  *   borders         the faces' borders, as a flat list of x1, y1, x2, y2 in cells
+ *   outlineOf(region)   the same for the edge of a marked region
  *   beside(arrow)   the anchor of the next face 'left', 'right', 'up' or 'down', the same way up
  */
 export function unfold(project, anchor, size = 3 * STEPS) {
@@ -100,14 +138,16 @@ export function unfold(project, anchor, size = 3 * STEPS) {
         MIDDLE,
     );
     if (surfacePoint === null) return null;
-    const layout = layOut(surfacePoint, anchor.turn, size, size);
+    const layout = layOut({ surfacePoint, turn: anchor.turn, width: size, height: size });
     dropScraps(layout, surfacePoint.faceChart.face);
     return {
         project,
         anchor,
         size,
         layout,
-        borders: bordersOf(layout),
+        middle: surfacePoint.faceChart,
+        borders: bordersOf(layout, ({ faceChart }) => faceChart.face),
+        outlineOf: (region) => regionBorders(layout, region),
         pixels: () => readPixels(project.palette, layout),
         beside: (arrow) => anchorBeside(surfacePoint, anchor.turn, arrow),
     };

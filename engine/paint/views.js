@@ -1,10 +1,15 @@
 import { nearbyPicker } from '../picking/nearbyPicker.js';
 import { STEPS } from '../project/lattice.js';
-import { directionToLocal, toLocal } from '../project/transform.js';
+import { directionToLocal, directionToWorld, toLocal } from '../project/transform.js';
 import { add, dot, subtract, times } from '../vector.js';
 import { isUsable } from './brush/resample.js';
 import { QUARTER_TURNS, quartersOf } from './surface/halfEdge.js';
-import { surfacePointInside, positionOf, uprightTurn } from './surface/surfacePoint.js';
+import {
+    directionOn,
+    surfacePointInside,
+    positionOf,
+    uprightTurn,
+} from './surface/surfacePoint.js';
 import { createSurface } from './surface/surface.js';
 
 /*
@@ -15,6 +20,7 @@ import { createSurface } from './surface/surface.js';
  *   sight(from, to)      the direction of looking, in the object, between two nearby surface points
  *   turnAt(surfacePoint) the quarter turns that stand a picture upright there
  *   aim(start, point)    where in the object of the surface point `start` a point is, even off the model
+ *   up                   the direction in the world that is up on the screen
  *   unfolded             whether that aim is in the plane of `start`, as if the surface lay flat
  *   spacing              how far apart the points of a stroke are taken
  *   longestHiddenPath    the longest unseen path, in sixteenths, that a stroke walks between them
@@ -58,6 +64,7 @@ export function viewportView(project, rayAt, screenUp) {
         sight: ({ faceChart, ray }) =>
             directionToLocal(faceChart.face.surface.transform, ray.direction),
         turnAt: ({ faceChart }) => uprightTurn(faceChart, screenUp),
+        up: screenUp,
         unfolded: false,
         spacing: 3,
         longestHiddenPath: 3 * STEPS + 0.25,
@@ -65,23 +72,26 @@ export function viewportView(project, rayAt, screenUp) {
 }
 
 /** The flat canvas. Its points are in cells, from 0 to the unfolding's size. */
-export function flatView({ project, size, layout }) {
+export function flatView({ project, size, layout, middle, anchor }) {
+    // As for a camera that looks down on the middle face a little.
+    const up = subtract(directionOn(middle, anchor.turn + 1), times(middle.chart.normal, 0.5));
+
     function locate({ x, y }) {
         if (!(x >= 0 && x < size && y >= 0 && y < size)) return null;
         const cell = Math.floor(x) + Math.floor(y) * size;
         if (layout.windows[cell] === null) return null;
         const { faceChart, cos, sin } = layout.windows[cell];
-        const [right, up] = [(x % 1) - 0.5, 0.5 - (y % 1)];
-        const u = (layout.texels[cell] & 15) + 0.5 + cos * right - sin * up;
-        const v = (layout.texels[cell] >> 4) + 0.5 + sin * right + cos * up;
+        const [right, rise] = [(x % 1) - 0.5, 0.5 - (y % 1)];
+        const u = (layout.texels[cell] & 15) + 0.5 + cos * right - sin * rise;
+        const v = (layout.texels[cell] >> 4) + 0.5 + sin * right + cos * rise;
         const turn = quartersOf(cos, sin);
         return { ...surfacePointInside(faceChart.face, u, v), turn, x, y };
     }
 
     function aim(start, { x, y }) {
         const [cos, sin] = QUARTER_TURNS[start.turn];
-        const [right, up] = [x - start.x, start.y - y];
-        const [u, v] = [start.u + cos * right - sin * up, start.v + sin * right + cos * up];
+        const [right, rise] = [x - start.x, start.y - y];
+        const [u, v] = [start.u + cos * right - sin * rise, start.v + sin * right + cos * rise];
         return positionOf(start.faceChart, u, v);
     }
 
@@ -92,6 +102,7 @@ export function flatView({ project, size, layout }) {
         sight: (from, to) =>
             subtract(times(from.faceChart.chart.normal, -1.01), to.faceChart.chart.normal),
         turnAt: ({ turn }) => turn,
+        up: directionToWorld(middle.face.surface.transform, up),
         unfolded: true,
         spacing: 0.5,
         longestHiddenPath: 3,

@@ -11,6 +11,15 @@ export function parseHex(text) {
 
 export const channelsOf = (rgb) => [rgb >> 16, (rgb >> 8) & 255, rgb & 255];
 
+/** The colour that lies `share` of the way from one to another. */
+export function mixColours(from, to, share) {
+    const channel = (shift) => {
+        const start = (from >> shift) & 255;
+        return Math.round(start + (((to >> shift) & 255) - start) * share) << shift;
+    };
+    return channel(16) | channel(8) | channel(0);
+}
+
 export function fromHsv({ hue, saturation, value }) {
     const channel = (phase) => {
         const sector = (phase + hue * 6) % 6;

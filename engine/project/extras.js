@@ -1,3 +1,5 @@
+import { isTray } from '../paint/stamp/tray.js';
+
 // Extras are kept with a project, but are no undo steps. Each is JSON that may hold typed arrays,
 // is replaced whole by `document.setExtra`, and is undefined until then.
 
@@ -5,6 +7,7 @@
 const EXTRAS = {
     activeObjectId: (id) => typeof id === 'string',
     foldedLayerIds: (ids) => Array.isArray(ids) && ids.every((id) => typeof id === 'string'),
+    tray: isTray,
 };
 
 export const isValidExtra = (name, value) => Object.hasOwn(EXTRAS, name) && EXTRAS[name](value);

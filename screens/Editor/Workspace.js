@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { INK } from '../../constants/index.js';
 import { closePopover, useEditorStore } from '../../data/store/editorStore.js';
+import { slicedEditEnded } from '../../engine/history/slicedEdit.js';
 import { useUndoKeys } from '../../hooks/useUndoKeys';
 import { useWindowSize } from '../../hooks/useWindowSize.js';
 import EffectsSheet from './Effects/EffectsSheet.js';
@@ -40,11 +41,12 @@ export default function Workspace({ document, saveThumbnail, save }) {
     // Export and Render lie over this screen, which keeps its stage and gives up the GL surface.
     if (!isFocused) return <View style={styles.screen} />;
 
-    function open(place) {
+    async function open(place) {
         closePopover();
         if (place === 'layers' || place === 'effects') {
             setSheet(place === sheet ? null : place);
         } else {
+            await slicedEditEnded(document);
             document.flush();
             const { yaw, pitch } = stage.camera();
             navigation.navigate(place === 'export' ? 'Export' : 'Render', { yaw, pitch });

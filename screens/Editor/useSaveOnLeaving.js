@@ -2,6 +2,8 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { Keyboard } from 'react-native';
 
+import { slicedEditEnded } from '../../engine/history/slicedEdit.js';
+
 // A large scene that is still being drawn keeps its old picture rather than hold the user up.
 const THUMBNAIL_PATIENCE_MS = 1500;
 
@@ -14,6 +16,7 @@ export function useSaveOnLeaving(document, refreshThumbnail, save) {
         isLeaving.current = true;
         // A field commits its text as it loses the focus.
         Keyboard.dismiss();
+        await slicedEditEnded(document);
         document.flush();
         const patience = new Promise((resolve) => setTimeout(resolve, THUMBNAIL_PATIENCE_MS));
         await Promise.race([refreshThumbnail(), patience]);

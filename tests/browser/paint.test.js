@@ -1,7 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { PNG } from 'pngjs';
+
 import { STARTER_COLOURS } from '../../constants/colours.js';
+import { shaded } from '../../engine/paint/ink/shade.js';
 import { channelsOf } from '../../engine/project/colour.js';
 import { isBlue, isOrange, openArtist } from '../support/artist.js';
 import { assertValidGlb, colourAt, surfaceAt } from '../support/exportChecks.js';
@@ -107,7 +110,7 @@ test('a wrapped line bands the hidden sides, and a picked tile covers a wall', a
     assert.equal(colourAt(file, [1.1, MIDDLE, 1], FRONT), ORANGE);
 });
 
-test('lettering is a preview until applied, and says what the font lacks', async (t) => {
+test('lettering is kept unless cancelled, stays where it was put, and says what the font lacks', async (t) => {
     const artist = await openWall(3, { test: t });
     const { app } = artist;
     await artist.press('Text');
@@ -123,17 +126,29 @@ test('lettering is a preview until applied, and says what the font lacks', async
         [1.75, 0.8, 1],
     ];
     await artist.seeAt(stem, isBlue);
-    await artist.press('Brush');
+    await artist.press('Cancel');
     await artist.seeAt(stem, isOrange);
 
-    await artist.press('Text');
+    // Neither the eyedropper nor another tap on Text moves it, and each change amends the one step.
+    await artist.tap([MIDDLE, MIDDLE, 1]);
     await artist.tap([1 + MIDDLE, MIDDLE, 1]);
-    await artist.press('Apply');
+    await artist.press('Turn');
+    await artist.seeAt(gap, isBlue);
+    for (let turn = 0; turn < 3; turn++) await artist.press('Turn');
+    await artist.press('Red');
+    await artist.press('Blue');
+    await artist.press('Eyedropper');
+    await artist.tap(foot);
+    await artist.press('Text');
     const file = await artist.exported();
     assert.deepEqual(
         [stem, foot, gap].map((point) => colourAt(file, point, FRONT)),
         [BLUE, BLUE, ORANGE],
     );
+    assert.equal(colourAt(file, [0.22, 0.8, 1], FRONT), ORANGE);
+    await artist.press('Undo');
+    await artist.seeAt(stem, isOrange);
+    await app.see('3 blocks');
 });
 
 test("a phone's flat canvas walks to the back, shows true colours, and settings are remembered", async (t) => {
@@ -160,4 +175,71 @@ test("a phone's flat canvas walks to the back, shows true colours, and settings 
     await app.press('Paint');
     await app.see('Size: 6');
     assert.equal(colourAt(await artist.exported(), [MIDDLE, MIDDLE, 0], [0, 0, -1]), 0x10c020);
+});
+
+/** A PNG that is red on its left and clear on its right. */
+function halfRed(side) {
+    const png = new PNG({ width: side, height: side });
+    for (let pixel = 0; pixel < side * side; pixel++) {
+        png.data.set([255, 0, 0, pixel % side < side / 2 ? 255 : 0], pixel * 4);
+    }
+    return { name: 'logo.png', bytes: PNG.sync.write(png) };
+}
+
+test('by touch on a phone: a box is moved, a PNG stamped and flipped, and edges worn', async (t) => {
+    const artist = await openWall(3, { test: t, size: 'phone', touch: true, name: 'Sign' });
+    const { app } = artist;
+    const texel = (x, y) => [(x + 0.5) / 16, (y + 0.5) / 16, 1];
+    async function choose(tool) {
+        await artist.press('More tools');
+        await artist.press(tool);
+    }
+    await choose('Box');
+    await artist.press('Filled');
+    await artist.drag(texel(5, 5), texel(9, 9));
+    await choose('Stamp');
+    await artist.drag(texel(3, 3), texel(11, 11));
+    await artist.press('Move');
+    await artist.drag(texel(7, 7), texel(23, 7));
+
+    await app.chooseFile('Import PNG', halfRed(300));
+    await app.see(/^That picture is too large/);
+    await app.chooseFile('Import PNG', {
+        name: 'cut.png',
+        bytes: halfRed(8).bytes.subarray(0, 30),
+    });
+    await app.see(/^That file is not a PNG/);
+    await app.chooseFile('Import PNG', halfRed(8));
+    await app.button('Move').waitFor({ state: 'detached' });
+    await artist.tap(texel(39, 7));
+    await artist.press('Flip');
+
+    await artist.press('Fill');
+    await choose('Lighten');
+    await artist.press('Stencil');
+    await artist.press('Outer edges');
+    await artist.press('Close');
+    await artist.tap(texel(14, 8));
+    await artist.press('Blue');
+    await app.button('Switch off Lighten').waitFor({ state: 'detached' });
+    await artist.press('Switch off Outer edges');
+    await artist.press('Done');
+    await app.see('Saved');
+
+    await app.reload();
+    await app.press('Sign');
+    const file = await artist.exported();
+    const expected = [
+        [7, 7, ORANGE],
+        [23, 7, BLUE],
+        [37, 7, ORANGE],
+        [42, 7, 0xff0000],
+        [30, 0, shaded(ORANGE, 'lighten')],
+    ];
+    for (const [x, y, rgb] of expected)
+        assert.equal(colourAt(file, texel(x, y), FRONT), rgb, `${x}, ${y}`);
+    await app.press('Paint');
+    await choose('Stamp');
+    await app.press('Tray');
+    await app.button('Stamp 2').waitFor();
 });

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { runSlicedEdit } from '../../engine/history/slicedEdit.js';
+import { runSlicedEdit, slicedEditEnded } from '../../engine/history/slicedEdit.js';
 import { blockCount } from '../../engine/project/bounds.js';
 import { Refusal } from '../../engine/Refusal.js';
 import { changeLayer, changeObject } from '../../engine/tree/records.js';
@@ -60,28 +60,39 @@ test('an edit that a listener begins is ended before the next one starts', () =>
     assert.equal(blockCount(project), 28);
 });
 
-/** Starts a job that places three blocks, and needs a slice for the first. */
+/** Starts a job that places three blocks, and needs several slices for the first unless hurried. */
 function startSlowJob(atEnd) {
     const model = openBoxes();
     function* command(edit) {
         setBlock(edit, model.objectId, 0, 0, 0, model.grey);
-        for (const start = Date.now(); Date.now() < start + 30;) yield 0;
+        for (const start = Date.now(); Date.now() < start + 200 && !model.isHurried;) yield 0;
         for (const x of [1, 2]) setBlock(edit, model.objectId, x, 0, 0, model.grey);
         atEnd?.();
     }
     const done = runSlicedEdit(model.document, 'fill', command);
     assert.equal(blockCount(model.project), 1);
-    return { ...model, done };
+    return { ...model, done, hurry: () => (model.isHurried = true) };
 }
 
-test('a sliced edit is one step, whether it is left alone or overtaken by the next', async () => {
+test('a sliced edit is one step, whether it is left alone or overtaken near its end', async () => {
     for (const isOvertaken of [false, true]) {
-        const { document, project, objectId, grey, done } = startSlowJob();
+        const { document, project, objectId, grey, done, hurry } = startSlowJob();
+        hurry();
         if (!isOvertaken) await done;
         document.run('place', (edit) => setBlock(edit, objectId, 9, 0, 0, grey));
         assert.equal(await done, document.history.patches[0]);
         assert.deepEqual([blockCount(project), document.history.cursor], [4, 2]);
     }
+});
+
+test('an edit is refused while a long job runs, which then ends as if left alone', async () => {
+    const { document, project, objectId, grey, hurry } = startSlowJob();
+    const place = () => document.run('place', (edit) => setBlock(edit, objectId, 9, 0, 0, grey));
+    assert.throws(place, { code: 'common.busy' });
+    assert.equal(document.redo(), false);
+    hurry();
+    await slicedEditEnded(document);
+    assert.deepEqual([blockCount(project), document.history.cursor], [3, 1]);
 });
 
 test('a sliced edit that is undone, or refused while it is flushed, leaves nothing', async () => {

@@ -1,7 +1,15 @@
 import { createCoverage } from '../../engine/paint/brush/coverage.js';
 import { tipsFor } from '../../engine/paint/brush/tip.js';
 import { createRasteriser } from '../../engine/paint/brush/rasteriser.js';
-import { beginStroke, fill, viewportView } from '../../engine/paint/index.js';
+import {
+    beginStamp,
+    beginStroke,
+    beginText,
+    fill,
+    markArea,
+    pickColour,
+    viewportView,
+} from '../../engine/paint/index.js';
 import { withDefaults } from '../../engine/paint/settings.js';
 import { surfacePointOn } from '../../engine/paint/surface/surfacePoint.js';
 import { forEachTexel } from '../../engine/paint/surface/rows.js';
@@ -61,8 +69,49 @@ export function drag({ document }, view, settings, samples, begin = beginStroke)
     });
 }
 
-export const fillAt = ({ document }, view, settings, point = CENTRE) =>
-    document.run('fill', (edit) => runToEnd(fill(edit, view, { colour: RED, ...settings }, point)));
+export const fillAt = ({ document }, view, settings, point = CENTRE, endPoint = undefined) =>
+    document.run('fill', (edit) =>
+        runToEnd(fill(edit, view, { colour: RED, ...settings }, point, endPoint)),
+    );
+
+export const maskOf = (rows) => ({
+    width: rows[0].length,
+    height: rows.length,
+    bits: Uint8Array.from(rows.join(''), (letter) => letter === '#'),
+});
+
+const placing =
+    (begin) =>
+    ({ document }, picture, anchor, { turns, lifted, ...settings } = {}) =>
+        document.run('paint', (edit) => {
+            const placer = begin(edit, { colour: RED, ...settings }, lifted);
+            placer.show(picture, anchor, turns);
+            placer.end();
+        });
+
+export const letter = placing(beginText);
+export const stamp = placing(beginStamp);
+
+export function takeArea(view, from, to) {
+    const marking = markArea(view, from);
+    marking.move(to);
+    return marking.take();
+}
+
+/** The texels that a view shows in a colour near its middle, cropped, as rows of text. */
+export function reading(view, half = 7, rgb = RED.rgb) {
+    const offsets = Array.from({ length: 2 * half }, (_, step) => step - half + 0.5);
+    const rows = offsets.map((y) => offsets.map((x) => pickColour(view, at(x, -y))?.rgb === rgb));
+    const isUsed = (_, column) => rows.some((row) => row[column]);
+    return rows
+        .filter((row) => row.includes(true))
+        .map((row) =>
+            row
+                .filter(isUsed)
+                .map((isInk) => (isInk ? '#' : '.'))
+                .join(''),
+        );
+}
 
 /** The centre of a texel of an unpushed face, in sixteenths. */
 const plainCentre = (cell, face, texel) =>

@@ -49,7 +49,10 @@ const randomSettings = (random) => ({
         null,
         { kind: 'speckle', density: 0.4, grain: paint.SPECKLE_GRAINS[0] },
     ]),
-    mirror: random.pick([null, null, 0]),
+    mirror: random.pick([[], [], [0], [1, 2]]),
+    opacity: random.pick([1, 1, 0.4]),
+    shade: random.pick([null, null, ...paint.SHADES]),
+    snap: random.next() < 0.5,
     wrap: random.next() < 0.5,
     fillMode: random.pick(paint.FILL_MODES),
 });
@@ -94,6 +97,7 @@ const ACTIONS = {
     push: (model) => randomSculpt(model, model.random, BOX),
     stroke: asStep('paint', (edit, model) => drag(paint.beginStroke, edit, model)),
     line: asStep('paint', (edit, model) => drag(paint.beginLine, edit, model)),
+    oval: asStep('paint', (edit, model) => drag(paint.beginOval, edit, model)),
     fill: asStep('paint', flood),
     text: asStep('paint', letter),
     // Layers, objects, cuts and effects.

@@ -2,6 +2,7 @@ import { surfacePointOn } from '../surface/surfacePoint.js';
 import { addTexel, bitsBetween, hasTexel, texelAt } from '../surface/rows.js';
 import { geodesicDab } from './dab.js';
 import { blitDab } from './blit.js';
+import { createPixelPerfectLine } from './pixelPerfect.js';
 import { snap } from './tip.js';
 
 /** Covers every texel that a segment passes over, since dabs can miss a stretched one. */
@@ -17,12 +18,17 @@ function coverUnder(rows, u, v, toU, toV) {
 }
 
 /** Turns surface points and segments into dabs on `coverage`. */
-export function createRasteriser(coverage) {
+export function createRasteriser(coverage, { isPixelPerfect = false } = {}) {
+    const thinLine = isPixelPerfect ? createPixelPerfectLine(coverage) : null;
     let lastFaceChart = null;
     let lastTip, lastU, lastV;
 
     function dab(tip, faceChart, u, v) {
         const { face } = faceChart;
+        if (thinLine !== null) {
+            if (tip.size === 1) return thinLine.add(face, texelAt(u, v));
+            thinLine.lift();
+        }
         // A stretched texel's centre can be out of a small tip's reach even when it is right under
         // it.
         if (tip.size === 1 || !face.geometry.plain)
@@ -65,16 +71,19 @@ export function createRasteriser(coverage) {
         const slope = from === to ? 0 : ((byU ? toV : toU) - aside) / (to - from);
         const low = Math.min(from, to);
         const high = Math.max(from, to);
-        for (let centre = snap(tip, low), last = snap(tip, high); centre <= last; centre++) {
+        const isPushed = !faceChart.face.geometry.plain;
+        // A texel that an edge cuts may have no diamond to enter.
+        if (isPushed) dabIfCut(tip, faceChart, u, v);
+        const step = from <= to ? 1 : -1;
+        const end = snap(tip, to) + step;
+        for (let centre = snap(tip, from); centre !== end; centre += step) {
             const along = centre < low ? low : centre > high ? high : centre;
             const across = aside + (along - from) * slope;
             if (Math.abs(along - centre) + Math.abs(across - snap(tip, across)) >= 0.5) continue;
             dab(tip, faceChart, byU ? along : across, byU ? across : along);
         }
-        if (faceChart.face.geometry.plain) return;
+        if (!isPushed) return;
         if (tip.size > 1) coverUnder(coverage.maskOn(faceChart.face).rings[0], u, v, toU, toV);
-        // A texel that an edge cuts may have no diamond to enter.
-        dabIfCut(tip, faceChart, u, v);
         dabIfCut(tip, faceChart, toU, toV);
     }
 

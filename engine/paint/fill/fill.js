@@ -1,110 +1,153 @@
-import { asPart } from '../../jobs.js';
+import { asPart, runToEnd } from '../../jobs.js';
 import { TILE_TEXELS } from '../../project/lattice.js';
-import { shareTile } from '../../project/tiles.js';
+import { sameTile, shareTile } from '../../project/tiles.js';
 import { Refusal } from '../../Refusal.js';
 import { remembered } from '../../remembered.js';
-import { createInk, MASKED } from '../ink/ink.js';
-import { createMirror, reflectRows } from '../ink/mirror.js';
+import { createDraftSet, paintTexels } from '../ink/drafts.js';
+import { gradientOf } from '../ink/gradient.js';
+import { createInk } from '../ink/ink.js';
+import { createMirror } from '../ink/mirror.js';
+import { createMixer, mixes } from '../ink/mixer.js';
 import { withDefaults } from '../settings.js';
-import { forEachTexel, noRows } from '../surface/rows.js';
-import { tileOf } from '../surface/surface.js';
+import { blockColourOf, tileOf } from '../surface/surface.js';
 import { fillBlocks } from './fillBlocks.js';
-import { addToRegion, flood, inPlaneOf } from './flood.js';
-import { leastFaces } from './leastFaces.js';
+import { addMirrorImage, FACES_A_TURN, regionAt } from './region.js';
 
 /** The most faces that one fill floods, and the most different tiles that it makes. */
 const FILL_FACE_LIMIT = 200000;
 const FILL_TILE_LIMIT = 32768;
-
-const FACES_A_TURN = 64;
+/** A gradient over more faces than this shows only once the drag has ended. */
+const PREVIEW_FACE_LIMIT = 600;
 
 const newMap = () => new Map();
 
-function* regionAt(project, surfacePoint, { fillMode, keepToFace }) {
-    const { face } = surfacePoint.faceChart;
-    if (fillMode === 'face') return new Map([[face, face.geometry.visible]]);
-    const inMode = fillMode === 'plane' ? inPlaneOf(surfacePoint.faceChart) : () => true;
-    const admits = keepToFace
-        ? (faceChart) => faceChart.face === face && inMode(faceChart)
-        : inMode;
-    const least = keepToFace
-        ? 1
-        : yield* leastFaces(project, face, fillMode === 'surface', FILL_FACE_LIMIT);
-    const region =
-        least > FILL_FACE_LIMIT ? null : yield* flood(surfacePoint, admits, FILL_FACE_LIMIT);
-    if (region === null) throw new Refusal('painting.tooManyFaces', { limit: FILL_FACE_LIMIT });
-    return region;
-}
-
-function* addMirrorImage(region, mirror) {
-    const reflections = new Map();
-    const faces = [...region.keys()];
-    const sources = [...region.values()];
-    for (let at = 0; at < faces.length; at++) {
-        if (at % FACES_A_TURN === 0) yield at / faces.length;
-        for (const { face, images } of mirror.facesOpposite(faces[at])) {
-            const reflect = () => reflectRows(images, sources[at], noRows());
-            const known = remembered(reflections, images, newMap);
-            addToRegion(region, face, remembered(known, sources[at], reflect));
-        }
-    }
-}
-
-/** A job that gives each face's new tile. Faces with the same tile, rows and ink share the work. */
-function* tilesFor(region, inkOn) {
+/**
+ * Gives `tileFor(face, rows, before)`, a face's filled tile. Faces with the same tile, rows and ink
+ * share the work, and `onMade(tile)` hears whenever it is done.
+ */
+function tileMaker(settings, inkOn, mix, onMade) {
     const rowKeys = new Map();
     const byRows = new Map();
-    const made = new Set();
-    const tiles = [];
-    let work = 0;
+    const isMixed = mixes(settings);
 
-    function paint(before, rows, ink) {
+    function paint(before, rows, ink, block) {
         const texels = new Uint16Array(before ?? TILE_TEXELS);
-        forEachTexel(rows, (texel) => {
-            if (ink[texel] !== MASKED) texels[texel] = ink[texel];
-        });
+        paintTexels(texels, rows, ink, block, mix);
         const tile = shareTile(texels);
-        if (made.add(tile).size > FILL_TILE_LIMIT) throw new Refusal('painting.tooManyTiles');
-        work += FACES_A_TURN / 8;
+        onMade?.(tile);
         return tile;
     }
 
+    return (face, rows, before) => {
+        const ink = inkOn(face);
+        const block = isMixed ? blockColourOf(face) : 0;
+        const rowKey = remembered(rowKeys, rows, () => String.fromCharCode(...rows));
+        const byInk = remembered(byRows, isMixed ? rowKey + block : rowKey, newMap);
+        return remembered(remembered(byInk, ink, newMap), before, () =>
+            paint(before, rows, ink, block),
+        );
+    };
+}
+
+/** A job that gives `{ faces, tiles }`: the faces that change, and their new tiles. */
+function* changesIn(region, settings, inkOn, mix) {
+    const made = new Set();
+    const changes = { faces: [], tiles: [] };
+    let [done, work] = [0, 0];
+    const tileFor = tileMaker(settings, inkOn, mix, (tile) => {
+        if (made.add(tile).size > FILL_TILE_LIMIT) throw new Refusal('painting.tooManyTiles');
+        work += FACES_A_TURN / 8;
+    });
     for (const [face, rows] of region) {
         const before = tileOf(face);
-        const ink = inkOn(face);
-        const rowKey = remembered(rowKeys, rows, () => String.fromCharCode(...rows));
-        const byTile = remembered(remembered(byRows, rowKey, newMap), ink, newMap);
-        tiles.push(remembered(byTile, before, () => paint(before, rows, ink)));
+        const tile = tileFor(face, rows, before);
+        if (!sameTile(tile, before)) {
+            changes.faces.push(face);
+            changes.tiles.push(tile);
+        }
+        done++;
         if (++work < FACES_A_TURN) continue;
         work = 0;
-        yield tiles.length / region.size;
+        yield done / region.size;
     }
-    return tiles;
+    return changes;
 }
 
 /**
  * A job that fills from a point of a view, within an open edit, and gives whether the point was on
- * the model. A fill that is too large is refused before it writes anything.
+ * the model. With an `endPoint` it lays a gradient from the one to the other. A fill that is too
+ * large is refused before it writes anything.
  */
-export function* fill(edit, view, chosenSettings, point) {
-    const settings = withDefaults(chosenSettings);
-    const surfacePoint = view.locate(point);
-    if (surfacePoint === null) return false;
-    const { objectId } = surfacePoint.faceChart.face.surface;
+export function* fill(edit, view, chosenSettings, point, endPoint) {
+    const start = view.locate(point);
+    if (start === null) return false;
+    const gradient = endPoint && gradientOf(view, start, endPoint);
+    if (gradient === null) throw new Refusal('painting.gradientNeedsDrag');
+    const settings = withDefaults(chosenSettings, {
+        hardness: 1,
+        ...(gradient && { gradient, shade: null }),
+    });
+    const { face } = start.faceChart;
+    const { objectId } = face.surface;
     edit.claim(objectId);
-    const mirror = settings.mirror === null ? null : createMirror(edit.project, settings.mirror);
+    const mirror = createMirror(edit, settings);
     if (settings.fillMode === 'blocks') {
-        yield* fillBlocks(edit, surfacePoint.faceChart.face, settings, mirror);
+        yield* fillBlocks(edit, face, settings, mirror);
         return true;
     }
-    const region = yield* asPart(regionAt(edit.project, surfacePoint, settings), 0, 0.5);
+    const region = yield* asPart(regionAt(start, settings, FILL_FACE_LIMIT), 0, 0.5);
+    if (region === null) throw new Refusal('painting.tooManyFaces', { limit: FILL_FACE_LIMIT });
     if (mirror !== null) yield* asPart(addMirrorImage(region, mirror), 0.5, 0.6);
-    const inkOn = createInk(edit, settings, mirror);
-    const tiles = yield* asPart(tilesFor(region, inkOn), 0.6, 0.8);
-    let done = 0;
-    for (const { x, y, z, direction } of region.keys()) {
-        edit.setTile(objectId, x, y, z, direction, tiles[done++]);
-        if (done % (4 * FACES_A_TURN) === 0) yield 0.8 + (0.2 * done) / tiles.length;
+    const mix = createMixer(edit, settings);
+    const inkOn = createInk(edit, settings, mirror, view.up);
+    const { faces, tiles } = yield* asPart(changesIn(region, settings, inkOn, mix), 0.6, 0.8);
+    for (let at = 0; at < faces.length; at++) {
+        const { x, y, z, direction } = faces[at];
+        edit.setTile(objectId, x, y, z, direction, tiles[at]);
+        if (at % (4 * FACES_A_TURN) === 4 * FACES_A_TURN - 1) yield 0.8 + (0.2 * at) / faces.length;
     }
+    if (faces.length === 0) settings.warn('painting.nothingToFill');
+    else mirror?.end([objectId]);
     return true;
+}
+
+/**
+ * Starts a gradient that shows as it is dragged, within an open edit, with the same result as
+ * `fill`. It gives null where the area is too large for that.
+ */
+export function beginGradient(edit, view, chosenSettings, firstSample) {
+    const settings = withDefaults(chosenSettings, { hardness: 1, shade: null, gradient: null });
+    const start = view.locate(firstSample);
+    if (start === null) return { move() {}, end() {} };
+    edit.claim(start.faceChart.face.surface.objectId);
+    const region = runToEnd(regionAt(start, settings, PREVIEW_FACE_LIMIT));
+    if (region === null) return null;
+    const mirror = createMirror(edit, settings);
+    if (mirror !== null) runToEnd(addMirrorImage(region, mirror));
+    if (region.size > PREVIEW_FACE_LIMIT) return null;
+    const mix = createMixer(edit, settings);
+    const drafts = createDraftSet(edit);
+    let shown = null;
+
+    function move(sample) {
+        const gradient = gradientOf(view, start, sample);
+        if (JSON.stringify(gradient) === JSON.stringify(shown)) return;
+        shown = gradient;
+        const tileFor = tileMaker(
+            settings,
+            createInk(edit, { ...settings, gradient }, mirror),
+            mix,
+        );
+        drafts.redraw(gradient === null ? [] : region.keys(), (face, texels, before) => {
+            const tile = tileFor(face, region.get(face), before);
+            if (tile !== null) texels.set(tile);
+        });
+    }
+
+    function end() {
+        if (shown === null) throw new Refusal('painting.gradientNeedsDrag');
+        mirror?.end(drafts.changedObjects());
+    }
+
+    return { move, end };
 }

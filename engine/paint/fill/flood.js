@@ -24,12 +24,12 @@ function spread(rows, open) {
     return rows;
 }
 
-/** Gives the function from a face chart to its texels that show `colour`, or null if none does. */
-function matcherFor(colour) {
+/** Gives the function from a face chart to its texels that show one of `colours`, or to null. */
+function matcherFor(colours) {
     const byChart = new Map();
     return ({ face, chart }) => {
         const tile = tileOf(face);
-        const bare = blockColourOf(face) === colour;
+        const bare = colours.has(blockColourOf(face));
         if (tile === null) return bare ? chart.touched : null;
         if (!byChart.has(chart)) byChart.set(chart, [new Map(), new Map()]);
         const known = byChart.get(chart)[bare ? 1 : 0];
@@ -37,7 +37,7 @@ function matcherFor(colour) {
             const rows = noRows();
             let all = true;
             forEachTexel(chart.touched, (texel) => {
-                if (tile[texel] === colour || (bare && tile[texel] === 0)) addTexel(rows, texel);
+                if (tile[texel] === 0 ? bare : colours.has(tile[texel])) addTexel(rows, texel);
                 else all = false;
             });
             known.set(tile, all ? chart.touched : rows);
@@ -47,14 +47,14 @@ function matcherFor(colour) {
 }
 
 /**
- * A job that gives a Map from face to rows: the texels joined to a surface point that show its
- * colour, over the face charts that `admits` lets in. It gives null as soon as there are more than
- * `limit`. A face chart that is filled whole shares its chart's rows, so that a large wall costs
- * little.
+ * A flood fill, as a job. It gives a region, a Map from face to rows: the texels joined to a
+ * surface point that show one of `colours` (any, if that is null), over the face charts that
+ * `admits` lets in. It gives null as soon as there are more than `limit`. A face chart that is
+ * filled whole shares its chart's rows, so that a large wall costs little.
  */
-export function* flood({ faceChart: first, u, v }, admits, limit) {
+export function* flood({ faceChart: first, u, v }, colours, admits, limit) {
     const texel = texelAt(u, v);
-    const openOn = matcherFor(tileOf(first.face)?.[texel] || blockColourOf(first.face));
+    const openOn = colours === null ? ({ chart }) => chart.touched : matcherFor(colours);
     const filled = new Map();
     const queue = [];
 
@@ -89,7 +89,10 @@ export function* flood({ faceChart: first, u, v }, admits, limit) {
             enter(faceChart.neighbours[at], texelPairs(halfEdges[at]), rows);
     }
     const region = new Map();
-    filled.forEach((rows, { face }) => addToRegion(region, face, rows));
+    for (let at = 0; at < queue.length; at++) {
+        if (at % 4096 === 4095) yield 1;
+        addToRegion(region, queue[at].face, filled.get(queue[at]));
+    }
     return region;
 }
 

@@ -1,4 +1,4 @@
-import { objectSummary } from '../../project/bounds.js';
+import { mirrorSpans, pinPlanes, reflectionsOf } from '../../mirror/planes.js';
 import { STEPS, TILE_TEXELS } from '../../project/lattice.js';
 import { remembered } from '../../remembered.js';
 import { dot, subtract } from '../../vector.js';
@@ -6,35 +6,20 @@ import { chartPoint, chartUv, shareInside } from '../surface/chart.js';
 import { addTexel, forEachTexel, texelAt } from '../surface/rows.js';
 import { forEachCentre } from '../surface/texelCover.js';
 
-const PLANE_MARGIN = 0.5;
-
-/** The mirror's plane as four corners in the object's blocks, or null for an empty object. */
-export function mirrorPlane(project, objectId, axis) {
-    const { bounds } = objectSummary(project, objectId);
-    if (bounds === null) return null;
-    const edge = (along, high) =>
-        high ? bounds.max[along] + PLANE_MARGIN : bounds.min[along] - PLANE_MARGIN;
-    return [0, 1, 3, 2].map((corner) => {
-        const point = [0, 0, 0];
-        point[axis] = (bounds.min[axis] + bounds.max[axis]) / 2;
-        point[(axis + 1) % 3] = edge((axis + 1) % 3, corner & 1);
-        point[(axis + 2) % 3] = edge((axis + 2) % 3, corner & 2);
-        return point;
-    });
-}
-
-const flipped = (vector, axis, about) => vector.map((at, on) => (on === axis ? about - at : at));
+/** A point's image in the planes at half of `about`, or a direction's if that is 0. */
+export const flipped = (vector, axes, about) =>
+    vector.map((at, axis) => (axes.includes(axis) ? about - at : at));
 
 /**
  * For each texel of one face geometry, the texels of another that lie at its mirror image; null if
  * none do. It goes by position, since one slope can be pushed from either of two faces.
  */
-function matchTexels(source, target, axis) {
-    const faces = (chart, other) => dot(flipped(chart.normal, axis, 0), other.normal) > 0.9;
+function matchTexels(source, target, axes) {
+    const faces = (chart, other) => dot(flipped(chart.normal, axes, 0), other.normal) > 0.9;
     if (!target.charts.some((chart) => source.charts.some((at) => faces(chart, at)))) return null;
     let images = null;
     forEachCentre(target, (texel, chart, u, v) => {
-        const point = flipped(chartPoint(chart, u, v), axis, STEPS);
+        const point = flipped(chartPoint(chart, u, v), axes, STEPS);
         for (const other of source.charts) {
             const height = dot(subtract(point, other.origin), other.normal);
             if (!faces(chart, other) || Math.abs(height) > 0.5) continue;
@@ -48,41 +33,73 @@ function matchTexels(source, target, axis) {
     return images;
 }
 
-const matchesByAxis = [0, 1, 2].map(() => new WeakMap());
+const matchesByAxes = new Map();
 
-function knownMatch(source, target, axis) {
-    const byTarget = remembered(matchesByAxis[axis], source, () => new WeakMap());
-    return remembered(byTarget, target, () => matchTexels(source, target, axis));
+function knownMatch(source, target, axes) {
+    const bySource = remembered(matchesByAxes, axes.join(), () => new WeakMap());
+    const byTarget = remembered(bySource, source, () => new WeakMap());
+    return remembered(byTarget, target, () => matchTexels(source, target, axes));
 }
 
-/** Mirrors about the centre of each object's blocks, along one of the object's own axes. */
-export function createMirror(project, axis) {
+/** Mirrors in each object's own planes, for one edit. With no axes it is null. */
+export function createMirror(edit, { mirror: axes, warn }) {
+    if (axes.length === 0) return null;
+    const reflections = reflectionsOf(axes);
     const spans = new Map();
+    let hasLanded = false;
 
-    /** Twice the plane's coordinate, in blocks. */
-    function spanOf(objectId) {
-        if (!spans.has(objectId)) {
-            const { min, max } = objectSummary(project, objectId).bounds;
-            spans.set(objectId, min[axis] + max[axis]);
-        }
-        return spans.get(objectId);
-    }
+    const spansOf = (objectId) =>
+        remembered(spans, objectId, () => mirrorSpans(edit.project, objectId));
 
-    const cellOpposite = (objectId, cell) => flipped(cell, axis, spanOf(objectId) - 1);
-
-    /** The faces that paint on this one is mirrored to, as `{ face, images }`. */
-    function facesOpposite({ surface, x, y, z, geometry }) {
-        const cell = cellOpposite(surface.objectId, [x, y, z]);
+    /** The blocks that lie opposite a cell, as `{ cell, axes }`. */
+    function blocksOpposite({ objectId, shape }, from) {
         const found = [];
-        for (let direction = 0; direction < 6; direction++) {
-            const face = surface.findFace(cell[0], cell[1], cell[2], direction);
-            const images = face && knownMatch(geometry, face.geometry, axis);
-            if (images !== null) found.push({ face, images });
+        for (const flips of reflections) {
+            const cell = [...from];
+            for (const axis of flips) cell[axis] = spansOf(objectId)[axis] - 1 - cell[axis];
+            if (shape.has(cell[0], cell[1], cell[2])) found.push({ cell, axes: flips });
         }
         return found;
     }
 
-    return { axis, spanOf, cellOpposite, facesOpposite };
+    /** The faces that paint on this one is mirrored to, as `{ face, images, axes }`. */
+    function facesOpposite({ surface, x, y, z, geometry }) {
+        const found = [];
+        for (const { cell, axes: flips } of blocksOpposite(surface, [x, y, z])) {
+            for (let direction = 0; direction < 6; direction++) {
+                const face = surface.findFace(cell[0], cell[1], cell[2], direction);
+                const images = face && knownMatch(geometry, face.geometry, flips);
+                if (images !== null) found.push({ face, images, axes: flips });
+            }
+        }
+        return found;
+    }
+
+    const noting = (find) => (first, second) => {
+        const found = find(first, second);
+        hasLanded ||= found.length > 0;
+        return found;
+    };
+
+    return {
+        axes,
+        spansOf,
+        blocksOpposite: noting(blocksOpposite),
+        facesOpposite: noting(facesOpposite),
+        /** Moves a cell, of which a block has `perBlock` to a side, to the planes' low side. */
+        fold(objectId, cell, perBlock) {
+            const about = spansOf(objectId);
+            for (let at = 0; at < axes.length; at++) {
+                const axis = axes[at];
+                cell[axis] = Math.min(cell[axis], about[axis] * perBlock - 1 - cell[axis]);
+            }
+        },
+        /** Ends an edit that changed these objects. */
+        end(objectIds) {
+            for (const objectId of objectIds) pinPlanes(edit, objectId, axes, spansOf(objectId));
+            if (objectIds.length > 0 && !hasLanded) warn('mirror.missed');
+        },
+    };
 }
 
 /** Adds the mirror image of `rows` to `into`. */

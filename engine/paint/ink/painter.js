@@ -2,149 +2,121 @@ import { createCoverage } from '../brush/coverage.js';
 import { ringCount } from '../brush/tip.js';
 import { BIT_NUMBERS, fillTexels } from '../surface/rows.js';
 import { blockColourOf } from '../surface/surface.js';
-import { createBlender } from './blend.js';
+import { changedObjects, draftOf } from './drafts.js';
 import { createInk, MASKED } from './ink.js';
-import { createMirror, reflectRows } from './mirror.js';
+import { createMirror } from './mirror.js';
+import { mirrorCoverage } from './mirroredCoverage.js';
+import { createMixer, mixes } from './mixer.js';
 
 /**
  * Writes coverage into an open edit's draft tiles. A texel is always worked out from what it was
- * before the edit and the greatest coverage it has now, so coverage can also be taken back.
+ * before the edit and the greatest coverage it has now, so a translucent stroke is even however
+ * often it crosses itself, and coverage can also be taken back.
  */
-export function createPainter(edit, settings) {
-    const { project } = edit;
-    const coverage = createCoverage(ringCount(settings));
-    const mirror = settings.mirror === null ? null : createMirror(project, settings.mirror);
-    if (ringCount(settings) > 1) edit.reserveColours(8192);
-    const inkOn = createInk(edit, settings, mirror);
-    const blend = createBlender(edit);
-    let onlyFace = null;
-    let solid = ringCount(settings) === 1 && !settings.stencil && !mirror && !settings.keepToFace;
+export function createPainter(edit, settings, screenUp) {
+    const rings = ringCount(settings);
+    const coverage = createCoverage(rings);
+    const mirror = createMirror(edit, settings);
+    const reflect = mirror && mirrorCoverage(coverage, mirror);
+    const mix = createMixer(edit, settings);
+    const inkOn = createInk(edit, settings, mirror, screenUp);
+    const isSolid = !mixes(settings) && settings.stencil === null;
+    const drafts = new Map();
+    // Neighbouring texels mostly mix alike.
+    let [lastBefore, lastBlock, lastInk, lastRing, lastMixed] = [-1, 0, 0, 0, 0];
 
-    const laidOf = (mask) =>
-        (mask.laid ??= {
-            // What the draft shows, and the coverage mirrored onto this face.
-            shown: coverage.blankRings(),
-            mirrored: mirror && coverage.blankRings(),
-            opposites: null,
-            draft: null,
-            ink: null,
-        });
-
-    function openDraft({ face, laid }) {
-        laid.draft = edit.draftTile(face.surface.objectId, face.x, face.y, face.z, face.direction);
-        laid.ink = inkOn(face);
+    function open(painted, face) {
+        painted.draft = draftOf(edit, face);
+        painted.ink = inkOn(face);
+        painted.block = isSolid ? 0 : blockColourOf(face);
+        drafts.set(face, painted.draft);
     }
 
-    function thinly(face, before, ink, ring) {
-        const block = blockColourOf(face);
-        const mixed = blend(before || block, ink || block, ring);
-        return mixed === (before || block) ? before : mixed;
-    }
-
-    function layRow({ face, laid }, row, stale) {
-        const { shown, ink } = laid;
-        const { texels, before } = laid.draft;
-        const whole = shown[0][row];
+    function paintRow({ shown, draft: { texels, before }, ink, block }, row, stale) {
         for (let bits = stale; bits !== 0; bits &= bits - 1) {
             const bit = bits & -bits;
             const texel = (row << 4) | BIT_NUMBERS[bit % 19];
-            if (ink[texel] === MASKED) continue;
-            if (whole & bit) {
-                texels[texel] = ink[texel];
-                continue;
-            }
+            const over = ink[texel];
+            if (over === MASKED) continue;
             const was = before === null ? 0 : before[texel];
-            let ring = 1;
-            while (ring < shown.length && (shown[ring][row] & bit) === 0) ring++;
-            texels[texel] = ring < shown.length ? thinly(face, was, ink[texel], ring) : was;
+            let ring = 0;
+            while (ring < rings && (shown[ring][row] & bit) === 0) ring++;
+            if (
+                was !== lastBefore ||
+                over !== lastInk ||
+                ring !== lastRing ||
+                block !== lastBlock
+            ) {
+                lastMixed = ring < rings ? mix(was, block, over, ring) : was;
+                lastBefore = was;
+                lastBlock = block;
+                lastInk = over;
+                lastRing = ring;
+            }
+            texels[texel] = lastMixed;
         }
     }
 
-    function lay(mask) {
-        const { rings, face } = mask;
-        const laid = laidOf(mask);
-        const { shown, mirrored } = laid;
+    function paintSoft({ face, rings: own, mirrored }, painted) {
         const { visible } = face.geometry;
-        const allowed = onlyFace === null || onlyFace === face ? -1 : 0;
-        let touched = false;
-        for (let ring = 0; ring < rings.length; ring++) {
-            const own = rings[ring];
-            const showing = shown[ring];
-            const echo = mirrored === null ? null : mirrored[ring];
-            for (let row = 0; row < 16; row++) {
-                if (echo === null && own[row] === showing[row]) continue;
-                const bits =
-                    ((own[row] & allowed) | (echo === null ? 0 : echo[row])) & visible[row];
-                const stale = bits ^ showing[row];
-                if (stale === 0) continue;
-                if (laid.draft === null) openDraft(mask);
-                showing[row] = bits;
-                layRow(mask, row, stale);
-                touched = true;
-            }
-        }
-        if (touched) edit.touchDraft(laid.draft);
-    }
-
-    /** The same, made quick for the usual stroke: hard, of one colour, and only ever added to. */
-    function laySolid(mask) {
-        const laid = laidOf(mask);
-        const own = mask.rings[0];
-        const showing = laid.shown[0];
-        const { visible } = mask.face.geometry;
-        let texels = null;
-        let index = 0;
+        const { shown } = painted;
+        let isTouched = false;
         for (let row = 0; row < 16; row++) {
-            if (own[row] === showing[row]) continue;
-            const fresh = own[row] & ~showing[row] & visible[row];
-            showing[row] |= fresh;
-            if (texels === null) {
-                if (laid.draft === null) openDraft(mask);
-                edit.touchDraft(laid.draft);
-                texels = laid.draft.texels;
-                index = laid.ink[0];
+            let stale = 0;
+            let fuller = 0;
+            for (let ring = 0; ring < rings; ring++) {
+                const bits = own[ring][row] | (mirrored === null ? 0 : mirrored[ring][row]);
+                stale |= (bits ^ shown[ring][row]) & ~fuller;
+                fuller |= shown[ring][row] = bits;
             }
-            fillTexels(texels, row, fresh, index);
+            if ((stale &= visible[row]) === 0) continue;
+            if (painted.draft === null) open(painted, face);
+            paintRow(painted, row, stale);
+            isTouched = true;
         }
+        if (isTouched) edit.touchDraft(painted.draft);
     }
 
-    function reflect(mask) {
-        if (onlyFace !== null && onlyFace !== mask.face) return;
-        const laid = laidOf(mask);
-        laid.opposites ??= mirror.facesOpposite(mask.face);
-        for (const { face, images } of laid.opposites) {
-            const { mirrored } = laidOf(coverage.maskOn(face));
-            mask.rings.forEach((rows, ring) => reflectRows(images, rows, mirrored[ring]));
+    /** The same for one ring, with solid ink written a run at a time. */
+    function paintHard({ face, rings: ownRings, mirrored }, painted) {
+        const own = ownRings[0];
+        const { visible } = face.geometry;
+        const showing = painted.shown[0];
+        let isTouched = false;
+        for (let row = 0; row < 16; row++) {
+            const bits = mirrored === null ? own[row] : own[row] | mirrored[0][row];
+            if (bits === showing[row]) continue;
+            const stale = (bits ^ showing[row]) & visible[row];
+            showing[row] = bits;
+            if (stale === 0) continue;
+            if (painted.draft === null) open(painted, face);
+            if (isSolid && (stale & bits) === stale) {
+                fillTexels(painted.draft.texels, row, stale, painted.ink[0]);
+            } else {
+                paintRow(painted, row, stale);
+            }
+            isTouched = true;
         }
+        if (isTouched) edit.touchDraft(painted.draft);
     }
+
+    const paint = rings === 1 ? paintHard : paintSoft;
 
     return {
         coverage,
-        /** Says where the work begins, for the setting that keeps paint on that face. */
-        startOn(face) {
-            onlyFace = settings.keepToFace ? face : null;
-        },
-        /** Takes all coverage back, for a preview that is about to be drawn afresh. */
-        clear() {
-            solid &&= coverage.masks.size === 0;
-            coverage.masks.forEach(({ face, rings, laid }) => {
-                const marked = [...rings, ...(laid?.mirrored ?? [])].filter((at) =>
-                    at.some(Boolean),
-                );
-                for (const rows of marked) rows.fill(0);
-                if (marked.length > 0) coverage.maskOn(face);
-            });
-        },
         /** Brings the drafts up to date with the coverage. */
         flush() {
+            reflect?.();
             const { changed } = coverage;
-            if (mirror !== null) changed.slice().forEach(reflect);
             for (let at = 0; at < changed.length; at++) {
-                changed[at].changed = false;
-                if (solid) laySolid(changed[at]);
-                else lay(changed[at]);
+                const mask = changed[at];
+                mask.changed = false;
+                mask.painted ??= { shown: coverage.blankRings(), draft: null, ink: null, block: 0 };
+                paint(mask, mask.painted);
             }
             coverage.changed = [];
         },
+        changedObjects: () => changedObjects(drafts),
+        end: () => mirror?.end(changedObjects(drafts)),
     };
 }

@@ -1,7 +1,10 @@
-// A pattern says which cells of a grid in the object take paint: `covers(x, y, z, direction)`.
-// It repeats every `period` cells along each axis, which lets faces share their tiles.
+import { wrapped } from './solidTexture.js';
 
-/** The directions in which stripes can repeat, in the object's own axes. */
+// A pattern is a solid texture that says which cells take paint: `covers(x, y, z, facing)`, where
+// `facing` is the axis that the face looks along. It repeats every `period` cells along each axis,
+// which lets faces share their tiles.
+
+/** The directions in which stripes can repeat, along the world's axes. */
 export const STRIPE_DIRECTIONS = {
     level: [0, 1, 0],
     x: [1, 0, 0],
@@ -14,8 +17,6 @@ export const SPECKLE_GRAINS = ['none', 'level', 'upright'];
 
 const SPECKLE_PERIOD = 128;
 const STREAK_LENGTH = 8;
-
-export const wrapped = (value, period) => ((value % period) + period) % period;
 
 function stripes({ width, gap, direction }) {
     const [perX, perY, perZ] = STRIPE_DIRECTIONS[direction];
@@ -41,15 +42,35 @@ function speckle({ density, grain = 'none' }, seed) {
         const length = noise(1, a, b, seed + 1) < 0.5 ? STREAK_LENGTH : 2 * STREAK_LENGTH;
         return noise((along + stagger) & -length, a, b, seed);
     }
-    function level(x, y, z, direction) {
+    function level(x, y, z, facing) {
         if (grain === 'none') return fleck(x, y, z);
-        const facing = direction >> 1;
         if (grain === 'upright' && facing !== 1) return streak(y, x, z);
         return grain === 'upright' || facing === 0 ? streak(z, x, y) : streak(x, y, z);
     }
-    return { period: SPECKLE_PERIOD, covers: (x, y, z, to) => level(x, y, z, to) < density };
+    return {
+        period: SPECKLE_PERIOD,
+        covers: (x, y, z, facing) => level(x, y, z, facing) < density,
+    };
 }
 
 /** Each colour has its own speckle, so that a second one does not land on the first. */
 export const patternOf = (stencil, colour) =>
     stencil.kind === 'stripes' ? stripes(stencil) : speckle(stencil, colour?.rgb ?? 0);
+
+/**
+ * Gives `covers(cell, direction)` in an object's own terms, so that level stays level in the world.
+ */
+export function patternIn({ axes }, { covers }) {
+    const sources = [0, 1, 2].map((along) => axes.findIndex((axis) => axis[along] !== 0));
+    const [fromX, fromY, fromZ] = sources;
+    // Reversed, cell c becomes -1 - c, which is c ^ -1.
+    const [flipX, flipY, flipZ] = sources.map((source, along) => axes[source][along] >> 1);
+    const facings = [0, 1, 2].map((axis) => sources.indexOf(axis));
+    return (cell, direction) =>
+        covers(
+            cell[fromX] ^ flipX,
+            cell[fromY] ^ flipY,
+            cell[fromZ] ^ flipZ,
+            facings[direction >> 1],
+        );
+}

@@ -1,5 +1,5 @@
 import { STEPS } from '../../project/lattice.js';
-import { add } from '../../vector.js';
+import { add, cross, dot, length, subtract } from '../../vector.js';
 import { chartUv } from './chart.js';
 import { texelAt } from './rows.js';
 
@@ -11,6 +11,7 @@ import { texelAt } from './rows.js';
  * @property {number[]} start - With `end`, anticlockwise, in sixteenths from the cell's low corner.
  * @property {number[]} near - Those two points as u, v, u, v in this tile.
  * @property {number[]} far - The same in the next tile.
+ * @property {number} bend - The dihedral angle off flat: positive outward, negative in a corner.
  * @property {Transition} byLength - Unfolds the next chart in true lengths.
  * @property {Transition} byTexel - Unfolds it in whole texels and quarter turns.
  */
@@ -87,6 +88,12 @@ function transitionByTexel(chart, other, near, far) {
     return over;
 }
 
+function bendBetween(normal, next, heading) {
+    const sine = dot(cross(normal, next), heading) / length(heading);
+    // A knife edge has a sine of about 0, and is an outer one.
+    return Math.atan2(sine + 1e-9, dot(normal, next));
+}
+
 // Whole numbers are kept whole, as arithmetic on them is exact and, with no JIT, far quicker.
 const tidy = (value) =>
     Math.abs(value - Math.round(value)) < 1e-9 ? Math.round(value) | 0 : value;
@@ -102,6 +109,7 @@ export function createHalfEdge(chart, other, start, end, shift) {
         end,
         near,
         far,
+        bend: bendBetween(chart.normal, other.normal, subtract(end, start)),
         byLength: transitionByLength(chart, other, near, far),
         byTexel: transitionByTexel(chart, other, near, far),
         pairs: null,

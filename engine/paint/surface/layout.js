@@ -1,23 +1,27 @@
 import { STEPS, TILE_TEXELS } from '../../project/lattice.js';
+import { remembered } from '../../remembered.js';
 import { QUARTER_TURNS } from './halfEdge.js';
-import { bitsBetween } from './rows.js';
+import { bitsBetween, noRows } from './rows.js';
 import { bitsInWindow, propagateWindows } from './windowPropagation.js';
 
+// A window that reaches a face from this much further than another has wound round the model, and
+// is the shortest path to nothing. It is twice a face's diagonal.
+const PAST_CUT_LOCUS = 46;
+
 /** Blanks every cell but the nearest of those that show one texel; the first of equals stays. */
-function keepNearest({ width, windows, texels }, startColumn, startRow) {
+function keepNearest({ width, windows, texels }, contested, startColumn, startRow) {
     const distanceTo = (cell) =>
         ((cell % width) + 0.5 - startColumn) ** 2 +
         (Math.floor(cell / width) + 0.5 - startRow) ** 2;
-    const cellsByFace = new Map();
     let face = null;
     let cells = null;
     for (let cell = 0; cell < windows.length; cell++) {
         if (windows[cell] === null) continue;
         if (windows[cell].faceChart.face !== face) {
             face = windows[cell].faceChart.face;
-            cells = cellsByFace.get(face);
-            if (cells === undefined) cellsByFace.set(face, (cells = new Int32Array(TILE_TEXELS)));
+            cells = contested.get(face) ?? null;
         }
+        if (cells === null) continue;
         const rival = cells[texels[cell]] - 1;
         if (rival >= 0 && distanceTo(rival) <= distanceTo(cell) + 1e-9) {
             windows[cell] = null;
@@ -29,17 +33,22 @@ function keepNearest({ width, windows, texels }, startColumn, startRow) {
 }
 
 /**
- * Lays the surface round a surface point out flat, a texel to a cell, in a grid centred on that
- * surface point and turned by `turn` quarters. Each texel appears once, at its shortest straight
- * path. Cells run from the top left; `windows` holds the window for each, or null if blank, and
- * `texels` its texel.
+ * Lays an Area of the surface (drag.js) out flat, a texel to a cell, turned by `turn` quarters.
+ * With no `origin` it is centred on its surface point. Each texel appears once, at its shortest
+ * straight path. Cells run from the top left; `windows` holds the Window for each, or null if it is
+ * blank, and `texels` its texel.
  */
-export function layOut({ faceChart, u, v }, turn, width, height) {
+export function layOut({ surfacePoint: { faceChart, u, v }, turn, width, height, origin }) {
     const [cos, sin] = QUARTER_TURNS[turn & 3];
     // Cell borders must fall on texel borders.
     const [right, up] = [cos * u + sin * v, cos * v - sin * u];
-    const startColumn = right - Math.round(right - width / 2);
-    const startRow = Math.round(up + height / 2) - up;
+    const startColumn =
+        right - (origin ? Math.floor(right) - origin[0] : Math.round(right - width / 2));
+    const startRow = (origin ? Math.ceil(up) + origin[1] : Math.round(up + height / 2)) - up;
+    const nearestByFace = new Map();
+    // The faces that are reached more than once, each with the cell that shows each texel, plus
+    // one.
+    const contested = new Map();
     const windows = new Array(width * height).fill(null);
     const texels = new Uint8Array(width * height);
 
@@ -54,6 +63,13 @@ export function layOut({ faceChart, u, v }, turn, width, height) {
         const columns = (margin) => within(firstColumn, perU + perV, width, margin);
         const rows = (margin) => within(firstRow, perV - perU, height, margin);
         if (columns(1) === 0 || rows(1) === 0) return false;
+        const { face } = window.faceChart;
+        const distance = Math.hypot(x - STEPS / 2, y - STEPS / 2);
+        const nearest = nearestByFace.get(face) ?? Infinity;
+        if (distance > nearest + PAST_CUT_LOCUS) return false;
+        nearestByFace.set(face, Math.min(nearest, distance));
+        if (nearest < Infinity && !contested.has(face))
+            contested.set(face, new Int32Array(TILE_TEXELS));
         const us = perU !== 0 ? columns(0) : rows(0);
         const vs = perU !== 0 ? rows(0) : columns(0);
         const cellsPerU = (perU + perV * width) | 0;
@@ -71,17 +87,39 @@ export function layOut({ faceChart, u, v }, turn, width, height) {
         return true;
     }
 
-    propagateWindows(
-        faceChart,
-        u,
-        v,
-        cos,
-        sin,
-        'byTexel',
-        Math.hypot(width, height) / 2 + 2,
-        assignCells,
+    const reach = Math.hypot(
+        Math.max(startColumn, width - startColumn),
+        Math.max(startRow, height - startRow),
     );
+    propagateWindows(faceChart, u, v, cos, sin, 'byTexel', reach + 2, assignCells);
     const layout = { width, height, windows, texels };
-    keepNearest(layout, startColumn, startRow);
+    if (contested.size > 0) keepNearest(layout, contested, startColumn, startRow);
     return layout;
+}
+
+/** All the texels of a layout, as a Map from face to rows. */
+export function regionOf(layout) {
+    const region = new Map();
+    coverCells(layout, null, (face) => remembered(region, face, noRows));
+    return region;
+}
+
+/**
+ * The texels under a layout's cells, or under those whose `bits` are not 0: `rowsOn(face)` gives
+ * the rows to add them to. It gives how many such cells were blank.
+ */
+export function coverCells({ windows, texels }, bits, rowsOn) {
+    let blanks = 0;
+    let window = null;
+    let rows = null;
+    for (let cell = 0, end = windows.length; cell < end; cell++) {
+        if (bits !== null && bits[cell] === 0) continue;
+        if (windows[cell] === null) {
+            blanks++;
+            continue;
+        }
+        if (windows[cell] !== window) rows = rowsOn((window = windows[cell]).faceChart.face);
+        rows[texels[cell] >> 4] |= 1 << (texels[cell] & 15);
+    }
+    return blanks;
 }

@@ -17,7 +17,7 @@ function exitOf(faceChart, u, v, du, dv) {
 }
 
 /**
- * Walks along a row, column or diagonal of texels (du, dv), without end, and yields each segment
+ * Walks straight over the texel grid along (du, dv), without end, and yields each segment
  * with its direction. It keeps to such a line on every face chart, slopes included.
  */
 export function* march({ faceChart, u, v }, du, dv) {

@@ -42,11 +42,24 @@ export function sectionBetween(from, to, normal, limit) {
         const { start, end, near, far } = faceChart.halfEdges[exit];
         const share = heightOf(face, start) / (heightOf(face, start) - heightOf(face, end));
         const [toU, toV] = pointAlong(near, share);
-        segments.push({ faceChart, u, v, toU, toV });
+        segments.push({ faceChart, u, v, toU, toV, exit });
         length += segmentLength(segments[segments.length - 1]);
         [u, v] = pointAlong(far, share);
         faceChart = faceChart.neighbours[exit];
         if (faceChart === from.faceChart && faceChart !== to.faceChart) return null;
     }
     return null;
+}
+
+/** How far such a path leads once it is unfolded, in the texels of its first tile: `[du, dv]`. */
+export function unfoldedRun(path) {
+    let [du, dv, cos, sin] = [0, 0, 1, 0];
+    for (const { faceChart, u, v, toU, toV, exit } of path) {
+        du += cos * (toU - u) + sin * (toV - v);
+        dv += cos * (toV - v) - sin * (toU - u);
+        if (exit === undefined) break;
+        const over = faceChart.halfEdges[exit].byTexel;
+        [cos, sin] = [over.cos * cos - over.sin * sin, over.sin * cos + over.cos * sin];
+    }
+    return [du, dv];
 }

@@ -12,6 +12,8 @@ export function addTexel(rows, texel) {
     rows[texel >> 4] |= 1 << (texel & 15);
 }
 
+export const isWhole = (rows) => rows.every((bits) => bits === WHOLE_ROW);
+
 export const joinRows = (a, b) => a.map((bits, row) => bits | b[row]);
 
 // `BIT_NUMBERS[bit % 19]` is a lone bit's number: the 17 lowest leave different remainders.

@@ -22,7 +22,7 @@ import { geometryOf, PLAIN_GEOMETRIES } from './faceGeometry.js';
  */
 
 /**
- * One of a geometry's charts on one face: a polygon of the half-edge mesh. The last three fields
+ * One of a geometry's charts on one face: a polygon of the half-edge mesh. Its links
  * are filled in on demand, by edgeMap.js and vertexFan.js.
  *
  * @typedef {object} FaceChart
@@ -31,6 +31,7 @@ import { geometryOf, PLAIN_GEOMETRIES } from './faceGeometry.js';
  * @property {?import('./halfEdge.js').HalfEdge[]} halfEdges - Anticlockwise round its border.
  * @property {?FaceChart[]} neighbours - What lies over each half-edge.
  * @property {?object[]} fans - The vertex at the start of each half-edge.
+ * @property {number} queuedAt - Where windowPropagation.js last queued a window on it.
  */
 
 const createFaceChart = (face, chart) => ({
@@ -39,6 +40,7 @@ const createFaceChart = (face, chart) => ({
     halfEdges: null,
     neighbours: null,
     fans: null,
+    queuedAt: -1,
 });
 
 /**

@@ -1,7 +1,8 @@
 import { STEPS } from '../../project/lattice.js';
 import { directionToLocal } from '../../project/transform.js';
-import { dot, normalise } from '../../vector.js';
+import { add, dot, normalise, times } from '../../vector.js';
 import { chartPoint, shareInside } from './chart.js';
+import { QUARTER_TURNS } from './halfEdge.js';
 import { texelAt } from './rows.js';
 
 /** @typedef {{ faceChart: import('./surface.js').FaceChart, u: number, v: number }} SurfacePoint */
@@ -50,6 +51,18 @@ export function surfacePointInside(face, u, v) {
     if (surfacePoint.u !== u || surfacePoint.v !== v)
         surfacePoint = centreOfCut(face, texelAt(u, v)) ?? surfacePoint;
     return towardsInterior(surfacePoint.faceChart, surfacePoint.u, surfacePoint.v, JUST_INSIDE);
+}
+
+/** The middle of what shows of the texel at a point of a face's tile. */
+export function texelCentre(face, u, v) {
+    const texel = texelAt(u, v);
+    return surfacePointInside(face, (texel & 15) + 0.5, (texel >> 4) + 0.5);
+}
+
+/** The direction, in the object, that is so many quarter turns anticlockwise from a chart's u. */
+export function directionOn({ chart }, turn) {
+    const [cos, sin] = QUARTER_TURNS[turn & 3];
+    return normalise(add(times(chart.alongU, cos), times(chart.alongV, sin)));
 }
 
 /** Where a surface point is in its object, in sixteenths. */

@@ -22,6 +22,32 @@ const MOST_SLIPS = 5;
  * @property {number} slips - How many edges it has crossed where two texel grids do not fit.
  */
 
+const areOneRay = (ax, ay, bx, by) =>
+    Math.abs(ax * by - ay * bx) < EDGE_SLACK && ax * bx + ay * by > 0;
+
+/**
+ * Merges a window into one beside it that has the same source, as both have after passing either
+ * side of a flat vertex. It keeps a wall to one window a face. Gives whether it could.
+ */
+function widen(window, other) {
+    if (window.faceChart !== other.faceChart || window.slips !== other.slips) return false;
+    const gap =
+        Math.abs(window.x - other.x) +
+        Math.abs(window.y - other.y) +
+        Math.abs(window.cos - other.cos) +
+        Math.abs(window.sin - other.sin);
+    if (gap > SLACK) return false;
+    if (areOneRay(window.leftX, window.leftY, other.rightX, other.rightY)) {
+        window.leftX = other.leftX;
+        window.leftY = other.leftY;
+        return true;
+    }
+    if (!areOneRay(window.rightX, window.rightY, other.leftX, other.leftY)) return false;
+    window.rightX = other.rightX;
+    window.rightY = other.rightY;
+    return true;
+}
+
 /**
  * Geodesic window propagation (Mitchell, Mount and Papadimitriou), breadth first and with no
  * trimming of windows against each other. It follows every straight path of up to `reach` from a
@@ -97,7 +123,7 @@ export function propagateWindows(faceChart, x, y, cos, sin, metric, reach, visit
             const turnSin = over.sin;
             const shiftX = over.fits ? over.x : Math.round(over.x + over.slipX * nearest);
             const shiftY = over.fits ? over.y : Math.round(over.y + over.slipY * nearest);
-            windows.push({
+            const entering = {
                 faceChart: neighbour,
                 x: turnCos * x - turnSin * y + shiftX,
                 y: turnSin * x + turnCos * y + shiftY,
@@ -109,7 +135,10 @@ export function propagateWindows(faceChart, x, y, cos, sin, metric, reach, visit
                 leftY: turnSin * bx + turnCos * by,
                 all,
                 slips: over.fits ? window.slips : window.slips + 1,
-            });
+            };
+            const waiting = neighbour.queuedAt > next ? windows[neighbour.queuedAt] : undefined;
+            if (waiting !== undefined && widen(waiting, entering)) continue;
+            neighbour.queuedAt = windows.push(entering) - 1;
         }
     }
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { GAP, TOUCH_SIZE } from '../../../constants/index.js';
-import { useToolStore } from '../../../data/store/toolStore.js';
+import { chooseColour, useToolStore } from '../../../data/store/toolStore.js';
 import { fromHsv, toHex, toHsv } from '../../../engine/project/colour.js';
 import Bands from './Bands.js';
 import ColourPad from './ColourPad.js';
@@ -25,7 +25,7 @@ export default function ColourMixer() {
     function mix(change) {
         const next = { ...hsv, ...change };
         setMixed(next);
-        useToolStore.setState({ rgb: fromHsv(next) });
+        chooseColour({ rgb: fromHsv(next) });
     }
 
     return (

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import TextField from '../../../components/TextField.js';
-import { useToolStore } from '../../../data/store/toolStore.js';
+import { chooseColour, useToolStore } from '../../../data/store/toolStore.js';
 import { parseHex, toHex } from '../../../engine/project/colour.js';
 import { Refusal } from '../../../engine/Refusal.js';
 import { useCommittedText } from '../../../hooks/useCommittedText.js';
@@ -9,7 +9,7 @@ import { useCommittedText } from '../../../hooks/useCommittedText.js';
 function chooseHex(text) {
     const rgb = parseHex(text);
     if (rgb === null) throw new Refusal('editor.colour.notHex');
-    useToolStore.setState({ rgb });
+    chooseColour({ rgb });
 }
 
 export default function HexField({ style }) {

@@ -2,15 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import LabelButton from '../../../components/LabelButton.js';
-import Slider from '../../../components/Slider.js';
 import { GAP } from '../../../constants/index.js';
 import { useToolStore } from '../../../data/store/toolStore.js';
-import { MATERIALS, MAX_EMISSIVE_STRENGTH } from '../../../engine/project/palette.js';
+import { MATERIALS } from '../../../engine/project/palette.js';
+import GlowSlider from './GlowSlider.js';
 
-export default function MaterialChoice() {
+export default function MaterialChoice({ withGlow = true }) {
     const { t } = useTranslation();
     const current = useToolStore((state) => state.material);
-    const strength = useToolStore((state) => state.emissiveStrength);
     return (
         <>
             <View style={styles.grid}>
@@ -24,16 +23,7 @@ export default function MaterialChoice() {
                     />
                 ))}
             </View>
-            {current === 'emissive' && (
-                <Slider
-                    label={t('editor.colour.strength')}
-                    value={strength}
-                    min={0.5}
-                    max={MAX_EMISSIVE_STRENGTH}
-                    step={0.5}
-                    onChange={(emissiveStrength) => useToolStore.setState({ emissiveStrength })}
-                />
-            )}
+            {withGlow && current === 'emissive' && <GlowSlider />}
         </>
     );
 }

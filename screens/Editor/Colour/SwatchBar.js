@@ -8,7 +8,7 @@ import Swatch from '../../../components/Swatch.js';
 import { STARTER_COLOURS } from '../../../constants/colours.js';
 import { INK, TOUCH_SIZE } from '../../../constants/index.js';
 import { togglePopover, useEditorStore } from '../../../data/store/editorStore.js';
-import { useToolStore } from '../../../data/store/toolStore.js';
+import { chooseColour, useToolStore } from '../../../data/store/toolStore.js';
 import { toHex } from '../../../engine/project/colour.js';
 import { clamp } from '../../../engine/vector.js';
 import OptionPanel from '../Controls/OptionPanel.js';
@@ -60,7 +60,7 @@ export default function SwatchBar() {
                         label={t(`editor.colour.names.${name}`)}
                         colour={toHex(rgb)}
                         selected={rgb === current}
-                        onPress={() => useToolStore.setState({ rgb })}
+                        onPress={() => chooseColour({ rgb })}
                     >
                         {rgb === current && material !== 'matte' && (
                             <PixelText style={styles.mark}>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import Caption from '../../../components/Caption.js';
 import Swatch from '../../../components/Swatch.js';
-import { useToolStore } from '../../../data/store/toolStore.js';
+import { chooseColour, useToolStore } from '../../../data/store/toolStore.js';
 import { toHex } from '../../../engine/project/colour.js';
 
 /** `colours` are 0xRRGGBB. `name` is the key of the caption, and with "Swatch" of each button. */
@@ -21,7 +21,7 @@ export default function SwatchGrid({ name, colours }) {
                         label={t(`editor.colour.${name}Swatch`, { hex: toHex(rgb) })}
                         colour={toHex(rgb)}
                         selected={rgb === current}
-                        onPress={() => useToolStore.setState({ rgb })}
+                        onPress={() => chooseColour({ rgb })}
                     />
                 ))}
             </View>

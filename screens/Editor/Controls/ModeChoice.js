@@ -4,8 +4,8 @@ import ChoiceRow from '../../../components/ChoiceRow.js';
 import { chooseMode, modeOf } from '../tools/descriptor.js';
 import OptionPanel from './OptionPanel.js';
 
-/** A text button for each of a tool's modes. */
-export default function ModeChoice({ tool }) {
+/** A text button for each of a tool's modes, and any `children` beside them. */
+export default function ModeChoice({ tool, children }) {
     const { t } = useTranslation();
     const chosen = tool.settings(() => modeOf(tool));
     return (
@@ -20,6 +20,7 @@ export default function ModeChoice({ tool }) {
                     )
                 }
             />
+            {children}
         </OptionPanel>
     );
 }

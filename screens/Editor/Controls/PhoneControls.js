@@ -18,6 +18,7 @@ import StatusLine from './StatusLine.js';
 import StylusSwitch from './StylusSwitch.js';
 import ToolButtons from './ToolButtons.js';
 import ToolOptions from './ToolOptions.js';
+import ToolReminders from './ToolReminders.js';
 
 export default function PhoneControls({ stage, sheet, onOpen, onBack }) {
     const { t } = useTranslation();
@@ -66,6 +67,7 @@ export default function PhoneControls({ stage, sheet, onOpen, onBack }) {
                         >
                             <StatusLine stage={stage} narrow={canvasShown || sheet !== null} />
                             <Hint stage={stage} quiet={hasPopover || hasToast || sheet !== null} />
+                            <ToolReminders />
                         </Stack>
                         {canvasShown && layout && <layout.Canvas stage={stage} />}
                         <Popovers stage={stage} />

@@ -15,6 +15,7 @@ import StatusLine from './StatusLine.js';
 import StylusSwitch from './StylusSwitch.js';
 import ToolButtons from './ToolButtons.js';
 import ToolOptions from './ToolOptions.js';
+import ToolReminders from './ToolReminders.js';
 
 export default function TabletControls({ stage, sheet, onOpen, onBack }) {
     const { t } = useTranslation();
@@ -37,6 +38,7 @@ export default function TabletControls({ stage, sheet, onOpen, onBack }) {
                     <ToolButtons />
                 </Stack>
                 <Stack grow style={styles.low}>
+                    <ToolReminders />
                     <Popovers stage={stage} />
                 </Stack>
                 <Stack style={[styles.low, { marginRight: covered - panelWidth }]}>

@@ -16,7 +16,7 @@ export default function ParamSlider({ layerId, effect, param, label, most }) {
 
     function follow(next) {
         // An undo, or going to the background, has ended this drag's edit.
-        if (!drag.current.isOpen()) return;
+        if (!drag.current?.isOpen()) return;
         attempt(() => {
             setEffectParam(drag.current.edit, layerId, effect.id, param, next);
             drag.current.show();
@@ -31,9 +31,11 @@ export default function ParamSlider({ layerId, effect, param, label, most }) {
             min={0}
             max={most}
             step={STEP}
-            onStart={() => (drag.current = useEditorStore.getState().document.begin('tree'))}
+            onStart={() =>
+                (drag.current = attempt(() => useEditorStore.getState().document.begin('tree')))
+            }
             onChange={follow}
-            onEnd={() => drag.current.finish()}
+            onEnd={() => drag.current?.finish()}
         />
     );
 }

@@ -3,30 +3,19 @@ import { StyleSheet, View } from 'react-native';
 
 import ChoiceRow from '../../../components/ChoiceRow.js';
 import Toggle from '../../../components/Toggle.js';
-import { AXIS_NAMES, GAP } from '../../../constants/index.js';
+import { GAP } from '../../../constants/index.js';
 import { usePaintStore } from '../../../data/store/paintStore.js';
 import Popover from '../Controls/Popover.js';
-import HardnessSlider from './HardnessSlider.js';
-import { usePaintPanel } from './usePaintPanel.js';
+import MirrorAxes from '../Mirror/MirrorAxes.js';
+import ShareSlider from './ShareSlider.js';
 
 const SHAPES = ['round', 'square'];
 
 const set = (field) => (value) => usePaintStore.setState({ [field]: value });
 
-const chooseMirror = (axis) =>
-    usePaintStore.setState(
-        axis === null ? { mirrorOn: false } : { mirrorOn: true, mirrorAxis: axis },
-    );
-
 export default function BrushPopover() {
-    const { isTall } = usePaintPanel();
     const { t } = useTranslation();
-    const { shape, pressure, keepToFace, mirrorOn, mirrorAxis } = usePaintStore();
-    const mirrors = AXIS_NAMES.map((axis, value) => ({
-        value,
-        text: axis,
-        label: t('paint.mirrorAxis', { axis }),
-    }));
+    const { shape, pressure, keepToFace } = usePaintStore();
     return (
         <Popover width={560} clearOfClose>
             <View style={styles.row}>
@@ -39,12 +28,7 @@ export default function BrushPopover() {
                         value={shape}
                         onChange={set('shape')}
                     />
-                    <ChoiceRow
-                        label={t('paint.mirrorAlong')}
-                        options={[{ value: null, label: t('paint.mirrorOff') }, ...mirrors]}
-                        value={mirrorOn ? mirrorAxis : null}
-                        onChange={chooseMirror}
-                    />
+                    <MirrorAxes />
                 </View>
                 <View style={[styles.column, styles.wide]}>
                     <Toggle
@@ -57,7 +41,7 @@ export default function BrushPopover() {
                         value={keepToFace}
                         onChange={set('keepToFace')}
                     />
-                    {!isTall && <HardnessSlider />}
+                    <ShareSlider name="hardness" />
                 </View>
             </View>
         </Popover>

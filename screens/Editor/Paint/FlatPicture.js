@@ -2,12 +2,18 @@ import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
 
 import SkiaCanvas from '../../../components/SkiaCanvas';
+import { usePaintStore } from '../../../data/store/paintStore.js';
 import { drawGuides, drawTexels } from './drawUnfolding.js';
 
 /** An unfolding's texels, redrawn in the frame after each dab, under its grid and face borders. */
 export default function FlatPicture({ document, unfolding, side }) {
     const texels = useRef(null);
     const guides = useRef(null);
+    const outlined = usePaintStore((state) => state.outlined);
+
+    useEffect(() => {
+        guides.current.show((canvas) => drawGuides(canvas, unfolding, side, outlined));
+    }, [unfolding, side, outlined]);
 
     useEffect(() => {
         let frame = null;
@@ -16,7 +22,6 @@ export default function FlatPicture({ document, unfolding, side }) {
             texels.current?.show((canvas) => drawTexels(canvas, unfolding, side));
         }
         redraw();
-        guides.current.show((canvas) => drawGuides(canvas, unfolding, side));
         const unsubscribe = document.subscribe(() => (frame ??= requestAnimationFrame(redraw)));
         return () => {
             unsubscribe();

@@ -11,7 +11,7 @@ import { useLettering } from './useLettering.js';
 export default function LetteringPopover() {
     const { t } = useTranslation();
     const words = usePaintStore((state) => state.words);
-    const { missing } = useLettering();
+    const missing = useLettering()?.missing ?? [];
     return (
         <Popover width={400} clearOfClose high>
             <TextField

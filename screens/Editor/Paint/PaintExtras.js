@@ -3,27 +3,19 @@ import { useTranslation } from 'react-i18next';
 import IconButton from '../../../components/IconButton.js';
 import { togglePopover, useEditorStore } from '../../../data/store/editorStore.js';
 import { usePaintStore } from '../../../data/store/paintStore.js';
-import { EXTRA_TOOLS } from '../tools/paint/paintTools.js';
+import MirrorSwitch from '../Mirror/MirrorSwitch.js';
 import BrushPopover from './BrushPopover.js';
-import PaintToolButtons from './PaintToolButtons.js';
 import StencilPopover from './StencilPopover.js';
 
-/** The mirror, the tile picker, and the buttons that open the stencil and the brush's settings. */
-export default function PaintExtras() {
+/** The mirror, any `children`, and the buttons that open the stencil and the brush's settings. */
+export default function PaintExtras({ children }) {
     const { t } = useTranslation();
     const popover = useEditorStore((state) => state.popover);
     const hasStencil = usePaintStore((state) => state.stencilKind !== null);
-    const mirrorOn = usePaintStore((state) => state.mirrorOn);
     return (
         <>
-            <IconButton
-                small
-                icon="mirror"
-                label={t('paint.mirror')}
-                selected={mirrorOn}
-                onPress={() => usePaintStore.setState({ mirrorOn: !mirrorOn })}
-            />
-            <PaintToolButtons tools={EXTRA_TOOLS} />
+            <MirrorSwitch />
+            {children}
             <IconButton
                 small
                 icon="stencil"

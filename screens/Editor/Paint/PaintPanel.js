@@ -3,8 +3,9 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import Panel from '../../../components/Panel.js';
 import { GAP, SIDE_PANEL_WIDTH } from '../../../constants/index.js';
 import MaterialChoice from '../Colour/MaterialChoice.js';
+import { PAINT_TOOLS } from '../tools/paint/paintTools.js';
 import FlatCanvas from './FlatCanvas.js';
-import HardnessSlider from './HardnessSlider.js';
+import InkControls from './InkControls.js';
 import PaintExtras from './PaintExtras.js';
 import PaintToolButtons from './PaintToolButtons.js';
 import { usePaintPanel } from './usePaintPanel.js';
@@ -17,16 +18,14 @@ export default function PaintPanel({ stage }) {
     return (
         <Panel style={styles.panel}>
             <FlatCanvas stage={stage} side={CANVAS_SIDE} />
-            <View style={styles.tools}>
-                <PaintToolButtons />
-                <PaintExtras />
-            </View>
-            {isTall && (
-                <ScrollView contentContainerStyle={styles.settings}>
-                    <MaterialChoice />
-                    <HardnessSlider />
-                </ScrollView>
-            )}
+            <ScrollView>
+                <View style={styles.tools}>
+                    <PaintToolButtons tools={PAINT_TOOLS} />
+                    <PaintExtras />
+                </View>
+                <InkControls />
+                {isTall && <MaterialChoice withGlow={false} />}
+            </ScrollView>
         </Panel>
     );
 }
@@ -38,6 +37,5 @@ const styles = StyleSheet.create({
         maxHeight: '100%',
         paddingBottom: GAP.tiny,
     },
-    settings: { gap: GAP.tiny },
     tools: { flexDirection: 'row', flexWrap: 'wrap' },
 });

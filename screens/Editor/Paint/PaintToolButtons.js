@@ -4,14 +4,14 @@ import IconButton from '../../../components/IconButton.js';
 import { useEditorStore } from '../../../data/store/editorStore.js';
 import { usePaintStore } from '../../../data/store/paintStore.js';
 import { choosePaintTool } from '../tools/paint/choosePaintTool.js';
-import { activePaintTool, MAIN_TOOLS } from '../tools/paint/paintTools.js';
+import { activePaintTool, RAIL_TOOLS } from '../tools/paint/paintTools.js';
 
 function choose(tool) {
     choosePaintTool(tool);
     useEditorStore.setState({ popover: tool.Popover ?? null });
 }
 
-export default function PaintToolButtons({ tools = MAIN_TOOLS }) {
+export default function PaintToolButtons({ tools = RAIL_TOOLS }) {
     const { t } = useTranslation();
     const active = usePaintStore(activePaintTool);
     return tools.map((tool) => (

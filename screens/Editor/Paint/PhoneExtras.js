@@ -1,13 +1,20 @@
 import { useTranslation } from 'react-i18next';
 
 import IconButton from '../../../components/IconButton.js';
+import { togglePopover, useEditorStore } from '../../../data/store/editorStore.js';
 import { usePaintStore } from '../../../data/store/paintStore.js';
+import { activePaintTool, MORE_TOOLS, SECOND_RAIL_TOOLS } from '../tools/paint/paintTools.js';
+import MorePopover from './MorePopover.js';
 import PaintExtras from './PaintExtras.js';
+import PaintToolButtons from './PaintToolButtons.js';
 
 /** A phone's second rail in Paint. */
 export default function PhoneExtras() {
     const { t } = useTranslation();
     const canvasShown = usePaintStore((state) => state.canvasShown);
+    const active = usePaintStore(activePaintTool);
+    const isFolded = MORE_TOOLS.includes(active);
+    const isOpen = useEditorStore((state) => state.popover === MorePopover);
     return (
         <>
             <IconButton
@@ -16,7 +23,15 @@ export default function PhoneExtras() {
                 selected={canvasShown}
                 onPress={() => usePaintStore.setState({ canvasShown: !canvasShown })}
             />
-            <PaintExtras />
+            <PaintExtras>
+                <PaintToolButtons tools={SECOND_RAIL_TOOLS} />
+            </PaintExtras>
+            <IconButton
+                icon={isFolded ? active.icon : 'more'}
+                label={t('paint.more')}
+                selected={isFolded || isOpen}
+                onPress={() => togglePopover(MorePopover)}
+            />
         </>
     );
 }

@@ -5,24 +5,41 @@ import ChoiceRow from '../../../components/ChoiceRow.js';
 import PixelText from '../../../components/PixelText.js';
 import Slider from '../../../components/Slider.js';
 import { GAP } from '../../../constants/index.js';
-import { changeStencil, usePaintStore } from '../../../data/store/paintStore.js';
-import { SPECKLE_GRAINS, STRIPE_DIRECTIONS } from '../../../engine/paint/index.js';
+import { changeStencil, stencilInUse, usePaintStore } from '../../../data/store/paintStore.js';
+import { SPECKLE_GRAINS, STRIPE_DIRECTIONS, WIDEST_EDGE } from '../../../engine/paint/index.js';
 import { STEPS } from '../../../engine/project/lattice.js';
 import Popover from '../Controls/Popover.js';
+import { stencilName } from '../tools/paint/reminders.js';
+
+function chooseEdges(side) {
+    changeStencil('edges', { side });
+    // So that one tap of Fill reaches every edge of the model.
+    usePaintStore.setState({ fillMode: 'surface' });
+}
+
+const CHOICES = {
+    none: () => usePaintStore.setState({ stencilKind: null }),
+    stripes: () => changeStencil('stripes'),
+    speckle: () => changeStencil('speckle', { grain: 'none' }),
+    wood: () => changeStencil('speckle', { grain: 'level' }),
+    outer: () => chooseEdges('outer'),
+    inner: () => chooseEdges('inner'),
+    tile: () => changeStencil('tile'),
+};
 
 export default function StencilPopover() {
     const { t } = useTranslation();
     const { stencilKind, stencils } = usePaintStore();
-    const stencil = stencils[stencilKind];
+    const stencil = usePaintStore(stencilInUse);
     const field = (name) => ({
         value: stencil[name],
         onChange: (value) => changeStencil(stencilKind, { [name]: value }),
     });
     const named = (group, values) =>
         values.map((value) => ({ value, label: t(`paint.${group}.${value}`) }));
-    const kinds = [null, ...Object.keys(stencils)].map((value) => ({
+    const kinds = Object.keys(CHOICES).map((value) => ({
         value,
-        label: t(`paint.stencils.${value ?? 'none'}`),
+        label: t(`paint.stencils.${value}`),
         disabled: stencils[value] === null,
     }));
     return (
@@ -64,11 +81,19 @@ export default function StencilPopover() {
                     <ChoiceRow options={named('grains', SPECKLE_GRAINS)} {...field('grain')} />
                 </>
             )}
+            {stencilKind === 'edges' && (
+                <Slider
+                    label={t('paint.stripeWidth')}
+                    min={1}
+                    max={WIDEST_EDGE}
+                    {...field('width')}
+                />
+            )}
             {stencilKind === 'tile' && <PixelText>{t('paint.tileInUse')}</PixelText>}
             <ChoiceRow
                 options={kinds}
-                value={stencilKind}
-                onChange={(kind) => usePaintStore.setState({ stencilKind: kind })}
+                value={stencil === null ? 'none' : stencilName(stencil)}
+                onChange={(name) => CHOICES[name]()}
             />
         </Popover>
     );

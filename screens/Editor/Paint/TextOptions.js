@@ -3,28 +3,34 @@ import { useTranslation } from 'react-i18next';
 
 import ChoiceRow from '../../../components/ChoiceRow.js';
 import IconButton from '../../../components/IconButton.js';
-import LabelButton from '../../../components/LabelButton.js';
 import { togglePopover, useEditorStore } from '../../../data/store/editorStore.js';
 import { usePaintStore } from '../../../data/store/paintStore.js';
+import { beginText } from '../../../engine/paint/index.js';
 import OptionPanel from '../Controls/OptionPanel.js';
-import { previewLettering } from '../tools/paint/lettering.js';
+import { place } from '../tools/paint/placement.js';
 import LetteringPopover from './LetteringPopover.js';
+import PlacementButtons from './PlacementButtons.js';
 import { useLettering } from './useLettering.js';
 
 const SIZES = [8, 16];
 
-const turn = () => usePaintStore.setState(({ textTurns }) => ({ textTurns: (textTurns + 1) % 4 }));
+/** Lettering shows as it is typed: where it was put, or else on the face last touched. */
+function showLettering(document, next) {
+    const { lettering, placement, anchor } = usePaintStore.getState();
+    if (next === null || (next.words === lettering?.words && next.size === lettering.size)) return;
+    usePaintStore.setState({ lettering: next });
+    const isTyped = next.words !== (lettering?.words ?? '') && next.mask !== null;
+    if (placement !== null) place(document, { picture: next.mask });
+    else if (isTyped && anchor !== null)
+        place(document, { begin: beginText, picture: next.mask, anchor });
+}
 
 export default function TextOptions({ stage: { document } }) {
     const { t } = useTranslation();
-    const { mask } = useLettering();
+    const lettering = useLettering();
     const size = usePaintStore((state) => state.textSize);
-    const isPlaced = usePaintStore((state) => state.textAnchor !== null);
     const isEditing = useEditorStore((state) => state.popover === LetteringPopover);
-    useEffect(
-        () => (mask === null ? undefined : previewLettering(document, mask)),
-        [document, mask],
-    );
+    useEffect(() => showLettering(document, lettering), [document, lettering]);
     return (
         <OptionPanel>
             <IconButton
@@ -43,12 +49,7 @@ export default function TextOptions({ stage: { document } }) {
                 value={size}
                 onChange={(textSize) => usePaintStore.setState({ textSize })}
             />
-            <IconButton small icon="turn" label={t('paint.turn')} onPress={turn} />
-            <LabelButton
-                label={t('paint.apply')}
-                disabled={!isPlaced || mask === null}
-                onPress={() => document.openEdit()?.finish()}
-            />
+            <PlacementButtons document={document} />
         </OptionPanel>
     );
 }

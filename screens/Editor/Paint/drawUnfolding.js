@@ -1,6 +1,7 @@
 import { FilterMode, MipmapMode, PointMode, Skia } from '@shopify/react-native-skia';
 
 import { withImage } from '../../../components/skiaPixels.js';
+import { INK } from '../../../constants/index.js';
 
 // In a browser nothing of Skia's is ever collected, so each thing made here is disposed of.
 
@@ -35,11 +36,12 @@ function gridOf(cells) {
     return ends;
 }
 
-/** Draws its grid and its faces' borders. */
-export function drawGuides(canvas, unfolding, side) {
+/** Draws its grid, its faces' borders, and the edge of the `outlined` region if there is one. */
+export function drawGuides(canvas, unfolding, side, outlined) {
     const scale = side / unfolding.size;
     drawLines(canvas, gridOf(unfolding.size), scale, 'rgba(0, 0, 0, 0.1)');
     // A dark edge, so that the borders also show on white paint.
     drawLines(canvas, unfolding.borders, scale, 'rgba(0, 0, 0, 0.45)', 2);
     drawLines(canvas, unfolding.borders, scale, 'rgba(255, 255, 255, 0.5)');
+    if (outlined !== null) drawLines(canvas, unfolding.outlineOf(outlined), scale, INK.yellow, 2);
 }

@@ -16,16 +16,20 @@ function usePixelTypeface() {
     return kept ?? loaded;
 }
 
-/** The typed words as a `mask`, which is null while there is nothing to draw or any is `missing`. */
+/**
+ * `{ words, size, mask, missing }`, or null until the font is ready. The mask is null while there
+ * is nothing to draw or any letter is missing.
+ */
 export function useLettering() {
     const typeface = usePixelTypeface();
     const typed = usePaintStore((state) => state.words);
     const size = usePaintStore((state) => state.textSize);
     return useMemo(() => {
-        if (typeface === null) return { mask: null, missing: [] };
+        if (typeface === null) return null;
         // Some keyboards send an accent apart from its letter; the font has them only joined.
         const words = typed.normalize('NFC');
         const missing = missingLetters(typeface, words);
-        return { mask: missing.length === 0 ? letterMask(typeface, words, size) : null, missing };
+        const mask = missing.length === 0 ? letterMask(typeface, words, size) : null;
+        return { words, size, mask, missing };
     }, [typeface, typed, size]);
 }

@@ -1,9 +1,9 @@
 import { useEditorStore } from '../../../data/store/editorStore.js';
 import { useWindowSize } from '../../../hooks/useWindowSize.js';
 
-const TALL_WINDOW = 720;
+const TALL_WINDOW = 800;
 
-/** Whether the tablet's paint panel shows, and whether it has room for materials and hardness. */
+/** Whether the tablet's paint panel shows, and whether it has room for materials. */
 export function usePaintPanel() {
     const { isPhone, height } = useWindowSize();
     const isShown = useEditorStore((state) => Boolean(state.tool?.layout)) && !isPhone;

@@ -5,9 +5,15 @@ import { unfold } from '../../../engine/paint/index.js';
 
 export const CELLS = { whole: 48, zoomed: 24 };
 
+// Paint itself stores the mirror planes that it used, which must not end a gesture on the canvas.
+const isMirrorPlanes = ({ before, after }) =>
+    Object.keys({ ...before, ...after }).join() === 'mirrorPlanes';
+
 const changesShape = ({ patch, records = patch.records }) =>
-    records.length > 0 ||
-    patch?.chunks.some(({ cells, offsets }) => cells.length + offsets.length > 0);
+    !records.every(isMirrorPlanes) ||
+    patch?.chunks.some(
+        ({ replaced, cells, offsets }) => replaced || cells.length + offsets.length > 0,
+    );
 
 /** The touched face with its neighbours laid flat, or null. It is remade when the shape changes. */
 export function useUnfolding(document) {

@@ -17,6 +17,7 @@
  * @property {() => void} [enter] - Runs when it is chosen.
  * @property {Function} [Options] - Its part of the bar under the viewport.
  * @property {Function} [LastOptions] - A part that follows those of its modes.
+ * @property {Function} [Reminders] - The settings that are changing its result, over the bar.
  * @property {Function} [Overlay] - What it adds to the viewport.
  * @property {object} [layout] - For a tool with too many controls for the bar: a tablet's
  *   `SidePanel`, and a phone's `Rail`, `SecondRail` and `Canvas`. Every component gets `stage`.
@@ -33,8 +34,8 @@ export function chooseMode({ settings, modeKey }, mode) {
 }
 
 /**
- * A tool and its chosen modes, outermost first, as one. The innermost describes it, and the outermost
- * that has a `gesture` takes the pointer, so that a tool can wrap those of its modes.
+ * A tool and its chosen modes, outermost first, as one. The innermost describes it, and the
+ * outermost that has a `gesture` takes the pointer, so that a tool can wrap those of its modes.
  */
 export function combine(levels) {
     const outermost = (field) => levels.find((level) => level[field])?.[field];

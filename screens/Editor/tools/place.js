@@ -19,6 +19,7 @@ import {
 import { Refusal } from '../../../engine/Refusal.js';
 import { placeBlocks } from '../../../engine/sculpt/place.js';
 import { add, clamp, length, subtract, times } from '../../../engine/vector.js';
+import MaterialReminder from '../Colour/MaterialReminder.js';
 import SwatchBar from '../Colour/SwatchBar.js';
 import ActiveOutline from '../Stage/ActiveOutline.js';
 import { addNumberedObject } from '../treeEdits.js';
@@ -114,5 +115,6 @@ export default {
         });
     },
     Options: SwatchBar,
+    Reminders: MaterialReminder,
     Overlay: ActiveOutline,
 };

@@ -12,7 +12,9 @@ import {
     unfold,
 } from '../../../engine/paint/index.js';
 import { surfacePointOn } from '../../../engine/paint/surface/surfacePoint.js';
+import { channelsOf } from '../../../engine/project/colour.js';
 import { FACE_NORMALS } from '../../../engine/project/lattice.js';
+import { MATERIALS } from '../../../engine/project/palette.js';
 import { changeObject } from '../../../engine/tree/records.js';
 import { add, times } from '../../../engine/vector.js';
 import {
@@ -25,32 +27,18 @@ import {
     fillAt,
     fromAbove,
     fromFront,
+    letter,
     lookAt,
+    maskOf,
+    paintedCentres,
     paintedNames,
+    reading,
     RED,
 } from '../../support/painting.js';
 import { contentsOf } from '../../support/projects.js';
 import { cellBox, erase, push, randomPushedModel } from '../../support/pushes.js';
 
 const F = ['####', '#...', '###.', '#...', '#...', '#...'];
-const maskOf = (rows) => ({
-    width: rows[0].length,
-    height: rows.length,
-    bits: Uint8Array.from(rows.join(''), (letter) => letter === '#'),
-});
-
-const letter = ({ document }, mask, anchor, turns) =>
-    document.run('text', (edit) => beginText(edit, { colour: RED }).show(mask, anchor, turns));
-
-/** The red that a view shows near its middle, cropped, as rows of text. */
-function reading(view) {
-    const offsets = Array.from({ length: 14 }, (_, step) => step - 6.5);
-    const isRed = (x, y) => pickColour(view, at(x, -y))?.rgb === RED.rgb;
-    const columns = offsets.filter((x) => offsets.some((y) => isRed(x, y)));
-    return offsets
-        .map((y) => columns.map((x) => (isRed(x, y) ? '#' : '.')).join(''))
-        .filter((row) => row.includes('#'));
-}
 
 const redCells = (unfolding) => {
     const pixels = unfolding.pixels();
@@ -117,6 +105,51 @@ test('text turns, runs whole over edges, and each preview replaces the last', ()
     assert.throws(() => letter(model, huge, anchorAt(view, CENTRE)), {
         code: 'painting.textTooLarge',
     });
+});
+
+test('lettering longer than the way round says that it was cut', () => {
+    for (const [length, expected] of [
+        [64, []],
+        [65, ['painting.cutOff']],
+    ]) {
+        const model = boxes('0,0,0 1,1,1');
+        const warnings = [];
+        const anchor = anchorAt(fromFront(model.project, [0.5, 0.5, 1]), CENTRE);
+        letter(model, maskOf(['#'.repeat(length)]), anchor, {
+            warn: (code) => warnings.push(code),
+        });
+        assert.deepEqual([paintedNames(model).length, warnings], [64, expected]);
+    }
+});
+
+test('mirrored lettering lies opposite and still reads, and is not doubled on the plane', () => {
+    const model = boxes('-1,-1,-1 1,1,1');
+    const side = (x, z) => lookAt(model.project, [x, 0, z], [x, 0, 0]);
+    letter(model, maskOf(F), anchorAt(side(1, 0.5), at(0.3, 0.3)), { mirror: [0] });
+    assert.deepEqual([reading(side(1, 0.5)), reading(side(-1, 0.5))], [F, F]);
+    const depths = (sign) =>
+        new Set(
+            paintedCentres(model)
+                .filter(([x]) => x * sign > 0)
+                .map(([, , z]) => z),
+        );
+    assert.deepEqual(depths(1), depths(-1));
+    model.document.undo();
+    const front = fromFront(model.project, [0, 0, 1]);
+    letter(model, maskOf(F), anchorAt(front, at(0.3, 0.3)), { mirror: [0] });
+    assert.deepEqual(reading(front), F);
+});
+
+test('the canvas shows matte paint true, and each material differently', () => {
+    for (const rgb of [0, 0x3f74d1, 0xffffff]) {
+        const looks = MATERIALS.map((material) => {
+            const model = boxes('0,0,0 1,1,1');
+            fillAt(model, fromAbove(model.project, [0.5, 1, 0.5]), { colour: { rgb, material } });
+            return topOfCube(model).pixels();
+        });
+        assert.equal(new Set(looks.map(String)).size, 4);
+        assert.deepEqual([...looks[0].subarray(4 * 49 * 20, 4 * 49 * 20 + 3)], channelsOf(rgb));
+    }
 });
 
 test("a 48x48 canvas on a lone cube's top shows 1,280 texels, in a cross", () => {

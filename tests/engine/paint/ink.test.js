@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import test from 'node:test';
 
-import { beginLine, mirrorPlane, pickColour, pickTile } from '../../../engine/paint/index.js';
+import { mirrorSpans } from '../../../engine/mirror/planes.js';
+import { beginLine, pickColour, pickTile } from '../../../engine/paint/index.js';
 import { changeObject } from '../../../engine/tree/records.js';
 import {
     at,
@@ -72,13 +73,13 @@ test('speckle covers its density, the same under brush, line and fill, and grain
     }
 });
 
-test("a picked tile carries its block's colour, and lands upright in another project", () => {
+test('a picked tile leaves bare texels bare, and lands upright in another project', () => {
     const source = boxes('0,0,0 1,1,1');
     drag(source, front(source), { size: 1 }, [at(-6, 6), at(-6, -6), at(2, -6)]);
     const stencil = JSON.parse(JSON.stringify(pickTile(front(source), CENTRE)));
     assert.deepEqual(
-        stencil.colours.map(({ rgb }) => rgb),
-        [0x808080, RED.rgb],
+        stencil.colours.map((colour) => colour?.rgb),
+        [undefined, RED.rgb],
     );
     for (const rotation of [
         [0, 0, 0],
@@ -88,10 +89,11 @@ test("a picked tile carries its block's colour, and lands upright in another pro
     ]) {
         const target = boxes('-1,-1,-1 1,1,1');
         target.document.run('turn', (edit) => changeObject(edit, target.objectId, { rotation }));
-        fillAt(target, front(target), { fillMode: 'blocks', colour: BLUE });
         fillAt(target, front(target), { stencil });
         assert.equal(pictureOf(front(target), 8), pictureOf(front(source), 8));
         assert.deepEqual(pickTile(front(target), CENTRE), stencil);
+        fillAt(target, front(target), { fillMode: 'blocks', colour: BLUE });
+        assert.deepEqual(pickColour(front(target), CENTRE), BLUE);
     }
 });
 
@@ -99,15 +101,15 @@ test('the mirror is exact for odd and even brushes and objects, stencils include
     const speckle = { kind: 'speckle', density: 0.5 };
     const stripes = { kind: 'stripes', width: 2, gap: 1, direction: 'diagonal' };
     for (const mirror of [0, 1, 2]) {
-        for (const [size, stencil] of [[1], [4], [7], [16, speckle], [9, stripes]]) {
+        for (const [size, stencil = null] of [[1], [4], [7], [16, speckle], [9, stripes]]) {
             const model = boxes('-1,0,30 2,2,33');
             const view = lookAt(model.project, [0.5, 1, 31.5], [0.7, 0.6, 1]);
             const path = [at(-20, -8), at(22, 3), at(3, 19)];
             drag(model, view, { size, stencil }, path);
             const alone = paintedCentres(model);
             model.document.undo();
-            drag(model, view, { size, stencil, mirror }, path);
-            const plane = mirrorPlane(model.project, model.objectId, mirror)[0][mirror] * 16;
+            drag(model, view, { size, stencil, mirror: [mirror] }, path);
+            const plane = mirrorSpans(model.project, model.objectId)[mirror] * 8;
             assert.equal(plane, [8, 16, 504][mirror]);
             const image = (point) =>
                 point.map((at, axis) => (axis === mirror ? 2 * plane - at : at));
@@ -124,9 +126,9 @@ test('the mirror goes by position where two slopes were pushed from different fa
     push(model, [1, 1, 0], '+x+y x16', 'all');
     const above = () => fromAbove(model.project, [1, 2, 1]);
     const bare = pictureOf(above(), 16);
-    drag(model, above(), { size: 3, mirror: 0 }, [at(-12, -9), at(-3, 10)]);
+    drag(model, above(), { size: 3, mirror: [0] }, [at(-12, -9), at(-3, 10)]);
     assert.notEqual(pictureOf(above(), 16), bare);
     assert.equal(pictureOf(above(), 16), pictureOf(above(), 16, -1));
-    fillAt(model, above(), { colour: BLUE, mirror: 0 }, at(-14, 12));
+    fillAt(model, above(), { colour: BLUE, mirror: [0] }, at(-14, 12));
     assert.equal(pictureOf(above(), 16), pictureOf(above(), 16, -1));
 });

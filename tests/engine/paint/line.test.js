@@ -38,6 +38,23 @@ test('a line snaps to the nearest row, column or diagonal', () => {
     }
 });
 
+test('with no snap a line runs straight at any angle, a texel thin, also round a corner', () => {
+    for (let rise = -20; rise <= 20; rise += 4) {
+        const model = boxes('0,0,0 4,4,4');
+        const view = lookAt(model.project, [4, 2, 4], [1, 0, 1]);
+        const ends = [at(-20.5 / Math.SQRT2, 0.5), at(9, 30), at(16.5 / Math.SQRT2, 0.5 + rise)];
+        line(model, view, { size: 1, snap: false }, ends);
+        const unfolded = paintedCentres(model)
+            .map(([x, y, z]) => [x + 64 - z, y])
+            .sort((a, b) => a[0] - b[0]);
+        assert.equal(unfolded.length, 38, `rise ${rise}`);
+        unfolded.forEach(([along, y], step) => {
+            assert.equal(along, 43.5 + step);
+            assert.ok(Math.abs(y - 32.5 - (rise * step) / 37) <= 0.501);
+        });
+    }
+});
+
 test('a line walks round a corner and down hidden risers', () => {
     const corner = boxes('0,0,0 2,2,2');
     const view = lookAt(corner.project, [2, 1, 2], [1, 0, 1]);
@@ -63,7 +80,7 @@ test('a line dragged off the model runs to its edge', () => {
 });
 
 test('the preview leaves nothing of its earlier shapes', () => {
-    const settings = { size: 5, hardness: 0.5, mirror: 1 };
+    const settings = { size: 5, hardness: 0.5, mirror: [1] };
     const results = [[], [at(-30, 20), at(0, -40), at(35, 35)]].map((detour) => {
         const model = boxes('0,0,0 6,6,1');
         drag(model, fromFront(model.project, [3, 3, 1]), { size: 9 }, [at(-40, 9), at(40, 9)]);
@@ -117,13 +134,17 @@ test('lines and bands end on any pushed model', () => {
         const random = seededRandom(seed);
         const model = randomPushedModel(seed);
         const point = () => at(random.between(-20, 20), random.between(-20, 20));
-        for (const wrap of [false, true]) {
+        for (const [wrap, snap] of [
+            [false, true],
+            [false, false],
+            [true, true],
+        ]) {
             const back = [random.between(-1, 1), random.between(-1, 1), random.pick([1, -1])];
             const view = lookAt(model.project, boxCentre(model.box), back);
             const start = point();
             if (view.locate(start) === null) continue;
-            const colour = { ...RED, rgb: wrap ? 1 : 2 };
-            line(model, view, { colour, size: 4, wrap }, [start, point(), point(), point()]);
+            const colour = { ...RED, rgb: 1 + drawn };
+            line(model, view, { colour, size: 4, wrap, snap }, [start, point(), point(), point()]);
             assert.deepEqual(pickColour(view, start), colour, `seed ${seed}`);
             drawn++;
         }

@@ -36,7 +36,13 @@ test('with a full palette, strokes, undo and redo give what they give in a new p
         const pictures = [];
         for (let step = 0; step < 120; step++) {
             const colour = { rgb: random.between(0, 0xffffff), material: random.pick(MATERIALS) };
-            const settings = { colour, size: 12, hardness: random.pick([0, 0, 1]) };
+            const settings = {
+                colour,
+                size: 12,
+                hardness: random.pick([0, 0, 1]),
+                opacity: random.pick([1, 0.4]),
+                shade: random.pick([null, null, 'darken']),
+            };
             drag(model, fromFront(project, [1, 0.5, 1]), settings, [point(), point()]);
             for (let back = random.pick([0, 0, 0, 1, 3]); back > 0; back--) document.undo();
             if (random.next() < 0.3) document.redo();

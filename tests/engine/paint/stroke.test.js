@@ -10,7 +10,7 @@ import { toggleCutTarget } from '../../../engine/tree/cutters.js';
 import { addObject } from '../../../engine/tree/objects.js';
 import { changeObject } from '../../../engine/tree/records.js';
 import { add, dot, times } from '../../../engine/vector.js';
-import { rayThrough } from '../../../viewport/camera.js';
+import { rayThrough, toScreen } from '../../../viewport/camera.js';
 import {
     at,
     BLUE,
@@ -67,6 +67,81 @@ test('a hidden riser is walked up to three blocks, and lifted over beyond that',
     assert.deepEqual([1, 3, 4].map(onRiser), [16, 48, 0]);
 });
 
+/**
+ * Into how many pieces texel centres fall, where those that touch, even at a corner, are joined.
+ */
+function countPieces(centres) {
+    const left = new Set(centres);
+    let pieces = 0;
+    for (const first of left) {
+        const piece = [first];
+        left.delete(first);
+        for (const from of piece) {
+            for (const to of left) {
+                if (to.every((at, axis) => Math.abs(at - from[axis]) <= 1) && left.delete(to))
+                    piece.push(to);
+            }
+        }
+        pieces++;
+    }
+    return pieces;
+}
+
+test('from cameras all round, a stroke off the far edge of a step of up to 3 blocks is one line', () => {
+    const screen = { width: 1180, height: 820 };
+    for (const height of [1, 2, 3, 4]) {
+        const model = boxes('-16,-1,-16 16,0,16', `-2,0,-2 2,${height},2`);
+        for (let turn = 0; turn < 26; turn++) {
+            const camera = {
+                target: [0, height, 0],
+                yaw: (turn * Math.PI) / 13,
+                pitch: [Math.PI / 6, 1][turn % 2],
+                distance: 40,
+                orthographic: turn % 3 === 0,
+            };
+            const view = viewportView(model.project, (point) => rayThrough(camera, screen, point));
+            const start = toScreen(camera, screen, [0.03, height, 0.03]);
+            const slant = [0, 0.9, -1.3][turn % 3];
+            drag(model, view, { size: 1 }, [start, { x: start.x + 110 * slant, y: start.y - 110 }]);
+            const centres = paintedCentres(model);
+            const rows = new Set(centres.map(([, y]) => y).filter((y) => y % 16 !== 0));
+            assert.ok(
+                centres.some(([, y]) => y === 0),
+                'it reaches the floor',
+            );
+            assert.deepEqual(
+                [countPieces(centres), rows.size],
+                height <= 3 ? [1, 16 * height] : [2, 0],
+                `height ${height}, turn ${turn}`,
+            );
+            model.document.undo();
+        }
+    }
+});
+
+test('a size 1 curve is unbroken and has no doubled corner, over an edge too', () => {
+    for (let seed = 0; seed < 12; seed++) {
+        const random = seededRandom(seed);
+        const model = boxes('0,0,0 4,4,4');
+        const view = lookAt(model.project, [4, 2, 4], [1, 0, 1]);
+        let [x, y] = [-20, random.next()];
+        const path = Array.from({ length: 30 }, () =>
+            at((x += random.next() * 2.5), (y += random.next() * 2.6 - 1.3)),
+        );
+        drag(model, view, { size: 1 }, path);
+        const centres = paintedCentres(model);
+        assert.equal(countPieces(centres), 1);
+        const unfolded = new Set(
+            centres.map(([across, up, back]) => `${across + 64 - back} ${up}`),
+        );
+        for (const [across, up] of [...unfolded].map((name) => name.split(' ').map(Number))) {
+            const has = (right, rise) => unfolded.has(`${across + right} ${up + rise}`);
+            const isCorner = (has(1, 0) || has(-1, 0)) && (has(0, 1) || has(0, -1));
+            assert.ok(!isCorner, `seed ${seed}: ${across}, ${up}`);
+        }
+    }
+});
+
 test('size 1 draws a thin, unbroken line at any angle', () => {
     for (let rise = -40; rise <= 40; rise += 5) {
         const model = boxes('0,0,0 6,6,1');
@@ -98,7 +173,7 @@ test('a drag of 2 samples and of 200 paints the same texels on random pushed mod
             shape: random.pick(['round', 'square']),
             hardness: random.pick([1, 1, 0.3]),
             pressure: random.pick([false, true]),
-            mirror: random.pick([null, 0]),
+            mirror: random.pick([[], [0]]),
         };
         const from = {
             x: random.between(20, 190),

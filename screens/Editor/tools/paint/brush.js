@@ -1,6 +1,7 @@
 import { beginStroke } from '../../../../engine/paint/index.js';
 import SizeOptions from '../../Paint/SizeOptions.js';
 import { drawGesture, showOutline } from './draw.js';
+import { INK, TIP } from './reminders.js';
 
 export default {
     id: 'brush',
@@ -9,5 +10,6 @@ export default {
     hint: 'paint.hints.brush',
     gesture: drawGesture(beginStroke),
     hover: showOutline,
+    reminders: [...INK, ...TIP],
     Options: SizeOptions,
 };

@@ -1,10 +1,15 @@
+import { i18n } from '../../../../constants/index.js';
+import { useFeedbackStore } from '../../../../data/store/feedbackStore.js';
 import { paintSettings } from '../../../../data/store/paintStore.js';
 import { noteColourUsed } from '../../../../data/store/toolStore.js';
 import { brushOutline } from '../../../../engine/paint/index.js';
 import { clearHighlight, highlight, WHITE } from '../highlight.js';
 
-export function showOutline({ stage, view, sample }, pointer) {
-    const outline = brushOutline(view, paintSettings(), sample(pointer));
+export const showSize = (size) =>
+    useFeedbackStore.setState({ readout: i18n.t('paint.area', size) });
+
+export function showOutline({ stage, view, sample }, pointer, overrides) {
+    const outline = brushOutline(view, { ...paintSettings(), ...overrides }, sample(pointer));
     if (outline === null) clearHighlight(stage);
     else highlight(stage, { ...outline, colour: WHITE, width: 1.5 });
 }
@@ -23,7 +28,8 @@ export const drawGesture = (begin, overrides) => (target, firstPointer) => {
         handle.show();
         frame ??= requestAnimationFrame(() => {
             frame = null;
-            showOutline(target, last);
+            if (stroke.size) showSize(stroke.size());
+            else showOutline(target, last, overrides);
         });
     }
 
@@ -53,7 +59,7 @@ export const drawGesture = (begin, overrides) => (target, firstPointer) => {
             const hasMoved = pointer.x !== last.x || pointer.y !== last.y;
             if (hasMoved) stroke.move(sample({ ...pointer, pressure: last.pressure }));
             stroke.end();
-            if (handle.finish() && settings.colour) noteColourUsed();
+            if (handle.finish() && settings.colour && settings.shade === null) noteColourUsed();
             stop();
         },
         cancel: stop,

@@ -1,6 +1,7 @@
 import { beginStroke } from '../../../../engine/paint/index.js';
 import SizeOptions from '../../Paint/SizeOptions.js';
 import { drawGesture, showOutline } from './draw.js';
+import { OPACITY, TIP } from './reminders.js';
 
 export default {
     id: 'eraser',
@@ -10,5 +11,6 @@ export default {
     erases: true,
     gesture: drawGesture(beginStroke, { colour: null }),
     hover: showOutline,
+    reminders: [OPACITY, ...TIP],
     Options: SizeOptions,
 };

@@ -1,5 +1,5 @@
 import { usePaintStore } from '../../../../data/store/paintStore.js';
-import { useToolStore } from '../../../../data/store/toolStore.js';
+import { chooseColour } from '../../../../data/store/toolStore.js';
 import { pickColour } from '../../../../engine/paint/index.js';
 import brush from './brush.js';
 import { choosePaintTool } from './choosePaintTool.js';
@@ -12,7 +12,7 @@ const gesture = ({ view, sample }) => ({
         const colour = pickColour(view, sample(pointer));
         if (colour === null) return;
         const { rgb, material, emissiveStrength } = colour;
-        useToolStore.setState({
+        chooseColour({
             rgb,
             material,
             ...(material === 'emissive' && { emissiveStrength }),
@@ -27,5 +27,6 @@ export default {
     icon: 'eyedropper',
     hint: 'paint.hints.eyedropper',
     picks: true,
+    mirrors: false,
     gesture,
 };

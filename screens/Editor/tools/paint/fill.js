@@ -1,28 +1,17 @@
-import { i18n } from '../../../../constants/index.js';
-import { useFeedbackStore } from '../../../../data/store/feedbackStore.js';
 import { paintSettings, usePaintStore } from '../../../../data/store/paintStore.js';
-import { explain } from '../../../../data/store/toastStore.js';
 import { noteColourUsed } from '../../../../data/store/toolStore.js';
-import { runSlicedEdit } from '../../../../engine/history/slicedEdit.js';
 import { fill, FILL_MODES } from '../../../../engine/paint/index.js';
-import ModeChoice from '../../Controls/ModeChoice.js';
-import { clearHighlight } from '../highlight.js';
+import FillOptions from '../../Paint/FillOptions.js';
+import { runJob } from '../../runJob.js';
+import { INK } from './reminders.js';
 
-const onProgress = (share) =>
-    useFeedbackStore.setState({
-        readout: i18n.t('paint.filling', { percent: Math.floor(share * 100) }),
-    });
-
-async function fillAt({ stage, view }, point) {
-    const command = (edit) => fill(edit, view, paintSettings(), point);
-    try {
-        if (await runSlicedEdit(stage.document, 'fill', command, onProgress)) noteColourUsed();
-    } catch (error) {
-        explain(error);
-    } finally {
-        clearHighlight(stage);
-    }
-}
+/** Fills between frames. With an `endPoint` it lays a gradient. */
+export const fillAt = ({ view }, settings, point, endPoint) =>
+    runJob(
+        'fill',
+        (edit) => fill(edit, view, settings, point, endPoint),
+        (wasOnModel) => wasOnModel && settings.shade === null && noteColourUsed(),
+    );
 
 export default {
     id: 'fill',
@@ -37,7 +26,8 @@ export default {
     modeKey: 'fillMode',
     gesture: (target, pointer) => ({
         drags: 'never',
-        release: () => fillAt(target, target.sample(pointer)),
+        release: () => fillAt(target, paintSettings(), target.sample(pointer)),
     }),
-    Options: ModeChoice,
+    reminders: INK,
+    Options: FillOptions,
 };

@@ -4,6 +4,7 @@ import { shownSolids } from '../../../../engine/project/project.js';
 import SwatchBar from '../../Colour/SwatchBar.js';
 import PaintGuides from '../../Paint/PaintGuides.js';
 import PaintPanel from '../../Paint/PaintPanel.js';
+import PaintReminders from '../../Paint/PaintReminders.js';
 import PaintToolButtons from '../../Paint/PaintToolButtons.js';
 import PhoneCanvas from '../../Paint/PhoneCanvas.js';
 import PhoneExtras from '../../Paint/PhoneExtras.js';
@@ -17,7 +18,7 @@ function gesture(stage, pointer, hit) {
     const anchor = anchorAt(target.view, pointer);
     if (anchor !== null) usePaintStore.setState({ anchor });
     const started = activePaintTool().gesture(target, pointer);
-    const isUnderFinger = pointer.kind === 'touch' && started.drags === 'now';
+    const isUnderFinger = pointer.kind === 'touch' && started?.drags === 'now';
     return isUnderFinger ? withLoupe(stage, pointer, started) : started;
 }
 
@@ -26,10 +27,12 @@ export default {
     name: 'editor.tools.paint',
     icon: 'paint',
     ...PAINT_MODES,
+    mirrors: true,
     targets: shownSolids,
     gesture,
     hover: (stage, pointer) => activePaintTool().hover?.(viewportTarget(stage), pointer),
     LastOptions: SwatchBar,
+    Reminders: PaintReminders,
     Overlay: PaintGuides,
     layout: {
         SidePanel: PaintPanel,

@@ -4,7 +4,10 @@ import brush from './brush.js';
 import eraser from './eraser.js';
 import eyedropper from './eyedropper.js';
 import fill from './fill.js';
+import gradient from './gradient.js';
 import line from './line.js';
+import { box, oval } from './shapes.js';
+import stamp from './stamp.js';
 import text from './text.js';
 import tile from './tile.js';
 
@@ -15,16 +18,36 @@ import tile from './tile.js';
  * @typedef {import('../descriptor.js').Tool} PaintTool
  * @property {boolean} [picks] - It takes from the model, and then hands over to another tool.
  * @property {boolean} [erases] - It has no use for a colour.
+ * @property {Function} [places] - The `begin` of the placements that it makes.
+ * @property {import('./reminders.js').Reminder[]} [reminders] - The settings that change its result.
  * @property {Function} [Popover] - Opens when its button is pressed.
  */
 
-export const MAIN_TOOLS = [brush, eraser, line, fill, eyedropper, text];
-/** These stand apart, on a phone's second rail. */
-export const EXTRA_TOOLS = [tile];
+/** As a tablet's panel shows them. */
+export const PAINT_TOOLS = [
+    brush,
+    eraser,
+    line,
+    box,
+    oval,
+    fill,
+    gradient,
+    eyedropper,
+    text,
+    stamp,
+    tile,
+];
+
+/** A phone has room for these on its two rails, and keeps the rest under More tools. */
+export const RAIL_TOOLS = [brush, eraser, line, fill, eyedropper, text];
+export const SECOND_RAIL_TOOLS = [tile];
+export const MORE_TOOLS = PAINT_TOOLS.filter(
+    (tool) => ![...RAIL_TOOLS, ...SECOND_RAIL_TOOLS].includes(tool),
+);
 
 export const PAINT_MODES = {
     settings: usePaintStore,
-    modes: [...MAIN_TOOLS, ...EXTRA_TOOLS],
+    modes: PAINT_TOOLS,
     modeKey: 'paintTool',
 };
 

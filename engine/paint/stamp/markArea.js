@@ -1,0 +1,75 @@
+import { Refusal } from '../../Refusal.js';
+import { remembered } from '../../remembered.js';
+import { anchorOf } from '../anchor.js';
+import { draggedArea, isSameArea } from '../drag.js';
+import { quartersOf } from '../surface/halfEdge.js';
+import { coverCells, layOut, regionOf } from '../surface/layout.js';
+import { noRows } from '../surface/rows.js';
+import { tileOf } from '../surface/surface.js';
+import { texelCentre } from '../surface/surfacePoint.js';
+import { PICTURE_LIMIT } from './picture.js';
+
+/**
+ * The same area unfolded about its middle, as a stamp is placed, unless a tear leaves that blank.
+ */
+function centred(area) {
+    const { width, height } = area;
+    const { windows, texels } = layOut(area);
+    const origin = [(width - 1) >> 1, height >> 1];
+    const cell = origin[0] + origin[1] * width;
+    if (windows[cell] === null) return area;
+    const { faceChart, cos, sin } = windows[cell];
+    const surfacePoint = texelCentre(faceChart.face, texels[cell] & 15, texels[cell] >> 4);
+    return { surfacePoint, turn: quartersOf(cos, sin), width, height, origin };
+}
+
+function readPicture({ entries }, { width, height, windows, texels }) {
+    const slots = new Map();
+    const cells = new Uint16Array(width * height);
+    let window = null;
+    let tile = null;
+    for (let cell = 0; cell < cells.length; cell++) {
+        if (windows[cell] === null) continue;
+        if (windows[cell] !== window) tile = tileOf((window = windows[cell]).faceChart.face);
+        const index = tile === null ? 0 : tile[texels[cell]];
+        if (index !== 0) cells[cell] = slots.get(index) ?? slots.set(index, slots.size + 1).size;
+    }
+    return { width, height, colours: [...slots.keys()].map((index) => entries[index]), cells };
+}
+
+/**
+ * Starts marking a rectangle of the surface at a corner, or gives null off the model. It changes
+ * nothing. `move(sample)` gives the `{ width, height, region }` so far. `take()` gives its paint as
+ * `{ picture, anchor, region, source }`: placed at that anchor, the picture lies on the `source`
+ * texels that it came from. Bare texels are clear.
+ */
+export function markArea(view, firstSample) {
+    const start = view.locate(firstSample);
+    if (start === null) return null;
+    let area = null;
+    let marked = null;
+
+    function move(sample) {
+        const next = draggedArea(view, start, sample, PICTURE_LIMIT);
+        if (next !== null && (area === null || !isSameArea(next, area))) {
+            area = next;
+            marked = { width: area.width, height: area.height, region: regionOf(layOut(area)) };
+        }
+        return marked;
+    }
+
+    function take() {
+        if (area.width * area.height === 1) throw new Refusal('painting.markNeedsDrag');
+        const taken = centred(area);
+        const layout = layOut(taken);
+        const picture = { ...readPicture(view.project.palette, layout), origin: taken.origin };
+        if (picture.colours.length === 0) throw new Refusal('painting.noPaint');
+        const source = new Map();
+        coverCells(layout, picture.cells, (face) => remembered(source, face, noRows));
+        const anchor = anchorOf(taken.surfacePoint, taken.turn);
+        return { picture, anchor, region: regionOf(layout), source };
+    }
+
+    move(null);
+    return { move, take };
+}
