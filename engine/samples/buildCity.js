@@ -8,20 +8,20 @@ import {
 } from '../project/project.js';
 import { directionToWorld, transformOf } from '../project/transform.js';
 import { subtract } from '../vector.js';
-import { createBlueprint } from './city/blueprint.js';
+import { createVolumeBuilder } from './city/volumeBuilder.js';
 import { BUILDINGS } from './city/buildings.js';
 import { drawCityTiles } from './city/cityTiles.js';
 import { gardens, lawns, pavement, streets, trees } from './city/ground.js';
 import { CITY_SIDE, GROUND_SCALE, PAVEMENT_TOP, planSquares } from './city/layout.js';
-import { createDice } from './dice.js';
+import { createRandom } from './random.js';
 
-// A piece is one object to be: its `kind`, which names it, its `layer`, its record's `fields`,
+// A plan is one object to be: its `kind`, which names it, its `layer`, its record's `fields`,
 // and `draw(site)`.
 
 const LAYERS = ['towers', 'offices', 'flats', 'houses', 'parks', 'streets'];
 const LAYER_OF = { tower: 'towers', offices: 'offices', flats: 'flats', house: 'houses' };
 
-function buildingPiece({ kind, height, width, depth, turns, x, z }) {
+function buildingPlan({ kind, height, width, depth, turns, x, z }) {
     const rotation = [0, turns, 0];
     const middle = [width >> 1, 0, depth >> 1];
     const turned = directionToWorld(transformOf({ rotation }), middle);
@@ -34,11 +34,11 @@ function buildingPiece({ kind, height, width, depth, turns, x, z }) {
     };
 }
 
-function squarePieces({ x, z, lots }) {
+function squarePlans({ x, z, lots }) {
     const fields = { position: [x, PAVEMENT_TOP - GROUND_SCALE, z], scale: GROUND_SCALE };
     if (lots.length > 0) {
         const draw = lots.some(({ kind }) => kind === 'house') ? gardens : pavement;
-        return [{ kind: 'pavement', layer: 'streets', fields, draw }, ...lots.map(buildingPiece)];
+        return [{ kind: 'pavement', layer: 'streets', fields, draw }, ...lots.map(buildingPlan)];
     }
     return [
         { kind: 'park', layer: 'parks', fields, draw: lawns },
@@ -46,13 +46,13 @@ function squarePieces({ x, z, lots }) {
     ];
 }
 
-function planPieces() {
+function planObjects() {
     const fields = { position: [-CITY_SIDE / 2, 0, -CITY_SIDE / 2], scale: GROUND_SCALE };
     const roads = { kind: 'roads', layer: 'streets', fields, draw: streets };
     const counts = {};
-    return [roads, ...planSquares().flatMap(squarePieces)].map((piece, seed) => {
-        counts[piece.kind] = (counts[piece.kind] ?? 0) + 1;
-        return { ...piece, seed, number: counts[piece.kind] };
+    return [roads, ...planSquares().flatMap(squarePlans)].map((plan, seed) => {
+        counts[plan.kind] = (counts[plan.kind] ?? 0) + 1;
+        return { ...plan, seed, number: counts[plan.kind] };
     });
 }
 
@@ -66,18 +66,18 @@ export function* buildCity(names, { only } = {}) {
     const tiles = drawCityTiles(project.palette);
     yield 0;
     const isWanted = ({ kind, number }) => !only || (only.kind === kind && only.number === number);
-    const pieces = planPieces().filter(isWanted);
+    const plans = planObjects().filter(isWanted);
     let done = 0;
     for (const layerKey of LAYERS) {
         const layer = createLayer(names(`samples.city.layers.${layerKey}`));
         const objects = [];
-        for (const piece of pieces.filter((each) => each.layer === layerKey)) {
-            const name = names(`samples.city.objects.${piece.kind}`, { number: piece.number });
-            const object = createObject(name, layer.id, piece.fields);
-            const blueprint = createBlueprint(project.palette);
-            piece.draw({ blueprint, tiles, dice: createDice(piece.seed) });
-            const writing = blueprint.writeTo(volumeOf(project, object.id));
-            yield* asPart(writing, done / pieces.length, ++done / pieces.length);
+        for (const plan of plans.filter((each) => each.layer === layerKey)) {
+            const name = names(`samples.city.objects.${plan.kind}`, { number: plan.number });
+            const object = createObject(name, layer.id, plan.fields);
+            const builder = createVolumeBuilder(project.palette);
+            plan.draw({ builder, tiles, random: createRandom(plan.seed) });
+            const writing = builder.writeTo(volumeOf(project, object.id));
+            yield* asPart(writing, done / plans.length, ++done / plans.length);
             objects.push(object);
         }
         if (objects.length > 0) seedLayer(project, layer, objects);

@@ -10,8 +10,8 @@ import {
     weathervane,
     windowBoxes,
 } from './cottage/house.js';
-import { createWorkbench } from './cottage/workbench.js';
-import { createDice } from './dice.js';
+import { createObjectTools } from './cottage/objectTools.js';
+import { createRandom } from './random.js';
 
 // Each object's maker, by layer. The keys name them in the strings.
 const LAYERS = {
@@ -27,7 +27,7 @@ const SCALES = { weathervane: VANE_SCALE };
 export function* buildCottage(names) {
     const project = createProject(names('samples.cottage.name'));
     const edit = createEdit(project, 'sample');
-    const dice = createDice(1);
+    const random = createRandom(1);
     const work = Object.entries(LAYERS).flatMap(([layerKey, makers]) => {
         const layer = createLayer(names(`samples.cottage.layers.${layerKey}`));
         const objects = Object.keys(makers).map((key) =>
@@ -41,7 +41,7 @@ export function* buildCottage(names) {
     });
     for (const [done, { make, objectId }] of work.entries()) {
         yield done / work.length;
-        make(createWorkbench(edit, objectId, dice));
+        make(createObjectTools(edit, objectId, random));
     }
     edit.close();
     return project;

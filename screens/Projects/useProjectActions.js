@@ -2,27 +2,23 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { deliverFile } from '../../data/sharing';
-import { pickFile } from '../../data/storage/pickFile';
 import { freeName } from '../../data/storage/projectNames.js';
 import { projects } from '../../data/storage/projects.js';
 import { useExportStore } from '../../data/store/exportStore.js';
 import { hideToast, showToast } from '../../data/store/toastStore.js';
 import { exportProject } from '../../engine/formats/exportProject.js';
-import { checkFileSize, importProject } from '../../engine/formats/importProject.js';
-import { IMPORT_FORMATS } from '../../engine/formats/index.js';
 import { partOfTask, runInSlices } from '../../engine/jobs.js';
 import { createStarterProject } from '../../engine/project/project.js';
 import { Refusal } from '../../engine/Refusal.js';
 import { buildCity } from '../../engine/samples/buildCity.js';
 import { buildCottage } from '../../engine/samples/buildCottage.js';
 import { useTask } from '../../hooks/useTask.js';
+import { pickProjectFile, readProjectFile } from './projectFile.js';
 
 // The share of the progress bar that building a project takes; the rest is for storing it.
 const BUILD_SHARE = 0.8;
 // The share that loading a project takes, before it is written to a file.
 const READ_SHARE = 0.2;
-
-const EXTENSIONS = IMPORT_FORMATS.map(({ extension }) => `.${extension}`).join();
 
 export const SAMPLES = { cottage: buildCottage, city: buildCity };
 
@@ -50,8 +46,6 @@ export function useProjectActions(takenNames) {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const { task, run } = useTask();
-    const layerName = t('projects.layerName');
-    const objectName = t('projects.objectName');
 
     function open(projectId, warnings) {
         // An earlier file's error would seem to be about this project.
@@ -67,11 +61,8 @@ export function useProjectActions(takenNames) {
     }
 
     async function importPicked(file, options) {
-        checkFileSize(file.size);
-        const bytes = await file.read().catch(() => refuse('projects.fileUnreadable'));
-        const name = file.name.replace(/\.vox\w*$/i, '');
-        const job = importProject(bytes, { name, layerName, objectName });
-        const { project, warnings, hasVoxelSize } = await build(job, options);
+        const reading = partOfTask(options, 0, BUILD_SHARE);
+        const { project, warnings, hasVoxelSize } = await readProjectFile(file, reading);
         open(await store(hasVoxelSize ? project : atUsualScale(project), options), warnings);
     }
 
@@ -89,9 +80,7 @@ export function useProjectActions(takenNames) {
         },
         /** Either button takes either kind of file. */
         async importFile() {
-            const file = await pickFile(EXTENSIONS).catch(() =>
-                showToast('projects.fileUnreadable'),
-            );
+            const file = await pickProjectFile();
             if (!file) return;
             const title = t('projects.importing', { name: file.name });
             await run(title, (options) => importPicked(file, options));

@@ -4,10 +4,12 @@ import { cutSignature, rowsAfterCuts } from '../../engine/cuts/cuts.js';
 import { createCutWatcher } from '../../engine/cuts/cutWatcher.js';
 import { inBatches, overEntries } from '../../engine/jobs.js';
 import { keysDirtiedBy, keysDirtiedByRows } from '../../engine/mesh/dirtyChunks.js';
+import { meanOfTile } from '../../engine/mesh/lod/tint.js';
 import { isShown, volumeOf } from '../../engine/project/project.js';
 import { transformOf } from '../../engine/project/transform.js';
 
 const RECORDS_A_STEP = 32;
+const TILES_A_STEP = 64;
 
 /** The tiles that a change to a chunk may have touched, as `{ key }`. */
 function tilesOf({ tiles, replaced }) {
@@ -130,6 +132,12 @@ export function syncWithDocument(document, { state, uploads, paint, scheduler })
         scheduler.repainted(renderChunk);
     }
 
+    /** Meshing needs each tile's mean colour, and here the working out of new ones can be sliced. */
+    function* averageTiles({ objectId, key }) {
+        const tiles = project.volumes.get(objectId)?.chunks.get(key)?.tiles ?? [];
+        yield* overEntries(tiles, (texels) => meanOfTile(project.palette, texels), TILES_A_STEP);
+    }
+
     function showDraft({ objectId, chunkKey, key, texels }) {
         if (!renderObjects.has(objectId)) return;
         const renderChunk = renderChunkAt(renderObjects.get(objectId), chunkKey);
@@ -141,6 +149,7 @@ export function syncWithDocument(document, { state, uploads, paint, scheduler })
         if (patch) paint.endDrafts();
         yield* syncRecords(records);
         for (const change of chunks) {
+            if (change.replaced) yield* averageTiles(change);
             syncChunk(change, project.revision !== revision);
             yield;
         }

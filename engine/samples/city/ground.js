@@ -10,18 +10,19 @@ const [side, pitch, square, street] = [CITY_SIDE, PITCH, SQUARE, STREET].map(
 const WHOLE_SQUARE = { x0: 0, x1: square, z0: 0, z1: square };
 
 /** The whole grid of roads, with painted centre lines and crossings, in ground blocks. */
-export function streets({ blueprint, tiles }) {
+export function streets({ builder, tiles }) {
     const starts = Array.from({ length: SQUARES + 1 }, (_, at) => at * pitch);
-    blueprint.stamp(spansAt(starts, street), span(0, 1), span(0, side), ASPHALT);
-    blueprint.stamp(span(0, side), span(0, 1), spansAt(starts, street), ASPHALT);
-    for (const way of [0, 1]) {
-        const cell = (along, y, across) => (way === 0 ? [along, y, across] : [across, y, along]);
+    builder.fill(spansAt(starts, street), span(0, 1), span(0, side), ASPHALT);
+    builder.fill(span(0, side), span(0, 1), spansAt(starts, street), ASPHALT);
+    for (const heading of [0, 1]) {
+        const cell = (along, y, across) =>
+            heading === 0 ? [along, y, across] : [across, y, along];
         const mark = (along, length, across, width, tile) =>
-            blueprint.paint(
+            builder.paint(
                 cell(along, 0, across),
                 cell(along + length, 1, across + width),
                 TOP,
-                () => tile[way],
+                () => tile[heading],
             );
         for (const road of starts) {
             for (const from of starts.slice(0, -1).map((start) => start + street)) {
@@ -56,23 +57,23 @@ export function lawns(site) {
 
 /** A park's trees, in ordinary blocks, clear of its paths and pond. */
 export function trees(site) {
-    const { dice } = site;
+    const { random } = site;
     const rows = spaced(16, SQUARE - 16, 26, 0);
     const fromMiddle = (at) => Math.abs(at - SQUARE / 2);
     for (const row of rows) {
         for (const column of rows) {
             const [near, far] = [row, column].map(fromMiddle).sort((a, b) => a - b);
-            if (near < 12 || far < 40 || dice.chance(0.15)) continue;
-            const [x, z] = [column + dice.between(-3, 3), row + dice.between(-3, 3)];
+            if (near < 12 || far < 40 || random.chance(0.15)) continue;
+            const [x, z] = [column + random.between(-3, 3), row + random.between(-3, 3)];
             const trunk = { x0: x - 1, x1: x + 1, z0: z - 1, z1: z + 1 };
-            const crown = inset(trunk, -dice.between(5, 8));
-            const leaves = dice.pick(LEAVES);
-            const fork = slab(site, trunk, 0, dice.between(6, 10), BARK);
+            const crown = inset(trunk, -random.between(5, 8));
+            const leaves = random.pick(LEAVES);
+            const fork = slab(site, trunk, 0, random.between(6, 10), BARK);
             const shoulder = slab(
                 site,
                 crown,
                 slab(site, inset(crown, 2), fork, 2, leaves),
-                dice.between(6, 12),
+                random.between(6, 12),
                 leaves,
             );
             pitchedRoof(site, crown, shoulder, [leaves], { courses: 4 });

@@ -1,4 +1,4 @@
-import { createDice } from '../dice.js';
+import { createRandom } from '../random.js';
 
 // The street plan, in world blocks: a grid of squares, each a park or four lots.
 
@@ -16,25 +16,25 @@ const PAVEMENT = 6;
 const LOT = (SQUARE - 2 * PAVEMENT) / 2;
 const PARKS = [8, 19, 32, 36];
 
-function kindAndHeight(dice, fromCentre) {
-    const ring = fromCentre + dice.between(-10, 10) / 100;
-    if (ring < 0.46) return ['tower', dice.between(190, 270) + (0.46 - ring) * 520];
-    if (ring < 0.72) return ['offices', dice.between(80, 180)];
-    if (ring < 0.98) return ['flats', dice.between(45, 95)];
-    return ['house', dice.between(18, 42)];
+function kindAndHeight(random, fromCentre) {
+    const ring = fromCentre + random.between(-10, 10) / 100;
+    if (ring < 0.46) return ['tower', random.between(190, 270) + (0.46 - ring) * 520];
+    if (ring < 0.72) return ['offices', random.between(80, 180)];
+    if (ring < 0.98) return ['flats', random.between(45, 95)];
+    return ['house', random.between(18, 42)];
 }
 
 function planLot(square, quarter) {
     const seed = square.index * 4 + quarter;
-    const dice = createDice(seed);
+    const random = createRandom(seed);
     const [east, south] = [quarter & 1, quarter >> 1];
     const x = square.x + PAVEMENT + (east + 0.5) * LOT;
     const z = square.z + PAVEMENT + (south + 0.5) * LOT;
-    const [kind, height] = kindAndHeight(dice, Math.hypot(x, z) / (CITY_SIDE / 2));
+    const [kind, height] = kindAndHeight(random, Math.hypot(x, z) / (CITY_SIDE / 2));
     const sides = kind === 'tower' ? [64, 76, 78, 80] : [58, 60, 62, 64, 64, 74, 78, 80];
-    const [width, depth] = [dice.pick(sides), dice.pick(sides)];
+    const [width, depth] = [random.pick(sides), random.pick(sides)];
     // Its front, which is its own +z, faces one of the two streets beside it.
-    const turns = dice.pick([south ? 0 : 2, east ? 1 : 3]);
+    const turns = random.pick([south ? 0 : 2, east ? 1 : 3]);
     return { seed, kind, height, width, depth, turns, x, z };
 }
 

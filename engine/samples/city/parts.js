@@ -2,8 +2,8 @@ import { FRONT, TOP } from '../faces.js';
 import { DOOR, LIT_WINDOW, ROOF_FELT, SKYLIGHT, STEEL } from './colours.js';
 import { spaced, span, spansAt } from './spans.js';
 
-// The pieces that buildings are made of. A `site` is `{ blueprint, dice, tiles }`, and a `plot`
-// is a footprint `{ x0, x1, z0, z1 }`. Each piece stands at a height `y` and gives its top.
+// The parts that buildings are made of. A `site` is `{ builder, random, tiles }`, and a `plot`
+// is a footprint `{ x0, x1, z0, z1 }`. Each part stands at a height `y` and gives its top.
 
 export const inset = ({ x0, x1, z0, z1 }, byX, byZ = byX) => ({
     x0: x0 + byX,
@@ -12,31 +12,31 @@ export const inset = ({ x0, x1, z0, z1 }, byX, byZ = byX) => ({
     z1: z1 - byZ,
 });
 
-export function slab({ blueprint }, { x0, x1, z0, z1 }, y, height, colour) {
-    blueprint.box([x0, y, z0], [x1, y + height, z1], colour);
+export function slab({ builder }, { x0, x1, z0, z1 }, y, height, colour) {
+    builder.box([x0, y, z0], [x1, y + height, z1], colour);
     return y + height;
 }
 
 /** Cuts windows one block into all four walls, at these `sills`, and lights a few. */
-function recessWindows({ blueprint, dice }, { x0, x1, z0, z1 }, sills, style) {
+function recessWindows({ builder, random }, { x0, x1, z0, z1 }, sills, style) {
     const { bay, width, height, scheme } = style;
-    const some = (starts) => starts.filter(() => dice.chance(0.3));
+    const some = (starts) => starts.filter(() => random.chance(0.3));
     const walls = [
-        [spaced(x0 + 3, x1 - 3, bay, width), z0, z1, blueprint.stamp],
+        [spaced(x0 + 3, x1 - 3, bay, width), z0, z1, builder.fill],
         [
             spaced(z0 + 3, z1 - 3, bay, width),
             x0,
             x1,
-            (zs, ys, xs, to) => blueprint.stamp(xs, ys, zs, to),
+            (zs, ys, xs, to) => builder.fill(xs, ys, zs, to),
         ],
     ];
-    for (const [bays, low, high, stamp] of walls) {
+    for (const [bays, low, high, fill] of walls) {
         const [across, up] = [spansAt(bays, width), spansAt(sills, height)];
         const panes = spansAt([low + 1, high - 2], 1);
-        stamp(across, up, spansAt([low, high - 1], 1), null);
-        stamp(across, up, panes, scheme[2]);
+        fill(across, up, spansAt([low, high - 1], 1), null);
+        fill(across, up, panes, scheme[2]);
         for (const sill of some(sills)) {
-            stamp(spansAt(some(bays), width), span(sill, sill + height), panes, LIT_WINDOW);
+            fill(spansAt(some(bays), width), span(sill, sill + height), panes, LIT_WINDOW);
         }
     }
 }
@@ -47,7 +47,7 @@ export function storeys(site, plot, y, count, style) {
     const top = slab(site, plot, y, count * storey, scheme[0]);
     const floors = Array.from({ length: count }, (_, at) => y + at * storey);
     const banded = floors.filter((_, at) => at % band === 0);
-    site.blueprint.stamp(
+    site.builder.fill(
         span(plot.x0, plot.x1),
         spansAt(banded, 1),
         span(plot.z0, plot.z1),
@@ -64,26 +64,26 @@ export function storeys(site, plot, y, count, style) {
 
 /** A stone ground floor with shop windows, a door and a striped, sloping awning along its front. */
 export function shopFloor(site, plot, scheme) {
-    const { blueprint, dice, tiles } = site;
+    const { builder, random, tiles } = site;
     const { x0, x1, z1 } = plot;
     const top = slab(site, plot, 0, 12, scheme[0]);
     recessWindows(site, plot, [2], { bay: 12, width: 9, height: 6, scheme });
     const door = ((x0 + x1) >> 1) - 3;
-    blueprint.box([door - 1, 0, z1 - 3], [door + 7, 8, z1], scheme[1]);
-    blueprint.box([door, 0, z1 - 2], [door + 6, 7, z1], DOOR);
-    blueprint.box([door, 0, z1 - 1], [door + 6, 7, z1], null);
+    builder.box([door - 1, 0, z1 - 3], [door + 7, 8, z1], scheme[1]);
+    builder.box([door, 0, z1 - 2], [door + 6, 7, z1], DOOR);
+    builder.box([door, 0, z1 - 1], [door + 6, 7, z1], null);
     for (const [from, to] of [
         [x0, door - 1],
         [door + 7, x1],
     ]) {
-        blueprint.paint([from, 0, z1 - 1], [to, 2, z1], FRONT, () => tiles.ashlar);
+        builder.paint([from, 0, z1 - 1], [to, 2, z1], FRONT, () => tiles.ashlar);
     }
-    const awning = dice.pick(tiles.awnings);
+    const awning = random.pick(tiles.awnings);
     for (const out of [0, 1]) {
         const [y, z] = [9 - out, z1 + out];
-        blueprint.box([x0 + 2, y, z1], [x1 - 2, y + 1, z + 1], scheme[1]);
-        blueprint.lower([x0 + 2, y + 1, z + 1], [x1 - 1, y + 2, z + 2]);
-        blueprint.paint([x0 + 2, y, z], [x1 - 2, y + 1, z + 1], TOP, () => awning);
+        builder.box([x0 + 2, y, z1], [x1 - 2, y + 1, z + 1], scheme[1]);
+        builder.lower([x0 + 2, y + 1, z + 1], [x1 - 1, y + 2, z + 2]);
+        builder.paint([x0 + 2, y, z], [x1 - 2, y + 1, z + 1], TOP, () => awning);
     }
     return top;
 }
@@ -99,9 +99,9 @@ export function pitchedRoof(site, plot, y, shades, { courses = Infinity, isGable
         const step = inset(plot, isGable ? 0 : course, course);
         const { x0, x1, z0, z1 } = step;
         const top = slab(site, step, y + course, 1, shades[(course >> 1) % shades.length]);
-        for (const z of [z0, z1]) site.blueprint.lower([x0, top, z], [x1 + 1, top + 1, z + 1]);
+        for (const z of [z0, z1]) site.builder.lower([x0, top, z], [x1 + 1, top + 1, z + 1]);
         for (const x of isGable ? [] : [x0, x1])
-            site.blueprint.lower([x, top, z0], [x + 1, top + 1, z1]);
+            site.builder.lower([x, top, z0], [x + 1, top + 1, z1]);
     }
     return y + count;
 }
@@ -115,18 +115,18 @@ export function terrace(site, plot, y, trim) {
 
 /** A plant room, painted vents and a glass skylight, each in its own quarter of a roof. */
 export function roofClutter(site, plot, y, scheme) {
-    const { blueprint, dice, tiles } = site;
+    const { builder, random, tiles } = site;
     const { x0, x1, z0, z1 } = inset(plot, 5);
-    const room = { x0, x1: x0 + dice.between(10, 16), z0, z1: z0 + dice.between(10, 16) };
-    slab(site, room, slab(site, room, y, dice.between(6, 9), scheme[0]), 1, scheme[1]);
-    for (let unit = dice.between(0, 2); unit >= 0; unit--) {
+    const room = { x0, x1: x0 + random.between(10, 16), z0, z1: z0 + random.between(10, 16) };
+    slab(site, room, slab(site, room, y, random.between(6, 9), scheme[0]), 1, scheme[1]);
+    for (let unit = random.between(0, 2); unit >= 0; unit--) {
         const [min, max] = [
             [x1 - 4, y, z0 + unit * 6],
             [x1, y + 3, z0 + unit * 6 + 4],
         ];
-        blueprint.box(min, max, STEEL);
-        blueprint.paint([min[0], y + 2, min[2]], max, TOP, () => tiles.vent);
+        builder.box(min, max, STEEL);
+        builder.paint([min[0], y + 2, min[2]], max, TOP, () => tiles.vent);
     }
-    const skylight = { x0: x0 + 4, x1: x0 + dice.between(14, 24), z0: z1 - 8, z1 };
+    const skylight = { x0: x0 + 4, x1: x0 + random.between(14, 24), z0: z1 - 8, z1 };
     pitchedRoof(site, skylight, slab(site, skylight, y, 1, scheme[1]), [SKYLIGHT]);
 }

@@ -14,7 +14,7 @@ import {
     WOOD,
 } from './patterns.js';
 import { IRON, lanternPane, signBoard } from './pictures.js';
-import { blockOn } from './workbench.js';
+import { blockOn } from './objectTools.js';
 
 // Everything here stands round the house, in the same coordinates.
 
@@ -32,14 +32,14 @@ function cutCorners({ push }, low, high, depth) {
     }
 }
 
-export function ground(bench) {
-    const { place, cover } = bench;
+export function ground(tools) {
+    const { place, cover } = tools;
     const [min, max] = [
         [-2, -1, -2],
         [13, 0, 10],
     ];
     place(min, max, GRASS);
-    cutCorners(bench, min, [12, -1, 9], 16);
+    cutCorners(tools, min, [12, -1, 9], 16);
     cover(min, max, [TOP], lawn);
     cover(min, max, SIDES, turfEdge);
     cover([3, -1, 6], [5, 0, 10], [TOP], cobbles);

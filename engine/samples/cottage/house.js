@@ -17,7 +17,7 @@ import {
     WOOD,
 } from './patterns.js';
 import { BRASS, door, flue, gableEnd, shutters, windowFrame } from './pictures.js';
-import { blockOn } from './workbench.js';
+import { blockOn } from './objectTools.js';
 
 // The house is 8 by 6 blocks, with its ridge along x and its door towards +z.
 
@@ -40,11 +40,11 @@ function slopeCourse({ push }, y, z) {
 
 const footing = (u, v, variant) => (v < 8 ? stones : bricks)(u, v, variant);
 
-export function walls(bench) {
-    const { place, erase, cover, mural } = bench;
+export function walls(tools) {
+    const { place, erase, cover, mural } = tools;
     place([0, 0, 0], [8, 4, 6], BRICK);
     for (const step of [0, 1, 2]) place([0, 4 + step, step], [8, 5 + step, 6 - step], PLASTER);
-    for (const step of [0, 1, 2]) slopeCourse(bench, 4 + step, step);
+    for (const step of [0, 1, 2]) slopeCourse(tools, 4 + step, step);
     erase([1, 1, 1], [7, 4, 5]);
     for (const [, , min, max] of WINDOWS) {
         erase(min, max);
@@ -78,12 +78,12 @@ const backTiles = (u, v, variant) => roofTiles(u, 15 - v, variant);
 const ridgeTiles = (u, v) => (v < 12 ? null : u % 8 === 0 || v === 12 ? 0x356c84 : 0x9fd4dc);
 
 /** A sloping shell that rests on the gables and overhangs the walls. */
-export function roof(bench) {
-    const { place, erase, push, cover, mural } = bench;
+export function roof(tools) {
+    const { place, erase, push, cover, mural } = tools;
     for (const step of [0, 1, 2, 3])
         place([-1, 4 + step, step - 1], [9, 5 + step, 7 - step], TIMBER);
     for (const step of [0, 1]) erase([-1, 4 + step, step + 1], [9, 5 + step, 5 - step]);
-    for (const step of [0, 1, 2, 3]) slopeCourse(bench, 4 + step, step - 1);
+    for (const step of [0, 1, 2, 3]) slopeCourse(tools, 4 + step, step - 1);
     for (const step of [0, 1]) {
         push([0, 4 + step, step], [BOTTOM, FRONT], 16);
         push([0, 4 + step, 5 - step], [BOTTOM, BACK], 16);

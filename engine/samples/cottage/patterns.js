@@ -1,4 +1,4 @@
-import { createDice } from '../dice.js';
+import { createRandom } from '../random.js';
 
 // Patterns give the colour of texel (u, v) in one of a few variants. Any two variants join up.
 
@@ -15,9 +15,9 @@ const MORTAR = 0xf0d6b4;
 
 /** One of `items`, always the same for the same numbers. */
 function scatter(items, a, b, c = 0) {
-    const dice = createDice(a * 7919 + b * 104729 + c * 1299709);
-    dice.between(0, 1);
-    return dice.pick(items);
+    const random = createRandom(a * 7919 + b * 104729 + c * 1299709);
+    random.between(0, 1);
+    return random.pick(items);
 }
 
 /** Where a texel falls in staggered courses of `wide` by `high` units, and that unit's shade. */

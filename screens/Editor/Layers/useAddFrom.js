@@ -1,13 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { pickFile } from '../../../data/storage/pickFile';
 import { projects } from '../../../data/storage/projects.js';
 import { selectObjects, useEditorStore } from '../../../data/store/editorStore.js';
 import { showToast } from '../../../data/store/toastStore.js';
 import { addObjectsFrom } from '../../../engine/tree/addFrom.js';
 import { useTask } from '../../../hooks/useTask.js';
-import { readProjectFile } from '../../Projects/readProjectFile.js';
+import { pickProjectFile, readProjectFile } from '../../Projects/projectFile.js';
 import { runJob } from '../runJob.js';
 import { chooseTool } from '../tools/index.js';
 import select from '../tools/select/index.js';
@@ -45,9 +44,7 @@ export function useAddFrom(onAdded) {
         warnings,
         fromProject: ({ id, name }) => addFrom(name, (options) => projects.read(id, options)),
         async fromFile() {
-            const file = await pickFile('.voxproj,.vox').catch(() =>
-                showToast('projects.fileUnreadable'),
-            );
+            const file = await pickProjectFile();
             if (!file) return;
             await addFrom(file.name, (options) => readProjectFile(file, options));
             file.discard();

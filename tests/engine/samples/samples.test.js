@@ -17,7 +17,7 @@ import { storedShape } from '../../../engine/project/shape.js';
 import { createVolume, fillBox } from '../../../engine/project/volume.js';
 import { buildCity } from '../../../engine/samples/buildCity.js';
 import { buildCottage } from '../../../engine/samples/buildCottage.js';
-import { createBlueprint } from '../../../engine/samples/city/blueprint.js';
+import { createVolumeBuilder } from '../../../engine/samples/city/volumeBuilder.js';
 import { indexOfColour } from '../../../engine/samples/drawTile.js';
 import { blockValidity, VALID } from '../../../engine/geometry/blockValidity.js';
 import { readOffsets, someCellAround } from '../../../engine/geometry/blockOffsets.js';
@@ -62,19 +62,19 @@ function assertCouldBeMadeByHand(project, object) {
     }
 }
 
-test('a blueprint packs the same cells, counts and bounds as filling its boxes in turn', () => {
+test('the volume builder packs the same cells, counts and bounds as filling its boxes in turn', () => {
     const random = seededRandom(7);
     const palette = createPalette();
-    const blueprint = createBlueprint(palette);
-    const [stamped, filled] = [createVolume(), createVolume()];
+    const builder = createVolumeBuilder(palette);
+    const [built, filled] = [createVolume(), createVolume()];
     for (let box = 0; box < 40; box++) {
         const min = [0, 1, 2].map(() => random.between(0, 60));
         const max = min.map((low) => low + random.between(1, 40));
         const colour = random.pick([null, 1, 2, 3]);
-        blueprint.box(min, max, colour);
+        builder.box(min, max, colour);
         fillBox(filled, min, max, colour === null ? 0 : indexOfColour(palette, colour));
     }
-    runToEnd(blueprint.writeTo(stamped));
+    runToEnd(builder.writeTo(built));
     const describe = ({ chunks }) =>
         [...chunks.values()]
             .filter(({ count }) => count > 0)
@@ -83,7 +83,7 @@ test('a blueprint packs the same cells, counts and bounds as filling its boxes i
                 const { key, count, slots, table } = openChunk(chunk);
                 return [key, count, chunkBounds(chunk), slots.map((slot) => table[slot])];
             });
-    assert.deepEqual(describe(stamped), describe(filled));
+    assert.deepEqual(describe(built), describe(filled));
 });
 
 test('the city', async (t) => {

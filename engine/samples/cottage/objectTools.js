@@ -16,7 +16,7 @@ export const blockOn = (face, low, high) => (face === RIGHT || face === FRONT ? 
 const VARIANTS = 4;
 
 /** The editor's own tools, held to one object. A `min` and `max` are x, y, z, max exclusive. */
-export function createWorkbench(edit, objectId, dice) {
+export function createObjectTools(edit, objectId, random) {
     const { project } = edit;
     const shape = storedShape(project, objectId);
     const tilesByPattern = new Map();
@@ -53,7 +53,7 @@ export function createWorkbench(edit, objectId, dice) {
                 for (const face of faces) {
                     if (shape.kind(...add(cell, FACE_NORMALS[face])) === shape.kind(...cell))
                         continue;
-                    edit.setTile(objectId, ...cell, face, dice.pick(variantsOf(pattern)));
+                    edit.setTile(objectId, ...cell, face, random.pick(variantsOf(pattern)));
                 }
             }
         },
@@ -67,8 +67,8 @@ export function createWorkbench(edit, objectId, dice) {
                         add(times(FACE_U[face], across), times(FACE_V[face], up)),
                     );
                     if (!shape.has(...cell)) continue;
-                    const piece = (u, v) => picture(across * STEPS + u, up * STEPS + v);
-                    const tile = drawTile(project.palette, piece, shape.tile(...cell, face));
+                    const crop = (u, v) => picture(across * STEPS + u, up * STEPS + v);
+                    const tile = drawTile(project.palette, crop, shape.tile(...cell, face));
                     edit.setTile(objectId, ...cell, face, tile);
                 }
             }

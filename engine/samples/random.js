@@ -1,5 +1,5 @@
 /** Repeatable choices, so that a sample is the same on every device. */
-export function createDice(seed) {
+export function createRandom(seed) {
     let state = Math.imul(seed + 1, 0x9e3779b1);
     function next() {
         state = (Math.imul(state ^ (state >>> 15), 1664525) + 1013904223) | 0;
