@@ -7,6 +7,7 @@ import { runPaced } from './pacing.js';
 
 // Counted in the bytes of their files.
 const RESIDENT_BYTES = 2 ** 21;
+const LARGE_STEP_BYTES = 2 ** 19;
 
 /** Gives a Step, or null if its file is missing or damaged. */
 export async function readStep(folder, number, pacer) {
@@ -50,6 +51,8 @@ export async function loadPatch(context, item, pacer) {
     const { number } = context.stepOf.get(item);
     const step = await readStep(context.folder, number, pacer);
     if (!step?.patch) return null;
+    // Applying it cannot be sliced, so that gets a turn of its own.
+    if (step.size > LARGE_STEP_BYTES) await pacer.rest();
     context.stepOf.set(step.patch, { number, size: step.size });
     const { patches } = context.history;
     if (patches.includes(item)) patches[patches.indexOf(item)] = step.patch;

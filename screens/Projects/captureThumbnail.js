@@ -8,9 +8,11 @@ const BACKGROUND = 0x2b3045;
 // A card has no toolbars to leave room for.
 const NEARER = 0.85;
 
-/** The PNG for a project's card. It is refused if the scene loses its renderer meanwhile. */
+/** The PNG for a project's card, or null if it is empty. Losing the renderer is a refusal. */
 export async function captureThumbnail(project, scene, signal) {
-    const framed = frame(worldBounds(project, renderedObjects(project)), SIZE);
+    const bounds = worldBounds(project, renderedObjects(project));
+    if (bounds === null) return null;
+    const framed = frame(bounds, SIZE);
     const camera = { ...framed, distance: framed.distance * NEARER };
     const rgba = await scene.capture({
         ...SIZE,

@@ -195,3 +195,19 @@ test('an edit drops the undos that still wait, and builds on what was in sight',
     assert.deepEqual([blockCount(app.project), app.document.history.cursor], [3, 3]);
     await app.handle.close();
 });
+
+test('a step of more records than a page holds is replayed and undone whole', async () => {
+    const first = await storeAndOpen(openBoxes().project);
+    const start = contentsOf(first.project);
+    first.document.run('add', (edit) => {
+        for (let at = 0; at < 1100; at++)
+            addObject(edit, first.project.layerOrder[0], `Post ${at}`);
+    });
+    await first.handle.close();
+    const app = await restart(first.files.contents, first.id);
+    await app.document.undo();
+    assert.deepEqual(contentsOf(app.project), start);
+    await app.document.redo();
+    assert.deepEqual(contentsOf(app.project), contentsOf(first.project));
+    await app.handle.close();
+});
