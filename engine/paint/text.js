@@ -5,7 +5,7 @@ import { areaFinder } from './anchor.js';
 import { createMirror, flipped } from './ink/mirror.js';
 import { createPainter } from './ink/painter.js';
 import { withDefaults } from './settings.js';
-import { coverCells, layOut, regionOf } from './surface/layout.js';
+import { coverCells, layOut } from './surface/layout.js';
 import { texelAt } from './surface/rows.js';
 import { directionOn, texelCentre, uprightTurn } from './surface/surfacePoint.js';
 
@@ -61,7 +61,7 @@ export function beginText(edit, chosenSettings) {
         isCut = false;
         painter.coverage.clear();
         for (const layout of copies.map(layOut)) {
-            const region = regionOf(layout);
+            const { region } = layout;
             // Lettering across a mirror plane is its own copy.
             if (regions.some((other) => overlap(region, other))) continue;
             regions.push(region);

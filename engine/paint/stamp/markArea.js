@@ -3,7 +3,7 @@ import { remembered } from '../../remembered.js';
 import { anchorOf } from '../anchor.js';
 import { draggedArea, isSameArea } from '../drag.js';
 import { quartersOf } from '../surface/halfEdge.js';
-import { coverCells, layOut, regionOf } from '../surface/layout.js';
+import { coverCells, layOut } from '../surface/layout.js';
 import { noRows } from '../surface/rows.js';
 import { tileOf } from '../surface/surface.js';
 import { texelCentre } from '../surface/surfacePoint.js';
@@ -53,7 +53,7 @@ export function markArea(view, firstSample) {
         const next = draggedArea(view, start, sample, PICTURE_LIMIT);
         if (next !== null && (area === null || !isSameArea(next, area))) {
             area = next;
-            marked = { width: area.width, height: area.height, region: regionOf(layOut(area)) };
+            marked = { width: area.width, height: area.height, region: layOut(area).region };
         }
         return marked;
     }
@@ -67,7 +67,7 @@ export function markArea(view, firstSample) {
         const source = new Map();
         coverCells(layout, picture.cells, (face) => remembered(source, face, noRows));
         const anchor = anchorOf(taken.surfacePoint, taken.turn);
-        return { picture, anchor, region: regionOf(layout), source };
+        return { picture, anchor, region: layout.region, source };
     }
 
     move(null);

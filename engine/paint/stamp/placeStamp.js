@@ -8,7 +8,7 @@ import { createStencil, MASKED } from '../ink/ink.js';
 import { createMirror } from '../ink/mirror.js';
 import { createMixer } from '../ink/mixer.js';
 import { withDefaults } from '../settings.js';
-import { layOut, regionOf } from '../surface/layout.js';
+import { layOut } from '../surface/layout.js';
 import { forEachTexel } from '../surface/rows.js';
 import { blockColourOf } from '../surface/surface.js';
 
@@ -93,7 +93,7 @@ export function beginStamp(edit, chosenSettings, lifted = new Map()) {
             const rows = stencilOn?.(face) ?? face.geometry.visible;
             paintTexels(texels, rows, inks.get(face), blockColourOf(face), mix);
         });
-        return regionOf(layout);
+        return layout.region;
     }
 
     function end() {

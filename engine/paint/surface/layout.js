@@ -36,7 +36,7 @@ function keepNearest({ width, windows, texels }, contested, startColumn, startRo
  * Lays an Area of the surface (drag.js) out flat, a texel to a cell, turned by `turn` quarters.
  * With no `origin` it is centred on its surface point. Each texel appears once, at its shortest
  * straight path. Cells run from the top left; `windows` holds the Window for each, or null if it is
- * blank, and `texels` its texel.
+ * blank, and `texels` its texel. `region` is all of those, as a Map from face to rows.
  */
 export function layOut({ surfacePoint: { faceChart, u, v }, turn, width, height, origin }) {
     const [cos, sin] = QUARTER_TURNS[turn & 3];
@@ -45,6 +45,7 @@ export function layOut({ surfacePoint: { faceChart, u, v }, turn, width, height,
     const startColumn =
         right - (origin ? Math.floor(right) - origin[0] : Math.round(right - width / 2));
     const startRow = (origin ? Math.ceil(up) + origin[1] : Math.round(up + height / 2)) - up;
+    const region = new Map();
     const nearestByFace = new Map();
     // The faces that are reached more than once, each with the cell that shows each texel, plus
     // one.
@@ -73,16 +74,23 @@ export function layOut({ surfacePoint: { faceChart, u, v }, turn, width, height,
         const us = perU !== 0 ? columns(0) : rows(0);
         const vs = perU !== 0 ? rows(0) : columns(0);
         const cellsPerU = (perU + perV * width) | 0;
+        const shown = remembered(region, face, noRows);
         const { touched } = window.faceChart.chart;
         for (let row = 0; row < STEPS; row++) {
             if (((vs >> row) & 1) === 0) continue;
             const first = (firstColumn + perV * row + (firstRow - perU * row) * width) | 0;
             let bits = touched[row] & us & bitsInWindow(window, 0.5 - x, row + 0.5 - y, 1);
+            let assigned = bits;
             for (let at = 0, cell = first; bits !== 0; at++, bits >>= 1, cell += cellsPerU) {
-                if ((bits & 1) === 0 || windows[cell] !== null) continue;
-                windows[cell] = window;
-                texels[cell] = (row << 4) | at;
+                if ((bits & 1) === 0) continue;
+                if (windows[cell] === null) {
+                    windows[cell] = window;
+                    texels[cell] = (row << 4) | at;
+                } else {
+                    assigned ^= 1 << at;
+                }
             }
+            shown[row] |= assigned;
         }
         return true;
     }
@@ -92,28 +100,21 @@ export function layOut({ surfacePoint: { faceChart, u, v }, turn, width, height,
         Math.max(startRow, height - startRow),
     );
     propagateWindows(faceChart, u, v, cos, sin, 'byTexel', reach + 2, assignCells);
-    const layout = { width, height, windows, texels };
+    const layout = { width, height, windows, texels, region };
     if (contested.size > 0) keepNearest(layout, contested, startColumn, startRow);
     return layout;
 }
 
-/** All the texels of a layout, as a Map from face to rows. */
-export function regionOf(layout) {
-    const region = new Map();
-    coverCells(layout, null, (face) => remembered(region, face, noRows));
-    return region;
-}
-
 /**
- * The texels under a layout's cells, or under those whose `bits` are not 0: `rowsOn(face)` gives
- * the rows to add them to. It gives how many such cells were blank.
+ * Adds the texels under the cells whose `bits` are not 0 to `rowsOn(face)`. Gives how many were
+ * blank.
  */
 export function coverCells({ windows, texels }, bits, rowsOn) {
     let blanks = 0;
     let window = null;
     let rows = null;
     for (let cell = 0, end = windows.length; cell < end; cell++) {
-        if (bits !== null && bits[cell] === 0) continue;
+        if (bits[cell] === 0) continue;
         if (windows[cell] === null) {
             blanks++;
             continue;
