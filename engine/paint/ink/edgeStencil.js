@@ -1,6 +1,6 @@
 import { STEPS } from '../../project/lattice.js';
 import { remembered } from '../../remembered.js';
-import { add, clamp, dot, subtract } from '../../vector.js';
+import { add, dot, subtract } from '../../vector.js';
 import { chartPoint } from '../surface/chart.js';
 import { halfEdgesOf, shiftBetween } from '../surface/edgeMap.js';
 import { addTexel, noRows } from '../surface/rows.js';
@@ -62,13 +62,14 @@ function rowsWithin(geometry, creases, width) {
     const runs = creases.map(([start, end]) => subtract(end, start));
     forEachCentre(geometry, (texel, chart, u, v) => {
         const point = chartPoint(chart, u, v);
-        const isNear = ([start], at) => {
-            const offset = subtract(point, start);
-            const [ahead, span] = [dot(offset, runs[at]), dot(runs[at], runs[at])];
-            const share = clamp(ahead / span, 0, 1);
-            return dot(offset, offset) - share * (2 * ahead - share * span) <= width * width + 1e-9;
-        };
-        if (creases.some(isNear)) addTexel(rows, texel);
+        for (let at = 0; at < creases.length; at++) {
+            const offset = subtract(point, creases[at][0]);
+            const ahead = dot(offset, runs[at]);
+            const span = dot(runs[at], runs[at]);
+            const share = ahead <= 0 ? 0 : ahead >= span ? 1 : ahead / span;
+            const gapSquared = dot(offset, offset) - share * (2 * ahead - share * span);
+            if (gapSquared <= width * width + 1e-9) return addTexel(rows, texel);
+        }
     });
     return rows;
 }

@@ -13,6 +13,7 @@ import { storedShape } from '../../../engine/project/shape.js';
 import { at, boxes, CENTRE, drag, fromFront, paintedTexels } from '../../support/painting.js';
 import { setBlock } from '../../support/projects.js';
 import { seededRandom } from '../../support/random.js';
+import { letWritesFinish, restart, storeAndOpen } from '../../support/storage.js';
 
 const GLASS = { rgb: 0x88ccff, material: 'glass', emissiveStrength: 0 };
 
@@ -56,6 +57,28 @@ test('with a full palette, strokes, undo and redo give what they give in a new p
         return [...pictures, picture(model)];
     });
     results[0].forEach((expected, step) => assert.ok(results[1][step] === expected, `${step}`));
+});
+
+test('rewritten entries are stored, through a quit or a crash, and undone after it', async () => {
+    const { project, objectId } = withFullPalette(boxes('0,0,0 2,1,1'));
+    let app = await storeAndOpen(project);
+    const shown = () => picture({ project: app.project, objectId });
+    const pictures = [];
+    for (const [step, isQuit] of [true, false].entries()) {
+        pictures.push(shown());
+        const settings = { colour: { ...GLASS, rgb: GLASS.rgb + step }, size: 14, hardness: 0 };
+        drag(app, fromFront(app.project, [1, 0.5, 1]), settings, [at(4 * step, 0)]);
+        const [painted, old] = [shown(), app];
+        await (isQuit ? old.handle.close() : letWritesFinish());
+        app = await restart(old.files.contents, old.id);
+        await old.handle.close();
+        assert.equal(shown(), painted);
+    }
+    for (const expected of pictures.reverse()) {
+        await app.document.undo();
+        assert.equal(shown(), expected);
+    }
+    await app.handle.close();
 });
 
 test('an entry that undo brings back is not handed out again', () => {
