@@ -12,12 +12,13 @@ import {
 import { translation } from '../../../../engine/geometry/orientation.js';
 import { asPart, runToEnd } from '../../../../engine/jobs.js';
 import { blocksInside } from '../../../../engine/picking/frustum.js';
-import { objectsInView, shownObjects, volumeOf } from '../../../../engine/project/project.js';
+import { objectsInView, volumeOf } from '../../../../engine/project/project.js';
 import { storedShape } from '../../../../engine/project/shape.js';
 import { ownAxis, transformOf } from '../../../../engine/project/transform.js';
 import { Refusal } from '../../../../engine/Refusal.js';
 import { alongAxis } from '../../../../engine/vector.js';
 import { runJob } from '../../runJob.js';
+import { buildableObjects } from '../buildableObjects.js';
 import { blockActions, changeBlocks, keepBlocks } from './blockActions.js';
 import BlocksOverlay from './BlocksOverlay.js';
 import { selectGesture } from './gesture.js';
@@ -70,10 +71,9 @@ function tap(stage, hit) {
 /** The box takes from one object: that of the selection, at its middle, the active one, or any. */
 const enclose = (stage, frustum, centre) =>
     choose(function* (project, kept) {
-        const all = shownObjects(project);
-        const solids = all.filter(({ isCutter }) => !isCutter);
+        const all = buildableObjects(project);
         const likely = [
-            stage.pick(centre, solids)?.objectId,
+            stage.pick(centre, all)?.objectId,
             useEditorStore.getState().activeObjectId,
         ];
         for (const object of kept
@@ -135,6 +135,7 @@ export default {
         return ['select.hints.blocks', { count: blocks.count }];
     },
     enter: selectActiveObject,
+    targets: buildableObjects,
     gesture: selectGesture({
         box: (project) => blocksBox(project, useSelectStore.getState().blocks),
         tap,

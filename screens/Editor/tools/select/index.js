@@ -1,5 +1,4 @@
 import { useSelectStore } from '../../../../data/store/selectStore.js';
-import { shownObjects } from '../../../../engine/project/project.js';
 import ModeChoice from '../../Controls/ModeChoice.js';
 import blocks from './blocks.js';
 import objects from './objects.js';
@@ -11,7 +10,6 @@ export default {
     settings: useSelectStore,
     modes: [objects, blocks],
     modeKey: 'mode',
-    targets: shownObjects,
     enter: () => useSelectStore.setState({ mode: null }),
     Options: ModeChoice,
 };

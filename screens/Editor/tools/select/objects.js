@@ -73,6 +73,7 @@ export default {
         );
         return [canMove ? 'select.hints.move' : 'select.hints.objects'];
     },
+    targets: shownObjects,
     gesture: selectGesture({ box, tap, enclose, beginMove }),
     actions: OBJECT_ACTIONS,
     canAct: (id) => selected().length >= (id === 'merge' ? 2 : 1),
