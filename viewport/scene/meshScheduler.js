@@ -9,6 +9,8 @@ import { createBacklog } from './backlog.js';
 const MOST_AT_ONCE = 128;
 // A chunk with effects counts as this many.
 const EFFECT_WEIGHT = 4;
+// So many painted faces count as one more.
+const TILES_A_WEIGHT = 64;
 const MOST_RENEWED_AT_ONCE = 8;
 // Background batches are sized to take about this long, as an edit has to wait for one.
 const BATCH_MS = 40;
@@ -122,11 +124,15 @@ export function createMeshScheduler(
         return runBatch(kind, take, () => set.size);
     }
 
+    function weightOf(renderChunk) {
+        const tiles = Math.max(renderChunk.held.size, state.chunkOf(renderChunk)?.tiles.size ?? 0);
+        return (renderChunk.renderObject.hasEffects ? EFFECT_WEIGHT : 1) + tiles / TILES_A_WEIGHT;
+    }
+
     function nextStep() {
         if (updates.length > 0) return ['edit', runUpdates];
-        const weigh = (sum, { renderObject }) =>
-            sum + (renderObject.hasEffects ? EFFECT_WEIGHT : 1);
-        if ([...edits].reduce(weigh, 0) > MOST_AT_ONCE) defer([...edits]);
+        const weight = [...edits].reduce((sum, renderChunk) => sum + weightOf(renderChunk), 0);
+        if (weight > MOST_AT_ONCE) defer([...edits]);
         if (edits.size > 0) return ['edit', runEdits];
         previews.dropEnded();
         if (paint.isBehind()) return ['edit', runPaint];

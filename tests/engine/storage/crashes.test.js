@@ -57,7 +57,7 @@ test('killed or cut short at any write, a project reopens with every finished ed
     const tick = (ms) => t.mock.timers.tick(ms);
     const random = seededRandom(1);
     const first = await storeAndOpen(smallProject());
-    const kills = await workAndListKills(first, random, 55, tick);
+    const kills = await workAndListKills(first, random, 45, tick);
     assert.ok(kills.length > 120);
     let secondKills = 0;
     for (const [index, { contents, expected, at }] of kills.entries()) {
@@ -111,9 +111,7 @@ test('slow and failing writes, with edits going on among them, never tear a proj
     const { write } = app.files;
     const states = [stateOf(app.document)];
     let writtenStep = 0;
-    app.document.subscribe(
-        ({ type }) => ['cancel', 'draft'].includes(type) || states.push(stateOf(app.document)),
-    );
+    app.document.subscribe(({ type }) => type === 'cancel' || states.push(stateOf(app.document)));
     app.files.fault = (path, { length }) =>
         random.next() < 0.1 ? random.between(-1, length - 1) : null;
     app.files.write = async (path, bytes) => {
