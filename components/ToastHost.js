@@ -7,6 +7,7 @@ import { GAP, INK } from '../constants/index.js';
 import { useFeedbackStore } from '../data/store/feedbackStore.js';
 import { hideToast, useToastStore } from '../data/store/toastStore.js';
 import { useWindowSize } from '../hooks/useWindowSize.js';
+import LabelButton from './LabelButton.js';
 import Panel from './Panel.js';
 import PixelText from './PixelText.js';
 
@@ -14,6 +15,7 @@ import PixelText from './PixelText.js';
 const TOP = { phone: 42, tablet: 82 };
 
 const readingTimeMs = (text) => 3000 + 50 * text.length;
+const DECIDING_MS = 6000;
 
 /** Shows the latest toast under the top bar, for as long as it takes to read or until tapped. */
 export default function ToastHost() {
@@ -29,7 +31,7 @@ export default function ToastHost() {
     useEffect(() => {
         if (toast === null) return undefined;
         AccessibilityInfo.announceForAccessibility(text);
-        const timer = setTimeout(hideToast, readingTimeMs(text));
+        const timer = setTimeout(hideToast, readingTimeMs(text) + (toast.action ? DECIDING_MS : 0));
         return () => clearTimeout(timer);
     }, [toast, text]);
 
@@ -39,8 +41,15 @@ export default function ToastHost() {
             style={[styles.band, { top: top + TOP[isPhone ? 'phone' : 'tablet'], right: covered }]}
         >
             <Pressable accessible={false} tabIndex={-1} style={styles.toast} onPress={hideToast}>
-                <Panel role="alert" style={styles.panel}>
-                    <PixelText>{text}</PixelText>
+                <Panel role="alert" style={[styles.panel, toast.action && styles.offer]}>
+                    <PixelText style={styles.text}>{text}</PixelText>
+                    {toast.action && (
+                        <LabelButton
+                            main
+                            label={t(toast.action.label)}
+                            onPress={toast.action.run}
+                        />
+                    )}
                 </Panel>
             </Pressable>
         </View>
@@ -55,6 +64,13 @@ const styles = StyleSheet.create({
         pointerEvents: 'box-none',
     },
     toast: { maxWidth: '70%' },
+    text: { flexShrink: 1 },
+    offer: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        paddingVertical: GAP.tiny,
+        paddingRight: GAP.tiny,
+    },
     panel: {
         paddingVertical: GAP.small,
         backgroundColor: INK.black,

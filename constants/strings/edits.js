@@ -9,6 +9,7 @@ export default {
         push: 'a push',
         smooth: 'smoothing',
         squareUp: 'squaring up',
+        keepSquare: 'keeping blocks square',
         symmetry: 'making symmetric',
         mirrorPlane: 'moving a mirror plane',
         move: 'a move',

@@ -5,6 +5,7 @@ import effects from './effects.js';
 import exporting from './exporting.js';
 import fileJob from './fileJob.js';
 import importing from './importing.js';
+import keepSquare from './keepSquare.js';
 import layers from './layers.js';
 import mirror from './mirror.js';
 import paint from './paint.js';
@@ -28,6 +29,7 @@ export default {
     exporting,
     fileJob,
     importing,
+    keepSquare,
     layers,
     mirror,
     paint,

@@ -3,12 +3,13 @@ import { create } from 'zustand';
 import { Refusal } from '../../engine/Refusal.js';
 
 /**
- * `toast` is `{ code, values }`, a string key with what fills it, or null. `covered` is the width
- * at the right of the window that it must keep clear of.
+ * `toast` is null, or `{ code, values, action }`: a string's key, what fills it, and perhaps a button,
+ * `{ label, run }`. `covered` is the width at the right of the window that it must keep clear of.
  */
 export const useToastStore = create(() => ({ toast: null, covered: 0 }));
 
-export const showToast = (code, values = {}) => useToastStore.setState({ toast: { code, values } });
+export const showToast = (code, values = {}, action) =>
+    useToastStore.setState({ toast: { code, values, action } });
 
 export const hideToast = () => useToastStore.setState({ toast: null });
 

@@ -72,3 +72,6 @@ export function replacement(objectId, key, before, after, compares = false) {
     if (after !== null) after.isShared = true;
     return { objectId, key, ...NO_LISTS, replaced: { before, after } };
 }
+
+/** One column of a change's triples: 0 for the indexes, 1 for the values before and 2 for those after. */
+export const tripleColumn = (triples, column) => triples.filter((_, at) => at % 3 === column);

@@ -1,4 +1,6 @@
 import { mayBePushed, readOffsets } from '../geometry/blockOffsets.js';
+import { tripleColumn } from '../history/chunkChange.js';
+import { boundsOfBits, joinBoxes } from '../project/bounds.js';
 import { cellAt, chunkOrigin } from '../project/lattice.js';
 import { volumeOf } from '../project/project.js';
 import { remembered } from '../remembered.js';
@@ -6,36 +8,44 @@ import { changeObject } from '../tree/records.js';
 
 // Blocks of one object share their corners, so one that must stay square needs an object of its own.
 
-// Judging more than this would hold up the edit itself.
-const MOST_JUDGED = 4096;
+/** A larger Place is not looked into: that would hold up the edit itself. */
+const MOST_BLOCKS = 4096;
 
-/** Whether the Place that made this patch, just now, bent a new block or straightened an old one. */
-export function hasMisshapen(project, { chunks }) {
-    const offsets = new Int32Array(8);
-    let judged = 0;
-    return chunks.some((change) => {
-        const { objectId, key, cells } = change;
-        if (change.offsets.length > 0) return true;
-        const stored = volumeOf(project, objectId).chunks;
-        if (!mayBePushed(stored, key)) return false;
-        const origin = chunkOrigin(key);
-        for (let at = 0; at < cells.length && judged++ < MOST_JUDGED; at += 3) {
-            if (readOffsets(stored, ...cellAt(origin, cells[at]), offsets)) return true;
+/** The box round the blocks that a Place's patch added, or null if there are too many. */
+export function placedBox({ chunks }) {
+    if (chunks.reduce((count, { cells }) => count + cells.length / 3, 0) > MOST_BLOCKS) return null;
+    return chunks.reduce((box, { key, cells }) => {
+        const used = [0, 0, 0];
+        for (let at = 0; at < cells.length; at += 3) {
+            for (let axis = 0; axis < 3; axis++) used[axis] |= 1 << (cells[at] >> (5 * axis));
         }
-        return false;
+        return cells.length > 0 ? joinBoxes(box, boundsOfBits(chunkOrigin(key), used)) : box;
+    }, null);
+}
+
+/** Whether the Place that has just made this patch bent a new block or straightened an old one. */
+export function hasMisshapen(project, { chunks }) {
+    const corners = new Int32Array(8);
+    return chunks.some(({ objectId, key, cells, offsets }) => {
+        const stored = volumeOf(project, objectId).chunks;
+        const origin = chunkOrigin(key);
+        const isBent = (index, at) =>
+            at % 3 === 0 && readOffsets(stored, ...cellAt(origin, index), corners);
+        return offsets.length > 0 || (mayBePushed(stored, key) && cells.some(isBent));
     });
 }
 
-/** A job that gives an empty object the blocks that a patch added to `source`, in the same places. */
-export function* placeApart(edit, objectId, source, { chunks }) {
+/** Takes the latest Places, given as their patches, back out of their object, and makes them in an empty one. */
+export function keepSquare(edit, objectId, patches) {
+    const source = edit.project.objects.get(patches[0].chunks[0].objectId);
     const { position, rotation, scale, mirrorPlanes = null } = source;
     changeObject(edit, objectId, { position, rotation, scale, mirrorPlanes });
-    for (const [done, { key, cells }] of chunks.entries()) {
+    for (const { key, cells, offsets } of patches.flatMap(({ chunks }) => chunks).reverse()) {
         const byColour = new Map();
-        for (let at = 0; at < cells.length; at += 3) {
-            if (cells[at + 1] === 0) remembered(byColour, cells[at + 2], () => []).push(cells[at]);
-        }
+        for (let at = 0; at < cells.length; at += 3)
+            remembered(byColour, cells[at + 2], () => []).push(cells[at]);
         byColour.forEach((indexes, colour) => edit.setBlocks(objectId, key, indexes, colour));
-        yield done / chunks.length;
+        edit.setBlocks(source.id, key, tripleColumn(cells, 0), 0);
+        edit.setOffsets(source.id, key, tripleColumn(offsets, 0), tripleColumn(offsets, 1));
     }
 }

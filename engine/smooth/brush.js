@@ -1,5 +1,6 @@
 import { someCellAround } from '../geometry/blockOffsets.js';
 import { createLatticeMap } from '../geometry/latticeMap.js';
+import { tripleColumn } from '../history/chunkChange.js';
 import { loggedChange } from '../history/chunkLog.js';
 import { mirrorSpans, pinPlanes, reflectionsOf, reflectPoints } from '../mirror/planes.js';
 import { offsetAlong, STEPS } from '../project/lattice.js';
@@ -78,8 +79,7 @@ export function createBrushStroke(project, objectId, createBrush, axes) {
     function* apply(edit, count) {
         const logs = edit.claim(objectId);
         for (const { key, offsets } of written) {
-            const column = (at) => offsets.filter((_, place) => place % 3 === at);
-            edit.setOffsets(objectId, key, column(0), column(2));
+            edit.setOffsets(objectId, key, tripleColumn(offsets, 0), tripleColumn(offsets, 2));
             yield 0;
         }
         const gathered = { shape, goalAt, seen: createLatticeMap(), corners: [] };

@@ -8,9 +8,20 @@ import { storedShape } from '../../engine/project/shape.js';
 import { add, times } from '../../engine/vector.js';
 import { storedCells } from './projects.js';
 
-/** Runs the job `command(edit)` as one mirrored undo step, and gives its notice. */
-export const runMirrored = ({ document, objectId }, axes, command) =>
-    document.run('mirrored', (edit) => runToEnd(mirrorEdit(edit, objectId, axes, command)));
+/** The same model, with every edit mirrored along `axes`. Its `notice` is that of the last. */
+export function withMirror(model, axes) {
+    const mirrored = { ...model, notice: null };
+    function* job(edit, command) {
+        yield command(edit);
+    }
+    const run = (kind, command) =>
+        model.document.run(kind, (edit) => {
+            mirrored.notice = runToEnd(
+                mirrorEdit(edit, model.objectId, axes, () => job(edit, command)),
+            );
+        });
+    return Object.assign(mirrored, { document: { ...model.document, run } });
+}
 
 /** Every block's colour and corners, and every painted texel, as a point in sixteenths and a value. */
 function samplesOf(model) {

@@ -1,12 +1,13 @@
 import { StyleSheet } from 'react-native';
 
 import { GAP } from '../../../constants/index.js';
+import MirrorOptions from '../Mirror/MirrorOptions.js';
 import { useToolInHand } from '../tools/index.js';
 import Stack from './Stack.js';
 
 /** The bar under the viewport: the options of the tool in hand, and then of its mode. */
 export default function ToolOptions({ stage }) {
-    const { levels } = useToolInHand();
+    const { levels, mirrors, layout } = useToolInHand();
     const partsOf = (slot) =>
         levels.map((tool) => {
             const Part = tool[slot];
@@ -14,6 +15,7 @@ export default function ToolOptions({ stage }) {
         });
     return (
         <Stack row style={styles.bar}>
+            {mirrors && <MirrorOptions hasSwitch={!layout} />}
             {partsOf('Options')}
             {partsOf('LastOptions')}
         </Stack>

@@ -1,4 +1,6 @@
 import { NO_FEEDBACK, useFeedbackStore } from '../../../data/store/feedbackStore.js';
+import { mirrorAxes, useMirrorStore } from '../../../data/store/mirrorStore.js';
+import { mirrorSpans, reflectionsOf, reflectPoints } from '../../../engine/mirror/planes.js';
 import { boxCorners } from '../../../engine/project/bounds.js';
 
 export const YELLOW = [1, 0.92, 0.1, 1];
@@ -21,9 +23,23 @@ export function boxLines(box) {
 export const shiftPoints = (points, offset) =>
     offset === null ? points : points.map((value, at) => value + offset[at % 3]);
 
+/** An overlay's lines and points, with their images under Mirror. */
+function withImages(project, { objectId, lines = [], points = [] }) {
+    const reflections = useMirrorStore.getState().isObeyed ? reflectionsOf(mirrorAxes()) : [];
+    if (reflections.length === 0 || !project.objects.has(objectId)) return null;
+    const spans = mirrorSpans(project, objectId);
+    const all = (own) => own.concat(...reflections.map((axes) => reflectPoints(own, axes, spans)));
+    return { lines: all(lines), points: all(points) };
+}
+
 /** Shows what the tool is about to act on. */
-export const highlight = (stage, overlay) =>
-    stage.scene.setOverlay('tool', { colour: YELLOW, width: 2, ...overlay });
+export const highlight = ({ scene, document }, overlay) =>
+    scene.setOverlay('tool', {
+        colour: YELLOW,
+        width: 2,
+        ...overlay,
+        ...withImages(document.project, overlay),
+    });
 
 export function clearHighlight(stage) {
     stage.scene.setOverlay('tool', null);

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import { runToEnd } from '../../../engine/jobs.js';
 import { makeSymmetric } from '../../../engine/mirror/makeSymmetric.js';
-import { mirrorStep } from '../../../engine/mirror/mirrorEdit.js';
+import { mirrorEdit, mirrorStep } from '../../../engine/mirror/mirrorEdit.js';
 import { centrePlanes, mirrorSpans, movePlane } from '../../../engine/mirror/planes.js';
 import { packOffset } from '../../../engine/project/lattice.js';
 import { storedShape } from '../../../engine/project/shape.js';
@@ -18,7 +18,10 @@ import {
 } from '../../support/pushedSurface.js';
 import { cellBox, namedPart, place, push, randomPushedModel } from '../../support/pushes.js';
 import { seededRandom } from '../../support/random.js';
-import { assertSymmetric, runMirrored } from '../../support/symmetry.js';
+import { assertSymmetric } from '../../support/symmetry.js';
+
+const runMirrored = ({ document, objectId }, axes, command) =>
+    document.run('place', (edit) => runToEnd(mirrorEdit(edit, objectId, axes, command)));
 
 const placeAt = (model, axes, cell) =>
     runMirrored(model, axes, function* (edit) {

@@ -1,0 +1,4 @@
+export default {
+    offer: 'That bent to fit the slope',
+    name: 'Keep square',
+};
