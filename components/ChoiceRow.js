@@ -5,11 +5,11 @@ import Caption from './Caption.js';
 import LabelButton from './LabelButton.js';
 
 /** One of several `options`, each `{ value, label, text?, disabled? }`. `label` is optional. */
-export default function ChoiceRow({ label, options, value, onChange }) {
+export default function ChoiceRow({ label, column, options, value, onChange }) {
     return (
         <View style={styles.group}>
             {label !== undefined && <Caption label={label} />}
-            <View style={styles.row}>
+            <View style={column ? styles.group : styles.row}>
                 {options.map(({ value: choice, ...button }) => (
                     <LabelButton
                         key={String(choice)}

@@ -28,23 +28,17 @@ export default {
     hint: '{{tool}}: {{how}}',
     hints: {
         place: 'tap, or hold and drag for many',
-        placeInto: 'tap to add to {{name}}',
+        placeInto: 'tap, or hold and drag, to add to {{name}}',
         erase: 'tap, or hold and drag for many',
-        push: 'drag a face, edge or corner inward',
         cut: 'tap the object to cut with',
         cutTargets: 'tap what {{name}} should cut',
     },
 
     readouts: {
-        depth: '{{depth}}/{{most}}',
         area: '{{sides.0}}x{{sides.1}}',
         forward: '{{axis}} +{{blocks}}',
         backward: '{{axis}} {{blocks}}',
     },
-
-    pushModes: { nudge: 'Nudge' },
-    pushKinds: { auto: 'Auto', face: 'Face', edge: 'Edge', corner: 'Corner' },
-    pushReaches: { one: 'One', all: 'All' },
 
     importWarnings: 'Imported, with warnings',
     hidden: '{{name}} is hidden',

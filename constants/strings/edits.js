@@ -7,6 +7,8 @@ export default {
         place: 'placing blocks',
         erase: 'erasing blocks',
         push: 'a push',
+        slope: 'a slope',
+        extrude: 'an extrusion',
         smooth: 'smoothing',
         squareUp: 'squaring up',
         keepSquare: 'keeping blocks square',

@@ -11,6 +11,7 @@ import mirror from './mirror.js';
 import paint from './paint.js';
 import painting from './painting.js';
 import projects from './projects.js';
+import push from './push.js';
 import render from './render.js';
 import samples from './samples.js';
 import sculpt from './sculpt.js';
@@ -35,6 +36,7 @@ export default {
     paint,
     painting,
     projects,
+    push,
     render,
     samples,
     sculpt,

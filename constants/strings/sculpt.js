@@ -1,6 +1,10 @@
 export default {
     boxTooLarge: 'Too large: cover at most {{limit}} blocks at once',
+    noChange: 'There is nothing there to reshape',
+    noEdge: 'This face has no outer edge to drag',
     noRoom: 'A block here would break the slope beside it',
     outOfRange: 'Blocks must stay within {{limit}} of the origin',
     pushTooLarge: 'Too large: push at most {{limit}} blocks at once',
+    slopeTooDeep: 'Too large: a slope cuts away at most {{limit}} blocks',
+    slopeTooWide: 'Too large: a slope crosses at most {{limit}} blocks',
 };

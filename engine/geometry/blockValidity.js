@@ -33,11 +33,7 @@ function measure(a, b, c, remaining) {
     }
 }
 
-/**
- * INVALID if an edge runs backwards or the block, its faces folded outward, is not convex.
- * Otherwise FLAT if the mean of its volumes folded outward and inward is nothing, or else VALID.
- */
-export function blockValidity(offsets) {
+function judge(offsets) {
     for (let at = 0; at < 8; at++) {
         const step = CORNER_STEPS[at];
         // cornerPosition, inlined for speed.
@@ -56,4 +52,26 @@ export function blockValidity(offsets) {
     }
     if (overhung) return INVALID;
     return volume > 0 ? VALID : FLAT;
+}
+
+// The blocks of a slope repeat a few shapes, so verdicts are kept in a direct-mapped cache. It
+// starts full of the plain cube's.
+const CACHE_BITS = 10;
+const cachedOffsets = new Int32Array(8 << CACHE_BITS);
+const cachedVerdicts = new Uint8Array(1 << CACHE_BITS).fill(VALID);
+
+/**
+ * INVALID if an edge runs backwards or the block, its faces folded outward, is not convex.
+ * Otherwise FLAT if the mean of its volumes folded outward and inward is nothing, or else VALID.
+ */
+export function blockValidity(offsets) {
+    let hash = 0;
+    for (let at = 0; at < 8; at++) hash = Math.imul(hash + offsets[at] + (hash >>> 15), 0x9e3779b1);
+    const slot = hash >>> (32 - CACHE_BITS);
+    for (let at = 0; at < 8; at++) {
+        if (cachedOffsets[8 * slot + at] === offsets[at]) continue;
+        cachedOffsets.set(offsets, 8 * slot);
+        cachedVerdicts[slot] = judge(offsets);
+    }
+    return cachedVerdicts[slot];
 }

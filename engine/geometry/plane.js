@@ -19,6 +19,17 @@ export const SQUARE = [
     [1, 1],
 ];
 
+/** The two corners of a cell's side, in the order of SIDE_STEPS. */
+export const SIDE_ENDS = [
+    [0, 2],
+    [1, 3],
+    [0, 1],
+    [2, 3],
+].map((ends) => ends.map((corner) => SQUARE[corner]));
+
+/** To a cell's eight neighbours, the diagonal ones last. */
+export const AROUND = [...SIDE_STEPS, ...SQUARE.map(([a, b]) => [2 * a - 1, 2 * b - 1])];
+
 export function latticePlane(axis) {
     const first = WIDTH_AXES[axis];
     const second = HEIGHT_AXES[axis];

@@ -31,6 +31,26 @@ export function countPoints(bitset) {
     return count;
 }
 
+/** Those of a bitset's points that are among the bits of `maskAt(key)`. */
+export function masked(bitset, maskAt) {
+    const kept = new Map();
+    bitset.forEach((bits, key) => addBits(kept, key, bits & maskAt(key)));
+    return kept;
+}
+
+/** The rectangle round a bitset's points: `min` and an exclusive `max`, each an `[a, b]`. */
+export function boundsOf(bitset) {
+    const min = [Infinity, Infinity];
+    const max = [-Infinity, -Infinity];
+    bitset.forEach((bits, key) => {
+        min[0] = Math.min(min[0], wordStart(key) + lowestBit(bits));
+        max[0] = Math.max(max[0], wordStart(key) + 32 - Math.clz32(bits));
+        min[1] = Math.min(min[1], wordRow(key));
+        max[1] = Math.max(max[1], wordRow(key) + 1);
+    });
+    return { min, max };
+}
+
 /** Of a word's points, those from which a step `[da, db]`, each -1 to 1, lands in the bitset. */
 export function bitsBeside(bitset, key, step) {
     const row = key + step[1] * ROW;
@@ -41,8 +61,7 @@ export function bitsBeside(bitset, key, step) {
 }
 
 /** Morphological dilation: all the points that any of these steps leads to from the bitset. */
-export function dilate(bitset, steps) {
-    const reached = new Map();
+export function dilate(bitset, steps, reached = new Map()) {
     for (const [da, db] of steps) {
         bitset.forEach((bits, key) => {
             const row = key + db * ROW;
@@ -59,6 +78,12 @@ export function forEachPoint(key, bits, visit) {
     const start = wordStart(key);
     const b = wordRow(key);
     for (let left = bits; left !== 0; left &= left - 1) visit(start + lowestBit(left), b);
+}
+
+export function listPoints(bitset) {
+    const points = [];
+    bitset.forEach((bits, key) => forEachPoint(key, bits, (a, b) => points.push([a, b])));
+    return points;
 }
 
 /**

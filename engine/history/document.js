@@ -61,12 +61,13 @@ export function createDocument(project, history = createHistory()) {
      * Starts an edit that lasts for a gesture. `show` draws its drafts and records so far; `finish`
      * makes it one undo step and `cancel` takes it back. Flushing finishes it, but cancels a
      * `tentative` one such as a preview, unless that has a `onFlush()` to bring it to its end.
-     * `onOvertake()` runs before another edit begins, and may refuse it.
+     * `onOvertake()` runs before another edit begins, and may refuse it. An `edit` may be given,
+     * which needs only `close` and `takeUnshown`: see liveEdit.js.
      */
-    function begin(kind, { tentative = false, onFlush, onOvertake } = {}) {
+    function begin(kind, { tentative = false, onFlush, onOvertake, edit: given } = {}) {
         open?.onOvertake?.();
         flush();
-        const edit = createEdit(project, kind);
+        const edit = given ?? createEdit(project, kind);
         const ending = (end) => () => {
             if (open !== handle) return null;
             open = null;

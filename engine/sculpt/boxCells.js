@@ -4,10 +4,21 @@ import { cellIndex, chunkKeyAt, COORDINATE_LIMIT } from '../project/lattice.js';
 import { Refusal } from '../Refusal.js';
 import { listBits } from '../geometry/chunkLists.js';
 
-/** The most cells that one Place or Erase covers. */
-const BOX_CELL_LIMIT = 512 * 512;
+/** The most cells that one Place, Erase, Extrude or Slope covers. */
+export const BOX_CELL_LIMIT = 512 * 512;
 
 const isCoordinate = (value) => Number.isInteger(value) && Math.abs(value) <= COORDINATE_LIMIT;
+
+/** Refuses an edit of `size` cells that is too large, or reaches too far by these coordinates. */
+export function checkExtent(coordinates, size) {
+    if (!coordinates.every(isCoordinate)) {
+        throw new Refusal('sculpt.outOfRange', { limit: COORDINATE_LIMIT });
+    }
+    if (size > BOX_CELL_LIMIT) throw new Refusal('sculpt.boxTooLarge', { limit: BOX_CELL_LIMIT });
+}
+
+export const cellCount = ({ min, max }) =>
+    min.reduce((product, low, axis) => product * Math.max(0, max[axis] - low), 1);
 
 /** A range cut at chunk borders, as `[from, to]` pairs. */
 function spansByChunk(from, to) {
@@ -32,11 +43,8 @@ function listInChunk(lists, chunks, [x, endX], [lowY, endY], [lowZ, endZ], isFil
 
 /** The filled cells of a box, or else its empty ones, listed by chunk. */
 export function boxCells(chunks, { min, max }, isFilled) {
-    if (!min.every(isCoordinate) || !max.every(isCoordinate)) {
-        throw new Refusal('sculpt.outOfRange', { limit: COORDINATE_LIMIT });
-    }
-    const size = min.reduce((product, low, axis) => product * Math.max(0, max[axis] - low), 1);
-    if (size > BOX_CELL_LIMIT) throw new Refusal('sculpt.boxTooLarge', { limit: BOX_CELL_LIMIT });
+    const size = cellCount({ min, max });
+    checkExtent([...min, ...max], size);
     const lists = new Map();
     if (size === 0) return lists;
     const [xs, ys, zs] = min.map((low, axis) => spansByChunk(low, max[axis]));

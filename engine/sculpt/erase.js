@@ -1,12 +1,16 @@
+import { countListed } from '../geometry/chunkLists.js';
+import { runToEnd } from '../jobs.js';
 import { volumeOf } from '../project/project.js';
 import { boxCells } from './boxCells.js';
-import { countListed } from '../geometry/chunkLists.js';
-import { removeBlocks } from './removeBlocks.js';
+import { removingBlocks } from './removeBlocks.js';
 
-/** Removes the blocks in a box `{ min, max }`, max exclusive, and gives how many there were. */
-export function eraseBlocks(edit, objectId, box) {
+/** A job that removes the blocks in a box `{ min, max }`, max exclusive, and gives their number. */
+export function* erasing(edit, objectId, box) {
     edit.claim(objectId);
     const lists = boxCells(volumeOf(edit.project, objectId).chunks, box, true);
-    removeBlocks(edit, objectId, lists);
+    yield* removingBlocks(edit, objectId, lists);
     return countListed(lists);
 }
+
+/** The same at once. */
+export const eraseBlocks = (edit, objectId, box) => runToEnd(erasing(edit, objectId, box));

@@ -1,11 +1,17 @@
 import { offsetAlong, packOffset, STEPS } from '../project/lattice.js';
 import { storedShape } from '../project/shape.js';
-import { Refusal } from '../Refusal.js';
 import { alongAxis } from '../vector.js';
 import { someCellAround } from '../geometry/blockOffsets.js';
-import { SIDE_STEPS } from '../geometry/plane.js';
-import { cellsInReach, cornersOfElement, REACH_LIMIT } from './reach.js';
-import { addPoint, bitsBeside, forEachPoint, hasPoint, dilate } from '../geometry/planeBitset.js';
+import { latticePlane, SIDE_ENDS, SIDE_STEPS } from '../geometry/plane.js';
+import { cornersOfElement, isRingOfEdges, reachedCells, rimOf } from './reach.js';
+import {
+    addBits,
+    addPoint,
+    bitsBeside,
+    forEachPoint,
+    hasPoint,
+    dilate,
+} from '../geometry/planeBitset.js';
 
 /** The offset that puts the corner one step along `axis` at the same point as this one. */
 function meetingOffset(offset, axis, step) {
@@ -29,17 +35,10 @@ function boundaryOf(bitset) {
 }
 
 /**
- * The corners that a push moves: the `level` of their plane, and their `bitset` in it.
- * Neighbours at the same point come too. Those joined along the axis are in another plane, so
- * they stay, which is what lets a collapsed face be opened again.
+ * Adds the neighbours that are at the same point as a corner of the bitset. Those joined along the
+ * plane's axis are in another plane, so they stay, which is what lets a collapsed face be opened.
  */
-export function movedCorners(project, element, reach, plane) {
-    const cells = cellsInReach(project, element, reach, plane);
-    if (cells === null) throw new Refusal('sculpt.pushTooLarge', { limit: REACH_LIMIT });
-    const shape = storedShape(project, element.objectId);
-    const { first, second, locate } = plane;
-    const { level, steps } = cornersOfElement(element, plane);
-    const bitset = dilate(cells, steps);
+function addMerged(shape, { first, second, locate }, level, bitset) {
     const boundary = boundaryOf(bitset);
     for (let next = 0; next < boundary.length; next += 2) {
         const from = locate(boundary[next], boundary[next + 1], level);
@@ -58,5 +57,31 @@ export function movedCorners(project, element, reach, plane) {
             boundary.push(a, b);
         }
     }
-    return { level, bitset };
+}
+
+/** @typedef {{ axis: number, sign: number, bitset: Map }} CornerSet Corners that move one way. */
+
+/** The CornerSets that take each side of a rim toward the middle of its face. */
+function rimSets(project, element, plane) {
+    return rimOf(project, element, plane).sides.map((cells, side) => ({
+        axis: side < 2 ? plane.first : plane.second,
+        sign: side & 1 ? -1 : 1,
+        bitset: dilate(cells, SIDE_ENDS[side]),
+    }));
+}
+
+/**
+ * The corners that a push along `axis` moves, as `sets`. All lie at one `level` of one `plane`.
+ * There is one set, unless a ring is drawn in from all sides.
+ */
+export function movedCorners(project, element, reach, axis) {
+    const isRing = isRingOfEdges(element, reach);
+    const plane = latticePlane(isRing ? element.face >> 1 : axis);
+    const { level, steps } = cornersOfElement(element, plane);
+    const sides = isRing ? rimSets(project, element, plane) : [];
+    if (axis !== plane.axis) return { plane, level, sets: sides };
+    const bitset = isRing ? new Map() : dilate(reachedCells(project, element, reach, plane), steps);
+    for (const side of sides) side.bitset.forEach((bits, key) => addBits(bitset, key, bits));
+    addMerged(storedShape(project, element.objectId), plane, level, bitset);
+    return { plane, level, sets: [{ axis, sign: -element.sides[axis], bitset }] };
 }

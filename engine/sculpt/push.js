@@ -1,12 +1,13 @@
+import { blockValidity, FLAT, INVALID } from '../geometry/blockValidity.js';
+import { listBits } from '../geometry/chunkLists.js';
+import { overEntries, runToEnd } from '../jobs.js';
 import { offsetAlong, STEPS } from '../project/lattice.js';
 import { volumeOf } from '../project/project.js';
 import { clamp } from '../vector.js';
-import { blockValidity, INVALID, FLAT } from '../geometry/blockValidity.js';
-import { listBits } from '../geometry/chunkLists.js';
 import { movedCorners } from './movedCorners.js';
-import { latticePlane } from '../geometry/plane.js';
-import { cornerUse, removeBlocks } from './removeBlocks.js';
+import { cornerUse, removingBlocks } from './removeBlocks.js';
 import { reshapedBlocks } from './reshapedBlocks.js';
+import { cellsAtInnerCorners, creaseValleys } from './valleys.js';
 
 // A drag's `depth` starts at the plan's `start`, the depth of the least-pushed corner. Each step
 // above it brings the shallowest corners in by one, and each step below lifts the deepest by one.
@@ -17,26 +18,32 @@ export const pushAxes = ({ sides }) =>
     sides.flatMap((side, axis) => (side === 0 ? [] : [{ axis, sign: -side }]));
 
 /** The depth of the corners that are moving at this point of the drag. */
-export function shownDepth({ start, deepest }, depth) {
-    'worklet';
-    return depth >= start ? depth : deepest - (start - depth);
-}
+export const shownDepth = ({ start, deepest }, depth) =>
+    depth >= start ? depth : deepest - (start - depth);
 
-function offsetAtDepth(plan, offset, depth) {
-    const shift = 8 * plan.axis;
+function offsetAtDepth(plan, { axis, sign }, offset, depth) {
+    const shift = 8 * axis;
     // offsetAlong, inlined for speed.
-    const own = ((offset << (24 - shift)) >> 24) * plan.sign;
+    const own = ((offset << (24 - shift)) >> 24) * sign;
     const target = shownDepth(plan, depth);
     if (depth >= plan.start ? own >= target : own <= target) return offset;
-    return (offset & ~(255 << shift)) | (((target * plan.sign) & 255) << shift);
+    return (offset & ~(255 << shift)) | (((target * sign) & 255) << shift);
+}
+
+/** Calls `visit(corner, set)` for each of a group's corners that each CornerSet moves. */
+function forEachMoved(sets, { moved }, visit) {
+    sets.forEach((set, index) => {
+        for (let at = 0; at < 8; at++) if (moved[index] & (1 << at)) visit(at, set);
+    });
 }
 
 const trial = new Int32Array(8);
 
-function validityAtDepth(plan, { offsets, moved }, depth) {
-    for (let at = 0; at < 8; at++) {
-        trial[at] = moved & (1 << at) ? offsetAtDepth(plan, offsets[at], depth) : offsets[at];
-    }
+function validityAtDepth(plan, group, depth) {
+    trial.set(group.offsets);
+    forEachMoved(plan.sets, group, (at, set) => {
+        trial[at] = offsetAtDepth(plan, set, trial[at], depth);
+    });
     return blockValidity(trial);
 }
 
@@ -50,25 +57,22 @@ function lastGoodDepth(plan, end) {
 }
 
 /**
- * Works out a push of `element` along `axis` (0, 1 or 2, from `pushAxes`); `reach` is 'one' or 'all'.
+ * Works out a push of `element` and all in its Reach, along `axis` (0, 1 or 2, from `pushAxes`).
  * The drag may go from `least` to `most`. The plan holds until the object is next changed.
  */
 export function planPush(project, element, reach, axis) {
-    const sign = -element.sides[axis];
-    const plane = latticePlane(axis);
-    const corners = movedCorners(project, element, reach, plane);
-    const groups = reshapedBlocks(project, element.objectId, plane, corners);
+    const corners = movedCorners(project, element, reach, axis);
+    const groups = reshapedBlocks(project, element.objectId, corners);
     let start = STEPS;
     let deepest = 0;
-    for (const { offsets, moved } of groups) {
-        for (let at = 0; at < 8; at++) {
-            if ((moved & (1 << at)) === 0) continue;
-            const depth = (offsetAlong(offsets[at], axis) * sign) | 0;
+    for (const group of groups) {
+        forEachMoved(corners.sets, group, (at, set) => {
+            const depth = (offsetAlong(group.offsets[at], set.axis) * set.sign) | 0;
             if (depth < start) start = depth;
             if (depth > deepest) deepest = depth;
-        }
+        });
     }
-    const plan = { element, axis, sign, corners, groups, start, deepest };
+    const plan = { element, ...corners, groups, start, deepest };
     return {
         ...plan,
         least: lastGoodDepth(plan, start - deepest),
@@ -76,20 +80,20 @@ export function planPush(project, element, reach, axis) {
     };
 }
 
-/** Lists by chunk the points of each `{ level, bitset }`. */
-function listBitsets(axis, bitsets) {
-    const { wordAt, indexShift } = latticePlane(axis);
+/** A job that lists by chunk the points of each `{ level, bitset }`. */
+function* listBitsets({ wordAt, indexShift }, bitsets) {
     const lists = new Map();
     for (const { level, bitset } of bitsets) {
-        bitset.forEach((bits, key) => {
+        const listWord = (bits, key) => {
             const { chunkKey, index } = wordAt(key, level);
             listBits(lists, chunkKey, index, bits, indexShift);
-        });
+        };
+        yield* overEntries(bitset, listWord, 128);
     }
     return lists;
 }
 
-function moveCorners(edit, plan, depth, chunkKey, indexes) {
+function moveCorners(edit, plan, set, depth, chunkKey, indexes) {
     const { objectId } = plan.element;
     const known = volumeOf(edit.project, objectId).chunks.get(chunkKey)?.offsets;
     const moving = [];
@@ -97,7 +101,7 @@ function moveCorners(edit, plan, depth, chunkKey, indexes) {
     const isPlain = !known?.size;
     for (let at = 0, last = -1, after = 0; at < indexes.length; at++) {
         const before = isPlain ? 0 : (known.get(indexes[at]) ?? 0);
-        if (before !== last) after = offsetAtDepth(plan, (last = before), depth);
+        if (before !== last) after = offsetAtDepth(plan, set, (last = before), depth);
         if (after === before) continue;
         moving.push(indexes[at]);
         offsets.push(after);
@@ -105,16 +109,27 @@ function moveCorners(edit, plan, depth, chunkKey, indexes) {
     if (moving.length > 0) edit.setOffsets(objectId, chunkKey, moving, offsets);
 }
 
-/** Moves the plan's corners to a depth, kept within its range, and removes the blocks left flat. */
-export function applyPush(edit, plan, wantedDepth) {
-    const { objectId } = plan.element;
+/** A job that moves the plan's corners to a depth within its range, and removes flat blocks. */
+export function* pushing(edit, plan, wantedDepth) {
+    const { element, plane, level, sets } = plan;
+    const { objectId } = element;
     edit.claim(objectId);
     const depth = clamp(Math.round(wantedDepth), plan.least, plan.most);
     const flat = plan.groups.filter((group) => validityAtDepth(plan, group, depth) === FLAT);
-    removeBlocks(edit, objectId, listBitsets(plan.axis, flat));
+    yield* removingBlocks(edit, objectId, yield* listBitsets(plane, flat));
     const { chunks } = volumeOf(edit.project, objectId);
-    listBitsets(plan.axis, [plan.corners]).forEach((indexes, key) => {
-        const used = flat.length > 0 ? indexes.filter(cornerUse(chunks, key)) : indexes;
-        moveCorners(edit, plan, depth, key, used);
-    });
+    for (const set of sets) {
+        const lists = yield* listBitsets(plane, [{ level, bitset: set.bitset }]);
+        yield* overEntries(lists, (indexes, key) => {
+            const used = flat.length > 0 ? indexes.filter(cornerUse(chunks, key)) : indexes;
+            moveCorners(edit, plan, set, depth, key, used);
+        });
+    }
+    if (element.kind !== 'edge' || sets.length > 1 || depth === plan.start) return;
+    const face = 2 * plane.axis + (sets[0].sign > 0 ? 1 : 0);
+    const cells = yield* cellsAtInnerCorners(edit.project, objectId, plan, face);
+    yield* creaseValleys(edit, objectId, cells, face);
 }
+
+/** The same at once. */
+export const applyPush = (edit, plan, depth) => runToEnd(pushing(edit, plan, depth));

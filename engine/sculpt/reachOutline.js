@@ -1,23 +1,31 @@
+import { latticePlane, SIDE_ENDS, SIDE_STEPS } from '../geometry/plane.js';
+import { bitsBeside, forEachPoint, hasPoint, masked } from '../geometry/planeBitset.js';
 import { offsetAlong, STEPS } from '../project/lattice.js';
 import { storedShape } from '../project/shape.js';
-import { latticePlane, SIDE_STEPS, SQUARE } from '../geometry/plane.js';
-import { cellsInReach, cornersOfElement } from './reach.js';
-import { bitsBeside, forEachPoint, hasPoint } from '../geometry/planeBitset.js';
-
-// The two corners of a square's side, in the order of SIDE_STEPS.
-const SIDE_ENDS = [
-    [0, 2],
-    [1, 3],
-    [0, 1],
-    [2, 3],
-].map((ends) => ends.map((corner) => SQUARE[corner]));
+import { Refusal } from '../Refusal.js';
+import { cornersOfElement, isRingOfEdges, reachedCells, rimOf } from './reach.js';
 
 // A hovering pointer asks about the same plane again and again, so the last answer is kept.
 const lastByProject = new WeakMap();
 
-function traceOutline(project, element, plane, cells) {
+/** The `cells` in reach, and `strokes`: pairs of a bitset and the corners to draw of each cell. */
+function strokesOf(project, element, reach, plane) {
+    const bySide = (bitsets) => bitsets.map((bitset, side) => [bitset, SIDE_ENDS[side]]);
+    if (isRingOfEdges(element, reach)) {
+        const { cells, sides } = rimOf(project, element, plane);
+        return { cells, strokes: bySide(sides) };
+    }
+    const cells = reachedCells(project, element, reach, plane);
+    if (element.kind !== 'face') {
+        return { cells, strokes: [[cells, cornersOfElement(element, plane).steps]] };
+    }
+    const boundary = (step) => masked(cells, (key) => ~bitsBeside(cells, key, step));
+    return { cells, strokes: bySide(SIDE_STEPS.map(boundary)) };
+}
+
+function traceOutline(project, element, reach, plane) {
     const shape = storedShape(project, element.objectId);
-    const { level, steps } = cornersOfElement(element, plane);
+    const { level } = cornersOfElement(element, plane);
     const outline = { lines: [], points: [] };
     const list = element.kind === 'corner' ? outline.points : outline.lines;
 
@@ -31,17 +39,17 @@ function traceOutline(project, element, plane, cells) {
         }
     };
 
-    if (element.kind === 'face') {
-        SIDE_STEPS.forEach((step, side) => {
-            const trace = tracing(SIDE_ENDS[side]);
-            cells.forEach((bits, key) =>
-                forEachPoint(key, bits & ~bitsBeside(cells, key, step), trace),
-            );
-        });
-    } else {
-        cells.forEach((bits, key) => forEachPoint(key, bits, tracing(steps)));
+    try {
+        const { cells, strokes } = strokesOf(project, element, reach, plane);
+        for (const [bitset, corners] of strokes) {
+            const trace = tracing(corners);
+            bitset.forEach((bits, key) => forEachPoint(key, bits, trace));
+        }
+        return { cells, outline };
+    } catch (error) {
+        if (!(error instanceof Refusal)) throw error;
+        return { cells: new Map(), outline };
     }
-    return outline;
 }
 
 /**
@@ -52,17 +60,15 @@ function traceOutline(project, element, plane, cells) {
 export function reachOutline(project, element, reach) {
     const { objectId, cell, sides } = element;
     const axis = element.face >> 1;
-    const question = `${project.revision} ${objectId} ${reach} ${sides} ${axis} ${cell[axis]}`;
+    const question = JSON.stringify([project.revision, objectId, reach, sides, axis, cell[axis]]);
     const plane = latticePlane(axis);
-    const last = lastByProject.get(project);
+    let last = lastByProject.get(project);
     if (
-        last?.question === question &&
-        hasPoint(last.cells, cell[plane.first], cell[plane.second])
+        last?.question !== question ||
+        !hasPoint(last.cells, cell[plane.first], cell[plane.second])
     ) {
-        return last.outline;
+        last = { question, ...traceOutline(project, element, reach, plane) };
+        lastByProject.set(project, last);
     }
-    const cells = cellsInReach(project, element, reach, plane) ?? new Map();
-    const outline = traceOutline(project, element, plane, cells);
-    lastByProject.set(project, { question, cells, outline });
-    return outline;
+    return last.outline;
 }

@@ -1,3 +1,4 @@
+import { overEntries, runToEnd } from '../jobs.js';
 import { NO_ROWS, openChunk } from '../project/chunk.js';
 import { volumeOf } from '../project/project.js';
 import { KEYS_ONWARD } from '../geometry/blockOffsets.js';
@@ -27,25 +28,24 @@ export function cornerUse(chunks, chunkKey) {
     };
 }
 
-/** Removes blocks listed by chunk, and drops the offsets that no block uses now. */
-export function removeBlocks(edit, objectId, lists) {
+/** A job that removes blocks listed by chunk, and drops the offsets that no block uses now. */
+export function* removingBlocks(edit, objectId, lists) {
     const { chunks } = volumeOf(edit.project, objectId);
     const reached = new Set();
-    lists.forEach((indexes, key) => {
+    yield* overEntries(lists, (indexes, key) => {
         edit.setBlocks(objectId, key, indexes, 0);
         for (const step of KEYS_ONWARD) reached.add(key + step);
     });
-    for (const key of reached) {
+    yield* overEntries(reached, (key) => {
         const offsets = chunks.get(key)?.offsets;
-        if (!offsets?.size) continue;
+        if (!offsets?.size) return;
         const isUsed = cornerUse(chunks, key);
         const unused = [...offsets.keys()].filter((index) => !isUsed(index));
         if (unused.length > 0)
-            edit.setOffsets(
-                objectId,
-                key,
-                unused,
-                unused.map(() => 0),
-            );
-    }
+            edit.setOffsets(objectId, key, unused, new Int32Array(unused.length));
+    });
 }
+
+/** The same at once. */
+export const removeBlocks = (edit, objectId, lists) =>
+    runToEnd(removingBlocks(edit, objectId, lists));

@@ -44,25 +44,28 @@ function offsetReader(chunks, { wordAt, indexShift }, level) {
 
 /**
  * The blocks that share a moved corner, grouped by shape so that a wide push has few to judge.
- * A group is `{ offsets, moved, level, bitset }`: eight offsets, a bit for each corner that moves,
- * and its cells at that level.
+ * A group is `{ offsets, moved, level, bitset }`: eight offsets; for each CornerSet, a bit for
+ * each corner that it moves; and its cells at that level.
  */
-export function reshapedBlocks(project, objectId, plane, corners) {
+export function reshapedBlocks(project, objectId, corners) {
+    const { plane, sets } = corners;
     const { axis, first, second, filledBits } = plane;
     const { chunks } = volumeOf(project, objectId);
     const readers = [-1, 0, 1].map((step) => offsetReader(chunks, plane, corners.level + step));
     const groups = new Map();
     const offsets = [0, 0, 0, 0, 0, 0, 0, 0];
 
-    /** `edges` are the offsets along a word's four long edges, and `moves` its moving corners. */
+    /** `edges` are the offsets along a word's four long edges, and `moves` each set's corners. */
     function groupAt(bit, below, edges, moves) {
-        let moved = 0;
+        const moved = sets.map(() => 0);
         for (let at = 0; at < 4; at++) {
             const corner = ((at >> 1) << axis) | ((at & 1) << second);
             offsets[corner] = edges[at].row[bit];
             offsets[corner | (1 << first)] = edges[at].row[bit + 1];
-            if (((moves[at] >>> bit) & 1) === 0) continue;
-            moved |= 1 << (((at & 1) << first) | ((at >> 1) << second) | (below << axis));
+            const moving = ((at & 1) << first) | ((at >> 1) << second) | (below << axis);
+            for (let set = 0; set < sets.length; set++) {
+                moved[set] |= ((moves[set][at] >>> bit) & 1) << moving;
+            }
         }
         const name = `${moved} ${offsets.join()}`;
         if (!groups.has(name)) {
@@ -72,8 +75,10 @@ export function reshapedBlocks(project, objectId, plane, corners) {
         return groups.get(name);
     }
 
-    dilate(corners.bitset, CORNER_TO_CELLS).forEach((columns, key) => {
-        const moves = SQUARE.map((step) => bitsBeside(corners.bitset, key, step));
+    const touching = new Map();
+    for (const { bitset } of sets) dilate(bitset, CORNER_TO_CELLS, touching);
+    touching.forEach((columns, key) => {
+        const moves = sets.map(({ bitset }) => SQUARE.map((step) => bitsBeside(bitset, key, step)));
         for (let below = 0; below < 2; below++) {
             let left = columns & filledBits(chunks, storedRows, key, corners.level - below);
             if (left === 0) continue;
@@ -83,7 +88,10 @@ export function reshapedBlocks(project, objectId, plane, corners) {
             // Blocks in a row are alike until an offset, or which corners move, changes.
             let changes = 0;
             for (let at = 0; at < 4; at++) {
-                changes |= edges[at].changes | (moves[at] ^ (moves[at] << 1));
+                changes |= edges[at].changes;
+                for (let set = 0; set < moves.length; set++) {
+                    changes |= moves[set][at] ^ (moves[set][at] << 1);
+                }
             }
             while (left !== 0) {
                 const later = changes & -((left & -left) << 1);

@@ -67,7 +67,7 @@ test('objects are boxed, copied in a row, merged and added from a file, as one s
     await app.see('Saved');
     await app.reload();
     await app.page.getByRole('button', { name: /Test/ }).first().click();
-    await app.see('Place: tap to add to Pole');
+    await app.see('Place: tap, or hold and drag, to add to Pole');
     await artist.press('Layers');
     await app.button('Unfold layer').waitFor();
     await artist.press('Undo');

@@ -1,10 +1,13 @@
+import { runToEnd } from '../../engine/jobs.js';
 import { elementAt } from '../../engine/picking/pickElement.js';
 import { FACE_NORMALS } from '../../engine/project/lattice.js';
 import { storedShape } from '../../engine/project/shape.js';
 import { Refusal } from '../../engine/Refusal.js';
 import { eraseBlocks } from '../../engine/sculpt/erase.js';
+import { extrude, planExtrude } from '../../engine/sculpt/extrude.js';
 import { placeBlocks } from '../../engine/sculpt/place.js';
 import { applyPush, planPush, pushAxes } from '../../engine/sculpt/push.js';
+import { cutSlope, planSlope } from '../../engine/sculpt/slope/slope.js';
 import { add } from '../../engine/vector.js';
 import { openBoxes } from './projects.js';
 import { seededRandom } from './random.js';
@@ -74,4 +77,21 @@ export function randomPushedModel(seed, { origin = [0, 0, 0], size = 3, edits = 
     const model = openBoxes([origin, origin.map((low) => low + random.between(1, size))]);
     for (let edit = 0; edit < edits; edit++) randomSculpt(model, random, box);
     return { ...model, box };
+}
+
+/**
+ * Cuts a slope from an edge named like '+y+x', whose first side is the face touched: `drag` such as
+ * 'y3' takes it 3 blocks inward along y.
+ */
+export function slope(model, cell, name, drag, { run = 1, reach = 'all' } = {}) {
+    const face = 2 * 'xyz'.indexOf(name[1]) + (name[0] === '-' ? 1 : 0);
+    const element = { ...namedPart(model, cell, name), face };
+    const plan = planSlope(model.project, element, { reach, dragged: 'xyz'.indexOf(drag[0]), run });
+    model.document.run('slope', (edit) => runToEnd(cutSlope(edit, plan, Number(drag.slice(1)))));
+    return plan;
+}
+
+export function extrudeFace(model, cell, name, blocks, reach = 'all') {
+    const plan = planExtrude(model.project, namedPart(model, cell, name), reach);
+    model.document.run('extrude', (edit) => runToEnd(extrude(edit, plan, blocks)));
 }

@@ -5,12 +5,13 @@ import { chooseMode, modeOf } from '../tools/descriptor.js';
 import OptionPanel from './OptionPanel.js';
 
 /** A text button for each of a tool's modes, and any `children` beside them. */
-export default function ModeChoice({ tool, children }) {
+export default function ModeChoice({ tool, column, children }) {
     const { t } = useTranslation();
     const chosen = tool.settings(() => modeOf(tool));
     return (
         <OptionPanel>
             <ChoiceRow
+                column={column}
                 options={tool.modes.map((mode) => ({ value: mode.id, label: t(mode.name) }))}
                 value={chosen.id}
                 onChange={(id) =>

@@ -11,6 +11,7 @@ import { leaveTool, useToolInHand } from '../tools/index.js';
 import ViewButtons from '../Views/ViewButtons.js';
 import Hint from './Hint.js';
 import HistoryButtons from './HistoryButtons.js';
+import ModeBar from './ModeBar.js';
 import OpenButtons from './OpenButtons.js';
 import Popovers from './Popovers.js';
 import Stack from './Stack.js';
@@ -52,6 +53,7 @@ export default function PhoneControls({ stage, sheet, onOpen, onBack }) {
             </Stack>
             <Stack grow style={styles.gapped}>
                 <Stack row grow style={styles.gapped}>
+                    <ModeBar />
                     {layout && (
                         <Stack>
                             <layout.SecondRail stage={stage} />

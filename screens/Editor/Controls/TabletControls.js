@@ -8,6 +8,7 @@ import { useToolInHand } from '../tools/index.js';
 import ViewButtons from '../Views/ViewButtons.js';
 import Hint from './Hint.js';
 import HistoryButtons from './HistoryButtons.js';
+import ModeBar from './ModeBar.js';
 import OpenButtons from './OpenButtons.js';
 import Popovers from './Popovers.js';
 import Stack from './Stack.js';
@@ -37,6 +38,7 @@ export default function TabletControls({ stage, sheet, onOpen, onBack }) {
                 <Stack style={styles.tools}>
                     <ToolButtons />
                 </Stack>
+                <ModeBar />
                 <Stack grow style={styles.low}>
                     <ToolReminders />
                     <Popovers stage={stage} />

@@ -15,6 +15,7 @@
  * @property {Function} [hover] - Takes the same, and shows what a press would touch.
  * @property {boolean} [mirrors] - Whether it obeys Mirror, so that the planes are shown.
  * @property {() => void} [enter] - Runs when it is chosen.
+ * @property {boolean} [hasModeBar] - Whether its modes stand beside the rail, to leave the bar to them.
  * @property {Function} [Options] - Its part of the bar under the viewport.
  * @property {Function} [LastOptions] - A part that follows those of its modes.
  * @property {Function} [Reminders] - The settings that are changing its result, over the bar.

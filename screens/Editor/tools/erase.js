@@ -1,8 +1,11 @@
-import { transformOf } from '../../../engine/project/transform.js';
-import { eraseBlocks } from '../../../engine/sculpt/erase.js';
-import { RED } from './highlight.js';
-import { highlightCell, rectangleGesture } from './rectangle.js';
+import { erasing } from '../../../engine/sculpt/erase.js';
+import HeightArrow from '../Stage/HeightArrow.js';
+import { boxGesture } from './boxGesture.js';
 import { buildableObjects } from './buildableObjects.js';
+import { RED } from './highlight.js';
+import { highlightCell, startOnFace } from './rectangle.js';
+
+const RULES = { kind: 'erase', colour: RED, command: erasing };
 
 export default {
     id: 'erase',
@@ -10,16 +13,11 @@ export default {
     icon: 'erase',
     hint: 'editor.hints.erase',
     targets: buildableObjects,
+    mirrors: true,
     hover(stage, pointer, hit) {
         if (hit) highlightCell(stage, hit, RED);
     },
-    gesture(stage, pointer, hit) {
-        if (hit === null) return null;
-        const { objectId, cell, face, local } = hit;
-        const transform = transformOf(stage.document.project.objects.get(objectId));
-        const start = { objectId, transform, cell, axis: face >> 1, level: local[face >> 1] };
-        return rectangleGesture(stage, start, RED, (box) =>
-            stage.document.run('erase', (edit) => eraseBlocks(edit, objectId, box)),
-        );
-    },
+    gesture: (stage, pointer, hit) =>
+        boxGesture(stage, pointer, hit && startOnFace(stage.document.project, hit), RULES),
+    Overlay: HeightArrow,
 };

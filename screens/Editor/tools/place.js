@@ -7,66 +7,18 @@ import { showToast } from '../../../data/store/toastStore.js';
 import { currentColour, noteColourUsed } from '../../../data/store/toolStore.js';
 import { countCutCells } from '../../../engine/cuts/cuts.js';
 import { boxSize } from '../../../engine/project/bounds.js';
-import { FACE_NORMALS } from '../../../engine/project/lattice.js';
-import { createObject, isShown } from '../../../engine/project/project.js';
-import {
-    directionToLocal,
-    directionToWorld,
-    toLocal,
-    toWorld,
-    transformOf,
-} from '../../../engine/project/transform.js';
+import { isShown } from '../../../engine/project/project.js';
 import { Refusal } from '../../../engine/Refusal.js';
-import { placeBlocks } from '../../../engine/sculpt/place.js';
-import { add, clamp, length, subtract, times } from '../../../engine/vector.js';
+import { placing } from '../../../engine/sculpt/place.js';
 import MaterialReminder from '../Colour/MaterialReminder.js';
 import SwatchBar from '../Colour/SwatchBar.js';
-import ActiveOutline from '../Stage/ActiveOutline.js';
+import PlaceOverlay from '../Stage/PlaceOverlay.js';
 import { addNumberedObject } from '../treeEdits.js';
+import { boxGesture } from './boxGesture.js';
+import { placeStart } from './placeStart.js';
 import { YELLOW } from './highlight.js';
-import { highlightCell, meetPlane, rectangleGesture } from './rectangle.js';
+import { highlightCell } from './rectangle.js';
 import { buildableObjects } from './buildableObjects.js';
-
-const NUDGE = 1e-3;
-// In camera distances: further off, the ground has faded out and a tap would lose the block.
-const GROUND_REACH = 4;
-
-/** The touched point on the face as it would be unpushed, so that a slope takes a block too. */
-function faceSpot(project, { objectId, cell, face, local }) {
-    const transform = transformOf(project.objects.get(objectId));
-    const point = local.map((value, axis) =>
-        axis === face >> 1
-            ? cell[axis] + 1 - (face & 1)
-            : clamp(value, cell[axis] + NUDGE, cell[axis] + 1 - NUDGE),
-    );
-    return {
-        point: toWorld(transform, point),
-        normal: directionToWorld(transform, FACE_NORMALS[face]),
-    };
-}
-
-function groundSpot(stage, pointer) {
-    const ray = stage.ray(pointer);
-    const point = meetPlane(ray, 1, 0);
-    const reach = Math.max(stage.camera().distance, Math.abs(ray.origin[1])) * GROUND_REACH;
-    if (point === null) return null;
-    if (!stage.camera().orthographic && length(subtract(point, ray.origin)) > reach) return null;
-    return { point: [point[0], 0, point[2]], normal: [0, 1, 0] };
-}
-
-/** The active object's cell that lies against whatever was touched. */
-function startCell(stage, pointer, hit) {
-    const { project } = stage.document;
-    const spot = hit ? faceSpot(project, hit) : groundSpot(stage, pointer);
-    if (spot === null) return null;
-    const object = project.objects.get(useEditorStore.getState().activeObjectId);
-    const transform = transformOf(object ?? createObject('', null));
-    const point = toLocal(transform, spot.point);
-    const normal = directionToLocal(transform, spot.normal);
-    const axis = normal.findIndex((value) => value !== 0);
-    const cell = add(point, times(normal, NUDGE)).map(Math.floor);
-    return { objectId: object?.id, transform, cell, axis, level: point[axis] };
-}
 
 /** With every object or layer deleted, Place starts a new one. */
 function objectToBuild(edit) {
@@ -82,14 +34,23 @@ function checkCuts(project, objectId, box) {
     if (hidden > 0) showToast('select.partlyInsideCut');
 }
 
-function place(edit, box) {
-    const { project } = edit;
-    const object = project.objects.get(objectToBuild(edit));
-    if (!isShown(project, object)) throw new Refusal('editor.hidden', { name: object.name });
-    placeBlocks(edit, object.id, box, edit.colourIndex(currentColour()));
-    checkCuts(project, object.id, box);
+function objectFor(edit) {
+    const object = edit.project.objects.get(objectToBuild(edit));
+    if (!isShown(edit.project, object)) throw new Refusal('editor.hidden', { name: object.name });
     return object.id;
 }
+
+function* command(edit, objectId, box) {
+    yield* placing(edit, objectId, box, edit.colourIndex(currentColour()));
+    checkCuts(edit.project, objectId, box);
+}
+
+function onDone(objectId) {
+    activateObject(objectId);
+    noteColourUsed();
+}
+
+const RULES = { kind: 'place', colour: YELLOW, objectFor, command, onDone };
 
 export default {
     id: 'place',
@@ -102,19 +63,14 @@ export default {
     },
     enter: selectActiveObject,
     targets: buildableObjects,
+    mirrors: true,
     hover(stage, pointer, hit) {
-        const start = startCell(stage, pointer, hit);
+        const start = placeStart(stage, pointer, hit);
         if (start) highlightCell(stage, start, YELLOW);
     },
-    gesture(stage, pointer, hit) {
-        const start = startCell(stage, pointer, hit);
-        if (start === null) return null;
-        return rectangleGesture(stage, start, YELLOW, (box) => {
-            activateObject(stage.document.run('place', (edit) => place(edit, box)));
-            noteColourUsed();
-        });
-    },
+    gesture: (stage, pointer, hit) =>
+        boxGesture(stage, pointer, placeStart(stage, pointer, hit), RULES),
     Options: SwatchBar,
     Reminders: MaterialReminder,
-    Overlay: ActiveOutline,
+    Overlay: PlaceOverlay,
 };

@@ -1,14 +1,20 @@
 import { shownSolids } from '../../../../engine/project/project.js';
+import extrude from './extrude.js';
+import MarkOutline from './MarkOutline.js';
 import nudge from './nudge.js';
-import { usePushSettings } from './settings.js';
+import { chooseReach, usePushSettings } from './settings.js';
+import slope from './slope.js';
 
 export default {
     id: 'push',
     name: 'editor.tools.push',
     icon: 'push',
     settings: usePushSettings,
-    modes: [nudge],
+    modes: [nudge, slope, extrude],
     modeKey: 'mode',
+    hasModeBar: true,
     targets: shownSolids,
-    enter: () => usePushSettings.setState({ reach: null }),
+    mirrors: true,
+    enter: () => chooseReach(null),
+    Overlay: MarkOutline,
 };

@@ -2,13 +2,19 @@ import { create } from 'zustand';
 
 export const usePushSettings = create(() => ({
     mode: null,
-    // null picks the face, edge or corner by nearness.
+    // Nudge's. null picks the face, edge or corner by nearness.
     kind: null,
-    // 'one', 'all', or null for each kind's own: see `reachFor`.
+    // 'one', 'all', 'ring', or null for the mode's own.
     reach: null,
-    lastKind: 'edge',
+    // Slope's pitch is 1 to this.
+    run: 1,
+    // What a held drag has marked: an `element`, and as its `reach` a box of cells. Or null.
+    mark: null,
 }));
 
-/** Until the user says otherwise a whole edge moves, so that a roof is one drag, but one face. */
-export const reachFor = (kind) =>
-    usePushSettings.getState().reach ?? (kind === 'edge' ? 'all' : 'one');
+export const chooseReach = (reach) => usePushSettings.setState({ reach, mark: null });
+
+export const clearMark = () => usePushSettings.setState({ mark: null });
+
+/** Until a reach is chosen Nudge moves a whole edge, so that a roof is one drag, but one face. */
+export const nudgeReach = (kind) => (kind === 'edge' ? 'all' : 'one');

@@ -1,7 +1,9 @@
 import { useSelectStore } from '../../../../data/store/selectStore.js';
 import { boxCentre } from '../../../../engine/project/bounds.js';
-import { add } from '../../../../engine/vector.js';
-import GizmoArm from '../../Stage/GizmoArm.js';
+import { add, alongAxis } from '../../../../engine/vector.js';
+import Arrow from '../../Stage/Arrow.js';
+
+const AXIS_INKS = ['#ff6b5e', '#7be36a', '#6aa8ff'];
 
 /** The arrows that move the selection, at the middle of its `box`. */
 export default function MoveGizmo({ stage, box }) {
@@ -9,6 +11,14 @@ export default function MoveGizmo({ stage, box }) {
     if (box === null) return null;
     const centre = add(boxCentre(box), shift ?? [0, 0, 0]);
     return [0, 1, 2].map((axis) => (
-        <GizmoArm key={axis} stage={stage} centre={centre} axis={axis} />
+        <Arrow
+            hidesHeadOn
+            key={axis}
+            stage={stage}
+            point={centre}
+            step={alongAxis(axis, 1)}
+            ink={AXIS_INKS[axis]}
+            testID={`gizmo-${'xyz'[axis]}`}
+        />
     ));
 }

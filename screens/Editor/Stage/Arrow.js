@@ -2,17 +2,16 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { INK } from '../../../constants/index.js';
-import { ARM_LENGTH, gizmoArm } from '../tools/select/gizmo.js';
+import { ARM_LENGTH, armAt } from '../tools/arms.js';
 
-const AXIS_INKS = ['#ff6b5e', '#7be36a', '#6aa8ff'];
 const HEAD = 26;
 
-/** One arrow of the move gizmo. It follows the camera on the UI thread, at a constant size. */
-export default function GizmoArm({ stage, centre, axis }) {
+/** An arrow from a `point` of the world along `step`. It follows the camera on the UI thread. */
+export default function Arrow({ stage, point, step, ink, hidesHeadOn, testID }) {
     const { camera, size } = stage.shared;
     const placement = useAnimatedStyle(() => {
-        const arm = gizmoArm(camera.get(), size.get(), centre, axis);
-        if (arm === null) return { opacity: 0 };
+        const arm = armAt(camera.get(), size.get(), point, step);
+        if (arm === null || (hidesHeadOn && arm.direction.headOn)) return { opacity: 0 };
         const { base, direction } = arm;
         return {
             opacity: 1,
@@ -22,14 +21,11 @@ export default function GizmoArm({ stage, centre, axis }) {
                 { rotate: `${Math.atan2(direction.y, direction.x)}rad` },
             ],
         };
-    }, [camera, size, centre, axis]);
+    }, [camera, size, point, step, hidesHeadOn]);
     return (
         <Animated.View style={[styles.arm, placement]}>
-            <View style={[styles.shaft, { backgroundColor: AXIS_INKS[axis] }]} />
-            <View
-                testID={`gizmo-${'xyz'[axis]}`}
-                style={[styles.head, { borderLeftColor: AXIS_INKS[axis] }]}
-            />
+            <View style={[styles.shaft, { backgroundColor: ink }]} />
+            <View testID={testID} style={[styles.head, { borderLeftColor: ink }]} />
         </Animated.View>
     );
 }

@@ -1,0 +1,162 @@
+import { latticePlane } from '../../geometry/plane.js';
+import { boundsOf, countPoints, hasPoint, listPoints } from '../../geometry/planeBitset.js';
+import { mirrorSpans, reflectionsOf } from '../../mirror/planes.js';
+import { objectSummary } from '../../project/bounds.js';
+import { cutShape, storedShape } from '../../project/shape.js';
+import { directionToWorld, transformOf } from '../../project/transform.js';
+import { add, alongAxis } from '../../vector.js';
+import { localFrame } from '../localFrame.js';
+import { exposedFaces, reachedCells, rimOf } from '../reach.js';
+import { carve } from './carve.js';
+import { refuseIfTooWide, topBeside } from './columns.js';
+import { columnsPastEnd } from './edgeColumns.js';
+import { edgeCut } from './edgeCut.js';
+import { ringCut } from './ringCut.js';
+
+/** The blocks that a slope runs for each one that it drops. */
+export const RUNS = [1, 2, 3, 4];
+
+/** Of the two axes across an edge, the one that is not `axis`. */
+const otherAxis = ({ sides }, axis) => 3 - axis - sides.indexOf(0);
+
+/** The frame at an edge whose w runs in along `axis`, u in along the other, and t along the edge. */
+function edgeFrame(shape, element, axis) {
+    const { cell, sides } = element;
+    const across = otherAxis(element, axis);
+    const axes = [across, sides.indexOf(0), axis];
+    return localFrame(shape, cell, axes, [-sides[across], 1, -sides[axis]]);
+}
+
+/** How many blocks the face beside an edge runs along `axis`, on through any slope that ends it. */
+function faceDepth(project, element, axis) {
+    const { objectId, cell, sides } = element;
+    const plane = latticePlane(otherAxis(element, axis));
+    const faces = exposedFaces(project, element, plane);
+    const { min, max } = faces ? boundsOf(faces) : objectSummary(project, objectId).bounds;
+    const along = faces ? (axis === plane.first ? 0 : 1) : axis;
+    const flat = sides[axis] > 0 ? cell[axis] + 1 - min[along] : max[along] - cell[axis];
+
+    const frame = edgeFrame(cutShape(project, objectId), element, plane.axis);
+    let u = 0;
+    for (let top = 0; top !== null; u++) top = topBeside(frame, { u, t: 0, top }, 1, 0);
+    return Math.max(flat, u);
+}
+
+function planEdge(project, element, reach, dragged, run) {
+    const { objectId, cell, sides } = element;
+    const across = otherAxis(element, dragged);
+    // At 1:1 both drags cut the same plane, and a roof is best made of top faces.
+    const upright = directionToWorld(
+        transformOf(project.objects.get(objectId)),
+        alongAxis(across, 1),
+    );
+    const axis = run === 1 && upright[1] !== 0 ? across : dragged;
+
+    const plane = latticePlane(axis);
+    const along = sides.indexOf(0);
+    const { min, max } = boundsOf(reachedCells(project, element, reach, plane));
+    const [first, end] = [min, max].map((at) => at[along === plane.first ? 0 : 1] - cell[along]);
+    refuseIfTooWide(end - first);
+    const frame = edgeFrame(cutShape(project, objectId), element, axis);
+    const crease = Array.from({ length: end - first }, (_, at) => ({ t: first + at, top: 0 }));
+    const ends =
+        reach === 'all'
+            ? [
+                  [first, -1],
+                  [end - 1, 1],
+              ]
+            : [];
+    return {
+        frameOn: (shape) => edgeFrame(shape, element, axis),
+        cut: edgeCut,
+        crease: crease.concat(ends.flatMap(([t, step]) => columnsPastEnd(frame, t, step))),
+        rows: faceDepth(project, element, axis),
+        most: faceDepth(project, element, dragged),
+    };
+}
+
+function planRing(project, element, dragged, run) {
+    const { cell, sides, face } = element;
+    const plane = latticePlane(face >> 1);
+    const { axis, first, second } = plane;
+    const { cells, gaps } = rimOf(project, element, plane);
+    refuseIfTooWide(countPoints(gaps));
+    const rows = faceDepth(project, element, axis);
+    const { min, max } = boundsOf(cells);
+    const toMiddle = Math.ceil(Math.min(max[0] - min[0], max[1] - min[1]) / 2);
+    return {
+        frameOn: (shape) => localFrame(shape, cell, [first, second, axis], [1, 1, -sides[axis]]),
+        cut: ringCut,
+        ring: {
+            gaps: listPoints(gaps).map(([a, b]) => [a - cell[first], b - cell[second]]),
+            isInFace: (u, t) => hasPoint(cells, u + cell[first], t + cell[second]),
+        },
+        isSteep: dragged !== axis && run > 1,
+        rows,
+        most: dragged === axis ? rows : Math.max(toMiddle, Math.floor(rows / run)),
+    };
+}
+
+const planOne = (project, element, { reach, dragged, run }) => ({
+    run,
+    ...(reach === 'ring'
+        ? planRing(project, element, dragged, run)
+        : planEdge(project, element, reach, dragged, run)),
+});
+
+/**
+ * Mirror copies a slope to the other side, but a slope that passes a mirror plane must first meet
+ * its image in a ridge. These are the plans of such images, each with the depth that it comes `after`.
+ */
+function planImages(project, element, options, most) {
+    const { objectId, cell, sides } = element;
+    const { reach, dragged, run, mirrorAxes = [] } = options;
+    const spans = mirrorSpans(project, objectId);
+    const { has } = cutShape(project, objectId);
+    const isRing = reach === 'ring';
+
+    function depthToPlane(axis) {
+        const distance = (cell[axis] + Math.max(0, sides[axis]) - spans[axis] / 2) * sides[axis];
+        const isCrossed = distance > 0 && (!isRing || axis === element.face >> 1);
+        return isCrossed ? distance / (axis === dragged ? 1 : run) : Infinity;
+    }
+
+    return reflectionsOf(mirrorAxes).flatMap((flipped) => {
+        const after = Math.max(...flipped.map(depthToPlane));
+        const flip = (values, turn) =>
+            values.map((at, axis) => (flipped.includes(axis) ? turn(at, axis) : at));
+        const image = {
+            ...element,
+            cell: flip(cell, (at, axis) => spans[axis] - 1 - at),
+            sides: flip(sides, (side) => -side),
+            face: element.face ^ (flipped.includes(element.face >> 1) ? 1 : 0),
+        };
+        const isOpen = (side, axis) =>
+            side === 0 || !has(...add(image.cell, alongAxis(axis, side)));
+        if (after > most || !has(...image.cell) || !image.sides.every(isOpen)) return [];
+        return { ...planOne(project, image, options), after };
+    });
+}
+
+/**
+ * Works out the slope of an outer edge that is dragged inward along the axis `dragged`. At a depth
+ * of n, from 1 to `most`, the slope meets the face along that axis n blocks from the edge, and the
+ * other face `run` times as far. The `reach` 'ring' takes the whole rim of the face touched.
+ *
+ * @param {{ reach, dragged: number, run: number, mirrorAxes?: number[] }} options
+ */
+export function planSlope(project, element, options) {
+    const own = { ...planOne(project, element, options), after: 0 };
+    const slopes = [own, ...planImages(project, element, options, own.most)];
+    return { objectId: element.objectId, most: own.most, slopes };
+}
+
+/** A job that cuts the planned slope to a depth in blocks. */
+export function* cutSlope(edit, { objectId, most, slopes }, wantedDepth) {
+    edit.claim(objectId);
+    const depth = Math.min(wantedDepth, most);
+    for (const slope of slopes.filter(({ after }) => depth > 0 && depth >= after)) {
+        const cut = yield* slope.cut(slope.frameOn(cutShape(edit.project, objectId)), slope, depth);
+        yield* carve(edit, slope.frameOn(storedShape(edit.project, objectId)), cut, slope);
+    }
+}
