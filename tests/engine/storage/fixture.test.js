@@ -2,19 +2,23 @@ import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
 import { test } from 'node:test';
 
+import { importProject } from '../../../engine/formats/importProject.js';
+import { runToEnd } from '../../../engine/jobs.js';
 import { blockCount } from '../../../engine/project/bounds.js';
 import { packOffset } from '../../../engine/project/lattice.js';
 import { objectsInOrder } from '../../../engine/project/project.js';
 import { cutShape, storedShape } from '../../../engine/project/shape.js';
+import { contentsOf } from '../../support/projects.js';
 import { restart } from '../../support/storage.js';
 
-// Saved by the first release, with four steps after its last checkpoint. Every later release must
-// open it whole, so never make it again.
-const FOLDER = new URL('../../fixtures/project-v1/', import.meta.url);
+// Each was saved in a released format, with steps after its last checkpoint. Every later release
+// must open them whole, so never make one again.
+const FIXTURES = new URL('../../fixtures/', import.meta.url);
 
-function openFixture() {
-    const stored = (name) => [`projects/v1/${name}`, readFileSync(new URL(name, FOLDER))];
-    return restart(readdirSync(FOLDER).map(stored), 'v1');
+function openFixture(id = 'v1') {
+    const folder = new URL(`project-${id}/`, FIXTURES);
+    const stored = (name) => [`projects/${id}/${name}`, readFileSync(new URL(name, folder))];
+    return restart(readdirSync(folder).map(stored), id);
 }
 
 test('a version 1 project opens with its tree, cut and effects', async () => {
@@ -76,4 +80,55 @@ test('a version 1 project opens with its undo and redo, and saves again', async 
     while (await again.document.redo());
     assert.equal(blockCount(again.project), 23);
     await again.handle.close();
+});
+
+test('a version 1 project with a bad bit in an older pack opens whole', async () => {
+    const { project, files } = await openFixture();
+    const pack = Uint8Array.from(files.contents.get('projects/v1/pack-2'));
+    pack[100] ^= 4;
+    const app = await restart(new Map(files.contents).set('projects/v1/pack-2', pack), 'v1');
+    assert.deepEqual([contentsOf(app.project), app.handle.losses], [contentsOf(project), []]);
+});
+
+function assertIsRamps(project) {
+    const byName = Object.fromEntries(objectsInOrder(project).map((at) => [at.name, at]));
+    const { Ramp, Twin, Flipped } = byName;
+    assert.deepEqual(Object.keys(byName).sort(), ['Flipped', 'Ramp', 'Twin']);
+    assert.deepEqual([project.name, project.voxelSizeM, blockCount(project)], ['Hütte', 0.25, 9]);
+    assert.deepEqual(
+        [Twin.position, Twin.pivot, Ramp.mirrorPlanes],
+        [[0, 0, 2], 'base', [3, null, null]],
+    );
+    assert.equal(project.layers.get(Ramp.layerId).effects[0].type, 'bevel');
+    const chunkOf = ({ id }) => project.volumes.get(id).chunks.get(0);
+    assert.equal(chunkOf(Twin), chunkOf(Ramp));
+    for (const [{ id }, corner, x, texel] of [
+        [Twin, 0, 0, 0],
+        [Flipped, 3, 2, 15],
+    ]) {
+        const shape = storedShape(project, id);
+        assert.equal(shape.offset(corner, 1, 0), packOffset(0, -8, 0));
+        assert.equal(project.palette.entries[shape.tile(x, 0, 0, 4)[texel]].material, 'glass');
+    }
+    assert.equal(project.extras.activeObjectId, Twin.id);
+    assert.deepEqual(project.extras.tray[0].picture.cells, new Uint16Array([1, 0]));
+}
+
+test('a version 2 project opens with its copies, extras, undo and redo', async () => {
+    const { project, document, handle } = await openFixture('v2');
+    assertIsRamps(project);
+    const counts = [];
+    await document.redo();
+    do counts.push(blockCount(project));
+    while (await document.undo());
+    assert.deepEqual(counts, [12, 9, 9, 10, 9, 9, 6, 3, 3, 3, 0]);
+    while (await document.redo());
+    await document.undo();
+    assertIsRamps(project);
+    await handle.close();
+});
+
+test('a version 1 project file opens whole', () => {
+    const bytes = readFileSync(new URL('version-1.voxproj', FIXTURES));
+    assertIsRamps(runToEnd(importProject(bytes, {})).project);
 });
