@@ -14,7 +14,7 @@ import { countUses, planMerges } from './colourCensus.js';
 // are undone in order, so each step meets the palette that it was made with. Only the model as it
 // stands keeps an entry alive; the history keeps none.
 
-// What a merge frees beyond the need, so that the next is far off.
+// The least that a merge frees beyond the need, so that the next is far off.
 const MERGE_MARGIN = 2048;
 
 const roomIn = ({ entries, unused }) => PALETTE_LIMIT - entries.length + (unused?.count ?? 0);
@@ -59,7 +59,8 @@ export function createColourSlots(project, setTile) {
         sweep(palette, uses);
         // An edit that has its first colour may hold copies of texels, which a merge would miss.
         if (roomIn(palette) >= count || handedOut.size > 0) return;
-        const merges = planMerges(palette, uses, count - roomIn(palette) + MERGE_MARGIN);
+        const wanted = count + Math.max(count, MERGE_MARGIN);
+        const merges = planMerges(palette, uses, wanted - roomIn(palette));
         applyMerges(project, merges, setTile);
         merges.forEach((_, index) => (uses[index] = 0));
         sweep(palette, uses);
