@@ -8,8 +8,9 @@ import { applyPatch } from './patch.js';
  * and the job `command(edit, step)` is run on the project itself, in time slices, and shown. So the
  * preview is the result, paint and all, and only one step is ever held in memory.
  *
- * At the step `start` nothing is changed. If a step is refused, `onRefusal` hears why and the last
- * good step is shown again. Until `commit`, undo or any other edit takes it all back.
+ * At the step `start` nothing is changed. If a step is refused, the last good one is shown again,
+ * and `onRefusal(refusal, step, lastGood)` hears of it. Until `commit`, undo or any other edit takes
+ * it all back.
  */
 export function beginLiveEdit(document, kind, command, { start, onRefusal }) {
     const { project } = document;
@@ -53,8 +54,8 @@ export function beginLiveEdit(document, kind, command, { start, onRefusal }) {
             if (step !== start) yield* command(edit, step);
         } catch (error) {
             if (!(error instanceof Refusal)) throw error;
-            onRefusal(error);
             if (step === lastGood) lastGood = start;
+            onRefusal(error, step, lastGood);
             if (step === wanted) wanted = lastGood;
             return;
         }

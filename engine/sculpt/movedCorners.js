@@ -35,12 +35,13 @@ function boundaryOf(bitset) {
 }
 
 /**
- * Adds the neighbours that are at the same point as a corner of the bitset. Those joined along the
+ * A job that adds the neighbours at the same point as a corner of the bitset. Those joined along the
  * plane's axis are in another plane, so they stay, which is what lets a collapsed face be opened.
  */
-function addMerged(shape, { first, second, locate }, level, bitset) {
+function* addMerged(shape, { first, second, locate }, level, bitset) {
     const boundary = boundaryOf(bitset);
     for (let next = 0; next < boundary.length; next += 2) {
+        if (next % 256 === 0) yield 0;
         const from = locate(boundary[next], boundary[next + 1], level);
         const offset = shape.offset(from[0], from[1], from[2]);
         for (let side = 0; side < 4; side++) {
@@ -71,17 +72,19 @@ function rimSets(project, element, plane) {
 }
 
 /**
- * The corners that a push along `axis` moves, as `sets`. All lie at one `level` of one `plane`.
- * There is one set, unless a ring is drawn in from all sides.
+ * A job that gives the corners that a push along `axis` moves, as `sets`. All lie at one `level` of
+ * one `plane`. There is one set, unless a ring is drawn in from all sides.
  */
-export function movedCorners(project, element, reach, axis) {
+export function* movedCorners(project, element, reach, axis) {
     const isRing = isRingOfEdges(element, reach);
     const plane = latticePlane(isRing ? element.face >> 1 : axis);
     const { level, steps } = cornersOfElement(element, plane);
     const sides = isRing ? rimSets(project, element, plane) : [];
     if (axis !== plane.axis) return { plane, level, sets: sides };
-    const bitset = isRing ? new Map() : dilate(reachedCells(project, element, reach, plane), steps);
+    const cells = isRing ? new Map() : reachedCells(project, element, reach, plane);
+    yield 0;
+    const bitset = dilate(cells, steps);
     for (const side of sides) side.bitset.forEach((bits, key) => addBits(bitset, key, bits));
-    addMerged(storedShape(project, element.objectId), plane, level, bitset);
+    yield* addMerged(storedShape(project, element.objectId), plane, level, bitset);
     return { plane, level, sets: [{ axis, sign: -element.sides[axis], bitset }] };
 }

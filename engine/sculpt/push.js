@@ -1,6 +1,6 @@
 import { blockValidity, FLAT, INVALID } from '../geometry/blockValidity.js';
 import { listBits } from '../geometry/chunkLists.js';
-import { overEntries, runToEnd } from '../jobs.js';
+import { overEntries, overItems, runToEnd } from '../jobs.js';
 import { offsetAlong, STEPS } from '../project/lattice.js';
 import { volumeOf } from '../project/project.js';
 import { clamp } from '../vector.js';
@@ -47,38 +47,50 @@ function validityAtDepth(plan, group, depth) {
     return blockValidity(trial);
 }
 
-/** The last depth on the way to `end` at which no block is invalid. */
-function lastGoodDepth(plan, end) {
+/** A job that gives the last depth on the way to `end` at which no block is invalid. */
+function* lastGoodDepth(plan, end) {
     const step = Math.sign(end - plan.start);
-    let depth = plan.start;
-    const breaksNext = (group) => validityAtDepth(plan, group, depth + step) === INVALID;
-    while (depth !== end && !plan.groups.some(breaksNext)) depth += step;
-    return depth;
+    let last = end;
+    yield* overItems(
+        plan.groups,
+        (group) => {
+            let depth = plan.start;
+            while (depth !== last && validityAtDepth(plan, group, depth + step) !== INVALID)
+                depth += step;
+            last = depth;
+        },
+        8,
+    );
+    return last;
 }
 
 /**
- * Works out a push of `element` and all in its Reach, along `axis` (0, 1 or 2, from `pushAxes`).
+ * A job that works out a push of `element` and all in its Reach, along an `axis` of `pushAxes`.
  * The drag may go from `least` to `most`. The plan holds until the object is next changed.
  */
-export function planPush(project, element, reach, axis) {
-    const corners = movedCorners(project, element, reach, axis);
-    const groups = reshapedBlocks(project, element.objectId, corners);
+export function* planningPush(project, element, reach, axis) {
+    const corners = yield* movedCorners(project, element, reach, axis);
+    const groups = yield* reshapedBlocks(project, element.objectId, corners);
     let start = STEPS;
     let deepest = 0;
-    for (const group of groups) {
+    yield* overItems(groups, (group) => {
         forEachMoved(corners.sets, group, (at, set) => {
             const depth = (offsetAlong(group.offsets[at], set.axis) * set.sign) | 0;
             if (depth < start) start = depth;
             if (depth > deepest) deepest = depth;
         });
-    }
+    });
     const plan = { element, ...corners, groups, start, deepest };
     return {
         ...plan,
-        least: lastGoodDepth(plan, start - deepest),
-        most: lastGoodDepth(plan, STEPS),
+        least: yield* lastGoodDepth(plan, start - deepest),
+        most: yield* lastGoodDepth(plan, STEPS),
     };
 }
+
+/** The same at once. */
+export const planPush = (project, element, reach, axis) =>
+    runToEnd(planningPush(project, element, reach, axis));
 
 /** A job that lists by chunk the points of each `{ level, bitset }`. */
 function* listBitsets({ wordAt, indexShift }, bitsets) {
@@ -115,7 +127,10 @@ export function* pushing(edit, plan, wantedDepth) {
     const { objectId } = element;
     edit.claim(objectId);
     const depth = clamp(Math.round(wantedDepth), plan.least, plan.most);
-    const flat = plan.groups.filter((group) => validityAtDepth(plan, group, depth) === FLAT);
+    const flat = [];
+    yield* overItems(plan.groups, (group) => {
+        if (validityAtDepth(plan, group, depth) === FLAT) flat.push(group);
+    });
     yield* removingBlocks(edit, objectId, yield* listBitsets(plane, flat));
     const { chunks } = volumeOf(edit.project, objectId);
     for (const set of sets) {

@@ -1,5 +1,11 @@
 import { latticePlane, SIDE_ENDS, SIDE_STEPS } from '../geometry/plane.js';
-import { bitsBeside, forEachPoint, hasPoint, masked } from '../geometry/planeBitset.js';
+import {
+    bitsBeside,
+    countPoints,
+    forEachPoint,
+    hasPoint,
+    masked,
+} from '../geometry/planeBitset.js';
 import { offsetAlong, STEPS } from '../project/lattice.js';
 import { storedShape } from '../project/shape.js';
 import { Refusal } from '../Refusal.js';
@@ -26,7 +32,7 @@ function strokesOf(project, element, reach, plane) {
 function traceOutline(project, element, reach, plane) {
     const shape = storedShape(project, element.objectId);
     const { level } = cornersOfElement(element, plane);
-    const outline = { lines: [], points: [] };
+    const outline = { lines: [], points: [], count: 0 };
     const list = element.kind === 'corner' ? outline.points : outline.lines;
 
     const tracing = (corners) => (a, b) => {
@@ -45,6 +51,7 @@ function traceOutline(project, element, reach, plane) {
             const trace = tracing(corners);
             bitset.forEach((bits, key) => forEachPoint(key, bits, trace));
         }
+        outline.count = isRingOfEdges(element, reach) ? list.length / 6 : countPoints(cells);
         return { cells, outline };
     } catch (error) {
         if (!(error instanceof Refusal)) throw error;
@@ -54,8 +61,8 @@ function traceOutline(project, element, reach, plane) {
 
 /**
  * What a push of `element` will move, as flat x, y, z lists in its object's coordinates: `lines`
- * (pairs of points) round the faces or along the edges, and `points` on a corner. A push past the
- * limit will move nothing.
+ * (pairs of points) round the faces or along the edges, and `points` on a corner; with the `count`
+ * of those elements. A push past the limit will move nothing.
  */
 export function reachOutline(project, element, reach) {
     const { objectId, cell, sides } = element;

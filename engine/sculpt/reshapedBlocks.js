@@ -1,4 +1,5 @@
 import { lowestBit } from '../bits.js';
+import { overEntries } from '../jobs.js';
 import { openChunk } from '../project/chunk.js';
 import { volumeOf } from '../project/project.js';
 import { SQUARE } from '../geometry/plane.js';
@@ -43,11 +44,11 @@ function offsetReader(chunks, { wordAt, indexShift }, level) {
 }
 
 /**
- * The blocks that share a moved corner, grouped by shape so that a wide push has few to judge.
- * A group is `{ offsets, moved, level, bitset }`: eight offsets; for each CornerSet, a bit for
- * each corner that it moves; and its cells at that level.
+ * A job that gives the blocks that share a moved corner, grouped by shape so that a wide push has
+ * few to judge. A group is `{ offsets, moved, level, bitset }`: eight offsets; for each CornerSet, a
+ * bit for each corner that it moves; and its cells at that level.
  */
-export function reshapedBlocks(project, objectId, corners) {
+export function* reshapedBlocks(project, objectId, corners) {
     const { plane, sets } = corners;
     const { axis, first, second, filledBits } = plane;
     const { chunks } = volumeOf(project, objectId);
@@ -77,7 +78,8 @@ export function reshapedBlocks(project, objectId, corners) {
 
     const touching = new Map();
     for (const { bitset } of sets) dilate(bitset, CORNER_TO_CELLS, touching);
-    touching.forEach((columns, key) => {
+    yield 0;
+    function groupWord(columns, key) {
         const moves = sets.map(({ bitset }) => SQUARE.map((step) => bitsBeside(bitset, key, step)));
         for (let below = 0; below < 2; below++) {
             let left = columns & filledBits(chunks, storedRows, key, corners.level - below);
@@ -100,6 +102,7 @@ export function reshapedBlocks(project, objectId, corners) {
                 left ^= alike;
             }
         }
-    });
+    }
+    yield* overEntries(touching, groupWord, 8);
     return [...groups.values()];
 }

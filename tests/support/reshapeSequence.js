@@ -73,7 +73,7 @@ function randomHit(model, random) {
     return hit && { ...hit, local: hit.cell.map((low) => low + random.next()) };
 }
 
-/** A box over chunk borders, painted on top, which may be turned and may have a corner cut away. */
+/** A box over chunk borders, painted at top and bottom, which may be turned and may have a corner cut away. */
 function randomModel(random) {
     const min = [0, 1, 2].map(() => random.pick([0, -2, 29, 31, -34]));
     const max = min.map((low) => low + random.between(2, 5));
@@ -85,6 +85,7 @@ function randomModel(random) {
         const tile = new Uint16Array(256).fill(edit.colourIndex({ rgb: 0xff0000 }));
         for (const [x, y, z] of storedCells(model)) {
             if (y === max[1] - 1) edit.setTile(objectId, x, y, z, 2, tile);
+            if (y === min[1]) edit.setTile(objectId, x, y, z, 3, tile);
         }
         if (random.next() > 0.3) return;
         const cutterId = addObject(edit, project.layerOrder[0], 'Cutter');
@@ -108,7 +109,7 @@ export function checkReshapeSequence(seed, drags) {
     const random = seededRandom(seed);
     const model = randomModel(random);
     const { document, project, objectId } = model;
-    const axes = random.pick([[], [], [], [0], [2], [0, 2]]);
+    const axes = random.pick([[], [], [], [], [0], [1], [2], [0, 2], [0, 1, 2]]);
     const spans = mirrorSpans(project, objectId);
     const [start, firstStep] = [contentsOf(project), document.history.cursor];
     for (let count = 0; count < drags; count++) {

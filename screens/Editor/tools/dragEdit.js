@@ -14,7 +14,7 @@ import { clearHighlight } from './highlight.js';
  * @property {string} kind - Names its undo step.
  * @property {string} objectId
  * @property {Function} command - The job `(edit, step)`.
- * @property {(step: number) => string} readout
+ * @property {(step: number) => string | null} readout
  * @property {boolean} [isPrepared] - Whether it is small and moves only corners, so that every step
  *   can be meshed ahead, and the UI thread can follow the pointer alone.
  * @property {(step: number) => void} [onStep]
@@ -52,7 +52,7 @@ export function dragEdit(stage, drag, constraint) {
     const { kind, objectId, command, readout, isPrepared, onStep } = drag;
     const { start } = constraint;
     const axes = mirrorAxes();
-    // For each step tried, the `step` that Mirror let it reach, and Mirror's `notice`.
+    // For each step tried, the `step` that Mirror or a limit let it reach, and Mirror's `notice`.
     const outcomes = new Map();
     let step = null;
     let isOver = false;
@@ -63,14 +63,17 @@ export function dragEdit(stage, drag, constraint) {
         outcomes.set(wanted, yield* mirrorStep(edit, objectId, axes, command, range));
     }
 
-    function onRefusal(refusal) {
+    function onRefusal(refusal, refused, shown) {
         wasRefused = true;
+        outcomes.set(refused, { step: shown });
         explain(refusal);
     }
 
-    function showReadout() {
+    function showFeedback() {
         if (isOver) return;
-        useFeedbackStore.setState({ readout: readout(outcomes.get(step)?.step ?? step) });
+        const reached = outcomes.get(step)?.step ?? step;
+        useFeedbackStore.setState({ readout: readout(reached) });
+        onStep?.(reached);
     }
 
     useMirrorStore.setState({ objectId });
@@ -81,9 +84,8 @@ export function dragEdit(stage, drag, constraint) {
     function move(pointer) {
         if (stepAlong(constraint, pointer) === step) return;
         step = stepAlong(constraint, pointer);
-        onStep?.(step);
-        preview.show(step).then(showReadout);
-        showReadout();
+        preview.show(step).then(showFeedback);
+        showFeedback();
     }
 
     function tellOutcome(hasChanged) {

@@ -139,7 +139,7 @@ test('the outline lies on the pushed surface, round all that will move', () => {
     push(model, ORIGIN, '+y-z y8', 'all');
     const outline = (name, reach) =>
         reachOutline(model.project, namedPart(model, ORIGIN, name), reach);
-    assert.deepEqual(outline('+x+y-z', 'all'), { lines: [], points: [1, 0.5, 0] });
+    assert.deepEqual(outline('+x+y-z', 'all'), { lines: [], points: [1, 0.5, 0], count: 1 });
     assert.deepEqual(outline('+y-z', 'all').lines, [0, 0.5, 0, 1, 0.5, 0, 1, 0.5, 0, 2, 0.5, 0]);
     assert.deepEqual(
         [outline('+y', 'one').lines.length, outline('+y', 'all').lines.length],

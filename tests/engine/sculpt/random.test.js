@@ -6,10 +6,17 @@ import { blockValidity, INVALID, FLAT, VALID } from '../../../engine/geometry/bl
 import { faceShape } from '../../../engine/geometry/faceShape.js';
 import { cross, dot, subtract } from '../../../engine/vector.js';
 import { seededRandom } from '../../support/random.js';
+import { checkReshapeSequence } from '../../support/reshapeSequence.js';
 import { checkSculptSequence } from '../../support/sculptSequence.js';
 
 test('random edits keep the surface closed and unflipped, and undo and redo exactly', () => {
     for (let seed = 0; seed < 50; seed++) checkSculptSequence(seed, 25);
+});
+
+test('so do Nudge, Slope and Extrude, on turned and cut objects, and Mirror keeps them symmetric', () => {
+    let changes = 0;
+    for (let seed = 0; seed < 30; seed++) changes += checkReshapeSequence(seed, 6);
+    assert.ok(changes > 120, `only ${changes} drags changed anything`);
 });
 
 /** The rules read straight off the drawn triangles. */
