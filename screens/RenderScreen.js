@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
@@ -15,28 +15,41 @@ import { useFileJob } from '../hooks/useFileJob.js';
 import { useScene } from '../hooks/useScene.js';
 import { EMPTY_VIEW } from '../viewport/camera.js';
 import { createCompositor } from './Render/compositor.js';
-import { frameShot } from './Render/framing.js';
-import { renderStill, renderTurntable, shotOf } from './Render/pictures.js';
+import { cameraFor } from './Render/framing.js';
+import { refuseEmpty, renderStill, renderTurntable, shotOf } from './Render/pictures.js';
 import Preview from './Render/Preview.js';
 import Settings from './Render/Settings.js';
-import { subjectOf } from './Render/subject.js';
+import { subjectOf, withShadow } from './Render/subject.js';
 import { useTypedSettings } from './Render/useTypedSettings.js';
 
 export default function RenderScreen({ navigation, route }) {
     const { t } = useTranslation();
-    const { yaw, pitch } = { ...EMPTY_VIEW, ...route.params };
+    const editorCamera = route.params?.camera ?? EMPTY_VIEW;
     const project = useEditorStore((state) => state.document?.project);
-    const subject = useMemo(() => (project ? subjectOf(project) : null), [project]);
+    const model = useMemo(() => (project ? subjectOf(project) : null), [project]);
     const scene = useScene();
-    const view = useSharedValue({ yaw, pitch });
+    const view = useSharedValue({ ...editorCamera, fits: true });
+    const [orthographic, setOrthographic] = useState(Boolean(editorCamera.orthographic));
     const job = useFileJob();
     const form = useTypedSettings(job.reset);
-    const shot = shotOf(form.settings);
+    const shot = shotOf(form.settings, orthographic, model?.groundHeight);
     const isRunning = job.state === 'running';
+    const { transparent, groundShadow, sunTurn } = form.settings;
+    const subject = useMemo(
+        () => (model && transparent && groundShadow ? withShadow(model, sunTurn) : model),
+        [model, transparent, groundShadow, sunTurn],
+    );
+
+    function changeView(camera, fits, isOrthographic) {
+        job.reset();
+        view.set({ ...camera, fits });
+        setOrthographic(isOrthographic);
+    }
 
     async function makeFile(task) {
         const start = view.get();
-        const cameraAt = (turn) => frameShot(subject, { ...start, yaw: start.yaw - turn }, shot);
+        const cameraAt = (turn) => cameraFor(subject, start, shot, turn);
+        if (!start.fits) await refuseEmpty(scene, cameraAt(0), shot, task);
         const type = shot.turns ? 'gif' : 'png';
         const bytes = shot.turns
             ? await renderTurntable(scene, cameraAt, shot, task, createCompositor)
@@ -70,8 +83,17 @@ export default function RenderScreen({ navigation, route }) {
                         view={view}
                         shot={shot}
                         disabled={isRunning}
+                        onFit={() => changeView(view.get(), true, orthographic)}
+                        onEditorView={() =>
+                            changeView(editorCamera, false, Boolean(editorCamera.orthographic))
+                        }
                     />
-                    <Settings form={form} disabled={isRunning} />
+                    <Settings
+                        form={form}
+                        orthographic={orthographic}
+                        onOrthographic={(isOn) => changeView(view.get(), view.get().fits, isOn)}
+                        disabled={isRunning}
+                    />
                 </View>
             )}
         </ScreenFrame>

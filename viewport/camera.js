@@ -71,13 +71,9 @@ export function rayThrough(camera, size, { x, y }) {
     return { origin, direction: subtract([0, 0, 0], back) };
 }
 
-/** Turns the camera about `pivot`, which keeps its place on screen, for a drag of `dx`, `dy`. */
-export function orbit(camera, pivot, dx, dy) {
-    const turned = {
-        ...camera,
-        yaw: camera.yaw - dx * ORBIT_RADIANS_PER_POINT,
-        pitch: clamp(camera.pitch + dy * ORBIT_RADIANS_PER_POINT, -MAX_PITCH, MAX_PITCH),
-    };
+/** Turns the camera to these angles about `pivot`, which keeps its place on screen. */
+export function turnAbout(camera, pivot, yaw, pitch) {
+    const turned = { ...camera, yaw, pitch };
     const from = cameraBasis(camera);
     const to = cameraBasis(turned);
     const arm = subtract(camera.target, pivot);
@@ -86,6 +82,12 @@ export function orbit(camera, pivot, dx, dy) {
         pivot,
     );
     return { ...turned, target };
+}
+
+/** The turn for a drag of `dx`, `dy`. */
+export function orbit(camera, pivot, dx, dy) {
+    const pitch = clamp(camera.pitch + dy * ORBIT_RADIANS_PER_POINT, -MAX_PITCH, MAX_PITCH);
+    return turnAbout(camera, pivot, camera.yaw - dx * ORBIT_RADIANS_PER_POINT, pitch);
 }
 
 export function pan(camera, size, dx, dy) {

@@ -1,13 +1,11 @@
 'worklet';
 
-/** In degrees from +z towards +x, as a camera's yaw runs. It lights the standard view's left wall. */
-export const STANDARD_SUN_AZIMUTH = 330;
+// In degrees. The azimuth runs as a camera's yaw does, and lights the standard view's left wall.
+const AZIMUTH = -30;
+const ELEVATION = 52;
 
-const ELEVATION = (52 * Math.PI) / 180;
-
-/** The unit vector towards the sun. */
-export function sunDirection(azimuth) {
-    const turn = (azimuth * Math.PI) / 180;
-    const level = Math.cos(ELEVATION);
-    return [Math.sin(turn) * level, Math.sin(ELEVATION), Math.cos(turn) * level];
+/** The unit vector towards the sun, once it is turned this many degrees from where it stands. */
+export function sunDirection(turn) {
+    const [yaw, pitch] = [AZIMUTH + turn, ELEVATION].map((degrees) => (degrees * Math.PI) / 180);
+    return [Math.sin(yaw) * Math.cos(pitch), Math.sin(pitch), Math.cos(yaw) * Math.cos(pitch)];
 }

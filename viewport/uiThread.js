@@ -4,6 +4,7 @@ import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 
 import { showToast } from '../data/store/toastStore.js';
 import { nextTurn } from '../engine/jobs.js';
+import { collectEvery, collectGarbage } from './collectGarbage.js';
 import { createFrameWaiter } from './frameWaiter.js';
 import { readTile } from './readTile.js';
 import { closeHost, openHost, postToHost, resumeHost } from './renderer/host.js';
@@ -13,6 +14,9 @@ import { linkProgram, PROGRAM_NAMES } from './renderer/programs.js';
 // thread to resize a surface, and stops while the app is inactive, until the UI thread says
 // otherwise. Waiting there would hang the app for good. So linking, reading pixels and waiting
 // for a frame are done here, on the JavaScript thread, each while the renderer is paused.
+
+// Seldom, since collecting holds up gestures.
+const MESHES_A_COLLECTION = 2048;
 
 function openOnUI(id, contextId, values, onReport) {
     'worklet';
@@ -39,6 +43,7 @@ export const SURFACE_PROPS = { enableExperimentalWorkletSupport: true, msaaSampl
 /** Starts a renderer for this context on the UI runtime, and gives the way to reach it. */
 export function startRenderer(id, gl, values, onReport) {
     const waiter = createFrameWaiter(gl);
+    const noteMeshes = collectEvery(MESHES_A_COLLECTION, () => scheduleOnUI(collectGarbage));
     let isStopped = false;
 
     async function linkAll() {
@@ -74,7 +79,10 @@ export function startRenderer(id, gl, values, onReport) {
         console.error(error);
     });
     return {
-        send: (messages) => scheduleOnUI(postToHost, id, messages),
+        send(messages) {
+            noteMeshes(messages.filter(({ lod0 }) => lod0).length);
+            scheduleOnUI(postToHost, id, messages);
+        },
         stop() {
             isStopped = true;
             scheduleOnUI(closeHost, id);

@@ -8,6 +8,7 @@ export const RENDER_RANGES = {
     height: { min: 16, max: 4096 },
     size: { min: 16, max: 1024 },
     frames: { min: 24, max: 120 },
+    sunTurn: { min: -180, max: 180 },
     colour: { min: 0, max: 0xffffff },
 };
 
@@ -19,11 +20,13 @@ const DEFAULTS = {
     frames: 48,
     colour: 0x9cc8f0,
     transparent: false,
+    groundShadow: true,
+    sunTurn: 0,
 };
 
 export function isSoundSetting(key, value) {
     if (key === 'kind') return RENDER_KINDS.includes(value);
-    if (key === 'transparent') return typeof value === 'boolean';
+    if (typeof DEFAULTS[key] === 'boolean') return typeof value === 'boolean';
     const { min, max } = RENDER_RANGES[key];
     return Number.isInteger(value) && value >= min && value <= max;
 }

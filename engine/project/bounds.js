@@ -1,4 +1,5 @@
 import { lowestBit, spanMask } from '../bits.js';
+import { emptyBox, growBox } from '../growBox.js';
 import { clamp, subtract } from '../vector.js';
 import { openChunk } from './chunk.js';
 import { CHUNK_ROWS, CHUNK_SIZE, chunkKeyAt, CORNER_STEPS } from './lattice.js';
@@ -27,18 +28,6 @@ export const boxSize = ({ min, max }) => subtract(max, min);
 /** Numbered as a block's corners are. */
 export const boxCorners = ({ min, max }) =>
     CORNER_STEPS.map((steps) => steps.map((step, axis) => (step ? max : min)[axis]));
-
-const emptyBox = () => ({
-    min: [Infinity, Infinity, Infinity],
-    max: [-Infinity, -Infinity, -Infinity],
-});
-
-function growBox({ min, max }, box) {
-    for (let axis = 0; axis < 3; axis++) {
-        if (box.min[axis] < min[axis]) min[axis] = box.min[axis];
-        if (box.max[axis] > max[axis]) max[axis] = box.max[axis];
-    }
-}
 
 export function joinBoxes(a, b) {
     if (a === null || b === null) return a ?? b;

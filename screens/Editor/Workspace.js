@@ -48,8 +48,9 @@ export default function Workspace({ document, saveThumbnail, save }) {
         } else {
             await slicedEditEnded(document);
             document.flush();
-            const { yaw, pitch } = stage.camera();
-            navigation.navigate(place === 'export' ? 'Export' : 'Render', { yaw, pitch });
+            navigation.navigate(place === 'export' ? 'Export' : 'Render', {
+                camera: stage.camera(),
+            });
         }
     }
 

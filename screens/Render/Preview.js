@@ -1,70 +1,78 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useDerivedValue } from 'react-native-reanimated';
 
+import LabelButton from '../../components/LabelButton.js';
 import PixelText from '../../components/PixelText.js';
+import PointerSurface from '../../components/PointerSurface';
 import { GAP, INK } from '../../constants/index.js';
-import { EMPTY_VIEW, orbit } from '../../viewport/camera.js';
+import { useWindowSize } from '../../hooks/useWindowSize.js';
+import { PLAIN_DISPLAY } from '../../viewport/scene/display.js';
 import Viewport from '../../viewport/Viewport.js';
-import { frameShot } from './framing.js';
+import { cameraFor } from './framing.js';
+import { useFraming } from './useFraming.js';
 
-const BARE = { grid: false, blockLines: false, texelGrid: false, cutters: false };
-const STANDS_FOR_TRANSPARENT = 0x606060;
 const BORDER = 2;
 
-/** Shows what the picture will hold. A drag changes `view`, a shared `{ yaw, pitch }`. */
-export default function Preview({ scene, subject, view, shot, disabled }) {
-    const { t } = useTranslation();
-    const [room, setRoom] = useState(null);
-    const { width, height, turns, background } = shot;
-    const camera = useDerivedValue(() => frameShot(subject, view.get(), { width, height, turns }));
-
+function usePictureDisplay(scene, { background, lighting }) {
+    const { sunTurn, groundShadow, groundHeight, hardAlpha } = lighting;
     useEffect(() => {
         const before = scene.setDisplay({
-            ...BARE,
-            background: background ?? STANDS_FOR_TRANSPARENT,
+            ...PLAIN_DISPLAY,
+            ...{ background, sunTurn, groundShadow, groundHeight, hardAlpha },
+            chequerboard: background === null,
+            fullDetail: true,
         });
         return () => void scene.setDisplay(before);
-    }, [scene, background]);
+    }, [scene, background, sunTurn, groundShadow, groundHeight, hardAlpha]);
+}
 
-    const drag = useMemo(
-        () =>
-            Gesture.Pan()
-                .enabled(!disabled)
-                .onChange(({ changeX, changeY }) => {
-                    'worklet';
-                    const from = { ...EMPTY_VIEW, ...view.get() };
-                    const { yaw, pitch } = orbit(from, from.target, changeX, changeY);
-                    view.set({ yaw, pitch });
-                }),
-        [view, disabled],
+/** Shows what the picture will hold. Gestures change `view`, a shared value: see `cameraFor`. */
+export default function Preview({ scene, subject, view, shot, disabled, onFit, onEditorView }) {
+    const { t } = useTranslation();
+    const { isPhone } = useWindowSize();
+    const [room, setRoom] = useState({ width: 0, height: 0 });
+    const { width, height, turns, orthographic } = shot;
+    const camera = useDerivedValue(() =>
+        cameraFor(subject, view.get(), { width, height, turns, orthographic }, 0),
     );
+    usePictureDisplay(scene, shot);
 
-    const zoom = room && Math.min(room.width / width, room.height / height);
+    const zoom = Math.min(room.width / width, room.height / height);
     const fitted = (side) => Math.max(Math.floor(side * zoom), 4 * BORDER);
+    const framing = useFraming(view, subject, shot, room, fitted(height) - 2 * BORDER, disabled);
     return (
         <View style={styles.column}>
-            <GestureDetector gesture={drag}>
-                <View
-                    collapsable={false}
-                    style={styles.room}
-                    onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}
-                >
-                    {room !== null && (
-                        <View
-                            testID="preview"
-                            style={[styles.frame, { width: fitted(width), height: fitted(height) }]}
-                        >
-                            <Viewport scene={scene} camera={camera} style={styles.picture} />
-                        </View>
-                    )}
-                </View>
-            </GestureDetector>
-            <PixelText shadow numberOfLines={1} style={styles.hint}>
-                {t(background === null ? 'render.hintTransparent' : 'render.hint')}
-            </PixelText>
+            <PointerSurface
+                {...framing}
+                style={styles.room}
+                onLayout={({ nativeEvent: { layout } }) =>
+                    setRoom({ width: layout.width, height: layout.height })
+                }
+            >
+                {room.width > 0 && (
+                    <View
+                        testID="preview"
+                        style={[styles.frame, { width: fitted(width), height: fitted(height) }]}
+                    >
+                        <Viewport scene={scene} camera={camera} style={styles.picture} />
+                    </View>
+                )}
+            </PointerSurface>
+            <View style={styles.below}>
+                <LabelButton label={t('render.fit')} disabled={disabled} onPress={onFit} />
+                <LabelButton
+                    label={t('render.editorView')}
+                    disabled={disabled}
+                    onPress={onEditorView}
+                />
+                {!isPhone && (
+                    <PixelText shadow style={styles.hint}>
+                        {t('render.hint')}
+                    </PixelText>
+                )}
+            </View>
         </View>
     );
 }
@@ -79,5 +87,6 @@ const styles = StyleSheet.create({
         pointerEvents: 'none',
     },
     picture: { flex: 1 },
-    hint: { textAlign: 'center' },
+    hint: { flexShrink: 1 },
+    below: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: GAP.small },
 });

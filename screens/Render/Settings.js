@@ -1,17 +1,19 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import ChoiceRow from '../../components/ChoiceRow.js';
 import FormScroll from '../../components/FormScroll.js';
 import Panel from '../../components/Panel.js';
+import Toggle from '../../components/Toggle.js';
 import { GAP } from '../../constants/index.js';
 import { RENDER_KINDS } from '../../data/store/renderStore.js';
 import { useWindowSize } from '../../hooks/useWindowSize.js';
 import BackgroundFields from './BackgroundFields.js';
+import LightFields from './LightFields.js';
 import SizeFields from './SizeFields.js';
 
 /** `form` comes from useTypedSettings. */
-export default function Settings({ form, disabled }) {
+export default function Settings({ form, orthographic, onOrthographic, disabled }) {
     const { t } = useTranslation();
     const { isPhone } = useWindowSize();
     return (
@@ -28,6 +30,15 @@ export default function Settings({ form, disabled }) {
                 />
                 <SizeFields form={form} disabled={disabled} />
                 <BackgroundFields form={form} disabled={disabled} />
+                <View>
+                    <LightFields form={form} disabled={disabled} />
+                    <Toggle
+                        label={t('render.orthographic')}
+                        value={orthographic}
+                        disabled={disabled}
+                        onChange={onOrthographic}
+                    />
+                </View>
             </FormScroll>
         </Panel>
     );

@@ -1,7 +1,7 @@
 'worklet';
 
 import { add, dot, times } from '../../engine/vector.js';
-import { cameraBasis, HALF_VIEW } from '../../viewport/camera.js';
+import { cameraBasis, HALF_VIEW, turnAbout } from '../../viewport/camera.js';
 
 const FILLED_SHARE = 0.92;
 const RIM_POINTS = 24;
@@ -22,12 +22,12 @@ function outline(tiers, turns, yaw) {
 }
 
 /** The nearest `distance` from which the points fit along `side`, and the `shift` that centres them. */
-function fit(points, back, side, slope) {
+function fit(points, back, side, slope, orthographic) {
     let high = -Infinity;
     let low = Infinity;
     for (const point of points) {
         const along = dot(point, side);
-        const nearness = slope * dot(point, back);
+        const nearness = orthographic ? 0 : slope * dot(point, back);
         high = Math.max(high, along + nearness);
         low = Math.min(low, along - nearness);
     }
@@ -36,14 +36,34 @@ function fit(points, back, side, slope) {
 
 /**
  * The camera that shows all of a subject from `yaw` and `pitch` in a `shot`, which is
- * `{ width, height, turns }`. If the shot turns, the subject's axis holds still as the yaw changes.
+ * `{ width, height, turns, orthographic }`. If the shot turns, the subject's axis holds still as the yaw changes.
  */
-export function frameShot({ centre, tiers }, { yaw, pitch }, { width, height, turns }) {
+export function frameShot(
+    { centre, tiers },
+    { yaw, pitch },
+    { width, height, turns, orthographic },
+) {
     const { right, up, back } = cameraBasis({ target: centre, yaw, pitch, distance: 0 });
     const points = outline(tiers, turns, yaw);
     const slope = HALF_VIEW * FILLED_SHARE;
-    const across = fit(points, back, right, (slope * width) / height);
-    const upward = fit(points, back, up, slope);
+    const across = fit(points, back, right, (slope * width) / height, orthographic);
+    const upward = fit(points, back, up, slope, orthographic);
     const target = add(centre, add(across.shift, upward.shift));
-    return { target, yaw, pitch, distance: Math.max(across.distance, upward.distance) };
+    const distance = Math.max(across.distance, upward.distance);
+    return { target, yaw, pitch, distance, orthographic: Boolean(orthographic) };
+}
+
+/**
+ * The camera for a `view`, which is a camera that either `fits` the subject, whatever its own
+ * target and distance, or has been framed by hand. `turn` is how far round a turntable has come.
+ */
+export function cameraFor(subject, { fits, ...camera }, shot, turn) {
+    const yaw = camera.yaw - turn;
+    if (fits) return frameShot(subject, { yaw, pitch: camera.pitch }, shot);
+    return turnAbout(
+        { ...camera, orthographic: shot.orthographic },
+        subject.centre,
+        yaw,
+        camera.pitch,
+    );
 }

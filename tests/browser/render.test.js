@@ -21,7 +21,7 @@ const meanOf = (points, key) => points.reduce((sum, point) => sum + point[key], 
 const postOffset = (pixels, key, box) =>
     meanOf(pixels.find(isGreen, box), key) - meanOf(pixels.find(isRed, box), key);
 
-const toggleTransparent = (app) => app.page.getByRole('switch', { name: 'Transparent' }).click();
+const toggle = (app, name) => app.page.getByRole('switch', { name }).click();
 
 async function openRender(options) {
     const app = await openApp(options);
@@ -64,6 +64,7 @@ test('a still holds what the preview shows, on a colour or on nothing', async (t
     await app.fill('Width', '320');
     await app.fill('Height', '200');
     await app.fill('Background', '#336699');
+    await toggle(app, 'Ground shadow');
 
     const file = await app.download('Save file');
     const still = readPixels(file.bytes);
@@ -78,7 +79,7 @@ test('a still holds what the preview shows, on a colour or on nothing', async (t
     await app.seePixels((pixels) => postOffset(pixels, 'x', box) > 20);
     await app.mouse.drag([from, { ...from, x: from.x + 400 }]);
     await app.seePixels((pixels) => postOffset(pixels, 'x', box) < -20);
-    await toggleTransparent(app);
+    await toggle(app, 'Transparent');
     const clear = readPixels((await app.download('Save file')).bytes);
     assert.ok(postOffset(clear, 'x') < -20);
     assert.equal(clear.at({ x: 0, y: 0 })[3], 0);
@@ -91,6 +92,53 @@ test('a still holds what the preview shows, on a colour or on nothing', async (t
     await app.press('Café bar');
     await app.press('Render');
     assert.equal(await app.field('Width').inputValue(), '320');
+});
+
+test('a picture is framed by hand, lit from any side, and refused when empty', async (t) => {
+    const app = await openRender({ test: t, touch: true });
+    await app.fill('Width', '160');
+    await app.fill('Height', '120');
+    await toggle(app, 'Transparent');
+    const save = async () => readPixels((await app.download('Save file')).bytes);
+    const isShadow = ([red, green, , alpha]) => red + green === 0 && alpha > 50 && alpha < 200;
+    const shadowSide = (still) =>
+        meanOf(still.find(isShadow), 'x') - meanOf(still.find(isRed), 'x');
+    const fitted = await save();
+    assert.ok(fitted.find(isShadow).length > 100);
+    assert.deepEqual(
+        fitted.find((pixel, { x }) => x % 159 === 0 && pixel[3] > 12),
+        [],
+    );
+    const box = await previewBox(app);
+    const corner = { x: box.x + 4, y: box.y + 4, width: 32, height: 32 };
+    await app.seePixels((pixels) =>
+        [153, 191].every((grey) => pixels.find(([red]) => red === grey, corner).length === 512),
+    );
+
+    const slider = await app.page.getByRole('slider', { name: 'Sun' }).boundingBox();
+    await app.mouse.tap({ x: slider.x + slider.width - 4, y: slider.y + slider.height / 2 });
+    await app.see('Sun: 180°');
+    await toggle(app, 'Orthographic');
+    const turned = await save();
+    assert.ok(shadowSide(turned) < shadowSide(fitted) - 10);
+
+    const at = (right) => ({ x: box.x + box.width / 2 + right, y: box.y + box.height / 2 });
+    await app.fingers.dragMany([
+        [at(-120), at(-60)],
+        [at(120), at(60)],
+    ]);
+    const share = (await save()).find(isRed).length / turned.find(isRed).length;
+    assert.ok(share > 0.18 && share < 0.34, `${share}`);
+
+    for (let left = 2; left > 0; left--)
+        await app.mouse.drag([at(-250), at(250)], { button: 'middle', steps: 2 });
+    await app.press('Save file');
+    await app.see(/^The picture would be empty/);
+    await app.press('Fit');
+    assert.deepEqual((await save()).differences(turned), []);
+    await app.press("Editor's view");
+    assert.ok((await save()).find(isRed).length > 200);
+    assert.equal(await app.page.getByRole('switch', { name: 'Orthographic' }).isChecked(), false);
 });
 
 test('a turntable turns once, stays in frame, and can be cancelled', async (t) => {
@@ -106,6 +154,8 @@ test('a turntable turns once, stays in frame, and can be cancelled', async (t) =
     await app.fill('Size', '64');
     await app.fill('Frames', '24');
     await app.press('Night');
+    // Only on a clear background is the shadow kept in frame too.
+    await toggle(app, 'Ground shadow');
     for (const ground of ['20,22,43,255', '0,0,0,0']) {
         const frames = gifFrames((await app.download('Save file')).bytes);
         assert.deepEqual([frames.length, frames[0].length], [24, 64 * 64]);
@@ -117,7 +167,7 @@ test('a turntable turns once, stays in frame, and can be cancelled', async (t) =
             return meanOf(post, 'x') > 32;
         });
         assert.equal(postSides.filter((side, at) => side !== postSides.at(at - 1)).length, 2);
-        await toggleTransparent(app);
+        for (const name of ['Transparent', 'Ground shadow']) await toggle(app, name);
     }
 });
 

@@ -13,12 +13,6 @@ after(() => stage.close());
 
 const brightness = ([red, green, blue]) => red + green + blue;
 
-async function coloursAt(points) {
-    const places = await stage.run((list) => list.map(shown.toScreen), points);
-    const pixels = await stage.screenshot();
-    return places.map(pixels.at);
-}
-
 test('four materials on one face look plainly different', async () => {
     await stage.run(async () => {
         const { document, objectId } = openBoxes([
@@ -50,7 +44,7 @@ test('four materials on one face look plainly different', async () => {
             },
             { yaw, background },
         );
-        seen.push(await coloursAt(stripes));
+        seen.push(await stage.coloursAt(stripes));
     }
     const swing = (stripe) => {
         const values = seen.map((colours) => brightness(colours[stripe]));
@@ -171,7 +165,7 @@ test('a 256x256 wall with every tile different draws each, and their mean from a
             (target) => shown.look({ target, yaw: 0, pitch: 0, distance: 3 }),
             [x + 0.5, y + 0.5, 1],
         );
-        const bits = await coloursAt(
+        const bits = await stage.coloursAt(
             Array.from({ length: 16 }, (_, bit) => [x + (bit + 0.5) / 16, y + 0.25, 1]),
         );
         assert.equal(
@@ -181,7 +175,7 @@ test('a 256x256 wall with every tile different draws each, and their mean from a
     }
     for (const distance of [300, 6000]) {
         await stage.run((away) => shown.look({ target: [128, 128, 1], distance: away }), distance);
-        for (const [red, , blue] of await coloursAt([
+        for (const [red, , blue] of await stage.coloursAt([
             [128, 128, 1],
             [90, 170, 1],
         ])) {

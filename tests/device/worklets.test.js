@@ -56,20 +56,26 @@ function createPlayer(makeRuntime) {
     };
     const hosted = copy(values);
     copy(openHost)('id', recordingGl(calls), hosted, (report) => reports.push(copyOut(report)));
-    // Frames are slow, and the camera turns in the first few.
     let frameCount = 0;
+    let turnsLeft = 0;
     function run(worklet, ...args) {
         call(worklet, 'id', ...args);
         while (frames.length > 0) {
-            if (++frameCount < 8) {
+            frameCount++;
+            if (turnsLeft-- > 0) {
                 hosted.camera.value = copy({ ...EMPTY_VIEW, yaw: frameCount, orthographic: true });
+                call(redrawHost, 'id');
             }
             frames.shift()(100 * frameCount);
             call(resumeHost, 'id');
         }
     }
     run(resumeHost);
-    return { calls, reports, run };
+    function turnSlowly() {
+        turnsLeft = 5;
+        run(redrawHost);
+    }
+    return { calls, reports, run, turnSlowly };
 }
 
 const isolated = (requestAnimationFrame) => createIsolatedRuntime({ requestAnimationFrame });
@@ -156,6 +162,8 @@ test('worklets give the same meshes and GL calls in runtimes of their own', asyn
     const size = { width: 200, height: 100, density: 2 };
     for (const { run } of players) run(postToHost, [{ type: 'size', size }]);
 
+    await scene.idle();
+    for (const { turnSlowly } of players) turnSlowly();
     await useEverything(model, scene);
     scene.dispose();
     for (const { run } of players) [redrawHost, closeHost].forEach((worklet) => run(worklet));

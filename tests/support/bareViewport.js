@@ -33,13 +33,22 @@ export async function openBareViewport(size) {
     await page.addInitScript(refuseWhatDevicesLack);
     await page.goto(origin);
     await page.waitForFunction('window.show');
+    const screenshot = async (path) => readPixels(await page.screenshot({ path }));
     return {
         async run(script, argument) {
             const result = await page.evaluate(script, argument);
             assert.deepEqual(problems, []);
             return result;
         },
-        screenshot: async (path) => readPixels(await page.screenshot({ path })),
+        screenshot,
+        /** The colours on screen at these points of the world. */
+        async coloursAt(points) {
+            const onScreen = await page.evaluate(
+                (list) => list.map(globalThis.shown.toScreen),
+                points,
+            );
+            return onScreen.map((await screenshot()).at);
+        },
         async close() {
             await browser.close();
             server.close();

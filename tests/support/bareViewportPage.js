@@ -1,14 +1,26 @@
 // Runs in Chromium: the scene and the renderer on a bare canvas, for tests that read pixels.
 import { createMemoryFiles } from './memoryFiles.js';
+import { createDocument } from '../../engine/history/document.js';
 import { pickBlock } from '../../engine/picking/pickBlock.js';
 import { boxCentre, worldBounds } from '../../engine/project/bounds.js';
 import { paletteIndex } from '../../engine/project/palette.js';
-import { shownObjects } from '../../engine/project/project.js';
+import {
+    createLayer,
+    createObject,
+    createProject,
+    seedLayer,
+    shownObjects,
+    volumeOf,
+} from '../../engine/project/project.js';
 import { storedShape } from '../../engine/project/shape.js';
+import { fillBox } from '../../engine/project/volume.js';
 import { frame, rayThrough, toScreen } from '../../viewport/camera.js';
 import { redrawHost } from '../../viewport/renderer/host.js';
 import { createScene } from '../../viewport/scene/createScene.js';
 import { startRenderer } from '../../viewport/uiThread.web.js';
+
+export { addEffect } from '../../engine/tree/effects.js';
+export { reorderObject } from '../../engine/tree/objects.js';
 
 const canvas = document.querySelector('canvas');
 const size = { width: canvas.width, height: canvas.height, density: 1 };
@@ -24,26 +36,42 @@ function mesh(tasks) {
     return new Promise((resolve) => waiting.push(resolve));
 }
 
+/** An open project with an object for each list of `[min, max, colour]` boxes, the first on top. */
+export function openObjects(...boxLists) {
+    const project = createProject('Test');
+    const layer = createLayer('Layer');
+    const objects = boxLists.map(() => createObject('Object', layer.id));
+    seedLayer(project, layer, objects);
+    objects.forEach(({ id }, at) => {
+        for (const [min, max, colour = { rgb: 0xffffff }] of boxLists[at]) {
+            fillBox(volumeOf(project, id), min, max, paletteIndex(project.palette, colour));
+        }
+    });
+    return createDocument(project);
+}
+
 const nextFrame = () => new Promise(requestAnimationFrame);
 
 /** Shows a document, in place of the last one, framed and with no guides. */
 export async function show(opened, budgets) {
     globalThis.shown?.scene.dispose();
     const { project } = opened;
-    const scene = createScene(opened, { mesh, files: createMemoryFiles(), log() {}, budgets });
+    const scene = createScene(opened, {
+        mesh,
+        files: createMemoryFiles(),
+        log() {},
+        onNotice() {},
+        budgets,
+    });
     const camera = frame(worldBounds(project, shownObjects(project)), size);
     const values = { camera: { value: camera }, previewStep: { value: 0 }, loupe: { value: null } };
-    const renderer = startRenderer('stage', gl, values, (report) => {
-        stage.reports.push(report);
-        link.onReport(report);
-    });
+    const renderer = startRenderer('stage', gl, values, (report) => link.onReport(report));
     const link = scene.attach(renderer.send);
     renderer.send([{ type: 'size', size }]);
     scene.setDisplay({ grid: false, blockLines: false });
     const stage = {
         scene,
         values,
-        reports: [],
         document: opened,
         nextFrame,
         colour: (rgb, material, emissiveStrength) =>

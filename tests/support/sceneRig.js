@@ -9,8 +9,11 @@ import { runMeshTasks } from '../../viewport/worker/meshTasks.js';
 export const SCREEN = { width: 1180, height: 820, density: 1 };
 
 /** A GL context that takes any call and draws nothing. */
-const createIdleGl = () =>
-    new Proxy({}, { get: (_, name) => (/^[A-Z]/.test(name) ? 0 : () => name !== 'isContextLost') });
+function createIdleGl() {
+    const known = {};
+    const member = (name) => (/^[A-Z]/.test(name) ? 0 : () => name !== 'isContextLost');
+    return new Proxy({}, { get: (_, name) => (known[name] ??= member(name)) });
+}
 
 /**
  * A document's scene and renderer in plain Node, with the worker's tasks run on this thread.

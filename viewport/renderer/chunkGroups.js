@@ -1,5 +1,6 @@
 'worklet';
 
+import { emptyBox, growBox } from '../../engine/growBox.js';
 import { listPages } from './pageList.js';
 
 /**
@@ -18,19 +19,6 @@ import { listPages } from './pageList.js';
  */
 
 const GROUP_BLOCKS = 128;
-
-export const emptyBox = () => ({
-    min: [Infinity, Infinity, Infinity],
-    max: [-Infinity, -Infinity, -Infinity],
-});
-
-/** Grows `box` to hold another, and a margin round it. */
-export function growBox(box, { min, max }, margin) {
-    for (let axis = 0; axis < 3; axis++) {
-        if (min[axis] - margin < box.min[axis]) box.min[axis] = min[axis] - margin;
-        if (max[axis] + margin > box.max[axis]) box.max[axis] = max[axis] + margin;
-    }
-}
 
 export const createGroups = () => ({
     byKey: new Map(),
@@ -56,7 +44,8 @@ export function leaveGroup(renderer, renderChunk) {
 /** Puts a render chunk that is in no group into the right one, if it has anything to show. */
 export function regroup(renderer, renderChunk) {
     const { object, box, margin, levels, preview } = renderChunk;
-    if (!object.isShown || (levels[1].triangles === 0 && preview === null)) return;
+    const isEmpty = preview === null && levels[1].triangles === 0 && !levels[0]?.triangles;
+    if (!object.isShown || isEmpty) return;
     const { scale } = object.transform;
     const kind = object.isCutter
         ? 'cutter'
@@ -89,7 +78,7 @@ export function regroup(renderer, renderChunk) {
     noteChange(renderer, renderChunk);
 }
 
-export const meshOf = ({ preview, levels }, level) => preview?.mesh ?? levels[level] ?? levels[1];
+const meshOf = ({ preview, levels }, level) => preview?.mesh ?? levels[level] ?? levels[1];
 
 export function pageListsOf(group, level) {
     group.pageLists[level] ??= listPages(
@@ -104,7 +93,7 @@ function summarise(group) {
     const triangles = [0, 0, 0, 0];
     const incomplete = [];
     group.members.forEach((member) => {
-        growBox(box, member.box, 0);
+        growBox(box, member.box);
         for (let level = 0; level < 4; level++) triangles[level] += meshOf(member, level).triangles;
         const isWhole = member.levels[0] !== null && !member.lacksEffects;
         if (!isWhole && member.preview === null) incomplete.push(member);
@@ -136,7 +125,7 @@ export function selectGroups({ groups }, solo) {
         growBox(bounds, group.box, group.margin);
         (group.kind === 'cutter' ? cutters : solids).push(group);
         if (group.kind === 'cutter') return;
-        growBox(solidBounds, group.box, 0);
+        growBox(solidBounds, group.box);
         margin = Math.max(margin, group.margin);
     });
     return (groups.selections[solo] = {

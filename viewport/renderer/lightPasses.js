@@ -7,7 +7,7 @@ import { footprint } from './shadowProjection.js';
 import { drawInto, readFrom, targetOf } from './target.js';
 
 // Occlusion and bloom are sized by the picture, so they look alike at any scale and resolution.
-const OCCLUSION_SHARE = 0.07;
+const OCCLUSION_SHARE = 0.1;
 const BLOOM_CELLS_HIGH = 85;
 
 /** The side of a texel of the bloom, in the units of a picture's height. */

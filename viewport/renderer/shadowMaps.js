@@ -1,7 +1,8 @@
 'worklet';
 
+import { emptyBox, growBox } from '../../engine/growBox.js';
 import { clamp } from '../../engine/vector.js';
-import { emptyBox, growBox, pageListsOf } from './chunkGroups.js';
+import { pageListsOf } from './chunkGroups.js';
 import { beginOpaque, drawCasters } from './drawSurfaces.js';
 import { uploadPageLists } from './pageList.js';
 import {
@@ -36,8 +37,8 @@ export const createShadowMaps = (name) => ({
 /** Tells every set of maps what has changed since it was last done. */
 export function ageShadowMaps({ groups, shadowMaps, capture }) {
     for (const maps of capture === null ? [shadowMaps] : [shadowMaps, capture.shadowMaps]) {
-        growBox(maps.whole.stale, groups.changed, 0);
-        growBox(maps.focus.stale, groups.changed, 0);
+        growBox(maps.whole.stale, groups.changed);
+        growBox(maps.focus.stale, groups.changed);
     }
     groups.changed = emptyBox();
 }

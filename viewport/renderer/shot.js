@@ -23,13 +23,10 @@ import { createView } from './view.js';
  * @property {object} uniforms - Of the view, the light and the lines.
  */
 
-function lightOf(
-    { flatLight, sunAzimuth, groundShadow, groundHeight, hardAlpha },
-    { solidBounds },
-) {
+function lightOf({ flatLight, sunTurn, groundShadow, groundHeight, hardAlpha }, { solidBounds }) {
     if (flatLight || solidBounds === null) return null;
     const ground = groundShadow ? (groundHeight ?? Math.min(0, solidBounds.min[1])) : null;
-    return { sun: sunDirection(sunAzimuth), ground, hardAlpha };
+    return { sun: sunDirection(sunTurn), ground, hardAlpha };
 }
 
 /** Binds a Shot's shadow maps, drawing them first if they are stale, and completes its uniforms. */

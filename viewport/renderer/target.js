@@ -15,7 +15,7 @@ import { createFramebuffer, createTexture } from './wordTexture.js';
 // New textures are made on a unit that no shader reads.
 const SPARE_UNIT = 11;
 
-export function dropTarget({ gl, targets }, name) {
+function dropTarget({ gl, targets }, name) {
     if (targets[name] === undefined) return;
     const { textures, framebuffers } = targets[name];
     for (const key in framebuffers) gl.deleteFramebuffer(framebuffers[key]);

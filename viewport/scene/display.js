@@ -1,5 +1,3 @@
-import { STANDARD_SUN_AZIMUTH } from '../sun.js';
-
 /**
  * How a scene is shown.
  *
@@ -13,7 +11,7 @@ import { STANDARD_SUN_AZIMUTH } from '../sun.js';
  * @property {?number} background - A colour, or null for the dusk backdrop or a clear capture.
  * @property {boolean} chequerboard - In place of that backdrop.
  * @property {boolean} flatLight - Every face in its exact colour.
- * @property {number} sunAzimuth - See sun.js.
+ * @property {number} sunTurn - In degrees; see sun.js.
  * @property {boolean} groundShadow
  * @property {?number} groundHeight - Null for 0, or the model's lowest point if that is lower.
  * @property {boolean} hardAlpha - Every pixel clear or solid, as in a GIF.
@@ -30,7 +28,7 @@ export const PLAIN_DISPLAY = {
     background: null,
     chequerboard: false,
     flatLight: false,
-    sunAzimuth: STANDARD_SUN_AZIMUTH,
+    sunTurn: 0,
     groundShadow: true,
     groundHeight: null,
     hardAlpha: false,

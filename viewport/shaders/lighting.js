@@ -98,7 +98,7 @@ void main() {
     vec3 across = alongSurface(point, pixel, ivec2(1, 0));
     vec3 normal = normalize(cross(across, alongSurface(point, pixel, ivec2(0, 1))));
     float pixelWidth = uPixel * (uDepthMap.w - point.z * uDepthMap.z);
-    float reach = 2.0 * uRadius * pixelWidth;
+    float reach = 2.4 * uRadius * pixelWidth;
     float phase = dot(floor(mod(gl_FragCoord.xy, 3.0)), vec2(1.0, 3.0));
     vec2 arm = vec2(cos(phase * TWO_NINTHS), sin(phase * TWO_NINTHS));
     vec2 next = vec2(cos(GOLDEN_ANGLE), sin(GOLDEN_ANGLE));
@@ -106,11 +106,11 @@ void main() {
     float hidden = 0.0;
     for (int tap = 0; tap < uTaps; tap++) {
         float share = (float(tap) + (phase + 0.5) / 9.0) / float(uTaps);
-        float radius = 1.0 + uRadius * share * (0.25 + 0.75 * share);
+        float radius = 1.0 + uRadius * share * (0.45 + 0.55 * share);
         vec3 toTap = seenAt(pixel + ivec2(round(arm * radius))) - point;
         float range = length(toTap) + 1e-3 * pixelWidth;
         float height = (dot(toTap, normal) - 0.5 * pixelWidth) / range;
-        hidden += smoothstep(0.05, 0.75, height) * (1.0 - smoothstep(0.4, 1.0, range / reach));
+        hidden += smoothstep(0.05, 0.6, height) * (1.0 - smoothstep(0.4, 1.0, range / reach));
         arm = spin * arm;
     }
     colour.r = 1.0 - hidden / float(uTaps);
@@ -124,7 +124,7 @@ void main() {
 export const SHADE_FRAGMENT = `${UNPROJECT}${SUNLIGHT}
 uniform sampler2D uOcclusion;
 
-const float GROUND_SUN_SHARE = 0.58;
+const float GROUND_SUN_SHARE = 0.5;
 
 void main() {
     ivec2 middle = ivec2(gl_FragCoord.xy);
@@ -145,7 +145,7 @@ void main() {
     float depth = groundDepth(tangents);
     if (depth == FAR_OFF) return;
     float sun = sunSeen(pointAt(tangents, depth) * uToCamera, vec3(0.0, 1.0, 0.0));
-    colour.g = 1.0 - sqrt(mix(open, sun * (0.7 + 0.3 * open), GROUND_SUN_SHARE));
+    colour.g = 1.0 - sqrt(mix(open, sun, GROUND_SUN_SHARE));
 }
 `;
 
@@ -209,9 +209,9 @@ void main() {
     vec3 bloom = vec3(0.0);
     if (uToTexture.z > 0.0) bloom = textureLod(uBloom, gl_FragCoord.xy * uToTexture.zw, 0.0).rgb;
     float isLit = step(surface.a, 0.5);
-    float lost = (1.0 - shade.r) * isLit * (0.3 + 0.7 * skyShareOf(surface.a));
+    float lost = (1.0 - shade.r) * isLit * (0.25 + 0.7 * skyShareOf(surface.a));
     // Light paint gets back by bouncing some of what is hidden from it, in its own colour.
-    vec3 kept = sqrt(1.0 - lost * (1.0 - 0.45 * surface.rgb * surface.rgb));
+    vec3 kept = sqrt(1.0 - lost * (1.0 - 0.3 * surface.rgb * surface.rgb));
     // Bloom lights the paint nearby, and hangs in the air in front of everything.
     colour.rgb = min(surface.rgb * (kept + 0.9 * isLit * bloom), 1.0);
     colour.a = surface.a > 0.0 ? 1.0 : shade.g;

@@ -87,12 +87,14 @@ vec4 opaqueColour(Material material, float shine) {
     if (vLight.y > 0.0) light += vLight.y * sunSeen(vOffset, vNormal);
     float shade = sqrt(light);
     float glint = smoothstep(0.68, 1.0, shine);
-    vec3 metal = base * shade * (0.62 + 0.45 * shine) + (0.2 + 0.14 * base) * glint;
+    vec3 metal = base * shade * (0.62 + 0.45 * shine) + (0.2 + 0.14 * base) * glint * light;
     vec3 lit = mix(base * shade, metal, material.shares.y);
     float strength = material.tint.a * ${MAX_EMISSIVE_STRENGTH}.0;
     float peak = max(base.r, max(base.g, base.b));
     vec3 glowing = base * (1.13 + 0.03 * strength) + peak * (0.09 + 0.025 * strength);
-    return vec4(mix(lit, glowing, min(strength, 1.0)), lightCode(vLight.x / light, material.tint.a));
+    // Metal mirrors what stands near it, so all of its light can be hidden.
+    float skyShare = mix(vLight.x / light, 1.0, material.shares.y);
+    return vec4(mix(lit, glowing, min(strength, 1.0)), lightCode(skyShare, material.tint.a));
 }
 
 // Premultiplied.

@@ -97,7 +97,9 @@ float overlapAt(Chunk chunk, vec3 local, vec3 normal) {
     vec3 sight = sightThrough(offsetOf(chunk, local));
     float range = length(sight);
     float facing = abs(dot(sight, chunk.turn * normal)) / range;
-    return uOverlap * uPixel * range / (max(facing, 0.2) * chunk.scale);
+    // What is set back overlaps less, so that its edges stay behind too.
+    float pixels = uOverlap * max(1.0 - 0.5 * chunk.rank, 0.45);
+    return pixels * uPixel * range / (max(facing, 0.2) * chunk.scale);
 }
 
 // In linear light, where a sunlit top gets exactly 1 and so shows its own colour. The sun's part

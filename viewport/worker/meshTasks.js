@@ -7,8 +7,8 @@ import { findFaces, meshChunk } from '../../engine/mesh/meshChunk.js';
 
 /**
  * All that the mesh worker does. A task is `{ proxy }`, or `{ job, wantsLod0, outline }` where
- * `outline` asks for the coarse LODs. Its result is `{ lod0, coarseLods }`, each null unless asked for;
- * `coarseLods` holds its meshes end to end, the coarsest last.
+ * `outline` asks for the coarse LODs. Its result is `{ lod0, coarseLods }`, each null unless asked
+ * for; `coarseLods` holds its meshes end to end, the coarsest last.
  */
 export function runMeshTasks(tasks) {
     return tasks.map(({ proxy, job, wantsLod0, outline }) => {

@@ -6,11 +6,31 @@ import { AppState, View } from 'react-native';
 import { asNative } from './uiRuntime.js';
 
 // The calls that wait for expo-gl's own thread.
-const WAITS = /^(get|read|check|finish|is(?!ContextLost))/;
+const WAITS = /^(get|read|check|flushEXP|finish|is(?!ContextLost))/;
 
 export const glCalls = new Map();
 /** The latest surface: its `id`, its last `viewport`, and `recreate()`, which drops its context. */
 export const surface = { id: 0, viewport: null, recreate: null };
+
+/**
+ * expo-gl's own thread. `endFrameEXP` queues a frame for it and never waits. It takes `frameMs` over
+ * each, and `flushEXP` holds its caller, through `block(ms)`, until it has done them all.
+ */
+export const glThread = { frameMs: 0, shownAt: [], mostInFlight: 0, blockedMs: 0, block: null };
+
+const busyMs = () => Math.max(0, (glThread.shownAt.at(-1) ?? 0) - Date.now());
+
+function queueFrame() {
+    const inFlight = glThread.shownAt.filter((time) => time > Date.now()).length + 1;
+    glThread.mostInFlight = Math.max(glThread.mostInFlight, inFlight);
+    glThread.shownAt.push(Date.now() + busyMs() + glThread.frameMs);
+}
+
+function waitForFrames() {
+    const ms = busyMs();
+    glThread.blockedMs += ms;
+    if (ms > 0) glThread.block(ms);
+}
 
 const constants = new Map();
 
@@ -25,11 +45,13 @@ function call(contextId, isOnUI, name, args) {
     }
     if (contextId !== surface.id) return undefined;
     if (name === 'viewport') surface.viewport = [...args];
+    if (name === 'endFrameEXP' && glThread.frameMs > 0) queueFrame();
+    if (name === 'flushEXP') waitForFrames();
     glCalls.set(name, (glCalls.get(name) ?? 0) + 1);
     return new GlObject();
 }
 
-function createContext(contextId, isOnUI) {
+export function createContext(contextId, isOnUI) {
     function get(_, name) {
         if (name === 'contextId') return contextId;
         if (!/^[A-Z]/.test(name)) return (...args) => call(contextId, isOnUI, name, args);

@@ -6,11 +6,14 @@ import omggif from 'omggif';
 import { boxCorners, worldBounds } from '../../../engine/project/bounds.js';
 import { packOffset } from '../../../engine/project/lattice.js';
 import { createObject, volumeOf } from '../../../engine/project/project.js';
+import { toggleCutTarget } from '../../../engine/tree/cutters.js';
+import { addObject } from '../../../engine/tree/objects.js';
 import { frameShot } from '../../../screens/Render/framing.js';
 import { renderTurntable } from '../../../screens/Render/pictures.js';
 import { subjectOf } from '../../../screens/Render/subject.js';
 import { toScreen } from '../../../viewport/camera.js';
 import { openBoxes } from '../../support/projects.js';
+import { place } from '../../support/pushes.js';
 import { seededRandom } from '../../support/random.js';
 
 /** How near the points come to the picture's edge: 0 at the centre and 1 on the edge. */
@@ -47,11 +50,15 @@ test('any scene fills a still, and stays in frame and steady through a whole tur
         const count = random.pick([1, 4]);
         const { subject, corners } = randomScene(random, count);
         const view = { yaw: 7 * random.next(), pitch: 3.1 * random.next() - 1.55 };
-        const still = { width: random.between(16, 4096), height: random.between(16, 4096) };
+        const still = {
+            width: random.between(16, 4096),
+            height: random.between(16, 4096),
+            orthographic: round % 2 === 1,
+        };
         const reach = reachOf(corners, frameShot(subject, view, still), still);
         assert.ok(reach < 0.921 && (count > 1 || reach > 0.919));
 
-        const square = { width: 64, height: 64, turns: true };
+        const square = { width: 64, height: 64, turns: true, orthographic: still.orthographic };
         const axis = toScreen(frameShot(subject, view, square), square, subject.centre);
         for (let frame = 0; frame < 50; frame++) {
             const camera = frameShot(subject, { ...view, yaw: (frame * Math.PI) / 25 }, square);
@@ -73,6 +80,20 @@ test('the subject takes in corners pushed outside, and leaves out what is hidden
     assert.deepEqual(subjectOf(project).centre, [1.5, 1, 1]);
     assert.deepEqual(subjectOf(project).tiers[0].min, [-2.5, -1, -1]);
     document.run('hide', (edit) => edit.setObject(objectId, { ...object, visible: false }));
+    assert.equal(subjectOf(project), null);
+});
+
+test('the subject leaves out what is cut away, and is nothing once all of it is', () => {
+    const { document, project, objectId, grey } = openBoxes([
+        [0, 0, 0],
+        [80, 2, 2],
+    ]);
+    const cutterId = document.run('add', (edit) => addObject(edit, project.layerOrder[0], 'Saw'));
+    const saw = { document, grey, objectId: cutterId };
+    place(saw, { min: [10, 0, 0], max: [80, 2, 2] });
+    document.run('cut', (edit) => toggleCutTarget(edit, cutterId, objectId));
+    assert.deepEqual(subjectOf(project).centre, [5, 1, 1]);
+    place(saw, { min: [0, 0, 0], max: [10, 2, 2] });
     assert.equal(subjectOf(project), null);
 });
 
