@@ -6,7 +6,8 @@ export default {
     axis: 'Mirror along {{axis}}',
     centre: 'Centre',
     makeSymmetric: 'Make symmetric',
-    otherHalf: 'Other half',
+    swapHalf: 'Swap half',
+    swap: 'Swap',
     planeAt: '{{axis}} plane at {{place}}',
 
     missed: 'The mirrored edit had nowhere to land',

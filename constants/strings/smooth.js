@@ -2,8 +2,8 @@ export default {
     name: 'Smooth',
     all: 'Smooth all',
     squareUp: 'Square up',
-    hint: 'Brush over stair steps to turn them into slopes',
-    squareUpHint: 'Brush over slopes to take their pushes out',
+    hint: 'brush stair steps into slopes',
+    squareUpHint: 'brush to take pushes out',
 
     nothingHere: 'No stair steps to smooth there',
     nothingLeft: '{{name}} has no stair steps left to smooth',

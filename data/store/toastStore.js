@@ -16,7 +16,7 @@ export const hideToast = () => useToastStore.setState({ toast: null });
 /** Says why the engine refused. Any other error is a fault, and is thrown again. */
 export function explain(error) {
     if (!(error instanceof Refusal)) throw error;
-    showToast(error.code, error.values);
+    showToast(error.code, error.values, error.action);
 }
 
 /** Gives the result of `action`. If the engine refuses it, says why and gives undefined. */

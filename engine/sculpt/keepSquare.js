@@ -4,7 +4,6 @@ import { boundsOfBits, joinBoxes } from '../project/bounds.js';
 import { cellAt, chunkOrigin } from '../project/lattice.js';
 import { volumeOf } from '../project/project.js';
 import { remembered } from '../remembered.js';
-import { changeObject } from '../tree/records.js';
 
 // Blocks of one object share their corners, so one that must stay square needs an object of its own.
 
@@ -35,17 +34,16 @@ export function hasMisshapen(project, { chunks }) {
     });
 }
 
-/** Takes the latest Places, given as their patches, back out of their object, and makes them in an empty one. */
-export function keepSquare(edit, objectId, patches) {
-    const source = edit.project.objects.get(patches[0].chunks[0].objectId);
-    const { position, rotation, scale, mirrorPlanes = null } = source;
-    changeObject(edit, objectId, { position, rotation, scale, mirrorPlanes });
+/** A job that takes the latest Places, given as their patches, back out of their object, and makes them in its twin. */
+export function* keepSquare(edit, objectId, patches) {
+    const source = patches[0].chunks[0].objectId;
     for (const { key, cells, offsets } of patches.flatMap(({ chunks }) => chunks).reverse()) {
         const byColour = new Map();
         for (let at = 0; at < cells.length; at += 3)
             remembered(byColour, cells[at + 2], () => []).push(cells[at]);
         byColour.forEach((indexes, colour) => edit.setBlocks(objectId, key, indexes, colour));
-        edit.setBlocks(source.id, key, tripleColumn(cells, 0), 0);
-        edit.setOffsets(source.id, key, tripleColumn(offsets, 0), tripleColumn(offsets, 1));
+        edit.setBlocks(source, key, tripleColumn(cells, 0), 0);
+        edit.setOffsets(source, key, tripleColumn(offsets, 0), tripleColumn(offsets, 1));
+        yield 0;
     }
 }

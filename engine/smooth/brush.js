@@ -11,7 +11,7 @@ import { moveCorners } from './moveCorners.js';
 import { createSurfaceGraph } from './surfaceGraph.js';
 
 /** The range of a brush's radius, in blocks. */
-export const LEAST_RADIUS = 1;
+export const LEAST_RADIUS = 1.5;
 export const MOST_RADIUS = 6;
 
 // A brush is made for one stroke on one shape. It gives a corner's goal offset, or null to leave it.

@@ -25,7 +25,7 @@ export const roundFromZero = (value) => (value < 0 ? -Math.round(-value) : Math.
 /** Gives the function from a free vertex of a surface graph to its packed offset once smoothed. */
 export function createSurfaceFitter({ cornersOf }) {
     function filteredNormal(face, round) {
-        if (round === 0) return wholeNormal(...(face.slope ?? FACE_NORMALS[face.face]));
+        if (round === 0) return wholeNormal(...(face.slope?.normal ?? FACE_NORMALS[face.face]));
         const own = normalOf(face, round - 1);
         if (face.slope === null) return own;
         const corners = cornersOf(face);

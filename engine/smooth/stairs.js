@@ -126,9 +126,13 @@ export function createStairFinder({ has }) {
     const riseBeyond = (end) =>
         isWall(end.x, end.y, end.z, end.face) ? 0 : nextStep(end, LONGEST_TREAD);
 
-    /** A normal, of any length, of the slope that a face is a step of; or null if it is no step. */
+    /**
+     * The slope that a face is a step of, or null: a `normal` of any length, and whether it `isLone`,
+     * the side of a narrow feature and no part of a stair.
+     */
     function slopeOf(x, y, z, face) {
         let normal = null;
+        let isLone = true;
         for (let axis = 0; axis < 3; axis++) {
             if (axis === face >> 1) continue;
             const ahead = stripEnd(x, y, z, face, 2 * axis, LONGEST_TREAD);
@@ -141,10 +145,12 @@ export function createStairFinder({ has }) {
             // A long strip that lacks a step at either end is the side of a limb or a chimney.
             if (run >= WALL_WIDTH && (first === 0 || second === 0)) continue;
             const rise = first && second ? (first + second) / 2 : first + second || 1;
+            const top = ahead.edge === OUTER ? ahead : behind;
+            isLone &&= first + second === 0 && !isWall(top.x, top.y, top.z, top.face);
             normal ??= FACE_NORMALS[face].slice();
             normal[axis] = (ahead.edge === OUTER ? rise : -rise) / run;
         }
-        return normal;
+        return normal && { normal, isLone };
     }
 
     return { isWall, slopeOf };

@@ -14,10 +14,12 @@ export const UNIT = 4096;
 const HALF = UNIT / 2;
 // How far each side of a part one block thick may come in.
 const THIN_PART_ROOM = UNIT / 4;
+// How far the corners of a lone step may move, so that an arm or an eye does not melt into its body.
+const FEATURE_ROOM = (3 * UNIT) / 16;
 
 /**
  * @typedef {object} SurfaceFace - An exposed face that is not part of a wall.
- * @property {number[]|null} slope - See `slopeOf` in stairs.js.
+ * @property {?object} slope - See `slopeOf` in stairs.js.
  * @property {number[]} centre - Twice its middle, in the object's blocks.
  * @property {number[][]} normals - One for each round of filtering so far.
  * @property {number[]} levels - Its plane along the last normal, for each round of fitting so far.
@@ -45,7 +47,7 @@ function isBesideSlope(offsetAt, x, y, z) {
 }
 
 /** The faces and vertices of a shape's unpushed surface, each made when it is first asked for. */
-export function createSurfaceGraph({ has, offset }) {
+export function createSurfaceGraph({ has, offset, colour }) {
     const { isWall, slopeOf } = createStairFinder({ has });
     const vertices = createLatticeMap();
     const faces = FACE_NORMALS.map(createLatticeMap);
@@ -73,10 +75,18 @@ export function createSurfaceGraph({ has, offset }) {
         return found;
     }
 
+    const coloursAt = (x, y, z) =>
+        new Set(
+            CORNER_STEPS.map((step) => colour(x - step[0], y - step[1], z - step[2])).filter(
+                Boolean,
+            ),
+        ).size;
+
     function createVertex(x, y, z) {
         const filled = CORNER_STEPS.map((step) => has(x - step[0], y - step[1], z - step[2]));
+        const { length: blocks } = filled.filter(Boolean);
         // A tip that moved outward would grow into a spike.
-        const outward = filled.filter(Boolean).length === 1 ? 0 : HALF;
+        const outward = blocks === 1 ? 0 : HALF;
         const least = [-HALF, -HALF, -HALF];
         const most = [HALF, HALF, HALF];
         const around = [];
@@ -100,9 +110,17 @@ export function createSurfaceGraph({ has, offset }) {
                 most[axis] = Math.min(most[axis], up);
             }
         }
-        // A corner slides within one wall, and stays where two meet.
+        if (around.some(({ slope }) => slope?.isLone)) {
+            for (let axis = 0; axis < 3; axis++) {
+                least[axis] = Math.max(least[axis], -FEATURE_ROOM);
+                most[axis] = Math.min(most[axis], FEATURE_ROOM);
+            }
+        }
+        // A corner slides within one wall. It stays where two meet, and at the foot of a part of
+        // another colour, so that a beard does not ride up over the eyes.
         const isFree =
             (walls & (walls - 1)) === 0 &&
+            !(walls !== 0 && blocks > 4 && coloursAt(x, y, z) > 1) &&
             around.some((face) => face.slope !== null) &&
             !isBesideSlope(offset, x, y, z);
         return { x, y, z, faces: around, isFree, least, most, path: [0, 0, 0] };

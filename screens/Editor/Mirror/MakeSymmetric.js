@@ -64,7 +64,8 @@ export default function MakeSymmetric({ stage, planes, style }) {
                 onPress={copyHalf}
             />
             <LabelButton
-                label={t('mirror.otherHalf')}
+                label={t('mirror.swapHalf')}
+                text={t('mirror.swap')}
                 disabled={bounds === null}
                 onPress={() => setTurns(turns + 1)}
             />

@@ -3,36 +3,24 @@ import { StyleSheet, View } from 'react-native';
 
 import Caption from '../../../components/Caption.js';
 import LabelButton from '../../../components/LabelButton.js';
-import { AXIS_NAMES, GAP } from '../../../constants/index.js';
-import {
-    axesInUse,
-    switchMirror,
-    toggleMirrorAxis,
-    useMirrorStore,
-} from '../../../data/store/mirrorStore.js';
+import { GAP } from '../../../constants/index.js';
+import { switchMirror, useMirrorStore } from '../../../data/store/mirrorStore.js';
+import AxisButtons from './AxisButtons.js';
 
-/** Off, or any mix of X, Y and Z. */
+/** Mirror's row in Paint's brush settings. */
 export default function MirrorAxes() {
     const { t } = useTranslation();
-    const axes = useMirrorStore(axesInUse);
+    const isOn = useMirrorStore((state) => state.isOn);
     return (
         <View style={styles.group}>
             <Caption label={t('mirror.along')} />
             <View style={styles.row}>
                 <LabelButton
                     label={t('mirror.off')}
-                    selected={axes.length === 0}
+                    selected={!isOn}
                     onPress={() => switchMirror(false)}
                 />
-                {AXIS_NAMES.map((name, axis) => (
-                    <LabelButton
-                        key={name}
-                        text={name}
-                        label={t('mirror.axis', { axis: name })}
-                        selected={axes.includes(axis)}
-                        onPress={() => toggleMirrorAxis(axis)}
-                    />
-                ))}
+                <AxisButtons />
             </View>
         </View>
     );

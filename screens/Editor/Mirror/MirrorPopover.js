@@ -7,8 +7,8 @@ import { mirrorAxes } from '../../../data/store/mirrorStore.js';
 import { attempt } from '../../../data/store/toastStore.js';
 import { centrePlanes } from '../../../engine/mirror/planes.js';
 import Popover from '../Controls/Popover.js';
+import AxisButtons from './AxisButtons.js';
 import MakeSymmetric from './MakeSymmetric.js';
-import MirrorAxes from './MirrorAxes.js';
 import { useShownPlanes } from './shownPlanes.js';
 
 export default function MirrorPopover({ stage }) {
@@ -17,10 +17,10 @@ export default function MirrorPopover({ stage }) {
     const planes = useShownPlanes(document.project);
     const centre = (edit) => centrePlanes(edit, planes[0].object.id, mirrorAxes());
     return (
-        <Popover width={480} clearOfClose>
+        <Popover width={600} clearOfClose>
             <View style={styles.rows}>
                 <View style={styles.row}>
-                    <MirrorAxes />
+                    <AxisButtons />
                     <LabelButton
                         label={t('mirror.centre')}
                         disabled={planes.length === 0}
@@ -34,6 +34,6 @@ export default function MirrorPopover({ stage }) {
 }
 
 const styles = StyleSheet.create({
-    rows: { gap: GAP.small },
-    row: { flexDirection: 'row', alignItems: 'flex-end', gap: GAP.small },
+    rows: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP.small },
+    row: { flexDirection: 'row', gap: GAP.tiny },
 });

@@ -15,6 +15,7 @@ import SwatchBar from '../Colour/SwatchBar.js';
 import PlaceOverlay from '../Stage/PlaceOverlay.js';
 import { addNumberedObject } from '../treeEdits.js';
 import { boxGesture } from './boxGesture.js';
+import { placeOrOffer } from './keepSquare.js';
 import { placeStart } from './placeStart.js';
 import { YELLOW } from './highlight.js';
 import { highlightCell } from './rectangle.js';
@@ -41,7 +42,9 @@ function objectFor(edit) {
 }
 
 function* command(edit, objectId, box) {
-    yield* placing(edit, objectId, box, edit.colourIndex(currentColour()));
+    yield* placeOrOffer(edit, objectId, (own, id) =>
+        placing(own, id, box, own.colourIndex(currentColour())),
+    );
     checkCuts(edit.project, objectId, box);
 }
 

@@ -3,42 +3,34 @@ import { test } from 'node:test';
 
 import { runToEnd } from '../../../engine/jobs.js';
 import { makeSymmetric } from '../../../engine/mirror/makeSymmetric.js';
-import { mirrorEdit, mirrorStep } from '../../../engine/mirror/mirrorEdit.js';
+import { mirrorStep } from '../../../engine/mirror/mirrorEdit.js';
 import { centrePlanes, mirrorSpans, movePlane } from '../../../engine/mirror/planes.js';
 import { packOffset } from '../../../engine/project/lattice.js';
 import { storedShape } from '../../../engine/project/shape.js';
-import { eraseBlocks } from '../../../engine/sculpt/erase.js';
-import { placeBlocks } from '../../../engine/sculpt/place.js';
-import { applyPush, planPush } from '../../../engine/sculpt/push.js';
+import { planPush, pushing } from '../../../engine/sculpt/push.js';
 import { contentsOf, openSpans, storedCells } from '../../support/projects.js';
 import {
     assertSoundSurface,
     enclosedVolume,
     surfaceTriangles,
 } from '../../support/pushedSurface.js';
-import { cellBox, namedPart, place, push, randomPushedModel } from '../../support/pushes.js';
+import { cellBox, erase, namedPart, place, push, randomPushedModel } from '../../support/pushes.js';
 import { seededRandom } from '../../support/random.js';
-import { assertSymmetric } from '../../support/symmetry.js';
+import { assertSymmetric, withMirror } from '../../support/symmetry.js';
 
-const runMirrored = ({ document, objectId }, axes, command) =>
-    document.run('place', (edit) => runToEnd(mirrorEdit(edit, objectId, axes, command)));
+function noticeOf(model, axes, edit) {
+    const mirrored = withMirror(model, axes);
+    edit(mirrored);
+    return mirrored.notice;
+}
 
-const placeAt = (model, axes, cell) =>
-    runMirrored(model, axes, function* (edit) {
-        placeBlocks(edit, model.objectId, cellBox(cell), model.grey);
-    });
-
-const eraseAt = (model, axes, cell) =>
-    runMirrored(model, axes, function* (edit) {
-        eraseBlocks(edit, model.objectId, cellBox(cell));
-    });
+const placeAt = (model, axes, cell) => noticeOf(model, axes, (own) => place(own, cellBox(cell)));
+const eraseAt = (model, axes, cell) => noticeOf(model, axes, (own) => erase(own, cellBox(cell)));
 
 function pushAt(model, axes, cell, name, axis, step, reach = 'one') {
     const { document, project, objectId } = model;
     const plan = planPush(project, namedPart(model, cell, name), reach, 'xyz'.indexOf(axis));
-    const command = function* (edit, depth) {
-        applyPush(edit, plan, depth);
-    };
+    const command = (edit, depth) => pushing(edit, plan, depth);
     return document.run('push', (edit) =>
         runToEnd(mirrorStep(edit, objectId, axes, command, { step, start: plan.start })),
     );

@@ -10,6 +10,8 @@ export const usePushSettings = create(() => ({
     run: 1,
     // What a held drag has marked: an `element`, and as its `reach` a box of cells. Or null.
     mark: null,
+    // Whether Smooth's brush takes pushes out.
+    squaresUp: false,
 }));
 
 export const chooseReach = (reach) => usePushSettings.setState({ reach, mark: null });

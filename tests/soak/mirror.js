@@ -1,0 +1,7 @@
+// Many more of the random mirrored edits that tests/engine/mirror/random.test.js makes.
+import { checkMirroredSequence } from '../support/randomMirrored.js';
+
+const [first = 0, count = 400] = process.argv.slice(2).map(Number);
+let changes = 0;
+for (let seed = first; seed < first + count; seed++) changes += checkMirroredSequence(seed, 20);
+console.log(`${changes} mirrored edits in ${count} sequences kept every rule.`);
