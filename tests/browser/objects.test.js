@@ -42,6 +42,11 @@ test('the hole follows a cutter moved by three blocks, and the old one is filled
 
     await artist.press('Undo');
     assert.deepEqual((await artist.exported()).bytes, drilled.bytes);
+
+    await artist.tap([4, 12, 4]);
+    await artist.press('Place');
+    await artist.tap([-2, 11.5, -0.5]);
+    await app.see(/A cutter takes that place away/);
 });
 
 test('removing a bevel of 0.3 restores the mesh byte for byte', async (t) => {
@@ -60,15 +65,15 @@ test('removing a bevel of 0.3 restores the mesh byte for byte', async (t) => {
     assert.deepEqual((await artist.exported()).bytes, plain.bytes);
 });
 
-test('a box selects what it meets, and locked objects refuse every tool', async (t) => {
+test('a box selects what lies mostly inside it, and locked objects refuse every tool', async (t) => {
     const artist = await openArtist({ test: t, vox: CUBE_AND_CYLINDER });
     const { app } = artist;
     artist.expectFramed([-6, 0, -6], [6, 16, 6]);
     await artist.press('Select');
-    await artist.cover({ x: 200, y: 500 }, { x: 420, y: 560 });
+    await artist.cover([-3, 17, 3], [3, 0, -3]);
     await app.press('Export');
     await app.press('Selection');
-    await app.see('Size: 1.2 x 1.2 x 1.2 m');
+    await app.see('Size: 0.4 x 1.6 x 0.4 m');
     await app.press('Whole project');
     await app.press('Back');
     const before = await artist.exported();

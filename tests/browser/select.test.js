@@ -126,3 +126,35 @@ test('on a phone, a cab is boxed from the side, shifted, repeated, recoloured an
         ],
     );
 });
+
+test("on a phone, Add from takes another project, and the sheets show a layer's lock and a new effect", async (t) => {
+    const artist = await openArtist({ test: t, name: 'Truck', vox: TRUCK, size: 'phone' });
+    const { app } = artist;
+    await app.press('Back');
+    await app.createProject('Yard');
+    await app.press('Layers');
+    await app.press('Add from');
+    await app.press('Truck');
+    await app.see('36 blocks');
+    await app.press('Lock layer');
+    await app.see('layer locked');
+    await app.press('Add object');
+    const toast = await app.page
+        .getByRole('alert')
+        .filter({ hasText: 'Layer 1 is locked' })
+        .boundingBox();
+    const title = await app.page.getByRole('heading', { name: 'Layers and objects' }).boundingBox();
+    assert.ok(toast.x + toast.width < title.x);
+    await app.press('Unlock layer');
+
+    await app.press('Effects');
+    for (const name of ['Roughen', 'Roughen', 'Bevel']) await app.press(`Add ${name}`);
+    await app.page.waitForFunction(() => {
+        const { x, y, width, height } = document
+            .querySelector('[aria-label="Remove Bevel"]')
+            .getBoundingClientRect();
+        return (
+            document.elementFromPoint(x + width / 2, y + height / 2)?.ariaLabel === 'Remove Bevel'
+        );
+    });
+});

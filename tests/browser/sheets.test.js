@@ -180,7 +180,7 @@ test('with 2,000 objects the sheet mounts only the rows in sight, and reaches th
     await app.page.mouse.wheel(0, 200000);
     await app.press('Post 2000');
 
-    await app.press('Edit object');
+    await app.button('Edit object').last().click();
     await app.press('Previous page');
     await app.press('Close');
     await app.press('Layers');

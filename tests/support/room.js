@@ -22,7 +22,7 @@ export const ROOM_VOX = sceneFile([
         { _name: 'Room' },
     ],
     [filledModel([3, 3, 3], () => 95), [-8, -2, 2], { _name: 'Barrel' }],
-    [filledModel([2, 2, 7], () => 8), [-8, 5, 4], { _name: 'Pillar' }],
+    [filledModel([2, 2, 7], () => 246), [-8, 5, 4], { _name: 'Pillar' }],
 ]);
 
 /** Chamfers the barrel's top, and paints a hoop round it. */

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import IconButton from '../../../components/IconButton.js';
-import { GAP, SHEET_WIDTH, SIDE_PANEL_WIDTH } from '../../../constants/index.js';
+import { GAP, ICON_SIZE, SHEET_WIDTH, SIDE_PANEL_WIDTH } from '../../../constants/index.js';
 import { useSafePadding } from '../../../hooks/useSafePadding.js';
 import { useToolInHand } from '../tools/index.js';
 import ViewButtons from '../Views/ViewButtons.js';
@@ -17,6 +17,9 @@ import StylusSwitch from './StylusSwitch.js';
 import ToolButtons from './ToolButtons.js';
 import ToolOptions from './ToolOptions.js';
 import ToolReminders from './ToolReminders.js';
+
+// A sheet lies over the two buttons beside the bar first.
+const COVERED_OF_BAR = SHEET_WIDTH.tablet - 2 * ICON_SIZE.tablet.cell;
 
 export default function TabletControls({ stage, sheet, onOpen, onBack }) {
     const { t } = useTranslation();
@@ -52,7 +55,7 @@ export default function TabletControls({ stage, sheet, onOpen, onBack }) {
             <Stack row style={styles.bottom}>
                 <IconButton icon="back" label={t('common.back')} onPress={onBack} />
                 <Stack grow>
-                    <ToolOptions stage={stage} />
+                    <ToolOptions stage={stage} covered={sheet === null ? 0 : COVERED_OF_BAR} />
                 </Stack>
                 <OpenButtons places={['render', 'export']} onOpen={onOpen} />
             </Stack>

@@ -5,8 +5,11 @@ import MirrorOptions from '../Mirror/MirrorOptions.js';
 import { useToolInHand } from '../tools/index.js';
 import Stack from './Stack.js';
 
-/** The bar under the viewport: the options of the tool in hand, and then of its mode. */
-export default function ToolOptions({ stage }) {
+/**
+ * The bar under the viewport: the options of the tool in hand, and then of its mode. If there is
+ * room, it keeps clear of so many `covered` points at its right.
+ */
+export default function ToolOptions({ stage, covered = 0 }) {
     const { levels, mirrors, layout } = useToolInHand();
     const partsOf = (slot) =>
         levels.map((tool) => {
@@ -18,10 +21,12 @@ export default function ToolOptions({ stage }) {
             {mirrors && <MirrorOptions hasSwitch={!layout} />}
             {partsOf('Options')}
             {partsOf('LastOptions')}
+            {covered > 0 && <Stack style={[styles.room, { width: covered }]} />}
         </Stack>
     );
 }
 
 const styles = StyleSheet.create({
     bar: { justifyContent: 'center', gap: GAP.tiny },
+    room: { flexShrink: 1000 },
 });

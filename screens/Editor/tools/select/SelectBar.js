@@ -3,10 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import IconButton from '../../../../components/IconButton.js';
-import { DISABLED_OPACITY } from '../../../../constants/index.js';
+import { DISABLED_OPACITY, GAP } from '../../../../constants/index.js';
 import { useEditorStore } from '../../../../data/store/editorStore.js';
 import { useSelectStore } from '../../../../data/store/selectStore.js';
+import ModeChoice from '../../Controls/ModeChoice.js';
 import OptionPanel from '../../Controls/OptionPanel.js';
+import Stack from '../../Controls/Stack.js';
+import { modeOf } from '../descriptor.js';
 
 const ICONS = {
     duplicate: 'duplicate',
@@ -18,10 +21,11 @@ const ICONS = {
     split: 'split',
 };
 
-/** How a tap selects, and then the mode's `actions`. One that cannot act is faded, and says why. */
-export default function SelectBar({ stage, tool: { actions, canAct, takesColours } }) {
+/** The mode, how a tap selects, and the mode's `actions`. One that cannot act fades, and says why. */
+export default function SelectBar({ stage, tool }) {
     const { t } = useTranslation();
     const { combine, byColour } = useSelectStore();
+    const { actions, canAct, takesColours } = modeOf(tool);
     useEditorStore((state) => state.selection);
     // It also rules taps in Layers, so it must not outlast its buttons.
     useEffect(() => () => useSelectStore.setState({ combine: 'replace' }), []);
@@ -37,7 +41,8 @@ export default function SelectBar({ stage, tool: { actions, canAct, takesColours
     const combining = (icon, way) =>
         toggle(icon, way, combine === way, { combine: combine === way ? 'replace' : way });
     return (
-        <>
+        <Stack row style={styles.bar}>
+            <ModeChoice tool={tool} />
             <OptionPanel style={styles.tight}>
                 {combining('plus', 'add')}
                 {combining('minus', 'take')}
@@ -56,11 +61,12 @@ export default function SelectBar({ stage, tool: { actions, canAct, takesColours
                     />
                 ))}
             </OptionPanel>
-        </>
+        </Stack>
     );
 }
 
 const styles = StyleSheet.create({
+    bar: { flexShrink: 1, flexWrap: 'wrap', justifyContent: 'center', gap: GAP.tiny },
     tight: { gap: 0 },
     faded: { opacity: DISABLED_OPACITY },
 });

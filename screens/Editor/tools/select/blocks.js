@@ -24,7 +24,6 @@ import BlocksOverlay from './BlocksOverlay.js';
 import { selectGesture } from './gesture.js';
 import { named } from './objectActions.js';
 import RecolourPopover from './RecolourPopover.js';
-import SelectBar from './SelectBar.js';
 
 /** A larger selection stays where it is until the drag ends, and only its highlight moves. */
 const MOST_MOVED_LIVE = { blocks: 2048, chunks: 8 };
@@ -145,6 +144,5 @@ export default {
     actions: blockActions(RecolourPopover),
     canAct: () => useSelectStore.getState().blocks !== null,
     takesColours: true,
-    Options: SelectBar,
     Overlay: BlocksOverlay,
 };

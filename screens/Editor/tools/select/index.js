@@ -1,7 +1,7 @@
 import { useSelectStore } from '../../../../data/store/selectStore.js';
-import ModeChoice from '../../Controls/ModeChoice.js';
 import blocks from './blocks.js';
 import objects from './objects.js';
+import SelectBar from './SelectBar.js';
 
 export default {
     id: 'select',
@@ -11,5 +11,5 @@ export default {
     modes: [objects, blocks],
     modeKey: 'mode',
     enter: () => useSelectStore.setState({ mode: null }),
-    Options: ModeChoice,
+    Options: SelectBar,
 };

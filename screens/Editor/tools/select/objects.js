@@ -11,7 +11,6 @@ import { runJob } from '../../runJob.js';
 import { selectGesture } from './gesture.js';
 import { chosenIds, moveAll, OBJECT_ACTIONS } from './objectActions.js';
 import ObjectsOverlay from './ObjectsOverlay.js';
-import SelectBar from './SelectBar.js';
 
 /** More objects than this stay where they are until the drag ends, and only their box moves. */
 const MOST_MOVED_LIVE = 256;
@@ -77,6 +76,5 @@ export default {
     gesture: selectGesture({ box, tap, enclose, beginMove }),
     actions: OBJECT_ACTIONS,
     canAct: (id) => selected().length >= (id === 'merge' ? 2 : 1),
-    Options: SelectBar,
     Overlay: ObjectsOverlay,
 };
