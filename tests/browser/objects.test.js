@@ -70,7 +70,7 @@ test('a box selects what lies mostly inside it, and locked objects refuse every 
     const { app } = artist;
     artist.expectFramed([-6, 0, -6], [6, 16, 6]);
     await artist.press('Select');
-    await artist.cover([-3, 17, 3], [3, 0, -3]);
+    await artist.cover([-1.3, 17, 1.3], [1.3, 0, -1.3]);
     await app.press('Export');
     await app.press('Selection');
     await app.see('Size: 0.4 x 1.6 x 0.4 m');
