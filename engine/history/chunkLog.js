@@ -12,7 +12,8 @@ import { putChunk } from '../project/volume.js';
 import { replacement, writeChunkChange } from './chunkChange.js';
 
 // What an open edit has done to one chunk. Writes go straight to the chunk, and what was there is
-// logged: `cells` and `offsets` list every write as a triple, and `tiles` has each first `before`.
+// logged: `cells` and `offsets` list every write as a triple, and `tiles` has a patch's entry for
+// each face.
 
 // Finished tiles are shared, so a stroke that outlives its edit is left to write in this.
 const SCRAP_TEXELS = new Uint16Array(TILE_TEXELS);
@@ -30,7 +31,10 @@ export const createChunkLog = (objectId, volume, key) => ({
 });
 
 export function changeTile({ chunk, tiles }, key, texels) {
-    if (!tiles.has(key)) tiles.set(key, chunk.tiles.get(key) ?? null);
+    // The entry is made now, so that closing a large fill has little left to do.
+    const known = tiles.get(key);
+    const before = known === undefined ? (chunk.tiles.get(key) ?? null) : known.before;
+    tiles.set(key, { key, before, after: texels });
     writeTile(chunk, key, texels);
 }
 
@@ -105,14 +109,12 @@ function finishDrafts(log) {
 
 /** The net change of a log whose chunk has not been replaced, in the shape of a patch's. */
 export function loggedChange(log) {
-    const { objectId, key, chunk } = log;
+    const { objectId, key } = log;
     const cells = netChanges(log.cells, Uint16Array);
     const offsets = netChanges(log.offsets, Int32Array);
-    const tiles = [];
-    log.tiles.forEach((before, tile) => {
-        const after = chunk.tiles.get(tile) ?? null;
-        if (!sameTile(before, after)) tiles.push({ key: tile, before, after });
-    });
+    const tiles = [...log.tiles.values()].filter(({ before, after }) =>
+        before === null ? after !== null : !sameTile(before, after),
+    );
     return { objectId, key, cells, offsets, tiles };
 }
 

@@ -19,7 +19,7 @@ function rewindLog(edit, log, mark) {
     byColour.forEach((indexes, colour) => edit.setBlocks(objectId, key, indexes, colour));
     const offsets = firstValues(log.offsets, mark.offsets);
     edit.setOffsets(objectId, key, [...offsets.keys()], [...offsets.values()]);
-    log.tiles.forEach((before, tile) => {
+    log.tiles.forEach(({ before }, tile) => {
         const cell = cellAt(chunkOrigin(key), tileCellIndex(tile));
         edit.setTile(
             objectId,
@@ -33,7 +33,10 @@ function rewindLog(edit, log, mark) {
     log.offsets.length = mark.offsets;
 }
 
-/** Gives a job that takes back the blocks, corners and tiles that an edit writes to an object from now on. */
+/**
+ * Gives a job that takes back the blocks, corners and tiles that an edit writes to an object from
+ * now on.
+ */
 export function savepoint(edit, objectId) {
     const logs = edit.claim(objectId);
     const marks = new Map();

@@ -7,9 +7,20 @@ import { halfEdgesOf } from './surface/edgeMap.js';
 import { pointAlong, texelPairs } from './surface/halfEdge.js';
 import { positionOf } from './surface/surfacePoint.js';
 import { clipToChart } from './surface/chart.js';
-import { forEachTexel, hasTexel, isWhole } from './surface/rows.js';
+import { hasTexel, isWhole } from './surface/rows.js';
 
-/** Calls `draw(from, to)` for each texel side on a face chart that parts covered from bare. */
+/** Calls `visit(from, to)` for each run of the numbers up to `count` for which `isSet` holds. */
+function forEachRun(count, isSet, visit) {
+    for (let at = 0, from = -1; at <= count; at++) {
+        const isInRun = at < count && isSet(at);
+        if (!isInRun && from >= 0) visit(from, at);
+        from = !isInRun ? -1 : from < 0 ? at : from;
+    }
+}
+
+/**
+ * Calls `draw(from, to)` for each run of texel sides on a face chart that parts covered from bare.
+ */
 function traceWithin({ face, chart }, rows, draw) {
     const { visible, plain } = face.geometry;
     const drawClipped = (...ends) => {
@@ -19,12 +30,24 @@ function traceWithin({ face, chart }, rows, draw) {
     const parting = (row, bits, shown) => (rows[row] ^ bits) & visible[row] & shown;
     const toRight = rows.map((bits, row) => parting(row, bits >> 1, visible[row] >> 1));
     const above = rows.map((_, row) => parting(row, rows[row + 1] ?? 0, visible[row + 1] ?? 0));
-    forEachTexel(toRight, (at) =>
-        drawClipped([(at & 15) + 1, at >> 4], [(at & 15) + 1, (at >> 4) + 1]),
-    );
-    forEachTexel(above, (at) =>
-        drawClipped([at & 15, (at >> 4) + 1], [(at & 15) + 1, (at >> 4) + 1]),
-    );
+    const columns = toRight.reduce((all, bits) => all | bits);
+    for (let line = 1; line < STEPS; line++) {
+        const bit = 1 << (line - 1);
+        if (columns & bit) {
+            forEachRun(
+                STEPS,
+                (row) => toRight[row] & bit,
+                (from, to) => drawClipped([line, from], [line, to]),
+            );
+        }
+        if (above[line - 1] !== 0) {
+            forEachRun(
+                STEPS,
+                (at) => (above[line - 1] >> at) & 1,
+                (from, to) => drawClipped([from, line], [to, line]),
+            );
+        }
+    }
 }
 
 /** The same along the face chart's border, where the texel beyond is bare. */
@@ -32,10 +55,16 @@ function traceBorder(faceChart, rows, rowsOn, draw) {
     halfEdgesOf(faceChart).forEach((halfEdge, at) => {
         const beyond = rowsOn(faceChart.neighbours[at].face);
         if (beyond !== null && isWhole(beyond)) return;
-        for (const { near, far, from, to } of texelPairs(halfEdge)) {
-            if (!hasTexel(rows, near) || (beyond !== null && hasTexel(beyond, far))) continue;
-            draw(pointAlong(halfEdge.near, from), pointAlong(halfEdge.near, to));
-        }
+        const pairs = texelPairs(halfEdge);
+        const isParting = (pair) =>
+            hasTexel(rows, pairs[pair].near) &&
+            (beyond === null || !hasTexel(beyond, pairs[pair].far));
+        forEachRun(pairs.length, isParting, (from, to) =>
+            draw(
+                pointAlong(halfEdge.near, pairs[from].from),
+                pointAlong(halfEdge.near, pairs[to - 1].to),
+            ),
+        );
     });
 }
 

@@ -1,12 +1,24 @@
 import { STEPS, TILE_TEXELS } from '../../project/lattice.js';
 import { remembered } from '../../remembered.js';
-import { QUARTER_TURNS } from './halfEdge.js';
-import { bitsBetween, noRows } from './rows.js';
-import { bitsInWindow, propagateWindows } from './windowPropagation.js';
+import { QUARTER_TURNS, quartersOf } from './halfEdge.js';
+import { bitsBetween, isWhole, noRows } from './rows.js';
+import { bitsInWindow, isInWindow, propagateWindows } from './windowPropagation.js';
 
 // A window that reaches a face from this much further than another has wound round the model, and
 // is the shortest path to nothing. It is twice a face's diagonal.
 const PAST_CUT_LOCUS = 46;
+
+const TILE_CORNERS = [0, STEPS].flatMap((u) => [0, STEPS].map((v) => [u, v]));
+
+/** By quarter turns, the texels of a whole tile as sixteen rows of cells from the top. */
+const TURNED_ROWS = QUARTER_TURNS.map(([cos, sin]) =>
+    Array.from({ length: STEPS }, (_, row) =>
+        Uint8Array.from({ length: STEPS }, (_, column) => {
+            const [right, up] = [column - 7.5, 7.5 - row];
+            return 7.5 + cos * right - sin * up + STEPS * (7.5 + sin * right + cos * up);
+        }),
+    ),
+);
 
 /** Blanks every cell but the nearest of those that show one texel; the first of equals stays. */
 function keepNearest({ width, windows, texels }, contested, startColumn, startRow) {
@@ -53,6 +65,25 @@ export function layOut({ surfacePoint: { faceChart, u, v }, turn, width, height,
     const windows = new Array(width * height).fill(null);
     const texels = new Uint8Array(width * height);
 
+    // While every tile lies on one grid of 16 cells, a tile on a new square of it overlaps none.
+    const squares = new Set();
+    let phase = null;
+    let isOnGrid = true;
+
+    function isClear(left, top) {
+        isOnGrid &&=
+            (phase ??= (left & 15) | ((top & 15) << 4)) === ((left & 15) | ((top & 15) << 4));
+        return isOnGrid && squares.size < squares.add(left + top * 2 ** 15).size;
+    }
+
+    function assignTile(window, left, top) {
+        const turned = TURNED_ROWS[quartersOf(window.cos, window.sin)];
+        for (let row = 0, cell = left + top * width; row < STEPS; row++, cell += width) {
+            windows.fill(window, cell, cell + STEPS);
+            texels.set(turned[row], cell);
+        }
+    }
+
     function assignCells(window) {
         const { x, y, cos: perU, sin: perV } = window;
         const firstColumn = Math.floor(startColumn + perU * (0.5 - x) + perV * (0.5 - y));
@@ -76,10 +107,21 @@ export function layOut({ surfacePoint: { faceChart, u, v }, turn, width, height,
         const cellsPerU = (perU + perV * width) | 0;
         const shown = remembered(region, face, noRows);
         const { touched } = window.faceChart.chart;
+        const isOpen = TILE_CORNERS.every(([u, v]) => isInWindow(window, u - x, v - y));
+        const seen = touched.map((bits, row) => {
+            if (((vs >> row) & 1) === 0) return 0;
+            return bits & us & (isOpen ? bits : bitsInWindow(window, 0.5 - x, row + 0.5 - y, 1));
+        });
+        const left = (firstColumn + Math.min(0, 15 * (perU + perV))) | 0;
+        const top = (firstRow + Math.min(0, 15 * (perV - perU))) | 0;
+        if (isClear(left, top) && isWhole(seen)) {
+            assignTile(window, left, top);
+            region.set(face, seen);
+            return true;
+        }
         for (let row = 0; row < STEPS; row++) {
-            if (((vs >> row) & 1) === 0) continue;
             const first = (firstColumn + perV * row + (firstRow - perU * row) * width) | 0;
-            let bits = touched[row] & us & bitsInWindow(window, 0.5 - x, row + 0.5 - y, 1);
+            let bits = seen[row];
             let assigned = bits;
             for (let at = 0, cell = first; bits !== 0; at++, bits >>= 1, cell += cellsPerU) {
                 if ((bits & 1) === 0) continue;
@@ -115,12 +157,13 @@ export function coverCells({ windows, texels }, bits, rowsOn) {
     let rows = null;
     for (let cell = 0, end = windows.length; cell < end; cell++) {
         if (bits[cell] === 0) continue;
-        if (windows[cell] === null) {
-            blanks++;
-            continue;
+        if (windows[cell] !== window) {
+            window = windows[cell];
+            rows = window && rowsOn(window.faceChart.face);
         }
-        if (windows[cell] !== window) rows = rowsOn((window = windows[cell]).faceChart.face);
-        rows[texels[cell] >> 4] |= 1 << (texels[cell] & 15);
+        const texel = texels[cell];
+        if (rows === null) blanks++;
+        else rows[texel >> 4] |= 1 << (texel & 15);
     }
     return blanks;
 }

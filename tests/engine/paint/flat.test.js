@@ -270,7 +270,7 @@ test('the brush outline is a closed loop that bends over edges', () => {
     push(model, [1, 0, 0], '+x+y y16');
     for (const [target, sides] of [
         [[0.5, 1, 0.5], 32],
-        [[1, 1, 0.5], 30],
+        [[1, 1, 0.5], 24 + 6 * Math.SQRT2],
         [[0.01, 1, 0.99], 24],
         [[1.5, 1, 0.9]],
     ]) {
@@ -280,7 +280,13 @@ test('the brush outline is a closed loop that bends over edges', () => {
             CENTRE,
         );
         assert.equal(objectId, model.objectId);
-        if (sides) assert.equal(lines.length / 6, sides);
+        let around = 0;
+        for (let from = 0; from < lines.length; from += 6) {
+            around += Math.hypot(
+                ...[0, 1, 2].map((axis) => lines[from + axis] - lines[from + axis + 3]),
+            );
+        }
+        if (sides) assert.ok(Math.abs(around * 16 - sides) < 1e-6, `${around * 16}`);
         const loose = new Set();
         for (let from = 0; from < lines.length; from += 3) {
             const name = `${add(times(lines.slice(from, from + 3), 16), [9, 9, 9]).map((it) => it.toFixed(4))}`;
