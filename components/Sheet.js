@@ -1,12 +1,11 @@
 import BottomSheet from '@gorhom/bottom-sheet';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CORNER, GAP, INK, SHEET_WIDTH } from '../constants/index.js';
-import { useToastStore } from '../data/store/toastStore.js';
 import { useBackButton } from '../hooks/useBackButton.js';
+import { useToastClearance } from '../hooks/useToastClearance.js';
 import { useWindowSize } from '../hooks/useWindowSize.js';
 import IconButton from './IconButton.js';
 import PixelText from './PixelText.js';
@@ -29,11 +28,7 @@ export default function Sheet({ title, leading, onClose, children }) {
     const top = insets.top + (isPhone ? GAP.tiny : icon.cell + GAP.large);
     // Until the sheet has measured itself it sets no height, and a list would mount every row.
     const fit = { maxHeight: height - top, paddingBottom: Math.max(insets.bottom, GAP.small) };
-
-    useEffect(() => {
-        useToastStore.setState({ covered: width - left });
-        return () => useToastStore.setState({ covered: 0 });
-    }, [width, left]);
+    useToastClearance(width - left);
 
     return (
         <View style={[styles.dock, { top, left, right }]}>

@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { BORDER_WIDTH, CORNER, INK, TOUCH_SIZE } from '../constants/index.js';
 import SpringButton from './SpringButton.js';
 
-/** A button that shows `colour`, a CSS colour. Children are drawn over it. */
-export default function Swatch({ colour, selected, children, ...button }) {
+/** A button that shows `colour`, a CSS colour. `marked` borders it in white. Children lie over it. */
+export default function Swatch({ colour, selected, marked, children, ...button }) {
     return (
         <SpringButton
             selected={selected}
-            faceStyle={[styles.frame, selected && styles.selected]}
+            faceStyle={[styles.frame, marked && styles.marked, selected && styles.selected]}
             {...button}
         >
             <View style={[styles.colour, { backgroundColor: colour }]}>{children}</View>
@@ -24,6 +24,7 @@ const styles = StyleSheet.create({
         borderRadius: CORNER.control,
         borderWidth: BORDER_WIDTH,
     },
+    marked: { borderColor: INK.white },
     selected: { borderColor: INK.yellow },
     colour: {
         flex: 1,

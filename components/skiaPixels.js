@@ -19,3 +19,18 @@ export function withImage(rgba, width, height, action) {
         data.dispose();
     }
 }
+
+/** A picture file's `{ rgba, width, height }`, or null if Skia cannot read it. */
+export function decodePicture(bytes) {
+    const data = Skia.Data.fromBytes(bytes);
+    const image = Skia.Image.MakeImageFromEncoded(data);
+    try {
+        if (!image) return null;
+        const [width, height] = [image.width(), image.height()];
+        const rgba = image.readPixels(0, 0, rgbaFormat(width, height));
+        return rgba ? { rgba, width, height } : null;
+    } finally {
+        image?.dispose();
+        data.dispose();
+    }
+}

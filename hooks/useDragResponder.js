@@ -9,6 +9,13 @@ export const DRAG_STYLE = Platform.select({ web: { touchAction: 'none', userSele
 
 const SIDEWAYS_SLOP = 6;
 
+const preventDefault = (event) => event.preventDefault();
+
+// Otherwise Chrome takes a quick drag for a fling, and swallows the tap that follows.
+const NO_FLING = Platform.select({
+    web: { ref: (element) => element?.addEventListener('touchmove', preventDefault) },
+});
+
 const isMeant = () => !touchGuard.isPenDown();
 
 /** The `handlers` that keep a drag to its end, once `measure(event)` has seen where it began. */
@@ -44,6 +51,7 @@ export function useDragResponder(callbacks) {
     const { measure, handlers } = useDrag(callbacks);
     return {
         ...handlers,
+        ...NO_FLING,
         onStartShouldSetResponder: isMeant,
         onResponderGrant(event) {
             measure(event);

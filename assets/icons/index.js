@@ -62,4 +62,5 @@ export const ICONS = {
     anyColour: { dark: require('./dark/anyColour.png'), light: require('./light/anyColour.png') },
     mark: { dark: require('./dark/mark.png'), light: require('./light/mark.png') },
     tray: { dark: require('./dark/tray.png'), light: require('./light/tray.png') },
+    replace: { dark: require('./dark/replace.png'), light: require('./light/replace.png') },
 };

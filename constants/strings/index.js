@@ -1,3 +1,4 @@
+import colours from './colours.js';
 import common from './common.js';
 import editor from './editor.js';
 import edits from './edits.js';
@@ -23,6 +24,7 @@ import vox from './vox.js';
 
 /** English, by area: the key 'common.locked' is `locked` in common.js. */
 export default {
+    colours,
     common,
     editor,
     edits,

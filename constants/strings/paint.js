@@ -27,6 +27,7 @@ export default {
         plane: 'tap to flood one plane',
         surface: 'tap to flood across edges',
         blocks: 'tap to recolour whole blocks',
+        everywhere: 'tap a colour to replace all of it',
     },
     done: 'Done',
     more: 'More tools',
@@ -45,7 +46,14 @@ export default {
     area: '{{width}}×{{height}}',
     anyColour: 'Any colour',
     swapColours: 'Swap colours',
-    fillModes: { face: 'Face', plane: 'Plane', surface: 'Across', blocks: 'Blocks' },
+    fillModes: {
+        face: 'Face',
+        plane: 'Plane',
+        surface: 'Across',
+        blocks: 'Blocks',
+        everywhere: 'Everywhere',
+    },
+    fillMode: 'Fill mode',
 
     reminders: {
         switchOff: 'Switch off {{setting}}',

@@ -16,6 +16,8 @@ const PASSING = {
     stylusSeen: false,
     // Grows with each colour that is chosen, even the one already in hand.
     colourChoices: 0,
+    // The colour of the palette's swatch that is being edited, or null.
+    swatch: null,
 };
 
 export const useToolStore = createSettingsStore('tools', REMEMBERED, { passing: PASSING });

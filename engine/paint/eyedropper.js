@@ -3,9 +3,7 @@ import { Refusal } from '../Refusal.js';
 import { turnTexel } from './ink/ink.js';
 import { uprightTurn } from './surface/surfacePoint.js';
 import { texelAt } from './surface/rows.js';
-import { blockColourOf, tileOf } from './surface/surface.js';
-
-const shownAt = (face, texel) => tileOf(face)?.[texel] || blockColourOf(face);
+import { shownAt, tileOf } from './surface/surface.js';
 
 /** The `{ rgb, material, emissiveStrength }` under a point of a view, or null. */
 export function pickColour(view, point) {

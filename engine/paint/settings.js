@@ -43,9 +43,11 @@ export const DEFAULT_SETTINGS = {
     warn() {},
 };
 
+/** The fills that spread from a point, and so heed `anyColour`. */
+export const FLOODS = ['plane', 'surface'];
 /** The areas that a fill or a gradient can cover. */
-export const FILL_AREAS = ['face', 'plane', 'surface'];
-export const FILL_MODES = [...FILL_AREAS, 'blocks'];
+export const FILL_AREAS = ['face', ...FLOODS];
+export const FILL_MODES = [...FILL_AREAS, 'blocks', 'everywhere'];
 
 /** Whole settings from some, with those that a tool `fixes` over them. */
 export function withDefaults(chosen, fixed) {

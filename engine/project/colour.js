@@ -39,16 +39,6 @@ export function toHsv(rgb) {
     return { hue: ((sector + 6) % 6) / 6, saturation: range / most, value: most / 255 };
 }
 
-/** The colours that the project's blocks have had, oldest first. */
-export function blockColours({ objects, volumes, palette }) {
-    const used = new Set();
-    for (const id of objects.keys()) {
-        volumes.get(id)?.chunks.forEach(({ table }) => table.forEach((index) => used.add(index)));
-    }
-    used.delete(0);
-    return [...new Set([...used].sort((a, b) => a - b).map((index) => palette.entries[index].rgb))];
-}
-
 export function colourDistance(a, b) {
     const red = (a >> 16) - (b >> 16);
     const green = ((a >> 8) & 255) - ((b >> 8) & 255);

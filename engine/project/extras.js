@@ -1,4 +1,5 @@
 import { isTray } from '../paint/stamp/tray.js';
+import { isSwatches } from '../swatches/swatches.js';
 
 // Extras are kept with a project, but are no undo steps. Each is JSON that may hold typed arrays,
 // is replaced whole by `document.setExtra`, and is undefined until then.
@@ -7,6 +8,7 @@ import { isTray } from '../paint/stamp/tray.js';
 const EXTRAS = {
     activeObjectId: (id) => typeof id === 'string',
     foldedLayerIds: (ids) => Array.isArray(ids) && ids.every((id) => typeof id === 'string'),
+    swatches: isSwatches,
     tray: isTray,
 };
 

@@ -9,9 +9,12 @@ import { createInk } from '../ink/ink.js';
 import { createMirror } from '../ink/mirror.js';
 import { createMixer, mixes } from '../ink/mixer.js';
 import { withDefaults } from '../settings.js';
-import { blockColourOf, tileOf } from '../surface/surface.js';
+import { texelAt } from '../surface/rows.js';
+import { blockColourOf, shownAt, tileOf } from '../surface/surface.js';
+import { hasColour, objectsInReach, regionShowing } from './everywhere.js';
 import { fillBlocks } from './fillBlocks.js';
 import { addMirrorImage, FACES_A_TURN, regionAt } from './region.js';
+import { replaceColour } from './replaceColour.js';
 
 /** The most faces that one fill floods, and the most different tiles that it makes. */
 const FILL_FACE_LIMIT = 200000;
@@ -20,6 +23,8 @@ const FILL_TILE_LIMIT = 32768;
 const PREVIEW_FACE_LIMIT = 600;
 
 const newMap = () => new Map();
+
+const tooManyFaces = () => new Refusal('painting.tooManyFaces', { limit: FILL_FACE_LIMIT });
 
 /**
  * Gives `tileFor(face, rows, before)`, a face's filled tile. Faces with the same tile, rows and ink
@@ -73,6 +78,46 @@ function* changesIn(region, settings, inkOn, mix) {
     return changes;
 }
 
+/** A job that paints a region, and gives whether that changed anything. */
+function* paintRegion(edit, region, settings, inkOn, mix) {
+    const { faces, tiles } = yield* asPart(changesIn(region, settings, inkOn, mix), 0, 0.5);
+    for (let at = 0; at < faces.length; at++) {
+        const { surface, x, y, z, direction } = faces[at];
+        edit.setTile(surface.objectId, x, y, z, direction, tiles[at]);
+        if (at % (4 * FACES_A_TURN) === 4 * FACES_A_TURN - 1) yield 0.5 + (0.5 * at) / faces.length;
+    }
+    return faces.length > 0;
+}
+
+/**
+ * A job that replaces the colour at a surface point in every object within reach. Through a stencil
+ * it paints what shows that colour, and leaves the blocks. Both halves of a model are reached
+ * anyway, so Mirror only folds the stencil's pattern.
+ */
+function* fillEverywhere(edit, { faceChart: { face }, u, v }, settings, mirror, screenUp) {
+    const { project } = edit;
+    const { colour, stencil, warn } = settings;
+    const mix = createMixer(edit, settings);
+    const ink = colour === null ? 0 : edit.colourIndex(colour);
+    // Only now, since making room for the ink may have merged rare colours.
+    const tapped = shownAt(face, texelAt(u, v));
+    const { reached, spared } = objectsInReach(project);
+
+    function* paintThroughStencil() {
+        const search = regionShowing(project, reached, tapped, FILL_FACE_LIMIT);
+        const region = yield* asPart(search, 0, 0.5);
+        if (region === null) throw tooManyFaces();
+        const inkOn = createInk(edit, settings, mirror, screenUp);
+        return yield* asPart(paintRegion(edit, region, settings, inkOn, mix), 0.5, 1);
+    }
+
+    const job = stencil
+        ? paintThroughStencil()
+        : replaceColour(edit, reached, tapped, mix(tapped, tapped, ink, 0));
+    if (!(yield* asPart(job, 0, 0.9))) warn('painting.nothingToFill');
+    else if (yield* asPart(hasColour(project, spared, tapped), 0.9, 1)) warn('colours.spared');
+}
+
 /**
  * A job that fills from a point of a view, within an open edit, and gives whether the point was on
  * the model. With an `endPoint` it lays a gradient from the one to the other. A fill that is too
@@ -95,19 +140,18 @@ export function* fill(edit, view, chosenSettings, point, endPoint) {
         yield* fillBlocks(edit, face, settings, mirror);
         return true;
     }
+    if (settings.fillMode === 'everywhere') {
+        yield* fillEverywhere(edit, start, settings, mirror, view.up);
+        return true;
+    }
     const region = yield* asPart(regionAt(start, settings, FILL_FACE_LIMIT), 0, 0.5);
-    if (region === null) throw new Refusal('painting.tooManyFaces', { limit: FILL_FACE_LIMIT });
+    if (region === null) throw tooManyFaces();
     if (mirror !== null) yield* asPart(addMirrorImage(region, mirror), 0.5, 0.6);
     const mix = createMixer(edit, settings);
     const inkOn = createInk(edit, settings, mirror, view.up);
-    const { faces, tiles } = yield* asPart(changesIn(region, settings, inkOn, mix), 0.6, 0.8);
-    for (let at = 0; at < faces.length; at++) {
-        const { x, y, z, direction } = faces[at];
-        edit.setTile(objectId, x, y, z, direction, tiles[at]);
-        if (at % (4 * FACES_A_TURN) === 4 * FACES_A_TURN - 1) yield 0.8 + (0.2 * at) / faces.length;
-    }
-    if (faces.length === 0) settings.warn('painting.nothingToFill');
-    else mirror?.end([objectId]);
+    const hasChanged = yield* asPart(paintRegion(edit, region, settings, inkOn, mix), 0.6, 1);
+    if (hasChanged) mirror?.end([objectId]);
+    else settings.warn('painting.nothingToFill');
     return true;
 }
 

@@ -25,7 +25,7 @@ function spread(rows, open) {
 }
 
 /** Gives the function from a face chart to its texels that show one of `colours`, or to null. */
-function matcherFor(colours) {
+export function matcherFor(colours) {
     const byChart = new Map();
     return ({ face, chart }) => {
         const tile = tileOf(face);

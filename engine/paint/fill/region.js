@@ -2,7 +2,7 @@ import { colourKey } from '../../project/palette.js';
 import { remembered } from '../../remembered.js';
 import { reflectRows } from '../ink/mirror.js';
 import { forEachTexel, noRows, texelAt } from '../surface/rows.js';
-import { blockColourOf, tileOf } from '../surface/surface.js';
+import { shownAt } from '../surface/surface.js';
 import { addToRegion, flood, inPlaneOf } from './flood.js';
 import { leastFaces } from './leastFaces.js';
 
@@ -15,8 +15,7 @@ export const FACES_A_TURN = 64;
  */
 function coloursToCover({ faceChart: { face }, u, v }, settings) {
     if (settings.anyColour || settings.shade !== null) return null;
-    const shownAt = (texel) => tileOf(face)?.[texel] || blockColourOf(face);
-    const colours = new Set([shownAt(texelAt(u, v))]);
+    const colours = new Set([shownAt(face, texelAt(u, v))]);
     if (settings.gradient !== undefined) {
         const { indexByKey } = face.surface.project.palette;
         const ends = [settings.colour, settings.endColour].map((at) =>
@@ -24,7 +23,7 @@ function coloursToCover({ faceChart: { face }, u, v }, settings) {
         );
         if (ends.some((index) => colours.has(index))) return new Set(ends);
     } else if (settings.stencil?.kind === 'tile') {
-        forEachTexel(face.geometry.visible, (texel) => colours.add(shownAt(texel)));
+        forEachTexel(face.geometry.visible, (texel) => colours.add(shownAt(face, texel)));
     }
     return colours;
 }

@@ -1,3 +1,4 @@
+import { pngSize } from '../../pngSize.js';
 import { MATERIALS, MAX_EMISSIVE_STRENGTH } from '../../project/palette.js';
 import { Refusal } from '../../Refusal.js';
 
@@ -17,16 +18,11 @@ export const PICTURE_LIMIT = 256;
 /** An imported picture with more colours than this is posterised. */
 export const PICTURE_COLOURS = 4096;
 
-const PNG_START = [0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a];
-const PNG_HEADER_BYTES = 24;
-
 /** Refuses, from its header alone, a file that is no PNG or is too large to be a stamp. */
 export function checkPng(bytes) {
-    if (bytes.length < PNG_HEADER_BYTES || PNG_START.some((byte, at) => bytes[at] !== byte)) {
-        throw new Refusal('painting.notPng');
-    }
-    const header = new DataView(bytes.buffer, bytes.byteOffset);
-    if (Math.max(header.getUint32(16), header.getUint32(20)) > PICTURE_LIMIT) throw tooLarge();
+    const size = pngSize(bytes);
+    if (size === null) throw new Refusal('painting.notPng');
+    if (Math.max(size.width, size.height) > PICTURE_LIMIT) throw tooLarge();
 }
 
 export const tooLarge = () => new Refusal('painting.pictureTooLarge', { limit: PICTURE_LIMIT });

@@ -112,3 +112,6 @@ export function createSurface(project, objectId) {
 export const tileOf = ({ surface, x, y, z, direction }) => surface.shape.tile(x, y, z, direction);
 
 export const blockColourOf = ({ surface, x, y, z }) => surface.shape.colour(x, y, z);
+
+/** The palette index that a texel shows, painted or bare. */
+export const shownAt = (face, texel) => tileOf(face)?.[texel] || blockColourOf(face);

@@ -8,14 +8,13 @@ import { fromHsv, toHex, toHsv } from '../../../engine/project/colour.js';
 import Bands from './Bands.js';
 import ColourPad from './ColourPad.js';
 
-const SIDE = 168;
 const SHARES = Array.from({ length: 21 }, (_, band) => band / 20);
 const WHITENING = SHARES.map((share) => `rgba(255, 255, 255, ${1 - share})`);
 const DARKENING = SHARES.map((share) => `rgba(0, 0, 0, ${share})`);
 const pureHue = (hue) => toHex(fromHsv({ hue, saturation: 1, value: 1 }));
 const HUES = SHARES.map(pureHue);
 
-export default function ColourMixer() {
+export default function ColourMixer({ width, height }) {
     const { t } = useTranslation();
     const rgb = useToolStore((state) => state.rgb);
     // Greys have no hue of their own, so the last mix is kept while it still gives this colour.
@@ -32,8 +31,8 @@ export default function ColourMixer() {
         <View style={styles.row}>
             <ColourPad
                 label={t('editor.colour.shade')}
-                width={SIDE}
-                height={SIDE}
+                width={width - GAP.small - TOUCH_SIZE}
+                height={height}
                 mark={{ x: hsv.saturation, y: 1 - hsv.value }}
                 onPick={({ x, y }) => mix({ saturation: x, value: 1 - y })}
             >
@@ -44,7 +43,7 @@ export default function ColourMixer() {
             <ColourPad
                 label={t('editor.colour.hue')}
                 width={TOUCH_SIZE}
-                height={SIDE}
+                height={height}
                 mark={{ x: 0.5, y: hsv.hue }}
                 onPick={({ y }) => mix({ hue: y })}
             >

@@ -1,43 +1,62 @@
-import { useState } from 'react';
+import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { GAP } from '../../../constants/index.js';
+import { GAP, TOUCH_SIZE } from '../../../constants/index.js';
+import { useEditorStore } from '../../../data/store/editorStore.js';
 import { useToolStore } from '../../../data/store/toolStore.js';
-import { blockColours } from '../../../engine/project/colour.js';
+import { usedColours } from '../../../engine/project/usedColours.js';
+import { useJobResult } from '../../../hooks/useJobResult.js';
+import { useSafePadding } from '../../../hooks/useSafePadding.js';
+import { useToastClearance } from '../../../hooks/useToastClearance.js';
+import { useWindowSize } from '../../../hooks/useWindowSize.js';
 import Popover from '../Controls/Popover.js';
 import { usePaintPanel } from '../Paint/usePaintPanel.js';
 import ColourMixer from './ColourMixer.js';
 import HexField from './HexField.js';
+import KeepColourButtons from './KeepColourButtons.js';
 import MaterialChoice from './MaterialChoice.js';
+import PaletteEditor from './PaletteEditor.js';
+import { COLUMNS } from './PaletteGrid.js';
 import SwatchGrid from './SwatchGrid.js';
 
 const MODEL_COLOUR_LIMIT = 256;
+const WIDTH = COLUMNS * TOUCH_SIZE;
+// On a phone, low enough that the palette shows beneath, as a sign that there is more.
+const MIXER_HEIGHT = { phone: 84, tablet: 140 };
 
-export default function ColourPicker({ stage }) {
-    const { project } = stage.document;
+/** A narrow column at the side, so that the model stays in sight. */
+export default function ColourPicker({ stage: { document } }) {
+    const { isPhone, icon } = useWindowSize();
+    const { paddingRight } = useSafePadding(GAP.small);
     // A tall paint panel already shows them.
     const withMaterials = !usePaintPanel().isTall;
     const recentColours = useToolStore((state) => state.recentColours);
-    const [modelColours] = useState(() => blockColours(project).slice(0, MODEL_COLOUR_LIMIT));
-    const recent = <SwatchGrid name="recent" colours={recentColours} />;
+    const revision = useEditorStore(() => document.project.revision);
+    const modelColours = useJobResult(
+        // eslint-disable-next-line react-hooks/exhaustive-deps -- The project changes in place.
+        useCallback(() => usedColours(document.project, MODEL_COLOUR_LIMIT), [document, revision]),
+    );
+    useToastClearance(isPhone ? WIDTH + 2 * GAP.medium + paddingRight + icon.cell : 0);
     return (
-        <Popover width={516}>
-            <View style={styles.row}>
-                <ColourMixer />
-                <View style={styles.fields}>
+        <Popover aside width={WIDTH + 2 * GAP.medium}>
+            <View style={styles.top}>
+                <View style={styles.row}>
                     <HexField style={styles.hex} />
-                    {withMaterials ? <MaterialChoice /> : recent}
+                    <KeepColourButtons document={document} />
                 </View>
+                <ColourMixer width={WIDTH} height={MIXER_HEIGHT[isPhone ? 'phone' : 'tablet']} />
+                {withMaterials && <MaterialChoice />}
             </View>
-            {withMaterials && recent}
-            <SwatchGrid name="model" colours={modelColours} />
+            <PaletteEditor document={document} />
+            <SwatchGrid name="recent" colours={recentColours} />
+            <SwatchGrid name="model" colours={modelColours ?? []} />
         </Popover>
     );
 }
 
 const styles = StyleSheet.create({
-    row: { flexDirection: 'row', gap: GAP.medium },
-    fields: { flex: 1, gap: GAP.small },
+    top: { gap: GAP.small },
     // Clear of the Close button.
-    hex: { marginRight: 52 },
+    row: { flexDirection: 'row', alignItems: 'flex-end', marginRight: 40 },
+    hex: { flex: 1, marginRight: GAP.tiny },
 });

@@ -2,27 +2,24 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import PixelText from '../../../components/PixelText.js';
 import IconButton from '../../../components/IconButton.js';
-import Swatch from '../../../components/Swatch.js';
-import { STARTER_COLOURS } from '../../../constants/colours.js';
-import { INK, TOUCH_SIZE } from '../../../constants/index.js';
+import { TOUCH_SIZE } from '../../../constants/index.js';
 import { togglePopover, useEditorStore } from '../../../data/store/editorStore.js';
-import { chooseColour, useToolStore } from '../../../data/store/toolStore.js';
-import { toHex } from '../../../engine/project/colour.js';
+import { useToolStore } from '../../../data/store/toolStore.js';
 import { clamp } from '../../../engine/vector.js';
 import OptionPanel from '../Controls/OptionPanel.js';
 import ColourPicker from './ColourPicker.js';
+import { chooseSwatch, useChosenSwatch, useSwatches } from './paletteActions.js';
+import SwatchRow from './SwatchRow.js';
 
-const STARTERS = Object.entries(STARTER_COLOURS);
-
-/** The starter colours, led by the current one when it is not among them. */
-export default function SwatchBar() {
+/** The colour picker's button, and the strip of the project's palette. */
+export default function SwatchBar({ stage }) {
     const { t } = useTranslation();
+    const swatches = useSwatches(stage.document);
+    const chosen = useChosenSwatch(swatches);
     const current = useToolStore((state) => state.rgb);
-    const material = useToolStore((state) => state.material);
     const isPicking = useEditorStore((state) => state.popover === ColourPicker);
-    const place = STARTERS.findIndex(([, rgb]) => rgb === current);
+    const place = swatches.indexOf(current);
     const strip = useRef(null);
     const scrolled = useRef(0);
     const [width, setWidth] = useState(0);
@@ -54,27 +51,16 @@ export default function SwatchBar() {
                 // A mouse has no sideways wheel.
                 onWheel={({ currentTarget, deltaY }) => currentTarget.scrollBy(deltaY, 0)}
             >
-                {(place >= 0 ? STARTERS : [['mixed', current], ...STARTERS]).map(([name, rgb]) => (
-                    <Swatch
-                        key={name}
-                        label={t(`editor.colour.names.${name}`)}
-                        colour={toHex(rgb)}
-                        selected={rgb === current}
-                        onPress={() => chooseColour({ rgb })}
-                    >
-                        {rgb === current && material !== 'matte' && (
-                            <PixelText style={styles.mark}>
-                                {t(`editor.colour.materialMarks.${material}`)}
-                            </PixelText>
-                        )}
-                    </Swatch>
-                ))}
+                <SwatchRow
+                    swatches={swatches}
+                    marked={isPicking ? chosen : null}
+                    onChoose={chooseSwatch}
+                />
             </ScrollView>
         </OptionPanel>
     );
 }
 
 const styles = StyleSheet.create({
-    mark: { paddingLeft: 3, paddingRight: 2, backgroundColor: INK.black },
     panel: { flexShrink: 1 },
 });

@@ -10,8 +10,11 @@ import { useKeyboardHeight } from '../../../hooks/useKeyboardHeight.js';
 import { usePaintPanel } from '../Paint/usePaintPanel.js';
 import Stack from './Stack.js';
 
-/** A panel that rises from the options bar, or stands at the top if `high` or typed in. */
-export default function Popover({ width, clearOfClose, high, right, children }) {
+/**
+ * A panel that rises from the options bar, or stands at the top if `high` or typed in. One that is
+ * `aside` may take the full height, at whichever side leaves more of the model in sight.
+ */
+export default function Popover({ width, clearOfClose, high, right, aside, children }) {
     const { t } = useTranslation();
     const hasPanel = usePaintPanel().isShown;
     const isTyping = useKeyboardHeight() > 0;
@@ -19,11 +22,12 @@ export default function Popover({ width, clearOfClose, high, right, children }) 
         <Stack
             style={[
                 styles.area,
-                !isTyping && !high && styles.low,
-                (right || hasPanel) && styles.right,
+                !isTyping && !high && !aside && styles.low,
+                (right || aside || hasPanel) && styles.right,
+                aside && hasPanel && styles.left,
             ]}
         >
-            <Panel style={[styles.panel, { width }]}>
+            <Panel style={[styles.panel, aside && styles.tall, { width }]}>
                 <FormScroll contentStyle={[styles.content, clearOfClose && styles.narrow]}>
                     {children}
                 </FormScroll>
@@ -41,6 +45,7 @@ export default function Popover({ width, clearOfClose, high, right, children }) 
 
 const styles = StyleSheet.create({
     area: { ...StyleSheet.absoluteFill, alignItems: 'center' },
+    left: { alignItems: 'flex-start' },
     right: { alignItems: 'flex-end' },
     low: { justifyContent: 'flex-end' },
     panel: {
@@ -50,6 +55,7 @@ const styles = StyleSheet.create({
         padding: 0,
         backgroundColor: INK.densePanel,
     },
+    tall: { maxHeight: '100%' },
     content: { padding: GAP.medium },
     narrow: { paddingRight: 56 },
     close: { position: 'absolute', top: GAP.tiny, right: GAP.tiny },
