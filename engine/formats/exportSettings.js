@@ -20,8 +20,10 @@ export const EXPORT_DEFAULTS = {
 export const isVoxelSize = (metres) =>
     Number.isFinite(metres) && metres >= VOXEL_SIZE_RANGE.least && metres <= VOXEL_SIZE_RANGE.most;
 
-const hasBlocks = (project, { id }) =>
-    [...volumeOf(project, id).chunks.values()].some(({ count }) => count > 0);
+function hasBlocks(project, { id }) {
+    for (const { count } of volumeOf(project, id).chunks.values()) if (count > 0) return true;
+    return false;
+}
 
 /** The objects that a scope exports. `selection` is a list of object ids. Cutters are never in it. */
 export function scopedObjects(project, scope, selection = []) {

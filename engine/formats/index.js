@@ -15,6 +15,7 @@ import voxproj from './voxproj/format.js';
  *   A project is always written whole, and is not on the Export screen.
  * @property {'y' | 'z'} [upAxis] - The one that its readers expect.
  * @property {Function} write - From `(project, objects, options)` to a job giving `{ bytes, warnings }`.
+ * @property {Function} [note] - From `(objects, scope)` to the key of a remark to show first, or false.
  * @property {Function} [read] - From `(bytes, names)` to a job giving `{ project, warnings }`,
  *   and `hasVoxelSize` if the file gave the project its own.
  * @property {string} [magic] - With `read`: the ASCII that its files start with.

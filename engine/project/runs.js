@@ -10,7 +10,8 @@ export function packRuns(rows, slots) {
     const slotsAWord = 4 / slots.BYTES_PER_ELEMENT;
     const wordsARow = CHUNK_SIZE / slotsAWord;
     const repeated = slotsAWord === 4 ? 0x01010101 : 0x00010001;
-    const runs = [];
+    const runs = new Uint16Array(2 * CHUNK_CELLS);
+    let length = 0;
     let start = 0;
     let current = slots[0];
     let currentWord = Math.imul(current, repeated);
@@ -20,15 +21,17 @@ export function packRuns(rows, slots) {
             if (words[word] === currentWord) continue;
             for (let index = word * slotsAWord, stop = index + slotsAWord; index < stop; index++) {
                 if (slots[index] === current) continue;
-                runs.push(index - start, current);
+                runs[length++] = index - start;
+                runs[length++] = current;
                 start = index;
                 current = slots[index];
             }
             currentWord = Math.imul(current, repeated);
         }
     }
-    runs.push(CHUNK_CELLS - start, current);
-    return new Uint16Array(runs);
+    runs[length++] = CHUNK_CELLS - start;
+    runs[length++] = current;
+    return new Uint16Array(runs.subarray(0, length));
 }
 
 /** Adds a run to a plain array of them, or lengthens the last one if it has the same slot. */

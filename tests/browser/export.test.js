@@ -38,6 +38,7 @@ const sizeOf = ({ objects }) => boxRound(objects[0].triangles).size;
 test('a 10-block cube exports as a GLB of one metre, and settings are remembered', async (t) => {
     const app = await openExport({ test: t }, boxFile([10, 10, 10]));
     await app.see('Size: 1 x 1 x 1 m');
+    await app.see('Crate.glb will hold: Object 1');
     const glb = await app.download('Save file');
     assert.equal(glb.name, 'Crate.glb');
     await assertValidGlb(glb.bytes);
@@ -45,7 +46,7 @@ test('a 10-block cube exports as a GLB of one metre, and settings are remembered
     assert.match(readGlb(glb.bytes).json.asset.generator, / \d+\.\d+\.\d+$/);
 
     await app.press('Selection');
-    await app.see('Nothing to export. Select an object that has blocks.');
+    await app.see('Crate.glb will hold: Object 1');
     await app.press('Whole project');
     await app.fill('Voxel size', '0');
     await app.see('Enter a size from 0.0001 to 1000');

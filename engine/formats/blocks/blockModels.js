@@ -1,4 +1,4 @@
-import { asPart, inTurn } from '../../jobs.js';
+import { asPart, inTurn, overItems } from '../../jobs.js';
 import { cutSignature, rowsAfterCuts } from '../../cuts/cuts.js';
 import {
     boxCentre,
@@ -6,17 +6,17 @@ import {
     chunkBounds,
     joinBoxes,
     objectSummary,
-    worldBounds,
+    worldBox,
 } from '../../project/bounds.js';
 import { chunkRuns, createChunk, forEachBit, openChunk, writeCells } from '../../project/chunk.js';
 import { cellAt, tileCellIndex } from '../../project/lattice.js';
-import { volumeOf } from '../../project/project.js';
 import { cutShape } from '../../project/shape.js';
 import { transformOf } from '../../project/transform.js';
 import { Refusal } from '../../Refusal.js';
+import { overChunks } from '../overChunks.js';
 import { createColourVote } from './colourVote.js';
 import { createOutsideColours } from './outsideColour.js';
-import { enlarge, shrink } from './resample.js';
+import { enlarge, packed, shrink } from './resample.js';
 
 // VOX and SCHEM hold unit blocks of one colour each.
 
@@ -47,14 +47,15 @@ function* plainChunk(project, shape, chunk, colourAt) {
         if (shape.has(x, y, z)) writeCells(copy, index, 1, colourAt(x, y, z));
         if (++done % PAINTED_BLOCKS_A_STEP === 0) yield done / chunk.tiles.size;
     }
-    return copy;
+    return packed(copy);
 }
 
 function* blockModelOf(project, object, middle, vote) {
     const shape = cutShape(project, object.id);
     const colourAt = createOutsideColours(project, object, shape, middle, vote);
-    const stored = [...volumeOf(project, object.id).chunks.values()];
-    const plain = inTurn(stored, (chunk) => plainChunk(project, shape, chunk, colourAt));
+    const plain = overChunks(project, object, (chunk) =>
+        plainChunk(project, shape, chunk, colourAt),
+    );
     const all = yield* asPart(plain, 0, object.scale === 1 ? 1 : 0.2);
     let chunks = all.filter(({ count }) => count > 0);
     if (object.scale > 1) chunks = yield* asPart(enlarge(chunks, object.scale), 0.2, 1);
@@ -68,34 +69,52 @@ export function boxRound({ transform }, chunks) {
     return boxToWorld(transform, chunks.map(chunkBounds).reduce(joinBoxes));
 }
 
-/** A job that gives the `blockModels` of those objects that have blocks left, with `warnings`. */
-export function* toBlockModels(project, objects, blockLimit) {
+/** A job giving the `box` round objects and their `count` of blocks once scaled, before any cut. */
+function* survey(project, objects) {
+    const all = { box: null, count: 0 };
+    yield* overItems(objects, (object) => {
+        all.box = joinBoxes(all.box, worldBox(project, object));
+        all.count += objectSummary(project, object.id).count * object.scale ** 3;
+    });
+    return all;
+}
+
+/**
+ * A job that gives the `blockModels` of those objects that have blocks left, the `box` round them
+ * and `warnings`. `checkBox` may refuse the box round the uncut objects, before any work is done.
+ */
+export function* toBlockModels(project, objects, blockLimit, checkBox) {
     const checkCount = (count) => {
         if (count > blockLimit) throw new Refusal('vox.exportTooManyBlocks', { limit: blockLimit });
     };
-    const countOf = ({ id }) => objectSummary(project, id).count;
-    checkCount(objects.reduce((sum, object) => sum + countOf(object) * object.scale ** 3, 0));
+    const uncut = yield* asPart(survey(project, objects), 0, 0);
+    if (uncut.box === null) throw new Refusal('vox.nothingLeft');
+    checkBox?.(uncut.box);
+    checkCount(uncut.count);
 
-    const box = worldBounds(project, objects);
-    const middle = box && boxCentre(box);
+    const middle = boxCentre(uncut.box);
     const vote = createColourVote(project.palette);
+    const blockModels = [];
+    let box = null;
     let made = 0;
-    function* countedModel(object) {
+    function* addModel(object) {
         const blockModel = yield* blockModelOf(project, object, middle, vote);
+        if (blockModel.chunks.length === 0) return;
         for (const chunk of blockModel.chunks) {
-            // Packing is the slow part of what follows, and here it can yield.
+            // These are the slow part of what follows, and here they can yield.
             chunkRuns(chunk);
+            chunkBounds(chunk);
             checkCount((made += chunk.count));
             yield 1;
         }
-        return blockModel;
+        blockModels.push(blockModel);
+        box = joinBoxes(box, boxRound(blockModel, blockModel.chunks));
     }
-    const all = yield* inTurn(objects.filter(countOf), countedModel, countOf);
-    const blockModels = all.filter(({ chunks }) => chunks.length > 0);
-    if (blockModels.length === 0) throw new Refusal('vox.nothingLeft');
+    yield* inTurn(objects, addModel, ({ id }) => objectSummary(project, id).count);
+    if (box === null) throw new Refusal('vox.nothingLeft');
     const warnings = [{ code: 'vox.blocksOnly', values: {} }];
     if (blockModels.some(({ object }) => object.scale !== 1)) {
         warnings.push({ code: 'vox.resampled', values: {} });
     }
-    return { blockModels, warnings };
+    return { blockModels, box, warnings };
 }

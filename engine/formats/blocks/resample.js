@@ -1,9 +1,21 @@
-import { forEachBit, openChunk, readCell } from '../../project/chunk.js';
+import { asPart, overEntries } from '../../jobs.js';
+import { chunkBounds } from '../../project/bounds.js';
+import { forEachBit, openChunk, packChunk, readCell } from '../../project/chunk.js';
 import { cellAt, FACE_NORMALS } from '../../project/lattice.js';
 import { createVolume, fillBox } from '../../project/volume.js';
 import { isFaceVisible } from './exposure.js';
 
 const ROWS_A_STEP = 1024;
+
+/** About 70 MB. */
+const OPEN_CHUNK_LIMIT = 2048;
+
+/** Frees the open cells of a chunk that the export has made. */
+export function packed(chunk) {
+    chunkBounds(chunk);
+    packChunk(chunk);
+    return chunk;
+}
 
 // Both jobs take an object's chunks and give chunks of unit blocks, on the same axes.
 
@@ -12,7 +24,16 @@ export function* enlarge(chunks, scale) {
     const volume = createVolume();
     const scaled = (value) => Math.ceil(value * scale - 0.5);
     let rowsWritten = 0;
+    let packedCount = 0;
     for (const [done, chunk] of chunks.entries()) {
+        if (volume.chunks.size > packedCount + OPEN_CHUNK_LIMIT) {
+            packedCount = volume.chunks.size;
+            yield* asPart(
+                overEntries(volume.chunks, packed),
+                done / chunks.length,
+                done / chunks.length,
+            );
+        }
         const { slots, table, origin } = openChunk(chunk);
         for (let start = 0, end = 1; start < slots.length; start = end++) {
             while ((end & 31) !== 0 && slots[end] === slots[start]) end++;

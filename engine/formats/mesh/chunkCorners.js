@@ -26,7 +26,8 @@ export const createCorners = ({ points, onlyPlain = false, scratch }, [x, y, z])
     known: scratch.fill(0),
 });
 
-function addCorner(corners, index) {
+/** Gives a new corner's id plus one. Hot loops look in `known` themselves, and then call this. */
+export function addCorner(corners, index) {
     const x = index % SIDE;
     const y = ((index / SIDE) | 0) % SIDE;
     const z = (index / (SIDE * SIDE)) | 0;

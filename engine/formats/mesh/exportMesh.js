@@ -10,7 +10,7 @@ import { groupEqualObjects } from './equalObjects.js';
 import { gatherChunk } from './gatherFaces.js';
 import { costOf, createBudget, TILE_BYTES } from './memoryBudget.js';
 import { createMeshBuilder } from './meshBuilder.js';
-import { isUnshaped, overChunks, someChunkHas } from './overChunks.js';
+import { isUnshaped, overChunks, someChunkHas } from '../overChunks.js';
 import { placeInFile } from './placement.js';
 import { markPolygonCorners, triangulatePolygons } from './planarPolygons.js';
 import { planExport } from './planExport.js';

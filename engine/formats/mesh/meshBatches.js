@@ -2,7 +2,7 @@ import { inTurn } from '../../jobs.js';
 import { findFaces, meshChunk } from '../../mesh/meshChunk.js';
 import { PART_WORDS } from '../../mesh/meshFormat.js';
 
-const FACES_AT_ONCE = { pushed: 1024, withEffects: 96 };
+const FACES_AT_ONCE = { pushed: 256, withEffects: 96 };
 
 /**
  * A job that meshes a chunk and runs `jobOf(mesh)` for each batch of its faces. Shaping all of a

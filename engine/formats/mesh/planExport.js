@@ -2,14 +2,16 @@ import { asPart, inBatches } from '../../jobs.js';
 import { chunkJob, effectsOn } from '../../mesh/chunkJob.js';
 import { findFaces, meshChunk } from '../../mesh/meshChunk.js';
 import { PART_WORDS } from '../../mesh/meshFormat.js';
+import { STEPS } from '../../project/lattice.js';
 import { Refusal } from '../../Refusal.js';
 import { clamp } from '../../vector.js';
+import { INDEXED_LIMIT } from '../image/pngChunks.js';
 import { createAtlas } from './atlas.js';
 import { createScratch } from './chunkCorners.js';
 import { createSource, gatherMesh } from './gatherFaces.js';
 import { costOf, PLANNED_BYTES, TILE_BYTES, tooLarge } from './memoryBudget.js';
 import { createMeshBuilder } from './meshBuilder.js';
-import { filledChunks } from './overChunks.js';
+import { filledChunks } from '../overChunks.js';
 
 // Estimates an export's memory from some faces of some chunks, so that a refusal comes at once.
 
@@ -25,7 +27,21 @@ const [FEWEST_SAMPLES, MOST_SAMPLES] = [6, 48];
 const GOLDEN = (Math.sqrt(5) - 1) / 2;
 const spread = (step, count) => Math.floor(((0.5 + step * GOLDEN) % 1) * count);
 
-function* countTiles(chunks) {
+/** A guess at what a tile adds to the images, which are held twice: its colour changes, as pixels. */
+function imageBytes(texels, palette, padding) {
+    const changes = texels.filter(
+        (colour, at) => colour !== texels[at - 1] && colour !== texels[at - STEPS],
+    ).length;
+    return (
+        2 *
+        changes *
+        (1 + (2 * padding) / STEPS) ** 2 *
+        (palette.entries.length > INDEXED_LIMIT ? 3 : 1)
+    );
+}
+
+/** A job giving the memory that the chunks' different tiles will take. */
+function* costOfTiles(chunks, palette, padding) {
     const tiles = new Set();
     for (const { chunk } of chunks) {
         if (chunk.tiles.size === 0) continue;
@@ -34,7 +50,12 @@ function* countTiles(chunks) {
             throw new Refusal('exporting.tooMuchPaint', { limit: TILE_LIMIT });
         yield 0;
     }
-    return tiles.size;
+    const all = [...tiles];
+    const count = Math.min(all.length, FACES_A_SAMPLE);
+    let bytes = 0;
+    for (let step = 0; step < count; step++)
+        bytes += imageBytes(all[spread(step, all.length)], palette, padding);
+    return all.length * (TILE_BYTES + bytes / Math.max(1, count));
 }
 
 function someQuads(words) {
@@ -100,7 +121,7 @@ export function* planExport(project, groups, { padding, fileBytes, hasInstances 
         }
     };
     yield* asPart(inBatches(groups.length, list, 256), 0, 0);
-    const room = PLANNED_BYTES - TILE_BYTES * (yield* countTiles(chunks));
+    const room = PLANNED_BYTES - (yield* costOfTiles(chunks, project.palette, padding));
     if (worst <= room) return { hasNormals: true };
 
     const count = chunks.length;

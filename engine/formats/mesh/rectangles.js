@@ -1,8 +1,8 @@
 import { inBatches, inTurn } from '../../jobs.js';
 import { FACE_NORMALS, NEXT_AXIS } from '../../project/lattice.js';
-import { CORNER_STRIDES, cornerAt, cornerOfCell } from './chunkCorners.js';
+import { addCorner, CORNER_STRIDES, cornerOfCell } from './chunkCorners.js';
 import { submeshOf, regionOf } from './meshBuilder.js';
-import { appendTriple } from './triples.js';
+import { appendTriple, reserveTriples } from './triples.js';
 
 // Plain faces of one colour, as the mesher merges them.
 //
@@ -22,9 +22,37 @@ export function addRectangle(builder, corners, face, index, width, height, key) 
     const alongU = width * CORNER_STRIDES[U_AXES[face]];
     const alongV = height * CORNER_STRIDES[V_AXES[face]];
     const list = builder.rectangles[face];
-    const first = cornerAt(corners, low);
-    appendTriple(list, first, cornerAt(corners, low + alongU), cornerAt(corners, low + alongV));
-    appendTriple(list, cornerAt(corners, low + alongU + alongV), key, width * height);
+    const { known } = corners;
+    const at = list.count * 3;
+    const values = at + STRIDE > list.values.length ? reserveTriples(list, 2) : list.values;
+    const far = low + alongU + alongV;
+    values[at + AT_00] = (known[low] || addCorner(corners, low)) - 1;
+    values[at + AT_10] = (known[low + alongU] || addCorner(corners, low + alongU)) - 1;
+    values[at + AT_01] = (known[low + alongV] || addCorner(corners, low + alongV)) - 1;
+    values[at + AT_11] = (known[far] || addCorner(corners, far)) - 1;
+    values[at + AT_KEY] = key;
+    values[at + AT_AREA] = width * height;
+    list.count += 2;
+}
+
+function addSquare({ vertices, triangles }, a, b, c, d, face, uv) {
+    const first = vertices.count;
+    let values = reserveTriples(vertices, 4);
+    let at = first * 3;
+    values[at] = a;
+    values[at + 3] = b;
+    values[at + 6] = c;
+    values[at + 9] = d;
+    values[at + 1] = values[at + 4] = values[at + 7] = values[at + 10] = face;
+    values[at + 2] = values[at + 5] = values[at + 8] = values[at + 11] = uv;
+    vertices.count += 4;
+    values = reserveTriples(triangles, 2);
+    at = triangles.count * 3;
+    values[at] = values[at + 3] = first;
+    values[at + 1] = first + 1;
+    values[at + 2] = values[at + 4] = first + 2;
+    values[at + 5] = first + 3;
+    triangles.count += 2;
 }
 
 function takeSquares(builder, face, needed, { values }, rest, from, to) {
@@ -39,14 +67,8 @@ function takeSquares(builder, face, needed, { values }, rest, from, to) {
             appendTriple(rest, d, key, values[at + AT_AREA]);
             continue;
         }
-        const { vertices, triangles } = submeshOf(builder, key);
         const { uv } = regionOf(builder, key);
-        const first = appendTriple(vertices, a, face, uv);
-        appendTriple(vertices, face & 1 ? c : b, face, uv);
-        appendTriple(vertices, d, face, uv);
-        appendTriple(vertices, face & 1 ? b : c, face, uv);
-        appendTriple(triangles, first, first + 1, first + 2);
-        appendTriple(triangles, first, first + 2, first + 3);
+        addSquare(submeshOf(builder, key, 4), a, face & 1 ? c : b, d, face & 1 ? b : c, face, uv);
     }
 }
 

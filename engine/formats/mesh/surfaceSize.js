@@ -1,15 +1,21 @@
 import { inTurn } from '../../jobs.js';
-import { chunkJob } from '../../mesh/chunkJob.js';
+import { chunkJob, effectsOn } from '../../mesh/chunkJob.js';
+import { effectType } from '../../mesh/effects/index.js';
 import { hasCuts } from '../../cuts/cuts.js';
 import { forEachQuad, forEachTriangle } from '../../mesh/meshFormat.js';
-import { boxToWorld, chunkBounds, joinBoxes, worldBounds } from '../../project/bounds.js';
+import { boxToWorld, chunkBounds, joinBoxes, worldBox } from '../../project/bounds.js';
 import { transformOf } from '../../project/transform.js';
 import { add, subtract } from '../../vector.js';
 import { overMeshBatches } from './meshBatches.js';
-import { isUnshaped, overChunks } from './overChunks.js';
+import { isUnshaped, overChunks, someChunkHas } from '../overChunks.js';
 
 /** No push or effect moves a point farther than this from its block. */
 const STRAY = [1.5, 1.5, 1.5];
+
+/** Rounding an edge, like cutting, takes nothing outside the box round the blocks. */
+const canStray = (project, object) =>
+    someChunkHas(project, object, 'offsets') ||
+    effectsOn(project, object.id).some(({ type }) => effectType(type).createWarp);
 
 const holds = (outer, inner) =>
     outer !== null &&
@@ -48,16 +54,21 @@ function meshBounds(mesh) {
 export function* surfaceSize(project, objects, wholeBlocks = false) {
     const isPlain = (object) =>
         (wholeBlocks || isUnshaped(project, object)) && !hasCuts(project, object.id);
-    const plain = new Set(objects.filter(isPlain));
-    let found = worldBounds(project, plain);
-    const shaped = objects.filter((object) => !plain.has(object));
+    const shaped = [];
+    let found = null;
+    for (const object of objects) {
+        if (isPlain(object)) found = joinBoxes(found, worldBox(project, object));
+        else shaped.push(object);
+        yield 0;
+    }
     yield* inTurn(shaped, (object) => {
         const transform = transformOf(object);
+        const stray = !wholeBlocks && canStray(project, object) ? STRAY : [0, 0, 0];
         const inWorld = (min, max) => boxToWorld(transform, { min, max });
         return overChunks(project, object, function* (chunk) {
             const { min, max } = chunkBounds(chunk);
             yield 0;
-            if (holds(found, inWorld(subtract(min, STRAY), add(max, STRAY)))) return;
+            if (holds(found, inWorld(subtract(min, stray), add(max, stray)))) return;
             const job = chunkJob(project, object.id, chunk.key, { plain: wholeBlocks });
             yield* overMeshBatches(job, function* (mesh) {
                 const box = meshBounds(mesh);

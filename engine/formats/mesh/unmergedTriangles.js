@@ -119,7 +119,7 @@ export function* emitUnmerged(builder, needed, offsets) {
             const c = values[at + 2];
             normal = normalOf(builder, points.values, a * 3, b * 3, c * 3);
             if (normal < 0) continue;
-            submesh = submeshOf(builder, values[at + 6]);
+            submesh = submeshOf(builder, values[at + 6], 3);
             region = regionOf(builder, values[at + 6]);
             emit(a, b, c, values[at + 3], values[at + 4], values[at + 5], 3);
         }

@@ -1,4 +1,4 @@
-import { writeObj } from './writeObj.js';
+import { standsOnPivot, writeObj } from './writeObj.js';
 
 export default {
     id: 'obj',
@@ -6,4 +6,5 @@ export default {
     mimeType: 'application/zip',
     holds: 'mesh',
     write: writeObj,
+    note: (objects, scope) => standsOnPivot(objects, scope) && 'exporting.onPivot',
 };

@@ -1,14 +1,13 @@
 import { Gzip } from 'fflate';
 
 import { joinBytes } from '../../arrays.js';
-import { asPart } from '../../jobs.js';
-import { joinBoxes, worldBounds } from '../../project/bounds.js';
+import { asPart, inTurn, overItems } from '../../jobs.js';
 import { chunkRuns } from '../../project/chunk.js';
 import { isShown } from '../../project/project.js';
 import { Refusal } from '../../Refusal.js';
 import { subtract } from '../../vector.js';
 import { createLayout } from '../blocks/layout.js';
-import { boxRound, toBlockModels } from '../blocks/blockModels.js';
+import { toBlockModels } from '../blocks/blockModels.js';
 import { compress } from '../compress.js';
 import { DATA_VERSION, nearestBlock } from './blocks.js';
 import { byteArray, compound, int, intArray, short } from './nbt.js';
@@ -62,28 +61,23 @@ function* fillCells(project, blockModels, corner, [width, height, length], idOf)
     const layOut = createLayout([1, width * length, width]);
     // Where objects overlap the last one stays: shown over hidden, then the higher in the list.
     const lowestFirst = [...blockModels].reverse();
-    const stamps = [false, true]
-        .flatMap((shown) => lowestFirst.filter(({ object }) => isShown(project, object) === shown))
-        .flatMap((blockModel) => blockModel.chunks.map((chunk) => ({ blockModel, chunk })));
-    for (const [done, { blockModel, chunk }] of stamps.entries()) {
-        stampChunk(cells, chunk, layOut(blockModel, chunk, corner), idOf);
-        yield done / stamps.length;
-    }
+    const ordered = [false, true].flatMap((shown) =>
+        lowestFirst.filter(({ object }) => isShown(project, object) === shown),
+    );
+    const stamp = (blockModel) =>
+        overItems(
+            blockModel.chunks,
+            (chunk) => stampChunk(cells, chunk, layOut(blockModel, chunk, corner), idOf),
+            1,
+        );
+    yield* inTurn(ordered, stamp, ({ chunks }) => chunks.length);
     return cells;
 }
 
 /** A job that writes objects as one Sponge schematic, and gives `{ bytes, warnings }`. */
 export function* writeSchem(project, objects) {
-    const uncut = worldBounds(project, objects);
-    if (uncut !== null) checkedSides(uncut);
-    const { blockModels, warnings } = yield* asPart(
-        toBlockModels(project, objects, CELL_LIMIT),
-        0,
-        0.2,
-    );
-    const box = blockModels
-        .map((blockModel) => boxRound(blockModel, blockModel.chunks))
-        .reduce(joinBoxes);
+    const modelling = toBlockModels(project, objects, CELL_LIMIT, checkedSides);
+    const { blockModels, box, warnings } = yield* asPart(modelling, 0, 0.2);
     const sides = checkedSides(box);
     const { names, idOf } = createBlockPalette(project.palette);
     const cells = yield* asPart(fillCells(project, blockModels, box.min, sides, idOf), 0.2, 0.35);

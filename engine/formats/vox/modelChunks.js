@@ -1,7 +1,7 @@
 import { asPart, inBatches } from '../../jobs.js';
 import { CHUNK_CELLS, CHUNK_ROWS, CHUNK_SIZE, chunkKeyAt } from '../../project/lattice.js';
 import { MODEL_SIDE } from './limits.js';
-import { takeChunk } from './packedChunk.js';
+import { takeChunk } from './takeChunk.js';
 import { RECORDS_A_STEP } from './usedRanges.js';
 
 const OUTSIDE = -(2 ** 28);
@@ -45,7 +45,7 @@ function makeRoom(workspace, chunkCount) {
 
 /**
  * A job that turns or mirrors a model as `transform` does, with the low corner of its `ranges` at
- * the origin, and gives its packed chunks ready for `chunkFrom`.
+ * the origin, and gives its chunks.
  */
 export function* modelChunks({ records }, ranges, transform, workspace, paletteIndexOf) {
     const sides = transform.columns.map((column) => ranges[column][1] - ranges[column][0] + 1);

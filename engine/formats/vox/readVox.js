@@ -3,14 +3,13 @@ import { boxBetween, joinBoxes, volumeSummary } from '../../project/bounds.js';
 import { COORDINATE_LIMIT } from '../../project/lattice.js';
 import { paletteIndex } from '../../project/palette.js';
 import { createProject } from '../../project/project.js';
-import { createVolume } from '../../project/volume.js';
+import { createVolume, forkVolume } from '../../project/volume.js';
 import { Refusal } from '../../Refusal.js';
 import { add, subtract } from '../../vector.js';
 import { defaultColour } from './colours.js';
 import { fitName, seedInstances } from './layers.js';
 import { createWorkspace, modelChunks } from './modelChunks.js';
 import { countStrays, nothingToImport, warningsOf } from './omissions.js';
-import { chunkFrom } from './packedChunk.js';
 import { parseVox } from './parseVox.js';
 import { transformPoint } from './nodeTransform.js';
 import { listInstances } from './sceneGraph.js';
@@ -25,7 +24,7 @@ function lowCorner({ model, transform }, ranges) {
     return boxBetween(first, last).min;
 }
 
-/** Gives a job that builds an instance. Instances of one model, turned alike, share the work. */
+/** Gives a job that builds an instance. Instances of one model, turned alike, share their chunks. */
 function createBuilder(file, palette) {
     const workspace = createWorkspace();
     const known = new Map();
@@ -45,17 +44,16 @@ function createBuilder(file, palette) {
         }
         const { ranges, turns } = known.get(model);
         const turn = `${transform.columns} ${transform.signs}`;
+        const volume = turns.has(turn) ? forkVolume(turns.get(turn)) : createVolume();
         if (!turns.has(turn)) {
             const job = ranges && modelChunks(model, ranges, transform, workspace, paletteIndexOf);
-            const chunks = job ? yield* asPart(job, 0.2, 1) : [];
-            const blocks = chunks.reduce((sum, { count }) => sum + count, 0);
-            if (turns.size === 0 && blocks < model.records.length) {
+            for (const chunk of job ? yield* asPart(job, 0.2, 1) : [])
+                volume.chunks.set(chunk.key, chunk);
+            if (turns.size === 0 && volumeSummary(volume).count < model.records.length) {
                 yield* asPart(countStrays(file, model), 1, 1);
             }
-            turns.set(turn, chunks);
+            turns.set(turn, volume);
         }
-        const volume = createVolume();
-        for (const packed of turns.get(turn)) volume.chunks.set(packed.key, chunkFrom(packed));
         if (volume.chunks.size === 0) return null;
         return { ...instance, volume, position: lowCorner(instance, ranges) };
     };

@@ -1,5 +1,5 @@
 import { joinBytes } from '../../arrays.js';
-import { asPart } from '../../jobs.js';
+import { asPart, overItems } from '../../jobs.js';
 import { chunkBounds, joinBoxes } from '../../project/bounds.js';
 import { chunkRuns } from '../../project/chunk.js';
 import { CHUNK_SIZE } from '../../project/lattice.js';
@@ -37,11 +37,12 @@ function modelsOf(blockModel) {
         const box = boxRound(blockModel, chunks);
         const size = [0, 2, 1].map((axis) => box.max[axis] - box.min[axis]);
         const origin = [box.min[0], -box.max[2], box.min[1]];
+        const count = chunks.reduce((sum, chunk) => sum + chunk.count, 0);
         return {
             blockModel,
             chunks,
-            size,
-            count: chunks.reduce((sum, { count }) => sum + count, 0),
+            count,
+            header: modelHeader(size, count),
             corner: [box.min[0], box.min[1], box.max[2] - 1],
             translation: origin.map((low, axis) => low + (size[axis] >> 1)),
         };
@@ -79,9 +80,8 @@ function* sceneChunks(project, models) {
 }
 
 function* assemble(models, fileIndexes, tail) {
-    const headers = models.map(({ size, count }) => modelHeader(size, count));
     const bodyLength = models.reduce(
-        (sum, { count }, at) => sum + headers[at].length + 4 * count,
+        (sum, { count, header }) => sum + header.length + 4 * count,
         tail.length,
     );
     const head = fileHeader(bodyLength);
@@ -94,8 +94,8 @@ function* assemble(models, fileIndexes, tail) {
     const layOut = createLayout(RECORD_STRIDES);
     const records = new Int32Array(CHUNK_SIZE ** 3);
     append(head);
-    for (const [at, { blockModel, chunks, corner }] of models.entries()) {
-        append(headers[at]);
+    for (const { blockModel, chunks, corner, header } of models) {
+        append(header);
         for (const chunk of chunks) {
             append(chunkRecords(chunk, layOut(blockModel, chunk, corner), fileIndexes, records));
             yield written / bytes.length;
@@ -108,7 +108,11 @@ function* assemble(models, fileIndexes, tail) {
 /** A job that writes objects as a MagicaVoxel scene, and gives `{ bytes, warnings }`. */
 export function* writeVox(project, objects) {
     const blocks = yield* asPart(toBlockModels(project, objects, EXPORT_BLOCK_LIMIT), 0, 0.4);
-    const models = blocks.blockModels.flatMap(modelsOf);
+    const models = [];
+    const splitting = overItems(blocks.blockModels, (blockModel) =>
+        models.push(...modelsOf(blockModel)),
+    );
+    yield* asPart(splitting, 0.4, 0.4);
     if (models.length > INSTANCE_LIMIT) {
         throw new Refusal('vox.exportTooManyModels', { limit: INSTANCE_LIMIT });
     }

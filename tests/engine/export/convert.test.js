@@ -8,6 +8,9 @@ import { fileURLToPath } from 'node:url';
 
 import { Schematic } from 'prismarine-schematic';
 
+import { runToEnd } from '../../../engine/jobs.js';
+import { buildCottage } from '../../../engine/samples/buildCottage.js';
+import { loadEngine } from '../../../scripts/support/loadEngine.js';
 import { assertNear, assertValidGlb, exportFile } from '../../support/exportChecks.js';
 import { readGlb, readObjZip } from '../../support/exportReaders.js';
 import { openSpans } from '../../support/projects.js';
@@ -56,6 +59,16 @@ test('convert writes each format with the defaults, and prints warnings', async 
     const blocksOf = (bytes) => fromCorner(worldBlocks(importVox(bytes).project));
     assert.deepEqual(blocksOf(read('out.vox')), blocksOf(input));
     assert.deepEqual((await Schematic.read(read('out.schem'))).size.toArray(), [2, 5, 3]);
+});
+
+test("the converter's loader gives what Node's own does", async () => {
+    for (const path of ['formats/index.js', 'formats/mesh/rectangles.js', 'Refusal.js']) {
+        const native = await import(`../../../engine/${path}`);
+        assert.deepEqual(Object.keys(loadEngine(path)).sort(), Object.keys(native));
+    }
+    const cottage = runToEnd(buildCottage((key) => key));
+    const job = loadEngine('formats/exportProject.js').exportProject(cottage, { version: '1.2.3' });
+    assert.ok(Buffer.from(runToEnd(job).bytes).equals(exportFile(cottage).bytes));
 });
 
 test('a failed conversion prints one line, exits non-zero and writes nothing', (t) => {

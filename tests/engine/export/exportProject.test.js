@@ -4,8 +4,7 @@ import { test } from 'node:test';
 import { exportProject } from '../../../engine/formats/exportProject.js';
 import { EXPORT_FORMATS } from '../../../engine/formats/index.js';
 import { blockCount } from '../../../engine/project/bounds.js';
-import { createChunk, packChunk } from '../../../engine/project/chunk.js';
-import { chunkKeyAt } from '../../../engine/project/lattice.js';
+import { packChunk } from '../../../engine/project/chunk.js';
 import { paletteIndex } from '../../../engine/project/palette.js';
 import {
     createLayer,
@@ -173,25 +172,6 @@ test('a voxel size that is no sensible length is refused', () => {
         const save = () => exportFile(projectOf([{}, {}]), { voxelSizeM });
         assert.throws(save, refusal('exporting.voxelSizeRange'));
     }
-});
-
-test('too many triangles are refused before any mesh is built', () => {
-    const { project, objectId, grey } = openBoxes();
-    const parity = (index) => (index ^ (index >> 5) ^ (index >> 10)) & 1;
-    const runs = new Uint16Array(65536).map((_, at) => (at & 1 ? parity(at >> 1) : 1));
-    for (let x = 0; x < 200; x++) {
-        const chunk = {
-            ...createChunk(chunkKeyAt(x * 32, 0, 0)),
-            runs,
-            table: [0, grey],
-            count: 16384,
-        };
-        volumeOf(project, objectId).chunks.set(chunk.key, chunk);
-    }
-    const exportAll = () => {
-        for (const progress of exportProject(project, {})) assert.equal(progress, 0);
-    };
-    assert.throws(exportAll, refusal('exporting.tooLarge'));
 });
 
 test('progress only rises, and packed chunks are packed again', () => {

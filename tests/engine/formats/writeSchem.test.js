@@ -123,6 +123,9 @@ test('a box that is too long or too roomy is refused before any work', () => {
     ]) {
         const { project } = openBoxes(ARMS[0], [far, far.map((value) => value + 1)]);
         const job = writeSchem(project, objectsInOrder(project));
-        assert.throws(() => job.next(), { code: 'vox.schemTooLarge' });
+        const runAtZero = () => {
+            for (const progress of job) assert.equal(progress, 0);
+        };
+        assert.throws(runAtZero, { code: 'vox.schemTooLarge' });
     }
 });

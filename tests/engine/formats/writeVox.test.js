@@ -262,5 +262,10 @@ test('too many blocks are refused before any work', () => {
         [10, 10, 10],
     ]);
     const job = writeVox(project, [{ ...objectsInOrder(project)[0], scale: 40 }]);
-    assert.throws(() => job.next(), { code: 'vox.exportTooManyBlocks' });
+    assert.throws(
+        () => {
+            for (const progress of job) assert.equal(progress, 0);
+        },
+        { code: 'vox.exportTooManyBlocks' },
+    );
 });

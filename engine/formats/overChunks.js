@@ -1,7 +1,7 @@
-import { inTurn } from '../../jobs.js';
-import { effectsOn } from '../../mesh/chunkJob.js';
-import { packChunk } from '../../project/chunk.js';
-import { volumeOf } from '../../project/project.js';
+import { inTurn } from '../jobs.js';
+import { effectsOn } from '../mesh/chunkJob.js';
+import { packChunk } from '../project/chunk.js';
+import { volumeOf } from '../project/project.js';
 
 const CHUNKS_BETWEEN_PACKING = 256;
 
@@ -9,14 +9,14 @@ export const filledChunks = (project, { id }) =>
     [...volumeOf(project, id).chunks.values()].filter(({ count }) => count > 0);
 
 /**
- * A job that runs `jobOf(chunk)` for each of an object's chunks that has blocks. Those that were
- * packed are packed again, or a city would stay unpacked after its export.
+ * A job that runs `jobOf(chunk)` for each of an object's chunks that has blocks, and gives their
+ * results. Those that were packed are packed again, or a city would stay unpacked after its export.
  */
 export function* overChunks(project, object, jobOf) {
     const chunks = filledChunks(project, object);
     const packed = chunks.filter(({ rows }) => rows === null);
     try {
-        yield* inTurn(chunks, (chunk, index) => {
+        return yield* inTurn(chunks, (chunk, index) => {
             if (index % CHUNKS_BETWEEN_PACKING === 0) packed.forEach(packChunk);
             return jobOf(chunk);
         });
