@@ -1,4 +1,3 @@
-import { colourKey } from '../../project/palette.js';
 import { remembered } from '../../remembered.js';
 import { reflectRows } from '../ink/mirror.js';
 import { forEachTexel, noRows, texelAt } from '../surface/rows.js';
@@ -10,19 +9,13 @@ export const FACES_A_TURN = 64;
 
 /**
  * The palette indexes that a fill spreads over, or null for all. A shade has no colour to replace.
- * A tile covers the whole pattern of the face that is tapped, and a gradient both of its own
- * colours, so that either can be laid again over the last.
+ * A tile covers the whole pattern of the face that is tapped, so that a tiled wall can be tiled
+ * again.
  */
 function coloursToCover({ faceChart: { face }, u, v }, settings) {
     if (settings.anyColour || settings.shade !== null) return null;
     const colours = new Set([shownAt(face, texelAt(u, v))]);
-    if (settings.gradient !== undefined) {
-        const { indexByKey } = face.surface.project.palette;
-        const ends = [settings.colour, settings.endColour].map((at) =>
-            indexByKey.get(colourKey(at)),
-        );
-        if (ends.some((index) => colours.has(index))) return new Set(ends);
-    } else if (settings.stencil?.kind === 'tile') {
+    if (settings.gradient === undefined && settings.stencil?.kind === 'tile') {
         forEachTexel(face.geometry.visible, (texel) => colours.add(shownAt(face, texel)));
     }
     return colours;

@@ -107,7 +107,7 @@ test('a gradient is two colours, dithered, level all round, also on a turned obj
             }
         }
         // Dragged again over itself, it is the same as the preview of that drag on the bare model.
-        fillAt(model, side([0, 0, 1]), settings, ends[1], ends[0]);
+        fillAt(model, side([0, 0, 1]), { ...settings, anyColour: true }, ends[1], ends[0]);
         const again = contentsOf(model.project);
         model.document.undo();
         model.document.undo();
@@ -115,6 +115,14 @@ test('a gradient is two colours, dithered, level all round, also on a turned obj
         assert.deepEqual(paintedTexels(model).length, 6 * 32 * 32);
         assert.deepEqual(contentsOf(model.project), again);
     }
+});
+
+test('a gradient keeps off what already has its end colour', () => {
+    const model = boxes('0,0,0 2,2,1');
+    drag(model, front(model), { colour: BLUE, size: 4 }, [at(0, 12)]);
+    const settings = { colour: { rgb: 0x808080 }, endColour: BLUE };
+    fillAt(model, front(model), settings, at(9, 4), at(9, -12));
+    assert.deepEqual(pickColour(front(model), at(0.5, 12.5)), BLUE);
 });
 
 test('an edge stencil paints just the texels near outer edges, or near inner corners', () => {
