@@ -52,15 +52,15 @@ export async function buildHouse(artist) {
 }
 
 export async function buildBarrel(artist) {
-    await artist.cover([0.5, 0, 0.5], [3.5, 0, 3.5]);
-    await dragArrow(artist, [2, 0.5, 2], UP, '4x6x4');
+    await artist.cover([1.5, 0, 1.5], [4.5, 0, 4.5]);
+    await dragArrow(artist, [3, 0.5, 3], UP, '4x5x4');
     for (const name of ['Push', 'Slope', 'Mirror']) await artist.press(name);
-    await dragTo(artist, [3.8, 2.5, 4], [-1, 0, 0], '1 by 1');
-    await dragTo(artist, [4, 2.5, 0.2], [0, 0, 1], '1 by 1');
-    for (const name of ['1:3', 'Ring']) await artist.press(name);
-    await dragTo(artist, [2, 6, 3.7], [0, 0, -1], '1 by 3');
+    await dragTo(artist, [4.8, 2.5, 5], [-1, 0, 0], '1 by 1');
+    await dragTo(artist, [5, 2.5, 1.2], [0, 0, 1], '1 by 1');
+    for (const name of ['1:2', 'Ring']) await artist.press(name);
+    await dragTo(artist, [3.5, 5, 4.7], [0, 0, -1], '1 by 2');
     await artist.orbit(0, -140);
-    await dragTo(artist, [2, 0, 3.7], [0, 0, -1], '1 by 3');
+    await dragTo(artist, [3.5, 0, 4.7], [0, 0, -1], '1 by 2');
 }
 
 /** The box round the pickup, whose bonnet is toward +x. */

@@ -10,7 +10,7 @@ import { usePushSettings } from './settings.js';
 
 // A held drag marks a rectangle of faces or a run of edges. The next drag from it moves just that.
 
-export const MARK_LOOK = { colour: [0.35, 0.95, 1, 1], width: 4, onTop: true };
+export const MARK_LOOK = { colour: [0.45, 1, 0.4, 1], width: 4, onTop: true };
 
 /** Whether an element is one of those marked. */
 export function isMarked({ element: marked, reach: { min, max } }, element) {
