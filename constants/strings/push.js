@@ -13,6 +13,7 @@ export default {
 
     depth: '{{depth}}/{{most}}',
     slopeSize: '{{depth}} by {{run}}',
+    deeper: '{{blocks}} deeper',
     in: '-{{blocks}}',
     out: '+{{blocks}}',
     marked: { face: '{{sides.0}}x{{sides.1}}', edge: '{{count}} long' },

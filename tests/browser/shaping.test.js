@@ -34,10 +34,10 @@ test('a box, a doorway, a marked chimney and a hip roof are two drags each or fe
     assert.deepEqual(await litReaches(app), []);
     await artist.press('Extrude');
     assert.deepEqual(await litReaches(app), ['All']);
-    await artist.cover([-0.5, 6, 1.5], [0.5, 6, 1.5]);
+    await artist.cover([-0.5, 6, 2.5], [0.5, 6, 2.5]);
     await app.see('Push: drag what is marked');
     assert.deepEqual(await litReaches(app), []);
-    await dragTo(artist, [-0.5, 6, 1.5], UP, '+1');
+    await dragTo(artist, [-0.5, 6, 2.5], UP, '+1');
     await app.see('146 blocks');
 
     await artist.press('Slope');
@@ -60,7 +60,7 @@ test('a box, a doorway, a marked chimney and a hip roof are two drags each or fe
     const { triangles } = await artist.exported();
     assertClosed(triangles);
     // The walls less the doorway, a pyramid, and the chimney's two columns over its slope.
-    assertNear(volumeWithin(triangles), 75 - 6 + (25 * 2.5) / 3 + (8 - 1.5 - 4 / 3));
+    assertNear(volumeWithin(triangles), 75 - 6 + (25 * 2.5) / 3 + 2 * 3.5);
     await app.press('Undo');
     await app.see('146 blocks');
 });

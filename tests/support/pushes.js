@@ -7,6 +7,7 @@ import { eraseBlocks } from '../../engine/sculpt/erase.js';
 import { extrude, planExtrude } from '../../engine/sculpt/extrude.js';
 import { placeBlocks } from '../../engine/sculpt/place.js';
 import { applyPush, planPush, pushAxes } from '../../engine/sculpt/push.js';
+import { eaveOf } from '../../engine/sculpt/slope/edgeFrame.js';
 import { cutSlope, planSlope } from '../../engine/sculpt/slope/slope.js';
 import { add } from '../../engine/vector.js';
 import { openBoxes } from './projects.js';
@@ -85,7 +86,7 @@ export function randomPushedModel(seed, { origin = [0, 0, 0], size = 3, edits = 
  */
 export function slope(model, cell, name, drag, { run = 1, reach = 'all' } = {}) {
     const face = 2 * 'xyz'.indexOf(name[1]) + (name[0] === '-' ? 1 : 0);
-    const element = { ...namedPart(model, cell, name), face };
+    const element = eaveOf(model.project, { ...namedPart(model, cell, name), face });
     const plan = planSlope(model.project, element, { reach, dragged: 'xyz'.indexOf(drag[0]), run });
     model.document.run('slope', (edit) => runToEnd(cutSlope(edit, plan, Number(drag.slice(1)))));
     return plan;

@@ -13,6 +13,7 @@ import { fillBox } from '../../engine/project/volume.js';
 import { Refusal } from '../../engine/Refusal.js';
 import { extrude, planExtrude } from '../../engine/sculpt/extrude.js';
 import { planPush, pushAxes, pushing } from '../../engine/sculpt/push.js';
+import { eaveOf } from '../../engine/sculpt/slope/edgeFrame.js';
 import { cutSlope, planSlope } from '../../engine/sculpt/slope/slope.js';
 import { toggleCutTarget } from '../../engine/tree/cutters.js';
 import { addObject } from '../../engine/tree/objects.js';
@@ -43,16 +44,17 @@ const MODES = {
         return { command: (edit, depth) => pushing(edit, plan, depth), start: plan.start, step };
     },
     slope(project, random, hit, mirrorAxes) {
-        const element = pickCrease(project, hit);
-        if (element === null) return null;
+        const crease = pickCrease(project, hit);
+        if (crease === null) return null;
+        const element = eaveOf(project, crease);
         const plan = planSlope(project, element, {
             reach: randomReach(random, element),
             dragged: random.pick(pushAxes(element)).axis,
             run: random.pick([1, 1, 2, 3, 4]),
             mirrorAxes,
         });
-        const step = random.between(1, 3);
-        return { command: (edit, depth) => cutSlope(edit, plan, depth), start: 0, step };
+        const step = plan.start + random.between(1, 3);
+        return { command: (edit, depth) => cutSlope(edit, plan, depth), start: plan.start, step };
     },
     extrude(project, random, hit) {
         const plan = planExtrude(project, faceOf(hit), randomReach(random, faceOf(hit)));

@@ -23,7 +23,7 @@ async function dragUntil(artist, from, point, direction, text) {
     artist.gestures++;
     await app.pointer.down(from);
     await moveTo(3 * STRIDE);
-    const stride = Math.max(STRIDE, span * 100 * 0.4);
+    const stride = text.endsWith('/16') ? STRIDE : Math.max(STRIDE, span * 100 * 0.4);
     for (let travel = 3 * STRIDE; !(await readout.isVisible());) {
         assert.ok(travel < FURTHEST, `The drag never read ${text}`);
         await moveTo((travel += stride));
@@ -57,10 +57,10 @@ export async function buildBarrel(artist) {
     for (const name of ['Push', 'Slope', 'Mirror']) await artist.press(name);
     await dragTo(artist, [4.8, 2.5, 5], [-1, 0, 0], '1 by 1');
     await dragTo(artist, [5, 2.5, 1.2], [0, 0, 1], '1 by 1');
-    for (const name of ['1:2', 'Ring']) await artist.press(name);
-    await dragTo(artist, [3.5, 5, 4.7], [0, 0, -1], '1 by 2');
+    for (const name of ['Nudge', 'Ring']) await artist.press(name);
+    await dragTo(artist, [3.5, 5, 4.7], [0, 0, -1], '6/16');
     await artist.orbit(0, -140);
-    await dragTo(artist, [3.5, 0, 4.7], [0, 0, -1], '1 by 2');
+    await dragTo(artist, [3.5, 0, 4.7], [0, 0, -1], '6/16');
 }
 
 /** The box round the pickup, whose bonnet is toward +x. */
@@ -98,12 +98,12 @@ export async function buildPickup(artist) {
     await mirrorAlong(artist, 'X');
     await artist.cover([-5.5, 4, 1.5], [-2.5, 4, 0.5]);
     await dragTo(artist, [-3.5, 4, 1.5], DOWN, '-2');
-    await artist.cover([-0.5, 4, 2.5], [3.5, 4, 0.5]);
+    await artist.cover([-0.5, 4, 2.5], [2.5, 4, 0.5]);
     await dragTo(artist, [1.5, 4, 1.5], UP, '+3');
     await artist.frame(...PICKUP_BOX);
 
     await artist.press('Slope');
-    await artist.press('1:2');
-    await dragTo(artist, [3.8, 7, 0.5], [-1, 0, 0], '1 by 2');
-    await dragTo(artist, [6.8, 4, 0.5], DOWN, '1 by 2');
+    await artist.press('1:3');
+    await dragTo(artist, [2.8, 7, 0.5], [-1, 0, 0], '1 by 3');
+    await dragTo(artist, [6.8, 4, 0.5], DOWN, '1 by 3');
 }

@@ -1,3 +1,5 @@
+import { SIDE_STEPS } from '../../geometry/plane.js';
+import { overItems } from '../../jobs.js';
 import { STEPS } from '../../project/lattice.js';
 import { Refusal } from '../../Refusal.js';
 import { bendsSparedFace } from '../moveWhereValid.js';
@@ -49,6 +51,46 @@ export function topBeside(frame, column, du, dt) {
     if (!slopesToward(frame, column, du, dt)) return null;
     for (let w = top + 1; w <= top + MOST_DROP; w++) if (frame.has(u, t, w)) return w;
     return null;
+}
+
+/** The same for a next column that is higher, if it slopes down to this one. */
+function topUphill(frame, column, du, dt) {
+    const next = { u: column.u + du, t: column.t + dt, top: column.top - 1 };
+    if (!frame.has(next.u, next.t, next.top)) return null;
+    while (next.top > column.top - MOST_DROP && frame.has(next.u, next.t, next.top - 1)) next.top--;
+    const isOpen = !frame.has(next.u, next.t, next.top - 1);
+    return isOpen && slopesToward(frame, next, -du, -dt) ? next.top : null;
+}
+
+/**
+ * A job that floods the surface breadth first from the `seeds`: round what stands on it, down earlier
+ * slopes, and up them if it `climbs`. `admit(u, t, top)` gives a Column, or null to stop there. It
+ * gives the Columns by key.
+ */
+export function* floodSurface(frame, seeds, climbs, admit) {
+    const columns = new Map();
+    const front = [];
+
+    function addColumn(column) {
+        columns.set(columnKey(column.u, column.t), column);
+        front.push(column);
+        refuseIfTooWide(columns.size);
+    }
+
+    function spreadFrom(column) {
+        for (const [du, dt] of SIDE_STEPS) {
+            if (columns.has(columnKey(column.u + du, column.t + dt))) continue;
+            const top =
+                topBeside(frame, column, du, dt) ??
+                (climbs ? topUphill(frame, column, du, dt) : null);
+            const next = top === null ? null : admit(column.u + du, column.t + dt, top);
+            if (next !== null) addColumn(next);
+        }
+    }
+
+    yield* overItems(seeds, addColumn, 1024);
+    while (front.length > 0) yield* overItems(front.splice(0), spreadFrom);
+    return columns;
 }
 
 /** The first row from `top` at which the column holds a block, or `end`. */

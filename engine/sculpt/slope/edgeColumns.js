@@ -1,7 +1,6 @@
-import { SIDE_STEPS } from '../../geometry/plane.js';
 import { overItems } from '../../jobs.js';
 import { STEPS } from '../../project/lattice.js';
-import { columnKey, firstFilled, refuseIfTooWide, T, topBeside, U, W } from './columns.js';
+import { firstFilled, floodSurface, T, topBeside, W } from './columns.js';
 
 // Which columns an edge's slope may cut. The edge runs along t, and u runs in from the side face.
 
@@ -31,40 +30,27 @@ export function columnsPastEnd(frame, end, step) {
 }
 
 /**
- * A job that floods the top face from the columns along the `crease`, `width` columns in. It goes
- * round what stands on that face, and down earlier slopes. What stands on the side face, or else
- * `rows`, sets each column's floor. It gives the `columns`, and `profile`: for each t at which the
- * floor is an earlier slope, the position of that slope.
+ * A job that gives the `columns` that a plan's slope crosses at a depth, flooded from its crease.
+ * What stands on the side face, or else that face's end, sets each one's floor. `profile` has, for
+ * each t at which the floor is an earlier slope, the position of that slope.
  */
-export function* edgeColumns(frame, crease, width, rows) {
-    const columns = new Map();
+export function* edgeColumns(frame, plan, depth) {
+    const rows = Math.min(plan.rows, depth + 1);
     const profile = new Map();
     const floors = new Map();
-    const front = [];
-
-    function addColumn(u, t, top) {
-        const column = { u, t, top, floor: floors.get(t), kept: top };
-        columns.set(columnKey(u, t), column);
-        front.push(column);
-        refuseIfTooWide(columns.size);
-    }
-
-    yield* overItems(crease, ({ t, top }) => {
+    const columnAt = (u, t, top) => ({ u, t, top, floor: floors.get(t), kept: top });
+    const seeds = [];
+    yield* overItems(plan.crease, ({ t, top }) => {
         const floor = firstFilled(frame, -1, t, top, rows);
         floors.set(t, floor);
         const cover = floor < rows ? slopedCover(frame, t, floor) : null;
         cover?.forEach((end, at) => profile.set(t + at, end));
         // A mirror image of this slope may have cut the crease away.
-        addColumn(0, t, firstFilled(frame, 0, t, top, floor));
+        seeds.push(columnAt(0, t, firstFilled(frame, 0, t, top, floor)));
     });
-    function spreadFrom(column) {
-        for (const step of SIDE_STEPS) {
-            const [u, t] = [column.u + step[U], column.t + step[T]];
-            if (u < 0 || u >= width || !floors.has(t) || columns.has(columnKey(u, t))) continue;
-            const top = topBeside(frame, column, step[U], step[T]);
-            if (top !== null) addColumn(u, t, top);
-        }
-    }
-    while (front.length > 0) yield* overItems(front.splice(0), spreadFrom);
+    const columns = yield* floodSurface(frame, seeds, plan.start > 0, (u, t, top) => {
+        const isCrossed = u >= 0 && u < (depth - Math.min(0, top)) * plan.run && floors.has(t);
+        return isCrossed ? columnAt(u, t, top) : null;
+    });
     return { columns, profile };
 }

@@ -101,8 +101,9 @@ function createClipper(frame, { columns, profile }, depth, run) {
 }
 
 /** A job that gives the Cut of an edge's slope at a depth. */
-export function* edgeCut(frame, { crease, run, rows }, depth) {
-    const found = yield* edgeColumns(frame, crease, depth * run, Math.min(rows, depth + 1));
+export function* edgeCut(frame, plan, depth) {
+    const { run } = plan;
+    const found = yield* edgeColumns(frame, plan, depth);
     const columns = [...found.columns.values()];
     const { moves, clipCorner, isOutside } = createClipper(frame, found, depth, run);
 

@@ -1,9 +1,9 @@
 import { createLatticeMap } from '../../geometry/latticeMap.js';
 import { SQUARE } from '../../geometry/plane.js';
-import { overItems } from '../../jobs.js';
+import { overEntries, overItems } from '../../jobs.js';
 import { STEPS } from '../../project/lattice.js';
 import { clamp } from '../../vector.js';
-import { columnKey, freedomTest, T, U, W } from './columns.js';
+import { columnKey, floodSurface, freedomTest, T, U, W } from './columns.js';
 import { cornerReader, distanceField } from './distanceField.js';
 
 // Distances and depths here are in sixteenths. A pitch gives the depth at each distance from the
@@ -51,25 +51,35 @@ function targetOf(frame, isFree, corner, w, { uphill, down }, isSteep) {
     return target;
 }
 
-/** A job that gives the Cut of a slope all round a face, at a depth. */
-export function* ringCut(frame, { ring, run, rows, isSteep }, depth) {
-    const pitch = (isSteep ? steepPitch : shallowPitch)(depth, run);
-    const field = yield* distanceField(
-        frame,
-        ring.gaps,
-        pitch.radius,
-        Math.min(rows, pitch.rows + 1),
+/** A job that gives the field's columns that the plan may cut: its face, and any slope it deepens. */
+function* ringColumns(frame, { ring, start }, field) {
+    const seeds = [];
+    yield* overEntries(
+        field,
+        (column) => ring.isInFace(column.u, column.t) && seeds.push(column),
+        256,
     );
+    if (start === 0) return new Map(seeds.map((column) => [columnKey(column.u, column.t), column]));
+    return yield* floodSurface(frame, seeds, true, (u, t, top) => {
+        const column = field.get(columnKey(u, t));
+        return column?.distance >= 0 ? { ...column, top } : null;
+    });
+}
+
+/** A job that gives the Cut of a slope all round a face, at a depth. */
+export function* ringCut(frame, plan, depth) {
+    const { ring, run, rows, isSteep, headroom } = plan;
+    const pitch = (isSteep ? steepPitch : shallowPitch)(depth, run);
+    const radius = pitch.radius + headroom * run;
+    const field = yield* distanceField(frame, ring.gaps, radius, Math.min(rows, pitch.rows + 1));
     const cornerAt = cornerReader(field);
     const cornersOf = ({ u, t }) => SQUARE.map((step) => cornerAt(u + step[0], t + step[1]));
-    const columns = new Map();
+    const columns = yield* ringColumns(frame, plan, field);
 
-    yield* overItems([...field.values()], (column) => {
-        if (!ring.isInFace(column.u, column.t)) return;
+    yield* overItems([...columns.values()], (column) => {
         const rises = cornersOf(column).some(({ distance }) => distance > column.distance);
         const highest = column.distance * STEPS + (rises ? STEPS : HALF);
-        column.kept = clamp(Math.floor(pitch.depthAt(highest) / STEPS), 0, column.floor);
-        columns.set(columnKey(column.u, column.t), column);
+        column.kept = clamp(Math.floor(pitch.depthAt(highest) / STEPS), column.top, column.floor);
     });
 
     const isFree = freedomTest(frame, columns);

@@ -11,21 +11,11 @@ import { carve } from './carve.js';
 import { refuseIfTooWide, topBeside } from './columns.js';
 import { columnsPastEnd } from './edgeColumns.js';
 import { edgeCut } from './edgeCut.js';
+import { edgeFrame, isOnSlope, otherAxis } from './edgeFrame.js';
 import { ringCut } from './ringCut.js';
 
 /** The blocks that a slope runs for each one that it drops. */
 export const RUNS = [1, 2, 3, 4];
-
-/** Of the two axes across an edge, the one that is not `axis`. */
-const otherAxis = ({ sides }, axis) => 3 - axis - sides.indexOf(0);
-
-/** The frame at an edge whose w runs in along `axis`, u in along the other, and t along the edge. */
-function edgeFrame(shape, element, axis) {
-    const { cell, sides } = element;
-    const across = otherAxis(element, axis);
-    const axes = [across, sides.indexOf(0), axis];
-    return localFrame(shape, cell, axes, [-sides[across], 1, -sides[axis]]);
-}
 
 /** How many blocks the face beside an edge runs along `axis`, on through any slope that ends it. */
 function faceDepth(project, element, axis) {
@@ -40,6 +30,20 @@ function faceDepth(project, element, axis) {
     let u = 0;
     for (let top = 0; top !== null; u++) top = topBeside(frame, { u, t: 0, top }, 1, 0);
     return Math.max(flat, u);
+}
+
+/**
+ * The eave of an earlier slope is at a depth of 1 already, which is the drag's `start`. That slope
+ * may rise as many rows above it as the object's `headroom`.
+ */
+function startOf(project, element, axis) {
+    if (!isOnSlope(project, element, axis)) return { start: 0, headroom: 0 };
+    const { objectId, cell, sides } = element;
+    const { min, max } = objectSummary(project, objectId).bounds;
+    return {
+        start: 1,
+        headroom: sides[axis] > 0 ? max[axis] - cell[axis] - 1 : cell[axis] - min[axis],
+    };
 }
 
 function planEdge(project, element, reach, dragged, run) {
@@ -69,6 +73,7 @@ function planEdge(project, element, reach, dragged, run) {
     return {
         frameOn: (shape) => edgeFrame(shape, element, axis),
         cut: edgeCut,
+        ...startOf(project, element, axis),
         crease: crease.concat(ends.flatMap(([t, step]) => columnsPastEnd(frame, t, step))),
         rows: faceDepth(project, element, axis),
         most: faceDepth(project, element, dragged),
@@ -83,6 +88,7 @@ function planRing(project, element, dragged, run) {
     refuseIfTooWide(countPoints(gaps));
     const rows = faceDepth(project, element, axis);
     const { min, max } = boundsOf(cells);
+    const isSteep = dragged !== axis && run > 1;
     const toMiddle = Math.ceil(Math.min(max[0] - min[0], max[1] - min[1]) / 2);
     return {
         frameOn: (shape) => localFrame(shape, cell, [first, second, axis], [1, 1, -sides[axis]]),
@@ -91,7 +97,8 @@ function planRing(project, element, dragged, run) {
             gaps: listPoints(gaps).map(([a, b]) => [a - cell[first], b - cell[second]]),
             isInFace: (u, t) => hasPoint(cells, u + cell[first], t + cell[second]),
         },
-        isSteep: dragged !== axis && run > 1,
+        isSteep,
+        ...(isSteep ? { start: 0, headroom: 0 } : startOf(project, element, axis)),
         rows,
         most: dragged === axis ? rows : Math.max(toMiddle, Math.floor(rows / run)),
     };
@@ -108,7 +115,7 @@ const planOne = (project, element, { reach, dragged, run }) => ({
  * Mirror copies a slope to the other side, but a slope that passes a mirror plane must first meet
  * its image in a ridge. These are the plans of such images, each with the depth that it comes `after`.
  */
-function planImages(project, element, options, most) {
+function planImages(project, element, options, { most, headroom }) {
     const { objectId, cell, sides } = element;
     const { reach, dragged, run, mirrorAxes = [] } = options;
     const spans = mirrorSpans(project, objectId);
@@ -122,7 +129,7 @@ function planImages(project, element, options, most) {
     }
 
     return reflectionsOf(mirrorAxes).flatMap((flipped) => {
-        const after = Math.max(...flipped.map(depthToPlane));
+        const after = Math.max(...flipped.map(depthToPlane)) - headroom;
         const flip = (values, turn) =>
             values.map((at, axis) => (flipped.includes(axis) ? turn(at, axis) : at));
         const image = {
@@ -140,22 +147,22 @@ function planImages(project, element, options, most) {
 
 /**
  * Works out the slope of an outer edge that is dragged inward along the axis `dragged`. At a depth
- * of n, from 1 to `most`, the slope meets the face along that axis n blocks from the edge, and the
+ * of n, from above `start` to `most`, the slope meets the face along that axis n blocks from the edge, and the
  * other face `run` times as far. The `reach` 'ring' takes the whole rim of the face touched.
  *
  * @param {{ reach, dragged: number, run: number, mirrorAxes?: number[] }} options
  */
 export function planSlope(project, element, options) {
     const own = { ...planOne(project, element, options), after: 0 };
-    const slopes = [own, ...planImages(project, element, options, own.most)];
-    return { objectId: element.objectId, most: own.most, slopes };
+    const slopes = [own, ...planImages(project, element, options, own)];
+    return { objectId: element.objectId, start: own.start, most: own.most, slopes };
 }
 
 /** A job that cuts the planned slope to a depth in blocks. */
-export function* cutSlope(edit, { objectId, most, slopes }, wantedDepth) {
+export function* cutSlope(edit, { objectId, start, most, slopes }, wantedDepth) {
     edit.claim(objectId);
     const depth = Math.min(wantedDepth, most);
-    for (const slope of slopes.filter(({ after }) => depth > 0 && depth >= after)) {
+    for (const slope of slopes.filter(({ after }) => depth > start && depth >= after)) {
         const cut = yield* slope.cut(slope.frameOn(cutShape(edit.project, objectId)), slope, depth);
         yield* carve(edit, slope.frameOn(storedShape(edit.project, objectId)), cut, slope);
     }

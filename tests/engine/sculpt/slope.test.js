@@ -1,18 +1,21 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { runToEnd } from '../../../engine/jobs.js';
+import { mirrorEdit } from '../../../engine/mirror/mirrorEdit.js';
 import { blockCount } from '../../../engine/project/bounds.js';
 import { paletteIndex } from '../../../engine/project/palette.js';
 import { volumeOf } from '../../../engine/project/project.js';
 import { storedShape } from '../../../engine/project/shape.js';
 import { fillBox } from '../../../engine/project/volume.js';
+import { cutSlope, planSlope } from '../../../engine/sculpt/slope/slope.js';
 import { contentsOf, openSpans } from '../../support/projects.js';
 import {
     assertSoundSurface,
     enclosedVolume,
     surfaceTriangles,
 } from '../../support/pushedSurface.js';
-import { push, slope } from '../../support/pushes.js';
+import { namedPart, push, slope } from '../../support/pushes.js';
 import { assertRoof, rimDistance } from '../../support/roofs.js';
 import { assertSymmetric } from '../../support/symmetry.js';
 
@@ -97,6 +100,62 @@ test('four slopes, one after another, meet in hips and a ridge', () => {
         slope(model, [2, 3, 0], '+y-z', `y${depth}`, { run });
         slope(model, [2, 3, 6], '+y+z', `y${depth}`, { run });
         assertRoof(model, (x, z) => Math.min(4, 4 - depth + Math.min(x, 5 - x, z, 7 - z) / run));
+    }
+});
+
+test('a second drag, from any step of a slope, cuts it deeper and still spares a chimney', () => {
+    for (const [run, reach, first] of [
+        [1, 'all', 2],
+        [2, 'all', 2],
+        [1, 'ring', 2],
+        [1, 'ring', 4],
+        [2, 'ring', 2],
+    ]) {
+        const model = openSpans([0, 0, 0, 7, 7, 9], [1, 7, 5, 2, 8, 6]);
+        slope(model, [0, 6, 0], '+y-x', `y${first}`, { run, reach });
+        const plan = slope(model, [run, 8 - first, 4], '+y-x', 'y3', { run, reach });
+        assert.equal(plan.start, 1);
+        const distance = (x, z) => (reach === 'ring' ? Math.min(x, 7 - x, z, 9 - z) : x);
+        const isChimney = (x, z) => x > 1 && x < 2 && z > 5 && z < 6;
+        const heightAt = (x, z) =>
+            isChimney(x, z) ? 8 : Math.min(7, 5 - first + distance(x, z) / run);
+        assertRoof(model, heightAt, `1:${run}, ${reach}, ${first} deep`);
+    }
+});
+
+test('with Mirror, one drag makes a gable, and a second lowers it', () => {
+    for (const [width, run] of [
+        [6, 1],
+        [7, 1],
+        [5, 2],
+        [7, 3],
+        [8, 3],
+    ]) {
+        const model = openSpans([0, 0, 0, width, 8, 2]);
+        for (const [top, depth] of [
+            [7, 5],
+            [3, 2],
+        ]) {
+            const element = namedPart(model, [0, top, 0], '-x+y');
+            const plan = planSlope(model.project, element, {
+                reach: 'all',
+                dragged: 1,
+                run,
+                mirrorAxes: [0],
+            });
+            const cutting = (edit) =>
+                mirrorEdit(edit, model.objectId, [0], () => cutSlope(edit, plan, depth));
+            assert.equal(
+                model.document.run('slope', (edit) => runToEnd(cutting(edit))),
+                null,
+            );
+            assertRoof(
+                model,
+                (x) => top + 1 - depth + Math.min(x, width - x) / run,
+                `${width} wide at 1:${run}`,
+            );
+            assertSymmetric(model, 0, width);
+        }
     }
 });
 

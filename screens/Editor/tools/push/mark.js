@@ -25,7 +25,7 @@ export function isMarked({ element: marked, reach: { min, max } }, element) {
 export function markGesture(stage, hit, element) {
     const { project } = stage.document;
     const { objectId, cell, sides } = element;
-    const start = startOnFace(project, hit);
+    const start = { ...startOnFace(project, hit), cell };
     const plane = latticePlane(start.axis);
     const freeAxes = [0, 1, 2].filter((axis) => sides[axis] === 0);
     let reach = null;

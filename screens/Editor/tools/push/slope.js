@@ -2,11 +2,17 @@ import { i18n } from '../../../../constants/index.js';
 import { mirrorAxes } from '../../../../data/store/mirrorStore.js';
 import { pickCrease } from '../../../../engine/picking/pickCrease.js';
 import { pushAxes } from '../../../../engine/sculpt/push.js';
+import { eaveOf } from '../../../../engine/sculpt/slope/edgeFrame.js';
 import { cutSlope, planSlope } from '../../../../engine/sculpt/slope/slope.js';
 import { pointsPerBlockStep } from '../dragConstraint.js';
 import { elementMode } from './elementMode.js';
 import { usePushSettings } from './settings.js';
 import SlopeOptions from './SlopeOptions.js';
+
+function pick(project, hit) {
+    const crease = pickCrease(project, hit);
+    return crease && eaveOf(project, crease);
+}
 
 function plan(stage, element, reach, { axis }) {
     const { run } = usePushSettings.getState();
@@ -15,16 +21,19 @@ function plan(stage, element, reach, { axis }) {
     return {
         kind: 'slope',
         objectId: element.objectId,
-        start: 0,
-        least: 0,
+        start: slope.start,
+        least: slope.start,
         most: slope.most,
         pointsPerStep: pointsPerBlockStep,
         command: (edit, depth) => cutSlope(edit, slope, depth),
-        readout: (depth) => i18n.t('push.slopeSize', { depth, run: depth * run }),
+        readout: (depth) =>
+            slope.start > 0
+                ? i18n.t('push.deeper', { blocks: depth - slope.start })
+                : i18n.t('push.slopeSize', { depth, run: depth * run }),
     };
 }
 
-const RULES = { kinds: ['edge'], pick: pickCrease, ownReach: () => 'all', axesOf: pushAxes, plan };
+const RULES = { kinds: ['edge'], pick, ownReach: () => 'all', axesOf: pushAxes, plan };
 
 export default {
     id: 'slope',
