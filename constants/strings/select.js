@@ -33,6 +33,7 @@ export default {
     otherObject: 'These blocks belong to {{name}}. A selection stays within one object',
     nothingInBox: 'No unlocked object lies mostly inside the box',
     tooManyBlocks: 'That is too many blocks at once. The most is {{limit}}',
+    tooManyCopies: 'Duplicate copies at most {{limit}} objects at once',
     mergeCutter: 'A cutter merges only with other cutters',
     mergeScale: '{{name}} and {{target}} differ in scale',
     mergeGrid: 'The blocks of {{name}} do not line up with those of {{target}}',

@@ -25,6 +25,8 @@ export const createChunkLog = (objectId, volume, key) => ({
     chunk: null,
     // Once the chunk has been replaced whole: the one that the edit began with, or null.
     original: undefined,
+    // What the lists below come to, if that has been worked out since the last write.
+    netChange: null,
     cells: [],
     offsets: [],
     tiles: new Map(),
@@ -125,6 +127,12 @@ function chunkBefore(log) {
     return isBlank(chunk) ? null : chunk;
 }
 
+/** Does the slow part of closing a log ahead of time. */
+export function netChunkLog(log) {
+    if (log.original === undefined && log.chunk.drafts === null)
+        log.netChange ??= loggedChange(log);
+}
+
 export function replaceChunk(log, chunk) {
     const original = log.original === undefined ? chunkBefore(log) : log.original;
     if (original !== null) original.isShared = true;
@@ -142,7 +150,7 @@ export function closeChunkLog(log, compares) {
     putChunk(volume, key, volume.chunks.get(key) ?? null);
     const change =
         original === undefined
-            ? loggedChange(log)
+            ? (log.netChange ?? loggedChange(log))
             : replacement(objectId, key, original, volume.chunks.get(key) ?? null, compares);
     const size = change.cells.length + change.offsets.length + change.tiles.length;
     return size > 0 || change.replaced ? change : null;

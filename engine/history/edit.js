@@ -1,3 +1,4 @@
+import { asPart, overEntries } from '../jobs.js';
 import { cellIndex, chunkKeyAt, tileKey } from '../project/lattice.js';
 import { volumeOf } from '../project/project.js';
 import { shareTile } from '../project/tiles.js';
@@ -11,6 +12,7 @@ import {
     closeChunkLog,
     createChunkLog,
     draftTile,
+    netChunkLog,
     replaceChunk,
 } from './chunkLog.js';
 import { createColourSlots } from './colourSlots.js';
@@ -54,7 +56,9 @@ export function createEdit(project, kind) {
         if (!logs.has(key))
             logs.set(key, createChunkLog(objectId, volumeOf(project, objectId), key));
         project.revision++;
-        return logs.get(key);
+        const log = logs.get(key);
+        log.netChange = null;
+        return log;
     }
 
     function logIn(objectId, key) {
@@ -91,6 +95,12 @@ export function createEdit(project, kind) {
         entry.change = recordChange(table, id, entry.original, after);
         unshown.records.add(entry);
         writeRecord(project, table, id, after);
+    }
+
+    /** A job that leaves `close` little to do. */
+    function* prepareToClose() {
+        for (const logs of logsByObject.values())
+            yield* asPart(overEntries(logs, netChunkLog), 1, 1);
     }
 
     function close() {
@@ -176,6 +186,7 @@ export function createEdit(project, kind) {
         /** What has been written so far: by object id, then by chunk key, a log of chunkLog.js. */
         changes: () => logsByObject,
         takeUnshown,
+        prepareToClose,
         close,
     };
 }

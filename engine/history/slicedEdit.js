@@ -33,6 +33,7 @@ export function runSlicedEdit(document, kind, command, onProgress) {
     function* work(handle) {
         try {
             yield* command(handle.edit);
+            yield* handle.edit.prepareToClose();
             return handle.finish();
         } finally {
             handle.cancel();

@@ -1,10 +1,13 @@
 import { asPart, overEntries, overItems } from '../jobs.js';
 import { createId, createObject } from '../project/project.js';
+import { Refusal } from '../Refusal.js';
 import { add } from '../vector.js';
 import { checkedName, createCopyNamer } from './names.js';
 import { changeOrder } from './objects.js';
 import { placeObject } from './placement.js';
 import { changeObject } from './records.js';
+
+export const COPY_LIMIT = 4096;
 
 const cuttersOf = ({ objects }, ids) => {
     const cutters = [];
@@ -39,6 +42,7 @@ export function* duplicateObjects(edit, ids, offset) {
     const { project } = edit;
     const chosen = new Set(ids);
     for (const { id } of cuttersOf(project, chosen)) chosen.add(id);
+    if (chosen.size > COPY_LIMIT) throw new Refusal('select.tooManyCopies', { limit: COPY_LIMIT });
     const copyIds = new Map();
     yield* asPart(
         overEntries(chosen, (id) => copyIds.set(id, createId()), 256),

@@ -8,6 +8,8 @@ import { meanOfTile } from '../../engine/mesh/lod/tint.js';
 import { isShown, volumeOf } from '../../engine/project/project.js';
 import { transformOf } from '../../engine/project/transform.js';
 
+// A larger step has had a long turn already, so the scene waits for the next.
+const MOST_CHANGES_AT_ONCE = 100;
 const RECORDS_A_STEP = 32;
 const TILES_A_STEP = 64;
 
@@ -161,7 +163,9 @@ export function syncWithDocument(document, { state, uploads, paint, scheduler })
 
     for (const id of project.objects.keys()) syncRenderObject(id);
 
-    return document.subscribe((event) =>
-        scheduler.beforeMeshing(sync(event, event.patch ?? event, project.revision)),
-    );
+    return document.subscribe((event) => {
+        const changes = event.patch ?? event;
+        const isLong = changes.records.length + changes.chunks.length > MOST_CHANGES_AT_ONCE;
+        scheduler.beforeMeshing(sync(event, changes, project.revision), isLong);
+    });
 }

@@ -177,9 +177,9 @@ export function createMeshScheduler(
         counts,
         wake,
         edited,
-        /** Runs a job that updates the scene state: at once if it is short, and otherwise in slices. */
-        beforeMeshing(job) {
-            if (updates.push(job) === 1) advanceUpdates();
+        /** Runs a job that updates the scene state: in slices, the first at once unless it `isLong`. */
+        beforeMeshing(job, isLong) {
+            if (updates.push(job) === 1 && !isLong) advanceUpdates();
             if (updates.length > 0) wake();
         },
         /** For all the render chunks of an object that is new, or has to be meshed another way. */

@@ -6,15 +6,17 @@ import { YELLOW } from '../tools/highlight.js';
 import { useOutline } from './useOutline.js';
 
 const LOOK = { colour: YELLOW, width: 2, onTop: true };
+const NONE = [];
 
 const countOutlines = (change) =>
     useSelectStore.setState(({ outlines }) => ({ outlines: outlines + change }));
 
-/** A yellow box round each selected object. It draws no view. */
+/** A yellow box round each selected object, unless blocks are selected. It draws no view. */
 export default function SelectionOutline({ stage }) {
     const selection = useEditorStore((state) => state.selection);
-    const shift = useSelectStore((state) => (state.blocks === null ? state.shift : null));
-    useOutline(stage, selection, LOOK, shift);
+    const hasBlocks = useSelectStore((state) => state.blocks !== null);
+    const shift = useSelectStore((state) => state.shift);
+    useOutline(stage, hasBlocks ? NONE : selection, LOOK, shift);
     useEffect(() => {
         countOutlines(1);
         return () => countOutlines(-1);
