@@ -6,6 +6,8 @@ const [UP, DOWN] = [
     [0, -1, 0],
 ];
 const STRIDE = 4;
+// Chromium reports no shorter move of a finger.
+const FIRST_STRIDE = 16;
 const FURTHEST = 600;
 
 /** Drags from a point on screen, the way that `direction` runs at `point`, until it reads `text`. */
@@ -22,9 +24,9 @@ async function dragUntil(artist, from, point, direction, text) {
         });
     artist.gestures++;
     await app.pointer.down(from);
-    await moveTo(3 * STRIDE);
+    await moveTo(FIRST_STRIDE);
     const stride = text.endsWith('/16') ? STRIDE : Math.max(STRIDE, span * 100 * 0.4);
-    for (let travel = 3 * STRIDE; !(await readout.isVisible());) {
+    for (let travel = FIRST_STRIDE; !(await readout.isVisible());) {
         assert.ok(travel < FURTHEST, `The drag never read ${text}`);
         await moveTo((travel += stride));
         await app.page.evaluate(() => new Promise(requestAnimationFrame));

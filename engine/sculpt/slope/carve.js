@@ -21,6 +21,14 @@ import { T, U, W } from './columns.js';
 
 const sideFace = (frame, [du, dt]) => frame.faceBehind(du === 0 ? T : U) ^ (du + dt > 0 ? 1 : 0);
 
+/** 1 if a face looks up, 0 if it is upright and -1 if it looks down; or null if it does not show. */
+function tiltOf(frame, cell, face) {
+    if (!isExposed(frame.shape, cell, face)) return null;
+    const normal = areaNormal(frame.shape, cell, face);
+    if (length(normal) === 0) return null;
+    return Math.sign(dot(normal, FACE_NORMALS[frame.faceBehind(W)]));
+}
+
 /** Calls `offer(cell, face, look)` for a column's top block, with the look of the old top. */
 function looksFromAbove(frame, { u, t, top, kept }, offer) {
     const up = frame.faceBehind(W);
@@ -31,7 +39,19 @@ function looksFromAbove(frame, { u, t, top, kept }, offer) {
     for (const step of SIDE_STEPS) offer(cell, sideFace(frame, step), look);
 }
 
-/** The same for a steep ring: each side of the column takes the look of the wall that it is behind. */
+/** The walls of what stands beside a column come down with the slope, in their own look. */
+function looksFromStanding(frame, { u, t, top, kept }, offer) {
+    for (const step of kept > top ? SIDE_STEPS : []) {
+        const [wallU, wallT] = [u + step[0], t + step[1]];
+        if (!frame.has(wallU, wallT, top - 1)) continue;
+        const [wall, face] = [frame.cell(wallU, wallT, top - 1), sideFace(frame, step) ^ 1];
+        if (tiltOf(frame, wall, face) !== 0) continue;
+        const look = lookOf(frame.shape, wall, face);
+        for (let w = top; w < kept; w++) offer(frame.cell(wallU, wallT, w), face, look, 0);
+    }
+}
+
+/** On a steep ring, each side of the column takes the look of the wall that it is behind. */
 const looksFromWalls =
     (run) =>
     (frame, { u, t, kept, floor, distance }, offer) => {
@@ -54,17 +74,18 @@ export function* carve(edit, frame, { columns, moves }, { run, isSteep }) {
     if (count > BOX_CELL_LIMIT) throw new Refusal('sculpt.slopeTooDeep', { limit: BOX_CELL_LIMIT });
 
     const repaints = [];
-    function offer(cell, face, look) {
+    /** The face takes the look if it does not show now, and then shows with that tilt. */
+    function offer(cell, face, look, tilt = 1) {
         const own = lookOf(shape, cell, face);
         if (own.colour === 0 || look.colour === 0) return;
         if (own.colour === look.colour && own.tile === look.tile) return;
-        if (isExposed(shape, cell, face) && length(areaNormal(shape, cell, face)) > 0) return;
-        repaints.push({ cell, face, look });
+        if (tiltOf(frame, cell, face) === null) repaints.push({ cell, face, look, tilt });
     }
     const offerLooks = isSteep ? looksFromWalls(run) : looksFromAbove;
     const gone = new Map();
     yield* overItems(columns, (column) => {
         offerLooks(frame, column, offer);
+        looksFromStanding(frame, column, offer);
         for (let w = column.top; w < column.kept; w++) {
             const cell = frame.cell(column.u, column.t, w);
             listCell(gone, cell[0], cell[1], cell[2]);
@@ -82,8 +103,7 @@ export function* carve(edit, frame, { columns, moves }, { run, isSteep }) {
     yield* creaseValleys(edit, shape.objectId, twisted, up);
 
     const paint = lookPainter(edit, shape);
-    yield* overItems(repaints, ({ cell, face, look }) => {
-        if (!isExposed(shape, cell, face)) return;
-        if (dot(areaNormal(shape, cell, face), FACE_NORMALS[up]) > 0) paint(cell, face, look);
+    yield* overItems(repaints, ({ cell, face, look, tilt }) => {
+        if (tiltOf(frame, cell, face) === tilt) paint(cell, face, look);
     });
 }

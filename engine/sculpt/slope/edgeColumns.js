@@ -14,8 +14,7 @@ function slopedCover(frame, t, w) {
     return isPushedDown && ends[0][W] !== ends[1][W] ? ends : null;
 }
 
-/** The columns past one end of a crease where it meets another slope, in a hip or a valley. */
-export function columnsPastEnd(frame, end, step) {
+function columnsPastEnd(frame, end, step) {
     const found = [];
     for (let column = { u: 0, t: end, top: 0 }; ; found.push(column)) {
         const top = topBeside(frame, column, 0, step);
@@ -30,6 +29,20 @@ export function columnsPastEnd(frame, end, step) {
 }
 
 /**
+ * The first column at each t past one end of a crease, for as long as it runs through an earlier
+ * slope: that may have cut away the top face, making a hip or a valley, or the side face. `turned` is
+ * the edge's other frame, in which those faces change places.
+ */
+export function creasePastEnd([frame, turned], end, step) {
+    const overTop = columnsPastEnd(frame, end, step);
+    const overSide = columnsPastEnd(turned, end, step).filter(
+        ({ t, top }) => !turned.has(-1, t, top),
+    );
+    const isTopCut = overTop.length >= overSide.length;
+    return isTopCut ? overTop : overSide.map(({ t, top }) => ({ u: top, t, top: 0 }));
+}
+
+/**
  * A job that gives the `columns` that a plan's slope crosses at a depth, flooded from its crease.
  * What stands on the side face, or else that face's end, sets each one's floor. `profile` has, for
  * each t at which the floor is an earlier slope, the position of that slope.
@@ -40,13 +53,13 @@ export function* edgeColumns(frame, plan, depth) {
     const floors = new Map();
     const columnAt = (u, t, top) => ({ u, t, top, floor: floors.get(t), kept: top });
     const seeds = [];
-    yield* overItems(plan.crease, ({ t, top }) => {
-        const floor = firstFilled(frame, -1, t, top, rows);
+    yield* overItems(plan.crease, ({ u, t, top }) => {
+        const floor = firstFilled(frame, u - 1, t, top, rows);
         floors.set(t, floor);
-        const cover = floor < rows ? slopedCover(frame, t, floor) : null;
+        const cover = floor < rows && u === 0 ? slopedCover(frame, t, floor) : null;
         cover?.forEach((end, at) => profile.set(t + at, end));
         // A mirror image of this slope may have cut the crease away.
-        seeds.push(columnAt(0, t, firstFilled(frame, 0, t, top, floor)));
+        seeds.push(columnAt(u, t, firstFilled(frame, u, t, top, floor)));
     });
     const columns = yield* floodSurface(frame, seeds, plan.start > 0, (u, t, top) => {
         const isCrossed = u >= 0 && u < (depth - Math.min(0, top)) * plan.run && floors.has(t);

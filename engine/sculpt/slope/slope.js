@@ -9,7 +9,7 @@ import { localFrame } from '../localFrame.js';
 import { exposedFaces, reachedCells, rimOf } from '../reach.js';
 import { carve } from './carve.js';
 import { refuseIfTooWide, topBeside } from './columns.js';
-import { columnsPastEnd } from './edgeColumns.js';
+import { creasePastEnd } from './edgeColumns.js';
 import { edgeCut } from './edgeCut.js';
 import { edgeFrame, isOnSlope, otherAxis } from './edgeFrame.js';
 import { ringCut } from './ringCut.js';
@@ -61,20 +61,23 @@ function planEdge(project, element, reach, dragged, run) {
     const { min, max } = boundsOf(reachedCells(project, element, reach, plane));
     const [first, end] = [min, max].map((at) => at[along === plane.first ? 0 : 1] - cell[along]);
     refuseIfTooWide(end - first);
-    const frame = edgeFrame(cutShape(project, objectId), element, axis);
-    const crease = Array.from({ length: end - first }, (_, at) => ({ t: first + at, top: 0 }));
-    const ends =
-        reach === 'all'
-            ? [
-                  [first, -1],
-                  [end - 1, 1],
-              ]
-            : [];
+    const crease = Array.from({ length: end - first }, (_, at) => ({
+        u: 0,
+        t: first + at,
+        top: 0,
+    }));
+    const frames = [axis, otherAxis(element, axis)].map((at) =>
+        edgeFrame(cutShape(project, objectId), element, at),
+    );
+    const pastEnds = () => [
+        ...creasePastEnd(frames, first, -1),
+        ...creasePastEnd(frames, end - 1, 1),
+    ];
     return {
         frameOn: (shape) => edgeFrame(shape, element, axis),
         cut: edgeCut,
         ...startOf(project, element, axis),
-        crease: crease.concat(ends.flatMap(([t, step]) => columnsPastEnd(frame, t, step))),
+        crease: reach === 'all' ? crease.concat(pastEnds()) : crease,
         rows: faceDepth(project, element, axis),
         most: faceDepth(project, element, dragged),
     };

@@ -16,6 +16,8 @@ import { boxLines, highlight } from './highlight.js';
 
 // Place and Erase leave an arrow on the rectangle just made. Dragging it makes that a box.
 
+const ALONG_ARROW = Math.cos(Math.PI / 6);
+
 /** The `arrow`, or null, and whether it `isDragged`. */
 export const useHeightArrow = create(() => ({ arrow: null, isDragged: false }));
 
@@ -69,32 +71,39 @@ function beginDrag(stage, arrow, origin, direction) {
     );
 }
 
-/** A gesture that drags the arrow, if the press is on it. A tap or a hold is still the tool's `own`. */
+/**
+ * A gesture that drags the arrow, if the press is on it. A tap is still the tool's `own`, and so is
+ * a held drag, unless it goes the way that the arrow points.
+ */
 export function withHeightArrow(stage, origin, own) {
     const { arrow } = useHeightArrow.getState();
     const arm = arrow && armAt(stage.camera(), stage.size(), arrow.foot, arrow.step);
     if (!arm || distanceToArm(arm, origin) > GRAB_RADIUS) return own;
     let isHeld = false;
-    let drag = null;
+    let rest = null;
+
+    function choose(dx, dy) {
+        const cosine = (dx * arm.direction.x + dy * arm.direction.y) / Math.hypot(dx, dy);
+        if (isHeld && cosine < ALONG_ARROW) return own;
+        own?.cancel();
+        return beginDrag(stage, arrow, origin, arm.direction);
+    }
 
     function move(pointer) {
         const [dx, dy] = [pointer.x - origin.x, pointer.y - origin.y];
-        if (drag === null && !isHeld && Math.hypot(dx, dy) >= CLEAR_DRAG) {
-            own?.cancel();
-            drag = beginDrag(stage, arrow, origin, arm.direction);
-        }
-        (drag ?? (isHeld ? own : null))?.move(pointer);
+        if (rest === null && Math.hypot(dx, dy) >= CLEAR_DRAG) rest = choose(dx, dy);
+        rest?.move(pointer);
     }
 
     function end(finish) {
         useHeightArrow.setState({ isDragged: false });
-        if (drag ?? own) finish(drag ?? own);
+        if (rest ?? own) finish(rest ?? own);
     }
 
     return {
         drags: 'now',
         hold() {
-            isHeld = drag === null && own !== null;
+            isHeld = rest === null && own !== null;
             if (isHeld) own.hold();
         },
         move,

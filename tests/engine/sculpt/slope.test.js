@@ -290,6 +290,33 @@ test('new faces take the colour and paint of those they replace, and walls keep 
     assert.deepEqual(contentsOf(project), before);
 });
 
+test('a chimney comes down to the slope in its own colour', () => {
+    const model = openSpans([0, 0, 0, 5, 4, 3]);
+    const { project, objectId } = model;
+    const red = paletteIndex(project.palette, { rgb: 0xff0000 });
+    fillBox(volumeOf(project, objectId), [1, 4, 1], [2, 5, 2], red);
+    slope(model, [0, 3, 0], '+y-x', 'y4');
+    const shape = storedShape(project, objectId);
+    const stack = surfaceTriangles(model).filter(
+        ({ cell: [x, y, z] }) => x === 1 && z === 1 && y > 0,
+    );
+    const colours = stack.map(
+        ({ cell, face }) => shape.tile(...cell, face)?.[0] ?? shape.colour(...cell),
+    );
+    assert.deepEqual(new Set(colours), new Set([red]));
+});
+
+test('a slope on an upright edge runs on through an earlier one, whichever way it is dragged', () => {
+    for (const drag of ['x2', 'z2']) {
+        const model = openSpans([0, 0, 0, 4, 4, 4]);
+        slope(model, [3, 3, 1], '+y+x', 'y2');
+        slope(model, [3, 1, 3], '+z+x', drag);
+        assertSoundSurface(model);
+        // Two prisms, which overlap in a pyramid.
+        assert.ok(Math.abs(volumeIn(model) - (64 - 8 - 8 + 8 / 3)) < 1e-9, drag);
+    }
+});
+
 test('a slope past its limits is refused, and changes nothing', () => {
     const wide = openSpans([0, 0, 0, 300, 40, 300]);
     const count = blockCount(wide.project);

@@ -18,7 +18,7 @@ import { nudgeReach, usePushSettings } from './settings.js';
 const LEAST_POINTS_PER_STEP = 6;
 const MOST_POINTS_PER_STEP = 14;
 // A push of more faces or edges than this is previewed one depth at a time.
-const MOST_PREPARED = 1024;
+const MOST_PREPARED = 256;
 
 function pick(project, hit) {
     const { kind, reach } = usePushSettings.getState();
