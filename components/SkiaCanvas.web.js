@@ -1,33 +1,33 @@
 import { Skia } from '@shopify/react-native-skia';
 import { useImperativeHandle, useRef } from 'react';
-import { PixelRatio } from 'react-native';
 
 import { rgbaFormat } from './skiaPixels.js';
 
-function paint(element, side, width, draw) {
-    const surface = Skia.Surface.Make(width, width);
+function paint(element, width, height, pixelSize, draw) {
+    const [columns, rows] = [Math.round(width / pixelSize), Math.round(height / pixelSize)];
+    const surface = Skia.Surface.Make(columns, rows);
     const canvas = surface.getCanvas();
     canvas.clear(Skia.Color('transparent'));
-    canvas.scale(width / side, width / side);
+    canvas.scale(columns / width, rows / height);
     draw(canvas);
-    const rgba = canvas.readPixels(0, 0, rgbaFormat(width, width));
+    const rgba = canvas.readPixels(0, 0, rgbaFormat(columns, rows));
     surface.dispose();
-    if (element.width !== width) element.width = element.height = width;
-    const pixels = new ImageData(new Uint8ClampedArray(rgba.buffer), width);
+    if (element.width !== columns) element.width = columns;
+    if (element.height !== rows) element.height = rows;
+    const pixels = new ImageData(new Uint8ClampedArray(rgba.buffer), columns);
     element.getContext('2d').putImageData(pixels, 0, 0);
 }
 
 /**
  * As SkiaCanvas.js. Skia's own browser view never frees the pictures that it draws, nor itself, so
  * here Skia draws in memory and a plain canvas shows the result. For a picture that is only flat
- * squares, `cells` of them across, it draws a pixel for each, which is many times quicker.
+ * squares of `pixelSize` points, it draws a pixel for each, which is many times quicker.
  */
-export default function SkiaCanvas({ ref, side, cells }) {
+export default function SkiaCanvas({ ref, width, height, pixelSize = 1 }) {
     const element = useRef(null);
     useImperativeHandle(ref, () => ({
-        show: (draw) =>
-            paint(element.current, side, cells ?? Math.round(side * PixelRatio.get()), draw),
+        show: (draw) => paint(element.current, width, height, pixelSize, draw),
     }));
-    const style = { position: 'absolute', width: side, height: side, imageRendering: 'pixelated' };
+    const style = { position: 'absolute', width, height, imageRendering: 'pixelated' };
     return <canvas ref={element} width={0} style={style} />;
 }

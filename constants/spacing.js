@@ -15,6 +15,9 @@ export const ICON_SIZE = {
 
 export const SIDE_PANEL_WIDTH = 264;
 
+/** Points to a texel when the flat canvas first takes the whole screen. */
+export const FLAT_SCALE = { phone: 6, tablet: 10 };
+
 export const SHEET_WIDTH = { phone: 372, tablet: 400 };
 
 /** A window narrower or lower than this takes the phone layout. */

@@ -105,6 +105,7 @@ export default {
 
     canvas: 'Flat canvas',
     canvasEmpty: 'Touch the model to see a face here',
+    canvasCovers: 'Switch the flat canvas off, and touch the model to choose a face',
     walk: {
         left: 'Face to the left',
         up: 'Face above',

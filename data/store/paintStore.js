@@ -23,7 +23,7 @@ const REMEMBERED = {
 };
 
 export const AWAY_FROM_MODEL = {
-    // The face in the middle of the flat canvas.
+    // The face that the flat canvas is unfolded round.
     anchor: null,
     // Lettering or a stamp that can still be adjusted: see tools/paint/placement.js.
     placement: null,
@@ -31,7 +31,7 @@ export const AWAY_FROM_MODEL = {
     outlined: null,
     // The Picture that the Stamp tool places, or null while it marks an area.
     stamp: null,
-    // On a phone, whether the flat canvas stands in for the viewport.
+    // Whether the flat canvas stands in for the viewport.
     canvasShown: false,
 };
 
@@ -45,7 +45,6 @@ const PASSING = {
     words: '',
     // `{ words, size, mask }`, once they have been drawn.
     lettering: null,
-    canvasZoomed: false,
 };
 
 export const usePaintStore = createSettingsStore('paint', REMEMBERED, { passing: PASSING });
@@ -59,6 +58,8 @@ useToolStore.subscribe((now, before) => {
         stencilKind: stencilKind === 'tile' ? null : stencilKind,
     }));
 });
+
+export const hideCanvas = () => usePaintStore.setState({ canvasShown: false });
 
 // Stored settings may come from before a kind of stencil existed.
 const stencilNamed = ({ stencils }, kind) => stencils[kind] ?? REMEMBERED.stencils[kind] ?? null;

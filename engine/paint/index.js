@@ -25,5 +25,5 @@ export { beginStamp } from './stamp/placeStamp.js';
 export { trayOf, withItem, withoutItem } from './stamp/tray.js';
 export { beginStroke } from './stroke.js';
 export { beginText, TEXT_LIMIT } from './text.js';
-export { unfold } from './unfolding.js';
+export { unfold } from './flat/unfolding.js';
 export { flatView, viewportView } from './views.js';

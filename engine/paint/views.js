@@ -71,14 +71,14 @@ export function viewportView(project, rayAt, screenUp) {
     };
 }
 
-/** The flat canvas. Its points are in cells, from 0 to the unfolding's size. */
-export function flatView({ project, size, layout, middle, anchor }) {
+/** The flat canvas. Its points are in cells, from the unfolding's top left. */
+export function flatView({ project, width, height, layout, middle, anchor }) {
     // As for a camera that looks down on the middle face a little.
     const up = subtract(directionOn(middle, anchor.turn + 1), times(middle.chart.normal, 0.5));
 
     function locate({ x, y }) {
-        if (!(x >= 0 && x < size && y >= 0 && y < size)) return null;
-        const cell = Math.floor(x) + Math.floor(y) * size;
+        if (!(x >= 0 && x < width && y >= 0 && y < height)) return null;
+        const cell = Math.floor(x) + Math.floor(y) * width;
         if (layout.windows[cell] === null) return null;
         const { faceChart, cos, sin } = layout.windows[cell];
         const [right, rise] = [(x % 1) - 0.5, 0.5 - (y % 1)];

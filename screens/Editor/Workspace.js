@@ -14,6 +14,7 @@ import PhoneControls from './Controls/PhoneControls.js';
 import TabletControls from './Controls/TabletControls.js';
 import ModelView from './Stage/ModelView.js';
 import SelectionOutline from './Stage/SelectionOutline.js';
+import ToolCanvas from './Stage/ToolCanvas.js';
 import { useRoomForSheet } from './Stage/useRoomForSheet.js';
 import { useStage } from './Stage/useStage.js';
 import { useViewSettings } from './Views/useViewSettings.js';
@@ -59,6 +60,7 @@ export default function Workspace({ document, saveThumbnail, save }) {
     return (
         <View style={styles.screen}>
             <ModelView stage={stage} />
+            <ToolCanvas stage={stage} />
             <Controls stage={stage} sheet={sheet} onOpen={open} onBack={navigation.goBack} />
             <ImportWarnings />
             {sheet === 'layers' && <SelectionOutline stage={stage} />}

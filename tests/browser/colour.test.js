@@ -71,7 +71,9 @@ test("a phone's palette is imported, edited, used Everywhere and kept with the p
     assert.equal(colourAt(file, [MIDDLE, MIDDLE, 1], FRONT), STARTER_COLOURS.blue);
 
     await artist.press('Back');
-    const saved = await app.download(() => app.pressInMenu('More for Posts', 'Save project file'));
+    const saved = await app.download(() =>
+        app.pressInMenu('Actions for Posts', 'Save project file'),
+    );
     await app.chooseFile('Import .vox', saved);
     await app.button('Colour #aa00ff').waitFor();
     await app.reload();

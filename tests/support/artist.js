@@ -1,4 +1,4 @@
-import { SIDE_PANEL_WIDTH } from '../../constants/spacing.js';
+import { FLAT_SCALE, SIDE_PANEL_WIDTH } from '../../constants/spacing.js';
 import { frameBox } from '../../screens/Editor/Stage/framing.js';
 import { EMPTY_VIEW, orbit, toScreen } from '../../viewport/camera.js';
 import { openApp, WINDOWS } from './browser.js';
@@ -117,10 +117,14 @@ export async function openArtist({ name = 'Test', size = 'tablet', vox, ...optio
                 triangles: read.objects.flatMap(({ triangles }) => triangles),
             };
         },
-        /** Gives a function from the flat canvas's 48 by 48 cells to points on screen. */
+        /** Gives a function to the screen from the 48 by 48 cells about a fresh flat canvas's middle. */
         async canvasPoints() {
-            const { x, y, width } = await app.page.getByTestId('flat-canvas').boundingBox();
-            return (across, down) => ({ x: x + (across * width) / 48, y: y + (down * width) / 48 });
+            const { x, y, width, height } = await app.page.getByTestId('flat-canvas').boundingBox();
+            const scale = width === height ? width / 48 : FLAT_SCALE[size];
+            return (across, down) => ({
+                x: x + width / 2 + (across - 24) * scale,
+                y: y + height / 2 + (down - 24) * scale,
+            });
         },
         /** Waits until the pixel at a point of the world passes `isWanted`. */
         seeAt: (point, isWanted) => app.seePixels((pixels) => isWanted(pixels.at(at(point)))),

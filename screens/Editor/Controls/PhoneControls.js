@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import IconButton from '../../../components/IconButton.js';
-import { GAP, INK, SHEET_WIDTH } from '../../../constants/index.js';
+import { GAP, SHEET_WIDTH } from '../../../constants/index.js';
 import { useEditorStore } from '../../../data/store/editorStore.js';
-import { usePaintStore } from '../../../data/store/paintStore.js';
 import { useToastStore } from '../../../data/store/toastStore.js';
 import { useSafePadding } from '../../../hooks/useSafePadding.js';
 import { leaveTool, useToolInHand } from '../tools/index.js';
@@ -24,13 +23,11 @@ import ToolReminders from './ToolReminders.js';
 export default function PhoneControls({ stage, sheet, onOpen, onBack }) {
     const { t } = useTranslation();
     const { layout } = useToolInHand();
-    const canvasShown = usePaintStore((state) => state.canvasShown);
     const hasPopover = useEditorStore((state) => state.popover !== null);
     const hasToast = useToastStore((state) => state.toast !== null);
     const padding = useSafePadding(GAP.tiny);
     return (
         <Stack row grow style={[styles.gapped, padding]}>
-            {canvasShown && <View style={styles.cover} />}
             <Stack spread>
                 {layout ? (
                     <Stack>
@@ -60,18 +57,11 @@ export default function PhoneControls({ stage, sheet, onOpen, onBack }) {
                         </Stack>
                     )}
                     <Stack row grow style={styles.gapped}>
-                        <Stack
-                            grow
-                            style={[
-                                styles.notes,
-                                sheet !== null && !canvasShown && styles.besideSheet,
-                            ]}
-                        >
-                            <StatusLine stage={stage} narrow={canvasShown || sheet !== null} />
+                        <Stack grow style={[styles.notes, sheet !== null && styles.besideSheet]}>
+                            <StatusLine stage={stage} narrow={sheet !== null} />
                             <Hint stage={stage} quiet={hasPopover || hasToast || sheet !== null} />
                             <ToolReminders />
                         </Stack>
-                        {canvasShown && layout && <layout.Canvas stage={stage} />}
                         <Popovers stage={stage} />
                     </Stack>
                     <Stack>
@@ -92,10 +82,6 @@ export default function PhoneControls({ stage, sheet, onOpen, onBack }) {
 
 const styles = StyleSheet.create({
     gapped: { gap: GAP.tiny },
-    cover: {
-        ...StyleSheet.absoluteFill,
-        backgroundColor: INK.night,
-    },
     notes: { alignItems: 'center' },
     besideSheet: { marginRight: SHEET_WIDTH.phone + GAP.tiny },
 });

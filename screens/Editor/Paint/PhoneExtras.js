@@ -4,6 +4,7 @@ import IconButton from '../../../components/IconButton.js';
 import { togglePopover, useEditorStore } from '../../../data/store/editorStore.js';
 import { usePaintStore } from '../../../data/store/paintStore.js';
 import { activePaintTool, MORE_TOOLS, SECOND_RAIL_TOOLS } from '../tools/paint/paintTools.js';
+import CanvasSwitch from './Flat/CanvasSwitch.js';
 import MorePopover from './MorePopover.js';
 import PaintExtras from './PaintExtras.js';
 import PaintToolButtons from './PaintToolButtons.js';
@@ -11,18 +12,12 @@ import PaintToolButtons from './PaintToolButtons.js';
 /** A phone's second rail in Paint. */
 export default function PhoneExtras() {
     const { t } = useTranslation();
-    const canvasShown = usePaintStore((state) => state.canvasShown);
     const active = usePaintStore(activePaintTool);
     const isFolded = MORE_TOOLS.includes(active);
     const isOpen = useEditorStore((state) => state.popover === MorePopover);
     return (
         <>
-            <IconButton
-                icon="canvas"
-                label={t('paint.canvas')}
-                selected={canvasShown}
-                onPress={() => usePaintStore.setState({ canvasShown: !canvasShown })}
-            />
+            <CanvasSwitch />
             <PaintExtras>
                 <PaintToolButtons tools={SECOND_RAIL_TOOLS} />
             </PaintExtras>

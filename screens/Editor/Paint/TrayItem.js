@@ -6,7 +6,7 @@ import SkiaCanvas from '../../../components/SkiaCanvas';
 import SpringButton from '../../../components/SpringButton.js';
 import { INK } from '../../../constants/index.js';
 import { pictureOfTile, thumbnailOf } from '../../../engine/paint/index.js';
-import { drawTexels } from './drawUnfolding.js';
+import { drawTexels } from './Flat/drawUnfolding.js';
 
 const SIDE = 48;
 
@@ -15,7 +15,7 @@ export default function TrayItem({ item: { picture, tile }, number, onPress }) {
     const canvas = useRef(null);
     useEffect(() => {
         const pixels = () => thumbnailOf(picture ?? pictureOfTile(tile), SIDE);
-        canvas.current.show((skia) => drawTexels(skia, { size: SIDE, pixels }, SIDE));
+        canvas.current.show((skia) => drawTexels(skia, { width: SIDE, height: SIDE, pixels }, 1));
     }, [picture, tile]);
     return (
         <SpringButton
@@ -23,7 +23,7 @@ export default function TrayItem({ item: { picture, tile }, number, onPress }) {
             faceStyle={styles.face}
             onPress={onPress}
         >
-            <SkiaCanvas ref={canvas} side={SIDE} cells={SIDE} />
+            <SkiaCanvas ref={canvas} width={SIDE} height={SIDE} />
         </SpringButton>
     );
 }

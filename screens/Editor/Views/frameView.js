@@ -1,4 +1,5 @@
 import { useEditorStore } from '../../../data/store/editorStore.js';
+import { hideCanvas } from '../../../data/store/paintStore.js';
 import { useSelectStore } from '../../../data/store/selectStore.js';
 import { useViewStore } from '../../../data/store/viewStore.js';
 import { blocksBox } from '../../../engine/blocks/blockSelection.js';
@@ -34,6 +35,7 @@ export function frameView(stage, options) {
         return worldBounds(project, selected) && viewOf(selected);
     }
 
+    hideCanvas();
     const close = closeView();
     stage.look(close && !isSameView(close, stage.camera()) ? close : viewOf(shownObjects(project)));
 }

@@ -21,7 +21,8 @@
  * @property {Function} [Reminders] - The settings that are changing its result, over the bar.
  * @property {Function} [Overlay] - What it adds to the viewport.
  * @property {object} [layout] - For a tool with too many controls for the bar: a tablet's
- *   `SidePanel`, and a phone's `Rail`, `SecondRail` and `Canvas`. Every component gets `stage`.
+ *   `SidePanel`, a phone's `Rail` and `SecondRail`, and a `Canvas` that can take the viewport's
+ *   place. Every component gets `stage`.
  */
 
 export function modeOf({ modes, settings, modeKey }) {

@@ -42,7 +42,7 @@ const F = ['####', '#...', '###.', '#...', '#...', '#...'];
 
 const redCells = (unfolding) => {
     const pixels = unfolding.pixels();
-    const cells = Array.from({ length: unfolding.size ** 2 }, (_, cell) => cell);
+    const cells = Array.from({ length: pixels.length / 4 }, (_, cell) => cell);
     return cells.filter((cell) => pixels[cell * 4] === 255);
 };
 

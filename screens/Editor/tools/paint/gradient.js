@@ -7,18 +7,24 @@ import { MASKING_STENCIL, OPACITY } from './reminders.js';
 
 /** Over a large area the drag shows as a line, and the fill follows on release. */
 function guidedGesture(target, settings, first) {
-    const { stage, view, sample } = target;
+    const { stage, view, sample, showGuide } = target;
+    function hideGuide() {
+        clearHighlight(stage);
+        showGuide?.(null);
+    }
     return {
         drags: 'now',
         move(pointer) {
-            const guide = dragGuide(view, first, sample(pointer));
+            const last = sample(pointer);
+            const guide = dragGuide(view, first, last);
+            showGuide?.([first.x, first.y, last.x, last.y]);
             if (guide !== null) highlight(stage, { ...guide, onTop: true });
         },
         release(pointer) {
-            clearHighlight(stage);
+            hideGuide();
             fillAt(target, settings, first, sample(pointer));
         },
-        cancel: () => clearHighlight(stage),
+        cancel: hideGuide,
     };
 }
 

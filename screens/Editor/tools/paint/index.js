@@ -2,11 +2,11 @@ import { usePaintStore } from '../../../../data/store/paintStore.js';
 import { anchorAt } from '../../../../engine/paint/index.js';
 import { shownSolids } from '../../../../engine/project/project.js';
 import SwatchBar from '../../Colour/SwatchBar.js';
+import FullCanvas from '../../Paint/Flat/FullCanvas.js';
 import PaintGuides from '../../Paint/PaintGuides.js';
 import PaintPanel from '../../Paint/PaintPanel.js';
 import PaintReminders from '../../Paint/PaintReminders.js';
 import PaintToolButtons from '../../Paint/PaintToolButtons.js';
-import PhoneCanvas from '../../Paint/PhoneCanvas.js';
 import PhoneExtras from '../../Paint/PhoneExtras.js';
 import { withLoupe } from './loupe.js';
 import { activePaintTool, PAINT_MODES } from './paintTools.js';
@@ -38,6 +38,6 @@ export default {
         SidePanel: PaintPanel,
         Rail: PaintToolButtons,
         SecondRail: PhoneExtras,
-        Canvas: PhoneCanvas,
+        Canvas: FullCanvas,
     },
 };

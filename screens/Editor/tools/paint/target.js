@@ -8,6 +8,7 @@ import { cameraBasis, rayThrough } from '../../../../viewport/camera.js';
  * @property {object} stage
  * @property {object} view - From engine/paint/views.js.
  * @property {(pointer) => object} sample - Gives a pointer in the view's terms.
+ * @property {(ends: ?number[]) => void} [showGuide] - Draws a line between two samples, or none.
  */
 
 export function viewportTarget(stage) {

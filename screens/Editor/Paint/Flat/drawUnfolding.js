@@ -1,16 +1,18 @@
 import { FilterMode, MipmapMode, PointMode, Skia } from '@shopify/react-native-skia';
 
-import { withImage } from '../../../components/skiaPixels.js';
-import { INK } from '../../../constants/index.js';
+import { withImage } from '../../../../components/skiaPixels.js';
+import { INK } from '../../../../constants/index.js';
 
 // In a browser nothing of Skia's is ever collected, so each thing made here is disposed of.
 
-const square = (side) => ({ x: 0, y: 0, width: side, height: side });
+// On smaller texels the grid would hide the paint.
+const LEAST_GRID_SCALE = 5;
 
-/** Draws an unfolding's texels, `side` points square. */
-export function drawTexels(canvas, { size, pixels }, side) {
-    const [from, to] = [square(size), square(side)];
-    withImage(pixels(), size, size, (image) =>
+/** Draws an unfolding's texels, each `scale` points square. */
+export function drawTexels(canvas, { width, height, pixels }, scale) {
+    const from = { x: 0, y: 0, width, height };
+    const to = { ...from, width: width * scale, height: height * scale };
+    withImage(pixels(), width, height, (image) =>
         canvas.drawImageRectOptions(image, from, to, FilterMode.Nearest, MipmapMode.None, null),
     );
 }
@@ -24,24 +26,27 @@ function drawLines(canvas, ends, scale, colour, width = 1) {
         points.push({ x: ends[at] * scale, y: ends[at + 1] * scale });
     }
     const paint = Skia.Paint();
+    paint.setAntiAlias(false);
     paint.setColor(Skia.Color(colour));
     paint.setStrokeWidth(width);
     canvas.drawPoints(PointMode.Lines, points, paint);
     paint.dispose();
 }
 
-function gridOf(cells) {
+function gridOf({ width, height }) {
     const ends = [];
-    for (let at = 1; at < cells; at++) ends.push(at, 0, at, cells, 0, at, cells, at);
+    for (let x = 1; x < width; x++) ends.push(x, 0, x, height);
+    for (let y = 1; y < height; y++) ends.push(0, y, width, y);
     return ends;
 }
 
-/** Draws its grid, its faces' borders, and the edge of the `outlined` region if there is one. */
-export function drawGuides(canvas, unfolding, side, outlined) {
-    const scale = side / unfolding.size;
-    drawLines(canvas, gridOf(unfolding.size), scale, 'rgba(0, 0, 0, 0.1)');
+/** Draws its grid and its faces' borders. */
+export function drawGrid(canvas, unfolding, scale) {
+    if (scale >= LEAST_GRID_SCALE)
+        drawLines(canvas, gridOf(unfolding), scale, 'rgba(0, 0, 0, 0.1)');
     // A dark edge, so that the borders also show on white paint.
     drawLines(canvas, unfolding.borders, scale, 'rgba(0, 0, 0, 0.45)', 2);
     drawLines(canvas, unfolding.borders, scale, 'rgba(255, 255, 255, 0.5)');
-    if (outlined !== null) drawLines(canvas, unfolding.outlineOf(outlined), scale, INK.yellow, 2);
 }
+
+export const drawMarks = (canvas, ends, scale) => drawLines(canvas, ends, scale, INK.yellow, 2);
