@@ -41,17 +41,18 @@ export function leaveGroup(renderer, renderChunk) {
     renderChunk.group = null;
 }
 
+function kindOf({ id, isCutter }, solo) {
+    if (isCutter) return 'cutter';
+    return id === solo ? 'solo' : 'solid';
+}
+
 /** Puts a render chunk that is in no group into the right one, if it has anything to show. */
 export function regroup(renderer, renderChunk) {
     const { object, box, margin, levels, preview } = renderChunk;
     const isEmpty = preview === null && levels[1].triangles === 0 && !levels[0]?.triangles;
     if (!object.isShown || isEmpty) return;
     const { scale } = object.transform;
-    const kind = object.isCutter
-        ? 'cutter'
-        : object.id === renderer.display?.solo
-          ? 'solo'
-          : 'solid';
+    const kind = kindOf(object, renderer.display?.solo);
     const cell = box.min.map((low, axis) =>
         Math.floor((low + box.max[axis]) / (2 * GROUP_BLOCKS * scale)),
     );

@@ -23,8 +23,8 @@ const MOST_MISSING = 16;
 const CHEQUER_POINTS = 8;
 
 // Shares of the screen's resolution and of the triangle budget, and the occlusion's texel in points.
-const FULL = { name: 'screen', resolution: 1, budget: 1, cellPoints: 3, taps: 6 };
-const REDUCED = { name: 'reduced', resolution: 0.5, budget: 0.5, cellPoints: 6, taps: 5 };
+const FULL = { name: 'screen', resolution: 1, budget: 1, cellPoints: 3, taps: 5 };
+const REDUCED = { name: 'reduced', resolution: 0.5, budget: 0.5, cellPoints: 8, taps: 5 };
 
 function drawLoupe(renderer, { width, height, density }, { focus, centre, radius, zoom }) {
     const { gl } = renderer;

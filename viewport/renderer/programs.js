@@ -14,6 +14,7 @@ import {
     LIGHT_FRAGMENT,
     SHADE_FRAGMENT,
     OCCLUSION_FRAGMENT,
+    REGION_VERTEX,
 } from '../shaders/lighting.js';
 import {
     CAPTURE_FRAGMENT,
@@ -63,11 +64,11 @@ const SOURCES = {
     grid: [GRID_VERTEX, GRID_FRAGMENT],
     fill: [FILL_VERTEX, FILL_FRAGMENT],
     stroke: [STROKE_VERTEX, STROKE_FRAGMENT],
-    occlusion: [SCREEN_VERTEX, OCCLUSION_FRAGMENT],
-    shade: [SCREEN_VERTEX, SHADE_FRAGMENT],
-    bloomGather: [SCREEN_VERTEX, BLOOM_GATHER_FRAGMENT],
-    bloomBlur: [SCREEN_VERTEX, BLOOM_BLUR_FRAGMENT],
-    light: [SCREEN_VERTEX, LIGHT_FRAGMENT],
+    occlusion: [REGION_VERTEX, OCCLUSION_FRAGMENT],
+    shade: [REGION_VERTEX, SHADE_FRAGMENT],
+    bloomGather: [REGION_VERTEX, BLOOM_GATHER_FRAGMENT],
+    bloomBlur: [REGION_VERTEX, BLOOM_BLUR_FRAGMENT],
+    light: [REGION_VERTEX, LIGHT_FRAGMENT],
     present: [SCREEN_VERTEX, PRESENT_FRAGMENT],
     chequer: [SCREEN_VERTEX, CHEQUER_FRAGMENT],
     enlarge: [SCREEN_VERTEX, ENLARGE_FRAGMENT],
@@ -118,6 +119,7 @@ export function setUniforms({ gl, program }, values) {
         else if (type === 'vec4') gl.uniform4fv(location, value);
         else if (type === 'ivec3') gl.uniform3iv(location, value);
         else if (type === 'mat3') gl.uniformMatrix3fv(location, false, value);
+        else if (type === 'mat4') gl.uniformMatrix4fv(location, false, value);
         else gl.uniform1i(location, Number(value));
     }
 }

@@ -7,6 +7,17 @@ import { SUNLIGHT } from './sunlight.js';
 /** How far the bloom's blur reaches, in its own texels. */
 export const BLOOM_REACH = 5;
 
+/** A fan over the eight corners of renderer/litRegion.js, which come two to a column. */
+export const REGION_VERTEX = `${PRELUDE}
+uniform mat4 uCorners;
+
+void main() {
+    int column = gl_VertexID >> 1;
+    vec4 pair = uCorners * vec4(equal(ivec4(column), ivec4(0, 1, 2, 3)));
+    gl_Position = vec4((gl_VertexID & 1) == 0 ? pair.xy : pair.zw, 0.0, 1.0);
+}
+`;
+
 /** An opaque pixel has no use for alpha, which tells these passes about its light instead. */
 export const LIGHT_CODE = `
 // Up to a half, the share of its light that is the sky's; above that, its glow. 0 is no surface.
