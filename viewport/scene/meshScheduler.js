@@ -95,13 +95,10 @@ export function createMeshScheduler(
 
     async function runBatch(kind, take, remaining) {
         const start = Date.now();
+        const isOver = startSlice(PREPARE_MS);
         const requests = [];
         do requests.push(meshRequests[kind](take()));
-        while (
-            remaining() > 0 &&
-            requests.length < batchSizes[kind] &&
-            Date.now() < start + PREPARE_MS
-        );
+        while (remaining() > 0 && requests.length < batchSizes[kind] && !isOver());
         const done = await run(kind, requests);
         uploads.lazily(() => done.forEach(meshRequests.accept));
         const fitting = (requests.length * BATCH_MS) / Math.max(1, Date.now() - start);

@@ -1,3 +1,4 @@
+import { startSlice } from '../../engine/jobs.js';
 import { meanOfTexels, meanOfTile } from '../../engine/mesh/lod/tint.js';
 import { createPaintTable, setPaintEntry } from './paintTable.js';
 import { byNearness } from './sceneState.js';
@@ -65,8 +66,8 @@ export function createPaintAtlas(state, uploads, atlasTiles) {
     }
 
     function catchUp() {
-        const deadline = Date.now() + SLICE_MS;
-        while (behind.length > 0 && Date.now() < deadline) {
+        const isOver = startSlice(SLICE_MS);
+        while (behind.length > 0 && !isOver()) {
             const work = behind[behind.length - 1];
             const end = work.renderChunk.isDropped
                 ? 0

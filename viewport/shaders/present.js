@@ -101,7 +101,7 @@ export const PRESENT_FRAGMENT = `${HEAD}${BACKDROP}${SMOOTH_EDGES}`;
 export const CHEQUER_FRAGMENT = `${HEAD}${CHEQUERBOARD}${SMOOTH_EDGES}`;
 
 export const LOUPE_FRAGMENT = `${HEAD}${BACKDROP}
-// The magnified uv in the frame, and how far the loupe's radius reaches from it.
+// The magnified point in the frame, and how far the loupe's radius reaches from it.
 uniform vec4 uFocus;
 // In points.
 uniform float uRadius;
