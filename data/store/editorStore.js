@@ -78,7 +78,10 @@ function restoredIds({ type, patch }) {
     return patch.records.filter(isRestored).map(({ id }) => id);
 }
 
+const changesTree = ({ before, after }) => !before || !after || after.layerId !== undefined;
+
 function choicesAfter(project, event) {
+    if (!(event.patch ?? event).records.some(changesTree)) return null;
     const restored = restoredIds(event);
     const state = useEditorStore.getState();
     return survivingChoices(project, restored.length > 0 ? { selection: restored } : state);
