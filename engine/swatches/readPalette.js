@@ -3,17 +3,18 @@ import { strFromU8 } from 'fflate';
 import { pngSize } from '../pngSize.js';
 import { Refusal } from '../Refusal.js';
 import { SWATCH_LIMIT } from './swatches.js';
-import { notAPalette, readTextPalette } from './textPalettes.js';
+import { readTextPalette } from './textPalettes.js';
 
 /** Many times the size of any palette. Text has a lower limit, as it is read at one go. */
 export const PALETTE_BYTE_LIMIT = 2 ** 22;
-export const TEXT_BYTE_LIMIT = 2 ** 16;
+export const TEXT_BYTE_LIMIT = 2 ** 15;
 /** A strip of 256 colours at 64 times their size. */
 export const STRIP_PIXEL_LIMIT = 2 ** 20;
 
 const PIXELS_A_TURN = 2 ** 14;
 const RIFF_HEADER_BYTES = 24;
 
+const tooLarge = () => new Refusal('colours.tooLarge');
 const tooManyColours = () => new Refusal('colours.tooMany', { limit: SWATCH_LIMIT });
 
 const isRiffPalette = (bytes) =>
@@ -42,13 +43,13 @@ function* readStrip(rgba) {
 function* coloursIn({ name, bytes }, decodePng) {
     const size = pngSize(bytes);
     if (size !== null) {
-        if (size.width * size.height > STRIP_PIXEL_LIMIT) throw new Refusal('colours.tooLarge');
+        if (size.width * size.height > STRIP_PIXEL_LIMIT) throw tooLarge();
         const picture = decodePng(bytes);
         if (picture === null) throw new Refusal('painting.notPng');
         return yield* readStrip(picture.rgba);
     }
     if (isRiffPalette(bytes)) return readRiff(bytes);
-    if (bytes.length > TEXT_BYTE_LIMIT) throw notAPalette();
+    if (bytes.length > TEXT_BYTE_LIMIT) throw tooLarge();
     return readTextPalette(strFromU8(bytes), name);
 }
 

@@ -9,8 +9,6 @@ const HEX = /^(#|0x|\$)?([0-9a-f]{8}|[0-9a-f]{6})$|^#[0-9a-f]{3}$/i;
 // A hash begins a comment, unless only digits follow: that is a colour, or a slip in typing one.
 const COMMENT = /^(;|\/\/|#(?![0-9a-f]+(?:$|[\s,;])))/i;
 
-export const notAPalette = () => new Refusal('colours.notPalette');
-
 const badLine = ({ text, number }) =>
     new Refusal('colours.badLine', { number, text: text.slice(0, 24) });
 
@@ -48,7 +46,7 @@ function readHexList(lines, name) {
         .filter(({ text }) => !COMMENT.test(text))
         .map((line) => ({ line, words: line.text.split(SEPARATORS).filter(Boolean) }))
         .filter(({ words }) => words.length > 0);
-    if (!rows.some(({ words }) => HEX.test(words[0]))) throw notAPalette();
+    if (!rows.some(({ words }) => HEX.test(words[0]))) throw new Refusal('colours.notPalette');
     let alphaFirst;
     function colourOfWord(word) {
         const [, prefix, digits = word] = HEX.exec(word);

@@ -2,8 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import IconButton from '../../../components/IconButton.js';
-import { GAP, SHEET_WIDTH } from '../../../constants/index.js';
+import { GAP, ICON_SIZE, SHEET_WIDTH } from '../../../constants/index.js';
 import { useEditorStore } from '../../../data/store/editorStore.js';
+import { usePaintStore } from '../../../data/store/paintStore.js';
 import { useToastStore } from '../../../data/store/toastStore.js';
 import { useSafePadding } from '../../../hooks/useSafePadding.js';
 import { leaveTool, useToolInHand } from '../tools/index.js';
@@ -23,6 +24,7 @@ import ToolReminders from './ToolReminders.js';
 export default function PhoneControls({ stage, sheet, onOpen, onBack }) {
     const { t } = useTranslation();
     const { layout } = useToolInHand();
+    const canvasShown = usePaintStore((state) => state.canvasShown);
     const hasPopover = useEditorStore((state) => state.popover !== null);
     const hasToast = useToastStore((state) => state.toast !== null);
     const padding = useSafePadding(GAP.tiny);
@@ -57,7 +59,14 @@ export default function PhoneControls({ stage, sheet, onOpen, onBack }) {
                         </Stack>
                     )}
                     <Stack row grow style={styles.gapped}>
-                        <Stack grow style={[styles.notes, sheet !== null && styles.besideSheet]}>
+                        <Stack
+                            grow
+                            style={[
+                                styles.notes,
+                                canvasShown && styles.besideCanvasButtons,
+                                sheet !== null && styles.besideSheet,
+                            ]}
+                        >
                             <StatusLine stage={stage} narrow={sheet !== null} />
                             <Hint stage={stage} quiet={hasPopover || hasToast || sheet !== null} />
                             <ToolReminders />
@@ -83,5 +92,6 @@ export default function PhoneControls({ stage, sheet, onOpen, onBack }) {
 const styles = StyleSheet.create({
     gapped: { gap: GAP.tiny },
     notes: { alignItems: 'center' },
+    besideCanvasButtons: { marginRight: ICON_SIZE.phone.cell },
     besideSheet: { marginRight: SHEET_WIDTH.phone + GAP.tiny },
 });

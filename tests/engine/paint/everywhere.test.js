@@ -102,6 +102,25 @@ test('Everywhere is a search and replace over blocks and paint, as one undo step
     }
 });
 
+test('a large model with little paint is recoloured by whole chunks, with the same result', () => {
+    for (const colour of [RED, BLUE]) {
+        const model = boxes('-3,0,0 36,12,1');
+        const view = () => fromFront(model.project, [0.5, 0.5, 1]);
+        model.document.run('place', (edit) =>
+            setBlock(edit, model.objectId, 5, 5, 0, edit.colourIndex(RED)),
+        );
+        drag(model, view(), { colour: GREY }, [CENTRE, at(-20, 0)]);
+        const before = JSON.stringify(contentsOf(model.project));
+        fillAt(model, view(), { ...EVERYWHERE, colour });
+        assert.equal(
+            JSON.stringify(contentsOf(model.project)),
+            before.replaceAll(nameOf(GREY), nameOf(colour)),
+        );
+        model.document.undo();
+        assert.equal(JSON.stringify(contentsOf(model.project)), before);
+    }
+});
+
 test('through a stencil it paints just where both the colour and the pattern are', () => {
     for (let seed = 0; seed < 4; seed++) {
         const model = motleyModel(seed);

@@ -8,8 +8,8 @@
  * @property {number} scale - Points to a texel.
  */
 
-// What can be unfolded without a felt pause: 192 faces.
-export const MOST_TEXELS = 3 * 2 ** 14;
+// What can be unfolded without a felt pause: 128 faces.
+export const MOST_TEXELS = 2 ** 15;
 export const LARGEST_SCALE = 40;
 const SMALLEST_SCALE = 2;
 
