@@ -1,6 +1,7 @@
 import { runInSlices, runToEnd } from '../../engine/jobs.js';
 import { worldBounds } from '../../engine/project/bounds.js';
 import { isShown, objectsInOrder } from '../../engine/project/project.js';
+import { subtract } from '../../engine/vector.js';
 
 // Where faces of two objects coincide, the one higher in Layers must win. So each object has a
 // depth rank, one more than that of any higher object whose box it overlaps, and the vertex shader
@@ -12,6 +13,7 @@ const MOST_CELLS = 64;
 // More objects than this are ranked in slices, once edits pause.
 const MOST_AT_ONCE = 64;
 const PAUSE_MS = 120;
+const SAMPLE = 256;
 
 const overlaps = (a, b) =>
     a.min[0] < b.max[0] &&
@@ -46,12 +48,19 @@ function rankBehind(box, lists) {
     return next <= MOST_RANK ? next : Math.min(MOST_RANK, 31 - Math.clz32(~taken & (taken + 1)));
 }
 
+/** The geometric mean of the longest sides of a sample. */
+function typicalSide(boxes) {
+    const stride = Math.ceil(boxes.length / SAMPLE);
+    let [sum, count] = [0, 0];
+    for (let at = 0; at < boxes.length; at += stride, count++) {
+        sum += Math.log2(Math.max(...subtract(boxes[at].max, boxes[at].min)));
+    }
+    return 2 ** (sum / count);
+}
+
 /** A job that gives the rank of each box in a list, highest in Layers first. */
 export function* rankBoxes(boxes) {
-    const logSides = boxes.map(({ min, max }) =>
-        Math.log2(Math.max(max[0] - min[0], max[1] - min[1], max[2] - min[2])),
-    );
-    const side = 2 * 2 ** (logSides.reduce((sum, log) => sum + log, 0) / boxes.length);
+    const side = 2 * typicalSide(boxes);
     const grid = new Map();
     const ranked = [];
     const large = [];
@@ -87,11 +96,11 @@ export function watchDepthRanks(document, { state, uploads }, onChange) {
         const ranks = yield* rankBoxes([...found.values()]);
         let at = 0;
         for (const id of found.keys()) {
+            yield 1;
             const rank = ranks[at++];
             if (rank === (depthRanks.get(id) ?? 0)) continue;
             depthRanks.set(id, rank);
             if (state.renderObjects.has(id)) uploads.renderObject({ id });
-            yield 1;
         }
         boxes = found;
     }
