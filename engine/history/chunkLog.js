@@ -1,3 +1,4 @@
+import { chunkBounds } from '../project/bounds.js';
 import {
     copyChunk,
     isBlank,
@@ -129,8 +130,10 @@ function chunkBefore(log) {
 
 /** Does the slow part of closing a log ahead of time. */
 export function netChunkLog(log) {
-    if (log.original === undefined && log.chunk.drafts === null)
-        log.netChange ??= loggedChange(log);
+    if (log.original !== undefined || log.chunk.drafts !== null) return;
+    log.netChange ??= loggedChange(log);
+    // Whatever hears of the edit asks for its object's bounds at once.
+    chunkBounds(log.chunk);
 }
 
 export function replaceChunk(log, chunk) {

@@ -1,6 +1,13 @@
 'worklet';
 
-import { cellAt, FACE_NORMALS, FACE_U, FACE_V } from '../project/lattice.js';
+import {
+    cellAt,
+    FACE_NORMALS,
+    FACE_U,
+    FACE_V,
+    HEIGHT_AXES,
+    WIDTH_AXES,
+} from '../project/lattice.js';
 
 /*
  * A mesh is one Int32Array, laid out as the GPU reads it. Four counts come first, then the four
@@ -147,9 +154,6 @@ export function isSameShape(mesh, from, to, words) {
 }
 
 export const packUv = (u, v) => Math.round(u * UV_STEPS) | (Math.round(v * UV_STEPS) << 16);
-
-export const WIDTH_AXES = [1, 0, 0];
-export const HEIGHT_AXES = [2, 2, 1];
 
 export const pageCount = (count) => Math.ceil(count / PAGE_SIZE);
 

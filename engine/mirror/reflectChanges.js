@@ -66,6 +66,7 @@ export function* reflectCells(pass, side) {
     const { chunks } = volumeOf(edit.project, objectId);
     const removed = new Map();
     for (const { key, cells } of changes) {
+        yield 1;
         for (const { key: imageKey, origin, pairs } of imagesOf(pass, key, cells, span - 1, side)) {
             const { table, slots } = openChunk(chunks.get(key));
             const target = chunks.has(imageKey) ? openChunk(chunks.get(imageKey)) : null;
@@ -151,6 +152,7 @@ export function* reflectCorners(pass, side) {
     }
 
     for (const { key, offsets } of changes) {
+        yield 1;
         const origin = chunkOrigin(key);
         for (const part of imagesOf(pass, key, offsets, span, side)) {
             const [own, image] = [

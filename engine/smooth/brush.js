@@ -14,20 +14,23 @@ import { createSurfaceGraph } from './surfaceGraph.js';
 export const LEAST_RADIUS = 1.5;
 export const MOST_RADIUS = 6;
 
-// A brush is made for one stroke on one shape. It gives a corner's goal offset, or null to leave it.
+// A brush is made for one stroke on one shape. It is a job that gives a corner's goal offset, or null.
 
 export function smoothingBrush(shape) {
     const graph = createSurfaceGraph(shape);
     const fit = createSurfaceFitter(graph);
     const isEmpty = (x, y, z) => !shape.has(x, y, z);
-    return (x, y, z) => {
+    return function* (x, y, z) {
         if (!someCellAround(x, y, z, shape.has) || !someCellAround(x, y, z, isEmpty)) return null;
         const vertex = graph.vertexAt(x, y, z);
-        return vertex.isFree ? fit(vertex) : null;
+        return vertex.isFree ? yield* fit(vertex) : null;
     };
 }
 
-export const squaringBrush = (shape) => (x, y, z) => (shape.offset(x, y, z) === 0 ? null : 0);
+export const squaringBrush = (shape) =>
+    function* (x, y, z) {
+        return shape.offset(x, y, z) === 0 ? null : 0;
+    };
 
 /** Whether a corner is within a ball, either where it stands or at its lattice point. */
 function isWithin(centre, radius, x, y, z, offset) {
@@ -47,7 +50,7 @@ function* gatherCorners({ shape, goalAt, seen, corners }, centre, radius) {
         for (let y = Math.ceil(min[1]); y <= max[1]; y++) {
             for (let x = Math.ceil(min[0]); x <= max[0]; x++) {
                 if (!isWithin(centre, radius, x, y, z, shape.offset(x, y, z))) continue;
-                const goal = goalAt(x, y, z);
+                const goal = yield* goalAt(x, y, z);
                 if (goal === null) continue;
                 met++;
                 if (!seen.get(x, y, z)) corners.push({ x, y, z, goal });

@@ -22,7 +22,7 @@ function wholeNormal(x, y, z) {
 
 export const roundFromZero = (value) => (value < 0 ? -Math.round(-value) : Math.round(value));
 
-/** Gives the function from a free vertex of a surface graph to its packed offset once smoothed. */
+/** Gives the job that goes from a free vertex of a surface graph to its packed offset once smoothed. */
 export function createSurfaceFitter({ cornersOf }) {
     function filteredNormal(face, round) {
         if (round === 0) return wholeNormal(...(face.slope?.normal ?? FACE_NORMALS[face.face]));
@@ -88,8 +88,16 @@ export function createSurfaceFitter({ cornersOf }) {
         }
     }
 
-    return (vertex) => {
-        while (vertex.path.length <= 3 * FIT_ROUNDS) fitOnce(vertex);
+    return function* (vertex) {
+        // Each round reaches one ring further, so the first vertex of a region is slow.
+        for (let round = 0; round <= FILTER_ROUNDS && vertex.path.length === 3; round++) {
+            vertex.faces.forEach((face) => normalOf(face, round));
+            yield 0;
+        }
+        while (vertex.path.length <= 3 * FIT_ROUNDS) {
+            fitOnce(vertex);
+            yield 0;
+        }
         return packOffset(...vertex.path.slice(-3).map((at) => roundFromZero((at * STEPS) / UNIT)));
     };
 }

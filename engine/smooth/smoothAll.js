@@ -66,8 +66,9 @@ export function* smoothAll(edit, objectId) {
     const fit = createSurfaceFitter(graph);
     const corners = [];
     for (const vertex of vertices) {
-        corners.push({ x: vertex.x, y: vertex.y, z: vertex.z, goal: fit(vertex) });
-        yield 0.3 + (0.3 * corners.length) / vertices.length;
+        const done = 0.3 + (0.3 * corners.length) / vertices.length;
+        const goal = yield* asPart(fit(vertex), done, done);
+        corners.push({ x: vertex.x, y: vertex.y, z: vertex.z, goal });
     }
     return yield* asPart(moveCorners(edit, objectId, corners), 0.6, 1);
 }

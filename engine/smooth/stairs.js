@@ -12,6 +12,8 @@ const LONGEST_TREAD = 5;
 // A terrace with more faces than this is a floor.
 const LARGEST_TERRACE = 256;
 const LARGEST_SQUARE_CAP = 16;
+// A narrow region is followed no further than this in search of a wide part.
+const LONGEST_BAND = 768;
 
 const OUTER = 1;
 const INNER = 2;
@@ -94,7 +96,8 @@ export function createStairFinder({ has }) {
      * of low steps, and either a terrace between two of them or the cap of a stair.
      */
     function floodsWall(cells, face) {
-        const seen = new Set([cells[0].join()]);
+        const seen = createLatticeMap();
+        seen.set(...cells[0], true);
         let hasWidth = false;
         let mayBeTerrace = true;
         let edges = 0;
@@ -104,12 +107,14 @@ export function createStairFinder({ has }) {
                 const end = stripEnd(x, y, z, face, side, 1);
                 if (end === null) {
                     const next = add([x, y, z], FACE_NORMALS[side]);
-                    if (seen.size < seen.add(next.join()).size) cells.push(next);
+                    if (!seen.get(next[0], next[1], next[2])) cells.push(next);
+                    seen.set(next[0], next[1], next[2], true);
                 } else if (nextStep(end, WALL_WIDTH - 1) > 0) edges |= end.edge;
                 else mayBeTerrace &&= !isLongEdge(x, y, z, face, side);
             }
             hasWidth ||= cells.length >= WALL_WIDTH && isWide(x, y, z, face);
             if (hasWidth && (!mayBeTerrace || cells.length > LARGEST_TERRACE)) return true;
+            if (cells.length > LONGEST_BAND) return false;
         }
         return hasWidth && edges !== (OUTER | INNER) && !(edges === OUTER && isCap(cells, face));
     }

@@ -1,7 +1,7 @@
 'worklet';
 
 import { spanMask } from '../../bits.js';
-import { HEIGHT_AXES, WIDTH_AXES } from '../meshFormat.js';
+import { HEIGHT_AXES, WIDTH_AXES } from '../../project/lattice.js';
 
 // A grid is `{ level, rows, bounds, open }`: a chunk in cells of 2^level blocks, where a cell is
 // full if any of its blocks is. Cut back to the blocks' `bounds`, it still encloses them, so a

@@ -1,13 +1,7 @@
 'worklet';
 
-import {
-    FACE_SHIFT,
-    HEIGHT_SHIFT,
-    LOD_QUAD,
-    WIDTH_SHIFT,
-    HEIGHT_AXES,
-    WIDTH_AXES,
-} from '../meshFormat.js';
+import { HEIGHT_AXES, WIDTH_AXES } from '../../project/lattice.js';
+import { FACE_SHIFT, HEIGHT_SHIFT, LOD_QUAD, WIDTH_SHIFT } from '../meshFormat.js';
 
 // Faces merge when their channels differ by no more than this in all; a quad takes their mean.
 const TOLERANCE_BY_LEVEL = [0, 20, 32, 48];

@@ -1,16 +1,21 @@
 'worklet';
 
-import { FACE_NORMALS, TILE_TEXELS, tileCellIndex, tileFace } from '../../project/lattice.js';
+import {
+    FACE_NORMALS,
+    HEIGHT_AXES,
+    TILE_TEXELS,
+    tileCellIndex,
+    tileFace,
+    WIDTH_AXES,
+} from '../../project/lattice.js';
 import {
     FACE_SHIFT,
     HEIGHT_SHIFT,
     SIZE_MASK,
     WIDTH_SHIFT,
-    HEIGHT_AXES,
     packMesh,
     SKIRT_QUAD,
     SLOPE_QUAD,
-    WIDTH_AXES,
 } from '../meshFormat.js';
 import { FACING_NEIGHBOURS, MIDDLE, regionOf, shellRows } from '../neighbourhood.js';
 import { blockGrid, exposeCells, halveGrid, halveRows, touchedCells } from './coarseGrid.js';

@@ -6,11 +6,11 @@ import MirrorPlane from './MirrorPlane.js';
 import { useShownPlanes } from './shownPlanes.js';
 
 /** What the viewport adds while the tool in hand obeys Mirror. */
-export default function MirrorPlanes({ stage }) {
+export default function MirrorPlanes({ stage, toolId }) {
     const { document } = stage;
     const activeObjectId = useEditorStore((state) => state.activeObjectId);
 
-    useEffect(() => useMirrorStore.setState({ objectId: null }), [activeObjectId]);
+    useEffect(() => useMirrorStore.setState({ objectId: null }), [activeObjectId, toolId]);
 
     useEffect(() => {
         useMirrorStore.setState({ isObeyed: true });

@@ -77,7 +77,7 @@ export default function ModelView({ stage }) {
                 style={[styles.fill, styles.inert]}
             />
             {tool.levels.map(({ id, Overlay }) => Overlay && <Overlay key={id} stage={stage} />)}
-            {tool.mirrors && <MirrorPlanes stage={stage} />}
+            {tool.mirrors && <MirrorPlanes stage={stage} toolId={tool.levels[0].id} />}
             <Marquee />
         </PointerSurface>
     );
