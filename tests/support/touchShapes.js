@@ -90,10 +90,11 @@ export async function buildPickup(artist) {
 
     await artist.press('Push');
     await artist.press('Slope');
-    for (const x of [6, -3]) {
-        await dragTo(artist, [x, 2.8, 3.5], DOWN, '1 by 1');
-        await dragTo(artist, [x, 0.2, 3.5], UP, '1 by 1');
-    }
+    // Each of a wheel's four edges is taken from whichever wheel shows it best.
+    await dragTo(artist, [6, 2.8, 3.5], DOWN, '1 by 1');
+    await dragTo(artist, [3.2, 3, 3.5], DOWN, '1 by 1');
+    await dragTo(artist, [6, 0.2, -3.5], UP, '1 by 1');
+    await dragTo(artist, [-3, 0.2, 3.5], UP, '1 by 1');
     await artist.press('Extrude');
     await dragTo(artist, [5, 2.5, 0.5], [1, 0, 0], '+2');
 
