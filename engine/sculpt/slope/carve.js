@@ -2,9 +2,7 @@ import { listCell } from '../../geometry/chunkLists.js';
 import { SIDE_STEPS } from '../../geometry/plane.js';
 import { overItems } from '../../jobs.js';
 import { FACE_NORMALS } from '../../project/lattice.js';
-import { Refusal } from '../../Refusal.js';
 import { dot, length } from '../../vector.js';
-import { BOX_CELL_LIMIT } from '../boxCells.js';
 import { areaNormal, isExposed, lookOf, lookPainter } from '../faceLook.js';
 import { moveWhereValid } from '../moveWhereValid.js';
 import { removingBlocks } from '../removeBlocks.js';
@@ -70,8 +68,6 @@ const looksFromWalls =
 export function* carve(edit, frame, { columns, moves }, { run, isSteep }) {
     const { shape } = frame;
     const up = frame.faceBehind(W);
-    const count = columns.reduce((sum, { top, kept }) => sum + kept - top, 0);
-    if (count > BOX_CELL_LIMIT) throw new Refusal('sculpt.slopeTooDeep', { limit: BOX_CELL_LIMIT });
 
     const repaints = [];
     /** The face takes the look if it does not show now, and then shows with that tilt. */

@@ -2,6 +2,7 @@ import { SIDE_STEPS } from '../../geometry/plane.js';
 import { overItems } from '../../jobs.js';
 import { STEPS } from '../../project/lattice.js';
 import { Refusal } from '../../Refusal.js';
+import { BOX_CELL_LIMIT } from '../boxCells.js';
 import { bendsSparedFace } from '../moveWhereValid.js';
 
 // A slope is worked out as a height field, in a local frame whose w runs down from the top face.
@@ -30,6 +31,12 @@ export const columnKey = (u, t) => u + t * KEY_STRIDE;
 
 export function refuseIfTooWide(count) {
     if (count > COLUMN_LIMIT) throw new Refusal('sculpt.slopeTooWide', { limit: COLUMN_LIMIT });
+}
+
+export function refuseIfTooDeep(columns) {
+    let count = 0;
+    columns.forEach(({ top, kept }) => (count += kept - top));
+    if (count > BOX_CELL_LIMIT) throw new Refusal('sculpt.slopeTooDeep', { limit: BOX_CELL_LIMIT });
 }
 
 /** Whether a column's top edge toward a step is the foot of a slope, and not a square step. */

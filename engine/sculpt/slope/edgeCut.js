@@ -3,7 +3,7 @@ import { SQUARE } from '../../geometry/plane.js';
 import { overItems } from '../../jobs.js';
 import { CORNER_STEPS, STEPS } from '../../project/lattice.js';
 import { add, clamp, cross, length, subtract, times } from '../../vector.js';
-import { freedomTest, T, U, W } from './columns.js';
+import { freedomTest, refuseIfTooDeep, T, U, W } from './columns.js';
 import { edgeColumns, MOST_SNAP } from './edgeColumns.js';
 
 // Half-space clipping that keeps eight corners to a block. A corner outside the plane slides along
@@ -113,6 +113,7 @@ export function* edgeCut(frame, plan, depth) {
         column.kept = clamp(Math.floor(depth - (u + 2) / run) - 1, top, Math.max(top, floor));
         while (column.kept < floor && isOutside(u, t, column.kept)) column.kept++;
     });
+    refuseIfTooDeep(columns);
 
     const clipped = createLatticeMap();
     function clipOnce(u, t, w) {

@@ -3,7 +3,7 @@ import { SQUARE } from '../../geometry/plane.js';
 import { overEntries, overItems } from '../../jobs.js';
 import { STEPS } from '../../project/lattice.js';
 import { clamp } from '../../vector.js';
-import { columnKey, floodSurface, freedomTest, T, U, W } from './columns.js';
+import { columnKey, floodSurface, freedomTest, refuseIfTooDeep, T, U, W } from './columns.js';
 import { cornerReader, distanceField } from './distanceField.js';
 
 // Distances and depths here are in sixteenths. A pitch gives the depth at each distance from the
@@ -81,6 +81,7 @@ export function* ringCut(frame, plan, depth) {
         const highest = column.distance * STEPS + (rises ? STEPS : HALF);
         column.kept = clamp(Math.floor(pitch.depthAt(highest) / STEPS), column.top, column.floor);
     });
+    refuseIfTooDeep(columns);
 
     const isFree = freedomTest(frame, columns);
     const known = createLatticeMap();
