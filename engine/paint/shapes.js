@@ -4,7 +4,7 @@ import { withDefaults } from './settings.js';
 import { coverCells, layOut } from './surface/layout.js';
 
 /** A box or oval stops growing at this many texels a side. */
-export const SHAPE_LIMIT = 320;
+const SHAPE_LIMIT = 320;
 
 // A shape is symmetric and convex, so it is told by how far each row is inset from either side.
 

@@ -40,9 +40,9 @@ export const OPACITY = ofShare('opacity');
 export const HARDNESS = ofShare('hardness');
 export const SHADE = ofSetting('shade', (shade, t) => t(`paint.shades.${shade}`));
 export const SQUARE = ofSetting('shape', (shape, t) => t(`paint.shapes.${shape}`));
-export const PRESSURE = ofSetting('pressure', (_, t) => t('paint.reminders.pressure'));
-export const ONE_FACE = ofSetting('keepToFace', (_, t) => t('paint.reminders.keepToFace'));
-export const STENCIL = ofStencil(() => true);
+const PRESSURE = ofSetting('pressure', (_, t) => t('paint.reminders.pressure'));
+const ONE_FACE = ofSetting('keepToFace', (_, t) => t('paint.reminders.keepToFace'));
+const STENCIL = ofStencil(() => true);
 /** For tools that bring their own colours, and so take no picked tile. */
 export const MASKING_STENCIL = ofStencil(({ kind }) => kind !== 'tile');
 
