@@ -16,8 +16,8 @@ export default function PaintReminders() {
     const state = usePaintStore();
     const isEmissive = useToolStore(({ material }) => material === 'emissive');
     const { isTall } = usePaintPanel();
-    const { reminders = [], erases, picks } = activePaintTool();
-    const takesColour = !erases && !picks;
+    const { reminders = [], erases, picks, bringsColours } = activePaintTool();
+    const takesColour = !erases && !picks && !bringsColours;
     return (
         <>
             {reminders.map(({ textOf, switchOff }) => {

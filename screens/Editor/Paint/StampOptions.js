@@ -4,11 +4,15 @@ import ChoiceRow from '../../../components/ChoiceRow.js';
 import IconButton from '../../../components/IconButton.js';
 import { togglePopover, useEditorStore } from '../../../data/store/editorStore.js';
 import { usePaintStore } from '../../../data/store/paintStore.js';
+import { useWindowSize } from '../../../hooks/useWindowSize.js';
 import OptionPanel from '../Controls/OptionPanel.js';
 import { applyPlacement, flipPlacement, place } from '../tools/paint/placement.js';
 import { importPng } from './importPng.js';
 import PlacementButtons from './PlacementButtons.js';
 import TrayPopover from './TrayPopover.js';
+
+// In a narrower window Move stands alone, as a switch.
+const ROOM_FOR_COPY = 720;
 
 function markAnother() {
     applyPlacement();
@@ -21,6 +25,7 @@ export default function StampOptions({ stage: { document } }) {
     const isPlaced = usePaintStore((state) => state.placement !== null);
     const moves = usePaintStore((state) => state.placement?.moves);
     const isTrayOpen = useEditorStore((state) => state.popover === TrayPopover);
+    const isNarrow = useWindowSize().width < ROOM_FOR_COPY;
     return (
         <OptionPanel>
             <IconButton
@@ -48,9 +53,9 @@ export default function StampOptions({ stage: { document } }) {
                     options={[
                         { value: false, label: t('paint.copy') },
                         { value: true, label: t('paint.move') },
-                    ]}
+                    ].slice(isNarrow ? 1 : 0)}
                     value={moves}
-                    onChange={(next) => place(document, { moves: next })}
+                    onChange={(next) => place(document, { moves: isNarrow ? !moves : next })}
                 />
             )}
             {!isMarking && (

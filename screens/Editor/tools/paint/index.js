@@ -1,11 +1,11 @@
 import { usePaintStore } from '../../../../data/store/paintStore.js';
 import { anchorAt } from '../../../../engine/paint/index.js';
 import { shownSolids } from '../../../../engine/project/project.js';
-import SwatchBar from '../../Colour/SwatchBar.js';
 import FullCanvas from '../../Paint/Flat/FullCanvas.js';
 import PaintGuides from '../../Paint/PaintGuides.js';
 import PaintPanel from '../../Paint/PaintPanel.js';
 import PaintReminders from '../../Paint/PaintReminders.js';
+import PaintSwatches from '../../Paint/PaintSwatches.js';
 import PaintToolButtons from '../../Paint/PaintToolButtons.js';
 import PhoneExtras from '../../Paint/PhoneExtras.js';
 import { withLoupe } from './loupe.js';
@@ -31,7 +31,7 @@ export default {
     targets: shownSolids,
     gesture,
     hover: (stage, pointer) => activePaintTool().hover?.(viewportTarget(stage), pointer),
-    LastOptions: SwatchBar,
+    LastOptions: PaintSwatches,
     Reminders: PaintReminders,
     Overlay: PaintGuides,
     layout: {

@@ -18,6 +18,7 @@ import tile from './tile.js';
  * @typedef {import('../descriptor.js').Tool} PaintTool
  * @property {boolean} [picks] - It takes from the model, and then hands over to another tool.
  * @property {boolean} [erases] - It has no use for a colour.
+ * @property {boolean} [bringsColours] - It paints with its own, so its bar has no swatches.
  * @property {Function} [places] - The `begin` of the placements that it makes.
  * @property {import('./reminders.js').Reminder[]} [reminders] - The settings that change its result.
  * @property {Function} [Popover] - Opens when its button is pressed.

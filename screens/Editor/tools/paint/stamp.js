@@ -44,6 +44,7 @@ export default {
     name: 'paint.tools.stamp',
     icon: 'stamp',
     hint: () => [usePaintStore.getState().stamp === null ? 'paint.hints.mark' : 'paint.hints.text'],
+    bringsColours: true,
     places: beginStamp,
     gesture,
     reminders: [OPACITY, MASKING_STENCIL],
