@@ -59,7 +59,7 @@ export function beginLiveEdit(document, kind, command, { start, onRefusal }) {
             if (step === wanted) wanted = lastGood;
             return;
         }
-        yield 1;
+        yield* edit.prepareToClose();
         closeEdit();
         yield 1;
         handle.show();

@@ -9,6 +9,7 @@ import {
     dilate,
     floodFill,
     masked,
+    ROW,
     wordKey,
 } from '../geometry/planeBitset.js';
 import { volumeOf } from '../project/project.js';
@@ -101,9 +102,13 @@ function unbrokenCrease(project, { objectId, cell, sides }, mark, { first, secon
 export function rimOf(project, element, plane) {
     const cells = withinLimit(exposedFaces(project, element, plane));
     const { filled } = wordReader(project, element, plane);
-    const border = masked(dilate(cells, AROUND), (key) => ~cells.get(key));
+    // Most words of a wide face are far from its rim.
+    const isInner = (key) =>
+        AROUND.every((step) => cells.get(key + step[0] + step[1] * ROW) === -1);
+    const outer = masked(cells, (key) => (cells.get(key) === -1 && isInner(key) ? 0 : -1));
+    const border = masked(dilate(outer, AROUND), (key) => ~cells.get(key));
     const gaps = masked(border, (key) => ~filled(key));
-    const sides = SIDE_STEPS.map((step) => masked(cells, (key) => bitsBeside(gaps, key, step)));
+    const sides = SIDE_STEPS.map((step) => masked(outer, (key) => bitsBeside(gaps, key, step)));
     return { cells, gaps, sides };
 }
 

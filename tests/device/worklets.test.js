@@ -22,7 +22,7 @@ import { PROGRAM_NAMES } from '../../viewport/renderer/programs.js';
 import { createScene } from '../../viewport/scene/createScene.js';
 import { runMeshTasks } from '../../viewport/worker/meshTasks.js';
 import { openSpans } from '../support/projects.js';
-import { namedPart, place, push } from '../support/pushes.js';
+import { namedElement, place, push } from '../support/pushes.js';
 import { seededRandom } from '../support/random.js';
 import { randomAction } from '../support/randomActions.js';
 import { copyOut, createIsolatedRuntime } from './support/isolatedRuntime.js';
@@ -114,7 +114,7 @@ async function useEverything(model, scene) {
         triangles: [...point, 1, 2, 2, 1, 1, 2],
     };
     scene.setOverlay('tool', { objectId, colour: [1, 1, 0, 1], ...shapes });
-    const plan = planPush(project, namedPart(model, [2, 1, 1], '+y'), 'one', 1);
+    const plan = planPush(project, namedElement(model, [2, 1, 1], '+y'), 'one', 1);
     scene.preparePreviews({ first: 0, last: 2, start: 0 }, (edit, n) => applyPush(edit, plan, n));
     await scene.idle();
     scene.clearPreviews();

@@ -18,7 +18,7 @@ import { seededRandom } from './random.js';
 export const cellBox = (cell) => ({ min: cell, max: add(cell, [1, 1, 1]) });
 
 /** The element of a block named like '+y' (a face), '+x+y' (an edge) or '+x-y+z' (a corner). */
-export function namedPart({ objectId }, cell, name) {
+export function namedElement({ objectId }, cell, name) {
     const sides = [...'xyz'].map((axis) => name.includes(`+${axis}`) - name.includes(`-${axis}`));
     const axis = sides.findIndex((side) => side !== 0);
     return elementAt({ objectId, cell, face: axis * 2 + (sides[axis] > 0 ? 0 : 1) }, sides);
@@ -32,7 +32,7 @@ export function push(model, cell, drags, reach = 'one') {
     let plan = null;
     for (const drag of drags.split(', ')) {
         const [, name, axis, depth] = drag.match(/^(\S+) ([xyz])(-?\d+)$/);
-        plan = planPush(model.project, namedPart(model, cell, name), reach, 'xyz'.indexOf(axis));
+        plan = planPush(model.project, namedElement(model, cell, name), reach, 'xyz'.indexOf(axis));
         model.document.run('push', (edit) => applyPush(edit, plan, Number(depth)));
     }
     return plan;
@@ -86,13 +86,13 @@ export function randomPushedModel(seed, { origin = [0, 0, 0], size = 3, edits = 
  */
 export function slope(model, cell, name, drag, { run = 1, reach = 'all' } = {}) {
     const face = 2 * 'xyz'.indexOf(name[1]) + (name[0] === '-' ? 1 : 0);
-    const element = eaveOf(model.project, { ...namedPart(model, cell, name), face });
+    const element = eaveOf(model.project, { ...namedElement(model, cell, name), face });
     const plan = planSlope(model.project, element, { reach, dragged: 'xyz'.indexOf(drag[0]), run });
     model.document.run('slope', (edit) => runToEnd(cutSlope(edit, plan, Number(drag.slice(1)))));
     return plan;
 }
 
 export function extrudeFace(model, cell, name, blocks, reach = 'all') {
-    const plan = planExtrude(model.project, namedPart(model, cell, name), reach);
+    const plan = planExtrude(model.project, namedElement(model, cell, name), reach);
     model.document.run('extrude', (edit) => runToEnd(extrude(edit, plan, blocks)));
 }

@@ -1,6 +1,7 @@
 import {
     cellIndex,
     chunkKeyAt,
+    CORNER_STEPS,
     FACE_CORNERS,
     FACE_NORMALS,
     tileKey,
@@ -54,8 +55,10 @@ export function createSurface(project, objectId) {
     const facesByChunk = new Map();
     let chunkX, chunkY, chunkZ, faces, hasPushes;
 
-    const offsetAt = (x, y, z, corner) =>
-        shape.offset(x + (corner & 1), y + ((corner >> 1) & 1), z + (corner >> 2));
+    function offsetAt(x, y, z, corner) {
+        const step = CORNER_STEPS[corner];
+        return shape.offset(x + step[0], y + step[1], z + step[2]);
+    }
 
     function geometryAt(x, y, z, direction) {
         const ownsCorners = (x & 31) < 31 && (y & 31) < 31 && (z & 31) < 31;

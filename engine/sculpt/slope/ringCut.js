@@ -53,14 +53,11 @@ function targetOf(frame, isFree, corner, w, { uphill, down }, isSteep) {
 
 /** A job that gives the field's columns that the plan may cut: its face, and any slope it deepens. */
 function* ringColumns(frame, { ring, start }, field) {
-    const seeds = [];
-    yield* overEntries(
-        field,
-        (column) => ring.isInFace(column.u, column.t) && seeds.push(column),
-        256,
-    );
-    if (start === 0) return new Map(seeds.map((column) => [columnKey(column.u, column.t), column]));
-    return yield* floodSurface(frame, seeds, true, (u, t, top) => {
+    const inFace = new Map();
+    const sort = (column, key) => ring.isInFace(column.u, column.t) && inFace.set(key, column);
+    yield* overEntries(field, sort, 256);
+    if (start === 0) return inFace;
+    return yield* floodSurface(frame, [...inFace.values()], true, (u, t, top) => {
         const column = field.get(columnKey(u, t));
         return column?.distance >= 0 ? { ...column, top } : null;
     });

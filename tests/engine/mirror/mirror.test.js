@@ -14,7 +14,14 @@ import {
     enclosedVolume,
     surfaceTriangles,
 } from '../../support/pushedSurface.js';
-import { cellBox, erase, namedPart, place, push, randomPushedModel } from '../../support/pushes.js';
+import {
+    cellBox,
+    erase,
+    namedElement,
+    place,
+    push,
+    randomPushedModel,
+} from '../../support/pushes.js';
 import { seededRandom } from '../../support/random.js';
 import { assertSymmetric, withMirror } from '../../support/symmetry.js';
 
@@ -29,7 +36,7 @@ const eraseAt = (model, axes, cell) => noticeOf(model, axes, (own) => erase(own,
 
 function pushAt(model, axes, cell, name, axis, step, reach = 'one') {
     const { document, project, objectId } = model;
-    const plan = planPush(project, namedPart(model, cell, name), reach, 'xyz'.indexOf(axis));
+    const plan = planPush(project, namedElement(model, cell, name), reach, 'xyz'.indexOf(axis));
     const command = (edit, depth) => pushing(edit, plan, depth);
     return document.run('push', (edit) =>
         runToEnd(mirrorStep(edit, objectId, axes, command, { step, start: plan.start })),

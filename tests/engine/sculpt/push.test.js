@@ -9,7 +9,7 @@ import { reachOutline } from '../../../engine/sculpt/reachOutline.js';
 import { applyPush, planPush, pushAxes, shownDepth } from '../../../engine/sculpt/push.js';
 import { REACH_LIMIT } from '../../../engine/sculpt/reach.js';
 import { contentsOf, openLoneBlock, openSpans } from '../../support/projects.js';
-import { erase, namedPart, push } from '../../support/pushes.js';
+import { erase, namedElement, push } from '../../support/pushes.js';
 
 const ORIGIN = [0, 0, 0];
 
@@ -20,7 +20,7 @@ const pushedCorners = ({ project, objectId }) =>
     [...volumeOf(project, objectId).chunks.values()].reduce((sum, at) => sum + at.offsets.size, 0);
 
 test('an element may go inward along each axis that it faces', () => {
-    const axesOf = (name) => pushAxes(namedPart(openLoneBlock(), ORIGIN, name));
+    const axesOf = (name) => pushAxes(namedElement(openLoneBlock(), ORIGIN, name));
     assert.deepEqual(axesOf('-z'), [{ axis: 2, sign: 1 }]);
     assert.deepEqual(axesOf('+x-y'), [
         { axis: 0, sign: -1 },
@@ -65,7 +65,7 @@ test('All stops where a crease is broken or a plane is covered or parted', () =>
 test('deeper corners wait for the drag, and dragging back lifts the deepest first', () => {
     const model = openLoneBlock();
     push(model, ORIGIN, '+y y2, +x+y y8');
-    const plan = planPush(model.project, namedPart(model, ORIGIN, '+y'), 'one', 1);
+    const plan = planPush(model.project, namedElement(model, ORIGIN, '+y'), 'one', 1);
     assert.deepEqual([plan.start, plan.least, plan.most], [2, -6, 16]);
     const depthsAt = (depth) =>
         model.document.dryRun(
@@ -138,7 +138,7 @@ test('the outline lies on the pushed surface, round all that will move', () => {
     const model = openSpans([0, 0, 0, 2, 1, 1]);
     push(model, ORIGIN, '+y-z y8', 'all');
     const outline = (name, reach) =>
-        reachOutline(model.project, namedPart(model, ORIGIN, name), reach);
+        reachOutline(model.project, namedElement(model, ORIGIN, name), reach);
     assert.deepEqual(outline('+x+y-z', 'all'), { lines: [], points: [1, 0.5, 0], count: 1 });
     assert.deepEqual(outline('+y-z', 'all').lines, [0, 0.5, 0, 1, 0.5, 0, 1, 0.5, 0, 2, 0.5, 0]);
     assert.deepEqual(
@@ -150,7 +150,7 @@ test('the outline lies on the pushed surface, round all that will move', () => {
 test('the outline follows the pointer to another plane, and follows an edit', () => {
     const model = openSpans([0, 0, 0, 2, 1, 1], [5, 0, 0, 6, 1, 1]);
     const linesAt = (x) =>
-        reachOutline(model.project, namedPart(model, [x, 0, 0], '+y'), 'all').lines;
+        reachOutline(model.project, namedElement(model, [x, 0, 0], '+y'), 'all').lines;
     assert.deepEqual(
         [0, 1, 5, 1].map((x) => linesAt(x).length / 6),
         [6, 6, 4, 6],

@@ -15,7 +15,7 @@ import {
     enclosedVolume,
     surfaceTriangles,
 } from '../../support/pushedSurface.js';
-import { namedPart, push, slope } from '../../support/pushes.js';
+import { namedElement, push, slope } from '../../support/pushes.js';
 import { assertRoof, rimDistance } from '../../support/roofs.js';
 import { assertSymmetric } from '../../support/symmetry.js';
 
@@ -136,7 +136,7 @@ test('with Mirror, one drag makes a gable, and a second lowers it', () => {
             [7, 5],
             [3, 2],
         ]) {
-            const element = namedPart(model, [0, top, 0], '-x+y');
+            const element = namedElement(model, [0, top, 0], '-x+y');
             const plan = planSlope(model.project, element, {
                 reach: 'all',
                 dragged: 1,

@@ -10,7 +10,7 @@ import { moveObjects } from '../../../engine/tree/placement.js';
 import { changeObject } from '../../../engine/tree/records.js';
 import { EMPTY_VIEW } from '../../../viewport/camera.js';
 import { openSpans, setBlock } from '../../support/projects.js';
-import { namedPart, place } from '../../support/pushes.js';
+import { namedElement, place } from '../../support/pushes.js';
 import { seededRandom } from '../../support/random.js';
 import { randomAction } from '../../support/randomActions.js';
 import { mirrorScene } from '../../support/sceneMirror.js';
@@ -117,7 +117,7 @@ test('removing an effect gives back the same mesh bytes', async (t) => {
 test('a push preview is what release commits, and stays until that arrives', async (t) => {
     const model = await open(t, [-2, 0, 0, 3, 1, 1]);
     const { scene, document, project, sent, renderer } = model;
-    const plan = planPush(project, namedPart(model, [0, 0, 0], '+y+z'), 'all', 1);
+    const plan = planPush(project, namedElement(model, [0, 0, 0], '+y+z'), 'all', 1);
     await model.rebuildsFor(() =>
         scene.preparePreviews({ first: 0, last: 16, start: 5 }, (edit, n) =>
             applyPush(edit, plan, n),
