@@ -1,4 +1,5 @@
-import { CHUNK_SIZE } from '../../project/lattice.js';
+import { CHUNK_SIZE, chunkKeyAt, FACE_NORMALS } from '../../project/lattice.js';
+import { add, times } from '../../vector.js';
 import { UNITS } from './meshBuilder.js';
 import { appendTriple, shareTriple } from './triples.js';
 
@@ -16,12 +17,17 @@ export const cornerOfCell = (index) =>
 /** Room for one chunk's corners at a time. */
 export const createScratch = () => new Int32Array(SIDE ** 3);
 
-export const createCorners = ({ points, onlyPlain = false, scratch }, [x, y, z]) => ({
+/** `chunks` are all those of the object. */
+export const createCorners = ({ points, onlyPlain = false, scratch }, chunks, [x, y, z]) => ({
     points,
     x,
     y,
     z,
     onlyPlain,
+    // By face direction, 2 if a chunk lies that way and 1 if none does.
+    borders: FACE_NORMALS.map((step) =>
+        chunks.has(chunkKeyAt(...add([x, y, z], times(step, CHUNK_SIZE)))) ? 2 : 1,
+    ),
     // Ids plus one.
     known: scratch.fill(0),
 });
@@ -34,8 +40,14 @@ export function addCorner(corners, index) {
     const pointX = (corners.x + x) * UNITS;
     const pointY = (corners.y + y) * UNITS;
     const pointZ = (corners.z + z) * UNITS;
-    // If the object has only plain faces, nothing else can reach a corner inside this chunk.
-    const isAlone = corners.onlyPlain && (x & 31) !== 0 && (y & 31) !== 0 && (z & 31) !== 0;
+    // If the object has only plain faces, nothing else can reach a corner inside this chunk, or one
+    // in the middle of a side with no chunk beyond.
+    const { borders } = corners;
+    const met =
+        (x & 31 ? 0 : borders[x ? 0 : 1]) +
+        (y & 31 ? 0 : borders[y ? 2 : 3]) +
+        (z & 31 ? 0 : borders[z ? 4 : 5]);
+    const isAlone = corners.onlyPlain && met < 2;
     const id = isAlone
         ? appendTriple(corners.points, pointX, pointY, pointZ)
         : shareTriple(corners.points, pointX, pointY, pointZ);

@@ -14,6 +14,7 @@ import {
     vertexUv,
 } from '../../mesh/meshFormat.js';
 import { cellAt, FACE_CORNERS, FACE_NORMALS, tileKey, WIDTH_AXES } from '../../project/lattice.js';
+import { volumeOf } from '../../project/project.js';
 import { cutShape } from '../../project/shape.js';
 import { add } from '../../vector.js';
 import { createCorners } from './chunkCorners.js';
@@ -186,7 +187,7 @@ export const createSource = (builder, project, objectId, { origin, tiles }) => (
     origin,
     tiles,
     shape: cutShape(project, objectId),
-    corners: createCorners(builder, origin),
+    corners: createCorners(builder, volumeOf(project, objectId).chunks, origin),
 });
 
 /** A job that adds a mesh of some of the source's faces to its builder. */

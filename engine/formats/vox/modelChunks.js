@@ -22,15 +22,19 @@ function indexTables(ranges, { columns, signs }, counts) {
     return tables;
 }
 
-function scatter(records, from, to, cells, rows, xs, ys, zs) {
+function scatter(records, from, to, cells, rows, xs, ys, zs, known, slotOf) {
     for (let at = from; at < to; at++) {
         const record = records[at];
-        const colour = record >> 24;
+        const colour = record >>> 24;
         const index = xs[record & 255] + ys[(record >> 8) & 255] + zs[(record >> 16) & 255];
         if (index < 0) continue;
-        cells[index] = colour;
-        if (colour !== 0) rows[index >> 5] |= 1 << index;
-        else rows[index >> 5] &= ~(1 << index);
+        if (colour !== 0) {
+            cells[index] = known[colour] || slotOf(colour);
+            rows[index >> 5] |= 1 << index;
+        } else {
+            cells[index] = 0;
+            rows[index >> 5] &= ~(1 << index);
+        }
     }
 }
 
@@ -54,14 +58,23 @@ export function* modelChunks({ records }, ranges, transform, workspace, paletteI
     const tables = indexTables(ranges, transform, counts);
     makeRoom(workspace, chunkCount);
     const { cells, rows } = workspace;
-    const scatterSome = (from, to) => scatter(records, from, to, cells, rows, ...tables);
+    // The model's palette indexes, and the slot among them of each of the file's colour indexes.
+    const table = [0];
+    const known = new Uint8Array(256);
+    function slotOf(colour) {
+        const index = paletteIndexOf(colour);
+        if (!table.includes(index)) table.push(index);
+        return (known[colour] = table.indexOf(index));
+    }
+    const scatterSome = (from, to) =>
+        scatter(records, from, to, cells, rows, ...tables, known, slotOf);
     yield* asPart(inBatches(records.length, scatterSome, RECORDS_A_STEP), 0, 0.5);
     const chunks = [];
     for (let number = 0; number < chunkCount; number++) {
         const x = CHUNK_SIZE * (number % counts[0]);
         const y = CHUNK_SIZE * (Math.floor(number / counts[0]) % counts[1]);
         const z = CHUNK_SIZE * Math.floor(number / counts[0] / counts[1]);
-        const chunk = takeChunk(workspace, number, chunkKeyAt(x, y, z), paletteIndexOf);
+        const chunk = takeChunk(workspace, number, chunkKeyAt(x, y, z), table);
         if (chunk !== null) chunks.push(chunk);
         yield (1 + number / chunkCount) / 2;
     }

@@ -3,9 +3,8 @@ import { boundsOfBits } from '../../project/bounds.js';
 import { createChunk } from '../../project/chunk.js';
 import { CHUNK_CELLS, CHUNK_ROWS, CHUNK_SIZE } from '../../project/lattice.js';
 import { packRuns } from '../../project/runs.js';
-import { remembered } from '../../remembered.js';
 
-// Takes chunks out of a workspace (see modelChunks.js), whose cells hold the file's colour indexes.
+// Takes chunks out of a workspace (see modelChunks.js), whose cells hold slots in the model's table.
 
 const SAMPLE_STRIDE = 257;
 
@@ -21,13 +20,15 @@ function measure(tally, rows) {
     }
 }
 
-/** Replaces every `stride`th of the file's colour indexes, up to the last, with its slot. */
-function coloursToSlots(values, stride, slotOf) {
-    const known = new Uint8Array(256);
-    for (let at = stride - 1; at < values.length; at += stride) {
-        const colour = values[at];
-        if (colour !== 0) values[at] = known[colour] || (known[colour] = slotOf(colour));
+/** Renumbers the runs' slots, and gives the table of only the colours that they use. */
+function narrowTable(runs, table) {
+    const used = [0];
+    const known = new Uint8Array(table.length);
+    for (let at = 1; at < runs.length; at += 2) {
+        const slot = runs[at];
+        if (slot !== 0) runs[at] = known[slot] || (known[slot] = used.push(table[slot]) - 1);
     }
+    return used;
 }
 
 /** Whether runs would be so short that packing would only make the cells larger. */
@@ -39,7 +40,7 @@ function isSpeckled(cells) {
 }
 
 /** Takes one chunk out of the workspace; null if it has no blocks. */
-export function takeChunk(workspace, number, key, paletteIndexOf) {
+export function takeChunk(workspace, number, key, table) {
     const rows = workspace.rows.subarray(number * CHUNK_ROWS, (number + 1) * CHUNK_ROWS);
     const cells = workspace.cells.subarray(number * CHUNK_CELLS, (number + 1) * CHUNK_CELLS);
     const tally = new Int32Array(4);
@@ -48,20 +49,15 @@ export function takeChunk(workspace, number, key, paletteIndexOf) {
     if (count === 0) return null;
 
     const chunk = createChunk(key);
-    const slotByIndex = new Map();
-    const slotOf = (colour) => {
-        const index = paletteIndexOf(colour);
-        return remembered(slotByIndex, index, () => chunk.table.push(index) - 1);
-    };
     chunk.count = count;
     chunk.bounds = boundsOfBits(chunk.origin, [xs, ys, zs]);
     chunk.runs = isSpeckled(cells) ? null : packRuns(rows, cells);
     if (chunk.runs === null) {
         chunk.rows = new Int32Array(rows);
         chunk.slots = new Uint8Array(cells);
-        coloursToSlots(chunk.slots, 1, slotOf);
+        chunk.table = [...table];
     } else {
-        coloursToSlots(chunk.runs, 2, slotOf);
+        chunk.table = narrowTable(chunk.runs, table);
     }
     cells.fill(0);
     rows.fill(0);
