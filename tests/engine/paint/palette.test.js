@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import test from 'node:test';
+import { setTimeout as pause } from 'node:timers/promises';
 
 import { pickColour } from '../../../engine/paint/index.js';
 import { channelsOf } from '../../../engine/project/colour.js';
@@ -13,6 +14,7 @@ import { storedShape } from '../../../engine/project/shape.js';
 import { at, boxes, CENTRE, drag, fromFront, paintedTexels } from '../../support/painting.js';
 import { setBlock } from '../../support/projects.js';
 import { seededRandom } from '../../support/random.js';
+import { rigScene } from '../../support/sceneRig.js';
 import { letWritesFinish, restart, storeAndOpen } from '../../support/storage.js';
 
 const GLASS = { rgb: 0x88ccff, material: 'glass', emissiveStrength: 0 };
@@ -79,6 +81,26 @@ test('rewritten entries are stored, through a quit or a crash, and undone after 
         assert.equal(shown(), expected);
     }
     await app.handle.close();
+});
+
+test("the renderer's palette follows rewritten entries, and their undo", async () => {
+    const model = withFullPalette(boxes('0,0,0 1,1,1'));
+    const sent = new Int32Array(4 * PALETTE_LIMIT);
+    const onSend = (messages) =>
+        messages.forEach(
+            ({ type, first, words }) => type === 'palette' && sent.set(words, 4 * first),
+        );
+    const { scene } = rigScene(model.document, { onSend });
+    const view = fromFront(model.project, [0.5, 0.5, 1]);
+    const dab = () => drag(model, view, { colour: GLASS, size: 12, hardness: 0 }, [CENTRE]);
+    const { entries } = model.project.palette;
+    const isInStep = () => entries.every((entry, index) => (entry?.rgb ?? 0) === sent[4 * index]);
+    for (const change of [() => null, dab, model.document.undo]) {
+        change();
+        for (let tries = 0; tries < 100 && !isInStep(); tries++) await pause(10);
+        assert.ok(isInStep());
+    }
+    scene.dispose();
 });
 
 test('an entry that undo brings back is not handed out again', () => {
