@@ -10,7 +10,7 @@ import { Refusal } from '../Refusal.js';
 import { remembered } from '../remembered.js';
 import { countUses, planMerges } from './colourCensus.js';
 
-// Mark-and-sweep collection of the palette. A patch records the entries that it rewrote, and steps
+// Tracing garbage collection of the palette. A patch records the entries that it rewrote, and steps
 // are undone in order, so each step meets the palette that it was made with. Only the model as it
 // stands keeps an entry alive; the history keeps none.
 
@@ -19,7 +19,7 @@ const MERGE_MARGIN = 2048;
 
 const roomIn = ({ entries, unused }) => PALETTE_LIMIT - entries.length + (unused?.count ?? 0);
 
-function sweep(palette, uses) {
+function markUnused(palette, uses) {
     const flags = new Uint8Array(PALETTE_LIMIT);
     let count = 0;
     for (let index = 1, end = palette.entries.length; index < end; index++) {
@@ -56,14 +56,14 @@ export function createColourSlots(project, setTile) {
     function reserve(count) {
         if (roomIn(palette) >= count) return;
         const uses = countUses(project, handedOut);
-        sweep(palette, uses);
+        markUnused(palette, uses);
         // An edit that has its first colour may hold copies of texels, which a merge would miss.
         if (roomIn(palette) >= count || handedOut.size > 0) return;
         const wanted = count + Math.max(count, MERGE_MARGIN);
         const merges = planMerges(palette, uses, wanted - roomIn(palette));
         applyMerges(project, merges, setTile);
         merges.forEach((_, index) => (uses[index] = 0));
-        sweep(palette, uses);
+        markUnused(palette, uses);
     }
 
     function add(colour) {

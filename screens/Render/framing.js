@@ -6,7 +6,7 @@ import { cameraBasis, HALF_VIEW, turnAbout } from '../../viewport/camera.js';
 const FILLED_SHARE = 0.92;
 const RIM_POINTS = 24;
 
-/** The points that must stay in frame: each tier's corners, or the rims that they sweep. */
+/** The points that must stay in frame: each tier's corners, or the rims that they trace. */
 function outline(tiers, turns, yaw) {
     const points = [];
     for (const { min, max } of tiers) {

@@ -71,13 +71,13 @@ function startSlowJob(atEnd) {
     }
     const done = runSlicedEdit(model.document, 'fill', command);
     assert.equal(blockCount(model.project), 1);
-    return { ...model, done, hurry: () => (model.isHurried = true) };
+    return { ...model, done, flush: () => (model.isHurried = true) };
 }
 
 test('a sliced edit is one step, whether it is left alone or overtaken near its end', async () => {
     for (const isOvertaken of [false, true]) {
-        const { document, project, objectId, grey, done, hurry } = startSlowJob();
-        hurry();
+        const { document, project, objectId, grey, done, flush } = startSlowJob();
+        flush();
         if (!isOvertaken) await done;
         document.run('place', (edit) => setBlock(edit, objectId, 9, 0, 0, grey));
         assert.equal(await done, document.history.patches[0]);
@@ -86,11 +86,11 @@ test('a sliced edit is one step, whether it is left alone or overtaken near its 
 });
 
 test('an edit is refused while a long job runs, which then ends as if left alone', async () => {
-    const { document, project, objectId, grey, hurry } = startSlowJob();
+    const { document, project, objectId, grey, flush } = startSlowJob();
     const place = () => document.run('place', (edit) => setBlock(edit, objectId, 9, 0, 0, grey));
     assert.throws(place, { code: 'common.busy' });
     assert.equal(document.redo(), false);
-    hurry();
+    flush();
     await slicedEditEnded(document);
     assert.deepEqual([blockCount(project), document.history.cursor], [3, 1]);
 });

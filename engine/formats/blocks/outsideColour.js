@@ -5,7 +5,7 @@ import { directionToWorld, toLocal, transformOf } from '../../project/transform.
 import { length } from '../../vector.js';
 import { exposure, isFaceVisible } from './exposure.js';
 
-// These settle what exposure leaves open, such as the two sides of a free-standing wall.
+// These decide what exposure leaves open, such as the two sides of a free-standing wall.
 const UNDERSIDE = 0.5;
 const PAINTED = 1.25;
 const OUTWARD = 1.1;

@@ -6,14 +6,14 @@ const FARTHEST = 2 ** 14;
 // Keeps the grid, and the rounding, off the round numbers that pointers report.
 const OFFSET = 0.3183098861837907;
 
-const settled = (value) => (Math.floor(value * 4096 + OFFSET) + 0.5 - OFFSET) / 4096;
+const snapped = (value) => (Math.floor(value * 4096 + OFFSET) + 0.5 - OFFSET) / 4096;
 
 export const isUsable = ({ x, y }) => Math.abs(x) <= FARTHEST && Math.abs(y) <= FARTHEST;
 
 export const sampleBetween = (from, to, share) => ({
-    x: settled(from.x + (to.x - from.x) * share),
-    y: settled(from.y + (to.y - from.y) * share),
-    pressure: settled((from.pressure ?? 1) * (1 - share) + (to.pressure ?? 1) * share),
+    x: snapped(from.x + (to.x - from.x) * share),
+    y: snapped(from.y + (to.y - from.y) * share),
+    pressure: snapped((from.pressure ?? 1) * (1 - share) + (to.pressure ?? 1) * share),
 });
 
 /**

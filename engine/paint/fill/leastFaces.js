@@ -35,12 +35,12 @@ function bareRowsFor(project, objectId, colour) {
     };
 }
 
-/** Some of the faces that lie over the edges of a plane's `sheet`, as `[cell, direction]`. */
-function facesBeyond({ has }, plane, sheet, level, direction) {
+/** Some of the faces that lie over the edges of a plane's `bitset`, as `[cell, direction]`. */
+function facesBeyond({ has }, plane, bitset, level, direction) {
     const faces = [];
-    sheet.forEach((bits, key) => {
+    bitset.forEach((bits, key) => {
         for (let side = 0; side < 4; side++) {
-            const rim = bits & ~bitsBeside(sheet, key, SIDE_STEPS[side]);
+            const rim = bits & ~bitsBeside(bitset, key, SIDE_STEPS[side]);
             if (rim === 0) continue;
             const cell = [...plane.locate(wordStart(key) + lowestBit(rim), wordRow(key), level)];
             const toward = 2 * (side < 2 ? plane.first : plane.second) + 1 - (side & 1);
@@ -73,12 +73,12 @@ export function* leastFaces(project, { surface, x, y, z, direction }, crossesEdg
         const name = 8 * level + facing;
         if (!unfoundByPlane.has(name)) unfoundByPlane.set(name, new Map());
         const start = [cell[plane.first], cell[plane.second]];
-        const sheet = floodFill(start, exposed, limit - count, unfoundByPlane.get(name));
-        if (sheet === null) return Infinity;
-        const found = countPoints(sheet);
+        const bitset = floodFill(start, exposed, limit - count, unfoundByPlane.get(name));
+        if (bitset === null) return Infinity;
+        const found = countPoints(bitset);
         count += found;
         if (!crossesEdges || found < WIDE) continue;
-        for (const face of facesBeyond(shape, plane, sheet, level, facing)) waiting.push(face);
+        for (const face of facesBeyond(shape, plane, bitset, level, facing)) waiting.push(face);
         yield 0;
     }
     return count;

@@ -62,7 +62,7 @@ export const chartPoint = ({ origin, alongU, alongV }, u, v) => [
     origin[2] + alongU[2] * u + alongV[2] * v,
 ];
 
-/** The (u, v) of the spot in the chart's plane that is nearest a point. */
+/** The (u, v) of the point in the chart's plane that is nearest a point. */
 export function chartUv({ origin, alongU, alongV, scaleU, shear, scaleV }, point) {
     const offset = subtract(point, origin);
     const x = dot(offset, alongU) / scaleU;

@@ -5,18 +5,14 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import PixelText from '../../../components/PixelText.js';
 import { CORNER, GAP, INK } from '../../../constants/index.js';
 import { useFeedbackStore } from '../../../data/store/feedbackStore.js';
+import { shortenMiddle } from '../../../engine/shortenMiddle.js';
 import { useToolInHand } from '../tools/index.js';
 
 const NAME_LENGTH = 16;
 
-function shorten(name) {
-    const letters = [...name];
-    return letters.length <= NAME_LENGTH ? name : `${letters.slice(0, NAME_LENGTH - 1).join('')}…`;
-}
-
 function hintOf({ name, hint }, project, t) {
     const [key, values] = typeof hint === 'string' ? [hint] : hint(project);
-    const how = t(key, { ...values, name: shorten(values?.name ?? '') });
+    const how = t(key, { ...values, name: shortenMiddle(values?.name ?? '', NAME_LENGTH) });
     return t('editor.hint', { tool: t(name), how });
 }
 

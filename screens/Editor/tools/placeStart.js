@@ -16,7 +16,7 @@ const HAIR = 1e-3;
 const GROUND_REACH = 4;
 
 /** The touched point on the face as it would be unpushed, so that a slope takes a block too. */
-function faceSpot(project, { objectId, cell, face, local }) {
+function faceContact(project, { objectId, cell, face, local }) {
     const transform = transformOf(project.objects.get(objectId));
     const point = local.map((value, axis) =>
         axis === face >> 1
@@ -40,7 +40,7 @@ function uprightSpot({ target }, ray) {
     return { point, normal: alongAxis(axis, toEye), lowest: HAIR };
 }
 
-function emptySpot(stage, pointer) {
+function emptyContact(stage, pointer) {
     const [camera, ray] = [stage.camera(), stage.ray(pointer)];
     if (camera.pitch === 0) return uprightSpot(camera, ray);
     const point = meetPlane(ray, 1, 0);
@@ -53,12 +53,12 @@ function emptySpot(stage, pointer) {
 /** The RectangleStart at the active object's cell that lies against what was touched, or null. */
 export function placeStart(stage, pointer, hit) {
     const { project } = stage.document;
-    const spot = hit ? faceSpot(project, hit) : emptySpot(stage, pointer);
-    if (spot === null) return null;
+    const contact = hit ? faceContact(project, hit) : emptyContact(stage, pointer);
+    if (contact === null) return null;
     const object = project.objects.get(useEditorStore.getState().activeObjectId);
     const transform = transformOf(object ?? createObject('', null));
-    const point = toLocal(transform, spot.point);
-    const normal = directionToLocal(transform, spot.normal);
+    const point = toLocal(transform, contact.point);
+    const normal = directionToLocal(transform, contact.normal);
     const axis = normal.findIndex((value) => value !== 0);
     return {
         objectId: object?.id,
@@ -67,6 +67,6 @@ export function placeStart(stage, pointer, hit) {
         axis,
         level: point[axis],
         sign: normal[axis],
-        lowest: spot.lowest,
+        lowest: contact.lowest,
     };
 }
