@@ -89,7 +89,13 @@ function choicesAfter(project, event) {
 
 /** The objects whose blocks may differ in number after a patch. */
 function recountedIds({ records, chunks }) {
-    const ids = new Set(chunks.map(({ objectId }) => objectId));
+    const ids = new Set();
+    for (const { objectId, cells, replaced } of chunks) {
+        const differs = replaced
+            ? replaced.before?.count !== replaced.after?.count
+            : cells.length > 0;
+        if (differs) ids.add(objectId);
+    }
     for (const { id, before, after } of records) if (before === null || after === null) ids.add(id);
     return ids;
 }
