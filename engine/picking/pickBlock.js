@@ -10,6 +10,8 @@ import { rayBox } from './rayBox.js';
 // A push can stretch a block by a block, and rounding needs a little more.
 const PAD = 1.001;
 const LOOKUPS_PER_BLOCK = 1 / 4;
+// Faces this close coincide. It is above rounding, and below a texel at the least scale.
+const TIE = 1e-5;
 
 const placements = new WeakMap();
 
@@ -87,11 +89,19 @@ function pickInObject(project, { object, transform }, worldRay, enter, exit, lim
     };
 }
 
+function isHigherInLayers({ layerOrder, layers }, a, b) {
+    if (a.layerId !== b.layerId)
+        return layerOrder.indexOf(a.layerId) < layerOrder.indexOf(b.layerId);
+    const { objectOrder } = layers.get(a.layerId);
+    return objectOrder.indexOf(a.id) < objectOrder.indexOf(b.id);
+}
+
 /**
  * The first surface that a world ray `{ origin, direction }` meets from outside, with cuts and
  * pushes made but no effects, or null. The direction has length 1. The hit is `{ objectId, cell,
  * face, uv, local, world, normal, distance }`, where `uv` is in texels, 0 to 16 inclusive, and
  * `local` is the point in the object's coordinates. `objects` defaults to the shown non-cutters.
+ * Of faces that coincide it is the one that is drawn: that of the object higher in Layers.
  */
 export function pickBlock(project, ray, { objects } = {}) {
     const crossed = [];
@@ -104,9 +114,12 @@ export function pickBlock(project, ray, { objects } = {}) {
     });
     let nearest = null;
     for (const { placement, enter, exit } of crossed.sort(byEntry)) {
-        const limit = nearest?.distance ?? Infinity;
+        const limit = (nearest?.distance ?? Infinity) + TIE;
         if (enter >= limit) break;
-        nearest = pickInObject(project, placement, ray, enter, exit, limit) ?? nearest;
+        const hit = pickInObject(project, placement, ray, enter, exit, limit);
+        if (hit === null) continue;
+        const rival = hit.distance > limit - 2 * TIE && project.objects.get(nearest.objectId);
+        if (!rival || isHigherInLayers(project, placement.object, rival)) nearest = hit;
     }
     return nearest;
 }

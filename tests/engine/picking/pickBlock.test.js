@@ -5,11 +5,11 @@ import { pickBlock } from '../../../engine/picking/pickBlock.js';
 import { chunkBounds } from '../../../engine/project/bounds.js';
 import { packChunk } from '../../../engine/project/chunk.js';
 import { paletteIndex } from '../../../engine/project/palette.js';
-import { volumeOf } from '../../../engine/project/project.js';
+import { createLayer, volumeOf } from '../../../engine/project/project.js';
 import { toWorld, transformOf } from '../../../engine/project/transform.js';
 import { toggleCutTarget } from '../../../engine/tree/cutters.js';
 import { addObject } from '../../../engine/tree/objects.js';
-import { changeObject } from '../../../engine/tree/records.js';
+import { changeLayer, changeObject } from '../../../engine/tree/records.js';
 import { add, cross, dot, length, normalise, subtract, times } from '../../../engine/vector.js';
 import { openSpans } from '../../support/projects.js';
 import { surfaceTriangles } from '../../support/pushedSurface.js';
@@ -177,4 +177,44 @@ test('a pick opens only the chunk that it hits', () => {
     chunks.forEach(packChunk);
     assert.deepEqual(pickBlock(project, downAt(40.5, 40.5)).cell, [40, 7, 40]);
     assert.equal(chunks.filter(({ rows }) => rows !== null).length, 1);
+});
+
+test('of faces that coincide, that of the object higher in Layers is picked', () => {
+    const large = openSpans([0, 0, 0, 9, 3, 9]);
+    const small = withNewObject(large);
+    place(small, { min: [10, 0, 10], max: [50, 30, 50] });
+    change(small, { scale: 0.1, position: [0.3, 0, 0.7] });
+    const { project, document } = large;
+    const random = seededRandom(1);
+
+    function assertPicks({ objectId }) {
+        for (let round = 0; round < 200; round++) {
+            const spread = () => random.next() * 2 - 1;
+            const direction = normalise([spread(), -0.05 - random.next(), spread()]);
+            // An orthographic view's rays start far behind.
+            const away = random.pick([30, 2 ** 24]);
+            const origin = add([3 + spread(), 3, 3 + spread()], times(direction, -away));
+            assert.equal(pickBlock(project, { origin, direction }).objectId, objectId);
+        }
+    }
+    const [layerId] = project.layerOrder;
+    for (const order of [
+        [small, large],
+        [large, small],
+    ]) {
+        const objectOrder = order.map(({ objectId }) => objectId);
+        document.run('order', (edit) => changeLayer(edit, layerId, { objectOrder }));
+        assertPicks(order[0]);
+    }
+    const top = createLayer('Top');
+    project.layers.set(top.id, { ...top, objectOrder: [small.objectId] });
+    project.layerOrder = [top.id, layerId];
+    project.objects.set(small.objectId, {
+        ...project.objects.get(small.objectId),
+        layerId: top.id,
+    });
+    assertPicks(small);
+    // However little nearer, the lower object is what is seen.
+    change(large, { position: [0, 0.001, 0] });
+    assertPicks(large);
 });
