@@ -22,6 +22,7 @@ export default {
         paint: 'painting',
         fill: 'a fill',
         text: 'lettering',
+        recovery: 'the work put back after damage',
         tree: 'a change to a layer, object or effect',
     },
     otherKind: 'an edit',

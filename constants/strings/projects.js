@@ -48,6 +48,8 @@ export default {
     file: {
         saved: 'Saved {{name}}',
         damaged: 'This project file is damaged or cut off',
+        squared_one: 'One block had an impossible shape, and was squared up',
+        squared_other: '{{count, number}} blocks had impossible shapes, and were squared up',
         newer: 'This project file is from a newer version of the app. Update the app to open it',
         fileTooLarge: 'A project file can be at most {{limit}} MB',
         tooMany: {
@@ -72,6 +74,10 @@ export default {
     damageTitle: 'This project was damaged',
     changesLost:
         'The last {{count}} changes are missing. All before them is whole, and the damaged files are kept.',
+    laterRecovered_one:
+        'One recent change is missing. Your work after it was put back, so look it over: Undo takes all of that away. The damaged files are kept.',
+    laterRecovered_other:
+        '{{count}} recent changes are missing. Your work after them was put back, so look it over: Undo takes all of that away. The damaged files are kept.',
     salvaged:
         'All that could be read is here. Some blocks, paint, colours or placements may be missing, and the undo history is gone. The damaged files are kept.',
     salvagedNameless_one: 'One object lost its name and place, and is now called Recovered.',

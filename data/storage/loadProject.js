@@ -4,6 +4,7 @@ import { Refusal } from '../../engine/Refusal.js';
 import { replayIndependent, replayStep } from './journal.js';
 import { createPackLoader } from './loadPacks.js';
 import { runPaced } from './pacing.js';
+import { recoverLaterEdits } from './salvage/recoverLaterEdits.js';
 import { salvageProject } from './salvage/salvageProject.js';
 import { createSaveContext } from './saveContext.js';
 import { readStep, restoreHistory } from './storedHistory.js';
@@ -17,6 +18,8 @@ const PACK_SHARE = 0.8;
  * @property {{ code: string, values?: object }[]} losses - What is missing, as messages.
  * @property {[string, number][]} abandoned - The kinds and numbers of files that lead nowhere.
  *   They must go before another step is written.
+ * @property {import('../../engine/history/patch.js').Patch} [recovery] - The edits after a lost
+ *   step. It is applied to the project, but is no step yet.
  */
 
 /** The number of the last step that any file speaks of. */
@@ -59,20 +62,27 @@ async function loadCheckpoint(folder, manifest, lostPacks, pacer) {
     return Object.assign(context, { step: manifest.step, loggedColours: manifest.loggedColours });
 }
 
-/** Replays the steps after a checkpoint up to the first that is lost. Gives how many changes are. */
+/** Replays the steps after a checkpoint up to the first that is lost. Gives the rest, or nulls. */
 async function replayJournal(context, pacer) {
     const { folder, step: start } = context;
     const last = lastStepIn(folder);
-    let lost = 0;
+    const rest = [];
     for (let number = start + 1; number <= last; number++) {
         const step = await readStep(folder, number, pacer);
         const isNext = number === context.step + 1;
         const replay = isNext ? replayStep : replayIndependent;
-        if (step === null || !(await replay(context, step, pacer))) lost++;
+        if (step === null || !(await replay(context, step, pacer))) rest.push(step);
         const share = (number - start) / (last - start);
         if (pacer.isDue()) await pacer.rest(PACK_SHARE + (1 - PACK_SHARE) * share);
     }
-    return lost;
+    return rest;
+}
+
+function describeLoss({ length: count }, recovered) {
+    if (recovered)
+        return [{ code: 'projects.laterRecovered', values: { count: recovered.missing } }];
+    const code = count === 1 ? 'projects.interrupted' : 'projects.changesLost';
+    return count === 0 ? [] : [{ code, values: { count } }];
 }
 
 /**
@@ -88,15 +98,16 @@ export async function loadProject(folder, pacer, recoveredName) {
         const context = await loadCheckpoint(folder, manifest, lostPacks, pacer);
         if (context === null) continue;
         context.manifests = manifests.slice(age);
-        const count = await replayJournal(context, pacer);
+        const rest = await replayJournal(context, pacer);
+        const recovered = await runPaced(recoverLaterEdits(context, rest, recoveredName), pacer);
         const filesAfter = (kind, last) =>
             folder.numbers(kind).flatMap((number) => (number > last ? [[kind, number]] : []));
         const abandoned = [
             ...filesAfter('step', context.step),
             ...filesAfter('manifest', manifest.step),
         ];
-        const loss = { code: count === 1 ? 'projects.interrupted' : 'projects.changesLost' };
-        return { context, losses: count === 0 ? [] : [{ ...loss, values: { count } }], abandoned };
+        const losses = describeLoss(rest, recovered);
+        return { context, losses, abandoned, recovery: recovered?.patch };
     }
     const { context, losses } = await salvageProject(folder, manifests[0], recoveredName, pacer);
     return { context: Object.assign(context, { step: lastStepIn(folder) }), losses, abandoned: [] };

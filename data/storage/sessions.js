@@ -25,6 +25,10 @@ export function startSession(loaded, { onChange, onNotice, onEnd }) {
         },
     });
 
+    if (loaded.recovery) {
+        document.begin('recovery', { edit: { close: () => loaded.recovery } }).finish();
+    }
+
     context.onUnloadable = (stub, error) => {
         if (error) onNotice(error.code ?? 'projects.unreadable');
         else if (cutHistoryAt(document, (item) => item === stub))

@@ -1,3 +1,4 @@
+import { mendBlocks } from '../../../engine/geometry/mendBlocks.js';
 import { createPalette } from '../../../engine/project/palette.js';
 import { createLayer, createObject } from '../../../engine/project/project.js';
 import { remembered } from '../../../engine/remembered.js';
@@ -38,7 +39,8 @@ function mendObjects({ objects, layers, volumes }, deleted, name) {
     return renamed;
 }
 
-function mendTree(project, deleted, name) {
+/** Gives all blocks an object and every object a layer. Gives how many had lost their record. */
+export function mendTree(project, deleted, name) {
     const { layers, objects } = project;
     layers.forEach((record, id) =>
         layers.set(id, mendRecord(record, createLayer(name, { id }), LAYER_FIELDS)),
@@ -79,12 +81,10 @@ function* mendPalette(project) {
     restoreColours(project.palette, { from: highest + 1, entries: [] });
 }
 
-/**
- * A job that makes a salvaged project consistent: all blocks have an object, every object a layer,
- * and every palette index an entry. It gives how many objects had lost their record.
- */
+/** A job that makes a salvaged project consistent, and gives how many objects had lost their record. */
 export function* mendProject(project, deleted, name) {
     const renamed = mendTree(project, deleted, name);
+    yield* mendBlocks([...project.volumes.values()]);
     yield* mendPalette(project);
     return renamed;
 }

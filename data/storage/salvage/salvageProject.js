@@ -1,5 +1,4 @@
 import { createHistory } from '../../../engine/history/document.js';
-import { applyPatch } from '../../../engine/history/patch.js';
 import { objectSummary } from '../../../engine/project/bounds.js';
 import { createProject, objectsInOrder } from '../../../engine/project/project.js';
 import { Refusal } from '../../../engine/Refusal.js';
@@ -9,6 +8,7 @@ import { createPackLoader } from '../loadPacks.js';
 import { runPaced } from '../pacing.js';
 import { createSaveContext, markAllDirty } from '../saveContext.js';
 import { readStep, restoreHistory } from '../storedHistory.js';
+import { addedOrDeleted, applyWhatFits } from './applyWhatFits.js';
 import { mendProject } from './mendProject.js';
 import { soundEntries } from './soundEntries.js';
 
@@ -32,24 +32,6 @@ async function loadRemains(context, manifest, pacer) {
     await runPaced(loader.finish(), pacer);
 }
 
-/** Applies each part of a patch on its own, and skips one that builds on something lost. */
-function applyWhatFits(project, { records, chunks, copies = [], colours }, side) {
-    // A copy that the packs have is older than its source is now.
-    const isLost = ({ objectId }) => !project.volumes.get(objectId)?.chunks.size;
-    const parts = [
-        ...records.map((record) => ({ records: [record] })),
-        { colours },
-        { copies: side === 'after' ? copies.filter(isLost) : [], chunks },
-    ];
-    for (const part of parts) {
-        try {
-            applyPatch(project, { records: [], chunks: [], ...part }, side);
-        } catch {
-            // The mending makes up for it.
-        }
-    }
-}
-
 async function replayAll(context, manifest, pacer) {
     const { folder, project } = context;
     const { history = [], undoCursor = 0, step: last = 0 } = manifest ?? {};
@@ -60,10 +42,7 @@ async function replayAll(context, manifest, pacer) {
         if (!step?.patch) continue;
         restoreColours(project.palette, step.newColours);
         applyWhatFits(project, step.patch, undone.includes(number) ? 'before' : 'after');
-        for (const { table, id, before, after } of step.patch.records) {
-            if (table === 'objects' && !(before && after))
-                context.deleted.set(id, { step: number });
-        }
+        for (const id of addedOrDeleted(step.patch)) context.deleted.set(id, { step: number });
     }
     restoreHistory(context, { history, undoCursor });
     for (const number of folder.numbers('step').filter((at) => at > last)) {

@@ -1,3 +1,5 @@
+import { mendBlocks } from '../../geometry/mendBlocks.js';
+import { asPart } from '../../jobs.js';
 import { isValidExtra, writeExtra } from '../../project/extras.js';
 import { TILE_TEXELS } from '../../project/lattice.js';
 import { appendEntry, PALETTE_LIMIT } from '../../project/palette.js';
@@ -13,6 +15,9 @@ import { isVoxelSize } from '../exportSettings.js';
 import { checkLimits, damaged, readEntries } from './sections.js';
 
 // The file may be anyone's, so nothing in it is taken on trust. An entry refers only to earlier ones.
+
+// The rest of the progress is for checking the blocks' shapes.
+const READ_SHARE = 0.7;
 
 function expect(isTrue) {
     if (!isTrue) throw damaged();
@@ -116,17 +121,21 @@ export function* readVoxproj(bytes) {
     };
     let last = null;
     try {
-        yield* readEntries(bytes, function* (kind, ...entry) {
+        const reading = readEntries(bytes, function* (kind, ...entry) {
             expect(Object.hasOwn(READERS, kind) && last !== 'end');
             expect((last === null) === (kind === 'project'));
             last = kind;
             yield* READERS[kind](state, ...entry) ?? [];
         });
+        yield* asPart(reading, 0, READ_SHARE);
     } catch (error) {
         // Whatever is of the wrong type or is missing throws as it is used.
         throw error instanceof Refusal ? error : damaged();
     }
     expect(last === 'end');
-    state.project.name = checkedName(state.project.name);
-    return { project: state.project, warnings: [], hasVoxelSize: true };
+    const { project } = state;
+    project.name = checkedName(project.name);
+    const count = yield* asPart(mendBlocks([...project.volumes.values()]), READ_SHARE, 1);
+    const warnings = count > 0 ? [{ code: 'projects.file.squared', values: { count } }] : [];
+    return { project, warnings, hasVoxelSize: true };
 }

@@ -8,12 +8,19 @@ import { importProject } from '../../../engine/formats/importProject.js';
 import { LIMITS } from '../../../engine/formats/voxproj/sections.js';
 import { createDocument } from '../../../engine/history/document.js';
 import { runToEnd } from '../../../engine/jobs.js';
+import { blockCount } from '../../../engine/project/bounds.js';
+import { writeOffset, writeTile } from '../../../engine/project/chunk.js';
+import { cellIndex, chunkKeyAt, packOffset, tileKey } from '../../../engine/project/lattice.js';
+import { chunkForWriting } from '../../../engine/project/volume.js';
 import { Refusal } from '../../../engine/Refusal.js';
 import { buildCottage } from '../../../engine/samples/buildCottage.js';
 import { encodeContainer } from '../../../engine/serialise/container.js';
 import { addObject, deleteObject, renameObject } from '../../../engine/tree/objects.js';
+import { faultsOf } from '../../support/blockModel.js';
 import { exportFile } from '../../support/exportChecks.js';
 import { contentsOf, openSpans, setBlock } from '../../support/projects.js';
+import { assertSoundSurface } from '../../support/pushedSurface.js';
+import { push } from '../../support/pushes.js';
 import { seededRandom } from '../../support/random.js';
 import { randomAction } from '../../support/randomActions.js';
 import { IMPORT_NAMES } from '../../support/voxFiles.js';
@@ -136,6 +143,37 @@ test('a cut, spoiled, newer or oversized file gets a plain refusal', () => {
     assert.throws(() => read(huge), { code: 'projects.file.tooMany.megabytes' });
 });
 
+test('twisted blocks are squared up, with a warning, and the sound ones are left alone', () => {
+    for (let seed = 0; seed < 20; seed++) {
+        const random = seededRandom(seed);
+        const model = openSpans([-2, -2, -2, 2, 1, 2], [40, 0, 0, 41, 1, 1]);
+        const { project, document, objectId, grey } = model;
+        push(model, [40, 0, 0], '+x+y y8');
+        const volume = project.volumes.get(objectId);
+        const wedge = new Map(volume.chunks.get(chunkKeyAt(40, 0, 0)).offsets);
+        const three = (most) => [0, 1, 2].map(() => random.between(-most, most));
+        for (let corner = 0; corner < 60; corner++) {
+            const at = three(3);
+            const chunk = chunkForWriting(volume, chunkKeyAt(...at));
+            writeOffset(chunk, cellIndex(...at), packOffset(...three(random.pick([2, 16]))));
+            writeTile(chunk, tileKey(cellIndex(...at), 2), new Uint16Array(256).fill(grey));
+        }
+        const copyId = document.run('duplicate', (edit) => {
+            const id = addObject(edit, project.layerOrder[0], 'Copy');
+            edit.copyBlocks(id, objectId);
+            return id;
+        });
+        const { project: back, warnings } = runToEnd(importProject(write(project), IMPORT_NAMES));
+        assert.match(i18n.t(warnings[0].code, warnings[0].values), /^\d+ blocks had impossible/);
+        for (const id of [objectId, copyId]) {
+            assert.deepEqual(faultsOf(back, id), []);
+            assert.deepEqual(back.volumes.get(id).chunks.get(chunkKeyAt(40, 0, 0)).offsets, wedge);
+        }
+        assertSoundSurface({ project: back, objectId });
+        assert.equal(blockCount(back), 98);
+    }
+});
+
 const ODD_VALUES = [
     null,
     true,
@@ -194,6 +232,7 @@ test('a mutated file with good checksums is refused, or gives a project that wor
             continue;
         }
         assert.deepEqual(contentsOf(read(write(project))), contentsOf(project), `round ${round}`);
+        for (const id of project.objects.keys()) assert.deepEqual(faultsOf(project, id), []);
         if (opened++ % 3 !== 0) continue;
         if (scopedObjects(project, 'project').length > 0) exportFile(project);
         randomAction(createDocument(project), random);
