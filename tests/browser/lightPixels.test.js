@@ -182,6 +182,17 @@ test('the nearer of two panes leads from both sides, in one object or two', asyn
     }
 });
 
+test('behind a clear pane too, the nearer of two leads', async () => {
+    const colours = [{ rgb: 0x808080 }, RED, BLUE, { rgb: 0x808080 }];
+    const panes = colours.map((colour, at) => box(0, 0, 2 * at, 4, 4, 2 * at + 1, glass(colour)));
+    await open([panes], { yaw: 0, pitch: 0 });
+    const [front] = await stage.coloursAt([[2, 2, 3.5]]);
+    await look({ yaw: Math.PI });
+    const [back] = await stage.coloursAt([[2, 2, 3.5]]);
+    assert.ok(front[2] > front[0] + 10, `${front}`);
+    assert.ok(back[0] > back[2] + 10, `${back}`);
+});
+
 test("a far window's opaque frame shows through the near glass", async () => {
     await open([[box(0, 0, 0, 1, 1, 4, glass({ rgb: 0x202020 }))]], {});
     await stage.run(() => {

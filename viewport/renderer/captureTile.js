@@ -18,8 +18,8 @@ import { inView } from './view.js';
 // let go, so a picture has every detail however little memory there is. The last step lights it.
 
 const DENSITY = 2;
-const QUALITY = { cell: 2, taps: 24 };
-const DRAFT_QUALITY = { cell: 4, taps: 8 };
+const QUALITY = { cell: 2, taps: 24, peels: 2 };
+const DRAFT_QUALITY = { cell: 4, taps: 8, peels: 1 };
 
 /** The tile with an apron of all that its light depends on, on the grid of the bloom's texels. */
 function withApron({ x, y, width, height }, size) {
@@ -118,9 +118,9 @@ function finishTile(renderer) {
     lightShot(renderer, shot, shadowMaps);
     const ranges = uploadPageLists(renderer, [...batches]);
     if (shot.light !== null) drawLight(renderer, shot, within);
-    peelGlass(renderer, shot.target, ranges, shot.uniforms);
+    peelGlass(renderer, shot, ranges);
     beginBlending(renderer, shot.target);
-    drawGlass(renderer, ranges, shot.uniforms);
+    drawGlass(renderer, shot, ranges);
     releaseMeshes(renderer);
 
     drawInto(renderer, targetOf(renderer, 'captureTile', part.width, part.height), 'pixels', null);

@@ -1,6 +1,7 @@
 'worklet';
 
 import { PAGE_SIZE } from '../../engine/mesh/meshFormat.js';
+import { PANES } from '../shaders/surfaceFragment.js';
 import { CUTTER_LIST } from './pageList.js';
 import { chooseProgram, setUniforms } from './programs.js';
 import { drawInto, readFrom } from './target.js';
@@ -87,21 +88,28 @@ export function drawCasters(renderer, ranges, shared) {
     drawShell(renderer, 'cutoutShadow', ranges[2], ranges[3], uniforms);
 }
 
-/**
- * Finds the nearest glass at each pixel, for `drawGlass`: one layer of depth peeling, which needs
- * no sorting and so keeps the page lists as they are.
- */
-export function peelGlass(renderer, target, ranges, shared) {
+const hasGlass = (ranges) => ranges[2].count + ranges[3].count > 0;
+
+function drawPanes(renderer, ranges, shared, uPanes) {
     const { gl } = renderer;
-    if (ranges[2].count + ranges[3].count === 0) return;
-    // A program may not read the texture that it draws into, even to ignore it.
-    readFrom(renderer, target, 'sceneDepth', 'uDepth');
-    drawInto(renderer, target, null, 'glassDepth');
-    beginOpaque(renderer, true);
     gl.enable(gl.CULL_FACE);
-    drawShell(renderer, 'glass', ranges[2], ranges[3], { ...shared, ...PLAIN, uPeel: 0 });
+    drawShell(renderer, 'glass', ranges[2], ranges[3], { ...shared, ...PLAIN, uPanes });
     gl.disable(gl.CULL_FACE);
-    readFrom(renderer, target, 'glassDepth', 'uDepth');
+}
+
+/**
+ * Finds the nearest few panes at each pixel of a Shot, for `drawGlass`. This is depth peeling, which
+ * needs no sorting and so keeps the page lists as they are.
+ */
+export function peelGlass(renderer, { target, quality, uniforms }, ranges) {
+    if (!hasGlass(ranges)) return;
+    for (let peel = 0; peel < quality.peels; peel++) {
+        // A program may not read the texture that it draws into, even to ignore it.
+        readFrom(renderer, target, peel === 0 ? 'sceneDepth' : `pane${peel - 1}Depth`, 'uDepth');
+        drawInto(renderer, target, null, `pane${peel}Depth`);
+        beginOpaque(renderer, true);
+        drawPanes(renderer, ranges, uniforms, peel === 0 ? PANES.all : PANES.behind);
+    }
 }
 
 /** Sets up for all that is blended over the lit picture. */
@@ -113,14 +121,14 @@ export function beginBlending(renderer, target) {
     gl.enable(gl.BLEND);
 }
 
-/** The nearest glass goes on last. Faces do not overlap here, as that would blend twice. */
-export function drawGlass(renderer, ranges, shared) {
-    const { gl } = renderer;
-    gl.enable(gl.CULL_FACE);
-    for (const uPeel of [1, -1]) {
-        drawShell(renderer, 'glass', ranges[2], ranges[3], { ...shared, ...PLAIN, uPeel });
+/** The peeled panes go on last, far to near. Faces do not overlap here, as that would blend twice. */
+export function drawGlass(renderer, { target, quality, uniforms }, ranges) {
+    if (!hasGlass(ranges)) return;
+    for (let peel = quality.peels - 1; peel >= 0; peel--) {
+        readFrom(renderer, target, `pane${peel}Depth`, 'uDepth');
+        if (peel === quality.peels - 1) drawPanes(renderer, ranges, uniforms, PANES.behind);
+        drawPanes(renderer, ranges, uniforms, PANES.at);
     }
-    gl.disable(gl.CULL_FACE);
 }
 
 /** Wireframes: faint through everything, and strong where nothing is in front. */

@@ -23,8 +23,8 @@ const MOST_MISSING = 16;
 const CHEQUER_POINTS = 8;
 
 // Shares of the screen's resolution and of the triangle budget, and the occlusion's texel in points.
-const FULL = { name: 'screen', resolution: 1, budget: 1, cellPoints: 3, taps: 5 };
-const REDUCED = { name: 'reduced', resolution: 0.5, budget: 0.5, cellPoints: 8, taps: 5 };
+const FULL = { name: 'screen', resolution: 1, budget: 1, cellPoints: 3, taps: 5, peels: 2 };
+const REDUCED = { name: 'reduced', resolution: 0.5, budget: 0.5, cellPoints: 8, taps: 5, peels: 1 };
 
 function drawLoupe(renderer, { width, height, density }, { focus, centre, radius, zoom }) {
     const { gl } = renderer;
@@ -84,7 +84,8 @@ export function drawFrame(renderer, size, { camera, previewStep, loupe, isReduce
     const { gl, display } = renderer;
     const tier = isReduced ? REDUCED : FULL;
     const density = size.density * tier.resolution;
-    const quality = { cell: Math.max(1, Math.round(tier.cellPoints * density)), taps: tier.taps };
+    const cell = Math.max(1, Math.round(tier.cellPoints * density));
+    const quality = { cell, taps: tier.taps, peels: tier.peels };
     renderer.draws = renderer.triangles = renderer.shadowTexels = 0;
     showNearestPreview(renderer, previewStep);
     const part = { x: 0, y: 0, ...size };
@@ -101,10 +102,10 @@ export function drawFrame(renderer, size, { camera, previewStep, loupe, isReduce
     bindSurfaces(renderer, shot, true);
     drawOpaque(renderer, ranges, uniforms);
     if (shot.light !== null) drawLight(renderer, shot, null);
-    peelGlass(renderer, target, ranges, uniforms);
+    peelGlass(renderer, shot, ranges);
     beginBlending(renderer, target);
     if (display.grid) drawGrid(renderer, view);
-    drawGlass(renderer, ranges, uniforms);
+    drawGlass(renderer, shot, ranges);
     drawCutters(renderer, view, ranges);
     drawOverlays(renderer, view);
     present(renderer, shot, size, isReduced);

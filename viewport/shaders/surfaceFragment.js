@@ -149,12 +149,15 @@ export const SOLID_FRAGMENT = surface(
 /** The opaque texels of blocks that have glass on them. */
 export const CUTOUT_FRAGMENT = surface(`if (isGlass) discard; ${opaque()}`);
 
-/** Depth peeling: `uPeel` is -1 for the nearest glass, 1 for all that is behind it, or 0 for both. */
+/** For `uPanes`: which glass is drawn, by where it lies from the depth that was peeled. */
+export const PANES = { all: 0, at: 1, behind: 2 };
+
 export const GLASS_FRAGMENT = surface(
-    `float nearest = texelFetch(uDepth, ivec2(gl_FragCoord.xy), 0).r;
-    if (!isGlass || uPeel * (gl_FragCoord.z - nearest - 3e-7) < 0.0) discard;
+    `float beyond = gl_FragCoord.z - texelFetch(uDepth, ivec2(gl_FragCoord.xy), 0).r;
+    int panes = beyond > 3e-7 ? ${PANES.behind} : beyond > -3e-7 ? ${PANES.at} : ${PANES.all};
+    if (!isGlass || (uPanes != ${PANES.all} && uPanes != panes)) discard;
     colour = withLines(clamp(glassColour(material, view, shine), 0.0, 1.0), perPixel);`,
-    'uniform sampler2D uDepth;\nuniform float uPeel;',
+    'uniform sampler2D uDepth;\nuniform int uPanes;',
 );
 
 export const SOLID_SHADOW_FRAGMENT = `${PRELUDE}void main() {}`;
