@@ -45,6 +45,13 @@ test('tools work from the sides in orthographic, and Solo keeps them to one obje
         ],
     );
 
+    // The tap that closes Views erases nothing.
+    await artist.press('Views');
+    await artist.tap([-3, 2.5, 1.5]);
+    await app.button('Help').waitFor({ state: 'hidden' });
+    await artist.cover([-3, 0.5, -1.5], [-3, 0.5, 1.5]);
+    await app.see('108 blocks');
+
     await artist.press('Views');
     await artist.press('Help');
     const last = await app.page.getByText('undo, redo', { exact: true }).boundingBox();

@@ -2,7 +2,7 @@ import { useCallback, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 
 import PointerSurface from '../../../components/PointerSurface';
-import { closePopover } from '../../../data/store/editorStore.js';
+import { closePopover, useEditorStore } from '../../../data/store/editorStore.js';
 import { mayUseTools } from '../../../data/store/toolStore.js';
 import { useGestures } from '../../../hooks/gestures/useGestures.js';
 import Viewport from '../../../viewport/Viewport.js';
@@ -31,9 +31,11 @@ export default function ModelView({ stage }) {
     const startGesture = useCallback(
         (pointer) => {
             clearHighlight(stage);
+            // After a tool's own popover the touch is meant for the tool; after others, to close them.
+            const onlyCloses = useEditorStore.getState().popover?.keepsClosingTouch;
             closePopover();
             const hit = touch(pointer);
-            if (pointer.button || !mayUseTools(pointer)) return null;
+            if (onlyCloses || pointer.button || !mayUseTools(pointer)) return null;
             return (tool.mirrors && dragPlane(stage, pointer)) || tool.gesture(stage, pointer, hit);
         },
         [stage, tool, touch],

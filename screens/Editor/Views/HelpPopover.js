@@ -27,6 +27,8 @@ export default function HelpPopover() {
     );
 }
 
+HelpPopover.keepsClosingTouch = true;
+
 const styles = StyleSheet.create({
     list: { gap: 5 },
     row: { flexDirection: 'row', gap: GAP.small },

@@ -66,6 +66,8 @@ export default function ViewsPopover({ stage }) {
     );
 }
 
+ViewsPopover.keepsClosingTouch = true;
+
 const styles = StyleSheet.create({
     sides: { gap: GAP.tiny },
     row: { flexDirection: 'row', gap: GAP.tiny },
