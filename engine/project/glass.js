@@ -1,9 +1,14 @@
 import { forEachBit, openChunk } from './chunk.js';
 import { CHUNK_ROWS, tileCellIndex } from './lattice.js';
+import { colourOfKey } from './palette.js';
 
 const glassByTile = new WeakMap();
 
 export const isGlassColour = (palette, index) => palette.entries[index]?.material === 'glass';
+
+/** Whether a patch reused a palette entry that was glass on either side of it. */
+export const rewritesGlass = ({ colours = [] }) =>
+    colours.some((key, at) => at % 3 > 0 && colourOfKey(key).material === 'glass');
 
 export function tileHasGlass(palette, texels) {
     if (texels === null || !palette.hasGlass) return false;

@@ -39,7 +39,7 @@ export function colourKey({ rgb, material = 'matte', emissiveStrength = 1 }) {
     return rgb + 2 ** 24 * (MATERIALS.indexOf(material) + 4 * strength);
 }
 
-function colourOfKey(key) {
+export function colourOfKey(key) {
     const rest = Math.floor(key / 2 ** 24);
     return {
         rgb: (key - rest * 2 ** 24) | 0,

@@ -5,6 +5,7 @@ import { createCutWatcher } from '../../engine/cuts/cutWatcher.js';
 import { inBatches, overEntries } from '../../engine/jobs.js';
 import { keysDirtiedBy, keysDirtiedByRows } from '../../engine/mesh/dirtyChunks.js';
 import { meanOfTile } from '../../engine/mesh/lod/tint.js';
+import { rewritesGlass } from '../../engine/project/glass.js';
 import { isShown, volumeOf } from '../../engine/project/project.js';
 import { transformOf } from '../../engine/project/transform.js';
 
@@ -116,12 +117,12 @@ export function syncWithDocument(document, { state, uploads, paint, scheduler })
         }
     }
 
-    /** `isLate` if the project has changed again since. */
-    function syncChunk(change, isLate) {
+    /** `isOutdated` if the project has changed again since, or the palette no longer fits both sides. */
+    function syncChunk(change, isOutdated) {
         const renderObject = renderObjects.get(change.objectId);
         if (renderObject === undefined || !project.objects.has(change.objectId)) return;
         // Which blocks gained or lost their glass can no longer be told from the chunk.
-        const isUnknown = isLate && change.tiles.length > 0 && project.palette.hasGlass;
+        const isUnknown = isOutdated && change.tiles.length > 0 && project.palette.hasGlass;
         const dirtied = isUnknown ? { ...change, replaced: true } : change;
         const keys = keysDirtiedBy(project, dirtied, renderObject.hasEffects);
         scheduler.edited(renderChunksAt(renderObject, keys));
@@ -150,9 +151,10 @@ export function syncWithDocument(document, { state, uploads, paint, scheduler })
     function* sync({ patch, drafts = [] }, { records, chunks }, revision) {
         if (patch) paint.endDrafts();
         yield* syncRecords(records);
+        const hasRewritten = patch !== undefined && rewritesGlass(patch);
         for (const change of chunks) {
             if (change.replaced) yield* averageTiles(change);
-            syncChunk(change, project.revision !== revision);
+            syncChunk(change, hasRewritten || project.revision !== revision);
             yield;
         }
         drafts.forEach(showDraft);
