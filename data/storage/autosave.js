@@ -1,4 +1,4 @@
-import { captureCheckpoint, writeCheckpoint } from './checkpoint.js';
+import { captureCheckpoint, detailsOf, writeCheckpoint } from './checkpoint.js';
 import { encodeStep } from './format/stepFile.js';
 import { collectGarbage } from './garbage.js';
 import { recordDetails, recordExtra, recordStep } from './journal.js';
@@ -154,6 +154,13 @@ export function startAutosave(document, { context, abandoned }, { onChange, onNo
         /** Checks that the files are still there, unless a checkpoint is about to. */
         verify: () => queuedCheckpoints === 0 && quietTimer === null && queueCheckpoint(),
         setDetails: (details) => append(recordDetails(context, details)),
+        /** Writes the details and the extras again, since steps that held them may be abandoned. */
+        logIndependents() {
+            append(recordDetails(context, detailsOf(context.project)));
+            Object.keys(context.project.extras).forEach((name) =>
+                append(recordExtra(context, name)),
+            );
+        },
         isIdle: () => isCommitted() && queuedCheckpoints === 0,
         hasUnwrittenWork,
         state() {

@@ -1,6 +1,5 @@
 import { createDocument } from '../../engine/history/document.js';
 import { startAutosave } from './autosave.js';
-import { detailsOf } from './checkpoint.js';
 import { cutHistoryAt } from './storedHistory.js';
 
 /**
@@ -62,8 +61,8 @@ export function startSession(loaded, { onChange, onNotice, onEnd }) {
             },
         };
         listeners.add(listener);
-        // What was recovered is committed soon, with any name that an abandoned step gave it.
-        if (untoldLosses.length > 0) autosave.setDetails(detailsOf(context.project));
+        // What was recovered is then committed soon.
+        if (untoldLosses.length > 0) autosave.logIndependents();
         untoldLosses = [];
         return handle;
     }
