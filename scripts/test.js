@@ -15,19 +15,19 @@ const filesOf = (suite, ending) =>
         .sort()
         .map((path) => join('tests', suite, path));
 
-const runTestFiles = (suite, atOnce) =>
+const runTestFiles = (suite, atOnce, ending = '.test.js') =>
     runNode([
         '--test',
         '--test-reporter=spec',
         `--test-concurrency=${atOnce}`,
-        ...filesOf(suite, '.test.js'),
+        ...filesOf(suite, ending),
     ]);
 
-async function runBrowserFiles(suite) {
+async function runBrowserFiles(suite, atOnce = BROWSERS_AT_ONCE, ending) {
     const { ensureChromium } = await import('./support/chromium.js');
     ensureChromium();
     await ensureWebBuild();
-    runTestFiles(suite, BROWSERS_AT_ONCE);
+    runTestFiles(suite, atOnce, ending);
 }
 
 async function runSharedFiles() {
@@ -43,7 +43,7 @@ const SUITES = {
     device: () => runNode([inRoot('node_modules/jest/bin/jest.js')]),
     browser: () => runBrowserFiles('browser'),
     shared: runSharedFiles,
-    soak: () => filesOf('soak', '.js').forEach((file) => runNode([file])),
+    soak: () => runBrowserFiles('soak', BROWSERS_AT_ONCE + 1, '.js'),
 };
 
 installMissingPackages();

@@ -3,15 +3,18 @@
 //   node tests/soak/growth.js [ROUNDS]
 import assert from 'node:assert/strict';
 
+import { WRITEBACK_MS } from '../../data/storage/garbage.js';
 import { UNDO_LIMIT } from '../../engine/history/document.js';
 import { openArtist } from '../support/artist.js';
+import { STEPS_FILE } from '../support/monkey/files.js';
 import { PROBE_SCRIPT } from '../support/monkey/probe.js';
 import { countGlObjects, measureUsage } from '../support/monkey/usage.js';
+import { scaled } from '../support/soakSize.js';
 import { model, voxFile } from '../support/voxFiles.js';
 
-const [rounds = 12] = process.argv.slice(2).map(Number);
+const [rounds = scaled(4)] = process.argv.slice(2).map(Number);
 // The first rounds load code and fill caches.
-const WARM_ROUNDS = 3;
+const WARM_ROUNDS = 2;
 const THUMBNAIL_MS = 5000;
 const ALLOWED_A_ROUND = {
     heapKB: 150,
@@ -27,7 +30,11 @@ const ALLOWED_A_ROUND = {
 
 const cells = Array.from({ length: 32 }, (_, at) => [at & 3, (at >> 2) & 3, at >> 4, 1]);
 const vox = voxFile(model([4, 4, 2], cells));
-const artist = await openArtist({ vox, initScripts: [PROBE_SCRIPT, countGlObjects] });
+const artist = await openArtist({
+    vox,
+    pixelRatio: 0.5,
+    initScripts: [PROBE_SCRIPT, countGlObjects],
+});
 const { app, tap, drag } = artist;
 artist.expectFramed([-2, 0, -2], [2, 2, 2]);
 
@@ -43,23 +50,60 @@ async function dab(count) {
     }
 }
 
-async function useEveryTool() {
-    await dab(32);
-    await drag([-1, 2, 1], [1, 1, 2]);
-    await press('Undo', 'Fill');
-    await tap([0.5, 0.5, 2]);
-    await press('Undo', 'Text');
+const cursor = () => app.page.evaluate(() => window.probe.stage().document.history.cursor);
+
+/** Takes back the step that `work` must make, so that every round meets the same model. */
+async function undone(work) {
+    await app.page.evaluate(() => window.probe.look());
+    await work();
+    await app.page.waitForFunction(() => window.probe.events.some(({ type }) => type === 'edit'));
+    await press('Undo');
+}
+
+async function usePaint() {
+    await dab(16);
+    for (const tool of ['Brush', 'Oval', 'Gradient']) {
+        await press(tool);
+        await undone(() => drag([-1, 1.7, 2], [1, 0.3, 2]));
+    }
+    await press('Stamp', 'Mark area');
+    await drag([-1.9, 2, -1.9], [-0.1, 2, -0.1]);
+    await undone(() => tap([0, 1, 2]).then(() => press('Apply')));
+    await press('Fill');
+    await undone(() => tap([0.5, 0.5, 2]));
+    await press('Flat canvas', 'Zoom in', 'Zoom out', 'Flat canvas');
+    await press('Colour picker', 'Remove from palette', 'Undo palette change', 'Close', 'Text');
     if (!(await app.field('Lettering').isVisible())) await press('Edit lettering');
     for (const words of ['H', 'Hi']) await app.fill('Lettering', words);
     await drag([0, 1, 2], [0.5, 1, 2]);
-    await press('Apply', 'Undo', 'Brush', 'Place');
+    await press('Apply', 'Undo', 'Brush');
+}
+
+async function useShaping() {
+    await press('Place');
     await tap([0.5, 2, 0.5]);
     await press('Erase');
     await tap([0.5, 3, 0.5]);
-    await press('Push');
-    await artist.push([0.5, 2, 0.5], [0, -1, 0], 8);
-    await press('Undo', 'Select');
+    await press('Push', 'Mirror', 'Nudge');
+    await undone(() => artist.push([0.5, 2, 0.5], [0, -1, 0], 8));
+    await press('Slope');
+    await undone(() => drag([0.5, 2, 1.9], [0.5, 0.9, 1.9]));
+    await press('Extrude');
+    await undone(() => drag([0.5, 2, 0.5], [0.5, 3.2, 0.5]));
+    await press('Mirror');
+}
+
+async function useArranging() {
+    await press('Select', 'Blocks');
     await tap([0.5, 2, 0.5]);
+    await undone(() => press('Duplicate'));
+    await press('Objects');
+    await undone(() => press('Duplicate'));
+    await undone(() => press('Flip'));
+    await press('Layers', 'Add from');
+    await undone(() => app.chooseFile('A .voxproj or .vox file', STEPS_FILE));
+    await press('Close');
+    for (const name of ['Solo', 'Flat light', 'Solo', 'Flat light']) await artist.switchView(name);
     await press('Effects', 'Add Bevel', 'Remove Bevel', 'Close');
     await press('Layers', 'Hide layer', 'Show layer', 'Close');
 }
@@ -84,6 +128,7 @@ async function assertSteady(title, count, round) {
     const rows = [];
     for (let done = 0; done < WARM_ROUNDS + count; done++) {
         await round();
+        await app.page.evaluate((ms) => window.probe.skipTime(ms), WRITEBACK_MS);
         await app.see('Saved');
         await app.page.evaluate(() => window.probe.look());
         rows.push(await measureUsage(app));
@@ -102,14 +147,16 @@ async function assertSteady(title, count, round) {
 
 try {
     await dab(UNDO_LIMIT + 12);
-    const steps = await app.page.evaluate(() => window.probe.stage().document.history.cursor);
-    assert.equal(steps, UNDO_LIMIT);
+    assert.equal(await cursor(), UNDO_LIMIT);
     await assertSteady('Every tool', rounds, async () => {
-        await useEveryTool();
+        for (const part of [usePaint, useShaping, useArranging]) await part();
         await app.page.waitForTimeout(THUMBNAIL_MS);
     });
     await assertSteady('Export and Render', rounds, useEveryScreen);
     await assertSteady('Leaving and reopening', rounds, reopen);
+} catch (error) {
+    await app.screenshot('build/growth.png');
+    throw error;
 } finally {
     await app.close();
 }

@@ -2,10 +2,11 @@
 //   node tests/soak/pushes.js [SEQUENCES] [FIRST_SEED]
 import { checkReshapeSequence } from '../support/reshapeSequence.js';
 import { checkSculptSequence } from '../support/sculptSequence.js';
+import { scaled } from '../support/soakSize.js';
 
 const EDITS = 30;
 const DRAGS = 8;
-const [sequences = 5000, first = 0] = process.argv.slice(2).map(Number);
+const [sequences = scaled(1000), first = 0] = process.argv.slice(2).map(Number);
 
 for (let seed = first; seed < first + sequences; seed++) {
     checkSculptSequence(seed, EDITS);

@@ -72,15 +72,18 @@ function createActions(app, touch) {
     const perform = (action) => (typeof action === 'string' ? press(action) : action());
     const field = (name) => app.page.getByRole('textbox', { name, exact: true });
 
-    /** The window's pixels. With a `path`, the picture is also saved there. */
-    async function screenshot(path) {
-        // Slow frames are drawn at reduced quality until the camera rests.
-        await app.page.waitForFunction(
+    /** Slow frames are drawn at reduced quality until the camera rests. */
+    const waitForFullQuality = () =>
+        app.page.waitForFunction(
             () =>
                 ![...(globalThis.viewportHosts?.values() ?? [])].some(
                     ({ motion }) => motion.isReduced,
                 ),
         );
+
+    /** The window's pixels. With a `path`, the picture is also saved there. */
+    async function screenshot(path) {
+        await waitForFullQuality();
         return readPixels(await app.page.screenshot({ path }));
     }
 
@@ -95,6 +98,7 @@ function createActions(app, touch) {
     }
 
     return {
+        waitForFullQuality,
         screenshot,
         seePixels,
         button,
@@ -145,12 +149,14 @@ function createActions(app, touch) {
  * Opens the web build, with empty storage, in a browser of its own. `app.close()` fails on any
  * console error or warning, page error or outside request; given the node:test context as `test`,
  * it runs when that test ends. `initScripts` are functions to run in each page before the app.
+ * A `pixelRatio` under 1 makes frames cheaper to draw in software.
  * `build` is another folder to serve. Only with `serviceWorkers` does the app store itself.
  */
 export async function openApp({
     test,
     size = 'tablet',
     touch = false,
+    pixelRatio = 1,
     initScripts = [],
     build = DIST,
     serviceWorkers = false,
@@ -186,7 +192,11 @@ export async function openApp({
     };
     test?.after(app.close);
 
-    const context = await browser.newContext({ viewport: WINDOWS[size], hasTouch: touch });
+    const context = await browser.newContext({
+        viewport: WINDOWS[size],
+        hasTouch: touch,
+        deviceScaleFactor: pixelRatio,
+    });
     await watchForProblems(context, url, app);
     for (const script of [refuseWhatDevicesLack, keepLastPress, ...initScripts])
         await context.addInitScript(script);

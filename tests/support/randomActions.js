@@ -1,129 +1,80 @@
 // Every kind of edit, chosen at random. It imports nothing of Node's, so it also runs on Hermes.
-import { runToEnd } from '../../engine/jobs.js';
-import * as paint from '../../engine/paint/index.js';
-import { MATERIALS, paletteIndex } from '../../engine/project/palette.js';
+import { MATERIALS } from '../../engine/project/palette.js';
 import { objectsInOrder } from '../../engine/project/project.js';
-import { directionToWorld, toWorld, transformOf } from '../../engine/project/transform.js';
 import { Refusal } from '../../engine/Refusal.js';
-import { add, normalise, times } from '../../engine/vector.js';
-import { erase, place, randomSculpt } from './pushes.js';
-import { randomTreeEdit } from './treeEdits.js';
-import { setBlock } from './projects.js';
+import { storedCells } from './projects.js';
+import { ARRANGING } from './randomActions/arranging.js';
+import { PAINTING } from './randomActions/painting.js';
+import { SHAPING } from './randomActions/shaping.js';
+import { finish } from './treeEdits.js';
 
-// Eight chunks meet inside this box, and most of it is at negative coordinates.
-const BOX = { min: [-2, -2, -2], max: [1, 1, 1] };
-const LETTER = { width: 3, height: 3, bits: [1, 1, 1, 0, 1, 0, 0, 1, 0] };
-
-const randomColour = (random) => ({
-    rgb: random.between(0, 40) * 0x051703,
-    material: random.pick(MATERIALS),
-    emissiveStrength: random.between(1, 3) / 2,
-});
-
-const randomCell = (random) => BOX.min.map((low, axis) => random.between(low, BOX.max[axis] - 1));
-
-function randomBox(random) {
-    const min = randomCell(random);
-    return { min, max: min.map((low) => low + random.between(1, 2)) };
-}
-
-const randomPoint = (random) => ({ x: random.between(-20, 20), y: random.between(-20, 20) });
-
-/** Looks at the object from a random slant, at 16 points a block. */
-function randomView({ project, objectId, random }) {
-    const transform = transformOf(project.objects.get(objectId));
-    const slant = normalise([0.5, 0.6, 1].map((part) => part * random.pick([-1, 1])));
-    const rayAt = ({ x, y }) => ({
-        origin: toWorld(transform, add([x / 16 - 0.5, -y / 16 - 0.5, -0.5], times(slant, -9))),
-        direction: directionToWorld(transform, slant),
-    });
-    return paint.viewportView(project, rayAt, [0, 1, 0]);
-}
-
-const randomSettings = (random) => ({
-    colour: random.next() < 0.15 ? null : randomColour(random),
-    size: random.between(1, 16),
-    hardness: random.pick([1, 1, 0.5]),
-    stencil: random.pick([
-        null,
-        null,
-        { kind: 'speckle', density: 0.4, grain: paint.SPECKLE_GRAINS[0] },
-    ]),
-    mirror: random.pick([[], [], [0], [1, 2]]),
-    opacity: random.pick([1, 1, 0.4]),
-    shade: random.pick([null, null, ...paint.SHADES]),
-    snap: random.next() < 0.5,
-    wrap: random.next() < 0.5,
-    fillMode: random.pick(paint.FILL_MODES),
-});
-
-function drag(begin, edit, model) {
-    const { random } = model;
-    const tool = begin(edit, randomView(model), randomSettings(random), randomPoint(random));
-    tool.move(randomPoint(random));
-    tool.end();
-}
-
-function letter(edit, model) {
-    const { random } = model;
-    const anchor = paint.anchorAt(randomView(model), randomPoint(random));
-    if (anchor === null) return;
-    paint
-        .beginText(edit, { colour: randomColour(random) })
-        .show(LETTER, anchor, random.between(0, 3));
-}
-
-function flood(edit, model) {
-    const { random } = model;
-    runToEnd(paint.fill(edit, randomView(model), randomSettings(random), randomPoint(random)));
-}
-
-function abandon(model) {
-    const handle = model.document.begin('paint');
-    try {
-        drag(paint.beginStroke, handle.edit, model);
-        setBlock(handle.edit, model.objectId, ...randomCell(model.random), model.grey);
-    } finally {
-        handle.cancel();
-    }
-}
-
-const asStep = (kind, command) => (model) =>
-    model.document.run(kind, (edit) => command(edit, model));
+/**
+ * What an action works on. It makes at most one step.
+ *
+ * @typedef {object} RandomModel
+ * @property {object} document
+ * @property {object} project
+ * @property {string} objectId
+ * @property {object} random
+ * @property {number[][]} cells - The object's.
+ * @property {number[]} axes - Mirror's.
+ * @property {() => number[]} someCell - One of `cells`, or if there are none, one where chunks meet.
+ * @property {() => object} someColour
+ * @property {(kind: string, command: Function) => *} run - Makes a step of a command or a job.
+ */
 
 const ACTIONS = {
-    place: (model) => place(model, randomBox(model.random)),
-    erase: (model) => erase(model, randomBox(model.random)),
-    push: (model) => randomSculpt(model, model.random, BOX),
-    stroke: asStep('paint', (edit, model) => drag(paint.beginStroke, edit, model)),
-    line: asStep('paint', (edit, model) => drag(paint.beginLine, edit, model)),
-    oval: asStep('paint', (edit, model) => drag(paint.beginOval, edit, model)),
-    fill: asStep('paint', flood),
-    text: asStep('paint', letter),
-    // Layers, objects, cuts and effects.
-    tree: asStep('tree', (edit, { random }) => randomTreeEdit(edit, random)),
-    abandon,
+    ...SHAPING,
+    ...PAINTING,
+    ...ARRANGING,
     undo: ({ document }) => document.undo(),
     redo: ({ document }) => document.redo(),
 };
 
 export const ACTION_KINDS = Object.keys(ACTIONS);
 
-const WEIGHTED_KINDS = [...ACTION_KINDS, 'place', 'place', 'push', 'push', 'tree', 'tree', 'tree'];
+const COMMON_KINDS = 'place place place nudge nudge blocks blocks tree tree tree undo undo';
+const WEIGHTED_KINDS = [...ACTION_KINDS, ...COMMON_KINDS.split(' ')];
 
-/** Tries one action. Gives its kind if it made, undid or redid a step, and otherwise null. */
-export function randomAction(document, random) {
+function randomModel(document, random) {
     const { project } = document;
     const objectId = random.pick(objectsInOrder(project))?.id;
-    const grey = paletteIndex(project.palette, randomColour(random));
-    const kind = objectId === undefined ? 'tree' : random.pick(WEIGHTED_KINDS);
-    let hasStepped = false;
-    const unsubscribe = document.subscribe(({ type }) => (hasStepped ||= type !== 'cancel'));
+    // Sorted, since the order of chunks depends on how far a cancelled job had got.
+    const cells = objectId === undefined ? [] : storedCells({ project, objectId }).sort();
+    return {
+        document,
+        project,
+        objectId,
+        random,
+        cells,
+        axes: random.pick([[], [], [], [], [0], [1], [2], [0, 2], [0, 1, 2]]),
+        someCell: () => random.pick(cells) ?? [0, 1, 2].map(() => random.between(-2, 0)),
+        someColour: () => ({
+            rgb: random.between(0, 40) * 0x051703,
+            material: random.pick(MATERIALS),
+            emissiveStrength: random.between(1, 3) / 2,
+        }),
+        run: (kind, command) => document.run(kind, (edit) => finish(command(edit))),
+    };
+}
+
+/**
+ * Tries one action, of the `wanted` kind or any. Gives its kind if it made, undid or redid a step or
+ * set an extra, and otherwise null.
+ */
+export function randomAction(document, random, wanted = random.pick(WEIGHTED_KINDS)) {
+    const model = randomModel(document, random);
+    const kind = model.objectId === undefined ? 'tree' : wanted;
+    let hasChanged = false;
+    const unsubscribers = [
+        document.subscribe(({ type }) => (hasChanged ||= type !== 'cancel' && type !== 'draft')),
+        document.subscribeExtras(() => (hasChanged = true)),
+    ];
     try {
-        ACTIONS[kind]({ document, project, objectId, grey, random });
+        ACTIONS[kind](model);
     } catch (error) {
         if (!(error instanceof Refusal)) throw error;
     }
-    unsubscribe();
-    return hasStepped ? kind : null;
+    unsubscribers.forEach((unsubscribe) => unsubscribe());
+    return hasChanged ? kind : null;
 }

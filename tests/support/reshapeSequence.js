@@ -3,18 +3,10 @@ import assert from 'node:assert/strict';
 import { runToEnd } from '../../engine/jobs.js';
 import { mirrorStep } from '../../engine/mirror/mirrorEdit.js';
 import { mirrorSpans } from '../../engine/mirror/planes.js';
-import { pickCrease } from '../../engine/picking/pickCrease.js';
-import { elementAt } from '../../engine/picking/pickElement.js';
-import { FACE_NORMALS } from '../../engine/project/lattice.js';
 import { volumeOf } from '../../engine/project/project.js';
-import { cutShape } from '../../engine/project/shape.js';
 import { toWorld, transformOf } from '../../engine/project/transform.js';
 import { fillBox } from '../../engine/project/volume.js';
 import { Refusal } from '../../engine/Refusal.js';
-import { extrude, planExtrude } from '../../engine/sculpt/extrude.js';
-import { planPush, pushAxes, pushing } from '../../engine/sculpt/push.js';
-import { eaveOf } from '../../engine/sculpt/slope/edgeFrame.js';
-import { cutSlope, planSlope } from '../../engine/sculpt/slope/slope.js';
 import { toggleCutTarget } from '../../engine/tree/cutters.js';
 import { addObject } from '../../engine/tree/objects.js';
 import { changeObject } from '../../engine/tree/records.js';
@@ -22,58 +14,8 @@ import { add } from '../../engine/vector.js';
 import { contentsOf, openBoxes, storedCells } from './projects.js';
 import { assertSoundSurface } from './pushedSurface.js';
 import { seededRandom } from './random.js';
+import { DRAG_MODES, randomHit } from './randomDrags.js';
 import { assertSymmetric } from './symmetry.js';
-
-// Each mode gives a drag's `command`, its `start` and a `step`, from a hit; or null.
-
-function randomReach(random, { cell, sides }) {
-    const spread = (way) =>
-        cell.map((at, axis) => at + (sides[axis] ? 0 : way * random.between(0, 2)));
-    const mark = { min: spread(-1), max: add(spread(1), [1, 1, 1]) };
-    return random.pick(['one', 'all', 'all', 'ring', mark]);
-}
-
-const faceOf = (hit) => elementAt(hit, FACE_NORMALS[hit.face]);
-
-const MODES = {
-    nudge(project, random, hit) {
-        const element = random.pick([faceOf(hit), pickCrease(project, hit)]) ?? faceOf(hit);
-        const { axis } = random.pick(pushAxes(element));
-        const plan = planPush(project, element, randomReach(random, element), axis);
-        const step = random.pick([plan.most, random.between(plan.least, plan.most)]);
-        return { command: (edit, depth) => pushing(edit, plan, depth), start: plan.start, step };
-    },
-    slope(project, random, hit, mirrorAxes) {
-        const crease = pickCrease(project, hit);
-        if (crease === null) return null;
-        const element = eaveOf(project, crease);
-        const plan = planSlope(project, element, {
-            reach: randomReach(random, element),
-            dragged: random.pick(pushAxes(element)).axis,
-            run: random.pick([1, 1, 2, 3, 4]),
-            mirrorAxes,
-        });
-        const step = plan.start + random.between(1, 3);
-        return { command: (edit, depth) => cutSlope(edit, plan, depth), start: plan.start, step };
-    },
-    extrude(project, random, hit) {
-        const plan = planExtrude(project, faceOf(hit), randomReach(random, faceOf(hit)));
-        const step = random.pick([1, 1, 2, -1, -2]);
-        return { command: (edit, blocks) => extrude(edit, plan, blocks), start: 0, step };
-    },
-};
-
-function randomHit(model, random) {
-    const { has } = cutShape(model.project, model.objectId);
-    const hits = storedCells(model)
-        .filter((cell) => has(...cell))
-        .flatMap((cell) =>
-            FACE_NORMALS.map((_, face) => ({ objectId: model.objectId, cell, face })),
-        )
-        .filter(({ cell, face }) => !has(...add(cell, FACE_NORMALS[face])));
-    const hit = random.pick(hits);
-    return hit && { ...hit, local: hit.cell.map((low) => low + random.next()) };
-}
 
 /** A box over chunk borders, painted at top and bottom, which may be turned and may have a corner cut away. */
 function randomModel(random) {
@@ -117,7 +59,7 @@ export function checkReshapeSequence(seed, drags) {
     for (let count = 0; count < drags; count++) {
         const mode = random.pick(['slope', 'slope', 'extrude', 'nudge']);
         const hit = randomHit(model, random);
-        const drag = hit && MODES[mode](project, random, hit, axes);
+        const drag = hit && DRAG_MODES[mode](project, random, hit, axes);
         if (!drag) continue;
         try {
             document.run(mode, (edit) =>

@@ -35,8 +35,19 @@ export const stateOf = ({ project, history }) =>
         contentsOf(project),
         history.cursor,
         history.patches.length,
-        project.extras,
+        Object.keys(project.extras)
+            .sort()
+            .map((name) => [name, project.extras[name]]),
     ]);
+
+/** A list of the document's state now, which grows by one for each step file that it will write. */
+export function recordStates(document) {
+    const states = [stateOf(document)];
+    const record = () => states.push(stateOf(document));
+    document.subscribe(({ type }) => type === 'cancel' || type === 'draft' || record());
+    document.subscribeExtras(record);
+    return states;
+}
 
 export const bytesIn = (contents, kind = '') =>
     [...contents].reduce((sum, [path, { length }]) => sum + (path.includes(kind) ? length : 0), 0);

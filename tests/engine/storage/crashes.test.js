@@ -8,6 +8,7 @@ import { seededRandom } from '../../support/random.js';
 import { randomAction } from '../../support/randomActions.js';
 import {
     lossesOf,
+    recordStates,
     restart,
     stopClock,
     letWritesFinish,
@@ -109,9 +110,8 @@ test('slow and failing writes, with edits going on among them, never tear a proj
     const random = seededRandom(7);
     const app = await storeAndOpen(smallProject());
     const { write } = app.files;
-    const states = [stateOf(app.document)];
+    const states = recordStates(app.document);
     let writtenStep = 0;
-    app.document.subscribe(({ type }) => type === 'cancel' || states.push(stateOf(app.document)));
     app.files.fault = (path, { length }) =>
         random.next() < 0.1 ? random.between(-1, length - 1) : null;
     app.files.write = async (path, bytes) => {

@@ -19,6 +19,7 @@ import { randomAction } from '../../support/randomActions.js';
 import {
     letWritesFinish,
     lossesOf,
+    recordStates,
     restart,
     stateOf,
     storeAndOpen,
@@ -37,12 +38,11 @@ const pathsOf = (contents, kind) =>
 // Some minutes' work: several checkpoints, of which the first are gone, then steps that none has.
 before(async () => {
     mock.timers.enable({ apis: ['Date'], now: Date.now() });
-    const random = seededRandom(3);
+    const random = seededRandom(4);
     const app = await storeAndOpen(openSpans([-2, -2, -2, 1, 0, 1]).project);
-    const states = [stateOf(app.document)];
+    const states = recordStates(app.document);
     const written = [];
     const packsOf = new Map();
-    app.document.subscribe(({ type }) => type === 'cancel' || states.push(stateOf(app.document)));
     watchChanges(app.files, ({ path, bytes }) => {
         if (bytes) written.push(path);
         if (!bytes || !path.includes('manifest')) return;

@@ -1,6 +1,8 @@
+import assert from 'node:assert/strict';
 import { setTimeout as pause } from 'node:timers/promises';
 
 import { WINDOWS } from '../browser.js';
+import { someRoute } from './routes.js';
 
 // An action takes the monkey, `{ app, random, view, note }`, where `view` is what it last saw.
 
@@ -12,34 +14,17 @@ const SIZES = [
     { width: 1024, height: 700 },
     { width: 667, height: 375 },
 ];
+const SLIDES_IN = ['Layers', 'Effects', 'Add from'];
+const SHEET_MS = 400;
 
 // How often a control is pressed, against 1 for the rest. The city is too slow to audit.
 const WEIGHTS = [
     [/^Large city$/, 0],
-    [/^(Delete|Hide|Lock)|^(Export|Render|Back|Samples|Import .vox)$/, 0.6],
+    [/^(Delete|Hide|Lock)|^(Export|Render|Back|Samples|Import .vox|Open project file)$/, 0.6],
+    [/^(Palette|Colour|Recent|Model colour) #/, 0.2],
     [/^(Place|Push|Paint|Select|Brush|Line|Text|Fill|Apply|Layers|Effects|Stylus only)$/, 4],
     [/^(View|Close|Create|Done|Cancel)$/, 4],
     [/^(Show|Unlock|Edit|Add|Lettering)/, 3],
-];
-
-// Presses that lead to each kind of work, which chance alone would seldom get to.
-const ROUTES = [
-    'Done, Place',
-    'Done, Erase',
-    'Done, Push',
-    'Done, Select',
-    'Done, Cut',
-    'Paint, Brush',
-    'Paint, Line',
-    'Paint, Fill',
-    'Paint, Text, Lettering',
-    'Paint, Text, Lettering',
-    'Apply',
-    'Effects, Add Bevel',
-    'Effects, Add Roughen',
-    'Layers, Add object, Close, Done, Place',
-    'Layers, Edit object',
-    'Stylus only',
 ];
 
 export function weighted(random, items, weightOf) {
@@ -66,7 +51,8 @@ function somePoint({ app, random, view }, onCanvas) {
 }
 
 function somePath(monkey, length) {
-    const onCanvas = monkey.view.canvas !== null && monkey.random.next() < 0.3;
+    const { canvas, spots } = monkey.view;
+    const onCanvas = canvas !== null && (spots.length === 0 || monkey.random.next() < 0.3);
     return Array.from({ length }, () => somePoint(monkey, onCanvas));
 }
 
@@ -74,8 +60,7 @@ function somePath(monkey, length) {
 const someDevice = ({ app, random }) =>
     random.next() < 0.02 ? app.pen : random.pick([app.mouse, app.fingers]);
 
-async function type({ app, random, note }) {
-    const text = random.pick(random.next() < 0.6 ? TYPED : WORDS);
+async function type({ app, random, note }, text = random.pick(random.pick([TYPED, WORDS]))) {
     note(`"${text}"`);
     await app.page.keyboard.press('Control+a');
     await (text === '' ? app.page.keyboard.press('Delete') : app.page.keyboard.insertText(text));
@@ -154,17 +139,59 @@ function pinch(monkey) {
     return monkey.app.fingers.dragMany(paths, { steps: 2 });
 }
 
+/** Taps a control at once, but not so soon after the last that it is half of a double tap. */
+export async function tapControl({ app }, { centre }) {
+    await app.mouse.tap(centre);
+    app.lastPress = { ...centre, time: Date.now() };
+}
+
 async function followRoute(monkey) {
-    const { app, random, note } = monkey;
-    const route = random.pick(ROUTES);
-    note(route);
-    for (const name of ['Close', ...route.split(', ')]) {
-        const control = (await monkey.look()).controls.find((at) => at.name === name);
+    const { random, note } = monkey;
+    const route = someRoute(random);
+    note(route.join(', '));
+    for (const step of route) {
+        const { controls, projectId } = await monkey.look();
+        const control = controls.find(({ name }) => name === step || name.startsWith(`${step} #`));
+        if (step in GESTURES && projectId) await GESTURES[step][1](monkey);
         if (control === undefined) continue;
-        await app.mouse.tap(control.centre);
-        if (control.role === 'input') await type(monkey);
-        else await pause(150);
+        await tapControl(monkey, control);
+        if (control.role === 'input') await type(monkey, random.pick(WORDS));
+        else await pause(SLIDES_IN.includes(step) ? SHEET_MS : 50);
     }
+}
+
+async function tapTwice(monkey) {
+    const { random, view, note } = monkey;
+    const control = random.next() < 0.75 && weighted(random, view.controls, weightOf);
+    const [point, device] = [control ? control.centre : somePoint(monkey), someDevice(monkey)];
+    note(control?.name);
+    await device.tap(point);
+    await pause(random.between(0, 200));
+    await device.tap(point);
+}
+
+/** What is greyed out must keep the tap from the model behind it. */
+async function tapGreyed(monkey) {
+    const { app, random, view, note } = monkey;
+    const control = random.pick(view.greyed);
+    if (control === undefined || !view.isAtRest) return;
+    note(control.name);
+    await app.mouse.tap(control.centre);
+    const { events, greyed } = await monkey.look();
+    if (greyed.some(({ name }) => name === control.name))
+        assert.deepEqual(events, [], 'A greyed control did something.');
+}
+
+/** Drags an arrow of Select, the height arrow or a mirror plane's handle. */
+function dragGrip(monkey) {
+    const { random, view } = monkey;
+    const grip = random.pick(view.grips);
+    if (grip === undefined) return null;
+    const away = () => ({
+        x: grip.x + random.between(-90, 90),
+        y: grip.y + random.between(-90, 90),
+    });
+    return interrupted(monkey, [grip, away(), away()], 0.25);
 }
 
 function findModel({ app, view }) {
@@ -181,6 +208,8 @@ const drag = (monkey, options) =>
 /** `[weight, action]` by name, for anywhere. */
 export const ACTIONS = {
     control: [22, useControl],
+    tapTwice: [3, tapTwice],
+    greyed: [2, tapGreyed],
     key: [2, pressKey],
     background: [1, leaveAndReturn],
     resize: [0.4, resize],
@@ -188,9 +217,10 @@ export const ACTIONS = {
 
 /** The same, for the Editor. */
 export const GESTURES = {
-    route: [7, followRoute],
+    route: [16, followRoute],
+    grip: [3, dragGrip],
     findModel: [3, findModel],
-    tap: [18, (monkey) => someDevice(monkey).tap(somePath(monkey, 1)[0])],
+    tap: [12, (monkey) => someDevice(monkey).tap(somePath(monkey, 1)[0])],
     drag: [10, drag],
     holdAndDrag: [3, (monkey) => drag(monkey, { holdMs: 450 })],
     interrupted: [12, (monkey) => interrupted(monkey, somePath(monkey, 3))],

@@ -28,7 +28,7 @@ export function digestOf(project) {
     for (const layer of project.layerOrder.map((id) => project.layers.get(id))) {
         mixText(layer);
         for (const id of layer.objectOrder) {
-            mixText(project.objects.get(id));
+            mixText(Object.entries(project.objects.get(id)).sort());
             sorted(project.volumes.get(id)?.chunks ?? []).forEach(mixChunk);
         }
     }
@@ -40,6 +40,12 @@ function installProbe(digest) {
     const seen = new WeakSet();
     const probe = { events: [], failingShare: 0, isHidden: false };
     window.probe = probe;
+
+    // Old files are deleted only once newer ones have had a minute to reach the disk.
+    const { now } = Date;
+    let skippedMs = 0;
+    Date.now = () => now() + skippedMs;
+    probe.skipTime = (ms) => (skippedMs += ms);
 
     const { put } = IDBObjectStore.prototype;
     let writes = 0;
@@ -66,7 +72,25 @@ function installProbe(digest) {
     };
     probe.digest = () => digest(probe.stage().document.project);
 
-    function watch(opened) {
+    /** Lets `scene.hideOverlays(hides)` take away all that the tools draw, and bring it back. */
+    function watchOverlays(scene) {
+        if (seen.has(scene)) return;
+        seen.add(scene);
+        const { setOverlay } = scene;
+        const overlays = new Map();
+        let areHidden = false;
+        scene.setOverlay = (name, overlay) => {
+            overlays.set(name, overlay);
+            setOverlay(name, areHidden ? null : overlay);
+        };
+        scene.hideOverlays = (hides) => {
+            areHidden = hides;
+            overlays.forEach((overlay, name) => scene.setOverlay(name, overlay));
+        };
+    }
+
+    function watch({ document: opened, scene }) {
+        watchOverlays(scene);
         if (seen.has(opened)) return;
         seen.add(opened);
         const { project, history } = opened;
@@ -79,21 +103,26 @@ function installProbe(digest) {
             ({ type, patch }) => /^(edit|undo|redo)$/.test(type) && note(type, patch.kind),
         );
     }
-    const watchEditor = () => probe.stage() && watch(probe.stage().document);
+    const watchEditor = () => probe.stage() && watch(probe.stage());
     new MutationObserver(watchEditor).observe(document, { childList: true, subtree: true });
 
-    /** The controls that a finger could reach, with their boxes. */
-    probe.controls = () =>
+    const centreOf = (element) => {
+        const { x, y, width, height } = element.getBoundingClientRect();
+        return { x: x + width / 2, y: y + height / 2 };
+    };
+
+    /** The controls that a finger could reach, with their boxes: those that work, or the greyed. */
+    probe.controls = (areGreyed = false) =>
         [...document.querySelectorAll('button, input, [tabindex="0"], [role=button]')].flatMap(
             (element) => {
-                const { x, y, width, height } = element.getBoundingClientRect();
-                const centre = { x: x + width / 2, y: y + height / 2 };
+                const centre = centreOf(element);
                 const isReachable = element.contains(document.elementFromPoint(centre.x, centre.y));
                 const isMenu = element.querySelector('[role=button]') !== null;
-                if (!isReachable || isMenu || element.ariaDisabled === 'true') return [];
+                const isGreyed = element.ariaDisabled === 'true';
+                if (!isReachable || isMenu || isGreyed !== areGreyed) return [];
                 const name = element.ariaLabel ?? element.textContent;
                 const role = element.tagName === 'INPUT' ? 'input' : element.role;
-                return [{ element, name, role, centre, width }];
+                return [{ element, name, role, centre, width: element.offsetWidth }];
             },
         );
 
@@ -112,6 +141,8 @@ function installProbe(digest) {
         return grid.filter((point) => isClear(point) && stage.pick(point) !== null);
     }
 
+    const GRIPS = '[data-testid^=gizmo], [data-testid^=mirror-handle], [data-testid=height-arrow]';
+
     probe.look = () => {
         const stage = probe.stage();
         const canvas = document.querySelector('[data-testid=flat-canvas]');
@@ -119,6 +150,12 @@ function installProbe(digest) {
         return {
             events: probe.events.splice(0),
             controls: probe.controls().map(({ element, ...control }) => control),
+            greyed: probe.controls(true).map(({ element, ...control }) => control),
+            grips: [...document.querySelectorAll(GRIPS)].map(centreOf),
+            isAtRest:
+                status.includes('Saved') &&
+                !stage?.document.openEdit() &&
+                document.activeElement.tagName !== 'INPUT',
             projectId: stage?.document.project.id ?? null,
             hasStrayDrafts: stage !== null && hasStrayDrafts(stage.document),
             spots: stage === null ? [] : spotsOn(stage),
