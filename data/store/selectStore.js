@@ -41,7 +41,12 @@ export function tapObject(id) {
     combineObjects([id], drops ? 'take' : combine);
 }
 
+// Only while they are followed can selected blocks be kept true.
+let areBlocksFollowed = false;
+
+/** A long job may end after Blocks has been left, and its selection is then dropped. */
 export function setBlocks(blocks) {
+    if (!areBlocksFollowed) return;
     useSelectStore.setState({ blocks });
     if (blocks !== null) activateObject(blocks.objectId);
 }
@@ -53,6 +58,7 @@ export function setBlocks(blocks) {
 export function followBlockSteps(document) {
     const { project } = document;
     let [earlier, later] = [[], []];
+    areBlocksFollowed = true;
 
     function isReachable(blocks) {
         const object = project.objects.get(blocks?.objectId);
@@ -90,5 +96,6 @@ export function followBlockSteps(document) {
         stopFollowing();
         stopWatching();
         setBlocks(null);
+        areBlocksFollowed = false;
     };
 }

@@ -1,3 +1,4 @@
+import { useEditorStore } from '../../../data/store/editorStore.js';
 import { mirrorAxes, useMirrorStore } from '../../../data/store/mirrorStore.js';
 import { showToast } from '../../../data/store/toastStore.js';
 import { mirrorEdit } from '../../../engine/mirror/mirrorEdit.js';
@@ -18,6 +19,7 @@ import { rectangleGesture } from './rectangle.js';
 
 function commit(stage, rules, start, box, isHeld) {
     const { kind, colour, command, objectFor = () => start.objectId, onDone } = rules;
+    const { tool } = useEditorStore.getState();
 
     function* job(edit) {
         const objectId = objectFor(edit);
@@ -29,7 +31,8 @@ function commit(stage, rules, start, box, isHeld) {
         useMirrorStore.setState({ objectId });
         if (notice) showToast(notice);
         onDone?.(objectId);
-        if (!isHeld) return;
+        // A long job may end in another tool, which would not keep the arrow true.
+        if (!isHeld || useEditorStore.getState().tool !== tool) return;
         const { axis, sign } = start;
         showArrow(stage.document.project, { kind, colour, command, objectId, box, axis, sign });
     });

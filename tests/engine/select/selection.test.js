@@ -130,3 +130,15 @@ test('selected blocks follow undo and redo, and are dropped by any other change 
     assert.equal(blocks(), null);
     stop();
 });
+
+test('a job that ends after Blocks was left selects nothing, which later edits would outdate', async (t) => {
+    const { document, project, objectId } = openSpans([0, 0, 0, 2, 1, 1]);
+    t.after(showDocument(document));
+    const stop = followBlockSteps(document);
+    function* select() {
+        stop();
+        return yield* selectBlocks(objectId, yield* wholeMask(volumeOf(project, objectId)));
+    }
+    await runJob(BLOCKS_STEP, select, setBlocks);
+    assert.equal(useSelectStore.getState().blocks, null);
+});
