@@ -9,9 +9,10 @@ export const slicedEditEnded = async (document) => endings.get(document);
 /**
  * Runs the job `command(edit)` between frames, as one undo step, and gives its patch or null. Undo
  * takes it back meanwhile. Another edit is refused, unless one more slice finishes this one. A
- * flush, which cannot wait, has it run to its end at once.
+ * flush, which cannot wait, has it run to its end at once. Unless it is taken back, `onDone` is given
+ * the job's result before any other edit can begin.
  */
-export function runSlicedEdit(document, kind, command, onProgress) {
+export function runSlicedEdit(document, kind, command, { onProgress, onDone } = {}) {
     let job;
     let hurried = null;
 
@@ -32,9 +33,11 @@ export function runSlicedEdit(document, kind, command, onProgress) {
 
     function* work(handle) {
         try {
-            yield* command(handle.edit);
+            const result = yield* command(handle.edit);
             yield* handle.edit.prepareToClose();
-            return handle.finish();
+            const patch = handle.finish();
+            onDone?.(result);
+            return patch;
         } finally {
             handle.cancel();
         }

@@ -15,20 +15,11 @@ const showProgress = (share) =>
  */
 export async function runJob(kind, command, onDone) {
     const { document } = useEditorStore.getState();
-    let stopListening = null;
-    function* job(edit) {
-        const result = yield* command(edit);
-        stopListening = document.subscribe(() => {
-            stopListening();
-            onDone?.(result);
-        });
-    }
     try {
-        await runSlicedEdit(document, kind, job, showProgress);
+        await runSlicedEdit(document, kind, command, { onProgress: showProgress, onDone });
     } catch (error) {
         explain(error);
     } finally {
-        stopListening?.();
         useFeedbackStore.setState({ readout: null });
     }
 }

@@ -17,10 +17,10 @@ import {
 import { moveBlocks, selectBlocks } from '../../../engine/blocks/blockSelection.js';
 import { wholeMask } from '../../../engine/blocks/mask.js';
 import { translation } from '../../../engine/geometry/orientation.js';
-import { runToEnd } from '../../../engine/jobs.js';
+import { runToEnd, SLICE_MS } from '../../../engine/jobs.js';
 import { blockCount, worldBox } from '../../../engine/project/bounds.js';
 import { volumeOf } from '../../../engine/project/project.js';
-import { eraseBlocks } from '../../../engine/sculpt/erase.js';
+import { eraseBlocks, erasing } from '../../../engine/sculpt/erase.js';
 import { toggleCutTarget } from '../../../engine/tree/cutters.js';
 import { addObject } from '../../../engine/tree/objects.js';
 import { runJob } from '../../../screens/Editor/runJob.js';
@@ -129,6 +129,21 @@ test('selected blocks follow undo and redo, and are dropped by any other change 
     );
     assert.equal(blocks(), null);
     stop();
+});
+
+test('a job that is undone while its edit is being closed has no outcome', async (t) => {
+    const { document, project, objectId } = openSpans([0, 0, 0, 2, 1, 1]);
+    t.after(showDocument(document));
+    t.mock.timers.enable({ apis: ['Date'] });
+    const onDone = t.mock.fn();
+    function* erase(edit) {
+        yield* erasing(edit, objectId, { min: [0, 0, 0], max: [1, 1, 1] });
+        t.mock.timers.tick(SLICE_MS);
+    }
+    const done = runJob('erase', erase, onDone);
+    document.undo();
+    await done;
+    assert.deepEqual([onDone.mock.callCount(), blockCount(project)], [0, 2]);
 });
 
 test('a job that ends after Blocks was left selects nothing, which later edits would outdate', async (t) => {
