@@ -16,6 +16,7 @@ export default function TextField({
     error,
     invalid = Boolean(error),
     style,
+    onFocus,
     onBlur,
     ...input
 }) {
@@ -33,7 +34,10 @@ export default function TextField({
                 placeholderTextColor={INK.track}
                 selectionColor={INK.yellow}
                 style={[styles.input, focused && styles.focused, invalid && styles.wrong]}
-                onFocus={() => setFocused(true)}
+                onFocus={(event) => {
+                    setFocused(true);
+                    onFocus?.(event);
+                }}
                 onBlur={(event) => {
                     setFocused(false);
                     onBlur?.(event);

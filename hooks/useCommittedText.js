@@ -7,12 +7,19 @@ import { Refusal } from '../engine/Refusal.js';
 
 // How to end each entry that is being typed.
 const unfinished = new Set();
+// The entries of the fields that have the keyboard, typed in or not.
+const focused = new Set();
 
-/** For any other control that is used, since a touch on one does not always blur the field. */
+/**
+ * For any other control that is used, since a touch on one does not always blur the field. Gives
+ * whether a field was in use.
+ */
 export function commitTypedText() {
-    if (unfinished.size === 0) return;
+    if (unfinished.size + focused.size === 0) return false;
     for (const finish of [...unfinished]) finish();
+    focused.clear();
     Keyboard.dismiss();
+    return true;
 }
 
 /** Keeps a browser from ending an entry mid-click, when its error could move the button away. */
@@ -49,6 +56,7 @@ export function useCommittedText(stored, commit, check) {
 
     useEffect(
         () => () => {
+            focused.delete(entry);
             entry.current?.finish?.();
             const refusal = entry.current?.refusal;
             if (refusal) showToast('common.notChanged', { why: t(refusal.code, refusal.values) });
@@ -79,6 +87,10 @@ export function useCommittedText(stored, commit, check) {
         error: draft?.refusal ? t(draft.refusal.code, draft.refusal.values) : undefined,
         onChangeText,
         onSubmitEditing: finishEntry,
-        onBlur: finishEntry,
+        onFocus: () => focused.add(entry),
+        onBlur() {
+            focused.delete(entry);
+            finishEntry();
+        },
     };
 }

@@ -34,7 +34,8 @@ function press(driver, pointer) {
         return 'never';
     }
     if (pointer.kind === 'pen') touchGuard.penDown(driver);
-    commitTypedText();
+    // A finger touches the model to put the keyboard away, and a number pad offers no other way.
+    if (commitTypedText() && pointer.kind === 'touch') return 'never';
     return driver.press(pointer);
 }
 

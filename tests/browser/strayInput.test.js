@@ -108,6 +108,23 @@ test('touches that were not meant as edits change nothing', async (t) => {
         await app.see('2 blocks');
     });
 
+    await t.test('the tap that puts the keyboard away takes the entry, and no more', async () => {
+        await app.press('Layers');
+        await app.press('Edit object');
+        const ground = { x: 300, y: 500 };
+        await app.field('Name').tap();
+        await app.fingers.tap(ground);
+        assert.equal(await app.page.locator('input:focus').count(), 0);
+        await app.fill('Name', 'Shed');
+        await app.fingers.tap(ground);
+        await app.fingers.tap(ground);
+        await app.see('3 blocks');
+        await app.press('Undo');
+        await app.see('2 blocks');
+        assert.equal(await app.field('Name').inputValue(), 'Shed');
+        await app.press('Close');
+    });
+
     await t.test('while the pen is down touches do nothing, and palms never undo', async () => {
         const undo = await centre('Undo');
         await app.fingers.down(undo);
