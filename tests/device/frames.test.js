@@ -19,7 +19,7 @@ afterEach(() => {
 
 /** Asks for a frame at every tick for two seconds, with or without turning the camera. */
 async function drawFor2s(frameMs, turns) {
-    jest.useFakeTimers();
+    jest.useFakeTimers({ now: 0 });
     globalThis.requestAnimationFrame = (draw) =>
         setTimeout(() => draw(Date.now()), TICK_MS - (Date.now() % TICK_MS));
     const camera = { _isReanimatedSharedValue: true, value: EMPTY_VIEW };
@@ -48,7 +48,8 @@ async function drawFor2s(frameMs, turns) {
         onUI(redrawHost)('id');
         await jest.advanceTimersByTimeAsync(TICK_MS);
     }
-    await jest.advanceTimersByTimeAsync(20000);
+    // In ticks, as one long advance can miss timers when the clock is set during it.
+    while (Date.now() < start + 10000) await jest.advanceTimersByTimeAsync(TICK_MS);
     renderer.stop();
     await jest.advanceTimersByTimeAsync(100);
     return { ...glThread, reports, endMs: glThread.shownAt.at(-1) - start };
