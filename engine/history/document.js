@@ -57,6 +57,12 @@ export function createDocument(project, history = createHistory()) {
         flushEdits();
     }
 
+    /** The same, but a long job may refuse. Call it before reading what the next edit builds on. */
+    function overtake() {
+        open?.onOvertake?.();
+        flush();
+    }
+
     /**
      * Starts an edit that lasts for a gesture. `show` draws its drafts and records so far; `finish`
      * makes it one undo step and `cancel` takes it back. Flushing finishes it, but cancels a
@@ -65,8 +71,7 @@ export function createDocument(project, history = createHistory()) {
      * which needs only `close` and `takeUnshown`: see liveEdit.js.
      */
     function begin(kind, { tentative = false, onFlush, onOvertake, edit: given } = {}) {
-        open?.onOvertake?.();
-        flush();
+        overtake();
         const edit = given ?? createEdit(project, kind);
         const ending = (end) => () => {
             if (open !== handle) return null;
@@ -189,6 +194,7 @@ export function createDocument(project, history = createHistory()) {
         run,
         dryRun,
         flush,
+        overtake,
         undo: () => travel(UNDO),
         redo: () => travel(REDO),
         trimHistory,

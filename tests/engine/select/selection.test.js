@@ -18,18 +18,21 @@ import { moveBlocks, selectBlocks } from '../../../engine/blocks/blockSelection.
 import { wholeMask } from '../../../engine/blocks/mask.js';
 import { translation } from '../../../engine/geometry/orientation.js';
 import { runToEnd, SLICE_MS } from '../../../engine/jobs.js';
-import { blockCount, worldBox } from '../../../engine/project/bounds.js';
+import { blockCount, boxCentre, worldBox } from '../../../engine/project/bounds.js';
 import { volumeOf } from '../../../engine/project/project.js';
 import { eraseBlocks, erasing } from '../../../engine/sculpt/erase.js';
 import { toggleCutTarget } from '../../../engine/tree/cutters.js';
 import { addObject } from '../../../engine/tree/objects.js';
 import { runJob } from '../../../screens/Editor/runJob.js';
+import { armAt } from '../../../screens/Editor/tools/arms.js';
+import { selectGesture } from '../../../screens/Editor/tools/select/gesture.js';
 import { moveAll, OBJECT_ACTIONS } from '../../../screens/Editor/tools/select/objectActions.js';
 import { EMPTY_VIEW } from '../../../viewport/camera.js';
 import { describeBlocks, openPart } from '../../support/blockModel.js';
 import { openSpans } from '../../support/projects.js';
 import { seededRandom } from '../../support/random.js';
 import { randomAction } from '../../support/randomActions.js';
+import { SCREEN } from '../../support/sceneRig.js';
 import { letWritesFinish, restart, storeAndOpen } from '../../support/storage.js';
 
 const STAGE = { camera: () => EMPTY_VIEW };
@@ -144,6 +147,25 @@ test('a job that is undone while its edit is being closed has no outcome', async
     document.undo();
     await done;
     assert.deepEqual([onDone.mock.callCount(), blockCount(project)], [0, 2]);
+});
+
+test('an arrow dragged while a job runs moves the selection that the job leaves', async (t) => {
+    const { document, project, objectId } = openSpans([0, 0, 0, 2, 1, 1]);
+    t.after(showDocument(document));
+    t.mock.timers.enable({ apis: ['Date'] });
+    const stage = { ...STAGE, document, size: () => SCREEN, scene: { setOverlay() {} } };
+    const box = () => worldBox(project, project.objects.get(objectId));
+    const { base, direction } = armAt(EMPTY_VIEW, SCREEN, boxCentre(box()), [0, 1, 0]);
+    const grip = { x: base.x + 60 * direction.x, y: base.y + 60 * direction.y };
+    function* slowly() {
+        t.mock.timers.tick(SLICE_MS);
+        yield 0;
+    }
+    const done = runJob('objects', slowly, () => selectObjects([]));
+    const beginMove = t.mock.fn(() => ({ stepSize: 1, show() {}, selection: state().selection }));
+    selectGesture({ box, beginMove })(stage, grip, null).move(grip);
+    assert.deepEqual(beginMove.mock.calls[0].result.selection, []);
+    await done;
 });
 
 test('a job that ends after Blocks was left selects nothing, which later edits would outdate', async (t) => {

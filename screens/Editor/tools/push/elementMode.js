@@ -161,8 +161,7 @@ export const elementMode = (rules, hint) => ({
         if (hit === null) return null;
         if (document.openEdit() === null) return elementGesture(stage, rules, origin, hit);
         // The last drag is still being worked out, so the hit was on a half-made shape.
-        document.openEdit().onOvertake?.();
-        document.flush();
+        document.overtake();
         const again = stage.pick(origin, shownSolids(document.project));
         return again && elementGesture(stage, rules, origin, again);
     },

@@ -19,7 +19,7 @@ import { nextObjectName } from '../../treeEdits.js';
 import { named } from './objectActions.js';
 import { axisAcross } from './screenAxis.js';
 
-function chosenBlocks() {
+export function chosenBlocks() {
     const { blocks } = useSelectStore.getState();
     if (blocks === null) throw new Refusal('select.noBlocks');
     return blocks;

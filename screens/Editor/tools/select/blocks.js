@@ -19,7 +19,7 @@ import { Refusal } from '../../../../engine/Refusal.js';
 import { alongAxis } from '../../../../engine/vector.js';
 import { runJob } from '../../runJob.js';
 import { buildableObjects } from '../buildableObjects.js';
-import { blockActions, changeBlocks, keepBlocks } from './blockActions.js';
+import { blockActions, changeBlocks, chosenBlocks, keepBlocks } from './blockActions.js';
 import BlocksOverlay from './BlocksOverlay.js';
 import { selectGesture } from './gesture.js';
 import { named } from './objectActions.js';
@@ -85,7 +85,7 @@ const enclose = (stage, frustum, centre) =>
     });
 
 function beginMove({ document }, worldAxis) {
-    const { blocks } = useSelectStore.getState();
+    const blocks = chosenBlocks();
     const transform = transformOf(document.project.objects.get(blocks.objectId));
     const { axis, sign } = ownAxis(transform, worldAxis);
     const by = (steps) => translation(alongAxis(axis, sign * steps));

@@ -31,6 +31,8 @@ function dragGesture(stage, origin, { axis, direction }, selector, tap) {
     return {
         drags: 'now',
         move(pointer) {
+            // A job that is still running will change the selection.
+            if (move === null) stage.document.overtake();
             move ??= selector.beginMove(stage, axis);
             const pointsPerStep = Math.max(LEAST_POINTS_PER_STEP, direction.points * move.stepSize);
             const range = { start: 0, least: -Infinity, most: Infinity };
