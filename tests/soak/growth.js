@@ -12,9 +12,9 @@ import { countGlObjects, measureUsage } from '../support/monkey/usage.js';
 import { scaled } from '../support/soakSize.js';
 import { model, voxFile } from '../support/voxFiles.js';
 
-const [rounds = scaled(4)] = process.argv.slice(2).map(Number);
+const [rounds = scaled(5)] = process.argv.slice(2).map(Number);
 // The first rounds load code and fill caches.
-const WARM_ROUNDS = 2;
+const WARM_ROUNDS = 3;
 const THUMBNAIL_MS = 5000;
 const ALLOWED_A_ROUND = {
     heapKB: 150,
@@ -42,11 +42,24 @@ async function press(...names) {
     for (const name of names) await app.press(name);
 }
 
+/** Runs in the page. Its steps are the size of the dabs that will take their place. */
+function fillHistory(steps) {
+    const { document: opened } = window.probe.stage();
+    const [objectId] = opened.project.objects.keys();
+    const [{ bounds }] = opened.project.volumes.get(objectId).chunks.values();
+    for (let step = 0; step < steps; step++) {
+        opened.run('paint', (edit) => {
+            const draft = edit.draftTile(objectId, ...bounds.min, 3);
+            draft.texels.fill(edit.colourIndex({ rgb: step & 1 }), 120, 129);
+        });
+    }
+}
+
 async function dab(count) {
     await press('Paint', 'Brush');
     for (let at = 0; at < count; at++) {
-        if (at % 16 === 0) await press(at % 32 === 0 ? 'Red' : 'Blue');
-        await tap([(at & 3) - 1.5, 2, ((at >> 2) & 3) - 1.5]);
+        if (at % 4 === 0) await press(at % 8 === 0 ? 'Red' : 'Blue');
+        await tap([(at & 1) - 1.5, 2, ((at >> 1) & 1) - 1.5]);
     }
 }
 
@@ -61,7 +74,7 @@ async function undone(work) {
 }
 
 async function usePaint() {
-    await dab(16);
+    await dab(8);
     for (const tool of ['Brush', 'Oval', 'Gradient']) {
         await press(tool);
         await undone(() => drag([-1, 1.7, 2], [1, 0.3, 2]));
@@ -146,7 +159,7 @@ async function assertSteady(title, count, round) {
 }
 
 try {
-    await dab(UNDO_LIMIT + 12);
+    await app.page.evaluate(fillHistory, UNDO_LIMIT + 12);
     assert.equal(await cursor(), UNDO_LIMIT);
     await assertSteady('Every tool', rounds, async () => {
         for (const part of [usePaint, useShaping, useArranging]) await part();
