@@ -90,6 +90,7 @@ function shapePolygon({ polygon, rim }, low, subdivide, emit) {
  * @property {number[]} uvs - One packed uv a vertex.
  * @property {number[]} triangles - Three vertex numbers each.
  * @property {?Int32Array} words - Its `shapeWords`, once they have been needed.
+ * @property {number[]} [slivers] - Of a pushed face that is to be warped: see untangle.js.
  */
 
 /** Each of `outlines` is a polygon with its `rim`: the points round it, and any joint at each. */

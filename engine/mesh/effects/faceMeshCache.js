@@ -5,6 +5,7 @@ import { FACE_SHIFT } from '../meshFormat.js';
 import { buildFaceMesh } from './faceMesh.js';
 import { createOutlineReader, describeOutline } from './outlines.js';
 import { FACE_CELL_BITS, patternOf, plainFaceMesh } from './plainFaces.js';
+import { findSlivers } from './untangle.js';
 
 // Models repeat a few hundred shapes of face, so their meshes are remembered from chunk to chunk,
 // for the few settings in use. A full cache is dropped whole.
@@ -51,7 +52,10 @@ export function createFaceMeshCache(region, radius, subdivide) {
     function pushedFaceMesh(x, y, z, face) {
         const outlines = outlinesOf(x, y, z, face);
         const name = outlines.map(describeOutline).join();
-        if (!faceMeshes.has(name)) faceMeshes.set(name, buildFaceMesh(outlines, subdivide));
+        if (!faceMeshes.has(name)) {
+            const mesh = buildFaceMesh(outlines, subdivide);
+            faceMeshes.set(name, subdivide ? { ...mesh, slivers: findSlivers(mesh) } : mesh);
+        }
         return faceMeshes.get(name);
     }
 

@@ -4,6 +4,7 @@ import { fromFaceFrame, POSITION_STEPS, quadFace, shapeWords, toFaceFrame } from
 import { VERTEX_SIZE } from './faceMesh.js';
 import { createFaceMeshCache } from './faceMeshCache.js';
 import { effectType } from './index.js';
+import { untangle } from './untangle.js';
 
 /**
  * How many cells past its chunk a shaper reads. A face can be stretched one block out, to a point
@@ -53,7 +54,8 @@ export function createEffectShaper(region, effects) {
     }
 
     return (word) => {
-        const { vertices, uvs, triangles } = faceMeshAt(word);
+        const mesh = faceMeshAt(word);
+        const { vertices, uvs, triangles } = mesh;
         const face = quadFace(word);
         const lowX = (word & 31) * POSITION_STEPS;
         const lowY = ((word >> 5) & 31) * POSITION_STEPS;
@@ -74,6 +76,7 @@ export function createEffectShaper(region, effects) {
             point[2] -= lowZ;
             toFaceFrame(face, point, 0, warped);
         }
-        return shapeWords(warped, 3, uvs, triangles);
+        const mended = mesh.slivers && untangle(mesh, warped);
+        return shapeWords(mended?.points ?? warped, 3, uvs, mended?.triangles ?? triangles);
     };
 }

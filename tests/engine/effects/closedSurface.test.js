@@ -114,13 +114,13 @@ test('slivers, wedges, pyramids and collapsed faces stay closed', () => {
 });
 
 /** The widths, before roughening, of the triangles that it turns by a right angle or more. */
-function rolledWidths(model, stackWith, seed) {
+function rolledWidths(model, stackWith, seed, amplitude = 0.25) {
     const nameOf = ({ cell, face, uvs }) => `${cell} ${face} ${uvs}`;
     const smooth = new Map();
     for (const triangle of shapedTriangles(model, stackWith(roughen(1e-9)))) {
         smooth.set(nameOf(triangle), smooth.has(nameOf(triangle)) ? null : triangle);
     }
-    return shapedTriangles(model, stackWith(roughen(0.25, seed))).flatMap((triangle) => {
+    return shapedTriangles(model, stackWith(roughen(amplitude, seed))).flatMap((triangle) => {
         const before = smooth.get(nameOf(triangle));
         if (!before || dot(before.normal, triangle.normal) > 0) return [];
         const { points, normal } = before;
@@ -140,6 +140,26 @@ test('the strongest Roughen rolls no triangle over but slivers of pushed blocks'
         assert.deepEqual(rolledWidths(scatteredBlocks(seededRandom(seed)), stackWith, seed), []);
         const widths = rolledWidths(randomPushedModel(seed, { origin: ORIGIN }), stackWith, seed);
         assert.ok(Math.max(0, ...widths) < 1 / 8, `seed ${seed}`);
+    }
+});
+
+test('slivers that the usual Roughen would roll over are mended, and the surface stays closed', () => {
+    const alone = (rough) => [rough];
+    const bevelled = (rough) => [rough, bevel(0.15)];
+    // Each of these has such a sliver, under one of its two seeds.
+    for (const [number, stackWith] of [
+        [45, alone],
+        [9, bevelled],
+        [37, bevelled],
+        [45, bevelled],
+    ]) {
+        const model = randomPushedModel(number, { origin: [3, 3, 3] });
+        for (const seed of [7 * number + 1, 7 * number + 2]) {
+            assert.deepEqual(rolledWidths(model, stackWith, seed, 0.08), [], `${number}`);
+            const triangles = shapedTriangles(model, stackWith(roughen(0.08, seed)));
+            assertClosed(triangles, `${number}`);
+            if (stackWith === alone) assertFacingOut(model, triangles, `${number}`);
+        }
     }
 });
 
