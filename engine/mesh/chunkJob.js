@@ -16,7 +16,10 @@ export const effectsOn = ({ layers, objects }, objectId) =>
 
 function collectCorners(chunk, dx, dy, dz, margin, corners) {
     const last = CHUNK_SIZE + margin;
+    // With no margin, a later chunk has only its first layer to give.
+    const beyond = margin > 0 ? 0 : (dx * 31) | (dy * (31 << 5)) | (dz * (31 << 10));
     chunk.offsets.forEach((offset, index) => {
+        if ((index & beyond) !== 0) return;
         const x = (index & 31) + (dx << 5);
         const y = ((index >> 5) & 31) + (dy << 5);
         const z = (index >> 10) + (dz << 5);

@@ -1,6 +1,7 @@
 'worklet';
 
 import { CHUNK_ROWS, CHUNK_SIZE, CORNER_STEPS, FACE_CORNERS } from '../project/lattice.js';
+import { FACE_SHIFT } from './meshFormat.js';
 
 // A job sees its chunk in the middle of 3x3x3 chunks, and pushed corners a little way into them.
 
@@ -21,7 +22,35 @@ export const FACE_CORNER_KEYS = FACE_CORNERS.map((corners) =>
     corners.map((corner) => cornerKey(...CORNER_STEPS[corner]) - cornerKey(0, 0, 0)),
 );
 
-const cornerAlong = (key, axis) => ((key >> (6 * axis)) & 63) - CORNER_BIAS;
+/**
+ * Gives the function from a single face's first word to `make(face, its four offsets)`, which is
+ * called once for each shape. A roof repeats a few shapes, mostly one after another.
+ */
+export function byFaceShape(offsets, make) {
+    const known = new Map();
+    const firstKey = cornerKey(0, 0, 0);
+    let [lastFace, lastA, lastB, lastC, lastD, last] = [-1, 0, 0, 0, 0, null];
+    return (word) => {
+        const face = word >> FACE_SHIFT;
+        // cornerKey, inlined for speed.
+        const low = firstKey + ((word & 31) | ((word & 0x3e0) << 1) | ((word & 0x7c00) << 2));
+        const step = FACE_CORNER_KEYS[face];
+        const a = offsets.get(low + step[0]) ?? 0;
+        const b = offsets.get(low + step[1]) ?? 0;
+        const c = offsets.get(low + step[2]) ?? 0;
+        const d = offsets.get(low + step[3]) ?? 0;
+        if (face === lastFace && a === lastA && b === lastB && c === lastC && d === lastD)
+            return last;
+        lastFace = face;
+        lastA = a;
+        lastB = b;
+        lastC = c;
+        lastD = d;
+        const name = `${face} ${a} ${b} ${c} ${d}`;
+        if (!known.has(name)) known.set(name, make(face, [a, b, c, d]));
+        return (last = known.get(name));
+    };
+}
 
 /** The rows of one neighbour's glass blocks, or of its solid ones; null if it has none. */
 export function shellRows(job, neighbour, isGlass) {
@@ -100,21 +129,25 @@ export function regionOf(job) {
 export function pushedFaceRows({ corners }) {
     if (corners.length === 0) return null;
     const faces = [0, 1, 2, 3, 4, 5].map(() => new Int32Array(CHUNK_ROWS));
-    for (let at = 0; at < corners.length; at += 2) {
-        const x = cornerAlong(corners[at], 0);
-        const y = cornerAlong(corners[at], 1);
-        const z = cornerAlong(corners[at], 2);
-        const cellAfter = x >= 0 && x < CHUNK_SIZE ? 1 << x : 0;
-        const cellBefore = x > 0 && x <= CHUNK_SIZE ? 1 << (x - 1) : 0;
+    // Corners come along rows, so each run of them is marked at once.
+    for (let at = 0, end = corners.length; at < end;) {
+        const line = corners[at] >> 6;
+        let cellsAfter = 0;
+        let cellsBefore = 0;
+        for (; at < end && corners[at] >> 6 === line; at += 2) {
+            const x = (corners[at] & 63) - CORNER_BIAS;
+            if (x >= 0 && x < CHUNK_SIZE) cellsAfter |= 1 << x;
+            if (x > 0 && x <= CHUNK_SIZE) cellsBefore |= 1 << (x - 1);
+        }
         for (let side = 0; side < 4; side++) {
-            const cellY = y - (side & 1);
-            const cellZ = z - (side >> 1);
+            const cellY = (line & 63) - CORNER_BIAS - (side & 1);
+            const cellZ = (line >> 6) - CORNER_BIAS - (side >> 1);
             if (((cellY | cellZ) & ~31) !== 0) continue;
             const row = cellY | (cellZ << 5);
-            faces[0][row] |= cellBefore;
-            faces[1][row] |= cellAfter;
-            faces[3 - (side & 1)][row] |= cellBefore | cellAfter;
-            faces[5 - (side >> 1)][row] |= cellBefore | cellAfter;
+            faces[0][row] |= cellsBefore;
+            faces[1][row] |= cellsAfter;
+            faces[3 - (side & 1)][row] |= cellsBefore | cellsAfter;
+            faces[5 - (side >> 1)][row] |= cellsBefore | cellsAfter;
         }
     }
     return faces;

@@ -35,7 +35,17 @@ function blockSamples(job, faces, { tints, paint }) {
     const samples = [[], [], [], [], [], []];
     for (const quads of faces) {
         for (let at = 0; at < quads.length; at += 2) {
-            samples[quads[at] >> FACE_SHIFT].push(quads[at], tintByColour.get(quads[at + 1]), 1);
+            const word = quads[at];
+            const colour = quads[at + 1];
+            const face = word >> FACE_SHIFT;
+            // A run of equal quads along x makes one sample. Only those one cell wide can follow so.
+            let extra = 0;
+            const most = face < 2 ? 0 : 31 - (word & 31);
+            while (extra < most && quads[at + 2] === word + extra + 1 && quads[at + 3] === colour) {
+                extra++;
+                at += 2;
+            }
+            samples[face].push(word + (extra << WIDTH_SHIFT), tintByColour.get(colour), 1);
         }
     }
     if (paint.length === 0) return samples;

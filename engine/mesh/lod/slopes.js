@@ -2,8 +2,7 @@
 
 import { CHUNK_ROWS, cornerPosition, FACE_CORNERS } from '../../project/lattice.js';
 import { cross, dot, subtract } from '../../vector.js';
-import { FACE_SHIFT } from '../meshFormat.js';
-import { cornerKey, FACE_CORNER_KEYS, regionOf } from '../neighbourhood.js';
+import { byFaceShape, regionOf } from '../neighbourhood.js';
 
 // A face is a slope when it tilts at least 20° from both level and upright: this sine, squared.
 const LEAST_TILT = 0.117;
@@ -31,29 +30,11 @@ function stepsFor(face, offsets) {
 export function slopeRows(job, faces) {
     const rows = [null, null, null, null, null, null];
     if (job.corners.length === 0) return rows;
-    const { offsets } = regionOf(job);
-    // A roof repeats a few shapes many times.
-    const known = new Map();
-    const last = [0, 0, 0, 0];
-    let lastFace = -1;
-    let steps = [];
+    const stepsOf = byFaceShape(regionOf(job).offsets, stepsFor);
     for (const singles of [faces[1], faces[3]]) {
         for (let at = 0; at < singles.length; at += 2) {
             const word = singles[at];
-            const face = word >> FACE_SHIFT;
-            const cell = cornerKey(word & 31, (word >> 5) & 31, (word >> 10) & 31);
-            let isSame = face === lastFace;
-            for (let side = 0; side < 4; side++) {
-                const offset = offsets.get(cell + FACE_CORNER_KEYS[face][side]) ?? 0;
-                if (offset !== last[side]) isSame = false;
-                last[side] = offset;
-            }
-            if (!isSame) {
-                const name = `${face} ${last.join()}`;
-                if (!known.has(name)) known.set(name, stepsFor(face, last));
-                steps = known.get(name);
-                lastFace = face;
-            }
+            const steps = stepsOf(word);
             for (let step = 0; step < steps.length; step++) {
                 if (rows[steps[step]] === null) rows[steps[step]] = new Int32Array(CHUNK_ROWS);
                 rows[steps[step]][(word >> 5) & 1023] |= 1 << (word & 31);
