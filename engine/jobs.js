@@ -3,13 +3,22 @@ import { Refusal } from './Refusal.js';
 // Time slicing. A job is a generator that yields its progress, 0 to 1, every few milliseconds.
 
 export const SLICE_MS = 12;
+const MOST_SHARING = 4;
+
+let waiting = 0;
 
 /** Resolves once timers, input and drawing have had their turn. */
-export const nextTurn = () => new Promise((resolve) => setTimeout(resolve));
+export function nextTurn() {
+    waiting++;
+    return new Promise((resolve) => setTimeout(() => resolve(void waiting--)));
+}
 
-/** Starts a time slice, and gives the function that tells whether it is over. */
+/**
+ * Starts a time slice, and gives the function that tells whether it is over. Timers that fall due
+ * together run with no break between them, so all the work that waits for a turn shares one slice.
+ */
 export function startSlice(ms = SLICE_MS) {
-    const deadline = Date.now() + ms;
+    const deadline = Date.now() + ms / (1 + Math.min(waiting, MOST_SHARING - 1));
     return () => Date.now() >= deadline;
 }
 
@@ -37,6 +46,12 @@ export function runToEnd(job) {
         if (done) return value;
     }
 }
+
+/** The function that runs `jobOf(...values)` to its end. */
+export const atOnce =
+    (jobOf) =>
+    (...values) =>
+        runToEnd(jobOf(...values));
 
 /** Runs a job between frames. An aborted `signal` ends it with the refusal `common.cancelled`. */
 export async function runInSlices(job, { onProgress, signal } = {}) {

@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 
+import { watchColours } from '../../engine/history/colourWatch.js';
 import { isLocked } from '../../engine/history/locks.js';
 import { createBlockCounter } from '../../engine/project/bounds.js';
 import { isShown, objectsInOrder } from '../../engine/project/project.js';
@@ -135,7 +136,9 @@ export function showDocument(document) {
                 document.setExtra(name, state[name] ?? undefined);
         }
     });
+    const stopCounting = watchColours(document);
     return () => {
+        stopCounting();
         stopFollowing();
         stopRemembering();
         useEditorStore.setState(CLOSED);

@@ -73,7 +73,7 @@ export function draftTile(log, key) {
     if (!chunk.drafts.has(key)) {
         const before = chunk.tiles.get(key) ?? null;
         const texels = new Uint16Array(before ?? TILE_TEXELS);
-        chunk.drafts.set(key, { log, key, before, texels });
+        chunk.drafts.set(key, { log, key, before, texels, finished: undefined });
     }
     return chunk.drafts.get(key);
 }
@@ -104,7 +104,11 @@ function netChanges(writes, Triples) {
 
 function finishDrafts(log) {
     log.chunk?.drafts?.forEach((draft, key) => {
-        changeTile(log, key, shareTile(draft.texels));
+        changeTile(
+            log,
+            key,
+            draft.finished === undefined ? shareTile(draft.texels) : draft.finished,
+        );
         draft.texels = SCRAP_TEXELS;
     });
     if (log.chunk !== null) log.chunk.drafts = null;
@@ -128,8 +132,12 @@ function chunkBefore(log) {
     return isBlank(chunk) ? null : chunk;
 }
 
-/** Does the slow part of closing a log ahead of time. */
-export function netChunkLog(log) {
+/** A job that does the slow part of closing a log ahead of time. Its drafts can still be written. */
+export function* netChunkLog(log) {
+    for (const draft of log.chunk?.drafts?.values() ?? []) {
+        draft.finished = shareTile(new Uint16Array(draft.texels));
+        yield 1;
+    }
     if (log.original !== undefined || log.chunk.drafts !== null) return;
     log.netChange ??= loggedChange(log);
     // Whatever hears of the edit asks for its object's bounds at once.

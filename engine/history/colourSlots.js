@@ -1,4 +1,5 @@
-import { cellAt, TILE_TEXELS, tileCellIndex, tileFace } from '../project/lattice.js';
+import { overItems, runToEnd } from '../jobs.js';
+import { TILE_TEXELS } from '../project/lattice.js';
 import {
     colourKey,
     noteUsed,
@@ -7,13 +8,14 @@ import {
     rewriteEntry,
 } from '../project/palette.js';
 import { Refusal } from '../Refusal.js';
-import { remembered } from '../remembered.js';
-import { countUses, planMerges } from './colourCensus.js';
+import { countUses, planMerge } from './colourCensus.js';
 
 // Tracing garbage collection of the palette. A patch records the entries that it rewrote, and steps
 // are undone in order, so each step meets the palette that it was made with. Only the model as it
 // stands keeps an entry alive; the history keeps none.
 
+/** More new colours than any one stroke was seen to mix. */
+export const MIXED_COLOURS = 8192;
 // The least that a merge frees beyond the need, so that the next is far off.
 const MERGE_MARGIN = 2048;
 
@@ -28,22 +30,23 @@ function markUnused(palette, uses) {
     palette.unused = { flags, count, next: 1 };
 }
 
-/** Repaints every texel of each colour in `merges`, a Map, with the colour that it maps to. */
-function applyMerges(project, merges, setTile) {
-    const merged = new Map();
-    const mergedTile = (texels) =>
-        texels.some((index) => merges.has(index))
-            ? texels.map((index) => merges.get(index) ?? index)
-            : texels;
-    for (const objectId of project.objects.keys()) {
-        for (const { origin, tiles } of project.volumes.get(objectId)?.chunks.values() ?? []) {
-            tiles.forEach((texels, key) => {
-                const tile = remembered(merged, texels, () => mergedTile(texels));
-                if (tile === texels) return;
-                setTile(objectId, ...cellAt(origin, tileCellIndex(key)), tileFace(key), tile);
-            });
-        }
-    }
+const mergeFor = (project, uses, count) =>
+    planMerge(project, uses, count + Math.max(count, MERGE_MARGIN) - roomIn(project.palette));
+
+/** Whether the stroke after next may have to wait for a census. */
+export const isShortOfRoom = (palette) => roomIn(palette) < 2 * MIXED_COLOURS;
+
+// By project, the `{ revision, uses, merge }` that was planned ahead for the model as it then stood.
+const plannedAhead = new WeakMap();
+
+/** A job for between edits. It finds the unused entries, and if they are too few, plans a merge. */
+export function* prepareRoom(project) {
+    plannedAhead.delete(project);
+    const uses = yield* countUses(project, []);
+    markUnused(project.palette, uses);
+    if (roomIn(project.palette) >= MIXED_COLOURS) return;
+    const merge = yield* mergeFor(project, uses, MIXED_COLOURS);
+    plannedAhead.set(project, { revision: project.revision, uses, merge });
 }
 
 /** Hands out palette indexes for one edit. `rewrites` is its patch's `colours`. */
@@ -52,22 +55,31 @@ export function createColourSlots(project, setTile) {
     const handedOut = new Set();
     const rewrites = [];
 
-    /** Makes room for so many new colours, if it can. */
-    function reserve(count) {
-        if (roomIn(palette) >= count) return;
-        const uses = countUses(project, handedOut);
-        markUnused(palette, uses);
-        // An edit that has its first colour may hold copies of texels, which a merge would miss.
-        if (roomIn(palette) >= count || handedOut.size > 0) return;
-        const wanted = count + Math.max(count, MERGE_MARGIN);
-        const merges = planMerges(palette, uses, wanted - roomIn(palette));
-        applyMerges(project, merges, setTile);
-        merges.forEach((_, index) => (uses[index] = 0));
+    function* applyMerge(uses, { freed, repaints }) {
+        yield* overItems(repaints, (repaint) => setTile(...repaint));
+        for (let at = 0; at < freed.length; at++) uses[freed[at]] = 0;
         markUnused(palette, uses);
     }
 
+    /** A job that makes room for so many new colours, if it can. */
+    function* reserving(count) {
+        if (roomIn(palette) >= count) return;
+        // An edit that has its first colour may hold copies of texels, which a merge would miss.
+        const mayMerge = handedOut.size === 0;
+        const ahead = plannedAhead.get(project);
+        plannedAhead.delete(project);
+        if (mayMerge && count <= MIXED_COLOURS && ahead?.revision === project.revision) {
+            yield* applyMerge(ahead.uses, ahead.merge);
+            return;
+        }
+        const uses = yield* countUses(project, handedOut);
+        markUnused(palette, uses);
+        if (roomIn(palette) >= count || !mayMerge) return;
+        yield* applyMerge(uses, yield* mergeFor(project, uses, count));
+    }
+
     function add(colour) {
-        reserve(1);
+        if (roomIn(palette) === 0) runToEnd(reserving(1));
         if (palette.entries.length < PALETTE_LIMIT) return paletteIndex(palette, colour);
         const { unused } = palette;
         if (unused.count === 0) throw new Refusal('painting.tooManyColours');
@@ -85,7 +97,7 @@ export function createColourSlots(project, setTile) {
         return index;
     }
 
-    return { indexOf, reserve, rewrites };
+    return { indexOf, reserving, rewrites };
 }
 
 /** Brings the palette to a patch's `side`, and takes note of the colours that come back with it. */

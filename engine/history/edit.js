@@ -1,4 +1,4 @@
-import { asPart, overEntries } from '../jobs.js';
+import { runToEnd } from '../jobs.js';
 import { cellIndex, chunkKeyAt, tileKey } from '../project/lattice.js';
 import { volumeOf } from '../project/project.js';
 import { shareTile } from '../project/tiles.js';
@@ -99,8 +99,12 @@ export function createEdit(project, kind) {
 
     /** A job that leaves `close` little to do. */
     function* prepareToClose() {
-        for (const logs of logsByObject.values())
-            yield* asPart(overEntries(logs, netChunkLog), 1, 1);
+        for (const logs of logsByObject.values()) {
+            for (const log of logs.values()) {
+                yield* netChunkLog(log);
+                yield 1;
+            }
+        }
     }
 
     function close() {
@@ -146,7 +150,9 @@ export function createEdit(project, kind) {
         /** The palette index of exactly this colour, good until the edit closes. */
         colourIndex,
         /** For an edit that will mix many colours: call it before the first `colourIndex`. */
-        reserveColours: colours.reserve,
+        reserveColours: (count) => runToEnd(colours.reserving(count)),
+        /** The same as a job. */
+        reservingColours: colours.reserving,
         setOffset: (objectId, x, y, z, offset) =>
             changeOffsets(logAt(objectId, x, y, z), [cellIndex(x, y, z)], [offset]),
         /** Sets cells of one chunk to a palette index. 0 removes the blocks and their tiles. */
@@ -160,7 +166,10 @@ export function createEdit(project, kind) {
         draftTile: (objectId, x, y, z, face) =>
             draftTile(logAt(objectId, x, y, z), tileKey(cellIndex(x, y, z), face)),
         /** Notes that a draft's texels changed, so that it is shown. */
-        touchDraft: (draft) => unshown.drafts.add(draft),
+        touchDraft(draft) {
+            draft.finished = undefined;
+            unshown.drafts.add(draft);
+        },
         /** Puts a whole chunk, or null, in place of one. Undoing that costs no time a block. */
         replaceChunk(objectId, key, chunk) {
             const log = logOf(objectId, key);

@@ -1,3 +1,4 @@
+import { atOnce, runToEnd } from '../jobs.js';
 import { length, subtract } from '../vector.js';
 import { isUsable } from './brush/resample.js';
 import { snap, tipsFor } from './brush/tip.js';
@@ -15,6 +16,7 @@ const LEAST_WRAP_DRAG = 1.5;
 /**
  * Starts a Line, within an open edit. Each `move` draws it afresh from the first sample to that
  * one: with `snap`, along a texel row, column or diagonal, and with `wrap`, right round the model.
+ * `moving` is the same as a job.
  */
 export function beginLine(edit, view, chosenSettings, firstSample) {
     const settings = withDefaults(chosenSettings);
@@ -28,37 +30,41 @@ export function beginLine(edit, view, chosenSettings, firstSample) {
     const isFree = !settings.snap && !settings.wrap;
     let drawnAxis = null;
 
-    function draw(path) {
+    function* draw(path) {
         painter.coverage.clear();
         const rasteriser = createRasteriser(painter.coverage, { isPixelPerfect: isFree });
         rasteriser.dab(tip, start);
-        for (const segment of path) rasteriser.follow(tip, segment);
-        painter.flush();
+        for (const segment of path) {
+            yield 0;
+            rasteriser.follow(tip, segment);
+        }
+        yield* painter.flushing();
     }
 
-    function moveFreely(sample) {
+    function* moveFreely(sample) {
         const drag = measureDrag(view, touched, sample, { keepsHeading: true });
         if (drag === null) return;
         const whole = tip.size & 1 ? Math.floor : Math.round;
         const du = whole(touched.u + drag.du) - whole(touched.u);
         const dv = whole(touched.v + drag.dv) - whole(touched.v);
-        draw(freeLine(start, du, dv, drag.path));
+        yield* draw(freeLine(start, du, dv, drag.path));
     }
 
-    function move(sample) {
+    function* moveSnapped(sample) {
         const target = isUsable(sample) ? view.aim(touched, sample) : null;
         if (target === null) return;
         if (!settings.wrap) {
-            draw((view.unfolded ? lineInPlane : lineTowards)(start, target));
+            yield* draw((view.unfolded ? lineInPlane : lineTowards)(start, target));
             return;
         }
         const drag = subtract(target, positionOf(touched.faceChart, touched.u, touched.v));
         if (length(drag) < LEAST_WRAP_DRAG) return;
         const axis = bandAxis(start, drag);
-        if (axis !== drawnAxis) draw(bandFrom(start, axis));
+        if (axis !== drawnAxis) yield* draw(bandFrom(start, axis));
         drawnAxis = axis;
     }
 
-    draw([]);
-    return { move: isFree ? moveFreely : move, end: painter.end };
+    runToEnd(draw([]));
+    const moving = isFree ? moveFreely : moveSnapped;
+    return { moving, move: atOnce(moving), end: painter.end };
 }

@@ -1,3 +1,4 @@
+import { atOnce } from '../jobs.js';
 import { draggedArea, isSameArea } from './drag.js';
 import { createPainter } from './ink/painter.js';
 import { withDefaults } from './settings.js';
@@ -47,28 +48,32 @@ function shapeBits(insetsOf, { width, height }, { filled, size }) {
 
 /**
  * Each starts a shape at a corner, within an open edit. Each `move` draws it afresh to that sample,
- * on the surface unfolded about the corner. `size()` is its width and height in texels.
+ * on the surface unfolded about the corner; `moving` is the same as a job. `size()` is its width and
+ * height in texels.
  */
 const beginShape = (insetsOf) => (edit, view, chosenSettings, firstSample) => {
     const settings = withDefaults(chosenSettings, { hardness: 1 });
     const start = view.locate(firstSample);
     if (start === null) return { move() {}, end() {} };
     edit.claim(start.faceChart.face.surface.objectId);
-    const { coverage, flush, end } = createPainter(edit, settings, view.up);
+    const { coverage, flushing, end } = createPainter(edit, settings, view.up);
     let drawn = null;
 
-    function move(sample) {
+    function* moving(sample) {
         const area = draggedArea(view, start, sample, SHAPE_LIMIT);
         if (area === null || (drawn !== null && isSameArea(area, drawn))) return;
         drawn = area;
         coverage.clear();
         const bits = shapeBits(insetsOf, area, settings);
-        coverCells(layOut(area), bits, (face) => coverage.maskOn(face).rings[0]);
-        flush();
+        const layout = layOut(area);
+        yield 0;
+        coverCells(layout, bits, (face) => coverage.maskOn(face).rings[0]);
+        yield* flushing();
     }
 
+    const move = atOnce(moving);
     move(null);
-    return { move, end, size: () => ({ width: drawn.width, height: drawn.height }) };
+    return { moving, move, end, size: () => ({ width: drawn.width, height: drawn.height }) };
 };
 
 export const beginBox = beginShape(boxInsets);

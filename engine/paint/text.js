@@ -1,3 +1,4 @@
+import { atOnce } from '../jobs.js';
 import { directionToWorld } from '../project/transform.js';
 import { Refusal } from '../Refusal.js';
 import { dot } from '../vector.js';
@@ -40,7 +41,8 @@ const overlap = (region, other) =>
  * Starts lettering within an open edit. Each `show(mask, anchor, turns)` replaces the last, and
  * gives the region that its box covers. The mask is `{ width, height, bits }`, one entry a texel
  * from the top left, non-zero for ink. It is centred on the anchor and turned from upright by
- * quarters, anticlockwise. Call `end` once. Lettering takes no stencil.
+ * quarters, anticlockwise. `showing` is the same as a job. Call `end` once. Lettering takes no
+ * stencil.
  */
 export function beginText(edit, chosenSettings) {
     const settings = withDefaults(chosenSettings, { hardness: 1, stencil: null });
@@ -50,7 +52,7 @@ export function beginText(edit, chosenSettings) {
     const rowsOn = (face) => painter.coverage.maskOn(face).rings[0];
     let isCut = false;
 
-    function show(mask, anchor, turns = 0) {
+    function* showing(mask, anchor, turns = 0) {
         if (mask.width > TEXT_LIMIT.width || mask.height > TEXT_LIMIT.height) {
             throw new Refusal('painting.textTooLarge');
         }
@@ -60,14 +62,17 @@ export function beginText(edit, chosenSettings) {
         const regions = [];
         isCut = false;
         painter.coverage.clear();
-        for (const layout of copies.map(layOut)) {
+        for (const copy of copies) {
+            const layout = layOut(copy);
             const { region } = layout;
+            yield 0;
             // Lettering across a mirror plane is its own copy.
             if (regions.some((other) => overlap(region, other))) continue;
             regions.push(region);
             if (coverCells(layout, mask.bits, rowsOn) > 0) isCut = true;
+            yield 0;
         }
-        painter.flush();
+        yield* painter.flushing();
         return regions[0] ?? new Map();
     }
 
@@ -76,5 +81,5 @@ export function beginText(edit, chosenSettings) {
         if (isCut) settings.warn('painting.cutOff');
     }
 
-    return { show, end };
+    return { showing, show: atOnce(showing), end };
 }

@@ -1,4 +1,4 @@
-import { inTurn, overEntries } from '../jobs.js';
+import { asPart, inTurn, overEntries } from '../jobs.js';
 import { chunkBounds, objectSummary } from '../project/bounds.js';
 import { chunkRuns, createChunk } from '../project/chunk.js';
 import { TILE_TEXELS } from '../project/lattice.js';
@@ -72,7 +72,7 @@ function addLayers(edit, source, objects, layerId) {
 export function* addObjectsFrom(edit, source, layerId) {
     const objects = objectsInOrder(source).filter(({ id }) => objectSummary(source, id).count > 0);
     if (objects.length === 0) throw new Refusal('select.nothingToAdd', { name: source.name });
-    edit.reserveColours(source.palette.entries.length);
+    yield* asPart(edit.reservingColours(source.palette.entries.length), 0, 0);
     const layerIds = addLayers(edit, source, objects, layerId);
     const importChunk = createChunkImporter(edit, source.palette);
     const freeName = createCopyNamer(edit.project.objects);

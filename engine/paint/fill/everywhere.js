@@ -11,9 +11,14 @@ const BLOCKS_A_TURN = 128;
 
 /** The objects that Everywhere changes, and those that it `spares` as locked or out of sight. */
 export function objectsInReach(project) {
-    const solids = objectsInOrder(project).filter(({ isCutter }) => !isCutter);
-    const isInReach = (object) => isShownSolid(project, object) && !isLocked(project, object);
-    return { reached: solids.filter(isInReach), spared: solids.filter((at) => !isInReach(at)) };
+    const [reached, spared] = [[], []];
+    for (const object of objectsInOrder(project)) {
+        if (object.isCutter) continue;
+        (isShownSolid(project, object) && !isLocked(project, object) ? reached : spared).push(
+            object,
+        );
+    }
+    return { reached, spared };
 }
 
 /** A job that gives whether any block or texel of these objects has a palette index. */

@@ -1,4 +1,4 @@
-import { asPart, runToEnd } from '../../jobs.js';
+import { asPart, atOnce, runToEnd } from '../../jobs.js';
 import { TILE_TEXELS } from '../../project/lattice.js';
 import { sameTile, shareTile } from '../../project/tiles.js';
 import { Refusal } from '../../Refusal.js';
@@ -102,6 +102,7 @@ function* fillEverywhere(edit, { faceChart: { face }, u, v }, settings, mirror, 
     // Only now, since making room for the ink may have merged rare colours.
     const tapped = shownAt(face, texelAt(u, v));
     const { reached, spared } = objectsInReach(project);
+    yield 0;
 
     function* paintThroughStencil() {
         const search = regionShowing(project, reached, tapped, FILL_FACE_LIMIT);
@@ -162,27 +163,28 @@ export function* fill(edit, view, chosenSettings, point, endPoint) {
 export function beginGradient(edit, view, chosenSettings, firstSample) {
     const settings = withDefaults(chosenSettings, { hardness: 1, shade: null, gradient: null });
     const start = view.locate(firstSample);
-    if (start === null) return { move() {}, end() {} };
+    if (start === null) return { *moving() {}, move() {}, end() {} };
     edit.claim(start.faceChart.face.surface.objectId);
     const region = runToEnd(regionAt(start, settings, PREVIEW_FACE_LIMIT));
     if (region === null) return null;
     const mirror = createMirror(edit, settings);
-    if (mirror !== null) runToEnd(addMirrorImage(region, mirror));
-    if (region.size > PREVIEW_FACE_LIMIT) return null;
     const mix = createMixer(edit, settings);
     const drafts = createDraftSet(edit);
     let shown = null;
+    let lacksImages = mirror !== null;
 
-    function move(sample) {
+    function* moving(sample) {
         const gradient = gradientOf(view, start, sample);
         if (JSON.stringify(gradient) === JSON.stringify(shown)) return;
         shown = gradient;
+        if (lacksImages) yield* addMirrorImage(region, mirror);
+        lacksImages = false;
         const tileFor = tileMaker(
             settings,
             createInk(edit, { ...settings, gradient }, mirror),
             mix,
         );
-        drafts.redraw(gradient === null ? [] : region.keys(), (face, texels, before) => {
+        yield* drafts.redraw(gradient === null ? [] : region.keys(), (face, texels, before) => {
             const tile = tileFor(face, region.get(face), before);
             if (tile !== null) texels.set(tile);
         });
@@ -193,5 +195,5 @@ export function beginGradient(edit, view, chosenSettings, firstSample) {
         mirror?.end(drafts.changedObjects());
     }
 
-    return { move, end };
+    return { moving, move: atOnce(moving), end };
 }

@@ -6,6 +6,7 @@ import { addToRegion, flood, inPlaneOf } from './flood.js';
 import { leastFaces } from './leastFaces.js';
 
 export const FACES_A_TURN = 64;
+const MIRRORED_A_TURN = 4;
 
 /**
  * The palette indexes that a fill spreads over, or null for all. A shade has no colour to replace.
@@ -38,7 +39,7 @@ export function* addMirrorImage(region, mirror) {
     const faces = [...region.keys()];
     const sources = [...region.values()];
     for (let at = 0; at < faces.length; at++) {
-        if (at % FACES_A_TURN === 0) yield at / faces.length;
+        if (at % MIRRORED_A_TURN === 0) yield at / faces.length;
         for (const { face, images } of mirror.facesOpposite(faces[at])) {
             const reflect = () => reflectRows(images, sources[at], noRows());
             const known = remembered(reflections, images, () => new Map());

@@ -33,8 +33,8 @@ export function paintTexels(texels, rows, ink, block, mix) {
 export function createDraftSet(edit) {
     let drafts = new Map();
     return {
-        /** Takes the last back, and calls `paint(face, texels, before)` for each of `faces`. */
-        redraw(faces, paint) {
+        /** A job that takes the last back, and calls `paint(face, texels, before)` for `faces`. */
+        *redraw(faces, paint) {
             for (const draft of drafts.values()) {
                 if (draft.before === null) draft.texels.fill(0);
                 else draft.texels.set(draft.before);
@@ -46,6 +46,7 @@ export function createDraftSet(edit) {
                 drafts.set(face, draft);
                 paint(face, draft.texels, draft.before);
                 edit.touchDraft(draft);
+                yield 0;
             }
         },
         changedObjects: () => changedObjects(drafts),

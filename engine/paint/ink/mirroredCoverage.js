@@ -3,7 +3,7 @@ import { noRows } from '../surface/rows.js';
 import { reflectRows } from './mirror.js';
 
 /**
- * Gives the function that brings each mask's `mirrored` rings up to date with the changed masks
+ * Gives the job that brings each mask's `mirrored` rings up to date with the changed masks
  * opposite it. Only new coverage is reflected, unless some has been taken back.
  */
 export function mirrorCoverage(coverage, mirror) {
@@ -41,14 +41,18 @@ export function mirrorCoverage(coverage, mirror) {
         });
     }
 
-    return () => {
+    return function* () {
         const outdated = new Set();
-        for (const mask of coverage.changed.slice()) reflect(mask, outdated);
+        for (const mask of coverage.changed.slice()) {
+            reflect(mask, outdated);
+            yield 0;
+        }
         for (const target of outdated) {
             target.mirrored = coverage.blankRings();
             for (const { rings, images } of sourcesByMask.get(target)) {
                 rings.forEach((rows, ring) => reflectRows(images, rows, target.mirrored[ring]));
             }
+            yield 0;
         }
     };
 }

@@ -1,9 +1,7 @@
+import { MIXED_COLOURS } from '../../history/colourSlots.js';
 import { mixColours } from '../../project/colour.js';
 import { SOFT_RINGS } from '../brush/tip.js';
 import { shaded } from './shade.js';
-
-// More new colours than any one stroke was seen to mix.
-const MIXED_COLOURS = 8192;
 
 /** Whether the result depends on what is already there. */
 export const mixes = ({ opacity, shade, hardness }) =>

@@ -1,3 +1,4 @@
+import { inBatches, runToEnd } from '../../jobs.js';
 import { createCoverage } from '../brush/coverage.js';
 import { ringCount } from '../brush/tip.js';
 import { BIT_NUMBERS, fillTexels } from '../surface/rows.js';
@@ -7,6 +8,8 @@ import { createInk, MASKED } from './ink.js';
 import { createMirror } from './mirror.js';
 import { mirrorCoverage } from './mirroredCoverage.js';
 import { createMixer, mixes } from './mixer.js';
+
+const FACES_A_STEP = 16;
 
 /**
  * Writes coverage into an open edit's draft tiles. A texel is always worked out from what it was
@@ -102,18 +105,28 @@ export function createPainter(edit, settings, screenUp) {
 
     const paint = rings === 1 ? paintHard : paintSoft;
 
+    function paintChanged(from, to) {
+        const { changed } = coverage;
+        for (let at = from; at < to; at++) {
+            const mask = changed[at];
+            mask.changed = false;
+            mask.painted ??= { shown: coverage.blankRings(), draft: null, ink: null, block: 0 };
+            paint(mask, mask.painted);
+        }
+    }
+
     return {
         coverage,
         /** Brings the drafts up to date with the coverage. */
         flush() {
-            reflect?.();
-            const { changed } = coverage;
-            for (let at = 0; at < changed.length; at++) {
-                const mask = changed[at];
-                mask.changed = false;
-                mask.painted ??= { shown: coverage.blankRings(), draft: null, ink: null, block: 0 };
-                paint(mask, mask.painted);
-            }
+            if (reflect !== null) runToEnd(reflect());
+            paintChanged(0, coverage.changed.length);
+            coverage.changed = [];
+        },
+        /** The same as a job, for a preview that may cover thousands of faces. */
+        *flushing() {
+            if (reflect !== null) yield* reflect();
+            yield* inBatches(coverage.changed.length, paintChanged, FACES_A_STEP);
             coverage.changed = [];
         },
         changedObjects: () => changedObjects(drafts),

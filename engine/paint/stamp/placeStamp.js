@@ -1,4 +1,4 @@
-import { runToEnd } from '../../jobs.js';
+import { atOnce, runToEnd } from '../../jobs.js';
 import { TILE_TEXELS } from '../../project/lattice.js';
 import { remembered } from '../../remembered.js';
 import { areaFinder } from '../anchor.js';
@@ -35,8 +35,8 @@ function inksOf({ windows, texels }, cells, indexes) {
     return { inks, isCut };
 }
 
-/** Adds the mirror images of some inks, wherever the inks themselves leave room. */
-function addImages(inks, mirror) {
+/** A job that adds the mirror images of some inks, wherever the inks themselves leave room. */
+function* addImages(inks, mirror) {
     const sources = [...inks].map(([face, ink]) => [face, new Int32Array(ink)]);
     for (const [source, ink] of sources) {
         for (const { face, images } of mirror.facesOpposite(source)) {
@@ -48,6 +48,7 @@ function addImages(inks, mirror) {
                 }
             }
         }
+        yield 0;
     }
 }
 
@@ -76,18 +77,20 @@ export function beginStamp(edit, chosenSettings, lifted = new Map()) {
         return colours.map(edit.colourIndex);
     }
 
-    function show(picture, anchor, turns = 0) {
+    function* showing(picture, anchor, turns = 0) {
         const area = areaAt(picture, anchor, turns);
         if (area === null) return new Map();
         const indexes = remembered(indexesByColours, picture.colours, () =>
             indexesOf(picture.colours),
         );
+        yield 0;
         const layout = layOut(area);
+        yield 0;
         const placed = inksOf(layout, picture.cells, indexes);
         const { inks } = placed;
         isCut = placed.isCut;
-        if (mirror !== null) addImages(inks, mirror);
-        drafts.redraw(new Set([...bared.keys(), ...inks.keys()]), (face, texels) => {
+        if (mirror !== null) yield* addImages(inks, mirror);
+        yield* drafts.redraw(new Set([...bared.keys(), ...inks.keys()]), (face, texels) => {
             if (bared.has(face)) forEachTexel(bared.get(face), (texel) => (texels[texel] = 0));
             if (!inks.has(face)) return;
             const rows = stencilOn?.(face) ?? face.geometry.visible;
@@ -101,5 +104,5 @@ export function beginStamp(edit, chosenSettings, lifted = new Map()) {
         if (isCut) settings.warn('painting.cutOff');
     }
 
-    return { show, end };
+    return { showing, show: atOnce(showing), end };
 }

@@ -2,6 +2,9 @@ import assert from 'node:assert/strict';
 import test from 'node:test';
 import { setTimeout as pause } from 'node:timers/promises';
 
+import { prepareRoom } from '../../../engine/history/colourSlots.js';
+import { watchColours } from '../../../engine/history/colourWatch.js';
+import { runInSlices } from '../../../engine/jobs.js';
 import { pickColour } from '../../../engine/paint/index.js';
 import { channelsOf } from '../../../engine/project/colour.js';
 import {
@@ -117,7 +120,7 @@ test('an entry that undo brings back is not handed out again', () => {
     assert.equal(pickColour(view(), at(-8, 0)).rgb, 2);
 });
 
-test('a model that shows 65,535 colours still takes a chosen one exactly, and barely changes', () => {
+async function checkMerging(beforeStroke) {
     const model = withFullPalette(boxes('0,0,0 17,16,1'));
     const { document, project, objectId } = model;
     document.run('paint', (edit) => {
@@ -135,6 +138,7 @@ test('a model that shows 65,535 colours still takes a chosen one exactly, and ba
             ),
         ).flat();
     const before = shown();
+    await beforeStroke(project);
     const view = fromFront(project, [16.5, 0.5, 1]);
     drag(model, view, { colour: GLASS }, [CENTRE]);
     assert.deepEqual(pickColour(view, CENTRE), GLASS);
@@ -147,4 +151,25 @@ test('a model that shows 65,535 colours still takes a chosen one exactly, and ba
     const metal = { ...GLASS, material: 'metal' };
     document.run('place', (edit) => setBlock(edit, objectId, 20, 0, 0, edit.colourIndex(metal)));
     assert.deepEqual(project.palette.entries[shape.colour(20, 0, 0)], metal);
+}
+
+test('a model that shows 65,535 colours still takes a chosen one exactly, and barely changes', () =>
+    checkMerging(() => null));
+
+test('so it does with the merge planned ahead', () =>
+    checkMerging((project) => runInSlices(prepareRoom(project))));
+
+test('a full palette is counted between edits, and not while one is open', async () => {
+    const model = withFullPalette(boxes('0,0,0 2,1,1'));
+    const { document, project } = model;
+    const stop = watchColours(document);
+    const handle = document.begin('paint');
+    await pause(5);
+    assert.equal(project.palette.unused, null);
+    handle.edit.setTile(model.objectId, 0, 0, 0, 4, new Uint16Array(256).fill(9));
+    handle.finish();
+    for (let tries = 0; tries < 500 && project.palette.unused === null; tries++) await pause(10);
+    stop();
+    const { flags, count } = project.palette.unused;
+    assert.deepEqual([flags[9], flags[10], count], [0, 1, PALETTE_LIMIT - 3]);
 });

@@ -1,7 +1,9 @@
 import { i18n } from '../../../../constants/index.js';
 import { useFeedbackStore } from '../../../../data/store/feedbackStore.js';
 import { paintSettings } from '../../../../data/store/paintStore.js';
+import { explain } from '../../../../data/store/toastStore.js';
 import { noteColourUsed } from '../../../../data/store/toolStore.js';
+import { beginRedrawnEdit } from '../../../../engine/history/redrawnEdit.js';
 import { brushOutline } from '../../../../engine/paint/index.js';
 import { clearHighlight, highlight, WHITE } from '../highlight.js';
 
@@ -18,19 +20,42 @@ export function showOutline({ stage, view, sample }, pointer, overrides) {
 export const drawGesture = (begin, overrides) => (target, firstPointer) => {
     const { stage, view, sample } = target;
     const settings = { ...paintSettings(), ...overrides };
-    const handle = stage.document.begin('paint');
+    const handle = beginRedrawnEdit(stage.document, 'paint', {
+        onShown: showFeedback,
+        onError(error) {
+            stop();
+            explain(error);
+        },
+    });
     let last = firstPointer;
     let stroke;
     let frame = null;
 
     // Samples can come several to a frame, and one outline is all that would be seen.
-    function show() {
-        handle.show();
+    function showFeedback() {
         frame ??= requestAnimationFrame(() => {
             frame = null;
             if (stroke.size) showSize(stroke.size());
             else showOutline(target, last, overrides);
         });
+    }
+
+    function show() {
+        handle.show();
+        showFeedback();
+    }
+
+    // A brush needs every sample, and a shape only the last.
+    function moveTo(pointer) {
+        if (stroke.moving) return handle.redraw(stroke.moving(sample(pointer)));
+        stroke.move(sample(pointer));
+        return show();
+    }
+
+    function finish() {
+        stroke.end();
+        if (handle.finish() && settings.colour && settings.shade === null) noteColourUsed();
+        stop();
     }
 
     function stop() {
@@ -51,16 +76,13 @@ export const drawGesture = (begin, overrides) => (target, firstPointer) => {
         drags: 'now',
         move(pointer) {
             last = pointer;
-            stroke.move(sample(pointer));
-            show();
+            moveTo(pointer);
         },
         release(pointer) {
             // A lifted stylus reports no pressure.
             const hasMoved = pointer.x !== last.x || pointer.y !== last.y;
-            if (hasMoved) stroke.move(sample({ ...pointer, pressure: last.pressure }));
-            stroke.end();
-            if (handle.finish() && settings.colour && settings.shade === null) noteColourUsed();
-            stop();
+            if (hasMoved) moveTo({ ...pointer, pressure: last.pressure });
+            handle.whenDrawn(finish);
         },
         cancel: stop,
     };

@@ -1,4 +1,6 @@
 import { paintSettings, usePaintStore } from '../../../../data/store/paintStore.js';
+import { explain } from '../../../../data/store/toastStore.js';
+import { beginRedrawnEdit } from '../../../../engine/history/redrawnEdit.js';
 import { beginGradient, dragGuide, FILL_AREAS } from '../../../../engine/paint/index.js';
 import GradientOptions from '../../Paint/GradientOptions.js';
 import { clearHighlight, highlight } from '../highlight.js';
@@ -31,7 +33,7 @@ function guidedGesture(target, settings, first) {
 function gesture(target, firstPointer) {
     const { stage, view, sample } = target;
     const settings = { ...paintSettings(), fillMode: usePaintStore.getState().gradientArea };
-    const handle = stage.document.begin('fill');
+    const handle = beginRedrawnEdit(stage.document, 'fill', { onError: explain });
     let gradient = null;
     try {
         gradient = beginGradient(handle.edit, view, settings, sample(firstPointer));
@@ -39,16 +41,16 @@ function gesture(target, firstPointer) {
         if (gradient === null) handle.cancel();
     }
     if (gradient === null) return guidedGesture(target, settings, sample(firstPointer));
+    const move = (pointer) => handle.redraw(gradient.moving(sample(pointer)));
     return {
         drags: 'now',
-        move(pointer) {
-            gradient.move(sample(pointer));
-            handle.show();
-        },
+        move,
         release(pointer) {
-            gradient.move(sample(pointer));
-            gradient.end();
-            handle.finish();
+            move(pointer);
+            handle.whenDrawn(() => {
+                gradient.end();
+                handle.finish();
+            });
         },
         cancel: handle.cancel,
     };

@@ -1,7 +1,8 @@
 import { useMirrorStore } from '../../../../data/store/mirrorStore.js';
 import { paintSettings, usePaintStore } from '../../../../data/store/paintStore.js';
-import { attempt } from '../../../../data/store/toastStore.js';
+import { attempt, explain } from '../../../../data/store/toastStore.js';
 import { useToolStore } from '../../../../data/store/toolStore.js';
+import { beginRedrawnEdit } from '../../../../engine/history/redrawnEdit.js';
 import { anchorAt, flipPicture } from '../../../../engine/paint/index.js';
 
 /**
@@ -46,11 +47,14 @@ function takeOpen() {
 }
 
 function commit() {
+    open?.handle.finishDrawing();
     const taken = takeOpen();
     if (taken === null) return;
     taken.placer.end();
     asOwnChange(() => (step = taken.handle.finish()));
 }
+
+const commitOnceDrawn = () => open?.handle.whenDrawn(commit);
 
 function takeBack(document) {
     const { patches, cursor } = document.history;
@@ -75,7 +79,11 @@ export function cancelPlacement(document) {
 
 function openEdit(document, { begin, source, moves }) {
     takeBack(document);
-    const handle = document.begin('paint', { onFlush: commit });
+    function onError(error) {
+        cancelPlacement(document);
+        explain(error);
+    }
+    const handle = beginRedrawnEdit(document, 'paint', { onFlush: commit, onError });
     try {
         return { handle, placer: begin(handle.edit, paintSettings(), moves ? source : undefined) };
     } catch (error) {
@@ -84,16 +92,19 @@ function openEdit(document, { begin, source, moves }) {
     }
 }
 
+function* drawing(placer, { picture, anchor, turns }) {
+    usePaintStore.setState({ outlined: yield* placer.showing(picture, anchor, turns) });
+}
+
 function draw(document, placement) {
-    let outlined = null;
     if (placement.picture === null) {
         takeBack(document);
+        usePaintStore.setState({ outlined: null });
     } else {
         open ??= openEdit(document, placement);
-        outlined = open.placer.show(placement.picture, placement.anchor, placement.turns);
-        open.handle.show();
+        open.handle.redraw(drawing(open.placer, placement));
     }
-    usePaintStore.setState({ placement, outlined });
+    usePaintStore.setState({ placement });
 }
 
 /** Puts down `fields` of a Placement, over those of the one in hand. */
@@ -103,7 +114,7 @@ export function place(document, fields) {
         draw(document, { turns: 0, ...current(), ...fields });
         return true;
     });
-    if (isDrawn) timer = setTimeout(commit, PAUSE_MS);
+    if (isDrawn) timer = setTimeout(commitOnceDrawn, PAUSE_MS);
     else cancelPlacement(document);
 }
 
@@ -144,7 +155,7 @@ export function placingGesture({ stage: { document }, view, sample }, firstPoint
     return {
         drags: 'now',
         move,
-        release: commit,
+        release: commitOnceDrawn,
         // If something else has ended the edit, what it showed stands.
         cancel: () => handle?.isOpen() !== false && putBack(),
     };
