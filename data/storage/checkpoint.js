@@ -4,7 +4,12 @@ import { encodeFile } from './format/storedFile.js';
 import { outdate, retirePacks } from './packIndex.js';
 import { createPackWriter } from './packWriter.js';
 import { runPaced } from './pacing.js';
-import { historySteps, markNewColoursDirty, releaseDeleted } from './saveContext.js';
+import {
+    historySteps,
+    markNewColoursDirty,
+    markChangedDirty,
+    releaseDeleted,
+} from './saveContext.js';
 
 // A checkpoint is captured and then written, both in slices, so edits can go on throughout. What
 // one changes during the capture is dirty again, and is captured again.
@@ -19,6 +24,7 @@ export const detailsOf = ({ name, createdAt, updatedAt, voxelSizeM }) => ({
 /** Gives false if it had to stop for an open edit, whose work no checkpoint may hold. */
 async function captureDirty(context, pacer, isEditOpen) {
     const { dirty, captured, packIndex } = context;
+    await runPaced(markChangedDirty(context), pacer);
     for (const key of dirty) {
         if (isEditOpen()) return false;
         dirty.delete(key);
@@ -35,11 +41,12 @@ export async function captureCheckpoint(context, pacer, isEditOpen = () => false
     await runPaced(releaseDeleted(context), pacer);
     markNewColoursDirty(context);
     if (!(await captureDirty(context, pacer, isEditOpen))) return null;
-    for (const key of retirePacks(context.packIndex)) {
+    for (const key of await runPaced(retirePacks(context.packIndex), pacer)) {
         if (shared.withKey(key)) context.displaced.push(key);
         else dirty.add(key);
     }
-    for (markNewColoursDirty(context); dirty.size > 0; markNewColoursDirty(context)) {
+    const hasMore = () => dirty.size + context.changed.length > 0;
+    for (markNewColoursDirty(context); hasMore(); markNewColoursDirty(context)) {
         if (!(await captureDirty(context, pacer, isEditOpen))) return null;
     }
     const { captured, displaced } = context;

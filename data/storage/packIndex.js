@@ -67,10 +67,10 @@ function smallestOfLikeSize(packs) {
 }
 
 /**
- * Drops the packs that are mostly out of date, and small ones once there are many. Gives the keys
- * whose current values went with them, and so must be written again.
+ * A job that drops the packs that are mostly out of date, and small ones once there are many. It gives
+ * the keys whose current values went with them, and so must be written again.
  */
-export function retirePacks(packIndex) {
+export function* retirePacks(packIndex) {
     const retiring = [];
     const small = [];
     packIndex.packs.forEach((pack) => {
@@ -90,6 +90,7 @@ export function retirePacks(packIndex) {
             if (--location.copies === 0) packIndex.locations.delete(key);
             else outdateIfSpent(packIndex, location, key);
         });
+        yield 0;
     }
     return displaced;
 }

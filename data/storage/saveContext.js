@@ -1,3 +1,4 @@
+import { inBatches } from '../../engine/jobs.js';
 import { PALETTE_PAGE } from '../../engine/project/palette.js';
 import { chunkEntryKey, deletedKey, extraKey, paletteKey, recordKey } from './format/entries.js';
 import { createPackIndex, markPackForRewrite, outdate } from './packIndex.js';
@@ -18,6 +19,8 @@ import { createSharedEntries } from './sharedEntries.js';
  * @property {number} loggedColours - How much of the palette the steps hold.
  * @property {number} packedColours - How much of it the packs hold, or are about to.
  * @property {Set<string>} dirty - The keys of the entries that changed since they were captured.
+ * @property {Array} changed - Entries whose keys have yet to join those, as flat triples of the
+ *   function that makes the key and its two arguments. A large step has no time to make them.
  * @property {Map<string, object>} captured - Entries that wait for the next checkpoint.
  * @property {string[]} displaced - Shared entries that wait for it, as their pack was retired.
  * @property {object} packIndex - See packIndex.js.
@@ -31,6 +34,7 @@ function nothingStored(folder, leastPack = 1) {
     return {
         packedColours: 0,
         dirty: new Set(),
+        changed: [],
         captured: new Map(),
         displaced: [],
         packIndex,
@@ -51,32 +55,46 @@ export const createSaveContext = (folder, project, history) => ({
     ...nothingStored(folder),
 });
 
-function markVolumeDirty({ project, dirty }, objectId, likeId = objectId) {
+function markVolumeDirty({ project, changed }, objectId, likeId = objectId) {
     project.volumes
         .get(likeId)
-        ?.chunks.forEach((_, key) => dirty.add(chunkEntryKey(objectId, key)));
+        ?.chunks.forEach((_, key) => changed.push(chunkEntryKey, objectId, key));
 }
 
 /** Takes note of a patch that has been applied to the project, in either direction. */
 export function markPatchDirty(context, patch) {
-    const { project, dirty, deleted } = context;
+    const { project, dirty, changed, deleted } = context;
     const step = context.stepOf.get(patch).number;
     for (const { table, id, before, after } of patch.records) {
-        dirty.add(recordKey(table, id));
-        if (table !== 'objects' || (before !== null && after !== null)) continue;
+        changed.push(recordKey, table, id);
+        if ((before !== null && after !== null) || table !== 'objects') continue;
         if (!project.objects.has(id)) deleted.set(id, { step });
-        if (!project.objects.has(id) || deleted.delete(id)) dirty.add(deletedKey(id));
+        if (!project.objects.has(id) || deleted.delete(id)) changed.push(deletedKey, id, null);
     }
-    for (const { objectId, key } of patch.chunks) dirty.add(chunkEntryKey(objectId, key));
+    for (const { objectId, key } of patch.chunks) changed.push(chunkEntryKey, objectId, key);
+    const sourceIds = new Set();
     for (const { objectId, sourceId } of patch.copies ?? []) {
         markVolumeDirty(context, objectId, sourceId);
         markVolumeDirty(context, objectId);
+        sourceIds.add(sourceId);
     }
     // The source is stored again too, so that it comes back sharing its chunks.
-    new Set(patch.copies?.map(({ sourceId }) => sourceId)).forEach((sourceId) =>
-        markVolumeDirty(context, sourceId),
-    );
+    sourceIds.forEach((sourceId) => markVolumeDirty(context, sourceId));
     for (let at = 0; at < patch.colours?.length; at += 3) dirty.add(paletteKey(patch.colours[at]));
+}
+
+/** A job that empties `changed` into `dirty`. */
+export function* markChangedDirty(context) {
+    const { changed, dirty } = context;
+    context.changed = [];
+    yield* inBatches(
+        changed.length / 3,
+        (from, to) => {
+            for (let at = 3 * from; at < 3 * to; at += 3)
+                dirty.add(changed[at](changed[at + 1], changed[at + 2]));
+        },
+        512,
+    );
 }
 
 export function markNewColoursDirty(context) {

@@ -50,11 +50,11 @@ export function rotationOf(axes) {
     ).sort((a, b) => axesUsed(a) - axesUsed(b))[0];
 }
 
-export const directionToWorld = ({ axes }, direction) => {
-    const along = (at) =>
-        axes[0][at] * direction[0] + axes[1][at] * direction[1] + axes[2][at] * direction[2];
-    return [along(0), along(1), along(2)];
-};
+export const directionToWorld = ({ axes }, direction) => [
+    axes[0][0] * direction[0] + axes[1][0] * direction[1] + axes[2][0] * direction[2],
+    axes[0][1] * direction[0] + axes[1][1] * direction[1] + axes[2][1] * direction[2],
+    axes[0][2] * direction[0] + axes[1][2] * direction[1] + axes[2][2] * direction[2],
+];
 
 export const directionToLocal = ({ axes }, direction) => axes.map((axis) => dot(axis, direction));
 

@@ -35,6 +35,24 @@ export function* checksumsOf(words) {
     return checksums;
 }
 
+/** A job that gives what `JSON.stringify` does, but writes long lists near the top a part at a time. */
+function* jsonOf(value, depth = 3) {
+    const parts = [];
+    if (Array.isArray(value) && value.length > SLICE_ARRAYS) {
+        for (let at = 0; at < value.length; at += SLICE_ARRAYS) {
+            parts.push(JSON.stringify(value.slice(at, at + SLICE_ARRAYS)).slice(1, -1));
+            yield 0;
+        }
+        return `[${parts.join()}]`;
+    }
+    if (depth === 0 || value?.constructor !== Object) return JSON.stringify(value);
+    for (const [name, field] of Object.entries(value)) {
+        const text = yield* jsonOf(field, depth - 1);
+        if (text !== undefined) parts.push(`${JSON.stringify(name)}:${text}`);
+    }
+    return `{${parts.join()}}`;
+}
+
 /** A job that gives the `bytes` of a container, and its `checksum`. */
 export function* encodeContainer(value, arrays, version) {
     const sizes = new Array(arrays.length);
@@ -43,7 +61,7 @@ export function* encodeContainer(value, arrays, version) {
         sizes[index] = arrays[index].byteLength;
         arrayBytes += padded(sizes[index]);
     }
-    const text = strToU8(JSON.stringify({ value, sizes }));
+    const text = strToU8(yield* jsonOf({ value, sizes }));
     let at = HEADER_BYTES + padded(text.length);
     const bytes = new Uint8Array(at + arrayBytes);
     bytes.set(text, HEADER_BYTES);

@@ -2,7 +2,7 @@ import { effectsOn } from '../../engine/mesh/chunkJob.js';
 import { reaches } from '../../engine/cuts/cutLinks.js';
 import { cutSignature, rowsAfterCuts } from '../../engine/cuts/cuts.js';
 import { createCutWatcher } from '../../engine/cuts/cutWatcher.js';
-import { inBatches, overEntries } from '../../engine/jobs.js';
+import { inBatches, overEntries, overItems } from '../../engine/jobs.js';
 import { keysDirtiedBy, keysDirtiedByRows } from '../../engine/mesh/dirtyChunks.js';
 import { meanOfTile } from '../../engine/mesh/lod/tint.js';
 import { rewritesGlass } from '../../engine/project/glass.js';
@@ -149,7 +149,7 @@ export function syncWithDocument(document, { state, uploads, paint, scheduler })
     }
 
     function* sync({ patch, drafts = [] }, { records, chunks }, revision) {
-        if (patch) paint.endDrafts();
+        if (patch) yield* paint.endDrafts();
         yield* syncRecords(records);
         const hasRewritten = patch !== undefined && rewritesGlass(patch);
         for (const change of chunks) {
@@ -157,7 +157,7 @@ export function syncWithDocument(document, { state, uploads, paint, scheduler })
             syncChunk(change, hasRewritten || project.revision !== revision);
             yield;
         }
-        drafts.forEach(showDraft);
+        yield* overItems(drafts, showDraft, TILES_A_STEP);
         if (!patch && records.length + chunks.length === 0) return;
         yield* syncCuts();
         paint.catchUp();

@@ -27,6 +27,8 @@ export function createMeshScheduler(
     // Jobs that bring the scene state up to date, oldest first. Nothing is meshed until they end.
     const updates = [];
     const edits = new Set();
+    // The requests of an edit that is shown in one frame but takes several to copy.
+    const prepared = new Map();
     const proxies = new Set();
     const repaints = new Set();
     const backlog = createBacklog(state);
@@ -64,13 +66,17 @@ export function createMeshScheduler(
     }
 
     async function runEdits() {
-        const renderChunks = [...edits];
-        edits.clear();
-        for (const renderChunk of renderChunks) forget(renderChunk);
-        const requests = renderChunks.map(meshRequests.edit);
+        const isOver = startSlice();
+        for (const renderChunk of edits) {
+            forget(renderChunk);
+            prepared.set(renderChunk, meshRequests.edit(renderChunk));
+            if (edits.size > 0 && isOver()) return nextTurn();
+        }
+        const requests = [...prepared.values()];
+        prepared.clear();
         for (const { renderChunk, task } of requests)
             if (task && !task.outline) repaints.add(renderChunk);
-        (await run('edit', requests)).forEach(meshRequests.accept);
+        return (await run('edit', requests)).forEach(meshRequests.accept);
     }
 
     function advanceUpdates() {
@@ -128,9 +134,10 @@ export function createMeshScheduler(
 
     function nextStep() {
         if (updates.length > 0) return ['edit', runUpdates];
-        const weight = [...edits].reduce((sum, renderChunk) => sum + weightOf(renderChunk), 0);
-        if (weight > MOST_AT_ONCE) defer([...edits]);
-        if (edits.size > 0) return ['edit', runEdits];
+        const weight = () =>
+            [...edits].reduce((sum, renderChunk) => sum + weightOf(renderChunk), 0);
+        if (edits.size > MOST_AT_ONCE || weight() > MOST_AT_ONCE) defer([...edits]);
+        if (edits.size + prepared.size > 0) return ['edit', runEdits];
         previews.dropEnded();
         if (paint.isBehind()) return ['edit', runPaint];
         if (previews.hasWork()) return ['preview', runPreview];
@@ -162,7 +169,8 @@ export function createMeshScheduler(
     }
 
     function forget(renderChunk) {
-        for (const queue of [edits, proxies, repaints, backlog]) queue.delete(renderChunk);
+        for (const queue of [edits, prepared, proxies, repaints, backlog])
+            queue.delete(renderChunk);
     }
 
     function edited(renderChunks) {

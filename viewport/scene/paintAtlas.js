@@ -1,4 +1,4 @@
-import { startSlice } from '../../engine/jobs.js';
+import { overItems, startSlice } from '../../engine/jobs.js';
 import { meanOfTexels, meanOfTile } from '../../engine/mesh/lod/tint.js';
 import { createPaintTable, setPaintEntry } from './paintTable.js';
 import { byNearness } from './sceneState.js';
@@ -110,8 +110,12 @@ export function createPaintAtlas(state, uploads, atlasTiles) {
         catchUp,
         isBehind: () => behind.length > 0,
         showDraft,
-        /** A draft's array may have become a finished tile, so all are let go before any is held. */
-        endDrafts() {
+        /** A job. A draft's array may have become a finished tile, so all are let go before any is held. */
+        *endDrafts() {
+            yield* overItems(drafted, ({ renderChunk, key }) => {
+                const texels = state.chunkOf(renderChunk)?.tiles.get(key);
+                if (texels !== undefined) meanOfTile(palette, texels);
+            });
             const faces = drafted.filter(({ renderChunk }) => !renderChunk.isDropped);
             drafted = [];
             for (const { renderChunk, key } of faces) release(renderChunk, key);

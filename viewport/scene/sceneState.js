@@ -1,9 +1,11 @@
 import { CHUNK_SIZE, chunkOrigin } from '../../engine/project/lattice.js';
 import { toWorld } from '../../engine/project/transform.js';
+import { add, length, subtract } from '../../engine/vector.js';
 import { EDITOR_DISPLAY } from './display.js';
 
 // Hidden things come after all that can be seen.
 const HIDDEN_RANGE = 2 ** 40;
+const HALF_CHUNK = [CHUNK_SIZE / 2, CHUNK_SIZE / 2, CHUNK_SIZE / 2];
 
 /**
  * The scene's view of one object of the project.
@@ -93,12 +95,11 @@ export function createSceneState(project) {
 export function byNearness({ eye }, renderChunks) {
     for (const renderChunk of renderChunks) {
         const { transform, isShown } = renderChunk.renderObject;
-        renderChunk.centre ??= toWorld(
+        const centre = (renderChunk.centre ??= toWorld(
             transform,
-            renderChunk.origin.map((low) => low + CHUNK_SIZE / 2),
-        );
-        const { centre } = renderChunk;
-        const range = Math.hypot(centre[0] - eye[0], centre[1] - eye[1], centre[2] - eye[2]);
+            add(renderChunk.origin, HALF_CHUNK),
+        ));
+        const range = length(subtract(centre, eye));
         renderChunk.range = range / transform.scale + (isShown ? 0 : HIDDEN_RANGE);
     }
     return renderChunks.sort((a, b) => a.range - b.range);
