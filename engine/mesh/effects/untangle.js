@@ -116,14 +116,14 @@ export function untangle(mesh, warped) {
             ? []
             : rolled.flatMap((at) => repairsOf(at, state, before));
     };
-    let state = { points: triplesIn(warped), triangles: triplesIn(mesh.triangles) };
-    for (;;) {
+    const improve = (state) => {
         const count = rolledIn(state).length;
         const isBetter = (repair) => rolledIn(repair).length < count;
         const firsts = repairs(state);
         // Among several slivers, mending one can roll the next.
-        const better = firsts.find(isBetter) ?? firsts.flatMap(repairs).find(isBetter);
-        if (!better) return { points: state.points.flat(), triangles: state.triangles.flat() };
-        state = better;
-    }
+        return firsts.find(isBetter) ?? firsts.flatMap(repairs).find(isBetter);
+    };
+    let best = { points: triplesIn(warped), triangles: triplesIn(mesh.triangles) };
+    for (let next = improve(best); next !== undefined; next = improve(best)) best = next;
+    return { points: best.points.flat(), triangles: best.triangles.flat() };
 }
