@@ -3,6 +3,8 @@ import { Refusal } from './Refusal.js';
 // Time slicing. A job is a generator that yields its progress, 0 to 1, every few milliseconds.
 
 export const SLICE_MS = 12;
+/** Yielded in place of progress, so that a long step to come has a slice to itself. */
+export const END_OF_SLICE = Symbol('end of slice');
 const MOST_SHARING = 4;
 
 let waiting = 0;
@@ -62,9 +64,9 @@ export async function runInSlices(job, { onProgress, signal } = {}) {
         }
         const isOver = startSlice();
         let step = job.next();
-        while (!step.done && !isOver()) step = job.next();
+        while (!step.done && step.value !== END_OF_SLICE && !isOver()) step = job.next();
         if (step.done) return step.value;
-        onProgress?.(step.value);
+        if (step.value !== END_OF_SLICE) onProgress?.(step.value);
         await nextTurn();
     }
 }

@@ -1,6 +1,7 @@
+import { runInSlices, runToEnd } from '../jobs.js';
 import { writeExtra } from '../project/extras.js';
 import { createEdit } from './edit.js';
-import { applyPatch, isEmptyPatch } from './patch.js';
+import { applyingPatch, applyPatch, isEmptyPatch, needsSlices } from './patch.js';
 
 export const UNDO_LIMIT = 500;
 
@@ -131,8 +132,27 @@ export function createDocument(project, history = createHistory()) {
 
     const nextPatch = ({ step }) => history.patches[history.cursor + Math.min(0, step)];
 
-    function apply({ type, side, step }, patch) {
+    /** Meanwhile it stands as the open edit, so that nothing saves it or builds on it half done. */
+    async function applyInSlices({ type, side, step }, patch) {
+        function* work() {
+            try {
+                yield* applyingPatch(project, patch, side);
+            } finally {
+                open = null;
+            }
+            history.cursor += step;
+            announceStep(type, patch);
+        }
+        const job = work();
+        open = { tentative: false, flush: () => runToEnd(job) };
+        await runInSlices(job);
+        return true;
+    }
+
+    function apply(direction, patch) {
         if (!patch) return false;
+        if (needsSlices(patch)) return applyInSlices(direction, patch);
+        const { type, side, step } = direction;
         history.cursor += step;
         applyPatch(project, patch, side);
         announceStep(type, patch);
@@ -152,7 +172,7 @@ export function createDocument(project, history = createHistory()) {
         return result;
     }
 
-    /** Gives whether there was a step to take: as a promise, if it must wait for one to be read. */
+    /** Gives whether there was a step to take: as a promise, if it must be read first or is very large. */
     function travel(direction) {
         // Undo takes back a preview or an unfinished job, and leaves the step before it.
         if (direction === UNDO && open?.tentative) {

@@ -1,7 +1,7 @@
 import { runInSlices, runToEnd } from '../jobs.js';
 import { Refusal } from '../Refusal.js';
 import { createEdit } from './edit.js';
-import { applyPatch } from './patch.js';
+import { applyingPatch } from './patch.js';
 
 /**
  * An open edit that follows a drag. For each step that the drag reaches, the last one is taken back
@@ -40,11 +40,7 @@ export function beginLiveEdit(document, kind, command, { start, onRefusal }) {
         outdated.push(last);
         patch = nothing;
         applied = null;
-        for (const change of last.chunks) {
-            applyPatch(project, { records: [], chunks: [change] }, 'before');
-            yield 0;
-        }
-        applyPatch(project, { ...last, chunks: [] }, 'before');
+        yield* applyingPatch(project, last, 'before');
     }
 
     function* goTo(step) {

@@ -1,3 +1,4 @@
+import { chunkBounds } from '../project/bounds.js';
 import { volumeOf } from '../project/project.js';
 import { chunkForWriting, putChunk, shareChunks } from '../project/volume.js';
 import { writeChunkChange } from './chunkChange.js';
@@ -15,6 +16,9 @@ import { applyColours } from './colourSlots.js';
  * @property {import('./chunkChange.js').ChunkChange[]} chunks
  * @property {number[]} [colours] - Flat triples of palette index, colour key before and after.
  */
+
+const MOST_WRITES_AT_ONCE = 2 ** 17;
+const WRITES_A_CHUNK = 16;
 
 export const isEmptyPatch = (patch) => patch.records.length === 0 && patch.chunks.length === 0;
 
@@ -70,4 +74,26 @@ export function applyPatch(project, patch, side) {
         volume.revision++;
     }
     project.revision++;
+}
+
+/** The same as a job, for a patch with no copies. Its records all change in the last step. */
+export function* applyingPatch(project, patch, side) {
+    for (const change of patch.chunks) {
+        applyPatch(project, { records: [], chunks: [change] }, side);
+        // Whatever hears of the step asks for its object's bounds at once.
+        const chunk = volumeOf(project, change.objectId).chunks.get(change.key);
+        if (chunk !== undefined) chunkBounds(chunk);
+        yield 0;
+    }
+    applyPatch(project, { ...patch, chunks: [] }, side);
+}
+
+/** Whether applying a patch in one go would be a long hold, and it can be done a chunk at a time. */
+export function needsSlices({ chunks, copies = [] }) {
+    let writes = 0;
+    for (let at = 0; at < chunks.length && writes <= MOST_WRITES_AT_ONCE; at++) {
+        const { cells, offsets, tiles } = chunks[at];
+        writes += WRITES_A_CHUNK + (cells.length + offsets.length) / 3 + tiles.length;
+    }
+    return writes > MOST_WRITES_AT_ONCE && copies.length === 0;
 }

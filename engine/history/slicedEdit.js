@@ -1,4 +1,4 @@
-import { runInSlices, startSlice } from '../jobs.js';
+import { END_OF_SLICE, runInSlices, startSlice } from '../jobs.js';
 import { Refusal } from '../Refusal.js';
 
 const endings = new WeakMap();
@@ -15,6 +15,7 @@ export const slicedEditEnded = async (document) => endings.get(document);
 export function runSlicedEdit(document, kind, command, { onProgress, onDone } = {}) {
     let job;
     let hurried = null;
+    let isLong = false;
 
     function runUntil(isOver) {
         try {
@@ -35,6 +36,8 @@ export function runSlicedEdit(document, kind, command, { onProgress, onDone } = 
         try {
             const result = yield* command(handle.edit);
             yield* handle.edit.prepareToClose();
+            // All who hear of a large step have much to do at once.
+            if (isLong) yield END_OF_SLICE;
             const patch = handle.finish();
             onDone?.(result);
             return patch;
@@ -53,7 +56,9 @@ export function runSlicedEdit(document, kind, command, { onProgress, onDone } = 
             },
         };
         try {
-            return await runInSlices(job, { signal, onProgress });
+            const sliced = runInSlices(job, { signal, onProgress });
+            isLong = true;
+            return await sliced;
         } catch (error) {
             if (hurried === null || hurried.error) throw hurried?.error ?? error;
             return hurried.patch;

@@ -8,6 +8,7 @@ import { meanOfTile } from '../../engine/mesh/lod/tint.js';
 import { rewritesGlass } from '../../engine/project/glass.js';
 import { isShown, volumeOf } from '../../engine/project/project.js';
 import { transformOf } from '../../engine/project/transform.js';
+import { locate } from './sceneState.js';
 
 // A larger step has had a long turn already, so the scene waits for the next.
 const MOST_CHANGES_AT_ONCE = 100;
@@ -65,11 +66,12 @@ export function syncWithDocument(document, { state, uploads, paint, scheduler })
         if (meshSettings !== renderObject.meshSettings) {
             scheduler.renew(renderChunksAt(renderObject, [...volumeOf(project, id).chunks.keys()]));
         }
-        renderObject.renderChunks.forEach((renderChunk) => (renderChunk.centre = null));
+        const transform = transformOf(object);
+        renderObject.renderChunks.forEach((renderChunk) => locate(renderChunk, transform));
         return uploads.renderObject(
             Object.assign(renderObject, {
                 meshSettings,
-                transform: transformOf(object),
+                transform,
                 isShown: isShown(project, object),
                 isCutter: object.isCutter,
                 hasEffects: effects.length > 0,

@@ -91,14 +91,15 @@ export function createSceneState(project) {
     };
 }
 
+/** Sets and gives a render chunk's `centre` in the world. */
+export const locate = (renderChunk, transform) =>
+    (renderChunk.centre = toWorld(transform, add(renderChunk.origin, HALF_CHUNK)));
+
 /** Sorts render chunks nearest first, setting each one's `range` from the eye in its own blocks. */
 export function byNearness({ eye }, renderChunks) {
     for (const renderChunk of renderChunks) {
         const { transform, isShown } = renderChunk.renderObject;
-        const centre = (renderChunk.centre ??= toWorld(
-            transform,
-            add(renderChunk.origin, HALF_CHUNK),
-        ));
+        const centre = renderChunk.centre ?? locate(renderChunk, transform);
         const range = length(subtract(centre, eye));
         renderChunk.range = range / transform.scale + (isShown ? 0 : HIDDEN_RANGE);
     }
