@@ -5,7 +5,7 @@ import { openApp } from '../support/browser.js';
 import { group, model, shape, transform, voxFile } from '../support/voxFiles.js';
 
 // On a tablet, what a sheet and the toolbars leave of the viewport.
-const STAGE = { x: 100, y: 140, width: 660, height: 540 };
+const STAGE = { x: 100, y: 140, width: 590, height: 540 };
 const CENTRE = { x: 590, y: 410 };
 const GROUND_AT_LEFT = { x: 400, y: 410 };
 
@@ -39,12 +39,12 @@ test('hiding the top layer leaves the other unchanged, and showing brings it bac
     await app.press('Layers');
     await app.press('Add layer');
     await app.press('Add object');
-    const lowerAlone = await app.seePixels((pixels) => areaOf(pixels, isOrange) > 500);
+    const lowerAlone = await app.seeSteadyPixels((pixels) => areaOf(pixels, isOrange) > 500, STAGE);
 
     await app.mouse.tap(GROUND_AT_LEFT);
     await app.see('2 blocks');
     await app.press('Layer 2');
-    const both = await app.seePixels((pixels) => areaOf(pixels, isGreen) > 500);
+    const both = await app.seeSteadyPixels((pixels) => areaOf(pixels, isGreen) > 500, STAGE);
 
     await pressInRow(app, 'Layer 2', 'Hide layer');
     await app.seePixels(sameAs(lowerAlone));
@@ -132,10 +132,10 @@ test('a slider shows its result while it is dragged, and the drag is one undo st
     await app.see('1 block');
     await app.press('View');
     await app.press('Effects');
-    const plain = await app.seePixels((pixels) => areaOf(pixels, isOrange) > 500);
+    const plain = await app.seeSteadyPixels((pixels) => areaOf(pixels, isOrange) > 500, STAGE);
     await app.press('Add Bevel');
     await app.see('Radius: 0.15');
-    const bevelled = await app.seePixels((pixels) => !sameAs(plain)(pixels));
+    const bevelled = await app.seeSteadyPixels((pixels) => !sameAs(plain)(pixels), STAGE);
 
     const { x, y, width, height } = await app.page.getByRole('slider').boundingBox();
     const along = (share) => ({ x: x + width * share, y: y + height / 2 });

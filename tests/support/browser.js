@@ -19,6 +19,8 @@ export const WINDOWS = {
 // The app is served from a sub-folder alone, so that an absolute address in the build fails.
 const FOLDER = '/editor/';
 const PATIENCE_MS = 30000;
+// Longer than the viewport takes to restore full quality.
+const STEADY_MS = 300;
 // The action sheet ignores presses while it slides in.
 const MENU_MS = 400;
 
@@ -101,6 +103,14 @@ function createActions(app, touch) {
         waitForFullQuality,
         screenshot,
         seePixels,
+        /** The same for a picture to compare others with: it must stay as it is within `box`. */
+        async seeSteadyPixels(isWanted, box) {
+            for (;;) {
+                const first = await seePixels(isWanted);
+                await app.page.waitForTimeout(STEADY_MS);
+                if ((await screenshot()).differences(first, box).length === 0) return first;
+            }
+        },
         button,
         press,
         field,
