@@ -50,6 +50,17 @@ export function exposedFaces(project, element, plane) {
     return floodFill([a, b], roomAt, REACH_LIMIT);
 }
 
+/** The same for the eave of a slope, whose cells touch only by their corners where it runs aslant. */
+function eaveFaces(project, element, plane) {
+    const { exposed, filled } = wordReader(project, element, plane);
+    const beside = (key, a, b) =>
+        bitsBeside({ get: exposed }, key, [a, b]) | bitsBeside({ get: exposed }, key, [-a, -b]);
+    const roomAt = (key) => exposed(key) | (filled(key) & beside(key, 1, 0) & beside(key, 0, 1));
+    const start = [element.cell[plane.first], element.cell[plane.second]];
+    const found = floodFill(start, roomAt, REACH_LIMIT);
+    return found && masked(found, exposed);
+}
+
 function markedFaces(project, element, { min, max }, plane) {
     const { first, second } = plane;
     if ((max[first] - min[first]) * (max[second] - min[second]) > REACH_LIMIT) return null;
@@ -100,7 +111,8 @@ function unbrokenCrease(project, { objectId, cell, sides }, mark, { first, secon
  * that side. The foot of something that stands on the face is no rim.
  */
 export function rimOf(project, element, plane) {
-    const cells = withinLimit(exposedFaces(project, element, plane));
+    const isEave = element.eaveAxis === plane.axis;
+    const cells = withinLimit((isEave ? eaveFaces : exposedFaces)(project, element, plane));
     const { filled } = wordReader(project, element, plane);
     // Most words of a wide face are far from its rim.
     const isInner = (key) =>

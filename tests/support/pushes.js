@@ -7,6 +7,7 @@ import { eraseBlocks } from '../../engine/sculpt/erase.js';
 import { extrude, planExtrude } from '../../engine/sculpt/extrude.js';
 import { placeBlocks } from '../../engine/sculpt/place.js';
 import { applyPush, planPush, pushAxes } from '../../engine/sculpt/push.js';
+import { crestOf } from '../../engine/sculpt/slope/crest.js';
 import { eaveOf } from '../../engine/sculpt/slope/edgeFrame.js';
 import { cutSlope, planSlope } from '../../engine/sculpt/slope/slope.js';
 import { add } from '../../engine/vector.js';
@@ -86,7 +87,11 @@ export function randomPushedModel(seed, { origin = [0, 0, 0], size = 3, edits = 
  */
 export function slope(model, cell, name, drag, { run = 1, reach = 'all' } = {}) {
     const face = 2 * 'xyz'.indexOf(name[1]) + (name[0] === '-' ? 1 : 0);
-    const element = eaveOf(model.project, { ...namedElement(model, cell, name), face });
+    const touched = { ...namedElement(model, cell, name), face };
+    const element = eaveOf(
+        model.project,
+        reach === 'all' ? crestOf(model.project, touched) : touched,
+    );
     const plan = planSlope(model.project, element, { reach, dragged: 'xyz'.indexOf(drag[0]), run });
     model.document.run('slope', (edit) => runToEnd(cutSlope(edit, plan, Number(drag.slice(1)))));
     return plan;

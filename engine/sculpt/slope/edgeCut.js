@@ -20,6 +20,14 @@ function createClipper(frame, { columns, profile }, depth, run) {
     const excess = (position) => width - position[U] - run * position[W];
     const moves = [];
 
+    /** A corner of a 1:3 slope that crosses this one counts as on its lattice line, or it leaves a sliver. */
+    function positionOf(u, t, w) {
+        const position = frame.position(u, t, w);
+        if (position[T] % STEPS === 0) return position;
+        const unsnapped = (at, line) => (Math.abs(at - line) <= MOST_SNAP ? line : at);
+        return [unsnapped(position[U], u * STEPS), position[T], unsnapped(position[W], w * STEPS)];
+    }
+
     function crossing(from, to) {
         const share = excess(from) / (excess(from) - excess(to));
         const [u, t, w] = add(from, times(subtract(to, from), share));
@@ -39,18 +47,31 @@ function createClipper(frame, { columns, profile }, depth, run) {
 
     /** At an odd width both top corners of the middle block go to the ridge, for symmetry. */
     function joinRidge(u, t, w, ridge) {
-        const own = frame.position(u, t, w);
-        const inSlope = [frame.position(u, t, w + 1), frame.position(u + 1, t, w)].some(
+        const own = positionOf(u, t, w);
+        const inSlope = [positionOf(u, t, w + 1), positionOf(u + 1, t, w)].some(
             (next) => length(cross(subtract(own, next), subtract(ridge, own))) <= tolerance * STEPS,
         );
         if (inSlope && isFree(u, t, w, U)) moveTo(u, t, w, ridge);
     }
 
+    /** The next corner down an earlier slope that runs along t, if the plane passes above it. */
+    function downhill(u, t, w, from) {
+        const found = [-1, 1]
+            .filter((step) => [u - 1, u].some((at) => frame.has(at, t + Math.min(0, step), w)))
+            .map((step) => positionOf(u, t + step, w))
+            .filter((next) => next[U] === from[U] && excess(next) < -tolerance);
+        return found.length === 1 && isFree(u, t, w, T) ? found[0] : null;
+    }
+
     function slid(u, t, w, from) {
-        const inner = frame.position(u + 1, t, w);
+        const inner = positionOf(u + 1, t, w);
         const isCrossed = excess(inner) < -tolerance;
         const canLower = isFree(u, t, w, W);
-        const goesIn = isCrossed || !canLower || inner[U] - from[U] < STEPS - tolerance;
+        const lower = positionOf(u, t, w + 1);
+        // On an upright wall, however it slants in plan, the way down stays in that wall.
+        const isOnWall = lower[U] === from[U] && lower[T] === from[T];
+        const isNear = !isOnWall && inner[U] - from[U] < STEPS - tolerance;
+        const goesIn = isCrossed || !canLower || isNear;
         if (goesIn && excess(inner) <= 0 && isFree(u, t, w, U)) {
             if (!isCrossed) return inner;
             const ridge = crossing(from, inner);
@@ -58,8 +79,8 @@ function createClipper(frame, { columns, profile }, depth, run) {
             return ridge;
         }
         if (!canLower) return null;
-        const lower = frame.position(u, t, w + 1);
-        if (excess(lower) <= 0) return snapped(u, t, w, crossing(from, lower));
+        const below = downhill(u, t, w, from) ?? lower;
+        if (excess(below) <= 0) return snapped(u, t, w, crossing(from, below));
         return lower[W] - from[W] < STEPS ? slid(u, t, w + 1, lower) : null;
     }
 
@@ -72,7 +93,7 @@ function createClipper(frame, { columns, profile }, depth, run) {
 
     /** Plans a corner's move, and tells whether it was outside the plane. */
     function clipCorner(u, t, w) {
-        const from = frame.position(u, t, w);
+        const from = positionOf(u, t, w);
         if (excess(from) > 0) {
             const floor = profile.get(t);
             moveTo(
@@ -82,8 +103,10 @@ function createClipper(frame, { columns, profile }, depth, run) {
                 floor?.[W] >= w * STEPS ? lowered(u, t, w, floor) : slid(u, t, w, from),
             );
         } else if (excess(from) >= -tolerance && from[W] % STEPS !== 0) {
-            const isRidge = frame.position(u + 1, t, w)[W] > from[W];
+            const isRidge = positionOf(u + 1, t, w)[W] > from[W];
             moveTo(u, t, w, isRidge ? [u * STEPS, from[T], from[W]] : snapped(u, t, w, from));
+        } else if (excess(from) === 0) {
+            moveTo(u, t, w, from);
         }
         return excess(from) > 0;
     }
@@ -92,7 +115,7 @@ function createClipper(frame, { columns, profile }, depth, run) {
         frame.has(u, t, w)
             ? CORNER_STEPS.every(
                   (step) =>
-                      excess(frame.position(u + 1 - step[0], t + step[1], w + 1 - step[2])) >=
+                      excess(positionOf(u + 1 - step[0], t + step[1], w + 1 - step[2])) >=
                       -tolerance,
               )
             : excess([(u + 1) * STEPS, 0, (w + 1) * STEPS]) >= 0;

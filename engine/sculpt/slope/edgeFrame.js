@@ -20,7 +20,7 @@ export function isOnSlope(project, element, axis) {
     return [0, 1].every((t) => frame.shift(0, t, 0, W) === STEPS);
 }
 
-/** The lowest edge of the slope that an edge is a step of, or else that edge. */
+/** The lowest edge of the slope that an edge is a step of, with its `eaveAxis`; or else that edge. */
 export function eaveOf(project, element) {
     const axis = [0, 1, 2].find((at) => element.sides[at] && isOnSlope(project, element, at));
     if (axis === undefined) return element;
@@ -29,7 +29,7 @@ export function eaveOf(project, element) {
     for (let u = 0, top = 0; ; u--) {
         const next = topBeside(frame, { u, t: 0, top }, -1, 0);
         if (next === null || drop(u - 1, next, 0) + drop(u - 1, next, 1) <= 0) {
-            return { ...element, cell: frame.cell(u, 0, top) };
+            return { ...element, cell: frame.cell(u, 0, top), eaveAxis: axis };
         }
         top = next;
     }

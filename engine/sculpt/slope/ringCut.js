@@ -3,6 +3,7 @@ import { SQUARE } from '../../geometry/plane.js';
 import { overEntries, overItems } from '../../jobs.js';
 import { STEPS } from '../../project/lattice.js';
 import { clamp } from '../../vector.js';
+import { chamferAt, chamferTarget, cornerDistance, withCornersWhole } from './chamfers.js';
 import { columnKey, floodSurface, freedomTest, refuseIfTooDeep, T, U, W } from './columns.js';
 import { cornerReader, distanceField } from './distanceField.js';
 
@@ -30,7 +31,7 @@ function steepPitch(inset, run) {
         const uphill = isRidge ? Math.min(HALF, wanted) : wanted;
         return { uphill, down: Math.min((w + 1) * STEPS, depthAt(distance + uphill)) };
     }
-    return { radius: inset, rows: inset * run, depthAt, aim };
+    return { radius: inset, rows: inset * run, depthAt, aim, isSteep: true };
 }
 
 /** Where a corner of the distance field goes at row w, given the pushes that it has already. */
@@ -67,15 +68,27 @@ function* ringColumns(frame, { ring, start }, field) {
 export function* ringCut(frame, plan, depth) {
     const { ring, run, rows, isSteep, headroom } = plan;
     const pitch = (isSteep ? steepPitch : shallowPitch)(depth, run);
-    const radius = pitch.radius + headroom * run;
-    const field = yield* distanceField(frame, ring.gaps, radius, Math.min(rows, pitch.rows + 1));
+    const { chamfers } = ring;
+    // A chamfer's plane begins further in than the rim that the field measures from.
+    const radius = Math.max(pitch.radius + headroom * run, ...chamfers.map(({ size }) => size));
+    const whole = withCornersWhole(frame, ring);
+    const field = yield* distanceField(
+        whole.frame,
+        whole.gaps,
+        radius,
+        Math.min(rows, pitch.rows + 1),
+    );
     const cornerAt = cornerReader(field);
     const cornersOf = ({ u, t }) => SQUARE.map((step) => cornerAt(u + step[0], t + step[1]));
     const columns = yield* ringColumns(frame, plan, field);
 
     yield* overItems([...columns.values()], (column) => {
         const rises = cornersOf(column).some(({ distance }) => distance > column.distance);
-        const highest = column.distance * STEPS + (rises ? STEPS : HALF);
+        const { u, t } = column;
+        const chamfer = chamferAt(chamfers, u + 0.5, t + 0.5);
+        const highest = chamfer
+            ? cornerDistance(chamfer, u + 0.5, t + 0.5) + STEPS
+            : column.distance * STEPS + (rises ? STEPS : HALF);
         column.kept = clamp(Math.floor(pitch.depthAt(highest) / STEPS), column.top, column.floor);
     });
     refuseIfTooDeep(columns);
@@ -94,10 +107,23 @@ export function* ringCut(frame, plan, depth) {
         if (column.kept === column.floor) return;
         for (const corner of cornersOf(column)) {
             const { u, t, isRidge } = corner;
-            const distance = corner.distance * STEPS;
+            const chamfer = chamferAt(chamfers, u, t);
+            const distance = chamfer ? cornerDistance(chamfer, u, t) : corner.distance * STEPS;
             const end = Math.min(column.floor + 1, pitch.depthAt(distance) / STEPS);
             for (let w = column.kept; w < end; w++) {
                 if (known.get(u, t, w) !== undefined) continue;
+                if (chamfer) {
+                    const from = frame.position(u, t, w);
+                    // Below the eave, the wall's own corners stay.
+                    const isWall = w * STEPS >= pitch.depthAt(0);
+                    addTarget(
+                        u,
+                        t,
+                        w,
+                        isWall ? from : chamferTarget(chamfer, [u, t, w], from, pitch),
+                    );
+                    continue;
+                }
                 const aim = pitch.aim(distance, isRidge, w);
                 addTarget(u, t, w, targetOf(frame, isFree, corner, w, aim, isSteep));
                 if (corner.isInner) innerCorners.push([corner, w]);

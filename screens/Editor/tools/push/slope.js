@@ -2,6 +2,7 @@ import { i18n } from '../../../../constants/index.js';
 import { mirrorAxes } from '../../../../data/store/mirrorStore.js';
 import { pickCrease } from '../../../../engine/picking/pickCrease.js';
 import { pushAxes } from '../../../../engine/sculpt/push.js';
+import { crestOf } from '../../../../engine/sculpt/slope/crest.js';
 import { eaveOf } from '../../../../engine/sculpt/slope/edgeFrame.js';
 import { cutSlope, planSlope } from '../../../../engine/sculpt/slope/slope.js';
 import { pointsPerBlockStep } from '../dragConstraint.js';
@@ -11,7 +12,9 @@ import SlopeOptions from './SlopeOptions.js';
 
 function pick(project, hit) {
     const crease = pickCrease(project, hit);
-    return crease && eaveOf(project, crease);
+    if (crease === null) return null;
+    const takesAll = (usePushSettings.getState().reach ?? 'all') === 'all';
+    return eaveOf(project, takesAll ? crestOf(project, crease) : crease);
 }
 
 function plan(stage, element, reach, { axis }) {
