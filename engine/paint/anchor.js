@@ -1,10 +1,13 @@
 import { isShownSolid } from '../project/project.js';
+import { directionToLocal } from '../project/transform.js';
 import { remembered } from '../remembered.js';
+import { cross } from '../vector.js';
 import { createSurface } from './surface/surface.js';
 import { surfacePointOn, texelCentre } from './surface/surfacePoint.js';
 
 // An anchor is a surface point as plain data, which outlasts its view: `{ objectId, cell, face, uv,
-// turn }`. `turn` is the quarter turns, anticlockwise in the face's tile, that are upright there.
+// turn }`. `turn` is the quarter turns, anticlockwise in the face's tile, that are upright there. One
+// that holds a picture also has the `screenRight` of an Area (drag.js).
 
 export const anchorOf = ({ faceChart: { face }, u, v }, turn) => ({
     objectId: face.surface.objectId,
@@ -14,10 +17,19 @@ export const anchorOf = ({ faceChart: { face }, u, v }, turn) => ({
     turn,
 });
 
+/** The direction, in the object, that runs to the right of a view at a surface point. */
+export const screenRightAt = (view, surfacePoint) =>
+    cross(
+        view.sight(surfacePoint, surfacePoint),
+        directionToLocal(surfacePoint.faceChart.face.surface.transform, view.up),
+    );
+
 /** The anchor under a point of a view, or null. */
 export function anchorAt(view, point) {
     const surfacePoint = view.locate(point);
-    return surfacePoint && anchorOf(surfacePoint, view.turnAt(surfacePoint));
+    if (surfacePoint === null) return null;
+    const screenRight = screenRightAt(view, surfacePoint);
+    return { ...anchorOf(surfacePoint, view.turnAt(surfacePoint)), screenRight };
 }
 
 /** Whether an anchor's object is still there to be seen. */
@@ -47,7 +59,8 @@ export function areaFinder(edit) {
         const face = surfaceOf(anchor.objectId).findFace(...anchor.cell, anchor.face);
         if (face === null) return null;
         const surfacePoint = texelCentre(face, ...anchor.uv);
-        return { surfacePoint, turn: (anchor.turn + turns) & 3, width, height, origin };
+        const [turn, { screenRight }] = [(anchor.turn + turns) & 3, anchor];
+        return { surfacePoint, turn, width, height, origin, screenRight, turns };
     }
 
     return { surfaceOf, areaAt };

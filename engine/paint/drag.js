@@ -1,9 +1,11 @@
 import { objectSummary } from '../project/bounds.js';
 import { STEPS } from '../project/lattice.js';
 import { add, clamp, length, subtract, times } from '../vector.js';
+import { screenRightAt } from './anchor.js';
 import { isUsable } from './brush/resample.js';
 import { pathSeenAlong } from './hiddenPath.js';
 import { chartUv } from './surface/chart.js';
+import { decalOffset, isCurved } from './surface/decal.js';
 import { QUARTER_TURNS } from './surface/halfEdge.js';
 import { unfoldedRun } from './surface/planeSection.js';
 import { positionOf, texelCentre } from './surface/surfacePoint.js';
@@ -59,7 +61,17 @@ export function measureDrag(view, start, sample, { keepsHeading = false } = {}) 
  * @property {number} width
  * @property {number} height
  * @property {number[]} origin - The column and row, from the top left, that hold the surface point.
+ * @property {number[]} screenRight - In the object. A decal goes by this and `turns`, not by `turn`.
+ * @property {number} [turns] - Quarters from upright, anticlockwise.
  */
+
+/** Over a curve, where texels are no measure, the cells of a decal to a path's end; else null. */
+function offsetOverCurve(area, path, limit) {
+    const isTooLong = path?.length > limit / 2;
+    if (!path || isTooLong || !isCurved(path.map(({ faceChart }) => faceChart.face))) return null;
+    const { faceChart, toU, toV } = path[path.length - 1];
+    return decalOffset(area, { faceChart, u: toU, v: toV })?.map(Math.round) ?? null;
+}
 
 /** The Area from the texel where a drag began to that of a sample, up to `limit` texels a side. */
 export function draggedArea(view, start, sample, limit) {
@@ -69,11 +81,15 @@ export function draggedArea(view, start, sample, limit) {
     const dv = Math.floor(start.v + drag.dv) - Math.floor(start.v);
     const turn = view.turnAt(start);
     const [cos, sin] = QUARTER_TURNS[turn];
-    const [right, up] = [cos * du + sin * dv, cos * dv - sin * du].map((at) =>
+    const surfacePoint = texelCentre(start.faceChart.face, start.u, start.v);
+    const screenRight = screenRightAt(view, start);
+    const offset = offsetOverCurve({ surfacePoint, screenRight }, drag.path, limit);
+    const [right, up] = (offset ?? [cos * du + sin * dv, cos * dv - sin * du]).map((at) =>
         clamp(at, 1 - limit, limit - 1),
     );
     return {
-        surfacePoint: texelCentre(start.faceChart.face, start.u, start.v),
+        surfacePoint,
+        screenRight,
         turn,
         width: Math.abs(right) + 1,
         height: Math.abs(up) + 1,

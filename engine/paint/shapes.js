@@ -2,7 +2,8 @@ import { atOnce } from '../jobs.js';
 import { draggedArea, isSameArea } from './drag.js';
 import { createPainter } from './ink/painter.js';
 import { withDefaults } from './settings.js';
-import { coverCells, layOut } from './surface/layout.js';
+import { layingOn, valuesOver } from './surface/decal.js';
+import { coverCells } from './surface/layout.js';
 
 /** A box or oval stops growing at this many texels a side. */
 const SHAPE_LIMIT = 320;
@@ -64,8 +65,10 @@ const beginShape = (insetsOf) => (edit, view, chosenSettings, firstSample) => {
         if (area === null || (drawn !== null && isSameArea(area, drawn))) return;
         drawn = area;
         coverage.clear();
-        const bits = shapeBits(insetsOf, area, settings);
-        const layout = layOut(area);
+        const layout = yield* layingOn(area);
+        // A decal's thinnest line would slip between the longer texels of a slope.
+        const size = Math.max(settings.size, layout.cells ? 2 : 1);
+        const bits = valuesOver(layout, shapeBits(insetsOf, area, { ...settings, size }));
         yield 0;
         coverCells(layout, bits, (face) => coverage.maskOn(face).rings[0]);
         yield* flushing();

@@ -1,17 +1,21 @@
 import { atOnce } from '../jobs.js';
 import { directionToWorld } from '../project/transform.js';
 import { Refusal } from '../Refusal.js';
-import { dot } from '../vector.js';
+import { dot, times } from '../vector.js';
 import { areaFinder } from './anchor.js';
 import { createMirror, flipped } from './ink/mirror.js';
 import { createPainter } from './ink/painter.js';
 import { withDefaults } from './settings.js';
-import { coverCells, layOut } from './surface/layout.js';
+import { layingOn, valuesOver } from './surface/decal.js';
+import { coverCells } from './surface/layout.js';
 import { texelAt } from './surface/rows.js';
 import { directionOn, texelCentre, uprightTurn } from './surface/surfacePoint.js';
 
 /** The largest lettering, in texels. */
 export const TEXT_LIMIT = { width: 1024, height: 128 };
+
+// Over a curve a letter's pixels are as long as a slope's texels, so that no stroke drops out.
+const DECAL_CELL = 1.5;
 
 /** The Areas opposite one, each the right way round, so that lettering there still reads. */
 function areasOpposite(mirror, area, turns) {
@@ -30,7 +34,10 @@ function areasOpposite(mirror, area, turns) {
                 0;
             return agrees ? area.origin[side] : size - 1 - area.origin[side];
         });
-        return [{ ...area, surfacePoint, turn, origin }];
+        const across = flipped(area.screenRight, axes, 0);
+        const isBackwards = dot(across, directionOn(surfacePoint.faceChart, turn - turns)) < 0;
+        const screenRight = times(across, isBackwards ? -1 : 1);
+        return [{ ...area, surfacePoint, turn, origin, screenRight }];
     });
 }
 
@@ -63,13 +70,13 @@ export function beginText(edit, chosenSettings) {
         isCut = false;
         painter.coverage.clear();
         for (const copy of copies) {
-            const layout = layOut(copy);
+            const layout = yield* layingOn(copy, DECAL_CELL);
             const { region } = layout;
             yield 0;
             // Lettering across a mirror plane is its own copy.
             if (regions.some((other) => overlap(region, other))) continue;
             regions.push(region);
-            if (coverCells(layout, mask.bits, rowsOn) > 0) isCut = true;
+            if (coverCells(layout, valuesOver(layout, mask.bits), rowsOn) > 0) isCut = true;
             yield 0;
         }
         yield* painter.flushing();

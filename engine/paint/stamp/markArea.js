@@ -2,30 +2,68 @@ import { Refusal } from '../../Refusal.js';
 import { remembered } from '../../remembered.js';
 import { anchorOf } from '../anchor.js';
 import { draggedArea, isSameArea } from '../drag.js';
+import { layOn, valuesByCell, valuesOver } from '../surface/decal.js';
 import { quartersOf } from '../surface/halfEdge.js';
-import { coverCells, layOut } from '../surface/layout.js';
+import { coverCells } from '../surface/layout.js';
 import { noRows } from '../surface/rows.js';
 import { tileOf } from '../surface/surface.js';
-import { texelCentre } from '../surface/surfacePoint.js';
+import { texelCentre, uprightTurn } from '../surface/surfacePoint.js';
 import { PICTURE_LIMIT } from './picture.js';
+
+// A decal resamples. So that it can be put back unchanged, a picture that was taken from one keeps
+// what each texel had, as `{ cells, slots }`.
+const takenFromDecals = new WeakMap();
+
+/** A picture's slots, in the order of the texels that it is laid on. */
+export function slotsOver(layout, picture) {
+    const { cells, slots } = takenFromDecals.get(picture) ?? {};
+    const liesAsTaken =
+        cells &&
+        cells.length === layout.cells?.length &&
+        cells.every((cell, at) => cell === layout.cells[at]);
+    return liesAsTaken ? slots : valuesOver(layout, picture.cells);
+}
+
+/** A decal's area, held by the texel that is nearest its middle. */
+function centredDecal(area, { windows, texels, cells }) {
+    const { width, height } = area;
+    const originOf = (at) => [cells[at] % width, Math.floor(cells[at] / width)];
+    let [best, least] = [-1, Infinity];
+    windows.forEach((window, at) => {
+        const [column, row] = originOf(at);
+        const distance = (2 * column - width) ** 2 + (2 * row - height) ** 2;
+        if (window !== null && distance < least) [best, least] = [at, distance];
+    });
+    if (best < 0) return area;
+    const { face } = windows[best].faceChart;
+    const surfacePoint = texelCentre(face, texels[best] & 15, texels[best] >> 4);
+    return {
+        ...area,
+        surfacePoint,
+        turn: uprightTurn(surfacePoint.faceChart),
+        origin: originOf(best),
+    };
+}
 
 /**
  * The same area unfolded about its middle, as a stamp is placed, unless a tear leaves that blank.
  */
 function centred(area) {
     const { width, height } = area;
-    const { windows, texels } = layOut(area);
+    const layout = layOn(area);
+    if (layout.cells) return centredDecal(area, layout);
+    const { windows, texels } = layout;
     const origin = [(width - 1) >> 1, height >> 1];
     const cell = origin[0] + origin[1] * width;
     if (windows[cell] === null) return area;
     const { faceChart, cos, sin } = windows[cell];
     const surfacePoint = texelCentre(faceChart.face, texels[cell] & 15, texels[cell] >> 4);
-    return { surfacePoint, turn: quartersOf(cos, sin), width, height, origin };
+    return { ...area, surfacePoint, turn: quartersOf(cos, sin), origin };
 }
 
 function readPicture({ entries }, { width, height, windows, texels }) {
     const slots = new Map();
-    const cells = new Uint16Array(width * height);
+    const cells = new Uint16Array(windows.length);
     let window = null;
     let tile = null;
     for (let cell = 0; cell < cells.length; cell++) {
@@ -53,7 +91,7 @@ export function markArea(view, firstSample) {
         const next = draggedArea(view, start, sample, PICTURE_LIMIT);
         if (next !== null && (area === null || !isSameArea(next, area))) {
             area = next;
-            marked = { width: area.width, height: area.height, region: layOut(area).region };
+            marked = { width: area.width, height: area.height, region: layOn(area).region };
         }
         return marked;
     }
@@ -61,12 +99,19 @@ export function markArea(view, firstSample) {
     function take() {
         if (area.width * area.height === 1) throw new Refusal('painting.markNeedsDrag');
         const taken = centred(area);
-        const layout = layOut(taken);
+        const layout = layOn(taken);
         const picture = { ...readPicture(view.project.palette, layout), origin: taken.origin };
         if (picture.colours.length === 0) throw new Refusal('painting.noPaint');
         const source = new Map();
         coverCells(layout, picture.cells, (face) => remembered(source, face, noRows));
-        const anchor = anchorOf(taken.surfacePoint, taken.turn);
+        if (layout.cells) {
+            takenFromDecals.set(picture, { cells: layout.cells, slots: picture.cells });
+            picture.cells = valuesByCell(layout, picture.cells);
+        }
+        const anchor = {
+            ...anchorOf(taken.surfacePoint, taken.turn),
+            screenRight: taken.screenRight,
+        };
         return { picture, anchor, region: layout.region, source };
     }
 

@@ -8,9 +8,10 @@ import { createStencil, MASKED } from '../ink/ink.js';
 import { createMirror } from '../ink/mirror.js';
 import { createMixer } from '../ink/mixer.js';
 import { withDefaults } from '../settings.js';
-import { layOut } from '../surface/layout.js';
+import { layingOn } from '../surface/decal.js';
 import { forEachTexel } from '../surface/rows.js';
 import { blockColourOf } from '../surface/surface.js';
+import { slotsOver } from './markArea.js';
 
 const blankInk = () => new Int32Array(TILE_TEXELS).fill(MASKED);
 
@@ -84,9 +85,9 @@ export function beginStamp(edit, chosenSettings, lifted = new Map()) {
             indexesOf(picture.colours),
         );
         yield 0;
-        const layout = layOut(area);
+        const layout = yield* layingOn(area);
         yield 0;
-        const placed = inksOf(layout, picture.cells, indexes);
+        const placed = inksOf(layout, slotsOver(layout, picture), indexes);
         const { inks } = placed;
         isCut = placed.isCut;
         if (mirror !== null) yield* addImages(inks, mirror);
