@@ -28,6 +28,7 @@ export default {
         surface: 'tap to flood across edges',
         blocks: 'tap to recolour whole blocks',
         everywhere: 'tap a colour to replace all of it',
+        shadeAll: 'tap to shade the whole model',
     },
     done: 'Done',
     more: 'More tools',

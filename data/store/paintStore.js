@@ -10,6 +10,8 @@ const defaultsOf = (...names) =>
 const REMEMBERED = {
     ...defaultsOf('size', 'shape', 'hardness', 'pressure', 'keepToFace'),
     ...defaultsOf('snap', 'wrap', 'filled', 'fillMode', 'endColour'),
+    // Fill's mode from before an edge stencil was chosen.
+    plainFillMode: DEFAULT_SETTINGS.fillMode,
     gradientArea: 'surface',
     // null, or a key of `stencils`, which keep their own settings while not in use.
     stencilKind: null,
@@ -57,6 +59,16 @@ useToolStore.subscribe((now, before) => {
         shade: null,
         stencilKind: stencilKind === 'tile' ? null : stencilKind,
     }));
+});
+
+// An edge stencil brings Everywhere with it, so that one tap wears the whole model. Left behind,
+// that mode would make the next plain fill recolour far more than was meant.
+usePaintStore.subscribe(({ stencilKind, fillMode, plainFillMode }, before) => {
+    if (stencilKind === before.stencilKind || fillMode !== before.fillMode) return;
+    if (stencilKind === 'edges')
+        usePaintStore.setState({ fillMode: 'everywhere', plainFillMode: fillMode });
+    else if (before.stencilKind === 'edges' && fillMode === 'everywhere')
+        usePaintStore.setState({ fillMode: plainFillMode });
 });
 
 export const hideCanvas = () => usePaintStore.setState({ canvasShown: false });

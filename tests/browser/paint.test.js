@@ -219,10 +219,12 @@ test('by touch on a phone: a box is moved, a PNG stamped and flipped, and edges 
     await artist.press('Stencil');
     await artist.press('Outer edges');
     await artist.press('Close');
+    await app.see('Fill: tap to shade the whole model');
     await artist.tap(texel(14, 8));
     await artist.press('Blue');
     await app.button('Switch off Lighten').waitFor({ state: 'detached' });
     await artist.press('Switch off Outer edges');
+    await app.see(/^Fill: tap to flood/);
     await artist.press('Done');
     await app.see('Saved');
 

@@ -27,11 +27,14 @@ export function* hasColour(project, objects, index) {
     return blocks[index] + texels[index] > 0;
 }
 
-/** The blocks of a chunk that may show a colour: painted ones, and its own that are not buried. */
+/**
+ * The blocks of a chunk that may show a colour, or any for null: painted ones, and its own that are
+ * not buried.
+ */
 function candidatesIn(chunk, colour, mayBeCut) {
     const slot = chunk.table.indexOf(colour);
     const found = new Set(Array.from(chunk.tiles.keys(), tileCellIndex));
-    if (slot < 0) return found;
+    if (slot < 0 && colour !== null) return found;
     const { rows, slots } = readCells(chunk);
     const inner = mayBeCut ? NO_ROWS : rows;
     const outer = new Int32Array(CHUNK_ROWS);
@@ -41,7 +44,7 @@ function candidatesIn(chunk, colour, mayBeCut) {
         outer[row] =
             rows[row] & ~(isAtBorder ? 0 : around & (inner[row] << 1) & (inner[row] >>> 1));
     }
-    forEachBit(outer, (index) => slots[index] === slot && found.add(index));
+    forEachBit(outer, (index) => (colour === null || slots[index] === slot) && found.add(index));
     return found;
 }
 
@@ -64,12 +67,12 @@ function* addTexelsShowing(region, surface, chunk, colour, openOn, mayBeCut) {
 }
 
 /**
- * A job that gives the region of all the texels of some objects that show a palette index, or null
- * as soon as it has more than `limit` faces.
+ * A job that gives the region of all the texels of some objects that show a palette index, or any
+ * for null. It gives null as soon as that has more than `limit` faces.
  */
 export function* regionShowing(project, objects, colour, limit) {
     const region = new Map();
-    const openOn = matcherFor(new Set([colour]));
+    const openOn = matcherFor(colour === null ? null : new Set([colour]));
     const cutIds = new Set([...project.objects.values()].flatMap(({ cutTargets }) => cutTargets));
     const share = 1 / objects.reduce((sum, { id }) => sum + volumeOf(project, id).chunks.size, 0);
     let done = 0;

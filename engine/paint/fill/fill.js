@@ -91,8 +91,8 @@ function* paintRegion(edit, region, settings, inkOn, mix) {
 
 /**
  * A job that replaces the colour at a surface point in every object within reach. Through a stencil
- * it paints what shows that colour, and leaves the blocks. Both halves of a model are reached
- * anyway, so Mirror only folds the stencil's pattern.
+ * it paints what shows that colour, or shades every colour, and leaves the blocks. Both halves of a
+ * model are reached anyway, so Mirror only folds the stencil's pattern.
  */
 function* fillEverywhere(edit, { faceChart: { face }, u, v }, settings, mirror, screenUp) {
     const { project } = edit;
@@ -103,9 +103,10 @@ function* fillEverywhere(edit, { faceChart: { face }, u, v }, settings, mirror, 
     const tapped = shownAt(face, texelAt(u, v));
     const { reached, spared } = objectsInReach(project);
     yield 0;
+    const sought = stencil && settings.shade !== null ? null : tapped;
 
     function* paintThroughStencil() {
-        const search = regionShowing(project, reached, tapped, FILL_FACE_LIMIT);
+        const search = regionShowing(project, reached, sought, FILL_FACE_LIMIT);
         const region = yield* asPart(search, 0, 0.5);
         if (region === null) throw tooManyFaces();
         const inkOn = createInk(edit, settings, mirror, screenUp);
@@ -116,7 +117,8 @@ function* fillEverywhere(edit, { faceChart: { face }, u, v }, settings, mirror, 
         ? paintThroughStencil()
         : replaceColour(edit, reached, tapped, mix(tapped, tapped, ink, 0));
     if (!(yield* asPart(job, 0, 0.9))) warn('painting.nothingToFill');
-    else if (yield* asPart(hasColour(project, spared, tapped), 0.9, 1)) warn('colours.spared');
+    else if (sought !== null && (yield* asPart(hasColour(project, spared, tapped), 0.9, 1)))
+        warn('colours.spared');
 }
 
 /**

@@ -24,8 +24,12 @@ function spread(rows, open) {
     return rows;
 }
 
-/** Gives the function from a face chart to its texels that show one of `colours`, or to null. */
+/**
+ * Gives the function from a face chart to its texels that show one of `colours` (any, if that is
+ * null), or to null.
+ */
 export function matcherFor(colours) {
+    if (colours === null) return ({ chart }) => chart.touched;
     const byChart = new Map();
     return ({ face, chart }) => {
         const tile = tileOf(face);
@@ -54,7 +58,7 @@ export function matcherFor(colours) {
  */
 export function* flood({ faceChart: first, u, v }, colours, admits, limit) {
     const texel = texelAt(u, v);
-    const openOn = colours === null ? ({ chart }) => chart.touched : matcherFor(colours);
+    const openOn = matcherFor(colours);
     const filled = new Map();
     const queue = [];
 

@@ -11,19 +11,13 @@ import { STEPS } from '../../../engine/project/lattice.js';
 import Popover from '../Controls/Popover.js';
 import { stencilName } from '../tools/paint/reminders.js';
 
-function chooseEdges(side) {
-    changeStencil('edges', { side });
-    // So that one tap of Fill reaches every edge of the model.
-    usePaintStore.setState({ fillMode: 'surface' });
-}
-
 const CHOICES = {
     none: () => usePaintStore.setState({ stencilKind: null }),
     stripes: () => changeStencil('stripes'),
     speckle: () => changeStencil('speckle', { grain: 'none' }),
     wood: () => changeStencil('speckle', { grain: 'level' }),
-    outer: () => chooseEdges('outer'),
-    inner: () => chooseEdges('inner'),
+    outer: () => changeStencil('edges', { side: 'outer' }),
+    inner: () => changeStencil('edges', { side: 'inner' }),
     tile: () => changeStencil('tile'),
 };
 

@@ -181,6 +181,23 @@ test('opacity mixes the new colour, and an edge stencil finds every outer edge',
     assert.equal(paintedTexels(model).length, 6 * (4 * 47 + 4 * 15));
 });
 
+test('a shade through an edge stencil wears every colour of every object, as a tap on each would', () => {
+    const wear = { shade: 'lighten', stencil: { kind: 'edges', side: 'outer', width: 2 } };
+    const [whole, inTurn] = [0, 1].map(() => {
+        const model = boxes('0,0,0 3,3,3', '5,0,0 6,1,1');
+        const apart = () => fromFront(model.project, [5.5, 0.5, 1]);
+        fillAt(model, apart(), { fillMode: 'blocks', colour: BLUE });
+        return { ...model, apart, cube: () => fromFront(model.project, [1.5, 1.5, 3]) };
+    });
+    const copyId = addCopy(whole, 'Copy');
+    fillAt(whole, whole.cube(), { ...EVERYWHERE, ...wear });
+    for (const view of [inTurn.cube, inTurn.apart])
+        fillAt(inTurn, view(), { fillMode: 'surface', ...wear });
+    assert.equal(new Set(paintedTexels(inTurn).map(({ colour }) => colour.rgb)).size, 2);
+    for (const objectId of [whole.objectId, copyId])
+        assert.deepEqual(paintedTexels({ ...whole, objectId }), paintedTexels(inTurn));
+});
+
 test("the model's colours are its blocks', then its paint's from the commonest", () => {
     const model = boxes('0,0,0 2,1,1');
     const view = () => fromFront(model.project, [0.5, 0.5, 1]);

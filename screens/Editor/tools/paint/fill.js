@@ -1,4 +1,4 @@
-import { paintSettings, usePaintStore } from '../../../../data/store/paintStore.js';
+import { paintSettings, stencilInUse, usePaintStore } from '../../../../data/store/paintStore.js';
 import { noteColourUsed } from '../../../../data/store/toolStore.js';
 import { fill, FILL_MODES } from '../../../../engine/paint/index.js';
 import FillOptions from '../../Paint/FillOptions.js';
@@ -13,6 +13,12 @@ export const fillAt = ({ view }, settings, point, endPoint) =>
         (wasOnModel) => wasOnModel && settings.shade === null && noteColourUsed(),
     );
 
+function hintOf(mode) {
+    const state = usePaintStore.getState();
+    const shadesAll = mode === 'everywhere' && state.shade !== null && stencilInUse(state) !== null;
+    return [`paint.hints.${shadesAll ? 'shadeAll' : mode}`];
+}
+
 export default {
     id: 'fill',
     name: 'paint.tools.fill',
@@ -21,7 +27,7 @@ export default {
     modes: FILL_MODES.map((id) => ({
         id,
         name: `paint.fillModes.${id}`,
-        hint: `paint.hints.${id}`,
+        hint: () => hintOf(id),
     })),
     modeKey: 'fillMode',
     gesture: (target, pointer) => ({
