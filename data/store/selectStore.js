@@ -16,7 +16,7 @@ export const useSelectStore = create(() => ({
     // Whether a tap takes the blocks of one colour, rather than a joined part.
     byColour: false,
     // A BlockSelection (engine/blocks/blockSelection.js), or null. After Duplicate it also has
-    // `copiedFrom`, the low corner of its original.
+    // `copiedFrom`, the middle of its original's base.
     blocks: null,
     // The last duplicated objects, `{ ids, copiedFrom }`.
     lastCopy: null,

@@ -13,9 +13,10 @@ import { flipInPlace, translation, turnInPlace } from '../../../../engine/geomet
 import { boxSize } from '../../../../engine/project/bounds.js';
 import { ownAxis, transformOf } from '../../../../engine/project/transform.js';
 import { Refusal } from '../../../../engine/Refusal.js';
-import { alongAxis, subtract } from '../../../../engine/vector.js';
+import { alongAxis } from '../../../../engine/vector.js';
 import { runJob } from '../../runJob.js';
 import { nextObjectName } from '../../treeEdits.js';
+import { footOf, stepFrom } from './copyStep.js';
 import { named } from './objectActions.js';
 import { axisAcross } from './screenAxis.js';
 
@@ -43,16 +44,16 @@ export function changeBlocks(command) {
 
 function duplicate(stage) {
     changeBlocks(function* (edit, blocks, ownAxisOf) {
-        const { bounds, copiedFrom = bounds.min } = blocks;
-        let offset = subtract(bounds.min, copiedFrom);
-        if (offset.every((cells) => cells === 0)) {
+        const { bounds, copiedFrom = footOf(bounds) } = blocks;
+        let offset = stepFrom(copiedFrom, bounds);
+        if (offset === null) {
             const across = axisAcross(stage.camera());
             const { axis, sign } = ownAxisOf(across.axis);
             offset = alongAxis(axis, across.sign * sign * boxSize(bounds)[axis]);
         }
         return {
             ...(yield* duplicateBlocks(edit, blocks, translation(offset))),
-            copiedFrom: bounds.min,
+            copiedFrom: footOf(bounds),
         };
     });
 }

@@ -12,6 +12,7 @@ import { deleteObjects } from '../../../../engine/tree/objects.js';
 import { measureObjects, moveObjects, turnObjects } from '../../../../engine/tree/placement.js';
 import { alongAxis, subtract } from '../../../../engine/vector.js';
 import { runJob } from '../../runJob.js';
+import { footOf, stepFrom } from './copyStep.js';
 import { axisAcross } from './screenAxis.js';
 
 const COPY_GAP = 1;
@@ -47,10 +48,9 @@ const arrange = (command, onDone) =>
 /** How far the selection has come from its original if it is the last copy; or else, beside it. */
 function copyOffset(stage, box) {
     const { lastCopy } = useSelectStore.getState();
-    if (lastCopy?.ids === useEditorStore.getState().selection) {
-        const offset = subtract(box.min, lastCopy.copiedFrom).map(Math.round);
-        if (offset.some((blocks) => blocks !== 0)) return offset;
-    }
+    const isLastCopy = lastCopy?.ids === useEditorStore.getState().selection;
+    const step = isLastCopy ? stepFrom(lastCopy.copiedFrom, box) : null;
+    if (step !== null) return step;
     const { axis, sign } = axisAcross(stage.camera());
     return alongAxis(axis, sign * (Math.ceil(boxSize(box)[axis]) + COPY_GAP));
 }
@@ -59,7 +59,7 @@ function duplicate(stage) {
     function* command(edit, originals, box) {
         const offset = copyOffset(stage, box);
         const ids = yield* duplicateObjects(edit, originals, offset);
-        return { ids, copiedFrom: subtract((yield* boxOf(edit.project, ids)).min, offset) };
+        return { ids, copiedFrom: subtract(footOf(yield* boxOf(edit.project, ids)), offset) };
     }
     return arrange(command, (lastCopy) => {
         selectObjects(lastCopy.ids);
