@@ -10,6 +10,7 @@ export default {
     },
     switches: { orthographic: 'Orthographic', solo: 'Solo', flatLight: 'Flat light' },
     soloOn: 'Solo on',
+    soloEnded: 'Solo is off, to show what was added',
     help: 'Help',
     gestures: [
         ['Tap', 'use the tool'],

@@ -52,6 +52,12 @@ test('tools work from the sides in orthographic, and Solo keeps them to one obje
     await artist.cover([-3, 0.5, -1.5], [-3, 0.5, 1.5]);
     await app.see('108 blocks');
 
+    // Solo would show a copy in place of its original.
+    await artist.press('Select');
+    await app.page.getByTestId('gizmo-y').waitFor();
+    await artist.press('Duplicate');
+    await app.see('Solo is off, to show what was added');
+
     await artist.press('Views');
     await artist.press('Help');
     const last = await app.page.getByText('undo, redo', { exact: true }).boundingBox();

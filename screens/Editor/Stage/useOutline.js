@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useId } from 'react';
 
 import { useEditorStore } from '../../../data/store/editorStore.js';
+import { useViewStore } from '../../../data/store/viewStore.js';
 import { overItems } from '../../../engine/jobs.js';
 import { worldBounds, worldBox } from '../../../engine/project/bounds.js';
 import { objectsInView } from '../../../engine/project/project.js';
@@ -20,8 +21,9 @@ function* boxesOf(project, ids) {
 
 /** The boxes round `each` of these objects that is in view, and round them `all`; at first null. */
 export function useBoxes({ document: { project } }, ids) {
-    const version = useEditorStore(
-        ({ treeRevision, undoCursor, blockCount }) => `${treeRevision} ${undoCursor} ${blockCount}`,
+    const solo = useViewStore((state) => state.solo);
+    const version = useEditorStore(({ treeRevision, undoCursor, blockCount, activeObjectId }) =>
+        [treeRevision, undoCursor, blockCount, solo && activeObjectId].join(),
     );
     return useJobResult(
         useCallback(() => version && boxesOf(project, ids), [project, ids, version]),
