@@ -7,4 +7,6 @@ export default {
     pushTooLarge: 'Too large: push at most {{limit}} blocks at once',
     slopeTooDeep: 'Too large: a slope cuts away at most {{limit}} blocks',
     slopeTooWide: 'Too large: a slope crosses at most {{limit}} blocks',
+    tooShort: 'Drag further to move it a step',
+    wrongWay: 'It goes no further that way. Drag the other way',
 };

@@ -8,10 +8,22 @@ import { Refusal } from '../../engine/Refusal.js';
  */
 export const useToastStore = create(() => ({ toast: null, covered: 0 }));
 
-export const showToast = (code, values = {}, action) =>
+const GLANCE_MS = 1500;
+
+let shownAt = 0;
+
+export function showToast(code, values = {}, action) {
+    shownAt = Date.now();
     useToastStore.setState({ toast: { code, values, action } });
+}
 
 export const hideToast = () => useToastStore.setState({ toast: null });
+
+/** For when the user has moved on: a message that has been seen, and offers nothing, makes way. */
+export function retireToast() {
+    const { toast } = useToastStore.getState();
+    if (toast !== null && !toast.action && Date.now() - shownAt >= GLANCE_MS) hideToast();
+}
 
 /** Says why the engine refused. Any other error is a fault, and is thrown again. */
 export function explain(error) {

@@ -4,7 +4,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { i18n } from '../../constants/index.js';
 import { useEditorStore } from '../../data/store/editorStore.js';
-import { attempt, showToast } from '../../data/store/toastStore.js';
+import { attempt, retireToast, showToast } from '../../data/store/toastStore.js';
 import { commitTypedText } from '../useCommittedText.js';
 import { IDLE, recognise } from './recognise.js';
 import { createToolDriver } from './toolDriver.js';
@@ -34,6 +34,7 @@ function press(driver, pointer) {
         return 'never';
     }
     if (pointer.kind === 'pen') touchGuard.penDown(driver);
+    retireToast();
     // A finger touches the model to put the keyboard away, and a number pad offers no other way.
     if (commitTypedText() && pointer.kind === 'touch') return 'never';
     return driver.press(pointer);

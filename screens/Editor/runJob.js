@@ -1,7 +1,7 @@
 import { i18n } from '../../constants/index.js';
 import { useEditorStore } from '../../data/store/editorStore.js';
 import { useFeedbackStore } from '../../data/store/feedbackStore.js';
-import { explain } from '../../data/store/toastStore.js';
+import { explain, retireToast } from '../../data/store/toastStore.js';
 import { runSlicedEdit } from '../../engine/history/slicedEdit.js';
 
 const showProgress = (share) =>
@@ -15,6 +15,7 @@ const showProgress = (share) =>
  */
 export async function runJob(kind, command, onDone) {
     const { document } = useEditorStore.getState();
+    retireToast();
     try {
         await runSlicedEdit(document, kind, command, { onProgress: showProgress, onDone });
     } catch (error) {

@@ -69,7 +69,7 @@ export default function PhoneControls({ stage, sheet, onOpen, onBack }) {
                         >
                             <StatusLine stage={stage} narrow={sheet !== null} />
                             <Hint stage={stage} quiet={hasPopover || hasToast || sheet !== null} />
-                            <ToolReminders aside />
+                            {!hasPopover && <ToolReminders aside />}
                         </Stack>
                         <Popovers stage={stage} />
                     </Stack>

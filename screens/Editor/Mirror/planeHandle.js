@@ -9,6 +9,8 @@ const SIDE_MARGIN = 110;
 const END_MARGIN = 95;
 // A corner above the model is less in the way than one on the ground.
 const HEIGHT_PREFERENCE = 0.6;
+// It is better on its corner than short of it, but not at the cost of covering the model.
+const GAP_PENALTY = 0.5;
 
 /** The corner of a plane's frame that stands clearest of the model on screen: `{ x, y, point }`, or null. */
 export function planeHandle(camera, size, frame) {
@@ -17,17 +19,15 @@ export function planeHandle(camera, size, frame) {
     const middleY = (spots[0].y + spots[2].y) / 2;
     const clearance = ({ x, y }) =>
         Math.hypot(x - middleX, y - middleY) + HEIGHT_PREFERENCE * (middleY - y);
-    const shown = spots
-        .filter(({ depth }) => depth > 0)
-        .sort((a, b) => clearance(b) - clearance(a));
     const within = (at, margin, length) => Math.min(length - margin, Math.max(margin, at));
-    const placed = shown.map(({ x, y, point }) => ({
-        x: within(x, SIDE_MARGIN, size.width),
-        y: within(y, END_MARGIN, size.height),
-        point,
-    }));
-    // With every corner under the controls or off the screen, the handle waits at the edge.
-    return (
-        placed.find(({ x, y }, at) => x === shown[at].x && y === shown[at].y) ?? placed[0] ?? null
-    );
+    // For a corner under the controls or off the screen, the handle waits at the edge.
+    const placed = spots
+        .filter(({ depth }) => depth > 0)
+        .map((spot) => {
+            const x = within(spot.x, SIDE_MARGIN, size.width);
+            const y = within(spot.y, END_MARGIN, size.height);
+            const gap = Math.hypot(x - spot.x, y - spot.y);
+            return { x, y, point: spot.point, score: clearance({ x, y }) - GAP_PENALTY * gap };
+        });
+    return placed.sort((a, b) => b.score - a.score)[0] ?? null;
 }

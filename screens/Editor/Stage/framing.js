@@ -1,10 +1,29 @@
-import { worldBounds } from '../../../engine/project/bounds.js';
-import { frame, pan } from '../../../viewport/camera.js';
+import { boxCorners, worldBounds } from '../../../engine/project/bounds.js';
+import { frame, pan, toScreen, zoom } from '../../../viewport/camera.js';
+
+// The points that a phone's status and hint take at the top, and its bar at the bottom.
+const [TOP_ROOM, BOTTOM_ROOM] = [72, 66];
+// Perspective makes each correction a little out.
+const CORRECTIONS = 3;
+
+/** Draws back and slides, if it must, until the box lies between the hint and the bar. */
+function clearOfBars(camera, box, size) {
+    const heights = boxCorners(box).map((corner) => toScreen(camera, size, corner).y);
+    const [top, bottom] = [Math.min(...heights), Math.max(...heights)];
+    const floor = Math.max(size.height - BOTTOM_ROOM, TOP_ROOM + size.height / 4);
+    if (top >= TOP_ROOM && bottom <= floor) return camera;
+    const centred = pan(camera, size, 0, (TOP_ROOM + floor - top - bottom) / 2);
+    const middle = { x: size.width / 2, y: (TOP_ROOM + floor) / 2 };
+    return zoom(centred, size, middle, Math.min(1, (floor - TOP_ROOM) / (bottom - top)));
+}
 
 /** Frames a box in what is left of the view when `covered` points of its right are hidden. */
 export function frameBox(box, size, { covered = 0, blockSize, ...from } = {}) {
     const free = { width: Math.max(size.width - covered, size.width / 4), height: size.height };
-    return pan(frame(box, free, from, blockSize), size, (free.width - size.width) / 2, 0);
+    let camera = frame(box, free, from, blockSize);
+    for (let round = 0; box !== null && round < CORRECTIONS; round++)
+        camera = clearOfBars(camera, box, size);
+    return pan(camera, size, (free.width - size.width) / 2, 0);
 }
 
 export function frameObjects(project, objects, size, options) {

@@ -40,10 +40,14 @@ export const constrain = (origin, direction, pointsPerStep, { start, least, most
     deadZone: Math.max(0, CLEAR_DRAG - pointsPerStep / 2),
 });
 
+/** How far a pointer has gone along a drag constraint, in points. */
+export const travelAlong = ({ origin, direction }, pointer) =>
+    (pointer.x - origin.x) * direction.x + (pointer.y - origin.y) * direction.y;
+
 /** A drag constraint is `{ origin, direction, pointsPerStep, start, least, most, deadZone? }`. */
 export function stepAlong(constraint, pointer) {
-    const { origin, direction, pointsPerStep, start, least, most, deadZone = 0 } = constraint;
-    const travel = (pointer.x - origin.x) * direction.x + (pointer.y - origin.y) * direction.y;
+    const { pointsPerStep, start, least, most, deadZone = 0 } = constraint;
+    const travel = travelAlong(constraint, pointer);
     const steps = Math.round(Math.max(0, Math.abs(travel) - deadZone) / pointsPerStep);
     return clamp(start + Math.sign(travel) * steps, least, most);
 }

@@ -4,7 +4,7 @@ import { explain, showToast } from '../../../data/store/toastStore.js';
 import { beginLiveEdit } from '../../../engine/history/liveEdit.js';
 import { runToEnd } from '../../../engine/jobs.js';
 import { mirrorStep } from '../../../engine/mirror/mirrorEdit.js';
-import { stepAlong } from './dragConstraint.js';
+import { CLEAR_DRAG, stepAlong, travelAlong } from './dragConstraint.js';
 import { clearHighlight } from './highlight.js';
 
 /**
@@ -47,6 +47,14 @@ function beginPrepared(stage, kind, command, constraint) {
     };
 }
 
+/** Says why a drag never left its first step. */
+function explainStandstill(constraint, pointer) {
+    const { origin, start, least, most } = constraint;
+    if (Math.hypot(pointer.x - origin.x, pointer.y - origin.y) < CLEAR_DRAG) return;
+    const isAtLimit = start === (travelAlong(constraint, pointer) > 0 ? most : least);
+    showToast(isAtLimit ? 'sculpt.wrongWay' : 'sculpt.tooShort');
+}
+
 /** The rest of a gesture that previews a DragEdit along a drag constraint, and commits it. */
 export function dragEdit(stage, drag, constraint) {
     const { kind, objectId, command, readout, isPrepared, onStep } = drag;
@@ -57,6 +65,7 @@ export function dragEdit(stage, drag, constraint) {
     let step = null;
     let isOver = false;
     let wasRefused = false;
+    let hasStepped = false;
 
     function* mirrored(edit, wanted) {
         const range = { step: wanted, start };
@@ -84,14 +93,16 @@ export function dragEdit(stage, drag, constraint) {
     function move(pointer) {
         if (stepAlong(constraint, pointer) === step) return;
         step = stepAlong(constraint, pointer);
+        hasStepped ||= step !== start;
         preview.show(step).then(showFeedback);
         showFeedback();
     }
 
-    function tellOutcome(hasChanged) {
+    function tellOutcome(hasChanged, pointer) {
         const notice = outcomes.get(step)?.notice;
         if (notice) showToast(notice);
         else if (!hasChanged && step !== start && !wasRefused) showToast('sculpt.noChange');
+        else if (!hasStepped) explainStandstill(constraint, pointer);
     }
 
     function end() {
@@ -104,7 +115,7 @@ export function dragEdit(stage, drag, constraint) {
         release(pointer) {
             move(pointer);
             end();
-            preview.commit().then(tellOutcome, explain);
+            preview.commit().then((hasChanged) => tellOutcome(hasChanged, pointer), explain);
         },
         cancel() {
             end();

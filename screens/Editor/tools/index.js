@@ -1,6 +1,7 @@
 import { useSyncExternalStore } from 'react';
 
 import { selectActiveObject, useEditorStore } from '../../../data/store/editorStore.js';
+import { retireToast } from '../../../data/store/toastStore.js';
 import cut from './cut.js';
 import { combine, levelsOf, modeOf } from './descriptor.js';
 import erase from './erase.js';
@@ -30,6 +31,7 @@ export const useToolInHand = (read = (tool) => tool) =>
     useSyncExternalStore(subscribe, () => read(toolInHand()));
 
 export function chooseTool(tool) {
+    retireToast();
     useEditorStore.setState({ tool, popover: null, ...(!tool.layout && { toolBefore: tool }) });
     if (useEditorStore.getState().selection.length === 0) selectActiveObject();
     tool.enter?.();

@@ -25,3 +25,24 @@ test('a framed object fills the uncovered part of the view, at any scale', () =>
         }
     }
 });
+
+test('on a phone it lies between the hint and the bar, and fills that room', () => {
+    const phone = { width: 844, height: 390 };
+    for (const ends of [
+        [7, 4, 7],
+        [30, 2, 20],
+        [3, 20, 3],
+    ]) {
+        for (const view of [{}, { yaw: 0, pitch: 0 }, { orthographic: true }]) {
+            const { project, objectId } = openSpans([0, 0, 0, ...ends]);
+            const objects = [project.objects.get(objectId)];
+            const camera = frameObjects(project, objects, phone, view);
+            const ys = boxCorners(worldBounds(project, objects)).map(
+                (corner) => toScreen(camera, phone, corner).y,
+            );
+            const [top, bottom] = [Math.min(...ys), Math.max(...ys)];
+            assert.ok(top > 70 && bottom < 326, `${ends}: ${top} ${bottom}`);
+            if (ends[1] > 2) assert.ok(bottom - top > 200);
+        }
+    }
+});
