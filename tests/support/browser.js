@@ -151,7 +151,6 @@ function createActions(app, touch) {
             await chooser.setFiles(
                 file.bytes ? { name: file.name, mimeType, buffer: Buffer.from(file.bytes) } : file,
             );
-            await chooser.element().dispose();
         },
     };
 }
