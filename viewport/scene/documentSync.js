@@ -91,6 +91,13 @@ export function syncWithDocument(document, { state, uploads, paint, scheduler })
             layer?.objectOrder.forEach((objectId) => ids.add(objectId));
         }
         yield* inBatches(records.length, (from, to) => records.slice(from, to).forEach(note));
+        for (const id of ids) {
+            const renderObject = project.objects.has(id) ? undefined : renderObjects.get(id);
+            if (!(renderObject?.renderChunks.size > 1)) continue;
+            // Should it come back meanwhile, all of it is meshed again.
+            renderObject.meshSettings = null;
+            yield* overEntries(renderObject.renderChunks, scheduler.drop);
+        }
         yield* overEntries(ids, syncRenderObject, RECORDS_A_STEP);
     }
 

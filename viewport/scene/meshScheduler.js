@@ -16,6 +16,8 @@ const MOST_RENEWED_AT_ONCE = 8;
 const BATCH_MS = 40;
 const PREPARE_MS = 10;
 const MOST_IN_BATCH = 512;
+// A batch's paint is loaded in one go when its meshes come back.
+const MOST_TILES_IN_BATCH = 4096;
 // What each kind of background work counts for in the progress.
 const SHARES = { proxy: 0.125, background: 1, repaint: 0 };
 
@@ -103,8 +105,13 @@ export function createMeshScheduler(
         const start = Date.now();
         const isOver = startSlice(PREPARE_MS);
         const requests = [];
-        do requests.push(meshRequests[kind](take()));
-        while (remaining() > 0 && requests.length < batchSizes[kind] && !isOver());
+        let tiles = 0;
+        const hasRoom = () => requests.length < batchSizes[kind] && tiles < MOST_TILES_IN_BATCH;
+        do {
+            const renderChunk = take();
+            if (kind === 'background') tiles += state.chunkOf(renderChunk)?.tiles.size ?? 0;
+            requests.push(meshRequests[kind](renderChunk));
+        } while (remaining() > 0 && hasRoom() && !isOver());
         const done = await run(kind, requests);
         uploads.lazily(() => done.forEach(meshRequests.accept));
         const fitting = (requests.length * BATCH_MS) / Math.max(1, Date.now() - start);
