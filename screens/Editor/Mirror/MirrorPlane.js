@@ -11,7 +11,7 @@ const PLANE_INK = [0.4, 0.85, 1, 1];
 const KNOB_SIZE = 30;
 
 /** One plane: a frame round the model, a line where it cuts the surface, and its handle. */
-export default function MirrorPlane({ stage, plane: { object, axis, span, frame } }) {
+export default function MirrorPlane({ stage, plane: { object, axis, span, frame, outline } }) {
     const { scene, document, shared } = stage;
     const { project } = document;
     const { revision } = project;
@@ -31,10 +31,10 @@ export default function MirrorPlane({ stage, plane: { object, axis, span, frame 
 
     const { camera, size } = shared;
     const placement = useAnimatedStyle(() => {
-        const handle = planeHandle(camera.get(), size.get(), frame);
+        const handle = planeHandle(camera.get(), size.get(), frame, outline);
         if (handle === null) return { opacity: 0 };
         return { opacity: 1, transform: [{ translateX: handle.x }, { translateY: handle.y }] };
-    }, [camera, size, frame]);
+    }, [camera, size, frame, outline]);
 
     return (
         <Animated.View

@@ -12,7 +12,7 @@ const LEAST_POINTS_PER_STEP = 6;
 
 function grabbedPlane(stage, pointer) {
     const reached = shownPlanes(stage.document.project).flatMap((plane) => {
-        const handle = planeHandle(stage.camera(), stage.size(), plane.frame);
+        const handle = planeHandle(stage.camera(), stage.size(), plane.frame, plane.outline);
         const distance = handle ? Math.hypot(handle.x - pointer.x, handle.y - pointer.y) : Infinity;
         return distance <= HANDLE_SIZE / 2 ? [{ ...plane, handle, distance }] : [];
     });

@@ -1,33 +1,48 @@
 'worklet';
 
+import { clamp } from '../../../engine/vector.js';
 import { toScreen } from '../../../viewport/camera.js';
 
 export const HANDLE_SIZE = 44;
 
-// The controls stand this far in from the screen's edges.
+// The controls stand this far in from the screen's edges, and a column of modes further.
 const SIDE_MARGIN = 110;
 const END_MARGIN = 95;
-// A corner above the model is less in the way than one on the ground.
-const HEIGHT_PREFERENCE = 0.6;
-// It is better on its corner than short of it, but not at the cost of covering the model.
-const GAP_PENALTY = 0.5;
+const MODES_MARGIN = 195;
+// Costs, in points of distance from the corner. One above the model is less in the way than one on
+// the ground.
+const COST_PER_POINT_DOWN = 0.15;
+const COVERING_COST = 1000;
+const SLANTS = [-75, -60, -45, -30, -15, 0, 15, 30, 45, 60, 75].map((at) => (at * Math.PI) / 180);
 
-/** The corner of a plane's frame that stands clearest of the model on screen: `{ x, y, point }`, or null. */
-export function planeHandle(camera, size, frame) {
-    const spots = frame.map((point) => ({ ...toScreen(camera, size, point), point }));
-    const middleX = (spots[0].x + spots[2].x) / 2;
-    const middleY = (spots[0].y + spots[2].y) / 2;
-    const clearance = ({ x, y }) =>
-        Math.hypot(x - middleX, y - middleY) + HEIGHT_PREFERENCE * (middleY - y);
-    const within = (at, margin, length) => Math.min(length - margin, Math.max(margin, at));
-    // For a corner under the controls or off the screen, the handle waits at the edge.
-    const placed = spots
-        .filter(({ depth }) => depth > 0)
-        .map((spot) => {
-            const x = within(spot.x, SIDE_MARGIN, size.width);
-            const y = within(spot.y, END_MARGIN, size.height);
-            const gap = Math.hypot(x - spot.x, y - spot.y);
-            return { x, y, point: spot.point, score: clearance({ x, y }) - GAP_PENALTY * gap };
+/** How far a handle must slide, left or right as `way` says, to clear the convex hull of `spots`. */
+function slideClear({ x, y }, spots, way) {
+    const slides = SLANTS.map((slant) => {
+        const [dx, dy] = [way * Math.cos(slant), Math.sin(slant)];
+        const furthest = Math.max(...spots.map((at) => (at.x - x) * dx + (at.y - y) * dy));
+        return (furthest + HANDLE_SIZE / 2) / Math.cos(slant);
+    });
+    return Math.max(0, Math.min(...slides));
+}
+
+/**
+ * Where a plane's handle stands, `{ x, y, point }` or null: near the corner `point` of its frame,
+ * clear of the controls and if possible of the `outline`, the corners of the model's box.
+ */
+export function planeHandle(camera, size, frame, outline) {
+    const spots = outline.map((point) => toScreen(camera, size, point));
+    const canClear = spots.every(({ depth }) => depth > 0);
+    const choices = frame.flatMap((point) => {
+        const corner = toScreen(camera, size, point);
+        const x = clamp(corner.x, SIDE_MARGIN, size.width - SIDE_MARGIN);
+        const y = clamp(corner.y, END_MARGIN, size.height - END_MARGIN);
+        return (corner.depth > 0 ? [-1, 1] : []).map((way) => {
+            const slid = canClear ? x + way * slideClear({ x, y }, spots, way) : x;
+            const fits = slid === x || (slid >= MODES_MARGIN && slid <= size.width - SIDE_MARGIN);
+            const place = { x: fits ? slid : x, y, point };
+            const gap = Math.hypot(place.x - corner.x, y - corner.y);
+            return { ...place, cost: gap + COST_PER_POINT_DOWN * y + (fits ? 0 : COVERING_COST) };
         });
-    return placed.sort((a, b) => b.score - a.score)[0] ?? null;
+    });
+    return choices.sort((a, b) => a.cost - b.cost)[0] ?? null;
 }

@@ -2,6 +2,7 @@ import { useEditorStore } from '../../../data/store/editorStore.js';
 import { mirrorAxes, useMirrorStore } from '../../../data/store/mirrorStore.js';
 import { planeFrame } from '../../../engine/mirror/planeOutline.js';
 import { mirrorSpans } from '../../../engine/mirror/planes.js';
+import { boxCorners, worldBox } from '../../../engine/project/bounds.js';
 import { isInView } from '../../../engine/project/project.js';
 import { toWorld, transformOf } from '../../../engine/project/transform.js';
 
@@ -12,16 +13,21 @@ export function touchedObject(project) {
         .find((object) => object !== undefined && isInView(project, object));
 }
 
-/** That object's planes in use, each `{ object, axis, span, frame }` with the frame in the world. */
+/**
+ * That object's planes in use, each `{ object, axis, span, frame, outline }`. The last two are the
+ * corners of the plane and of the object's box, in the world.
+ */
 export function shownPlanes(project) {
     const object = touchedObject(project);
     if (object === undefined) return [];
     const spans = mirrorSpans(project, object.id);
     const transform = transformOf(object);
+    const box = worldBox(project, object);
     return mirrorAxes().map((axis) => ({
         object,
         axis,
         span: spans[axis],
+        outline: box === null ? [] : boxCorners(box),
         frame: planeFrame(project, object.id, axis, spans[axis]).map((point) =>
             toWorld(transform, point),
         ),
