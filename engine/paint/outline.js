@@ -1,3 +1,4 @@
+import { atOnce } from '../jobs.js';
 import { STEPS } from '../project/lattice.js';
 import { createCoverage, keptToFace } from './brush/coverage.js';
 import { tipsFor } from './brush/tip.js';
@@ -68,8 +69,8 @@ function traceBorder(faceChart, rows, rowsOn, draw) {
     });
 }
 
-/** The edge of some texels, a Map from face to rows, as a flat list of x, y, z pairs in blocks. */
-export function outlineOf(region) {
+/** A job that gives the edge of a region, a Map from face to rows, as flat x, y, z pairs in blocks. */
+export function* outlining(region) {
     const rowsOn = (face) => region.get(face) ?? null;
     const lines = [];
     for (const [face, rows] of region) {
@@ -82,9 +83,12 @@ export function outlineOf(region) {
             if (!isWhole(rows)) traceWithin(faceChart, rows, draw);
             traceBorder(faceChart, rows, rowsOn, draw);
         }
+        yield 0;
     }
     return lines.map((at) => at / STEPS);
 }
+
+export const outlineOf = atOnce(outlining);
 
 /** The edge of exactly what a tap at this sample would cover, as `{ objectId, lines }`, or null. */
 export function brushOutline(view, chosenSettings, sample) {

@@ -5,7 +5,7 @@ import { clamp, cross, dot, length, normalise, subtract } from '../../vector.js'
 import { halfEdgesOf } from './edgeMap.js';
 import { affineOf, flatPoint, flattening, PATCHES_A_TURN } from './flatten.js';
 import { QUARTER_TURNS } from './halfEdge.js';
-import { layOut } from './layout.js';
+import { layingOut } from './layout.js';
 import { forEachTexel, noRows } from './rows.js';
 import { positionOf } from './surfacePoint.js';
 
@@ -133,7 +133,7 @@ function* layDecal(area, cellSize) {
  * cell over each, with a null window for each cell that found no surface.
  */
 export function* layingOn(area, cellSize = 1) {
-    const layout = layOut(area);
+    const layout = yield* layingOut(area);
     return isCurved(layout.region.keys()) ? yield* layDecal(area, cellSize) : layout;
 }
 

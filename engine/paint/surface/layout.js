@@ -1,8 +1,9 @@
+import { atOnce } from '../../jobs.js';
 import { STEPS, TILE_TEXELS } from '../../project/lattice.js';
 import { remembered } from '../../remembered.js';
 import { QUARTER_TURNS, quartersOf } from './halfEdge.js';
 import { bitsBetween, isWhole, noRows } from './rows.js';
-import { bitsInWindow, isInWindow, propagateWindows } from './windowPropagation.js';
+import { bitsInWindow, isInWindow, propagatingWindows } from './windowPropagation.js';
 
 // A window that reaches a face from this much further than another has wound round the model, and
 // is the shortest path to nothing. It is twice a face's diagonal.
@@ -45,12 +46,12 @@ function keepNearest({ width, windows, texels }, contested, startColumn, startRo
 }
 
 /**
- * Lays an Area of the surface (drag.js) out flat, a texel to a cell, turned by `turn` quarters.
+ * A job that lays an Area (drag.js) out flat, a texel to a cell, turned by `turn` quarters.
  * With no `origin` it is centred on its surface point. Each texel appears once, at its shortest
  * straight path. Cells run from the top left; `windows` holds the Window for each, or null if it is
  * blank, and `texels` its texel. `region` is all of those, as a Map from face to rows.
  */
-export function layOut({ surfacePoint: { faceChart, u, v }, turn, width, height, origin }) {
+export function* layingOut({ surfacePoint: { faceChart, u, v }, turn, width, height, origin }) {
     const [cos, sin] = QUARTER_TURNS[turn & 3];
     // Cell borders must fall on texel borders.
     const [right, up] = [cos * u + sin * v, cos * v - sin * u];
@@ -141,11 +142,13 @@ export function layOut({ surfacePoint: { faceChart, u, v }, turn, width, height,
         Math.max(startColumn, width - startColumn),
         Math.max(startRow, height - startRow),
     );
-    propagateWindows(faceChart, u, v, cos, sin, 'byTexel', reach + 2, assignCells);
+    yield* propagatingWindows(faceChart, u, v, cos, sin, 'byTexel', reach + 2, assignCells);
     const layout = { width, height, windows, texels, region };
     if (contested.size > 0) keepNearest(layout, contested, startColumn, startRow);
     return layout;
 }
+
+export const layOut = atOnce(layingOut);
 
 /**
  * Adds the texels under the cells whose `bits` are not 0 to `rowsOn(face)`. Gives how many were

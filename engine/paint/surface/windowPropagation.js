@@ -6,6 +6,7 @@ export const EDGE_SLACK = 1e-7;
 
 // Only a solid a few texels across, wrapped many times over, comes near this.
 const MOST_WINDOWS = 20000;
+const WINDOWS_A_STEP = 8;
 
 // A path can lose ground where two grids do not fit, so it crosses only so many such edges.
 const MOST_SLIPS = 5;
@@ -48,35 +49,28 @@ function widen(window, other) {
     return true;
 }
 
-/**
- * Geodesic window propagation (Mitchell, Mount and Papadimitriou), breadth first and with no
- * trimming of windows against each other. It follows every straight path of up to `reach` from a
- * point, unfolding the surface with each half-edge's transition for `metric`, 'byLength' or
- * 'byTexel'. `visit(window)` may give false to end that window.
- */
-export function propagateWindows(faceChart, x, y, cos, sin, metric, reach, visit) {
-    const windows = [
-        {
-            faceChart,
-            x,
-            y,
-            cos,
-            sin,
-            rightX: 0,
-            rightY: 0,
-            leftX: 0,
-            leftY: 0,
-            all: true,
-            slips: 0,
-        },
-    ];
-    const holdingStart = [faceChart];
+const sourceWindow = (faceChart, x, y, cos, sin) => ({
+    faceChart,
+    x,
+    y,
+    cos,
+    sin,
+    rightX: 0,
+    rightY: 0,
+    leftX: 0,
+    leftY: 0,
+    all: true,
+    slips: 0,
+});
+
+/** Visits the queue's windows from `first` up to `end`, and queues those that they lead to. */
+function spread(windows, holdingStart, first, end, metric, reach, visit) {
     const reachSquared = reach * reach;
-    for (let next = 0; next < windows.length && next < MOST_WINDOWS; next++) {
+    for (let next = first; next < windows.length && next < end; next++) {
         const window = windows[next];
         if (visit(window) === false) continue;
         const halfEdges = halfEdgesOf(window.faceChart);
-        ({ x, y, cos, sin } = window);
+        const { x, y, cos, sin } = window;
         for (let at = 0; at < halfEdges.length; at++) {
             const over = halfEdges[at][metric];
             let ax = over.ax - x;
@@ -140,6 +134,26 @@ export function propagateWindows(faceChart, x, y, cos, sin, metric, reach, visit
             if (waiting !== undefined && widen(waiting, entering)) continue;
             neighbour.queuedAt = windows.push(entering) - 1;
         }
+    }
+}
+
+/**
+ * Geodesic window propagation (Mitchell, Mount and Papadimitriou), breadth first and with no
+ * trimming of windows against each other. It follows every straight path of up to `reach` from a
+ * point, unfolding the surface with each half-edge's transition for `metric`, 'byLength' or
+ * 'byTexel'. `visit(window)` may give false to end that window.
+ */
+export function propagateWindows(faceChart, x, y, cos, sin, metric, reach, visit) {
+    const windows = [sourceWindow(faceChart, x, y, cos, sin)];
+    spread(windows, [faceChart], 0, MOST_WINDOWS, metric, reach, visit);
+}
+
+/** The same as a job. */
+export function* propagatingWindows(faceChart, x, y, cos, sin, metric, reach, visit) {
+    const [windows, holdingStart] = [[sourceWindow(faceChart, x, y, cos, sin)], [faceChart]];
+    for (let first = 0; first < Math.min(windows.length, MOST_WINDOWS); first += WINDOWS_A_STEP) {
+        spread(windows, holdingStart, first, first + WINDOWS_A_STEP, metric, reach, visit);
+        yield 0;
     }
 }
 

@@ -2,7 +2,9 @@ import { useEffect } from 'react';
 
 import { useMirrorStore } from '../../../data/store/mirrorStore.js';
 import { AWAY_FROM_MODEL, usePaintStore } from '../../../data/store/paintStore.js';
-import { anchorAt, outlineOf } from '../../../engine/paint/index.js';
+import { explain } from '../../../data/store/toastStore.js';
+import { runInSlices } from '../../../engine/jobs.js';
+import { anchorAt, outlining } from '../../../engine/paint/index.js';
 import { YELLOW } from '../tools/highlight.js';
 import { watchPlacement } from '../tools/paint/placement.js';
 import { viewportTarget } from '../tools/paint/target.js';
@@ -34,9 +36,23 @@ export default function PaintGuides({ stage }) {
     useEffect(() => {
         if (!outlined?.size) return undefined;
         const [{ surface }] = outlined.keys();
-        const lines = outlineOf(outlined);
-        scene.setOverlay('outlined', { objectId: surface.objectId, lines, colour: YELLOW });
-        return () => scene.setOverlay('outlined', null);
+        let isShown = true;
+        const signal = {
+            get aborted() {
+                return !isShown || usePaintStore.getState().outlined !== outlined;
+            },
+        };
+        const show = (lines) =>
+            isShown &&
+            scene.setOverlay('outlined', { objectId: surface.objectId, lines, colour: YELLOW });
+        runInSlices(outlining(outlined), { signal }).then(
+            show,
+            (error) => signal.aborted || explain(error),
+        );
+        return () => {
+            isShown = false;
+            scene.setOverlay('outlined', null);
+        };
     }, [scene, outlined]);
 
     return null;
