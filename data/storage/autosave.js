@@ -12,6 +12,8 @@ const QUIET_MS = 2000;
 // Someone who never pauses still gets checkpoints, so that the journal stays short.
 const STEPS_PER_CHECKPOINT = 200;
 
+const hasHadLongTurn = ({ patch }) => patch?.records.length + patch?.chunks.length > 2048;
+
 /**
  * Writes each step of a document as it is made, and a checkpoint once the edits pause. First, the
  * `abandoned` files (see loadProject.js) are moved out of the way.
@@ -49,7 +51,7 @@ export function startAutosave(document, { context, abandoned }, { onChange, onNo
         journal = journal.then(async () => {
             let size;
             await retrier.untilDone(async () => {
-                const pacer = pacers.create();
+                const pacer = pacers.create({ isSpent: hasHadLongTurn(step) });
                 const bytes = await runPaced(encodeStep(step), pacer);
                 await folder.write('step', step.number, bytes, pacer);
                 size = bytes.length;

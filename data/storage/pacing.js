@@ -17,8 +17,8 @@ export function createSavePacers() {
     const resting = new Set();
     let urgentTasks = 0;
 
-    function create() {
-        let isOver = startSlice();
+    function create({ isSpent = false } = {}) {
+        let isOver = isSpent ? () => true : startSlice();
         return {
             isDue: () => urgentTasks === 0 && isOver(),
             async rest() {

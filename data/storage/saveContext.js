@@ -55,9 +55,9 @@ export const createSaveContext = (folder, project, history) => ({
     ...nothingStored(folder),
 });
 
-function markVolumeDirty({ project, changed }, objectId, likeId = objectId) {
+function markVolumeDirty({ project, changed }, objectId) {
     project.volumes
-        .get(likeId)
+        .get(objectId)
         ?.chunks.forEach((_, key) => changed.push(chunkEntryKey, objectId, key));
 }
 
@@ -72,14 +72,13 @@ export function markPatchDirty(context, patch) {
         if (!project.objects.has(id) || deleted.delete(id)) changed.push(deletedKey, id, null);
     }
     for (const { objectId, key } of patch.chunks) changed.push(chunkEntryKey, objectId, key);
-    const sourceIds = new Set();
     for (const { objectId, sourceId } of patch.copies ?? []) {
-        markVolumeDirty(context, objectId, sourceId);
+        // The source is stored again too, so that it comes back sharing its chunks.
+        project.volumes.get(sourceId)?.chunks.forEach((_, key) => {
+            changed.push(chunkEntryKey, objectId, key, chunkEntryKey, sourceId, key);
+        });
         markVolumeDirty(context, objectId);
-        sourceIds.add(sourceId);
     }
-    // The source is stored again too, so that it comes back sharing its chunks.
-    sourceIds.forEach((sourceId) => markVolumeDirty(context, sourceId));
     for (let at = 0; at < patch.colours?.length; at += 3) dirty.add(paletteKey(patch.colours[at]));
 }
 

@@ -34,27 +34,25 @@ const REMEMBERED = ['activeObjectId', 'foldedLayerIds'];
 
 export const useEditorStore = create(() => CLOSED);
 
-/** Of some objects, the best one to build on: Place should not start on a cutter. */
-function bestToBuild(project, objects) {
+/** Of the objects with these ids, the best one to build on: Place should not start on a cutter. */
+function bestToBuild(project, ids) {
+    const firstThat = (test) => ids.find((id) => test(project.objects.get(id)));
     const isEditable = (object) => isShown(project, object) && !isLocked(project, object);
     const isSolid = ({ isCutter }) => !isCutter;
-    return (
-        objects.find((at) => isSolid(at) && isEditable(at)) ?? objects.find(isSolid) ?? objects[0]
-    );
+    const id = firstThat((at) => isSolid(at) && isEditable(at)) ?? firstThat(isSolid) ?? ids[0];
+    return project.objects.get(id);
 }
-
-const objectsOf = ({ objects }, ids) => ids.map((id) => objects.get(id));
 
 function choicesFor(project, selection, activeId) {
     const active = selection.includes(activeId)
         ? project.objects.get(activeId)
-        : bestToBuild(project, objectsOf(project, selection));
+        : bestToBuild(project, selection);
     return { selection, activeObjectId: active.id, activeLayerId: active.layerId };
 }
 
 function choicesInLayer(project, layerId) {
     const { objectOrder = [] } = project.layers.get(layerId) ?? {};
-    const object = bestToBuild(project, objectsOf(project, objectOrder));
+    const object = bestToBuild(project, objectOrder);
     if (object !== undefined) return choicesFor(project, [object.id], object.id);
     return { selection: [], activeObjectId: null, activeLayerId: layerId ?? null };
 }
@@ -67,7 +65,10 @@ function survivingChoices(project, { activeLayerId, activeObjectId, selection })
     if (exists(activeObjectId))
         return { activeLayerId: project.objects.get(activeObjectId).layerId };
     if (project.layers.has(activeLayerId)) return choicesInLayer(project, activeLayerId);
-    const object = bestToBuild(project, objectsInOrder(project));
+    const object = bestToBuild(
+        project,
+        objectsInOrder(project).map(({ id }) => id),
+    );
     return choicesInLayer(project, object?.layerId ?? project.layerOrder[0]);
 }
 

@@ -12,10 +12,13 @@ const EFFECT_WEIGHT = 4;
 // So many painted faces count as one more.
 const TILES_A_WEIGHT = 64;
 const MOST_RENEWED_AT_ONCE = 8;
+// Sorting more than this into the backlog gets a turn of its own.
+const MOST_SORTED_AT_ONCE = 4096;
 // Background batches are sized to take about this long, as an edit has to wait for one.
 const BATCH_MS = 40;
 const PREPARE_MS = 10;
-const MOST_IN_BATCH = 512;
+// However quick the worker is, this thread has to copy each task for it.
+const MOST_IN_BATCH = { proxy: 512, background: 48, repaint: 48 };
 // A batch's paint is loaded in one go when its meshes come back.
 const MOST_TILES_IN_BATCH = 4096;
 // What each kind of background work counts for in the progress.
@@ -118,7 +121,7 @@ export function createMeshScheduler(
         batchSizes[kind] = clamp(
             Math.floor(fitting),
             1,
-            Math.min(MOST_IN_BATCH, 2 * requests.length),
+            Math.min(MOST_IN_BATCH[kind], 2 * requests.length),
         );
         workDone += requests.length * SHARES[kind];
         if (remaining() === 0) uploads.flush();
@@ -143,7 +146,9 @@ export function createMeshScheduler(
         if (updates.length > 0) return ['edit', runUpdates];
         const weight = () =>
             [...edits].reduce((sum, renderChunk) => sum + weightOf(renderChunk), 0);
-        if (edits.size > MOST_AT_ONCE || weight() > MOST_AT_ONCE) defer([...edits]);
+        const { size } = edits;
+        if (size > MOST_AT_ONCE || weight() > MOST_AT_ONCE) defer([...edits]);
+        if (size > MOST_SORTED_AT_ONCE) return ['edit', nextTurn];
         if (edits.size + prepared.size > 0) return ['edit', runEdits];
         previews.dropEnded();
         if (paint.isBehind()) return ['edit', runPaint];

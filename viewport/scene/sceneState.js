@@ -1,6 +1,6 @@
 import { CHUNK_SIZE, chunkOrigin } from '../../engine/project/lattice.js';
 import { toWorld } from '../../engine/project/transform.js';
-import { add, length, subtract } from '../../engine/vector.js';
+import { add } from '../../engine/vector.js';
 import { EDITOR_DISPLAY } from './display.js';
 
 // Hidden things come after all that can be seen.
@@ -100,7 +100,10 @@ export function byNearness({ eye }, renderChunks) {
     for (const renderChunk of renderChunks) {
         const { transform, isShown } = renderChunk.renderObject;
         const centre = renderChunk.centre ?? locate(renderChunk, transform);
-        const range = length(subtract(centre, eye));
+        const x = centre[0] - eye[0];
+        const y = centre[1] - eye[1];
+        const z = centre[2] - eye[2];
+        const range = Math.sqrt(x * x + y * y + z * z);
         renderChunk.range = range / transform.scale + (isShown ? 0 : HIDDEN_RANGE);
     }
     return renderChunks.sort((a, b) => a.range - b.range);
