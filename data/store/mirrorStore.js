@@ -1,8 +1,9 @@
 import { create } from 'zustand';
 
+import { useEditorStore } from './editorStore.js';
+
 const NO_AXES = [];
 
-// Not remembered: every launch starts with Mirror off.
 export const useMirrorStore = create(() => ({
     isOn: false,
     // The axes that the switch turns on, in order. Never empty.
@@ -12,6 +13,11 @@ export const useMirrorStore = create(() => ({
     // The object last edited, whose planes are shown; or null for the active one.
     objectId: null,
 }));
+
+// Left on from one project, it would repeat the first edit in the next.
+useEditorStore.subscribe((now, before) => {
+    if (now.document !== before.document) useMirrorStore.setState({ isOn: false, axes: [0] });
+});
 
 export const axesInUse = ({ isOn, axes }) => (isOn ? axes : NO_AXES);
 
