@@ -65,7 +65,8 @@ async function raiseCottage(artist) {
     await artist.press('Red');
     await artist.cover([-3.5, 0, -2.5], [3.5, 0, 2.5]);
     await artist.frame([-4, 0, -3], [4, 1, 3]);
-    for (let y = 1; y < 3; y++) await artist.cover([-3.5, y, -2.5], [3.5, y, 2.5]);
+    // From the near corner, since on a phone the far one rises behind the hint.
+    for (let y = 1; y < 3; y++) await artist.cover([3.5, y, 2.5], [-3.5, y, -2.5]);
     await artist.frame([-4, 0, -3], [4, 3, 3]);
     await artist.press('Slate');
     for (let y = 3; y < 6; y++) {
