@@ -290,6 +290,7 @@ test('a bad bit in a large file is put right, and worse damage is never passed a
     assert.ok(corrected >= 190, `${corrected} of 200`);
 });
 
+// Not so if an undone edit has outlived its undo step: only a manifest says that it was undone.
 test('with every manifest lost, the packs and steps still give the whole model', async () => {
     const app = await openSpoiled(
         pathsOf(saved.contents, 'manifest'),
