@@ -8,7 +8,7 @@ import { colourAt } from '../support/exportChecks.js';
 const FRONT = [0, 0, 1];
 
 test("a tablet's flat canvas takes the screen, and paints true after a pinch, a pan and the wheel", async (t) => {
-    const artist = await openArtist({ test: t, touch: true });
+    const artist = await openArtist({ test: t, touch: true, pixelRatio: 1 });
     const { app } = artist;
     await artist.cover([-3.5, 0, 0.5], [3.5, 0, 0.5]);
     await artist.press('Paint');

@@ -86,7 +86,7 @@ function createActions(app, touch) {
     /** The window's pixels. With a `path`, the picture is also saved there. */
     async function screenshot(path) {
         await waitForFullQuality();
-        return readPixels(await app.page.screenshot({ path }));
+        return readPixels(await app.page.screenshot({ path, scale: 'css' }));
     }
 
     /** Gives the first screenshot for which `isWanted(pixels)` holds, since meshes arrive late. */
@@ -159,14 +159,14 @@ function createActions(app, touch) {
  * Opens the web build, with empty storage, in a browser of its own. `app.close()` fails on any
  * console error or warning, page error or outside request; given the node:test context as `test`,
  * it runs when that test ends. `initScripts` are functions to run in each page before the app.
- * A `pixelRatio` under 1 makes frames cheaper to draw in software.
+ * Frames are drawn in software, so a test has them at half size unless it sets `pixelRatio`.
  * `build` is another folder to serve. Only with `serviceWorkers` does the app store itself.
  */
 export async function openApp({
     test,
     size = 'tablet',
     touch = false,
-    pixelRatio = 1,
+    pixelRatio = test ? 0.5 : 1,
     initScripts = [],
     build = DIST,
     serviceWorkers = false,
