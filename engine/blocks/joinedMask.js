@@ -14,6 +14,7 @@ const ROWS_A_TURN = 256;
 export function* joinedMask(project, objectId, [x, y, z], { colour, limit }) {
     const { chunks } = volumeOf(project, objectId);
     const parts = new Map();
+    // The parts with rows to visit. Each has its own stack, as one for all would grow to millions.
     const waiting = [];
     const mask = new Map();
 
@@ -25,7 +26,10 @@ export function* joinedMask(project, objectId, [x, y, z], { colour, limit }) {
             const hasRoom = chunk?.count > 0 && slot >= 0;
             const room = hasRoom ? new Int32Array(rowsAfterCuts(project, objectId, chunk)) : null;
             const sifted = room && new Uint8Array(CHUNK_ROWS).fill(colour === undefined ? 1 : 0);
-            parts.set(key, room && { key, slot, slots: chunk.slots, room, sifted, found: null });
+            parts.set(
+                key,
+                room && { key, slot, slots: chunk.slots, room, sifted, stack: [], found: null },
+            );
         }
         return parts.get(key);
     }
@@ -42,15 +46,18 @@ export function* joinedMask(project, objectId, [x, y, z], { colour, limit }) {
     const beyond = (part, face) => partAt(part.key + KEY_STEPS[face]);
 
     function enter(part, row, seeds) {
-        if (part !== null && (part.room[row] & seeds) !== 0) waiting.push(part, row, seeds);
+        if (part === null || (part.room[row] & seeds) === 0) return;
+        if (part.stack.length === 0) waiting.push(part);
+        part.stack.push(row, seeds);
     }
 
     enter(partAt(chunkKeyAt(x, y, z)), cellIndex(x, y, z) >> 5, 1 << (x & 31));
     for (let count = 0, turn = 1; waiting.length > 0; turn++) {
         if (turn % ROWS_A_TURN === 0) yield count / (count + 20000);
-        const seeds = waiting.pop();
-        const row = waiting.pop();
-        const part = waiting.pop();
+        const part = waiting[waiting.length - 1];
+        const seeds = part.stack.pop();
+        const row = part.stack.pop();
+        if (part.stack.length === 0) waiting.pop();
         if (part.sifted[row] === 0) sift(part, row);
         if ((seeds & part.room[row]) === 0) continue;
         const bits = runsTouching(seeds, part.room[row]);
