@@ -27,10 +27,10 @@ function withinObject({ project, objectId }, from, to, keepsHeading) {
 }
 
 /**
- * Gives `{ du, dv, path }`, in the texels of the start's tile, or null if the sample points
- * nowhere. `path` leads over the surface to the sample, if one was seen.
+ * A job that gives `{ du, dv, path }`, in the texels of the start's tile, or null if the sample
+ * points nowhere. `path` leads over the surface to the sample, if one was seen.
  */
-export function measureDrag(view, start, sample, { keepsHeading = false } = {}) {
+export function* measureDrag(view, start, sample, { keepsHeading = false } = {}) {
     if (!isUsable(sample)) return null;
     const { faceChart, u, v } = start;
     const { surface, x, y, z } = faceChart.face;
@@ -39,7 +39,7 @@ export function measureDrag(view, start, sample, { keepsHeading = false } = {}) 
     if (end?.faceChart.face.surface === surface) {
         const gap = length(subtract(positionOf(end.faceChart, end.u, end.v), from));
         const limit = Math.min(LONGEST_DRAG, 3 * gap + 2 * STEPS);
-        const path = pathSeenAlong(view.sight(start, end), start, end, limit);
+        const path = yield* pathSeenAlong(view.sight(start, end), start, end, limit);
         if (path !== null) {
             const [du, dv] = unfoldedRun(path);
             return { du, dv, path };
@@ -66,16 +66,16 @@ export function measureDrag(view, start, sample, { keepsHeading = false } = {}) 
  */
 
 /** Over a curve, where texels are no measure, the cells of a decal to a path's end; else null. */
-function offsetOverCurve(area, path, limit) {
+function* offsetOverCurve(area, path, limit) {
     const isTooLong = path?.length > limit / 2;
     if (!path || isTooLong || !isCurved(path.map(({ faceChart }) => faceChart.face))) return null;
     const { faceChart, toU, toV } = path[path.length - 1];
-    return decalOffset(area, { faceChart, u: toU, v: toV })?.map(Math.round) ?? null;
+    return (yield* decalOffset(area, { faceChart, u: toU, v: toV }))?.map(Math.round) ?? null;
 }
 
-/** The Area from the texel where a drag began to that of a sample, up to `limit` texels a side. */
-export function draggedArea(view, start, sample, limit) {
-    const drag = sample === null ? { du: 0, dv: 0 } : measureDrag(view, start, sample);
+/** A job that gives the Area from the texel where a drag began to a sample's, up to `limit` a side. */
+export function* draggedArea(view, start, sample, limit) {
+    const drag = sample === null ? { du: 0, dv: 0 } : yield* measureDrag(view, start, sample);
     if (drag === null) return null;
     const du = Math.floor(start.u + drag.du) - Math.floor(start.u);
     const dv = Math.floor(start.v + drag.dv) - Math.floor(start.v);
@@ -83,7 +83,7 @@ export function draggedArea(view, start, sample, limit) {
     const [cos, sin] = QUARTER_TURNS[turn];
     const surfacePoint = texelCentre(start.faceChart.face, start.u, start.v);
     const screenRight = screenRightAt(view, start);
-    const offset = offsetOverCurve({ surfacePoint, screenRight }, drag.path, limit);
+    const offset = yield* offsetOverCurve({ surfacePoint, screenRight }, drag.path, limit);
     const [right, up] = (offset ?? [cos * du + sin * dv, cos * dv - sin * du]).map((at) =>
         clamp(at, 1 - limit, limit - 1),
     );

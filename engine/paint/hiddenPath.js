@@ -1,3 +1,4 @@
+import { runToEnd } from '../jobs.js';
 import { STEPS } from '../project/lattice.js';
 import { cross, dot, length, subtract } from '../vector.js';
 import { sectionBetween } from './surface/planeSection.js';
@@ -9,7 +10,7 @@ const LONGEST_FLOOR = 256 * STEPS;
 
 const positionAt = ({ faceChart, u, v }) => positionOf(faceChart, u, v);
 
-/** The plane section between two surface points of one object, seen along `sight`, or null. */
+/** A job that gives the plane section between two surface points, seen along `sight`, or null. */
 export const pathSeenAlong = (sight, from, to, limit) =>
     sectionBetween(from, to, cross(sight, subtract(positionAt(to), positionAt(from))), limit);
 
@@ -36,6 +37,6 @@ export function pathOverStep(sight, from, to) {
     );
     const up = dot(tread, floor) > 0.5 ? floor : tread;
     const limit = Math.min(LONGEST_FLOOR, 1.5 * length(move) + 2 * HIGHEST_RISER);
-    const path = sectionBetween(from, to, cross(move, up), limit);
+    const path = runToEnd(sectionBetween(from, to, cross(move, up), limit));
     return path !== null && riserHeight(path, sight, up) <= HIGHEST_RISER ? path : null;
 }

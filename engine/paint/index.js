@@ -9,7 +9,7 @@ export { WIDEST_EDGE } from './ink/edgeStencil.js';
 export { SPECKLE_GRAINS, STRIPE_DIRECTIONS } from './ink/patterns.js';
 export { SHADES } from './ink/shade.js';
 export { beginLine } from './line.js';
-export { brushOutline, outlineOf, outlining } from './outline.js';
+export { brushOutline, outlining } from './outline.js';
 export { DEFAULT_SETTINGS, FILL_AREAS, FILL_MODES, FLOODS } from './settings.js';
 export { beginBox, beginOval } from './shapes.js';
 export { markArea } from './stamp/markArea.js';

@@ -42,25 +42,25 @@ export function beginLine(edit, view, chosenSettings, firstSample) {
     }
 
     function* moveFreely(sample) {
-        const drag = measureDrag(view, touched, sample, { keepsHeading: true });
+        const drag = yield* measureDrag(view, touched, sample, { keepsHeading: true });
         if (drag === null) return;
         const whole = tip.size & 1 ? Math.floor : Math.round;
         const du = whole(touched.u + drag.du) - whole(touched.u);
         const dv = whole(touched.v + drag.dv) - whole(touched.v);
-        yield* draw(freeLine(start, du, dv, drag.path));
+        yield* draw(yield* freeLine(start, du, dv, drag.path));
     }
 
     function* moveSnapped(sample) {
         const target = isUsable(sample) ? view.aim(touched, sample) : null;
         if (target === null) return;
         if (!settings.wrap) {
-            yield* draw((view.unfolded ? lineInPlane : lineTowards)(start, target));
+            yield* draw(yield* (view.unfolded ? lineInPlane : lineTowards)(start, target));
             return;
         }
         const drag = subtract(target, positionOf(touched.faceChart, touched.u, touched.v));
         if (length(drag) < LEAST_WRAP_DRAG) return;
         const axis = bandAxis(start, drag);
-        if (axis !== drawnAxis) yield* draw(bandFrom(start, axis));
+        if (axis !== drawnAxis) yield* draw(yield* bandFrom(start, axis));
         drawnAxis = axis;
     }
 

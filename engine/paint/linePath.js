@@ -2,10 +2,11 @@ import { objectSummary } from '../project/bounds.js';
 import { STEPS } from '../project/lattice.js';
 import { add, clamp, dot, length, subtract, times } from '../vector.js';
 import { march } from './surface/march.js';
+import { SEGMENTS_A_TURN } from './surface/planeSection.js';
 import { positionOf } from './surface/surfacePoint.js';
 import { chartUv } from './surface/chart.js';
 
-// The path that a Line takes: at any angle, or along one of the eight texel lines.
+// Jobs that give the path that a Line takes: at any angle, or along one of the eight texel lines.
 
 const HEADINGS = [-1, 0, 1]
     .flatMap((du) => [-1, 0, 1].map((dv) => [du, dv]))
@@ -35,7 +36,7 @@ function headingsTo({ faceChart, u, v }, target) {
 }
 
 /** The straight path of `left` texels along a heading, over whatever edges it meets. */
-function straightPath(start, du, dv, left) {
+function* straightPath(start, du, dv, left) {
     const segments = [];
     if (left <= 0) return segments;
     for (const segment of march(start, du, dv)) {
@@ -43,6 +44,7 @@ function straightPath(start, du, dv, left) {
         if (span > left) return [...segments, shortened(segment, left / span)];
         if (segments.push(segment) === MOST_SEGMENTS) return segments;
         left -= span;
+        if (segments.length % SEGMENTS_A_TURN === 0) yield 0;
     }
 }
 
@@ -61,9 +63,9 @@ const endOf = (path) => {
  * At any angle, by whole texels: the geodesic that a drag measures. Where that passes the other
  * side of a vertex and so misses the pointer, it is the path that the drag was measured along.
  */
-export function freeLine(start, du, dv, seenPath) {
+export function* freeLine(start, du, dv, seenPath) {
     const span = Math.hypot(du, dv);
-    const path = straightPath(start, du / span, dv / span, span);
+    const path = yield* straightPath(start, du / span, dv / span, span);
     if (path.length === 0 || seenPath === null) return path;
     return length(subtract(endOf(path), endOf(seenPath))) <= FARTHEST_MISS ? path : seenPath;
 }
@@ -77,7 +79,7 @@ function leastMiss({ project, objectId }, target) {
 }
 
 /** The line along one heading that stops nearest `target`, if it costs less than `bound`. */
-function nearestPass(start, { du, dv }, target, bound) {
+function* nearestPass(start, { du, dv }, target, bound) {
     const segments = [];
     let best = null;
     let walked = 0;
@@ -85,6 +87,7 @@ function nearestPass(start, { du, dv }, target, bound) {
     const outside = leastMiss(start.faceChart.face.surface, target);
     for (const segment of march(start, du, dv)) {
         if (segments.push(segment) > MOST_SEGMENTS) break;
+        if (segments.length % SEGMENTS_A_TURN === 0) yield 0;
         const from = positionOf(segment.faceChart, segment.u, segment.v);
         const run = subtract(positionOf(segment.faceChart, segment.toU, segment.toV), from);
         const span = length(run);
@@ -107,10 +110,11 @@ function nearestPass(start, { du, dv }, target, bound) {
 }
 
 /** For a target in the object, in sixteenths: the line that comes nearest it, as far as it does. */
-export function lineTowards(start, target) {
+export function* lineTowards(start, target) {
     const gap = length(subtract(target, positionOf(start.faceChart, start.u, start.v)));
-    return headingsTo(start, target).reduce(
-        (best, heading) => nearestPass(start, heading, target, best.cost) ?? best,
-        { cost: gap, path: [] },
-    ).path;
+    let best = { cost: gap, path: [] };
+    for (const heading of headingsTo(start, target)) {
+        best = (yield* nearestPass(start, heading, target, best.cost)) ?? best;
+    }
+    return best.path;
 }

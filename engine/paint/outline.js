@@ -1,4 +1,4 @@
-import { atOnce } from '../jobs.js';
+import { runToEnd } from '../jobs.js';
 import { STEPS } from '../project/lattice.js';
 import { createCoverage, keptToFace } from './brush/coverage.js';
 import { tipsFor } from './brush/tip.js';
@@ -88,8 +88,6 @@ export function* outlining(region) {
     return lines.map((at) => at / STEPS);
 }
 
-export const outlineOf = atOnce(outlining);
-
 /** The edge of exactly what a tap at this sample would cover, as `{ objectId, lines }`, or null. */
 export function brushOutline(view, chosenSettings, sample) {
     const settings = withDefaults(chosenSettings, { hardness: 1 });
@@ -102,5 +100,5 @@ export function brushOutline(view, chosenSettings, sample) {
     );
     rasteriser.dab(tipsFor(settings)(sample.pressure), surfacePoint);
     const region = new Map(coverage.changed.map((mask) => [mask.face, mask.rings[0]]));
-    return { objectId: face.surface.objectId, lines: outlineOf(region) };
+    return { objectId: face.surface.objectId, lines: runToEnd(outlining(region)) };
 }

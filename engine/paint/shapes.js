@@ -61,7 +61,7 @@ const beginShape = (insetsOf) => (edit, view, chosenSettings, firstSample) => {
     let drawn = null;
 
     function* moving(sample) {
-        const area = draggedArea(view, start, sample, SHAPE_LIMIT);
+        const area = yield* draggedArea(view, start, sample, SHAPE_LIMIT);
         if (area === null || (drawn !== null && isSameArea(area, drawn))) return;
         drawn = area;
         coverage.clear();

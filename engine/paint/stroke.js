@@ -1,4 +1,5 @@
 import { isLocked } from '../history/locks.js';
+import { runToEnd } from '../jobs.js';
 import { keptToFace } from './brush/coverage.js';
 import { gridCrossings, isUsable, sampleBetween } from './brush/resample.js';
 import { tipsFor } from './brush/tip.js';
@@ -17,7 +18,7 @@ function pathBetween(view, from, to, mayStep) {
     if (from === null || to === null) return null;
     if (from.faceChart.face.surface !== to.faceChart.face.surface) return null;
     const sight = view.sight(from, to);
-    const path = pathSeenAlong(sight, from, to, view.longestHiddenPath);
+    const path = runToEnd(pathSeenAlong(sight, from, to, view.longestHiddenPath));
     return path ?? (mayStep && !view.unfolded ? pathOverStep(sight, from, to) : null);
 }
 

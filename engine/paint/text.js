@@ -25,7 +25,7 @@ function areasOpposite(mirror, area, turns) {
         const texel = images[texelAt(u, v)]?.[0];
         if (texel === undefined) return [];
         const surfacePoint = texelCentre(face, texel & 15, texel >> 4);
-        const imageOf = (turn) => flipped(directionOn(faceChart, turn), axes, 0);
+        const imageOf = (turn) => flipped(directionOn(faceChart, turn), axes);
         const up = directionToWorld(transform, imageOf(area.turn - turns + 1));
         const turn = uprightTurn(surfacePoint.faceChart, up) + turns;
         const origin = [area.width, area.height].map((size, side) => {
@@ -34,7 +34,7 @@ function areasOpposite(mirror, area, turns) {
                 0;
             return agrees ? area.origin[side] : size - 1 - area.origin[side];
         });
-        const across = flipped(area.screenRight, axes, 0);
+        const across = flipped(area.screenRight, axes);
         const isBackwards = dot(across, directionOn(surfacePoint.faceChart, turn - turns)) < 0;
         const screenRight = times(across, isBackwards ? -1 : 1);
         return [{ ...area, surfacePoint, turn, origin, screenRight }];
@@ -76,7 +76,9 @@ export function beginText(edit, chosenSettings) {
             // Lettering across a mirror plane is its own copy.
             if (regions.some((other) => overlap(region, other))) continue;
             regions.push(region);
-            if (coverCells(layout, valuesOver(layout, mask.bits), rowsOn) > 0) isCut = true;
+            const bits = valuesOver(layout, mask.bits);
+            yield 0;
+            if (coverCells(layout, bits, rowsOn) > 0) isCut = true;
             yield 0;
         }
         yield* painter.flushing();

@@ -23,8 +23,8 @@ export function bandAxis({ faceChart: { face, chart } }, heading) {
     return fits.indexOf(Math.max(...fits));
 }
 
-export function bandFrom(start, axis) {
-    const path = sectionBetween(start, start, alongAxis(axis, 1), WRAP_LIMIT * STEPS);
+export function* bandFrom(start, axis) {
+    const path = yield* sectionBetween(start, start, alongAxis(axis, 1), WRAP_LIMIT * STEPS);
     if (path === null) throw new Refusal('painting.wrapTooLong', { limit: WRAP_LIMIT });
     return path;
 }

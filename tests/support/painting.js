@@ -94,8 +94,9 @@ export const stamp = placing(beginStamp);
 
 export function takeArea(view, from, to) {
     const marking = markArea(view, from);
-    marking.move(to);
-    return marking.take();
+    if (marking === null) return null;
+    runToEnd(marking.moving(to));
+    return runToEnd(marking.taking());
 }
 
 /** The texels that a view shows in a colour near its middle, cropped, as rows of text. */

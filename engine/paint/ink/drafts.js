@@ -3,12 +3,18 @@ import { MASKED } from './ink.js';
 export const draftOf = (edit, { surface, x, y, z, direction }) =>
     edit.draftTile(surface.objectId, x, y, z, direction);
 
+function differs({ texels, before }) {
+    for (let at = 0; at < texels.length; at++) {
+        if (texels[at] !== (before === null ? 0 : before[at])) return true;
+    }
+    return false;
+}
+
 /** The objects on which any draft, in a Map by face, differs from what was there. */
 export function changedObjects(drafts) {
     const objectIds = new Set();
-    drafts.forEach(({ texels, before }, { surface: { objectId } }) => {
-        if (objectIds.has(objectId)) return;
-        if (texels.some((index, at) => index !== (before?.[at] ?? 0))) objectIds.add(objectId);
+    drafts.forEach((draft, { surface: { objectId } }) => {
+        if (!objectIds.has(objectId) && differs(draft)) objectIds.add(objectId);
     });
     return [...objectIds];
 }

@@ -6,23 +6,30 @@ import { chartPoint, chartUv, shareInside } from '../surface/chart.js';
 import { addTexel, forEachTexel, texelAt } from '../surface/rows.js';
 import { forEachCentre } from '../surface/texelCover.js';
 
-/** A point's image in the planes at half of `about`, or a direction's if that is 0. */
-export const flipped = (vector, axes, about) =>
-    vector.map((at, axis) => (axes.includes(axis) ? about - at : at));
+/** A direction's mirror image along these axes. */
+export const flipped = (vector, axes) =>
+    vector.map((at, axis) => (axes.includes(axis) ? 0 - at : at));
 
 /**
  * For each texel of one face geometry, the texels of another that lie at its mirror image; null if
  * none do. It goes by position, since one slope can be pushed from either of two faces.
  */
 function matchTexels(source, target, axes) {
-    const faces = (chart, other) => dot(flipped(chart.normal, axes, 0), other.normal) > 0.9;
-    if (!target.charts.some((chart) => source.charts.some((at) => faces(chart, at)))) return null;
+    const facing = new Map(
+        target.charts.map((chart) => {
+            const normal = flipped(chart.normal, axes);
+            return [chart, source.charts.filter((other) => dot(normal, other.normal) > 0.9)];
+        }),
+    );
+    if ([...facing.values()].every((others) => others.length === 0)) return null;
     let images = null;
     forEachCentre(target, (texel, chart, u, v) => {
-        const point = flipped(chartPoint(chart, u, v), axes, STEPS);
-        for (const other of source.charts) {
-            const height = dot(subtract(point, other.origin), other.normal);
-            if (!faces(chart, other) || Math.abs(height) > 0.5) continue;
+        const others = facing.get(chart);
+        const point = chartPoint(chart, u, v);
+        for (let at = 0; at < axes.length; at++) point[axes[at]] = STEPS - point[axes[at]];
+        for (let at = 0; at < others.length; at++) {
+            const other = others[at];
+            if (Math.abs(dot(subtract(point, other.origin), other.normal)) > 0.5) continue;
             const uv = chartUv(other, point);
             if (shareInside(other, uv[0], uv[1]) < 1) continue;
             images ??= new Array(TILE_TEXELS).fill(null);
@@ -52,9 +59,9 @@ export function createMirror(edit, { mirror: axes, warn }) {
         remembered(spans, objectId, () => mirrorSpans(edit.project, objectId));
 
     /** The blocks that lie opposite a cell, as `{ cell, axes }`. */
-    function blocksOpposite({ objectId, shape }, from) {
+    function blocksOpposite({ objectId, shape }, from, among = reflections) {
         const found = [];
-        for (const flips of reflections) {
+        for (const flips of among) {
             const cell = [...from];
             for (const axis of flips) cell[axis] = spansOf(objectId)[axis] - 1 - cell[axis];
             if (shape.has(cell[0], cell[1], cell[2])) found.push({ cell, axes: flips });
@@ -63,9 +70,9 @@ export function createMirror(edit, { mirror: axes, warn }) {
     }
 
     /** The faces that paint on this one is mirrored to, as `{ face, images, axes }`. */
-    function facesOpposite({ surface, x, y, z, geometry }) {
+    function facesOpposite({ surface, x, y, z, geometry }, among) {
         const found = [];
-        for (const { cell, axes: flips } of blocksOpposite(surface, [x, y, z])) {
+        for (const { cell, axes: flips } of blocksOpposite(surface, [x, y, z], among)) {
             for (let direction = 0; direction < 6; direction++) {
                 const face = surface.findFace(cell[0], cell[1], cell[2], direction);
                 const images = face && knownMatch(geometry, face.geometry, flips);
@@ -83,6 +90,7 @@ export function createMirror(edit, { mirror: axes, warn }) {
 
     return {
         axes,
+        reflections,
         spansOf,
         blocksOpposite: noting(blocksOpposite),
         facesOpposite: noting(facesOpposite),

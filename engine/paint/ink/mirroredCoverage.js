@@ -10,18 +10,22 @@ export function mirrorCoverage(coverage, mirror) {
     const sourcesByMask = new Map();
     const links = new Map();
 
-    function link(mask) {
-        const opposites = mirror.facesOpposite(mask.face);
+    function* link(mask) {
+        const opposites = [];
+        for (const flips of mirror.reflections) {
+            opposites.push(...mirror.facesOpposite(mask.face, [flips]));
+            yield 0;
+        }
         for (const { face, images } of opposites) {
             const target = coverage.maskOn(face);
             target.mirrored ??= coverage.blankRings();
             remembered(sourcesByMask, target, () => []).push({ rings: mask.rings, images });
         }
-        return { opposites, reflected: coverage.blankRings() };
+        links.set(mask, { opposites, reflected: coverage.blankRings() });
     }
 
     function reflect(mask, outdated) {
-        const { opposites, reflected } = remembered(links, mask, () => link(mask));
+        const { opposites, reflected } = links.get(mask);
         mask.rings.forEach((rows, ring) => {
             const done = reflected[ring];
             const fresh = noRows();
@@ -44,6 +48,7 @@ export function mirrorCoverage(coverage, mirror) {
     return function* () {
         const outdated = new Set();
         for (const mask of coverage.changed.slice()) {
+            if (!links.has(mask)) yield* link(mask);
             reflect(mask, outdated);
             yield 0;
         }

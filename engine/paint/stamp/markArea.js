@@ -1,8 +1,9 @@
+import { runToEnd } from '../../jobs.js';
 import { Refusal } from '../../Refusal.js';
 import { remembered } from '../../remembered.js';
 import { anchorOf } from '../anchor.js';
 import { draggedArea, isSameArea } from '../drag.js';
-import { layOn, valuesByCell, valuesOver } from '../surface/decal.js';
+import { layingOn, valuesByCell, valuesOver } from '../surface/decal.js';
 import { quartersOf } from '../surface/halfEdge.js';
 import { coverCells } from '../surface/layout.js';
 import { noRows } from '../surface/rows.js';
@@ -27,11 +28,11 @@ export function slotsOver(layout, picture) {
 /** A decal's area, held by the texel that is nearest its middle. */
 function centredDecal(area, { windows, texels, cells }) {
     const { width, height } = area;
-    const originOf = (at) => [cells[at] % width, Math.floor(cells[at] / width)];
+    const columnOf = (at) => cells[at] % width;
+    const rowOf = (at) => Math.floor(cells[at] / width);
     let [best, least] = [-1, Infinity];
     windows.forEach((window, at) => {
-        const [column, row] = originOf(at);
-        const distance = (2 * column - width) ** 2 + (2 * row - height) ** 2;
+        const distance = (2 * columnOf(at) - width) ** 2 + (2 * rowOf(at) - height) ** 2;
         if (window !== null && distance < least) [best, least] = [at, distance];
     });
     if (best < 0) return area;
@@ -41,16 +42,15 @@ function centredDecal(area, { windows, texels, cells }) {
         ...area,
         surfacePoint,
         turn: uprightTurn(surfacePoint.faceChart),
-        origin: originOf(best),
+        origin: [columnOf(best), rowOf(best)],
     };
 }
 
 /**
  * The same area unfolded about its middle, as a stamp is placed, unless a tear leaves that blank.
  */
-function centred(area) {
+function centred(area, layout) {
     const { width, height } = area;
-    const layout = layOn(area);
     if (layout.cells) return centredDecal(area, layout);
     const { windows, texels } = layout;
     const origin = [(width - 1) >> 1, height >> 1];
@@ -77,9 +77,9 @@ function readPicture({ entries }, { width, height, windows, texels }) {
 
 /**
  * Starts marking a rectangle of the surface at a corner, or gives null off the model. It changes
- * nothing. `move(sample)` gives the `{ width, height, region }` so far. `take()` gives its paint as
- * `{ picture, anchor, region, source }`: placed at that anchor, the picture lies on the `source`
- * texels that it came from. Bare texels are clear.
+ * nothing. The job `moving(sample)` gives the `{ width, height, region }` so far. After that, the job
+ * `taking()` gives its paint as `{ picture, anchor, region, source }`: placed at that anchor, the
+ * picture lies on the `source` texels that it came from. Bare texels are clear.
  */
 export function markArea(view, firstSample) {
     const start = view.locate(firstSample);
@@ -87,26 +87,29 @@ export function markArea(view, firstSample) {
     let area = null;
     let marked = null;
 
-    function move(sample) {
-        const next = draggedArea(view, start, sample, PICTURE_LIMIT);
+    function* moving(sample) {
+        const next = yield* draggedArea(view, start, sample, PICTURE_LIMIT);
         if (next !== null && (area === null || !isSameArea(next, area))) {
+            marked = yield* layingOn(next);
             area = next;
-            marked = { width: area.width, height: area.height, region: layOn(area).region };
         }
         return marked;
     }
 
-    function take() {
+    function* taking() {
         if (area.width * area.height === 1) throw new Refusal('painting.markNeedsDrag');
-        const taken = centred(area);
-        const layout = layOn(taken);
+        const taken = centred(area, marked);
+        yield 0;
+        const layout = yield* layingOn(taken);
+        yield 0;
         const picture = { ...readPicture(view.project.palette, layout), origin: taken.origin };
         if (picture.colours.length === 0) throw new Refusal('painting.noPaint');
+        yield 0;
         const source = new Map();
         coverCells(layout, picture.cells, (face) => remembered(source, face, noRows));
         if (layout.cells) {
             takenFromDecals.set(picture, { cells: layout.cells, slots: picture.cells });
-            picture.cells = valuesByCell(layout, picture.cells);
+            picture.cells = yield* valuesByCell(layout, picture.cells);
         }
         const anchor = {
             ...anchorOf(taken.surfacePoint, taken.turn),
@@ -115,6 +118,6 @@ export function markArea(view, firstSample) {
         return { picture, anchor, region: layout.region, source };
     }
 
-    move(null);
-    return { move, take };
+    runToEnd(moving(null));
+    return { moving, taking };
 }

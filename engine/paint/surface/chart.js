@@ -88,18 +88,33 @@ export function shareInside({ outline, interior }, u, v) {
     return share;
 }
 
-/** The part of a polygon or segment in the tile, given by its corners, that lies on the chart. */
+/** What lies left of a line, of a polygon or segment given by its corners. */
+function clipToLine(corners, from, to) {
+    const alongU = to[0] - from[0];
+    const alongV = to[1] - from[1];
+    const kept = [];
+    let corner = corners[0];
+    let side = alongU * (corner[1] - from[1]) - alongV * (corner[0] - from[0]);
+    for (let at = 1; at <= corners.length; at++) {
+        const next = corners[at % corners.length];
+        const nextSide = alongU * (next[1] - from[1]) - alongV * (next[0] - from[0]);
+        if (side >= 0) kept.push(corner);
+        if (side * nextSide < 0) {
+            const share = side / (side - nextSide);
+            const u = corner[0] + (next[0] - corner[0]) * share;
+            kept.push([u, corner[1] + (next[1] - corner[1]) * share]);
+        }
+        corner = next;
+        side = nextSide;
+    }
+    return kept;
+}
+
+/** Sutherland–Hodgman clipping: the part of a polygon or segment in the tile that is on the chart. */
 export function clipToChart({ outline }, corners) {
-    return outline.reduce((kept, from, at) => {
-        const sides = kept.map((uv) => doubleArea(from, outline[(at + 1) % outline.length], uv));
-        const next = [];
-        kept.forEach((uv, index) => {
-            const after = (index + 1) % kept.length;
-            if (sides[index] >= 0) next.push(uv);
-            if (sides[index] * sides[after] >= 0) return;
-            const share = sides[index] / (sides[index] - sides[after]);
-            next.push(uv.map((value, axis) => value + (kept[after][axis] - value) * share));
-        });
-        return next;
-    }, corners);
+    let kept = corners;
+    for (let at = 0; at < outline.length && kept.length > 0; at++) {
+        kept = clipToLine(kept, outline[at], outline[(at + 1) % outline.length]);
+    }
+    return kept;
 }

@@ -1,4 +1,4 @@
-import { atOnce, overItems } from '../../jobs.js';
+import { overItems, runToEnd } from '../../jobs.js';
 import { STEPS } from '../../project/lattice.js';
 import { remembered } from '../../remembered.js';
 import { clamp, cross, dot, length, normalise, subtract } from '../../vector.js';
@@ -18,8 +18,6 @@ const FACETS_OF_A_CURVE = 4;
 const HEADING_REACH = 1.5 * STEPS;
 // Cells count as reached in squares of 2 to this power, which are wider than any texel.
 const SQUARE_BITS = 2;
-
-const flatten = atOnce(flattening);
 
 const tiltOf = ({ chart }) => chart.normal.map((at) => Math.round(at * 100)).join();
 
@@ -45,7 +43,8 @@ function headingAt({ surfacePoint, screenRight, turns = 0 }) {
     const isNear = ({ corners }) =>
         corners.every(({ vertex }) => Math.hypot(vertex.x, vertex.y) < HEADING_REACH);
     let [x, y] = [0, 0];
-    for (const { faceChart: near, cos, sin } of flatten(surfacePoint, [1, 0], isNear).values()) {
+    const patches = runToEnd(flattening(surfacePoint, [1, 0], isNear));
+    for (const { faceChart: near, cos, sin } of patches.values()) {
         const up = cross(near.chart.normal, screenRight);
         const across = normalise(near.chart.alongU);
         const [byX, byY] = [dot(up, across), dot(up, cross(near.chart.normal, across))];
@@ -57,8 +56,8 @@ function headingAt({ surfacePoint, screenRight, turns = 0 }) {
     return [Math.cos(angle), Math.sin(angle)];
 }
 
-/** How far right of and above an Area's surface point another lies, or null if it is out of reach. */
-export function decalOffset(area, end) {
+/** A job: how far right of and above an Area's surface point another lies, or null if out of reach. */
+export function* decalOffset(area, end) {
     const pointOf = ({ faceChart, u, v }) => positionOf(faceChart, u, v);
     const ends = [pointOf(area.surfacePoint), pointOf(end)];
     const longest = 1.5 * length(subtract(...ends)) + 2 * STEPS;
@@ -66,7 +65,8 @@ export function decalOffset(area, end) {
         const point = positionOf(faceChart, u, v);
         return length(subtract(point, ends[0])) + length(subtract(point, ends[1])) < longest;
     }
-    const patch = flatten(area.surfacePoint, headingAt(area), isBetween).get(end.faceChart);
+    const patches = yield* flattening(area.surfacePoint, headingAt(area), isBetween);
+    const patch = patches.get(end.faceChart);
     return patch === undefined ? null : flatPoint(patch, end.u, end.v);
 }
 
@@ -137,16 +137,15 @@ export function* layingOn(area, cellSize = 1) {
     return isCurved(layout.region.keys()) ? yield* layDecal(area, cellSize) : layout;
 }
 
-export const layOn = atOnce(layingOn);
-
-/** A picture's `values`, one a cell, in the order of the texels of what layOn gave. */
+/** A picture's `values`, one a cell, in the order of the texels of what layingOn gave. */
 export const valuesOver = ({ cells }, values) => cells?.map((cell) => values[cell]) ?? values;
 
-/** The other way, for a decal. A cell that lies between texels takes a neighbour's value. */
-export function valuesByCell({ width, height, windows, cells }, values) {
+/** A job for the other way, on a decal. A cell that lies between texels takes a neighbour's value. */
+export function* valuesByCell({ width, height, windows, cells }, values) {
     const known = new Int32Array(width * height).fill(-1);
     cells.forEach((cell, at) => (known[cell] = windows[at] === null ? 0 : values[at]));
     for (let round = 0; round < 1 << SQUARE_BITS; round++) {
+        yield 0;
         const before = known.slice();
         for (let cell = 0; cell < known.length; cell++) {
             if (before[cell] >= 0) continue;
@@ -156,5 +155,5 @@ export function valuesByCell({ width, height, windows, cells }, values) {
             if (from !== undefined) known[cell] = before[from];
         }
     }
-    return Uint16Array.from(known, (value) => Math.max(0, value));
+    return new Uint16Array(known.map((value) => Math.max(0, value)));
 }

@@ -6,6 +6,9 @@ import { chartPoint } from './chart.js';
 // A path over the surface is a list of segments, `{ faceChart, u, v, toU, toV }`, each straight on
 // its face chart.
 
+/** How many segments a job walks between yields. */
+export const SEGMENTS_A_TURN = 16;
+
 function segmentLength({ faceChart: { chart }, u, v, toU, toV }) {
     const x = (toU - u) * chart.scaleU + (toV - v) * chart.shear;
     const y = (toV - v) * chart.scaleV;
@@ -13,11 +16,11 @@ function segmentLength({ faceChart: { chart }, u, v, toU, toV }) {
 }
 
 /**
- * The path from one surface point to another along the line where a plane through both cuts the
- * surface, with the plane's `normal` on the walker's right. From a surface point to itself it goes
- * right round. Gives null if that is longer than `limit` sixteenths.
+ * A job that gives the path from one surface point to another along the line where a plane through
+ * both cuts the surface, with the plane's `normal` on the walker's right. From a surface point to
+ * itself it goes right round. It gives null if that is longer than `limit` sixteenths.
  */
-export function sectionBetween(from, to, normal, limit) {
+export function* sectionBetween(from, to, normal, limit) {
     const home = from.faceChart.face;
     const through = chartPoint(from.faceChart.chart, from.u, from.v);
     // A vertex gets the very same height from every face chart round it, so the walk cannot slip
@@ -42,7 +45,7 @@ export function sectionBetween(from, to, normal, limit) {
         const { start, end, near, far } = faceChart.halfEdges[exit];
         const share = heightOf(face, start) / (heightOf(face, start) - heightOf(face, end));
         const [toU, toV] = pointAlong(near, share);
-        segments.push({ faceChart, u, v, toU, toV, exit });
+        if (segments.push({ faceChart, u, v, toU, toV, exit }) % SEGMENTS_A_TURN === 0) yield 0;
         length += segmentLength(segments[segments.length - 1]);
         [u, v] = pointAlong(far, share);
         faceChart = faceChart.neighbours[exit];

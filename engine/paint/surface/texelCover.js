@@ -1,6 +1,14 @@
 import { STEPS } from '../../project/lattice.js';
 import { clipToChart, shareInside, doubleArea } from './chart.js';
-import { addTexel, bitsAhead, forEachTexel, joinRows, noRows, WHOLE_ROW } from './rows.js';
+import {
+    addTexel,
+    bitsAhead,
+    forEachTexel,
+    hasTexel,
+    joinRows,
+    noRows,
+    WHOLE_ROW,
+} from './rows.js';
 
 const SLACK = 1e-7;
 
@@ -21,7 +29,8 @@ function rowsOn({ outline }) {
 }
 
 function pieceOf(chart, texel) {
-    const [u, v] = [texel & 15, texel >> 4];
+    const u = texel & 15;
+    const v = texel >> 4;
     const corners = clipToChart(chart, [
         [u, v],
         [u + 1, v],
@@ -40,9 +49,14 @@ function pieceOf(chart, texel) {
 
 /** The centre of a texel's pieces, and the chart that it lies on. */
 function centreOf(pieces) {
-    const sum = (field) => pieces.reduce((total, piece) => total + piece[field], 0);
-    const u = sum('u') / sum('area');
-    const v = sum('v') / sum('area');
+    const sum = { area: 0, u: 0, v: 0 };
+    for (let at = 0; at < pieces.length; at++) {
+        sum.area += pieces[at].area;
+        sum.u += pieces[at].u;
+        sum.v += pieces[at].v;
+    }
+    const u = sum.u / sum.area;
+    const v = sum.v / sum.area;
     const holder = pieces.find(({ chart }) => shareInside(chart, u, v) === 1);
     return holder ? { chart: holder.chart, u, v } : centreOf(pieces.slice(1));
 }
@@ -54,15 +68,21 @@ function centreOf(pieces) {
  */
 export function coverCharts(charts) {
     let cut = noRows();
-    for (const chart of charts) {
+    const reached = charts.map((chart) => {
         const { whole, touched } = rowsOn(chart);
         Object.assign(chart, { centred: whole, touched: [...whole], offCentre: [] });
         cut = cut.map((bits, row) => bits | (touched[row] & ~whole[row]));
-    }
+        return touched;
+    });
     forEachTexel(cut, (texel) => {
-        const pieces = charts.map((at) => pieceOf(at, texel)).filter(({ area }) => area > SLACK);
+        const pieces = [];
+        for (let at = 0; at < charts.length; at++) {
+            const piece = hasTexel(reached[at], texel) ? pieceOf(charts[at], texel) : null;
+            if (piece === null || piece.area <= SLACK) continue;
+            pieces.push(piece);
+            addTexel(piece.chart.touched, texel);
+        }
         if (pieces.length === 0) return;
-        for (const { chart } of pieces) addTexel(chart.touched, texel);
         const { chart, u, v } = centreOf(pieces);
         chart.offCentre.push({ texel, u, v });
     });

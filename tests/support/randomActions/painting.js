@@ -3,6 +3,7 @@ import { cellAt, tileCellIndex } from '../../../engine/project/lattice.js';
 import { directionToWorld, toWorld, transformOf } from '../../../engine/project/transform.js';
 import { withSwatches } from '../../../engine/swatches/swatches.js';
 import { add, normalise, times } from '../../../engine/vector.js';
+import { takeArea } from '../painting.js';
 import { chunksOf, setBlock } from '../projects.js';
 
 const LETTER = { width: 3, height: 3, bits: [1, 1, 1, 0, 1, 0, 0, 1, 0] };
@@ -105,9 +106,9 @@ function putDown(model, begin, picture, lifted) {
 }
 
 function markPaint(model) {
-    const marking = paint.markArea(viewOfPaint(model), { x: 18, y: 18 });
-    marking?.move({ x: model.random.between(24, 46), y: model.random.between(24, 46) });
-    return marking?.take();
+    const view = viewOfPaint(model);
+    const to = { x: model.random.between(24, 46), y: model.random.between(24, 46) };
+    return takeArea(view, { x: 18, y: 18 }, to);
 }
 
 function stamp(model) {

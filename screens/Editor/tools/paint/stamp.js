@@ -1,4 +1,6 @@
 import { usePaintStore } from '../../../../data/store/paintStore.js';
+import { explain } from '../../../../data/store/toastStore.js';
+import { beginRedrawnEdit } from '../../../../engine/history/redrawnEdit.js';
 import { beginStamp, markArea } from '../../../../engine/paint/index.js';
 import StampOptions from '../../Paint/StampOptions.js';
 import { clearHighlight } from '../highlight.js';
@@ -9,28 +11,42 @@ import { takeUp } from './tray.js';
 
 function markingGesture({ stage, view, sample }, firstPointer) {
     const marking = markArea(view, sample(firstPointer));
+    if (marking === null) return null;
+    // It writes nothing, but keeps the model still while a large area is read between frames.
+    const handle = beginRedrawnEdit(stage.document, 'paint', {
+        onError(error) {
+            stop();
+            explain(error);
+        },
+    });
 
-    function move(pointer) {
-        const { width, height, region } = marking.move(sample(pointer));
-        usePaintStore.setState({ outlined: region });
-        showSize({ width, height });
-    }
-
-    function cancel() {
+    function stop() {
+        handle.cancel();
         usePaintStore.setState({ outlined: null });
         clearHighlight(stage);
     }
 
-    function release(pointer) {
-        marking.move(sample(pointer));
-        cancel();
-        const { picture, anchor, region, source } = marking.take();
+    function* moving(pointer) {
+        const { width, height, region } = yield* marking.moving(sample(pointer));
+        usePaintStore.setState({ outlined: region });
+        showSize({ width, height });
+    }
+
+    function* taking(pointer) {
+        yield* marking.moving(sample(pointer));
+        const { picture, anchor, region, source } = yield* marking.taking();
+        stop();
         takeUp(stage.document, { picture });
         const placement = { begin: beginStamp, picture, anchor, turns: 0, source, moves: false };
         usePaintStore.setState({ placement, outlined: region });
     }
 
-    return marking && { drags: 'now', move, release, cancel };
+    return {
+        drags: 'now',
+        move: (pointer) => handle.redraw(moving(pointer)),
+        release: (pointer) => handle.redraw(taking(pointer)),
+        cancel: stop,
+    };
 }
 
 function gesture(target, pointer) {
