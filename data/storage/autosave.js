@@ -12,7 +12,8 @@ const QUIET_MS = 2000;
 // Someone who never pauses still gets checkpoints, so that the journal stays short.
 const STEPS_PER_CHECKPOINT = 200;
 
-const hasHadLongTurn = ({ patch }) => patch?.records.length + patch?.chunks.length > 2048;
+const hasHadLongTurn = ({ patch }) =>
+    patch?.chunks.reduce((sum, { tiles }) => sum + 1 + tiles.length, patch.records.length) > 2048;
 
 /**
  * Writes each step of a document as it is made, and a checkpoint once the edits pause. First, the

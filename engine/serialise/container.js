@@ -6,7 +6,7 @@ import { strFromU8, strToU8 } from 'fflate';
 export const MAGIC = 0x4c584f56;
 export const WORD = { magic: 0, sum: 1, mix: 2, length: 3, notLength: 4, version: 5, text: 6 };
 export const HEADER_BYTES = 28;
-export const SLICE_WORDS = 2 ** 16;
+export const SLICE_WORDS = 2 ** 15;
 const SLICE_ARRAYS = 2048;
 
 const padded = (length) => (length + 3) & ~3;

@@ -140,7 +140,7 @@ export function syncWithDocument(document, { state, uploads, paint, scheduler })
         if (change.replaced || change.cells.length > 0) renderChunk.cut.rows = null;
         const tiles = tilesOf(change);
         if (tiles.length === 0) return;
-        if (renderChunk.isMeshed) paint.changed(renderChunk, tiles);
+        if (renderChunk.followsPaint) paint.changed(renderChunk, tiles);
         scheduler.repainted(renderChunk);
     }
 
@@ -153,7 +153,7 @@ export function syncWithDocument(document, { state, uploads, paint, scheduler })
     function showDraft({ objectId, chunkKey, key, texels }) {
         if (!renderObjects.has(objectId)) return;
         const renderChunk = renderChunkAt(renderObjects.get(objectId), chunkKey);
-        if (renderChunk?.isMeshed) paint.showDraft(renderChunk, key, texels);
+        if (renderChunk?.followsPaint) paint.showDraft(renderChunk, key, texels);
         else if (renderChunk !== undefined) scheduler.edited([renderChunk]);
     }
 

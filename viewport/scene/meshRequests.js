@@ -97,6 +97,12 @@ export function createMeshRequests(
                 proxy: { ...basicsOf(chunk), runs: new Uint16Array(chunkRuns(chunk)) },
             })),
 
+        /** A job to run before `accept`, so that no chunk's first mesh shows without its paint. */
+        *loadPaint(requests) {
+            for (const { renderChunk, result } of requests) {
+                if (result?.lod0 && !renderChunk.followsPaint) yield* paint.loading(renderChunk);
+            }
+        },
         accept({ renderChunk, task, bounds, result }) {
             if (renderChunk.isDropped) return;
             if (task === null) {
@@ -114,7 +120,8 @@ export function createMeshRequests(
             renderChunk.lacksEffects =
                 renderChunk.renderObject.hasEffects && task.job.effects.length === 0;
             countEffects(renderChunk, task.job.effects.length > 0 ? result.lod0.byteLength : 0);
-            if (!renderChunk.isMeshed) paint.load(renderChunk);
+            if (!renderChunk.isMeshed && renderChunk.paint)
+                uploads.renderChunk(renderChunk, 'paint');
             renderChunk.isMeshed = true;
         },
     };

@@ -19,8 +19,6 @@ const BATCH_MS = 40;
 const PREPARE_MS = 10;
 // However quick the worker is, this thread has to copy each task for it.
 const MOST_IN_BATCH = { proxy: 512, background: 48, repaint: 48 };
-// A batch's paint is loaded in one go when its meshes come back.
-const MOST_TILES_IN_BATCH = 4096;
 // What each kind of background work counts for in the progress.
 const SHARES = { proxy: 0.125, background: 1, repaint: 0 };
 
@@ -49,6 +47,19 @@ export function createMeshScheduler(
         const results = sent.length > 0 ? await mesh(sent.map(({ task }) => task)) : [];
         sent.forEach((request, at) => (request.result = results[at]));
         return isStopped ? [] : requests;
+    }
+
+    /** Takes in the worker's results, in slices if they bring much paint. Each goes through `noting`. */
+    async function takeIn(requests, noting = (note) => note()) {
+        const job = meshRequests.loadPaint(requests);
+        for (let isLoaded = false; !isLoaded && !isStopped;) {
+            const isOver = startSlice();
+            noting(() => {
+                while (!isLoaded && !isOver()) isLoaded = job.next().done;
+                if (isLoaded) requests.forEach(meshRequests.accept);
+            });
+            if (!isLoaded) await nextTurn();
+        }
     }
 
     /** A chunk's first mesh is a build, and any later one a rebuild. */
@@ -81,7 +92,7 @@ export function createMeshScheduler(
         prepared.clear();
         for (const { renderChunk, task } of requests)
             if (task && !task.outline) repaints.add(renderChunk);
-        return (await run('edit', requests)).forEach(meshRequests.accept);
+        return takeIn(await run('edit', requests));
     }
 
     function advanceUpdates() {
@@ -108,15 +119,9 @@ export function createMeshScheduler(
         const start = Date.now();
         const isOver = startSlice(PREPARE_MS);
         const requests = [];
-        let tiles = 0;
-        const hasRoom = () => requests.length < batchSizes[kind] && tiles < MOST_TILES_IN_BATCH;
-        do {
-            const renderChunk = take();
-            if (kind === 'background') tiles += state.chunkOf(renderChunk)?.tiles.size ?? 0;
-            requests.push(meshRequests[kind](renderChunk));
-        } while (remaining() > 0 && hasRoom() && !isOver());
-        const done = await run(kind, requests);
-        uploads.lazily(() => done.forEach(meshRequests.accept));
+        do requests.push(meshRequests[kind](take()));
+        while (remaining() > 0 && requests.length < batchSizes[kind] && !isOver());
+        await takeIn(await run(kind, requests), uploads.lazily);
         const fitting = (requests.length * BATCH_MS) / Math.max(1, Date.now() - start);
         batchSizes[kind] = clamp(
             Math.floor(fitting),

@@ -1,4 +1,4 @@
-import { overItems, startSlice } from '../../engine/jobs.js';
+import { overEntries, overItems, runToEnd, startSlice } from '../../engine/jobs.js';
 import { meanOfTexels, meanOfTile } from '../../engine/mesh/lod/tint.js';
 import { createPaintTable, setPaintEntry } from './paintTable.js';
 import { byNearness } from './sceneState.js';
@@ -11,6 +11,7 @@ const UNPAINTED = { tint: 0, shares: 0, painted: 0 };
 const SWAP_MARGIN = 1.3;
 const SWAPS_AT_ONCE = 4;
 const SLICE_MS = 8;
+const TILES_A_STEP = 64;
 
 export function createPaintAtlas(state, uploads, atlasTiles) {
     const { palette } = state.project;
@@ -18,7 +19,7 @@ export function createPaintAtlas(state, uploads, atlasTiles) {
     const freeSlots = [];
     // Render chunks with faces that the atlas had no room for.
     const overflowed = new Set();
-    let drafted = [];
+    const drafted = [];
     // A large fill is taken in over several frames: `{ renderChunk, tiles, done }` for each chunk.
     const behind = [];
 
@@ -71,7 +72,7 @@ export function createPaintAtlas(state, uploads, atlasTiles) {
             const work = behind[behind.length - 1];
             const end = work.renderChunk.isDropped
                 ? 0
-                : Math.min(work.tiles.length, work.done + 64);
+                : Math.min(work.tiles.length, work.done + TILES_A_STEP);
             while (work.done < end) syncKey(work.renderChunk, work.tiles[work.done++].key);
             if (end === 0 || end === work.tiles.length) behind.pop();
         }
@@ -88,11 +89,25 @@ export function createPaintAtlas(state, uploads, atlasTiles) {
         setFace(renderChunk, key, atlas.get(texels).atlasSlot, meanOfTexels(palette, texels));
     }
 
-    function load(renderChunk) {
-        const chunk = state.chunkOf(renderChunk);
+    function endDraft({ renderChunk, key }) {
+        if (renderChunk.isDropped) return;
+        const draft = renderChunk.held.get(key);
+        release(renderChunk, key);
+        syncFace(renderChunk, key, state.chunkOf(renderChunk)?.tiles.get(key));
+        // Its array may have become a finished tile, with texels that were never shown.
+        if (atlas.has(draft)) uploads.tile(draft);
+    }
+
+    /** A job. From its start, the render chunk is told of each change to its paint. */
+    function* loading(renderChunk) {
+        const tiles = state.chunkOf(renderChunk)?.tiles ?? [];
+        const load = (_, key) => renderChunk.isDropped || syncKey(renderChunk, key);
+        renderChunk.followsPaint = true;
         overflowed.delete(renderChunk);
-        chunk?.tiles.forEach((_, key) => syncKey(renderChunk, key));
-        chunk?.drafts?.forEach(({ texels }, key) => showDraft(renderChunk, key, texels));
+        yield* overEntries(tiles, load, TILES_A_STEP);
+        if (renderChunk.isDropped) return;
+        const drafts = state.chunkOf(renderChunk)?.drafts;
+        drafts?.forEach(({ texels }, key) => showDraft(renderChunk, key, texels));
     }
 
     function evictTiles(renderChunk) {
@@ -104,23 +119,14 @@ export function createPaintAtlas(state, uploads, atlasTiles) {
     }
 
     return {
-        load,
+        loading,
         /** Notes a patch's tile changes in one render chunk, for `catchUp` to take in. */
         changed: (renderChunk, tiles) => behind.push({ renderChunk, tiles, done: 0 }),
         catchUp,
         isBehind: () => behind.length > 0,
         showDraft,
-        /** A job. A draft's array may have become a finished tile, so all are let go before any is held. */
-        *endDrafts() {
-            yield* overItems(drafted, ({ renderChunk, key }) => {
-                const texels = state.chunkOf(renderChunk)?.tiles.get(key);
-                if (texels !== undefined) meanOfTile(palette, texels);
-            });
-            const faces = drafted.filter(({ renderChunk }) => !renderChunk.isDropped);
-            drafted = [];
-            for (const { renderChunk, key } of faces) release(renderChunk, key);
-            for (const { renderChunk, key } of faces) syncKey(renderChunk, key);
-        },
+        /** A job that shows finished tiles in place of the drafts so far. */
+        endDrafts: () => overItems(drafted.splice(0), endDraft, TILES_A_STEP),
         unload(renderChunk) {
             for (const key of [...renderChunk.held.keys()]) release(renderChunk, key);
             overflowed.delete(renderChunk);
@@ -139,7 +145,7 @@ export function createPaintAtlas(state, uploads, atlasTiles) {
                         break;
                     evictTiles(holders.pop());
                 }
-                if (atlas.size < atlasTiles) load(renderChunk);
+                if (atlas.size < atlasTiles) runToEnd(loading(renderChunk));
             }
         },
     };

@@ -31,6 +31,7 @@ const HALF_CHUNK = [CHUNK_SIZE / 2, CHUNK_SIZE / 2, CHUNK_SIZE / 2];
  * @property {?Int32Array} coarseLods - LODs 1 to 3 end to end, or at first the proxy mesh alone.
  * @property {?string} cachePath - Where LOD 0 was written when it was evicted.
  * @property {boolean} isMeshed - Whether it has had more than a proxy mesh.
+ * @property {boolean} followsPaint - Whether its paint is loaded, or on its way.
  * @property {boolean} lacksEffects - Whether its LOD 0 was made without them, to save memory.
  * @property {?object} paint - See paintTable.js.
  * @property {Map<number, Uint16Array>} held - Tile key to the texels that it keeps in the atlas.
@@ -54,6 +55,7 @@ export function createSceneState(project) {
             effectBytes: 0,
             cachePath: null,
             isMeshed: false,
+            followsPaint: false,
             lacksEffects: false,
             paint: null,
             held: new Map(),

@@ -11,7 +11,7 @@ import {
 // one frame. With no renderer attached it notes nothing, as a new one is told everything.
 
 const CHUNKS_AT_ONCE = 512;
-const TILES_AT_ONCE = 8192;
+const TILES_AT_ONCE = 4096;
 // Background results wait this long for company, so that drawing them does not slow their making.
 const LAZY_MS = 400;
 
