@@ -21,7 +21,7 @@ export function recordStep(context, { type, patch }) {
     const step = nextStep(context, type);
     if (type === 'edit') context.stepOf.set(patch, { number: step.number });
     markPatchDirty(context, patch);
-    if (type !== 'edit') return step;
+    if (type !== 'edit') return { ...step, target: context.stepOf.get(patch).number };
     const { entries } = context.project.palette;
     const from = context.loggedColours;
     context.loggedColours = entries.length;

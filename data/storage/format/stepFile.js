@@ -24,6 +24,7 @@ import { encodeFile } from './storedFile.js';
  * @property {import('../../../engine/history/patch.js').Patch} [patch] - Of an edit.
  * @property {{ from: number, entries: object[] }} [newColours] - Of an edit: the palette entries
  *   that the journal does not have yet.
+ * @property {number} [target] - Of an undo or a redo: the step of its edit. Only salvage reads it.
  * @property {object} [details] - The project's fields that changed.
  * @property {{ name: string, value: * }} [extra]
  */

@@ -6,7 +6,7 @@ import { FILE_KINDS } from '../folder.js';
 import { replayStep, restoreColours } from '../journal.js';
 import { createPackLoader } from '../loadPacks.js';
 import { runPaced } from '../pacing.js';
-import { createSaveContext, markAllDirty } from '../saveContext.js';
+import { createSaveContext, historySteps, markAllDirty } from '../saveContext.js';
 import { readStep, restoreHistory } from '../storedHistory.js';
 import { addedOrDeleted, applyWhatFits } from './applyWhatFits.js';
 import { mendProject } from './mendProject.js';
@@ -17,12 +17,15 @@ import { soundEntries } from './soundEntries.js';
 
 const MOST_NAMED = 5;
 
+/** Gives whether the packs seem whole. */
 async function loadRemains(context, manifest, pacer) {
     const { folder } = context;
     const loader = createPackLoader(context);
+    let isWhole = true;
     for (const number of folder.numbers('pack').reverse()) {
         let file = await folder.read('pack', number, pacer);
         if (file === null) {
+            isWhole = false;
             const remains = await folder.readRemains('pack', number);
             const sifting = remains && soundEntries(remains, manifest?.loggedColours);
             file = remains && { ...remains, value: await runPaced(sifting, pacer) };
@@ -30,9 +33,23 @@ async function loadRemains(context, manifest, pacer) {
         if (file !== null) await runPaced(loader.add(number, file), pacer);
     }
     await runPaced(loader.finish(), pacer);
+    return isWhole && context.project.layerOrder.length > 0;
 }
 
-async function replayAll(context, manifest, pacer) {
+/** A step that the packs have taken in: the last one that is gone, as only such steps are deleted. */
+function packedStep(folder) {
+    const steps = folder.numbers('step');
+    return (steps.findLast((number, at) => number - 1 !== steps[at - 1]) ?? 1) - 1;
+}
+
+/** With steps missing the cursor is a guess, so an undo or a redo goes by the step that it names. */
+function moveCursorFor(context, { type, target }) {
+    const at = historySteps(context).indexOf(target);
+    if (at >= 0) context.history.cursor = type === 'undo' ? at + 1 : at;
+}
+
+/** Steps up to `packed` only rebuild the history: nothing says which of them were undone. */
+async function replayAll(context, manifest, packed, pacer) {
     const { folder, project } = context;
     const { history = [], undoCursor = 0, step: last = 0 } = manifest ?? {};
     const undone = history.slice(undoCursor).reverse();
@@ -47,7 +64,9 @@ async function replayAll(context, manifest, pacer) {
     restoreHistory(context, { history, undoCursor });
     for (const number of folder.numbers('step').filter((at) => at > last)) {
         const step = await readStep(folder, number, pacer);
-        if (step !== null) await replayStep(context, step, pacer, applyWhatFits);
+        const apply = number > packed ? applyWhatFits : () => {};
+        if (step?.target) moveCursorFor(context, step);
+        if (step !== null) await replayStep(context, step, pacer, apply);
         if (pacer.isDue()) await pacer.rest();
     }
 }
@@ -71,8 +90,8 @@ function describeLosses(project, renamed) {
 export async function salvageProject(folder, manifest, name, pacer) {
     const project = { ...createProject(name), ...manifest?.details, id: folder.id };
     const remains = createSaveContext(folder, project, createHistory());
-    await loadRemains(remains, manifest, pacer);
-    await replayAll(remains, manifest, pacer);
+    const arePacksWhole = await loadRemains(remains, manifest, pacer);
+    await replayAll(remains, manifest, arePacksWhole && !manifest ? packedStep(folder) : 0, pacer);
     if (!manifest && project.volumes.size + project.objects.size === 0) {
         throw new Refusal('projects.damaged');
     }
