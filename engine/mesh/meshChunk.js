@@ -41,14 +41,15 @@ export function findFaces(job) {
     return lists;
 }
 
+/** Gives the function from a single face, as a quad's first word, to its `shapeWords`. */
+export function createShaper(job) {
+    const region = regionOf(job);
+    const { effects } = job;
+    return effects.length > 0 ? createEffectShaper(region, effects) : createPushShaper(region);
+}
+
 /** The LOD 0 mesh of a MeshJob. Read it through meshFormat.js. */
 export function meshChunk(job, faces) {
     const lists = faces ?? findFaces(job);
-    if (lists[1].length + lists[3].length === 0) return packMesh(lists);
-    const region = regionOf(job);
-    const { effects } = job;
-    return packMesh(
-        lists,
-        effects.length > 0 ? createEffectShaper(region, effects) : createPushShaper(region),
-    );
+    return packMesh(lists, lists[1].length + lists[3].length > 0 ? createShaper(job) : null);
 }

@@ -56,7 +56,6 @@ export const UV_STEPS = 2048;
 export const VERTEX_WORDS = 4;
 
 const TRIANGLE_WORDS = PART_WORDS[1];
-const HASHED_WORDS = 5 * VERTEX_WORDS;
 const HALF_CELL = POSITION_STEPS / 2;
 
 /** For each face, the axis and then the sign of its u, its v and its normal. */
@@ -133,24 +132,6 @@ export function shapeWords(points, stride, uvs, triangles) {
         to += TRIANGLE_WORDS;
     }
     return to === words.length ? words : words.subarray(0, to);
-}
-
-/** A hash of the shape of the face in the words `from` to `to`. */
-export function shapeHash(mesh, from, to) {
-    let hash = to - from + quadFace(triangleQuad(mesh, from));
-    for (let at = from; at < to; at += HASHED_WORDS)
-        hash = ((hash << 5) - hash + mesh[at] + (mesh[at] >> 16) + mesh[at + 1]) & 0xffffff;
-    return hash;
-}
-
-/** Whether that face is the one in `words` on any block, in any colour. */
-export function isSameShape(mesh, from, to, words) {
-    if (to - from !== words.length) return false;
-    for (let at = from, known = 0; at < to; at += VERTEX_WORDS, known += VERTEX_WORDS) {
-        if (mesh[at] !== words[known] || mesh[at + 1] !== words[known + 1]) return false;
-        if (mesh[at + 2] !== words[known + 2]) return false;
-    }
-    return quadFace(triangleQuad(mesh, from)) === quadFace(triangleQuad(words, 0));
 }
 
 export const packUv = (u, v) => Math.round(u * UV_STEPS) | (Math.round(v * UV_STEPS) << 16);

@@ -77,11 +77,9 @@ function* boundsOf(points, vertices, placement) {
     return { min: sidesBy(Math.min), max: sidesBy(Math.max) };
 }
 
-function addAttribute(container, count, width, copy, bounds) {
-    const fill = (buffer, offset) => {
-        const target = new Int32Array(buffer, offset, count * width);
-        return inBatches(count, (from, to) => copy(target, from, to), VERTICES_A_STEP);
-    };
+/** `jobOf(target)` writes the attribute's floats, as their bits. */
+function addAttribute(container, count, width, jobOf, bounds) {
+    const fill = (buffer, offset) => jobOf(new Int32Array(buffer, offset, count * width));
     const bufferView = container.addView(count * width * 4, fill, ARRAY_BUFFER);
     return container.addAccessor({
         bufferView,
@@ -120,19 +118,28 @@ export function* addPrimitives(container, { mesh, placement }, uvs, materialOf) 
         mesh.normals && bitsOf(yield* asPart(toFloats(mesh.normals, turning), 0.5, 0.5));
 
     function* addPrimitive(submesh) {
-        const { vertices, triangles } = submesh;
+        const { vertices, triangles, ownPoints } = submesh;
         const count = vertices.length / 3;
-        const triplesOf = (which, source) => (target, from, to) =>
-            copyTriples(target, vertices, which, source, from, to);
-        const pairs = (target, from, to) => copyPairs(target, vertices, uvs, from, to);
-        const bounds = yield* boundsOf(mesh.points, vertices, placement);
+        const overVertices = (work) => inBatches(count, work, VERTICES_A_STEP);
+        // Its own points' floats are made late, so that only one submesh's are held at a time.
+        function* writePoints(target) {
+            const source = ownPoints
+                ? bitsOf(yield* asPart(toFloats(ownPoints, placement), 0, 0))
+                : points;
+            yield* overVertices((from, to) =>
+                copyTriples(target, vertices, POINT, source, from, to),
+            );
+        }
+        const writeNormals = (target) =>
+            overVertices((from, to) => copyTriples(target, vertices, NORMAL, normals, from, to));
+        const writeUvs = (target) =>
+            overVertices((from, to) => copyPairs(target, vertices, uvs, from, to));
+        const bounds = yield* boundsOf(ownPoints ?? mesh.points, vertices, placement);
         return {
             attributes: {
-                POSITION: addAttribute(container, count, 3, triplesOf(POINT, points), bounds),
-                ...(normals && {
-                    NORMAL: addAttribute(container, count, 3, triplesOf(NORMAL, normals)),
-                }),
-                TEXCOORD_0: addAttribute(container, count, 2, pairs),
+                POSITION: addAttribute(container, count, 3, writePoints, bounds),
+                ...(normals && { NORMAL: addAttribute(container, count, 3, writeNormals) }),
+                TEXCOORD_0: addAttribute(container, count, 2, writeUvs),
             },
             indices: addIndexes(container, triangles, count),
             material: materialOf(submesh),

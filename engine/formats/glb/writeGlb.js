@@ -17,7 +17,8 @@ const SAMPLER = {
 const TRAITS = {
     padding: 2,
     hasInstances: true,
-    fileBytes: { plain: 76, unmerged: 90, effect: 102, withoutNormals: 26 },
+    weldsPoints: false,
+    fileBytes: { plain: 76, unmerged: 90, effect: 102, bare: 6, barePoint: 20 },
 };
 
 function addImage(container, { name, bytes }) {

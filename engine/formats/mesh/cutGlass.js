@@ -138,9 +138,10 @@ function mendSubmesh(builder, points, splits, submesh) {
     return inBatches(triangles.count, mendSome, 64);
 }
 
+export const isPartGlass = ({ material }) => material.kind === 'partGlass';
+
 /** A job that does away with a builder's part-glass submeshes, and gives its `points` with the new ones. */
 export function* cutGlass(builder, points) {
-    const isPartGlass = ({ material }) => material.kind === 'partGlass';
     const partGlass = builder.submeshes.filter(isPartGlass);
     if (partGlass.length === 0) return points;
     builder.submeshes = builder.submeshes.filter((submesh) => !isPartGlass(submesh));

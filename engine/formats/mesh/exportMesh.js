@@ -4,8 +4,8 @@ import { volumeOf } from '../../project/project.js';
 import { Refusal } from '../../Refusal.js';
 import { createAtlas } from './atlas.js';
 import { createScratch } from './chunkCorners.js';
-import { cutGlass } from './cutGlass.js';
-import { joinPoints } from './effectFaces.js';
+import { cutGlass, isPartGlass } from './cutGlass.js';
+import { weldPoints } from './effectFaces.js';
 import { groupEqualObjects } from './equalObjects.js';
 import { gatherChunk } from './gatherFaces.js';
 import { costOf, createBudget, TILE_BYTES } from './memoryBudget.js';
@@ -25,6 +25,7 @@ import { emitUnmerged, markTrianglePoints } from './unmergedTriangles.js';
  * @property {Int32Array | Float64Array} points - x, y and z, in UNITS to a block.
  * @property {?Int32Array} normals - Of length NORMAL_SCALE; null if readers are to work them out.
  * @property {object[]} submeshes - As in meshBuilder.js, with each list as its plain values.
+ *   Where one has `ownPoints`, its vertices index those in place of `points`.
  */
 
 /**
@@ -33,10 +34,12 @@ import { emitUnmerged, markTrianglePoints } from './unmergedTriangles.js';
  * @typedef {object} MeshTraits
  * @property {number} padding - Pixels round each tile in the atlas.
  * @property {boolean} hasInstances - Whether equal objects that are turned alike are written once.
+ * @property {boolean} weldsPoints - Whether faces that meet must have the same point ids there.
  * @property {object} fileBytes - The memory that its file takes for each kind of triangle.
  */
 
-function* meshObject(project, object, { atlas, scratch, budget, hasNormals }, costNow) {
+function* meshObject(project, object, shared, costNow) {
+    const { atlas, scratch, budget, hasNormals, weldsPoints } = shared;
     const hasEffects = effectsOn(project, object.id).length > 0;
     const builder = createMeshBuilder({
         atlas,
@@ -62,18 +65,23 @@ function* meshObject(project, object, { atlas, scratch, budget, hasNormals }, co
     yield* stage(emitUnmerged(builder, needed, offsets), 0.15, 0.35);
     if (offsets.onlyCorners) yield* stage(emitSquares(builder, needed), 0.35, 0.45);
     yield* stage(triangulatePolygons(builder, needed), 0.45, 0.9);
-    const joined = yield* stage(joinPoints(builder), 0.9, 0.95);
-    const points = yield* stage(cutGlass(builder, joined), 0.95, 1);
+    yield* stage(
+        weldPoints(builder, weldsPoints || builder.submeshes.some(isPartGlass)),
+        0.9,
+        0.95,
+    );
+    const points = yield* stage(cutGlass(builder, usedValues(builder.points)), 0.95, 1);
     const submeshes = builder.submeshes.filter(({ triangles }) => triangles.count > 0);
     if (submeshes.length === 0) return null;
     return {
         points,
         normals: builder.hasNormals ? usedValues(builder.normals) : null,
-        submeshes: submeshes.map(({ material, flags, vertices, triangles }) => ({
+        submeshes: submeshes.map(({ material, flags, vertices, triangles, ownPoints }) => ({
             material,
             flags,
             vertices: usedValues(vertices),
             triangles: usedValues(triangles),
+            ownPoints: ownPoints && usedValues(ownPoints),
         })),
     };
 }
@@ -109,7 +117,13 @@ export function* exportMeshes(project, objects, options, traits) {
     const groups = yield* asPart(placing, 0, 0);
     const { hasNormals } = yield* planExport(project, groups, traits);
     const atlas = createAtlas(project.palette, traits.padding);
-    const shared = { atlas, scratch: createScratch(), budget: createBudget(), hasNormals };
+    const shared = {
+        atlas,
+        scratch: createScratch(),
+        budget: createBudget(),
+        hasNormals,
+        weldsPoints: traits.weldsPoints,
+    };
 
     function* meshGroup({ objects: group, meshCount }) {
         const copies = traits.hasInstances ? meshCount : group.length;

@@ -1,14 +1,12 @@
 import { asPart, inBatches } from '../../jobs.js';
 import { chunkJob } from '../../mesh/chunkJob.js';
+import { createShaper, findFaces } from '../../mesh/meshChunk.js';
 import {
     PART_WORDS,
-    partStart,
     quadCell,
     quadFace,
     quadHeight,
     quadWidth,
-    triangleColour,
-    triangleQuad,
     VERTEX_WORDS,
     vertexPoint,
     vertexUv,
@@ -22,7 +20,6 @@ import { addEffectFace } from './effectFaces.js';
 import { countGlassTriangles } from './glassPanes.js';
 import { addRectangle, U_AXES, V_AXES } from './rectangles.js';
 import { addTriangle } from './unmergedTriangles.js';
-import { overMeshBatches } from './meshBatches.js';
 import { addPaintedFace } from './paintedFaces.js';
 import { flagsOf, GLASS_SHELL, materialKey, regionOf, TWO_SIDED, UNITS } from './meshBuilder.js';
 import { shareTriple } from './triples.js';
@@ -34,7 +31,7 @@ const TRIANGLE_WORDS = PART_WORDS[1];
 
 const CELL_STRIDES = [1, 32, 1024];
 
-const PAINTED_FACES_A_STEP = 128;
+const FACES_A_STEP = { plain: 2048, painted: 128, shaped: 32 };
 
 function regionAt({ builder, tiles }, index, face, colour) {
     const texels = tiles.get(tileKey(index, face));
@@ -76,12 +73,12 @@ function addRow(source, first, face, width, colour, glass) {
 const sideOf = (word, face, alongU) =>
     (WIDTH_AXES[face >> 1] === U_AXES[face]) === alongU ? quadWidth(word) : quadHeight(word);
 
-function addPlainQuads({ builder, corners }, mesh, from, to, flags) {
+function addPlainQuads({ builder, corners }, quads, from, to, flags) {
     for (let at = from, colour = 0, key = 0; at < to; at += QUAD_WORDS) {
-        const word = mesh[at];
+        const word = quads[at];
         const face = quadFace(word);
-        if (mesh[at + 1] !== colour)
-            key = materialKey(builder.atlas.swatch((colour = mesh[at + 1])), flags);
+        if (quads[at + 1] !== colour)
+            key = materialKey(builder.atlas.swatch((colour = quads[at + 1])), flags);
         addRectangle(
             builder,
             corners,
@@ -94,16 +91,15 @@ function addPlainQuads({ builder, corners }, mesh, from, to, flags) {
     }
 }
 
-function* addQuads(source, mesh, start, count, glass) {
-    const end = start + count * QUAD_WORDS;
+function* addQuads(source, quads, glass) {
     if (source.tiles.size === 0) {
         const addSome = (from, to) =>
-            addPlainQuads(source, mesh, start + from, start + to, glass ? GLASS_SHELL : 0);
-        yield* inBatches(end - start, addSome, 2048 * QUAD_WORDS);
+            addPlainQuads(source, quads, from, to, glass ? GLASS_SHELL : 0);
+        yield* inBatches(quads.length, addSome, FACES_A_STEP.plain * QUAD_WORDS);
         return;
     }
-    for (let at = start, faces = 0; at < end; at += QUAD_WORDS) {
-        const word = mesh[at];
+    for (let at = 0, faces = 0; at < quads.length; at += QUAD_WORDS) {
+        const word = quads[at];
         const face = quadFace(word);
         const width = sideOf(word, face, true);
         for (let row = 0, rows = sideOf(word, face, false); row < rows; row++) {
@@ -112,24 +108,24 @@ function* addQuads(source, mesh, start, count, glass) {
                 quadCell(word) + row * CELL_STRIDES[V_AXES[face]],
                 face,
                 width,
-                mesh[at + 1],
+                quads[at + 1],
                 glass,
             );
-            if ((faces += width) < PAINTED_FACES_A_STEP) continue;
+            if ((faces += width) < FACES_A_STEP.painted) continue;
             faces = 0;
-            yield 0;
+            yield at / quads.length;
         }
     }
 }
 
 const point = [0, 0, 0];
 
-/** Whether a face's triangles, from `at` to `end`, are just its square, as inside a bevelled wall. */
-function isWholeSquare(mesh, at, end, face) {
-    if (end - at !== 2 * TRIANGLE_WORDS) return false;
+/** Whether a face's `shapeWords` are just its square, as inside a bevelled wall. */
+function isWholeSquare(words, face) {
+    if (words.length !== 2 * TRIANGLE_WORDS) return false;
     let found = 0;
-    for (let vertex = at; vertex < end; vertex += VERTEX_WORDS) {
-        vertexPoint(mesh, vertex, face, point);
+    for (let vertex = 0; vertex < words.length; vertex += VERTEX_WORDS) {
+        vertexPoint(words, vertex, face, point);
         if (((point[0] | point[1] | point[2]) & ~UNITS) !== 0) return false;
         found |= 1 << ((point[0] + 2 * point[1] + 4 * point[2]) / UNITS);
     }
@@ -137,13 +133,12 @@ function isWholeSquare(mesh, at, end, face) {
 }
 
 /** Its cell's low corner is at `x`, `y` and `z`. */
-function addPushedFace(builder, mesh, from, to, key, x, y, z) {
-    const face = quadFace(triangleQuad(mesh, from));
+function addPushedFace(builder, words, face, key, x, y, z) {
     function pointAt(at) {
-        vertexPoint(mesh, at, face, point);
+        vertexPoint(words, at, face, point);
         return shareTriple(builder.points, x + point[0], y + point[1], z + point[2]);
     }
-    for (let a = from; a < to; a += TRIANGLE_WORDS) {
+    for (let a = 0; a < words.length; a += TRIANGLE_WORDS) {
         const b = a + VERTEX_WORDS;
         const c = b + VERTEX_WORDS;
         addTriangle(
@@ -151,25 +146,24 @@ function addPushedFace(builder, mesh, from, to, key, x, y, z) {
             pointAt(a),
             pointAt(b),
             pointAt(c),
-            vertexUv(mesh, a),
-            vertexUv(mesh, b),
-            vertexUv(mesh, c),
+            vertexUv(words, a),
+            vertexUv(words, b),
+            vertexUv(words, c),
             key,
         );
     }
 }
 
-/** A face's triangles stand together, and have the same quad word. */
-function addShapedFaces(source, mesh, start, count, glass) {
+function addShapedFaces(source, faces, from, to, glass) {
     const { builder, origin } = source;
-    const last = start + count * TRIANGLE_WORDS;
-    for (let at = start, end = start; at < last; at = end) {
-        const word = triangleQuad(mesh, at);
-        while (end < last && triangleQuad(mesh, end) === word) end += TRIANGLE_WORDS;
-        const index = quadCell(word);
-        const face = quadFace(word);
-        const key = keyAt(source, index, face, triangleColour(mesh, at), glass);
-        if (isWholeSquare(mesh, at, end, face)) {
+    const shapeOf = (source.shapeOf ??= createShaper(source.job));
+    for (let at = from; at < to; at += QUAD_WORDS) {
+        const words = shapeOf(faces[at]);
+        if (words.length === 0) continue;
+        const index = quadCell(faces[at]);
+        const face = quadFace(faces[at]);
+        const key = keyAt(source, index, face, faces[at + 1], glass);
+        if (isWholeSquare(words, face)) {
             addSquares(source, index, face, 1, key);
             continue;
         }
@@ -177,38 +171,40 @@ function addShapedFaces(source, mesh, start, count, glass) {
         const x = (origin[0] + (index & 31)) * UNITS;
         const y = (origin[1] + ((index >> 5) & 31)) * UNITS;
         const z = (origin[2] + (index >> 10)) * UNITS;
-        (builder.hasEffects ? addEffectFace : addPushedFace)(builder, mesh, at, end, key, x, y, z);
+        (builder.hasEffects ? addEffectFace : addPushedFace)(builder, words, face, key, x, y, z);
     }
 }
 
-/** What a chunk's meshes are read with. */
-export const createSource = (builder, project, objectId, { origin, tiles }) => ({
+/** What a chunk's faces are read with. `job` is its MeshJob. */
+export const createSource = (builder, project, objectId, { origin, tiles }, job) => ({
     builder,
+    job,
+    shapeOf: null,
     origin,
     tiles,
     shape: cutShape(project, objectId),
     corners: createCorners(builder, volumeOf(project, objectId).chunks, origin),
 });
 
-/** A job that adds a mesh of some of the source's faces to its builder. */
-export function* gatherMesh(source, mesh) {
-    for (let part = 0; part < PART_WORDS.length; part++) {
-        const count = mesh[part];
-        if (count === 0) continue;
-        const start = partStart(mesh, part);
+/** A job that adds some of the source's faces to its builder, as the `lists` of `findFaces`. */
+export function* gatherFaces(source, lists) {
+    for (let part = 0; part < lists.length; part++) {
+        const list = lists[part];
+        if (list.length === 0) continue;
         const glass = part >= 2;
-        if (PART_WORDS[part] === QUAD_WORDS) {
-            yield* asPart(addQuads(source, mesh, start, count, glass), 0, 0);
-        } else {
-            addShapedFaces(source, mesh, start, count, glass);
-            yield 0;
-        }
+        const addSome = (from, to) => addShapedFaces(source, list, from, to, glass);
+        const adding =
+            PART_WORDS[part] === QUAD_WORDS
+                ? addQuads(source, list, glass)
+                : inBatches(list.length, addSome, FACES_A_STEP.shaped * QUAD_WORDS);
+        yield* asPart(adding, part / lists.length, (part + 1) / lists.length);
     }
 }
 
 /** A job that adds one chunk's faces to its object's builder. */
-export function gatherChunk(builder, project, objectId, chunk) {
-    const source = createSource(builder, project, objectId, chunk);
+export function* gatherChunk(builder, project, objectId, chunk) {
     const job = chunkJob(project, objectId, chunk.key);
-    return overMeshBatches(job, (mesh) => gatherMesh(source, mesh));
+    const lists = findFaces(job);
+    yield 0;
+    yield* gatherFaces(createSource(builder, project, objectId, chunk, job), lists);
 }

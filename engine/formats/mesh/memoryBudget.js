@@ -7,8 +7,11 @@ const MEMORY_LIMIT_MB = 500;
 export const PLANNED_BYTES = 0.88 * MEMORY_LIMIT_MB * 2 ** 20;
 
 // Measured peaks for each kind of triangle, less the file's own bytes, which depend on its format.
-const WORKING_BYTES = { plain: 75, unmerged: 130, effect: 110, withoutNormals: 38 };
+// An effect with no normals is `bare`, and much of its cost is by the point.
+const WORKING_BYTES = { plain: 75, unmerged: 130, effect: 110, bare: 6, barePoint: 29 };
 const GLASS_TRIANGLE_BYTES = 600;
+// Cutting glass welds an effect's points, and then copies them.
+const CUT_POINT_BYTES = 30;
 
 export const TILE_BYTES = 700;
 
@@ -17,11 +20,15 @@ export const tooLarge = () => new Refusal('exporting.tooLarge', { limit: MEMORY_
 /** The bytes that a builder's triangles will need at most, for a file that holds `copies` of them. */
 export function costOf(builder, fileBytes, copies, hasNormals = builder.hasNormals) {
     const each = (kind) => WORKING_BYTES[kind] + copies * fileBytes[kind];
+    const pointBytes = each('barePoint') + (builder.glassTriangles > 0 ? CUT_POINT_BYTES : 0);
+    const effectBytes = hasNormals
+        ? builder.effectTriangles * each('effect')
+        : builder.effectTriangles * each('bare') + builder.effectPoints * pointBytes;
     // A rectangle is two triples and two triangles, and an unmerged triangle is three triples.
     return (
         builder.rectangles.reduce((sum, { count }) => sum + count, 0) * each('plain') +
         (builder.unmerged.count / 3) * each('unmerged') +
-        builder.effectTriangles * each(hasNormals ? 'effect' : 'withoutNormals') +
+        effectBytes +
         builder.glassTriangles * (GLASS_TRIANGLE_BYTES + each('unmerged'))
     );
 }

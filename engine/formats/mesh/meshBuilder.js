@@ -1,7 +1,7 @@
 import { lowestBit } from '../../bits.js';
 import { POSITION_STEPS } from '../../mesh/meshFormat.js';
 import { FACE_NORMALS, STEPS } from '../../project/lattice.js';
-import { createTriples, shareTriple, trimTriples } from './triples.js';
+import { createTriples, retireTriples, shareTriple } from './triples.js';
 
 /** Points are fixed-point, in the mesher's own units, so equal ones are found exactly. */
 export const UNITS = POSITION_STEPS;
@@ -27,6 +27,8 @@ const SUBMESH_VERTICES = 65535;
  * @property {number} flags
  * @property {import('./triples.js').Triples} vertices - Each is the ids of a point, a normal and a uv.
  * @property {import('./triples.js').Triples} triangles - Three vertices, anticlockwise from outside.
+ * @property {?import('./triples.js').Triples} ownPoints - Those of its first `effectVertices`.
+ * @property {number} effectVertices
  */
 
 /** One object's surface while it is built, in the object's own coordinates. */
@@ -50,9 +52,9 @@ export function createMeshBuilder({ atlas, scratch, onlyPlain, hasEffects, hasNo
         // Painted and pushed triangles. See unmergedTriangles.js.
         unmerged: createTriples(),
         // These three are for effectFaces.js.
-        effectPoints: createTriples(),
+        effectPoints: 0,
         pinned: [],
-        templates: new Map(),
+        templates: FACE_NORMALS.map(() => new Map()),
         // Triangles that are in neither `rectangles` nor `unmerged`, or not yet.
         effectTriangles: 0,
         glassTriangles: 0,
@@ -70,18 +72,27 @@ export const flagsOf = (key) => key & 3;
 
 export const regionOf = (builder, key) => builder.atlas.regions[key >> 2];
 
+/** Trims a full submesh, and gives the lists for the next. */
+const retireLists = ({ vertices, triangles, ownPoints }) => ({
+    vertices: retireTriples(vertices),
+    triangles: retireTriples(
+        triangles,
+        vertices.count <= SUBMESH_VERTICES ? Uint16Array : Int32Array,
+    ),
+    ownPoints: ownPoints && retireTriples(ownPoints),
+});
+
 /** The submesh to add to. If it could not take `room` more vertices, a new one is begun. */
 export function submeshOf(builder, key, room = 0) {
     const { material } = regionOf(builder, key);
     const flags = flagsOf(key);
     const slot = material.id * 4 + flags;
     const open = builder.open[slot];
-    if (open !== undefined) {
-        if (room === 0 || open.vertices.count + room <= SUBMESH_VERTICES) return open;
-        trimTriples(open.vertices);
-        trimTriples(open.triangles);
-    }
-    const submesh = { material, flags, vertices: createTriples(), triangles: createTriples() };
+    if (open && (room === 0 || open.vertices.count + room <= SUBMESH_VERTICES)) return open;
+    const lists = open
+        ? retireLists(open)
+        : { vertices: createTriples(), triangles: createTriples(), ownPoints: null };
+    const submesh = { material, flags, ...lists, effectVertices: 0 };
     builder.submeshes.push(submesh);
     return (builder.open[slot] = submesh);
 }

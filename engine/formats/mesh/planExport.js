@@ -1,6 +1,6 @@
 import { asPart, inBatches } from '../../jobs.js';
 import { chunkJob, effectsOn } from '../../mesh/chunkJob.js';
-import { findFaces, meshChunk } from '../../mesh/meshChunk.js';
+import { findFaces } from '../../mesh/meshChunk.js';
 import { PART_WORDS } from '../../mesh/meshFormat.js';
 import { STEPS } from '../../project/lattice.js';
 import { Refusal } from '../../Refusal.js';
@@ -8,7 +8,7 @@ import { clamp } from '../../vector.js';
 import { INDEXED_LIMIT } from '../image/pngChunks.js';
 import { createAtlas } from './atlas.js';
 import { createScratch } from './chunkCorners.js';
-import { createSource, gatherMesh } from './gatherFaces.js';
+import { createSource, gatherFaces } from './gatherFaces.js';
 import { costOf, PLANNED_BYTES, TILE_BYTES, tooLarge } from './memoryBudget.js';
 import { createMeshBuilder } from './meshBuilder.js';
 import { filledChunks } from '../overChunks.js';
@@ -76,12 +76,13 @@ function* sampleChunk(project, { objectId, chunk, copies }, shared, fileBytes) {
         if (words.length === 0) continue;
         yield 0;
         const quads = someQuads(words);
-        const mesh = meshChunk(
-            job,
-            lists.map((_, at) => (at === part ? quads : [])),
-        );
+        const some = lists.map((_, at) => (at === part ? quads : []));
         const builder = createMeshBuilder({ ...shared, hasEffects: job.effects.length > 0 });
-        yield* asPart(gatherMesh(createSource(builder, project, objectId, chunk), mesh), 0, 0);
+        yield* asPart(
+            gatherFaces(createSource(builder, project, objectId, chunk, job), some),
+            0,
+            0,
+        );
         [true, false].forEach((hasNormals, at) => {
             costs[at] +=
                 (costOf(builder, fileBytes, copies, hasNormals) * words.length) / quads.length;

@@ -42,6 +42,18 @@ export function appendTriple(list, a, b, c) {
     return list.count++;
 }
 
+/** Adds each of the triples in `source`, plus `a`, `b` and `c`. */
+export function stampTriples(list, source, a, b, c) {
+    const end = source.length;
+    const values = reserveTriples(list, end / 3);
+    for (let at = 0, next = list.count * 3; at < end; at += 3, next += 3) {
+        values[next] = source[at] + a;
+        values[next + 1] = source[at + 1] + b;
+        values[next + 2] = source[at + 2] + c;
+    }
+    list.count += end / 3;
+}
+
 /** Each shard fills to a different load, so that they do not all grow in the same moment. */
 const createShard = (slots, number) => ({
     slots: new Int32Array(slots),
@@ -96,8 +108,13 @@ export function shareTriple(list, a, b, c) {
 
 export const usedValues = ({ values, count }) => values.subarray(0, count * 3);
 
-/** Frees the spare room of a list that is complete. */
-export function trimTriples(list) {
-    list.values = new Int32Array(usedValues(list));
+/**
+ * Trims a list that is complete, to an array of this `Type`. It gives an empty list that has the old
+ * array, as lists that grew afresh each time would leave more garbage than data.
+ */
+export function retireTriples(list, Type = Int32Array) {
+    const next = { ...createTriples(), values: list.values };
+    list.values = new Type(usedValues(list));
     list.shards = list.lastShard = null;
+    return next;
 }

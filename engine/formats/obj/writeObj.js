@@ -12,8 +12,9 @@ const TRAITS = {
     // other until it is under a pixel across.
     padding: 8,
     hasInstances: false,
+    weldsPoints: true,
     // The zip is held twice while its parts are joined.
-    fileBytes: { plain: 70, unmerged: 90, effect: 100, withoutNormals: 48 },
+    fileBytes: { plain: 70, unmerged: 90, effect: 100, bare: 38, barePoint: 24 },
 };
 
 /** An OBJ has no pivots, but a lone object can have its own at the file's origin. */

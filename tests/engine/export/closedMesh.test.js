@@ -168,6 +168,23 @@ test('the flat middle of a bevelled wall is merged', () => {
     assert.ok(triangles.length < unmerged - 1500, `${triangles.length} of ${unmerged}`);
 });
 
+test('an effect that fills several submeshes is closed, and its OBJ lists each point once', () => {
+    const dots = Array.from({ length: 150 }, (_, at) => [
+        2 * (at % 20),
+        2 * Math.floor(at / 20),
+        0,
+    ]);
+    const wall = [[30, 0, 2], [36, 6, 3]]; // prettier-ignore
+    const model = openBoxes(...dots.map((cell) => [cell, add(cell, [1, 1, 1])]), wall);
+    const glb = assertSameSurface(model, '', [bevel(0.15)]);
+    assert.equal(glb.json.meshes[0].primitives.length, 2);
+    const obj = exportAndRead(model.project, { format: 'obj' });
+    assertNear(volumeWithin(obj.triangles), volumeWithin(glb.triangles), 1e-2);
+    // The reader gives one array for each `v` statement.
+    const points = new Set(obj.triangles.flatMap((triangle) => triangle.points));
+    assert.equal(new Set([...points].map(String)).size, points.size);
+});
+
 test('blocks at the coordinate limit keep their sixteenths', () => {
     const cell = [2 ** 20 - 2, 5 - 2 ** 20, 2 ** 20 - 2];
     const model = openBoxes([cell, add(cell, [2, 1, 1])]);
