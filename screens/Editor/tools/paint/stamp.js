@@ -20,7 +20,13 @@ function markingGesture({ stage, view, sample }, firstPointer) {
         },
     });
 
+    // The reading can outlast the drag, and must not put a stamp down once the tool is put away.
+    const stopWatching = usePaintStore.subscribe((now, before) => {
+        if (now.paintTool !== before.paintTool || (before.outlined && !now.outlined)) stop();
+    });
+
     function stop() {
+        stopWatching();
         handle.cancel();
         usePaintStore.setState({ outlined: null });
         clearHighlight(stage);
