@@ -65,19 +65,19 @@ function startSlowJob(atEnd) {
     const model = openBoxes();
     function* command(edit) {
         setBlock(edit, model.objectId, 0, 0, 0, model.grey);
-        for (const start = Date.now(); Date.now() < start + 200 && !model.isHurried;) yield 0;
+        for (const start = Date.now(); Date.now() < start + 200 && !model.mayEnd;) yield 0;
         for (const x of [1, 2]) setBlock(edit, model.objectId, x, 0, 0, model.grey);
         atEnd?.();
     }
     const done = runSlicedEdit(model.document, 'fill', command);
     assert.equal(blockCount(model.project), 1);
-    return { ...model, done, flush: () => (model.isHurried = true) };
+    return { ...model, done, letEnd: () => (model.mayEnd = true) };
 }
 
 test('a sliced edit is one step, whether it is left alone or overtaken near its end', async () => {
     for (const isOvertaken of [false, true]) {
-        const { document, project, objectId, grey, done, flush } = startSlowJob();
-        flush();
+        const { document, project, objectId, grey, done, letEnd } = startSlowJob();
+        letEnd();
         if (!isOvertaken) await done;
         document.run('place', (edit) => setBlock(edit, objectId, 9, 0, 0, grey));
         assert.equal(await done, document.history.patches[0]);
@@ -86,11 +86,11 @@ test('a sliced edit is one step, whether it is left alone or overtaken near its 
 });
 
 test('an edit is refused while a long job runs, which then ends as if left alone', async () => {
-    const { document, project, objectId, grey, flush } = startSlowJob();
+    const { document, project, objectId, grey, letEnd } = startSlowJob();
     const place = () => document.run('place', (edit) => setBlock(edit, objectId, 9, 0, 0, grey));
     assert.throws(place, { code: 'common.busy' });
     assert.equal(document.redo(), false);
-    flush();
+    letEnd();
     await slicedEditEnded(document);
     assert.deepEqual([blockCount(project), document.history.cursor], [3, 1]);
 });
