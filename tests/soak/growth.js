@@ -8,7 +8,7 @@ import { UNDO_LIMIT } from '../../engine/history/document.js';
 import { openArtist } from '../support/artist.js';
 import { STEPS_FILE } from '../support/monkey/files.js';
 import { PROBE_SCRIPT } from '../support/monkey/probe.js';
-import { countGlObjects, measureUsage } from '../support/monkey/usage.js';
+import { countGlObjects, measureDataKB, measureUsage } from '../support/monkey/usage.js';
 import { scaled } from '../support/soakSize.js';
 import { model, voxFile } from '../support/voxFiles.js';
 
@@ -17,7 +17,7 @@ const [rounds = scaled(4)] = process.argv.slice(2).map(Number);
 const WARM_ROUNDS = 4;
 const THUMBNAIL_MS = 5000;
 const ALLOWED_A_ROUND = {
-    heapKB: 150,
+    dataKB: 30,
     buffersKB: 50,
     skiaKB: 10,
     glContexts: 0,
@@ -145,7 +145,7 @@ async function assertSteady(title, count, round) {
         await app.see('Saved');
         await app.page.evaluate(() => window.probe.stage().scene.idle());
         await app.page.evaluate(() => window.probe.look());
-        rows.push(await measureUsage(app));
+        rows.push({ ...(await measureUsage(app)), dataKB: await measureDataKB(app) });
     }
     console.log(title);
     console.table(rows);

@@ -1,3 +1,5 @@
+const kilobytes = (bytes) => Math.round(bytes / 1024);
+
 /** An init script that keeps `window.glUsage()`: the live GL contexts, and the objects in them. */
 export function countGlObjects() {
     const GL = WebGL2RenderingContext.prototype;
@@ -37,6 +39,23 @@ async function diskBytes() {
     return (await Promise.all(stores)).flat().reduce((sum, [, bytes]) => sum + bytes.length, 0);
 }
 
+/** The kilobytes of the page's JavaScript data. Compiled code, which grows for long, is left out. */
+export async function measureDataKB({ context, page }) {
+    const session = await context.newCDPSession(page);
+    const pieces = [];
+    session.on('HeapProfiler.addHeapSnapshotChunk', ({ chunk }) => pieces.push(chunk));
+    await session.send('HeapProfiler.takeHeapSnapshot');
+    await session.detach();
+    const { snapshot, nodes } = JSON.parse(pieces.join(''));
+    const { node_fields: fields, node_types: types } = snapshot.meta;
+    const [type, size] = [fields.indexOf('type'), fields.indexOf('self_size')];
+    let bytes = 0;
+    for (let at = 0; at < nodes.length; at += fields.length) {
+        if (!['code', 'native'].includes(types[type][nodes[at + type]])) bytes += nodes[at + size];
+    }
+    return kilobytes(bytes);
+}
+
 /** What the page holds once its garbage is collected. It needs `countGlObjects` and the probe. */
 export async function measureUsage({ context, page }) {
     const session = await context.newCDPSession(page);
@@ -44,9 +63,7 @@ export async function measureUsage({ context, page }) {
     const heap = await session.send('Runtime.getHeapUsage');
     const { nodes, jsEventListeners } = await session.send('Memory.getDOMCounters');
     await session.detach();
-    const kilobytes = (bytes) => Math.round(bytes / 1024);
     return {
-        heapKB: kilobytes(heap.usedSize),
         buffersKB: kilobytes(heap.backingStorageSize),
         skiaKB: kilobytes(await page.evaluate(skiaBytes)),
         ...(await page.evaluate(() => window.glUsage())),
