@@ -13,13 +13,13 @@ const sleep = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
  * Call `await rest(report)`, and then `flush()`.
  */
 export function createFrameWaiter(gl) {
-    const expectedMs = { full: 0, reduced: 0 };
+    const expectedMs = { full: 0, reduced: 0, final: 0 };
     let quality = 'full';
     let startedAt = 0;
     return {
-        async rest({ isMoving, isReduced }) {
+        async rest({ isMoving, isReduced, isFinal }) {
             startedAt = Date.now();
-            quality = isReduced ? 'reduced' : 'full';
+            quality = isReduced ? 'reduced' : isFinal ? 'final' : 'full';
             const ms = expectedMs[quality] - (isMoving ? BLOCK_MS.moving : BLOCK_MS.still);
             if (ms > 0) await sleep(ms);
         },

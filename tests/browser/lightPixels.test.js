@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 
 import { openBareViewport } from '../support/bareViewport.js';
+import { seededRandom } from '../support/random.js';
 
 const SIZE = { width: 320, height: 240 };
 const QUARTER = Math.PI / 2;
@@ -24,10 +25,36 @@ const look = (camera, display = {}) =>
         [camera, display],
     );
 
-async function open(objects, camera, display) {
-    await stage.run(async (lists) => void (await show(openObjects(...lists))), objects);
-    await look(camera, { background: 0, ...display });
+async function open(objects, camera, display, budgets) {
+    await stage.run(async (given) => void (await show(openObjects(...given.objects), given)), {
+        objects,
+        camera,
+        display: { background: 0, ...display },
+        budgets,
+    });
 }
+
+/** As `stage.coloursAt`, in a flat-lit still of the same view. */
+const stillColoursAt = (points) =>
+    stage.run(
+        async ([list, size]) => {
+            const camera = shown.values.camera.value;
+            const lighting = { flatLight: true };
+            const rgba = await shown.scene.capture({ camera, ...size, background: 0, lighting });
+            return list.map(shown.toScreen).map(({ x, y }) => {
+                const start = 4 * (Math.floor(x) + size.width * Math.floor(y));
+                return [...rgba.subarray(start, start + 4)];
+            });
+        },
+        [points, SIZE],
+    );
+
+const BLACK = [0, 0, 0];
+const packed = ([red, green, blue]) => ({ rgb: (red << 16) | (green << 8) | blue });
+/** Flat light shows half of a pane's own colour. */
+const throughPane = (behind, own) => own.map((part, at) => (part + behind[at]) / 2);
+/** Each pane's blend is rounded to eight bits. */
+const isNear = (seen, expected) => expected.every((part, at) => Math.abs(part - seen[at]) <= 4);
 
 const redsAt = async (points) => (await stage.coloursAt(points)).map(([red]) => red);
 const rises = (values) => values.every((value, at) => at === 0 || value >= values[at - 1]);
@@ -182,15 +209,25 @@ test('the nearer of two panes leads from both sides, in one object or two', asyn
     }
 });
 
-test('behind a clear pane too, the nearer of two leads', async () => {
-    const colours = [{ rgb: 0x808080 }, RED, BLUE, { rgb: 0x808080 }];
-    const panes = colours.map((colour, at) => box(0, 0, 2 * at, 4, 4, 2 * at + 1, glass(colour)));
-    await open([panes], { yaw: 0, pitch: 0 });
-    const [front] = await stage.coloursAt([[2, 2, 3.5]]);
-    await look({ yaw: Math.PI });
-    const [back] = await stage.coloursAt([[2, 2, 3.5]]);
-    assert.ok(front[2] > front[0] + 10, `${front}`);
-    assert.ok(back[0] > back[2] + 10, `${back}`);
+test('a row of panes blends in order, on screen and in a still', async () => {
+    const random = seededRandom(2);
+    for (const count of [5, 14]) {
+        const colours = Array.from({ length: count }, (_, at) =>
+            [0, 1, 2].map((channel) => (channel === at % 3 ? 255 : random.between(0, 60))),
+        );
+        const objects = [[], []];
+        colours.forEach((colour, at) =>
+            objects[at & 1].push(box(0, 0, 2 * at, 9, 9, 2 * at + 1, glass(packed(colour)))),
+        );
+        await open(objects, {}, { flatLight: true });
+        for (const yaw of [0.02, Math.PI]) {
+            await look({ yaw, pitch: 0.02, distance: 60 });
+            const expected = (yaw < 1 ? colours : colours.toReversed()).reduce(throughPane, BLACK);
+            const middle = [[4.5, 4.5, count]];
+            for (const [seen] of [await stage.coloursAt(middle), await stillColoursAt(middle)])
+                assert.ok(isNear(seen, expected), `${seen} for ${expected}`);
+        }
+    }
 });
 
 test("a far window's opaque frame shows through the near glass", async () => {
@@ -239,6 +276,38 @@ test('of faces that coincide, those higher in Layers win', async () => {
     await assertOnly(0);
 });
 
+test('the higher wins all along a row of 40 overlapping objects, glass or not', async () => {
+    const rgbOf = (at) => [(at * 97) % 256, (at * 53 + 90) % 256, (at * 151 + 30) % 256];
+    const cells = Array.from({ length: 36 }, (_, at) => at + 3);
+    const spots = cells.flatMap((x) =>
+        [0.7, 1.6, 2.5, 3.3].flatMap((along) => [
+            [x + 0.5, 4, along],
+            [x + 0.5, along, 4],
+        ]),
+    );
+    for (const isGlass of [() => false, (at) => at % 3 > 0]) {
+        const objects = Array.from({ length: 40 }, (_, at) => {
+            const colour = packed(rgbOf(at));
+            return [box(at, 0, 0, at + 3, 4, 4, isGlass(at) ? glass(colour) : colour)];
+        });
+        const expectedAt = (x) =>
+            [x, x - 1, x - 2].reduce(
+                (behind, at) => (isGlass(at) ? throughPane(behind, rgbOf(at)) : rgbOf(at)),
+                BLACK,
+            );
+        const wrongOf = (colours) =>
+            colours.filter((seen, at) => !isNear(seen, expectedAt(spots[at][0] - 0.5)));
+        const view = { yaw: 0.3, pitch: 0.6, distance: 75 };
+        await open(objects, view, { flatLight: true });
+        assert.deepEqual(wrongOf(await stage.coloursAt(spots)), []);
+        await look({ yaw: -0.45, pitch: 0.9, distance: 68, orthographic: true });
+        assert.deepEqual(wrongOf(await stage.coloursAt(spots)), []);
+        // With no mesh held, a still draws them a few at a time.
+        await open(objects, view, {}, { lod0Bytes: 1 });
+        assert.deepEqual(wrongOf(await stillColoursAt(spots)), []);
+    }
+});
+
 test('an orthographic view is to scale, behind the eye too, and Solo leaves captures whole', async () => {
     const front = { target: [0, 1, 0], yaw: 0, pitch: 0, distance: 12, orthographic: true };
     await open([[box(-3, 0, -90, -1, 2, -88, RED)], [box(1, 0, 60, 3, 2, 62, GREEN)]], front);
@@ -282,7 +351,7 @@ test('a still is the same when memory holds neither its meshes nor their effects
             const opened = openObjects(boxes);
             const [layerId] = opened.project.layerOrder;
             if (budgets) opened.run('effect', (edit) => addEffect(edit, layerId, 'roughen'));
-            const { scene, values } = await show(opened, budgets);
+            const { scene, values } = await show(opened, { budgets });
             const camera = { ...values.camera.value, distance: 190 };
             const rgba = await scene.capture({
                 camera,

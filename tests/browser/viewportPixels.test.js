@@ -1,4 +1,4 @@
-/* global openBoxes, setBlock, show, shown */
+/* global openBoxes, openObjects, setBlock, show, shown */
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 
@@ -149,9 +149,9 @@ test('a 256x256 wall with every tile different draws each, and their mean from a
         document.run('paint', (edit) => {
             for (let number = 0; number < 65536; number++) {
                 // The lower half spells the tile's number in binary, and the upper its inverse.
-                const texels = new Uint16Array(256).map((_, texel) =>
-                    ((number >> (texel & 15)) ^ (texel >> 7)) & 1 ? red : blue,
-                );
+                const texels = new Uint16Array(256);
+                for (let texel = 0; texel < 256; texel++)
+                    texels[texel] = ((number >> (texel & 15)) ^ (texel >> 7)) & 1 ? red : blue;
                 edit.setTile(objectId, number & 255, number >> 8, 0, 4, texels);
             }
         });
@@ -198,42 +198,41 @@ test('a capture is top-down with straight alpha and smooth edges, and its tiles 
         const lighting = { groundShadow: false };
         const rgba = await scene.capture({ camera, width: 1030, height: 600, lighting });
         const at = (x, y) => [...rgba.subarray(4 * (x + 1030 * y), 4 * (x + 1030 * y) + 4)];
-        const all = Array.from({ length: 1030 * 600 }, (_, index) =>
-            at(index % 1030, Math.floor(index / 1030)),
-        );
-        const tops = [510, 511, 512, 513].map((x) =>
-            all.findIndex((pixel, index) => index % 1030 === x && pixel[3] > 0),
-        );
+        const edges = [];
+        for (let red = 0; red < rgba.length; red += 4) {
+            if (rgba[red + 3] > 0 && rgba[red + 3] < 255) edges.push(rgba[red]);
+        }
+        const rows = Array.from({ length: 600 }, (_, y) => y);
         return {
             top: at(500, 220),
             bottom: at(500, 420),
             corner: at(1029, 599),
-            edges: all.filter(([, , , alpha]) => alpha > 0 && alpha < 255),
-            seam: tops.map((index) => Math.floor(index / 1030)),
+            edges,
+            seam: [510, 511, 512, 513].map((x) => rows.findIndex((y) => at(x, y)[3] > 0)),
         };
     });
     assert.ok(top[0] > 150 && top[1] === 0 && top[3] === 255);
     assert.ok(bottom[0] === bottom[1] && bottom[3] === 255);
     assert.equal(corner[3], 0);
-    assert.ok(edges.length > 300 && edges.every(([red]) => red > 60));
+    assert.ok(edges.length > 300 && edges.every((red) => red > 60));
     assert.ok(Math.max(...seam) - Math.min(...seam) <= 2);
 });
 
-test('nothing is drawn while nothing changes', async () => {
+test('nothing is drawn while nothing changes, but for one final frame of glass', async () => {
     const draws = await stage.run(async () => {
-        await show(
-            openBoxes([
-                [0, 0, 0],
-                [1, 1, 1],
-            ]).document,
-        );
-        for (let frame = 0; frame < 4; frame++) await shown.nextFrame();
-        let count = 0;
-        document.querySelector('canvas').getContext('webgl2').endFrameEXP = () => count++;
-        for (let frame = 0; frame < 10; frame++) await shown.nextFrame();
-        const idle = count;
-        await shown.look({ yaw: 1 });
-        return [idle, count];
+        const counts = [];
+        for (const material of ['matte', 'glass']) {
+            await show(openObjects([[[0, 0, 0], [1, 1, 1], { rgb: 0xffffff, material }]]));
+            for (let frame = 0; frame < 4; frame++) await shown.nextFrame();
+            await shown.settle();
+            let count = 0;
+            document.querySelector('canvas').getContext('webgl2').endFrameEXP = () => count++;
+            await shown.look({ yaw: 1 });
+            const moved = count;
+            for (let frame = 0; frame < 20; frame++) await shown.nextFrame();
+            counts.push(moved, count - moved);
+        }
+        return counts;
     });
-    assert.deepEqual(draws, [0, 1]);
+    assert.deepEqual(draws, [1, 0, 2, 0]);
 });

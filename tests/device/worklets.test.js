@@ -20,6 +20,7 @@ import {
 } from '../../viewport/renderer/host.js';
 import { PROGRAM_NAMES } from '../../viewport/renderer/programs.js';
 import { createScene } from '../../viewport/scene/createScene.js';
+import { TIED_RANK } from '../../viewport/shaders/common.js';
 import { runMeshTasks } from '../../viewport/worker/meshTasks.js';
 import { openSpans } from '../support/projects.js';
 import { namedElement, place, push } from '../support/pushes.js';
@@ -121,6 +122,13 @@ async function useEverything(model, scene) {
     document.run('effects', (edit) =>
         ['bevel', 'roughen'].map((type) => addEffect(edit, layerId, type)),
     );
+    const pile = document.run('add', (edit) =>
+        Array.from({ length: TIED_RANK + 1 }, () => addObject(edit, layerId, 'Tied')),
+    );
+    for (const id of pile)
+        place({ document, grey, objectId: id }, { min: [0, 0, 0], max: [1, 1, 1] });
+    await scene.idle();
+    document.run('delete', (edit) => pile.forEach((id) => deleteObject(edit, id)));
     scene.setDisplay({ chequerboard: true, solo: objectId });
     await scene.capture({ camera: EMPTY_VIEW, width: 16, height: 16, background: null });
     document.run('delete', (edit) => deleteObject(edit, cutterId));

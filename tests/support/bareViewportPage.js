@@ -15,7 +15,7 @@ import {
 import { storedShape } from '../../engine/project/shape.js';
 import { fillBox } from '../../engine/project/volume.js';
 import { frame, rayThrough, toScreen } from '../../viewport/camera.js';
-import { redrawHost } from '../../viewport/renderer/host.js';
+import { redrawHost, resumeHost } from '../../viewport/renderer/host.js';
 import { createScene } from '../../viewport/scene/createScene.js';
 import { startRenderer } from '../../viewport/uiThread.web.js';
 
@@ -52,8 +52,8 @@ export function openObjects(...boxLists) {
 
 const nextFrame = () => new Promise(requestAnimationFrame);
 
-/** Shows a document, in place of the last one, framed and with no guides. */
-export async function show(opened, budgets) {
+/** Shows a document, in place of the last one, framed and with no guides but for the changes given. */
+export async function show(opened, { camera: view, display, budgets } = {}) {
     globalThis.shown?.scene.dispose();
     const { project } = opened;
     const scene = createScene(opened, {
@@ -63,12 +63,15 @@ export async function show(opened, budgets) {
         onNotice() {},
         budgets,
     });
-    const camera = frame(worldBounds(project, shownObjects(project)), size);
+    const camera = { ...frame(worldBounds(project, shownObjects(project)), size), ...view };
     const values = { camera: { value: camera }, previewStep: { value: 0 }, loupe: { value: null } };
+    // Linking in software takes longer than most tests, so each renderer has the programs of the last.
+    const { programs } = globalThis.viewportHosts?.get('stage') ?? {};
     const renderer = startRenderer('stage', gl, values, (report) => link.onReport(report));
+    resumeHost('stage', programs);
     const link = scene.attach(renderer.send);
     renderer.send([{ type: 'size', size }]);
-    scene.setDisplay({ grid: false, blockLines: false });
+    scene.setDisplay({ grid: false, blockLines: false, ...display });
     const stage = {
         scene,
         values,
@@ -91,7 +94,8 @@ export async function show(opened, budgets) {
             await scene.idle();
             await nextFrame();
             await nextFrame();
-            while (globalThis.viewportHosts.get('stage').motion.isReduced) await nextFrame();
+            const { motion } = globalThis.viewportHosts.get('stage');
+            while (motion.isReduced || motion.isRough) await nextFrame();
         },
         look(changes) {
             values.camera.value = { ...values.camera.value, ...changes };

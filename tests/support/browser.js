@@ -74,12 +74,12 @@ function createActions(app, touch) {
     const perform = (action) => (typeof action === 'string' ? press(action) : action());
     const field = (name) => app.page.getByRole('textbox', { name, exact: true });
 
-    /** Slow frames are drawn at reduced quality until the camera rests. */
+    /** Slow frames are drawn at reduced quality until the camera rests, and glass is sorted last. */
     const waitForFullQuality = () =>
         app.page.waitForFunction(
             () =>
                 ![...(globalThis.viewportHosts?.values() ?? [])].some(
-                    ({ motion }) => motion.isReduced,
+                    ({ motion }) => motion.isReduced || motion.isRough,
                 ),
         );
 

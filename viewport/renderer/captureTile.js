@@ -1,25 +1,30 @@
 'worklet';
 
+import { breakTies } from './breakTies.js';
 import { pageListsOf } from './chunkGroups.js';
-import { beginBlending, drawFullScreen, drawGlass, drawOpaque, peelGlass } from './drawSurfaces.js';
+import { affordablePeels, ALL_PEELS, drawGlass, peelGlass } from './drawGlass.js';
+import { beginBlending, drawFullScreen, drawOpaque } from './drawSurfaces.js';
 import { release } from './heap.js';
 import { chooseLevels, TRIANGLE_BUDGET } from './levelOfDetail.js';
 import { bloomCell, drawLight, lightReach } from './lightPasses.js';
 import { meshesAt, upload } from './meshMemory.js';
-import { listPages, uploadPageLists } from './pageList.js';
+import { drawOrderOf, hasGlassPages, inDrawOrder, listPages, uploadPageLists } from './pageList.js';
 import { withoutPreview } from './previews.js';
 import { createShadowMaps } from './shadowMaps.js';
 import { bindSurfaces, createShot, lightShot } from './shot.js';
 import { backgroundUniform, drawInto, dropTargets, readFrom, targetOf } from './target.js';
 import { inView } from './view.js';
+import { MOST_TEXELS } from './wordTexture.js';
 
 // Draws one tile of a picture, in steps. The first draws the meshes that are held, and names the
 // render chunks that are not held in full. Further steps bring those a few at a time, each drawn and
 // let go, so a picture has every detail however little memory there is. The last step lights it.
 
 const DENSITY = 2;
-const QUALITY = { cell: 2, taps: 24, peels: 2 };
-const DRAFT_QUALITY = { cell: 4, taps: 8, peels: 1 };
+const QUALITY = { cell: 2, taps: 24 };
+const DRAFT_QUALITY = { cell: 4, taps: 8 };
+// A tile with more meshes than this has blocks smaller than its pixels, so its ties do not show.
+const MOST_TIED_TEXELS = 0.85 * MOST_TEXELS;
 
 /** The tile with an apron of all that its light depends on, on the grid of the bloom's texels. */
 function withApron({ x, y, width, height }, size) {
@@ -47,11 +52,12 @@ export function endCapture(renderer) {
     renderer.capture = null;
 }
 
-function wholeMembersOf({ members, incomplete }) {
+function wholeMembersOf({ members, incomplete, order }) {
     const left = new Set(incomplete);
     const whole = Array.from(members).filter((member) => !left.has(member));
     return listPages(
         whole.map(({ slot, levels }) => ({ slot, mesh: levels[0] })),
+        order,
         false,
     );
 }
@@ -76,7 +82,7 @@ function beginTile(renderer, { camera, size, part, display, isDraft }) {
         if (isDraft) return pageListsOf(group, group.level);
         return group.incomplete.length === 0 ? pageListsOf(group, 0) : wholeMembersOf(group);
     });
-    Object.assign(renderer.capture, { shot, part, padded, display, batches });
+    Object.assign(renderer.capture, { shot, part, padded, display, batches, isDraft });
     lightShot(renderer, shot, renderer.capture.shadowMaps);
     const ranges = uploadPageLists(renderer, batches);
     bindSurfaces(renderer, shot, true);
@@ -85,7 +91,7 @@ function beginTile(renderer, { camera, size, part, display, isDraft }) {
     return seen.flatMap(({ incomplete }) => inView(shot.view, incomplete).map(({ slot }) => slot));
 }
 
-/** Draws `{ slot, lod0 }` meshes, keeping those with glass. Gives whether there was room. */
+/** Draws `{ slot, lod0 }` meshes, keeping those with glass or ties. Gives whether there was room. */
 function addMeshes(renderer, meshes) {
     const { shot, shadowMaps, batches, spans } = renderer.capture;
     const items = meshes.map(({ slot, lod0 }) => {
@@ -94,21 +100,25 @@ function addMeshes(renderer, meshes) {
     });
     const held = items.filter(({ span }) => span !== null);
     lightShot(renderer, shot, shadowMaps);
-    const ranges = uploadPageLists(renderer, [listPages(held, false)]);
+    const ranges = uploadPageLists(renderer, [listPages(held, 0, false)]);
     bindSurfaces(renderer, shot, false);
     drawOpaque(renderer, ranges, shot.uniforms);
-    const hasGlass = ({ mesh }) => mesh.pages[2] + mesh.pages[3] > 0;
-    batches.push(listPages(held.filter(hasGlass), false));
     for (const item of held) {
-        if (hasGlass(item)) spans.push(item.span);
-        else release(renderer.heap, item.span);
+        const { slot, span, mesh } = item;
+        // An edit may have dropped its chunk since.
+        const object = renderer.renderChunks[slot]?.object;
+        const order = object ? drawOrderOf(object, mesh) : 0;
+        if (hasGlassPages(mesh) || (order > 0 && span.start < MOST_TIED_TEXELS)) {
+            batches.push(listPages([item], order, false));
+            spans.push(span);
+        } else release(renderer.heap, span);
     }
     return held.length === items.length;
 }
 
 function finishTile(renderer) {
     const { gl, capture } = renderer;
-    const { shot, shadowMaps, part, padded, display, batches } = capture;
+    const { shot, shadowMaps, part, padded, display, batches, isDraft } = capture;
     const left = part.x - padded.x;
     const bottom = padded.y + padded.height - part.y - part.height;
     const within = [left, bottom, left + part.width, bottom + part.height].map(
@@ -116,9 +126,10 @@ function finishTile(renderer) {
     );
     // A frame on screen may have bound its own maps and pages since the last step.
     lightShot(renderer, shot, shadowMaps);
-    const ranges = uploadPageLists(renderer, [...batches]);
+    const ranges = uploadPageLists(renderer, inDrawOrder(batches));
+    breakTies(renderer, shot, ranges);
     if (shot.light !== null) drawLight(renderer, shot, within);
-    peelGlass(renderer, shot, ranges);
+    peelGlass(renderer, shot, ranges, isDraft ? affordablePeels(ranges) : ALL_PEELS);
     beginBlending(renderer, shot.target);
     drawGlass(renderer, shot, ranges);
     releaseMeshes(renderer);

@@ -1,7 +1,7 @@
 'worklet';
 
 import { emptyBox, growBox } from '../../engine/growBox.js';
-import { listPages } from './pageList.js';
+import { drawOrderOf, inDrawOrder, listPages } from './pageList.js';
 
 /**
  * The shown render chunks in one cell of a coarse grid over the world. A frame culls, chooses LODs
@@ -10,10 +10,11 @@ import { listPages } from './pageList.js';
  * @typedef {object} ChunkGroup
  * @property {'solid' | 'solo' | 'cutter'} kind - The object that Solo shows has groups of its own.
  * @property {number} scale - Shared by its members, as it decides their LOD.
+ * @property {number} order - Shared too; see `drawOrderOf`.
  * @property {Set<object>} members
  * @property {{min: number[], max: number[]}} box
  * @property {number[]} triangles - At each LOD.
- * @property {Array<?Int32Array[]>} pageLists - At each LOD, made when first drawn.
+ * @property {Array<?object>} pageLists - A batch at each LOD, made when first drawn.
  * @property {object[]} incomplete - Members whose LOD 0 is absent or lacks its effects.
  * @property {number} level - The LOD last drawn on screen, which it keeps near a threshold.
  */
@@ -46,6 +47,8 @@ function kindOf({ id, isCutter }, solo) {
     return id === solo ? 'solo' : 'solid';
 }
 
+const meshOf = ({ preview, levels }, level) => preview?.mesh ?? levels[level] ?? levels[1];
+
 /** Puts a render chunk that is in no group into the right one, if it has anything to show. */
 export function regroup(renderer, renderChunk) {
     const { object, box, margin, levels, preview } = renderChunk;
@@ -53,11 +56,12 @@ export function regroup(renderer, renderChunk) {
     if (!object.isShown || isEmpty) return;
     const { scale } = object.transform;
     const kind = kindOf(object, renderer.display?.solo);
+    const order = kind === 'cutter' ? 0 : drawOrderOf(object, meshOf(renderChunk, 0));
     const cell = box.min.map((low, axis) =>
         Math.floor((low + box.max[axis]) / (2 * GROUP_BLOCKS * scale)),
     );
     // Only plain solids share groups, as Solo may want any one of the others.
-    const key = `${kind} ${kind === 'solid' ? '' : object.id} ${scale} ${cell}`;
+    const key = `${kind} ${kind === 'solid' ? '' : object.id} ${scale} ${order} ${cell}`;
     const { byKey } = renderer.groups;
     if (!byKey.has(key)) {
         const contents = { box: null, triangles: null, pageLists: null, incomplete: null };
@@ -68,6 +72,7 @@ export function regroup(renderer, renderChunk) {
             kind,
             objectId: object.id,
             scale,
+            order,
             margin,
             members,
             ...contents,
@@ -79,11 +84,10 @@ export function regroup(renderer, renderChunk) {
     noteChange(renderer, renderChunk);
 }
 
-const meshOf = ({ preview, levels }, level) => preview?.mesh ?? levels[level] ?? levels[1];
-
 export function pageListsOf(group, level) {
     group.pageLists[level] ??= listPages(
         Array.from(group.members, (member) => ({ slot: member.slot, mesh: meshOf(member, level) })),
+        group.order,
         group.kind === 'cutter',
     );
     return group.pageLists[level];
@@ -93,9 +97,12 @@ function summarise(group) {
     const box = emptyBox();
     const triangles = [0, 0, 0, 0];
     const incomplete = [];
+    // Tied ranks are drawn twice.
+    const passes = group.order > 0 ? 2 : 1;
     group.members.forEach((member) => {
         growBox(box, member.box);
-        for (let level = 0; level < 4; level++) triangles[level] += meshOf(member, level).triangles;
+        for (let level = 0; level < 4; level++)
+            triangles[level] += passes * meshOf(member, level).triangles;
         const isWhole = member.levels[0] !== null && !member.lacksEffects;
         if (!isWhole && member.preview === null) incomplete.push(member);
     });
@@ -114,8 +121,8 @@ export function refreshGroups({ groups }) {
 }
 
 /**
- * The `solids` and `cutters` of the whole scene, or for a `solo` id of that object alone. `bounds`
- * are round them all and `solidBounds` round the solids, or null for none.
+ * The `solids`, in draw order, and `cutters` of the whole scene, or for a `solo` id of that object
+ * alone. `bounds` are round them all and `solidBounds` round the solids, or null for none.
  */
 export function selectGroups({ groups }, solo) {
     if (groups.selections[solo] !== undefined) return groups.selections[solo];
@@ -131,7 +138,7 @@ export function selectGroups({ groups }, solo) {
     });
     return (groups.selections[solo] = {
         solo,
-        solids,
+        solids: inDrawOrder(solids),
         cutters,
         margin,
         bounds: solids.length + cutters.length > 0 ? bounds : null,

@@ -1,10 +1,9 @@
 'worklet';
 
 import { PAGE_SIZE } from '../../engine/mesh/meshFormat.js';
-import { PANES } from '../shaders/surfaceFragment.js';
 import { CUTTER_LIST } from './pageList.js';
 import { chooseProgram, setUniforms } from './programs.js';
-import { drawInto, readFrom } from './target.js';
+import { drawInto } from './target.js';
 
 // As many quads as 16-bit indexes reach; 65535 itself would restart the primitive.
 const QUADS_A_DRAW = 16380;
@@ -41,7 +40,7 @@ function drawQuads(renderer, name, { first, count }, uniforms) {
     }
 }
 
-function drawShell(renderer, pass, quads, triangles, uniforms) {
+export function drawShell(renderer, pass, quads, triangles, uniforms) {
     drawQuads(renderer, `${pass}Quads`, quads, uniforms);
     if (triangles.count === 0) return;
     chooseProgram(renderer, `${pass}Triangles`, { ...uniforms, uFirstPage: triangles.first });
@@ -54,7 +53,7 @@ export function drawFullScreen(renderer, name, uniforms) {
     drawVertices(renderer, renderer.gl.TRIANGLES, 3);
 }
 
-const PLAIN = { uOverlap: 0, uLift: 0, uSide: 1 };
+export const PLAIN = { uOverlap: 0, uLift: 0, uSide: 1 };
 
 export const lineUniforms = ({ blockLines, texelGrid }) => ({
     uLines: [blockLines ? BLOCK_LINE_STRENGTH : 0, texelGrid ? TEXEL_GRID_STRENGTH : 0],
@@ -68,15 +67,16 @@ export function beginOpaque({ gl }, clears) {
     if (clears) gl.clear(gl.COLOR_BUFFER_BIT | gl.DEPTH_BUFFER_BIT);
 }
 
-export function drawOpaque(renderer, ranges, shared) {
+/** `solid` and `cutout` name the programs for the two shells. */
+export function drawOpaque(renderer, ranges, shared, solid = 'solid', cutout = 'cutout') {
     const { gl } = renderer;
-    const uniforms = { ...shared, ...PLAIN, uOverlap: OVERLAP_PIXELS };
+    const uniforms = { ...shared, ...PLAIN, uOverlap: OVERLAP_PIXELS, uIsCutout: true };
     gl.enable(gl.CULL_FACE);
-    drawShell(renderer, 'solid', ranges[0], ranges[1], uniforms);
-    drawShell(renderer, 'cutout', ranges[2], ranges[3], uniforms);
+    drawShell(renderer, solid, ranges[0], ranges[1], { ...uniforms, uIsCutout: false });
+    drawShell(renderer, cutout, ranges[2], ranges[3], uniforms);
     // Through glass, the far side's opaque texels are seen from behind.
     gl.cullFace(gl.FRONT);
-    drawShell(renderer, 'cutout', ranges[2], ranges[3], { ...uniforms, uSide: -1 });
+    drawShell(renderer, cutout, ranges[2], ranges[3], { ...uniforms, uSide: -1 });
     gl.cullFace(gl.BACK);
     gl.disable(gl.CULL_FACE);
 }
@@ -88,30 +88,6 @@ export function drawCasters(renderer, ranges, shared) {
     drawShell(renderer, 'cutoutShadow', ranges[2], ranges[3], uniforms);
 }
 
-const hasGlass = (ranges) => ranges[2].count + ranges[3].count > 0;
-
-function drawPanes(renderer, ranges, shared, uPanes) {
-    const { gl } = renderer;
-    gl.enable(gl.CULL_FACE);
-    drawShell(renderer, 'glass', ranges[2], ranges[3], { ...shared, ...PLAIN, uPanes });
-    gl.disable(gl.CULL_FACE);
-}
-
-/**
- * Finds the nearest few panes at each pixel of a Shot, for `drawGlass`. This is depth peeling, which
- * needs no sorting and so keeps the page lists as they are.
- */
-export function peelGlass(renderer, { target, quality, uniforms }, ranges) {
-    if (!hasGlass(ranges)) return;
-    for (let peel = 0; peel < quality.peels; peel++) {
-        // A program may not read the texture that it draws into, even to ignore it.
-        readFrom(renderer, target, peel === 0 ? 'sceneDepth' : `pane${peel - 1}Depth`, 'uDepth');
-        drawInto(renderer, target, null, `pane${peel}Depth`);
-        beginOpaque(renderer, true);
-        drawPanes(renderer, ranges, uniforms, peel === 0 ? PANES.all : PANES.behind);
-    }
-}
-
 /** Sets up for all that is blended over the lit picture. */
 export function beginBlending(renderer, target) {
     const { gl } = renderer;
@@ -119,16 +95,6 @@ export function beginBlending(renderer, target) {
     gl.depthMask(false);
     gl.enable(gl.DEPTH_TEST);
     gl.enable(gl.BLEND);
-}
-
-/** The peeled panes go on last, far to near. Faces do not overlap here, as that would blend twice. */
-export function drawGlass(renderer, { target, quality, uniforms }, ranges) {
-    if (!hasGlass(ranges)) return;
-    for (let peel = quality.peels - 1; peel >= 0; peel--) {
-        readFrom(renderer, target, `pane${peel}Depth`, 'uDepth');
-        if (peel === quality.peels - 1) drawPanes(renderer, ranges, uniforms, PANES.behind);
-        drawPanes(renderer, ranges, uniforms, PANES.at);
-    }
 }
 
 /** Wireframes: faint through everything, and strong where nothing is in front. */

@@ -1,15 +1,10 @@
 'worklet';
 
+import { breakTies } from './breakTies.js';
 import { pageListsOf } from './chunkGroups.js';
+import { affordablePeels, drawGlass, peelGlass } from './drawGlass.js';
 import { drawGrid, drawOverlays } from './drawGuides.js';
-import {
-    beginBlending,
-    drawCutters,
-    drawFullScreen,
-    drawGlass,
-    drawOpaque,
-    peelGlass,
-} from './drawSurfaces.js';
+import { beginBlending, drawCutters, drawFullScreen, drawOpaque } from './drawSurfaces.js';
 import { chooseLevels, missingDetail, TRIANGLE_BUDGET } from './levelOfDetail.js';
 import { drawLight } from './lightPasses.js';
 import { uploadPageLists } from './pageList.js';
@@ -25,7 +20,6 @@ const CHEQUER_POINTS = 8;
 // Shares of the screen's resolution and of the triangle budget, and the occlusion's texel in points.
 const FULL = { name: 'screen', resolution: 1, budget: 1, cellPoints: 3, taps: 5, peels: 2 };
 const REDUCED = { name: 'reduced', resolution: 0.5, budget: 0.5, cellPoints: 8, taps: 5, peels: 1 };
-
 function drawLoupe(renderer, { width, height, density }, { focus, centre, radius, zoom }) {
     const { gl } = renderer;
     const reach = radius / zoom;
@@ -78,14 +72,16 @@ function chooseGroups(renderer, { view, selection }, tier) {
 
 /**
  * Draws one frame on a screen of `size`, `{ width, height, density }` in points, and gives the
- * report that the scene steers by. `isReduced` trades quality for speed.
+ * report that the scene steers by. `isReduced` trades quality for speed. A frame that reports
+ * `isRough` would have more of its glass in order if it were drawn again with `isFinal`.
  */
-export function drawFrame(renderer, size, { camera, previewStep, loupe, isReduced = false }) {
+export function drawFrame(renderer, size, options) {
+    const { camera, previewStep, loupe, isReduced = false, isFinal = false } = options;
     const { gl, display } = renderer;
     const tier = isReduced ? REDUCED : FULL;
     const density = size.density * tier.resolution;
     const cell = Math.max(1, Math.round(tier.cellPoints * density));
-    const quality = { cell, taps: tier.taps, peels: tier.peels };
+    const quality = { cell, taps: tier.taps };
     renderer.draws = renderer.triangles = renderer.shadowTexels = 0;
     showNearestPreview(renderer, previewStep);
     const part = { x: 0, y: 0, ...size };
@@ -101,8 +97,11 @@ export function drawFrame(renderer, size, { camera, previewStep, loupe, isReduce
 
     bindSurfaces(renderer, shot, true);
     drawOpaque(renderer, ranges, uniforms);
+    breakTies(renderer, shot, ranges);
     if (shot.light !== null) drawLight(renderer, shot, null);
-    peelGlass(renderer, shot, ranges);
+    const finalPeels = Math.max(tier.peels, affordablePeels(ranges));
+    const peels = isFinal ? finalPeels : tier.peels;
+    peelGlass(renderer, shot, ranges, peels);
     beginBlending(renderer, target);
     if (display.grid) drawGrid(renderer, view);
     drawGlass(renderer, shot, ranges);
@@ -117,6 +116,8 @@ export function drawFrame(renderer, size, { camera, previewStep, loupe, isReduce
         eye: view.eye,
         previewStep,
         isReduced,
+        isFinal,
+        isRough: peels < finalPeels,
         missing: missingDetail(view, seen, MOST_MISSING),
         draws: renderer.draws,
         triangles: renderer.triangles - shadowTriangles,

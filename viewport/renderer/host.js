@@ -2,7 +2,7 @@
 
 import { captureStep } from './captureTile.js';
 import { drawFrame } from './frame.js';
-import { createMotion, followMotion } from './motion.js';
+import { createMotion, followMotion, isFinalDue, noteFrame } from './motion.js';
 import { createRenderer, receive } from './renderer.js';
 
 // Runs the renderer on the UI runtime, inside animation frames. It pauses with every report, and
@@ -37,6 +37,8 @@ function drawOwedFrame(host, now) {
     const { motion, values } = host;
     const camera = values.camera.value;
     if (followMotion(motion, camera, now)) host.framesOwed ||= 1;
+    const isFinal = host.framesOwed === 0 && isFinalDue(motion, now);
+    if (isFinal) host.framesOwed = 1;
     if (host.size === null || host.renderer.display === null) host.framesOwed = 0;
     if (host.framesOwed === 0) return;
     host.framesOwed--;
@@ -45,7 +47,9 @@ function drawOwedFrame(host, now) {
         previewStep: values.previewStep?.value ?? 0,
         loupe: values.loupe?.value,
         isReduced: motion.isReduced,
+        isFinal,
     });
+    noteFrame(motion, report);
     reportAndPause(host, { ...report, isMoving: motion.isMoving });
 }
 
@@ -61,10 +65,10 @@ function runFrame(host, now) {
     return reportAndPause(host, { ...captureStep(host.renderer, step), ticket: step.ticket });
 }
 
-const hasWork = (host) =>
-    !host.isPaused &&
-    (host.framesOwed + host.inbox.length > 0 || host.motion.isMoving) &&
-    !host.gl.isContextLost();
+const hasWork = ({ isPaused, framesOwed, inbox, motion, gl }) =>
+    !isPaused &&
+    (framesOwed + inbox.length > 0 || motion.isMoving || motion.isRough) &&
+    !gl.isContextLost();
 
 function askForFrame(id) {
     const host = hosts().get(id);

@@ -1,7 +1,8 @@
 'worklet';
 
 // Watches the camera and the pace of frames. If frames come slowly while the camera moves, they are
-// drawn at reduced quality until it rests.
+// drawn at reduced quality until it rests. A rough frame is followed by a final one, once no other
+// has been drawn for as long.
 
 const SLOW_FRAME_MS = 40;
 const SLOW_FRAMES_IN_A_ROW = 2;
@@ -15,7 +16,20 @@ export const createMotion = () => ({
     // When the last frame of a moving camera was begun, until the next animation frame.
     drawnAt: null,
     stillSince: 0,
+    // Whether the frame on screen is rough, and the first animation frame after it.
+    isRough: false,
+    shownAt: null,
 });
+
+export function noteFrame(motion, { isRough }) {
+    Object.assign(motion, { isRough, shownAt: null });
+}
+
+/** To be called in every animation frame that has nothing else to draw, while `isRough`. */
+export function isFinalDue(motion, now) {
+    motion.shownAt ??= now;
+    return motion.isRough && !motion.isMoving && now - motion.shownAt >= REST_MS;
+}
 
 const isSameCamera = (a, b) =>
     a.yaw === b.yaw &&

@@ -19,6 +19,7 @@ import {
 import {
     CAPTURE_FRAGMENT,
     CHEQUER_FRAGMENT,
+    COPY_FRAGMENT,
     ENLARGE_FRAGMENT,
     LOUPE_FRAGMENT,
     PRESENT_FRAGMENT,
@@ -31,6 +32,7 @@ import {
     GLASS_FRAGMENT,
     SOLID_FRAGMENT,
     SOLID_SHADOW_FRAGMENT,
+    TIE_FRAGMENT,
 } from '../shaders/surfaceFragment.js';
 import { QUAD_VERTEX, TRIANGLE_VERTEX } from '../shaders/surfaceVertex.js';
 
@@ -47,6 +49,8 @@ export const UNITS = {
     uBloom: 8,
     uWholeMap: 9,
     uFocusMap: 10,
+    uSurfaceDepth: 11,
+    uRankDepth: 12,
 };
 
 const SOURCES = {
@@ -54,6 +58,8 @@ const SOURCES = {
     solidTriangles: [TRIANGLE_VERTEX, SOLID_FRAGMENT],
     cutoutQuads: [QUAD_VERTEX, CUTOUT_FRAGMENT],
     cutoutTriangles: [TRIANGLE_VERTEX, CUTOUT_FRAGMENT],
+    tieQuads: [QUAD_VERTEX, TIE_FRAGMENT],
+    tieTriangles: [TRIANGLE_VERTEX, TIE_FRAGMENT],
     glassQuads: [QUAD_VERTEX, GLASS_FRAGMENT],
     glassTriangles: [TRIANGLE_VERTEX, GLASS_FRAGMENT],
     solidShadowQuads: [QUAD_VERTEX, SOLID_SHADOW_FRAGMENT],
@@ -69,6 +75,7 @@ const SOURCES = {
     bloomGather: [REGION_VERTEX, BLOOM_GATHER_FRAGMENT],
     bloomBlur: [REGION_VERTEX, BLOOM_BLUR_FRAGMENT],
     light: [REGION_VERTEX, LIGHT_FRAGMENT],
+    copy: [SCREEN_VERTEX, COPY_FRAGMENT],
     present: [SCREEN_VERTEX, PRESENT_FRAGMENT],
     chequer: [SCREEN_VERTEX, CHEQUER_FRAGMENT],
     enlarge: [SCREEN_VERTEX, ENLARGE_FRAGMENT],

@@ -32,6 +32,8 @@ const emptyMemory = (gl) => ({
 export function createRenderer(gl, programs = {}) {
     bindQuadIndexes(gl);
     gl.clearColor(0, 0, 0, 0);
+    // It starts on, and a driver that dithers eight bits would spoil the codes kept in colours.
+    gl.disable(gl.DITHER);
     gl.blendFunc(gl.ONE, gl.ONE_MINUS_SRC_ALPHA);
     return {
         gl,

@@ -18,7 +18,7 @@ import { createView } from './view.js';
  * @property {object} selection - From `selectGroups`.
  * @property {object} target - Its 'surfaces' are lit to make its 'picture'.
  * @property {?{sun: number[], ground: ?number, hardAlpha: boolean}} light - Null for flat light.
- * @property {{cell: number, taps: number, peels: number}} quality - Of the occlusion and the glass.
+ * @property {{cell: number, taps: number}} quality - Of the occlusion.
  * @property {number} bloomPixels - Along a texel of the bloom.
  * @property {object} uniforms - Of the view, the light and the lines.
  */
@@ -39,8 +39,8 @@ export function lightShot(renderer, shot, shadowMaps) {
 }
 
 /** Sets up to draw a Shot's opaque surfaces. */
-export function bindSurfaces(renderer, { target, light }, clears) {
-    drawInto(renderer, target, light === null ? 'picture' : 'surfaces', 'sceneDepth');
+export function bindSurfaces(renderer, { target, light }, clears, depth = 'sceneDepth') {
+    drawInto(renderer, target, light === null ? 'picture' : 'surfaces', depth);
     beginOpaque(renderer, clears);
 }
 

@@ -13,7 +13,7 @@ import { createFramebuffer, createTexture } from './wordTexture.js';
  */
 
 // New textures are made on a unit that no shader reads.
-const SPARE_UNIT = 11;
+const SPARE_UNIT = Object.keys(UNITS).length;
 
 function dropTarget({ gl, targets }, name) {
     if (targets[name] === undefined) return;

@@ -2,12 +2,13 @@ import { runInSlices, runToEnd } from '../../engine/jobs.js';
 import { worldBounds } from '../../engine/project/bounds.js';
 import { isShown, objectsInOrder } from '../../engine/project/project.js';
 import { subtract } from '../../engine/vector.js';
+import { TIED_RANK } from '../shaders/common.js';
 
 // Where faces of two objects coincide, the one higher in Layers must win. So each object has a
 // depth rank, one more than that of any higher object whose box it overlaps, and the vertex shader
-// sets it back by a tenth of a pixel for each. Most objects overlap none, and stay at 0.
+// sets it back by a tenth of a pixel for each. Most objects overlap none, and stay at 0. From
+// TIED_RANK on they go no further back, and renderer/breakTies.js compares the ranks themselves.
 
-const MOST_RANK = 15;
 // A box that would cover more cells of the hash grid than this is compared with every other.
 const MOST_CELLS = 64;
 // More objects than this are ranked in slices, once edits pause.
@@ -35,17 +36,16 @@ function cellsOf({ min, max }, side) {
     return cells;
 }
 
-/** Past the last rank, the lowest that is free still keeps the picture steady. */
-function rankBehind(box, lists) {
-    const all = 2 ** (MOST_RANK + 1) - 1;
-    let taken = 0;
-    for (const list of lists) {
-        for (let at = 0; at < list.length && taken !== all; at++) {
-            if (overlaps(box, list[at].box)) taken |= 1 << list[at].rank;
+/** Among tied ranks only their order counts, so the search of a dense pile can stop early. */
+function rankBehind(box, piles) {
+    let rank = 0;
+    for (const { entries } of piles) {
+        for (let at = entries.length - 1; at >= 0 && rank < TIED_RANK; at--) {
+            if (entries[at].rank >= rank && overlaps(box, entries[at].box))
+                rank = entries[at].rank + 1;
         }
     }
-    const next = 32 - Math.clz32(taken);
-    return next <= MOST_RANK ? next : Math.min(MOST_RANK, 31 - Math.clz32(~taken & (taken + 1)));
+    return rank < TIED_RANK ? rank : 1 + Math.max(...piles.map(({ lastRank }) => lastRank));
 }
 
 /** The geometric mean of the longest sides of a sample. */
@@ -58,20 +58,25 @@ function typicalSide(boxes) {
     return 2 ** (sum / count);
 }
 
+const emptyPile = () => ({ entries: [], lastRank: 0 });
+
 /** A job that gives the rank of each box in a list, highest in Layers first. */
 export function* rankBoxes(boxes) {
     const side = 2 * typicalSide(boxes);
     const grid = new Map();
-    const ranked = [];
-    const large = [];
+    const ranked = emptyPile();
+    const large = emptyPile();
     for (const box of boxes) {
         const cells = cellsOf(box, side);
-        const own = cells?.map((cell) => grid.get(cell) ?? grid.set(cell, []).get(cell));
+        const own = cells?.map((cell) => grid.get(cell) ?? grid.set(cell, emptyPile()).get(cell));
         const entry = { box, rank: rankBehind(box, own ? [large, ...own] : [ranked]) };
-        for (const list of [ranked, ...(own ?? [large])]) list.push(entry);
-        yield ranked.length / boxes.length;
+        for (const pile of [ranked, ...(own ?? [large])]) {
+            pile.entries.push(entry);
+            pile.lastRank = Math.max(pile.lastRank, entry.rank);
+        }
+        yield ranked.entries.length / boxes.length;
     }
-    return ranked.map(({ rank }) => rank);
+    return ranked.entries.map(({ rank }) => rank);
 }
 
 /** Keeps the scene state's `depthRanks` in step with a document. */

@@ -5,6 +5,9 @@
 /** Texels in a row of a word texture, as a power of two. */
 export const ROW_BITS = 11;
 
+/** Depth ranks from this one on are set back alike, so faces of theirs that coincide tie in depth. */
+export const TIED_RANK = 15;
+
 export const PRELUDE = `#version 300 es
 precision highp float;
 precision highp int;

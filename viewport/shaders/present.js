@@ -57,6 +57,12 @@ vec4 overBackdrop(vec4 soft, vec2 uv) {
 }
 `;
 
+export const COPY_FRAGMENT = `${HEAD}
+void main() {
+    colour = texelFetch(uFrame, ivec2(gl_FragCoord.xy), 0);
+}
+`;
+
 /** For a frame of reduced quality, which is smaller than the screen. */
 export const ENLARGE_FRAGMENT = `${HEAD}${BACKDROP}
 void main() {

@@ -1,6 +1,6 @@
 import { MAX_EMISSIVE_STRENGTH } from '../../engine/project/palette.js';
 import { PAINT_HASH } from '../scene/paintTable.js';
-import { LINES, PRELUDE, PROJECTION } from './common.js';
+import { LINES, PRELUDE, PROJECTION, TIED_RANK } from './common.js';
 import { LIGHT_CODE } from './lighting.js';
 import { SUNLIGHT } from './sunlight.js';
 import { SURFACE_VARYINGS } from './surfaceVertex.js';
@@ -141,23 +141,70 @@ const opaque = (retouch = '') => `
     colour = vec4(withLines(vec4(lit.rgb, 1.0), perPixel).rgb, lit.a);
 `;
 
+const FROST = 'lit.rgb = mix(lit.rgb, vec3(0.6 + 0.3 * shine), 0.3 * material.shares.x);';
+
 /** Solid blocks. Glass on them is a stroke still being drawn, which shows frosted until it ends. */
-export const SOLID_FRAGMENT = surface(
-    opaque('lit.rgb = mix(lit.rgb, vec3(0.6 + 0.3 * shine), 0.3 * material.shares.x);'),
-);
+export const SOLID_FRAGMENT = surface(opaque(FROST));
 
 /** The opaque texels of blocks that have glass on them. */
 export const CUTOUT_FRAGMENT = surface(`if (isGlass) discard; ${opaque()}`);
 
+const TIES = `
+// The depth of the nearest opaque surface.
+uniform sampler2D uSurfaceDepth;
+
+// A rank is kept in a depth texture as this share of its range.
+const float RANK_DEPTH = 1.0 / 1048576.0;
+const float DEPTH_ROUNDING = 3e-7;
+
+float depthIn(sampler2D depths) {
+    return texelFetch(depths, ivec2(gl_FragCoord.xy), 0).r;
+}
+
+// How far rasterising can part the depths of tied faces that coincide.
+float tieTolerance() {
+    float slope = fwidth(gl_FragCoord.z);
+    return vRank < ${TIED_RANK}.0 ? 0.0 : 0.08 * slope + DEPTH_ROUNDING;
+}
+`;
+
+/** Draws either shell as above, but only at the nearest depth, and has the depth test compare ranks. */
+export const TIE_FRAGMENT = surface(
+    `float nearest = gl_FragCoord.z - tieTolerance();
+    if (nearest > depthIn(uSurfaceDepth) || (uIsCutout && isGlass)) discard;
+    gl_FragDepth = vRank * RANK_DEPTH;
+    ${opaque(`if (!uIsCutout) ${FROST}`)}`,
+    `${TIES}uniform bool uIsCutout;`,
+);
+
 /** For `uPanes`: which glass is drawn, by where it lies from the depth that was peeled. */
 export const PANES = { all: 0, at: 1, behind: 2 };
 
+const GLASS = `${TIES}
+uniform sampler2D uDepth;
+uniform int uPanes;
+// If so, uRankDepth has the rank that won each tie.
+uniform bool uHasTies;
+uniform sampler2D uRankDepth;
+
+bool isHidden(float tolerance) {
+    bool isOutranked = uHasTies && vRank > depthIn(uRankDepth) / RANK_DEPTH + 0.5;
+    return gl_FragCoord.z - depthIn(uSurfaceDepth) >= (isOutranked ? -tolerance : tolerance);
+}
+
+// Tied panes that coincide are peeled together, and blend in the order of their page lists.
+bool isChosen(float tolerance) {
+    float beyond = gl_FragCoord.z - depthIn(uDepth);
+    if (beyond > max(tolerance, DEPTH_ROUNDING)) return uPanes != ${PANES.at};
+    return uPanes == ${PANES.all} || (uPanes == ${PANES.at} && beyond > -DEPTH_ROUNDING);
+}
+`;
+
 export const GLASS_FRAGMENT = surface(
-    `float beyond = gl_FragCoord.z - texelFetch(uDepth, ivec2(gl_FragCoord.xy), 0).r;
-    int panes = beyond > 3e-7 ? ${PANES.behind} : beyond > -3e-7 ? ${PANES.at} : ${PANES.all};
-    if (!isGlass || (uPanes != ${PANES.all} && uPanes != panes)) discard;
+    `float tolerance = tieTolerance();
+    if (!isGlass || !isChosen(tolerance) || isHidden(tolerance)) discard;
     colour = withLines(clamp(glassColour(material, view, shine), 0.0, 1.0), perPixel);`,
-    'uniform sampler2D uDepth;\nuniform int uPanes;',
+    GLASS,
 );
 
 export const SOLID_SHADOW_FRAGMENT = `${PRELUDE}void main() {}`;

@@ -15,7 +15,7 @@ import {
 } from '../../engine/mesh/meshFormat.js';
 import { FACE_NORMALS, FACE_U, FACE_V, STEPS } from '../../engine/project/lattice.js';
 import { dot } from '../../engine/vector.js';
-import { PRELUDE, PROJECTION } from './common.js';
+import { PRELUDE, PROJECTION, TIED_RANK } from './common.js';
 
 // Vertex pulling: there are no vertex buffers. From its number, a vertex finds its page in the
 // frame's page list, and through that its words in the mesh memory and its chunk's RenderRecord.
@@ -40,6 +40,7 @@ flat ${way} vec2 vLight;
 flat ${way} ivec4 vMaterial;
 // The tile key at the quad's corner, its steps along u and v, and the quad's size less one.
 flat ${way} ivec4 vTiles;
+flat ${way} float vRank;
 `;
 
 const SHARED = `${PRELUDE}${PROJECTION}${SURFACE_VARYINGS('out')}
@@ -116,9 +117,13 @@ const float RANK_PIXELS = 0.1;
 
 // Of faces that coincide, the lowest rank wins. A back yields to the block that it touches.
 float setBack(Chunk chunk) {
-    float pixels = (chunk.rank + 1.0 - uSide) * RANK_PIXELS;
-    float w = abs(project(vOffset).w);
-    return pixels * uPixel * w / max(abs(dot(sightThrough(vOffset), vNormal)), 0.02 * w + 1e-6);
+    // Tied ranks keep a step further off, so that the tolerance of a tie takes in no other rank.
+    float steps = chunk.rank < ${TIED_RANK}.0 ? chunk.rank : ${TIED_RANK + 1}.0;
+    float pixels = (steps + 1.0 - uSide) * RANK_PIXELS;
+    // This keeps its sign behind the eye, or a face that reaches there would be bent.
+    float w = project(vOffset).w;
+    float facing = abs(dot(sightThrough(vOffset), vNormal));
+    return pixels * uPixel * w / max(facing, 0.02 * abs(w) + 1e-6);
 }
 
 void emit(Chunk chunk, vec3 local, vec3 normal, ivec2 material) {
@@ -127,6 +132,7 @@ void emit(Chunk chunk, vec3 local, vec3 normal, ivec2 material) {
     vStreak = (local.x + local.y + local.z) * 0.5;
     vLight = lightOn(vNormal);
     vMaterial = ivec4(material, chunk.paint);
+    vRank = chunk.rank;
     gl_Position = project(vOffset + sightThrough(vOffset) * (setBack(chunk) - LIFT * uLift));
 }
 

@@ -12,6 +12,7 @@ import { mirrorScene } from '../../support/sceneMirror.js';
 import { SCREEN } from '../../support/sceneRig.js';
 
 const trio = (make) => [0, 1, 2].map(make);
+const overlap = (a, b) => a.min.every((low, at) => low < b.max[at] && b.min[at] < a.max[at]);
 
 test('shadow maps are drawn under an edit and for a zoom, and never for an orbit', async (t) => {
     const { document, objectId, grey } = openSpans([0, 0, 0, 640, 1, 320]);
@@ -68,7 +69,6 @@ test('culling keeps the points that are on screen and no others, in both project
 
 test('a box ranks just behind the higher ones that it overlaps, whatever their sizes', () => {
     const random = seededRandom(9);
-    const overlap = (a, b) => a.min.every((low, at) => low < b.max[at] && b.min[at] < a.max[at]);
     for (let round = 0; round < 20; round++) {
         const boxes = Array.from({ length: 60 }, () => {
             const min = trio(() => random.between(-30, 30));
@@ -90,8 +90,17 @@ test('a box ranks just behind the higher ones that it overlaps, whatever their s
     }
 });
 
-test('neighbours in a chain too long to rank still never tie', () => {
-    const chain = Array.from({ length: 50 }, (_, x) => ({ min: [x, 0, 0], max: [x + 2, 1, 1] }));
-    const ranks = runToEnd(rankBoxes(chain));
-    assert.ok(ranks.every((rank, at) => rank !== ranks[at - 1] && rank <= 15));
+test('a box ranks behind every higher one that it overlaps, however deep the pile', () => {
+    const random = seededRandom(4);
+    const boxes = Array.from({ length: 400 }, () => {
+        const min = trio(() => random.between(-12, 12));
+        const side = random.pick([3, 6, 6, 9, 70]);
+        return { min, max: add(min, [side, side, side]) };
+    });
+    const ranks = runToEnd(rankBoxes(boxes));
+    assert.ok(Math.max(...ranks) > 50);
+    boxes.forEach((box, at) => {
+        const rivals = ranks.filter((_, higher) => higher < at && overlap(box, boxes[higher]));
+        assert.ok(ranks[at] > Math.max(-1, ...rivals));
+    });
 });
