@@ -25,6 +25,7 @@ export default {
     millions: '{{count}}M',
     saveStates: { saved: 'Saved', saving: 'Saving…', failed: 'Not saved' },
 
+    mode: '{{tool}} mode',
     hint: '{{tool}}: {{how}}',
     hints: {
         place: 'tap, or hold and drag for many',

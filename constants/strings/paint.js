@@ -54,7 +54,6 @@ export default {
         blocks: 'Blocks',
         everywhere: 'Everywhere',
     },
-    fillMode: 'Fill mode',
 
     reminders: {
         switchOff: 'Switch off {{setting}}',

@@ -1,7 +1,9 @@
 export default {
     modes: { nudge: 'Nudge', slope: 'Slope', extrude: 'Extrude' },
+    kind: 'What to nudge',
     kinds: { auto: 'Auto', face: 'Face', edge: 'Edge', corner: 'Corner' },
     reaches: { one: 'One', all: 'All', ring: 'Ring' },
+    pitches: 'Pitch',
     pitch: '1:{{run}}',
 
     hints: {

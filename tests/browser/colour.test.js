@@ -62,6 +62,7 @@ test("a phone's palette is imported, edited, used Everywhere and kept with the p
     await artist.press('Colour picker');
 
     await artist.press('Fill');
+    await artist.press('Fill mode');
     await artist.press('Everywhere');
     await artist.press('Colour #20c040');
     await artist.tap([-1.5, 0.5, 1]);

@@ -2,8 +2,10 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { openArtist } from '../support/artist.js';
+import { WINDOWS } from '../support/browser.js';
 
 const SMALLEST_PHONE = { width: 667, height: 375 };
+const RESIZE_MS = 200;
 
 /** Whether a touch in the middle of this element would reach it, with no scrolling. */
 const isInReach = (locator) =>
@@ -18,6 +20,44 @@ async function waitUntilInReach(app, name) {
         await app.page.waitForTimeout(100);
     }
 }
+
+/** Runs in the page: the names of the buttons that overlap another, and the swatches in sight. */
+function measureButtons() {
+    const buttons = [...document.querySelectorAll('[role=button]')].map((element) => {
+        const { left, right, top, bottom, width } = element.getBoundingClientRect();
+        const strip = element.closest('[data-testid=swatches]')?.getBoundingClientRect();
+        return { name: element.ariaLabel, left, right, top, bottom, width, strip };
+    });
+    const fixed = buttons.filter(({ strip, width }) => !strip && width > 0);
+    const overlap = (a, b) =>
+        a !== b && a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom;
+    return {
+        crowded: fixed.filter((a) => fixed.some((b) => overlap(a, b))).map(({ name }) => name),
+        swatches: buttons.filter(({ strip, right }) => strip && right <= strip.right).length,
+    };
+}
+
+test("no phone's bar covers another button, and those of Fill and Gradient leave room for swatches", async (t) => {
+    const { app } = await openArtist({ test: t, size: 'phone', touch: true });
+    for (const name of ['Mirror', 'Mirror settings', 'Mirror along Y', 'Mirror along Z', 'Close'])
+        await app.press(name);
+    for (const [presses, leastSwatches] of [
+        [['Push'], 0],
+        [['Slope'], 0],
+        [['Select', 'Select mode', 'Blocks'], 0],
+        [['Paint', 'Fill'], 5],
+        [['More tools', 'Gradient'], 4],
+    ]) {
+        for (const window of [SMALLEST_PHONE, WINDOWS.phone]) {
+            await app.page.setViewportSize(window);
+            await app.page.waitForTimeout(RESIZE_MS);
+            for (const name of presses.splice(0)) await app.press(name);
+            const { crowded, swatches } = await app.page.evaluate(measureButtons);
+            assert.deepEqual(crowded, []);
+            assert.ok(swatches >= leastSwatches, `${swatches} swatches at ${window.width}`);
+        }
+    }
+});
 
 test('on the smallest phone the colour stays in reach, and the status beside a sheet', async (t) => {
     const { app } = await openArtist({ test: t, size: 'phone', touch: true });

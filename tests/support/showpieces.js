@@ -19,6 +19,11 @@ async function chooseStencil(artist, ...choices) {
 
 const chooseSize = (artist, size) => artist.slide('Size', (size - 1) / 15);
 
+async function chooseFillMode(artist, mode) {
+    if (await artist.app.button('Fill mode').isVisible()) await artist.press('Fill mode');
+    await artist.press(mode);
+}
+
 export async function buildChest(artist) {
     await artist.press('Brown');
     for (let y = 0; y < 3; y++) await artist.cover([-1.5, y, -0.5], [1.5, y, 1.5]);
@@ -30,7 +35,7 @@ export async function buildChest(artist) {
     await artist.press('Paint');
     await artist.press('Dark brown');
     await artist.press('Fill');
-    await artist.press('Across');
+    await chooseFillMode(artist, 'Across');
     await chooseStencil(artist, 'Speckle', 'Level grain');
     await artist.tap([0.5, 1.5, 2]);
     await chooseStencil(artist, 'None');
@@ -93,7 +98,7 @@ async function layBricks(artist, isPhone) {
     await artist.drag(cell(28.5, 23.5), cell(28.5, 31.5));
     if (isPhone) await artist.press('Flat canvas');
     await artist.press('Fill');
-    await artist.press('Across');
+    await chooseFillMode(artist, 'Across');
     const before = artist.gestures;
     await artist.press('Pick tile');
     await artist.tap([-3.5, 0.75, 3]);
@@ -108,7 +113,7 @@ export async function buildCottage(artist, isPhone) {
 
     await artist.press('Black');
     await chooseStencil(artist, 'Stripes');
-    await artist.press('Plane');
+    await chooseFillMode(artist, 'Plane');
     await artist.tap([0.5, 4.5, 1.5]);
     await chooseStencil(artist, 'None');
 

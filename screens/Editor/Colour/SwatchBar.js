@@ -43,6 +43,7 @@ export default function SwatchBar({ stage }) {
             />
             <ScrollView
                 ref={strip}
+                testID="swatches"
                 horizontal
                 showsHorizontalScrollIndicator={false}
                 scrollEventThrottle={16}

@@ -9,6 +9,9 @@ import { chooseColour, currentColour, useToolStore } from '../../../data/store/t
 import { toHex } from '../../../engine/project/colour.js';
 import FillOptions from './FillOptions.js';
 
+// Enough for the three modes and four swatches.
+const ROOM_FOR_MODES = 660;
+
 function swapColours() {
     const { endColour } = usePaintStore.getState();
     usePaintStore.setState({ endColour: currentColour() });
@@ -21,7 +24,7 @@ export default function GradientOptions({ tool }) {
     const start = useToolStore((state) => state.rgb);
     const end = usePaintStore((state) => state.endColour.rgb);
     return (
-        <FillOptions tool={tool}>
+        <FillOptions tool={tool} foldsUnder={ROOM_FOR_MODES}>
             <Swatch label={t('paint.swapColours')} colour={toHex(end)} onPress={swapColours}>
                 <View style={[styles.half, { backgroundColor: toHex(start) }]} />
                 <PixelText style={styles.mark}>{'<>'}</PixelText>

@@ -4,15 +4,15 @@ import ChoiceRow from '../../../components/ChoiceRow.js';
 import IconButton from '../../../components/IconButton.js';
 import { togglePopover, useEditorStore } from '../../../data/store/editorStore.js';
 import { usePaintStore } from '../../../data/store/paintStore.js';
-import { useWindowSize } from '../../../hooks/useWindowSize.js';
 import OptionPanel from '../Controls/OptionPanel.js';
+import { useBarWidth } from '../Controls/useBarWidth.js';
 import { applyPlacement, flipPlacement, place } from '../tools/paint/placement.js';
 import { importPng } from './importPng.js';
 import PlacementButtons from './PlacementButtons.js';
 import TrayPopover from './TrayPopover.js';
 
-// In a narrower window Move stands alone, as a switch.
-const ROOM_FOR_COPY = 720;
+// In a narrower bar Move stands alone, as a switch.
+const ROOM_FOR_COPY = 608;
 
 function markAnother() {
     applyPlacement();
@@ -25,7 +25,7 @@ export default function StampOptions({ stage: { document } }) {
     const isPlaced = usePaintStore((state) => state.placement !== null);
     const moves = usePaintStore((state) => state.placement?.moves);
     const isTrayOpen = useEditorStore((state) => state.popover === TrayPopover);
-    const isNarrow = useWindowSize().width < ROOM_FOR_COPY;
+    const isNarrow = useBarWidth() < ROOM_FOR_COPY;
     return (
         <OptionPanel>
             <IconButton

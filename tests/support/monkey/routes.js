@@ -7,8 +7,8 @@ const REACH = 'One|All|Ring|-';
 const ROUTES = [
     'Done, Place, tap, tap, Keep square',
     'Done, Place|Erase, holdAndDrag, grip',
-    `Done, Push, Nudge, Auto|Face|Edge|Corner, ${REACH}, drag`,
-    `Done, Push, Slope, 1:1|1:2|1:4, ${REACH}, drag`,
+    `Done, Push, Nudge, What to nudge, Auto|Face|Edge|Corner, ${REACH}, drag`,
+    `Done, Push, Slope, Pitch, 1:1|1:2|1:4, ${REACH}, drag`,
     `Done, Push, Extrude, ${REACH}, drag`,
     'Done, Push, Nudge|Slope|Extrude, holdAndDrag, drag',
     'Done, Push, Smooth, Smooth all|-|-, drag, Square up, drag',

@@ -11,6 +11,9 @@ import OptionPanel from '../../Controls/OptionPanel.js';
 import Stack from '../../Controls/Stack.js';
 import { modeOf } from '../descriptor.js';
 
+// Enough for both modes and all the buttons of Blocks, in one row.
+const ROOM_FOR_MODES = 620;
+
 const ICONS = {
     duplicate: 'duplicate',
     flip: 'flip',
@@ -42,7 +45,7 @@ export default function SelectBar({ stage, tool }) {
         toggle(icon, way, combine === way, { combine: combine === way ? 'replace' : way });
     return (
         <Stack row style={styles.bar}>
-            <ModeChoice tool={tool} />
+            <ModeChoice tool={tool} foldsUnder={ROOM_FOR_MODES} />
             <OptionPanel style={styles.tight}>
                 {combining('plus', 'add')}
                 {combining('minus', 'take')}
