@@ -1,7 +1,9 @@
 import { objectSummary } from '../project/bounds.js';
 import { COORDINATE_LIMIT } from '../project/lattice.js';
+import { isShown, objectsInOrder } from '../project/project.js';
+import { toLocal, toWorld, transformOf } from '../project/transform.js';
 import { changeObject } from '../tree/records.js';
-import { clamp } from '../vector.js';
+import { clamp, times } from '../vector.js';
 
 // An object has a mirror plane square to each of its own axes. A plane is held as its `span`, twice
 // its coordinate, so corner c lies opposite corner `span - c`, and cell c opposite `span - 1 - c`.
@@ -11,9 +13,25 @@ const UNSET = [null, null, null];
 
 const storedSpans = (project, objectId) => project.objects.get(objectId)?.mirrorPlanes ?? UNSET;
 
+/** An empty object's planes: those of the top one that shows, since the origin may be far away. */
+function borrowedSpans(project, objectId) {
+    const lender = objectsInOrder(project).find(
+        (object) =>
+            !object.isCutter &&
+            isShown(project, object) &&
+            objectSummary(project, object.id).count > 0,
+    );
+    const borrower = project.objects.get(objectId);
+    if (lender === undefined || borrower === undefined) return [0, 0, 0];
+    const crossing = toWorld(transformOf(lender), times(mirrorSpans(project, lender.id), 0.5));
+    return toLocal(transformOf(borrower), crossing).map((at) => Math.round(2 * at) + 0);
+}
+
 function middleSpans(project, objectId) {
     const { bounds } = objectSummary(project, objectId);
-    return bounds?.min.map((low, axis) => low + bounds.max[axis]) ?? [0, 0, 0];
+    return (
+        bounds?.min.map((low, axis) => low + bounds.max[axis]) ?? borrowedSpans(project, objectId)
+    );
 }
 
 export function mirrorSpans(project, objectId) {

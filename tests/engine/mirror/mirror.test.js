@@ -8,6 +8,8 @@ import { centrePlanes, mirrorSpans, movePlane } from '../../../engine/mirror/pla
 import { packOffset } from '../../../engine/project/lattice.js';
 import { storedShape } from '../../../engine/project/shape.js';
 import { planPush, pushing } from '../../../engine/sculpt/push.js';
+import { addObject } from '../../../engine/tree/objects.js';
+import { changeObject } from '../../../engine/tree/records.js';
 import { contentsOf, openSpans, storedCells } from '../../support/projects.js';
 import {
     assertSoundSurface,
@@ -71,6 +73,24 @@ test('a plane starts through the middle, stays put as the object grows, and move
     assert.ok(has(3, 2, 0));
     document.run('mirrorPlane', (edit) => centrePlanes(edit, objectId, [0]));
     assert.equal(spansOf(model)[0], 6);
+});
+
+test("a new object is mirrored about the model's planes, and not about a distant origin", () => {
+    const model = openSpans([0, 0, 0, 4, 1, 5]);
+    const { document, project } = model;
+    const objectId = document.run('tree', (edit) => {
+        // It then spans -900 to -895 in x, and 66 to 70 in z.
+        changeObject(edit, model.objectId, { position: [-900, 0, 70], rotation: [0, 1, 0] });
+        return addObject(edit, project.layerOrder[0], 'Wheels');
+    });
+    const wheels = { ...model, objectId };
+    placeAt(wheels, [0, 2], [-901, 0, 66]);
+    assert.deepEqual(storedCells(wheels).map(String).sort(), [
+        '-895,0,66',
+        '-895,0,69',
+        '-901,0,66',
+        '-901,0,69',
+    ]);
 });
 
 test('an edit with nowhere to land is kept, and says so', () => {
