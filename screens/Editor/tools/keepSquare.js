@@ -6,9 +6,10 @@ import { hideToast, showToast, useToastStore } from '../../../data/store/toastSt
 import { mirrorEdit } from '../../../engine/mirror/mirrorEdit.js';
 import { mirrorSpans } from '../../../engine/mirror/planes.js';
 import { hasMisshapen, keepSquare, placedBox } from '../../../engine/sculpt/keepSquare.js';
+import { addObjectLike } from '../../../engine/tree/duplicate.js';
 import { changeObject } from '../../../engine/tree/records.js';
 import { runJob } from '../runJob.js';
-import { addNumberedObject } from '../treeEdits.js';
+import { nextObjectName } from '../treeEdits.js';
 
 const LABEL = 'keepSquare.name';
 
@@ -18,13 +19,12 @@ function withdraw() {
     if (isOffered()) hideToast();
 }
 
-/** A message's button, which runs the job `build(edit, twinId)` on a new object that lies just as another does. */
+/** A message's button, which runs the job `build(edit, twinId)` on a new object that lies and cuts just as another does. */
 function buildOnTwin(objectId, build) {
     function* job(edit) {
-        const { layerId, position, rotation, scale } = edit.project.objects.get(objectId);
-        const twinId = addNumberedObject(edit, layerId);
+        const twinId = addObjectLike(edit, objectId, nextObjectName(edit.project));
         const mirrorPlanes = mirrorAxes().length > 0 ? mirrorSpans(edit.project, objectId) : null;
-        changeObject(edit, twinId, { position, rotation, scale, mirrorPlanes });
+        changeObject(edit, twinId, { mirrorPlanes });
         yield* build(edit, twinId);
         return twinId;
     }
