@@ -2,6 +2,8 @@ import { expect, test } from '@jest/globals';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 
+import { selectObjects } from '../../data/store/editorStore.js';
+import { toggleCutTarget } from '../../engine/tree/cutters.js';
 import {
     control,
     eventually,
@@ -60,6 +62,24 @@ test.each(['tablet', 'phone'])('on a %s, a drag pushes and a drag paints', async
         await press(tool);
         expect(await control('button', tool)).toBeSelected();
     }
+});
+
+test('Merge joins the selected solids, and leaves a cutter among them cutting', async () => {
+    await startWithBlock();
+    await press('Select');
+    await press('Duplicate');
+    await press('Duplicate');
+    await see('3 blocks');
+    const { objects } = openDocument().project;
+    const [cutterId, targetId] = objects.keys();
+    await act(async () => {
+        openDocument().run('cut', (edit) => toggleCutTarget(edit, cutterId, targetId));
+        selectObjects([...objects.keys()]);
+    });
+    await press('Merge');
+    await eventually(() => expect(objects.size).toBe(2));
+    const [, mergedId] = objects.keys();
+    expect(objects.get(cutterId).cutTargets).toEqual([mergedId]);
 });
 
 test('a sheet commits typed text when it closes without a blur', async () => {

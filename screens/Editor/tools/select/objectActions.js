@@ -68,7 +68,10 @@ function duplicate(stage) {
 }
 
 function merge() {
-    function* command(edit, ids) {
+    function* command(edit, chosen) {
+        // A box or a copy brings cutters along. They stay as they are, and cut what is merged.
+        const solids = chosen.filter((id) => !edit.project.objects.get(id).isCutter);
+        const ids = solids.length > 1 ? solids : chosen;
         if (ids.length < 2) throw new Refusal('select.oneObject');
         const { activeObjectId } = useEditorStore.getState();
         const targetId = ids.includes(activeObjectId) ? activeObjectId : ids[0];
