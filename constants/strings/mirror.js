@@ -13,7 +13,7 @@ export default {
     missed: 'The mirrored edit had nowhere to land',
     heldByPlane: 'The mirror plane holds that in place',
     clash: 'That would run into its own mirror image',
-    tooLarge: 'With Mirror on, one edit can change up to {{limit}} blocks and corners',
+    tooLarge: 'With Mirror on, one edit can change up to {{limit, number}} blocks and corners',
     emptyHalf: 'That half has no blocks to copy',
     alreadySymmetric: 'It is symmetric already',
 };

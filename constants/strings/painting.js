@@ -13,9 +13,9 @@ export default {
     pictureTooLarge: 'That picture is too large. A stamp is at most {{limit}}×{{limit}} pixels.',
     posterised: 'That picture had too many colours, so they were rounded',
     textTooLarge: 'That text is too long. Place it in parts.',
-    tooManyBlocks: 'Too large to fill: over {{limit}} blocks. Fill one plane instead.',
+    tooManyBlocks: 'Too large to fill: over {{limit, number}} blocks. Fill one plane instead.',
     tooManyColours: 'That mixes too many colours at once. Paint a smaller part.',
-    tooManyFaces: 'Too large to fill: over {{limit}} faces. Fill a smaller part.',
+    tooManyFaces: 'Too large to fill: over {{limit, number}} faces. Fill a smaller part.',
     tooManyTiles: 'Too much detail to fill at once. Fill a smaller part.',
-    wrapTooLong: 'Too far round to wrap: over {{limit}} blocks.',
+    wrapTooLong: 'Too far round to wrap: over {{limit, number}} blocks.',
 };

@@ -10,5 +10,5 @@ export default {
     nothingPushed: 'Nothing is pushed there',
     cannotSquare: 'That would break the slope beside it. Brush more of it at once.',
     noObject: 'Touch an object to smooth first',
-    tooLarge: 'Too large: Smooth all takes up to {{limit}} blocks on edges. Use the brush.',
+    tooLarge: 'Too large: Smooth all takes up to {{limit, number}} blocks on edges. Use the brush.',
 };

@@ -10,6 +10,11 @@ const project = createStarterProject('Test', 'Layer 1', 'Object 1');
 const idsOf = (tools) => tools.map(({ id }) => id);
 const ways = TOOLS.flatMap(levelsOf).map((levels) => [idsOf(levels).join(', '), levels]);
 
+test('a limit in the millions is written with its commas', () => {
+    for (const key of ['select.tooManyBlocks', 'sculpt.boxTooLarge', 'painting.tooManyBlocks'])
+        expect(i18n.t(key, { limit: 2 ** 24 })).toContain('16,777,216');
+});
+
 test('the rail holds six tools', () => {
     expect(idsOf(TOOLS)).toEqual(['place', 'erase', 'push', 'select', 'paint', 'cut']);
 });
