@@ -19,7 +19,7 @@ export default function StartButtons({ onPress }) {
     const { isPhone } = useWindowSize();
     const hasIcon = (start) => !isPhone || start === 'new';
     return (
-        <View style={styles.row}>
+        <View style={[styles.row, { gap: isPhone ? GAP.small : GAP.medium }]}>
             {STARTS.map((start) => (
                 <SpringButton
                     key={start}
@@ -41,7 +41,6 @@ const styles = StyleSheet.create({
         flexWrap: 'wrap',
         flexShrink: 1,
         justifyContent: 'center',
-        gap: GAP.medium,
     },
     button: {
         flexDirection: 'row',

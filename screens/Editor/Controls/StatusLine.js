@@ -37,6 +37,7 @@ export default function StatusLine({ stage, narrow }) {
         count < 1e7
             ? count.toLocaleString(i18n.language)
             : t('editor.millions', { count: Math.floor(count / 1e5) / 10 });
+    const fact = !narrow && styles.unbroken;
     return (
         <Panel style={styles.panel}>
             <View style={[styles.row, narrow && styles.wrapped]}>
@@ -45,11 +46,17 @@ export default function StatusLine({ stage, narrow }) {
                         {stage.document.project.name}
                     </PixelText>
                 )}
-                {solo && <PixelText ink="yellow">{t('views.soloOn')}</PixelText>}
-                <PixelText ink="yellow">{t('editor.blocks', { count, shown })}</PixelText>
+                {solo && (
+                    <PixelText ink="yellow" style={fact}>
+                        {t('views.soloOn')}
+                    </PixelText>
+                )}
+                <PixelText ink="yellow" style={fact}>
+                    {t('editor.blocks', { count, shown })}
+                </PixelText>
                 <PixelText
                     ink={saveState === 'failed' ? 'error' : 'muted'}
-                    style={styles.saveState}
+                    style={[styles.saveState, fact]}
                 >
                     {t(`editor.saveStates.${saveState}`)}
                 </PixelText>
@@ -66,6 +73,7 @@ const styles = StyleSheet.create({
     row: { flexDirection: 'row', columnGap: GAP.large },
     wrapped: { flexWrap: 'wrap', justifyContent: 'center' },
     name: { flexShrink: 1 },
+    unbroken: { flexShrink: 0 },
     // As wide as "Saving…", so that the line holds still.
     saveState: { minWidth: 84, textAlign: 'center' },
 });
