@@ -12,8 +12,9 @@ export function createLzw(mostSymbols) {
     // By `code << 8 | symbol`: the code of that longer string, or 0.
     const longer = new Uint16Array(CODE_LIMIT * 256);
     const keyByCode = new Int32Array(CODE_LIMIT);
-    // By symbol: the codes of that symbol once, twice, three times and so on.
+    // By symbol: the codes of that symbol once, twice, three times and so on, and how many there are.
     const repeats = Array.from({ length: 256 }, (_, symbol) => [symbol]);
+    const repeatCounts = new Uint16Array(256).fill(1);
     const output = new Uint8Array(Math.ceil(mostSymbols * 1.51) + 8);
     let nextCode = FIRST_CODE;
     let codeSize = MINIMUM_CODE_SIZE + 1;
@@ -32,7 +33,7 @@ export function createLzw(mostSymbols) {
 
     function forgetStrings() {
         for (let code = FIRST_CODE; code < nextCode; code++) longer[keyByCode[code]] = 0;
-        for (const codes of repeats) codes.length = 1;
+        repeatCounts.fill(1);
         nextCode = FIRST_CODE;
         codeSize = MINIMUM_CODE_SIZE + 1;
     }
@@ -42,18 +43,20 @@ export function createLzw(mostSymbols) {
         if (nextCode === 1 << codeSize && nextCode < CODE_LIMIT) codeSize++;
     }
 
-    function endString(key) {
-        writeString(key >> 8);
+    /** Writes the string that `symbol` does not lengthen, and gives the code of the next. */
+    function endString(code, symbol) {
+        writeString(code);
         if (nextCode < CODE_LIMIT) {
-            const codes = repeats[key & 255];
-            if (codes[codes.length - 1] === key >> 8) codes.push(nextCode);
+            const codes = repeats[symbol];
+            if (codes[repeatCounts[symbol] - 1] === code) codes[repeatCounts[symbol]++] = nextCode;
+            const key = (code << 8) | symbol;
             keyByCode[nextCode] = key;
             longer[key] = nextCode++;
         } else {
             write(CLEAR);
             forgetStrings();
         }
-        return key & 255;
+        return symbol;
     }
 
     function pushRun(symbol, count) {
@@ -67,13 +70,12 @@ export function createLzw(mostSymbols) {
         for (; left > 0; left--) {
             // Renders are mostly flat colour, so leaping over the known repeats saves most look-ups.
             if (code === symbol && left > 1) {
-                const known = repeats[symbol].length;
+                const known = repeatCounts[symbol];
                 const leap = (known < left ? known : left) - 1;
                 code = repeats[symbol][leap];
                 left -= leap;
             }
-            const key = (code << 8) | symbol;
-            code = longer[key] || endString(key);
+            code = longer[(code << 8) | symbol] || endString(code, symbol);
         }
         current = code;
     }

@@ -6,15 +6,20 @@ const PIXELS_A_STEP = 8192;
 export const pixelsOf = (rgba) => new Int32Array(rgba.buffer, rgba.byteOffset, rgba.length / 4);
 
 function visitRuns(pixels, from, to, visit) {
-    let start = from;
-    let pixel = pixels[from];
-    for (let at = from + 1; at < to; at++) {
-        if (pixels[at] === pixel) continue;
+    const lastEight = to - 8;
+    for (let start = from, at = from; start < to; start = at) {
+        const pixel = pixels[at];
+        // With no JIT, a loop's own steps cost as much as its comparisons.
+        // prettier-ignore
+        while (
+            at < lastEight &&
+            pixels[++at] === pixel && pixels[++at] === pixel && pixels[++at] === pixel &&
+            pixels[++at] === pixel && pixels[++at] === pixel && pixels[++at] === pixel &&
+            pixels[++at] === pixel && pixels[++at] === pixel
+        );
+        while (at < to && pixels[at] === pixel) at++;
         visit(pixel, at - start);
-        start = at;
-        pixel = pixels[at];
     }
-    visit(pixel, to - start);
 }
 
 /** A job that calls `visit(pixel, count)` for each run of equal pixels in a picture. */
