@@ -44,9 +44,12 @@ function collectCorners(chunk, dx, dy, dz, margin, corners) {
 
 /**
  * A chunk's MeshJob, or null if it has no blocks. `effects` stand in for the layer's active ones.
- * With `plain`, every block is a solid cube, as a cutter's are.
+ * With `plain`, every block is a solid cube, as a cutter's are. With `borrows`, the job has the
+ * chunks' own arrays, so it is for this thread, and for a project that is not being edited.
  */
-export function chunkJob(project, objectId, chunkKey, { effects, plain = false } = {}) {
+export function chunkJob(project, objectId, chunkKey, options = {}) {
+    const { effects, plain = false, borrows = false } = options;
+    const take = (array) => (borrows ? array : new array.constructor(array));
     const { chunks } = volumeOf(project, objectId);
     const chunk = chunks.get(chunkKey);
     if (chunk === undefined || chunk.count === 0) return null;
@@ -67,16 +70,16 @@ export function chunkJob(project, objectId, chunkKey, { effects, plain = false }
         if (near === undefined) continue;
         if (needsCorners) collectCorners(near, dx, dy, dz, margin, corners);
         if (!needsCells || near.count === 0) continue;
-        rows[neighbour] = new Int32Array(rowsAfterCuts(project, objectId, near));
+        rows[neighbour] = take(rowsAfterCuts(project, objectId, near));
         const glazed = plain ? null : glassRows(project.palette, near);
-        if (glazed !== null) glass[neighbour] = new Int32Array(glazed);
+        if (glazed !== null) glass[neighbour] = take(glazed);
     }
     const { slots, table } = openChunk(chunk);
     return {
         origin,
         rows,
         glass,
-        slots: new slots.constructor(slots),
+        slots: take(slots),
         table: new Uint16Array(table),
         corners: new Int32Array(corners),
         effects: active,

@@ -4,13 +4,15 @@ import { CHUNK_CELLS, CHUNK_ROWS, CHUNK_SIZE } from './lattice.js';
 
 // The packed form of a chunk's cells is run-length encoded: pairs of (length, slot) in cell order.
 
+export const createRunScratch = () => new Uint16Array(2 * CHUNK_CELLS);
+
 /** Encodes a chunk's slots, comparing a whole word of them at a time within a run. */
-export function packRuns(rows, slots) {
+export function packRuns(rows, slots, scratch) {
     const words = new Int32Array(slots.buffer, slots.byteOffset, slots.byteLength >> 2);
     const slotsAWord = 4 / slots.BYTES_PER_ELEMENT;
     const wordsARow = CHUNK_SIZE / slotsAWord;
     const repeated = slotsAWord === 4 ? 0x01010101 : 0x00010001;
-    const runs = new Uint16Array(2 * CHUNK_CELLS);
+    const runs = scratch ?? createRunScratch();
     let length = 0;
     let start = 0;
     let current = slots[0];

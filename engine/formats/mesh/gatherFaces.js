@@ -203,7 +203,7 @@ export function* gatherFaces(source, lists) {
 
 /** A job that adds one chunk's faces to its object's builder. */
 export function* gatherChunk(builder, project, objectId, chunk) {
-    const job = chunkJob(project, objectId, chunk.key);
+    const job = chunkJob(project, objectId, chunk.key, { borrows: true });
     const lists = findFaces(job);
     yield 0;
     yield* gatherFaces(createSource(builder, project, objectId, chunk, job), lists);

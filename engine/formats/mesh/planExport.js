@@ -69,7 +69,7 @@ function someQuads(words) {
 
 /** A job giving a chunk's cost with normals on its effects, and without. */
 function* sampleChunk(project, { objectId, chunk, copies }, shared, fileBytes) {
-    const job = chunkJob(project, objectId, chunk.key);
+    const job = chunkJob(project, objectId, chunk.key, { borrows: true });
     const costs = [0, 0];
     const lists = findFaces(job);
     for (const [part, words] of lists.entries()) {

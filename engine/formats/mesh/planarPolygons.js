@@ -80,7 +80,7 @@ function sweepPoints(sweep, scan, from, to) {
 }
 
 /** Sweeps every plane that has faces in one direction. `order` is by plane, then v, then u. */
-function* sweepPlanes(builder, face, order, needed, grid) {
+function* sweepPlanes(builder, face, order, needed, grid, startingAt) {
     const { values: rectangles, count } = builder.rectangles[face];
     const low = grid.low[U_AXES[face]];
     const high = grid.high[U_AXES[face]];
@@ -89,12 +89,12 @@ function* sweepPlanes(builder, face, order, needed, grid) {
         needed,
         points: builder.points.values,
         rectangles,
-        startingAt: new Int32Array(needed.length),
+        startingAt: startingAt.fill(0),
         firstColumn: low >> UNIT_BITS,
         latestInColumn: new Int32Array((high >> UNIT_BITS) - (low >> UNIT_BITS) + 1),
     };
     const sweep = createSweep(builder, face);
-    const note = (from, to) => noteStarts(rectangles, scan.startingAt, from, to);
+    const note = (from, to) => noteStarts(rectangles, startingAt, from, to);
     const sweepSome = (from, to) => sweepPoints(sweep, scan, from, to);
     yield* asPart(inBatches(count / 2, note), 0, 0.05);
     yield* asPart(inBatches(order.length, sweepSome), 0.05, 1);
@@ -104,6 +104,7 @@ function* sweepPlanes(builder, face, order, needed, grid) {
 export function* triangulatePolygons(builder, needed) {
     if (builder.rectangles.every(({ count }) => count === 0)) return;
     const grid = yield* asPart(gridPoints(builder.points), 0, 0);
+    const startingAt = new Int32Array(needed.length);
     let order = grid.ids;
     for (const axis of [1, 2]) {
         order = yield* asPart(sortAlong(order, grid, builder.points, axis), 0, 0);
@@ -112,6 +113,6 @@ export function* triangulatePolygons(builder, needed) {
     yield* inTurn([0, 1, 2], function* (axis) {
         order = yield* asPart(sortAlong(order, grid, builder.points, axis), 0, 0);
         const faces = [2 * axis, 2 * axis + 1];
-        yield* inTurn(faces, (face) => sweepPlanes(builder, face, order, needed, grid));
+        yield* inTurn(faces, (face) => sweepPlanes(builder, face, order, needed, grid, startingAt));
     });
 }

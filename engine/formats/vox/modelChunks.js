@@ -1,5 +1,6 @@
 import { asPart, inBatches } from '../../jobs.js';
 import { CHUNK_CELLS, CHUNK_ROWS, CHUNK_SIZE, chunkKeyAt } from '../../project/lattice.js';
+import { createRunScratch } from '../../project/runs.js';
 import { MODEL_SIDE } from './limits.js';
 import { takeChunk } from './takeChunk.js';
 import { RECORDS_A_STEP } from './usedRanges.js';
@@ -22,24 +23,26 @@ function indexTables(ranges, { columns, signs }, counts) {
     return tables;
 }
 
-function scatter(records, from, to, cells, rows, xs, ys, zs, known, slotOf) {
+/** Writes records up to the first whose colour has no slot yet, and gives its index, or `to`. */
+function scatter(records, from, to, cells, rows, xs, ys, zs, known) {
     for (let at = from; at < to; at++) {
         const record = records[at];
         const colour = record >>> 24;
         const index = xs[record & 255] + ys[(record >> 8) & 255] + zs[(record >> 16) & 255];
         if (index < 0) continue;
-        if (colour !== 0) {
-            cells[index] = known[colour] || slotOf(colour);
-            rows[index >> 5] |= 1 << index;
-        } else {
-            cells[index] = 0;
-            rows[index >> 5] &= ~(1 << index);
-        }
+        if ((cells[index] = known[colour]) !== 0) rows[index >> 5] |= 1 << index;
+        else if (colour === 0) rows[index >> 5] &= ~(1 << index);
+        else return at;
     }
+    return to;
 }
 
 /** Room to unpack models in. It is all zeros between uses, and grows to the largest. */
-export const createWorkspace = () => ({ cells: new Uint8Array(0), rows: new Int32Array(0) });
+export const createWorkspace = () => ({
+    cells: new Uint8Array(0),
+    rows: new Int32Array(0),
+    runs: createRunScratch(),
+});
 
 function makeRoom(workspace, chunkCount) {
     if (workspace.cells.length >= chunkCount * CHUNK_CELLS) return;
@@ -61,13 +64,16 @@ export function* modelChunks({ records }, ranges, transform, workspace, paletteI
     // The model's palette indexes, and the slot among them of each of the file's colour indexes.
     const table = [0];
     const known = new Uint8Array(256);
-    function slotOf(colour) {
+    function addSlot(colour) {
         const index = paletteIndexOf(colour);
         if (!table.includes(index)) table.push(index);
-        return (known[colour] = table.indexOf(index));
+        known[colour] = table.indexOf(index);
     }
-    const scatterSome = (from, to) =>
-        scatter(records, from, to, cells, rows, ...tables, known, slotOf);
+    const scatterSome = (from, to) => {
+        for (let at = from; (at = scatter(records, at, to, cells, rows, ...tables, known)) < to;) {
+            addSlot(records[at] >>> 24);
+        }
+    };
     yield* asPart(inBatches(records.length, scatterSome, RECORDS_A_STEP), 0, 0.5);
     const chunks = [];
     for (let number = 0; number < chunkCount; number++) {

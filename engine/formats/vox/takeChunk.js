@@ -51,7 +51,7 @@ export function takeChunk(workspace, number, key, table) {
     const chunk = createChunk(key);
     chunk.count = count;
     chunk.bounds = boundsOfBits(chunk.origin, [xs, ys, zs]);
-    chunk.runs = isSpeckled(cells) ? null : packRuns(rows, cells);
+    chunk.runs = isSpeckled(cells) ? null : packRuns(rows, cells, workspace.runs);
     if (chunk.runs === null) {
         chunk.rows = new Int32Array(rows);
         chunk.slots = new Uint8Array(cells);

@@ -1,5 +1,5 @@
+import { FILE_BYTES_LIMIT, MAGIC } from './limits.js';
 import { readVoxproj } from './readVoxproj.js';
-import { FILE_BYTES_LIMIT, MAGIC } from './sections.js';
 import { writeVoxproj } from './writeVoxproj.js';
 
 export default {

@@ -12,7 +12,8 @@ import { isValidChunk } from '../../serialise/validChunk.js';
 import { isLayer, isName, isObject, isPaletteEntry, listOf } from '../../serialise/validRecords.js';
 import { checkedName } from '../../tree/names.js';
 import { isVoxelSize } from '../exportSettings.js';
-import { checkLimits, damaged, readEntries } from './sections.js';
+import { checkLimits } from './limits.js';
+import { damaged, readEntries } from './sections.js';
 
 // The file may be anyone's, so nothing in it is taken on trust. An entry refers only to earlier ones.
 

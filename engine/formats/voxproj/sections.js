@@ -5,26 +5,12 @@ import { asPart } from '../../jobs.js';
 import { Refusal } from '../../Refusal.js';
 import { encodeContainer, readContainer, verifyContainer } from '../../serialise/container.js';
 import { compress } from '../compress.js';
+import { checkLimits, FILE_BYTES_LIMIT, MAGIC, MEGABYTE } from './limits.js';
 
 // A project file is its magic and its version, then sections: two lengths, packed and unpacked,
 // and a deflated container whose value lists `[kind, value, index of its first array]`.
 
-export const MAGIC = 'VOXPROJ\n';
 export const VERSION = 1;
-
-const MEGABYTE = 2 ** 20;
-export const FILE_BYTES_LIMIT = 256 * MEGABYTE;
-
-/** The most that a file may hold: many times the sample city. */
-export const LIMITS = {
-    megabytes: 512,
-    objects: 100000,
-    layers: 10000,
-    // Of 32x32x32 cells, counted for each object that has one.
-    chunks: 1000000,
-    // Pushed corners and painted faces, counted once however many copies have them.
-    details: 20000000,
-};
 
 const HEADER_BYTES = MAGIC.length + 4;
 const SECTION_BYTES = MEGABYTE / 4;
@@ -34,13 +20,6 @@ const SECTION_LIMIT = 2 ** 16;
 const INFLATE_BYTES = 2048;
 
 export const damaged = () => new Refusal('projects.file.damaged');
-
-/** Refuses `totals` that are past LIMITS. */
-export function checkLimits(totals) {
-    for (const [name, limit] of Object.entries(LIMITS)) {
-        if (totals[name] > limit) throw new Refusal(`projects.file.tooMany.${name}`, { limit });
-    }
-}
 
 const wordBytes = (...words) => new Uint8Array(new Uint32Array(words).buffer);
 

@@ -6,7 +6,8 @@ import { volumeOf } from '../../project/project.js';
 import { createTileSet } from '../../project/tileSet.js';
 import { chunkArrays, snapshotChunk } from '../../serialise/chunkCodec.js';
 import { splitArrays } from '../../serialise/typedJson.js';
-import { checkLimits, createSectionWriter } from './sections.js';
+import { checkLimits } from './limits.js';
+import { createSectionWriter } from './sections.js';
 
 // The file is for others' eyes, so it holds only what is in use: no deleted object, and no colour
 // that was painted over.

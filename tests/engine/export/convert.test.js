@@ -2,15 +2,15 @@ import assert from 'node:assert/strict';
 import { spawnSync } from 'node:child_process';
 import { mkdirSync, mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { dirname, join } from 'node:path';
 import { test } from 'node:test';
-import { fileURLToPath } from 'node:url';
+import { fileURLToPath, pathToFileURL } from 'node:url';
 
 import { Schematic } from 'prismarine-schematic';
 
 import { runToEnd } from '../../../engine/jobs.js';
 import { buildCottage } from '../../../engine/samples/buildCottage.js';
-import { loadEngine } from '../../../scripts/support/loadEngine.js';
+import { loadEngine, namesFunction } from '../../../scripts/support/loadEngine.js';
 import { assertNear, assertValidGlb, exportFile } from '../../support/exportChecks.js';
 import { readGlb, readObjZip } from '../../support/exportReaders.js';
 import { openSpans } from '../../support/projects.js';
@@ -26,6 +26,7 @@ import {
 } from '../../support/voxFiles.js';
 
 const SCRIPT = fileURLToPath(new URL('../../../scripts/convert.js', import.meta.url));
+const ENGINE = fileURLToPath(new URL('../../../engine', import.meta.url));
 const CORNERS = model([2, 3, 5], [[0, 0, 0, 1], [1, 2, 4, 2]]); // prettier-ignore
 
 /** A folder holding these files, in which `convert` runs. */
@@ -62,11 +63,21 @@ test('convert writes each format with the defaults, and prints warnings', async 
 });
 
 test("the converter's loader gives what Node's own does", async () => {
-    for (const path of ['formats/index.js', 'formats/mesh/rectangles.js', 'Refusal.js']) {
-        const native = await import(`../../../engine/${path}`);
-        assert.deepEqual(Object.keys(loadEngine(path)).sort(), Object.keys(native));
+    const imported = new Set(['formats/exportProject.js', 'formats/importProject.js']);
+    for (const path of imported) {
+        const native = await import(pathToFileURL(join(ENGINE, path)));
+        assert.deepEqual(Object.keys(loadEngine(path)).sort(), Object.keys(native), path);
+        for (const [name, value] of Object.entries(native)) {
+            if (name === 'default' || !namesFunction(name)) continue;
+            assert.equal(typeof value, 'function', `${name} in ${path}`);
+        }
+        for (const [, next] of readFileSync(join(ENGINE, path), 'utf8').matchAll(
+            /from '(\..+)'/g,
+        )) {
+            imported.add(join(dirname(path), next));
+        }
     }
-    const cottage = runToEnd(buildCottage((key) => key));
+    const cottage = runToEnd(buildCottage((key) => `${key} é🧱`));
     const job = loadEngine('formats/exportProject.js').exportProject(cottage, { version: '1.2.3' });
     assert.ok(Buffer.from(runToEnd(job).bytes).equals(exportFile(cottage).bytes));
 });

@@ -5,7 +5,7 @@ import { deflateRawSync, inflateRawSync } from 'node:zlib';
 import { i18n } from '../../../constants/i18n.js';
 import { scopedObjects } from '../../../engine/formats/exportSettings.js';
 import { importProject } from '../../../engine/formats/importProject.js';
-import { LIMITS } from '../../../engine/formats/voxproj/sections.js';
+import { LIMITS } from '../../../engine/formats/voxproj/limits.js';
 import { createDocument } from '../../../engine/history/document.js';
 import { runToEnd } from '../../../engine/jobs.js';
 import { blockCount } from '../../../engine/project/bounds.js';
