@@ -118,17 +118,19 @@ vec4 withLines(vec4 shown, vec2 perPixel) {
 }
 `;
 
-const FIND_MATERIAL = `
+// `cull` comes after the derivatives, which need every fragment, and before the costly look-ups.
+const findMaterial = (cull = '') => `
     vec2 across = dFdx(vUv);
     vec2 down = dFdy(vUv);
     vec2 perPixel = sqrt(across * across + down * down);
+    ${cull}
     Material material = surfaceMaterial(across, down, 16.0 * sqrt(perPixel.x * perPixel.y));
     bool isGlass = material.shares.x >= 0.5;
 `;
 
-const surface = (ending, declarations = '') => `${HEAD}${PAINT}${SHADING}${declarations}
+const surface = (ending, declarations = '', cull = '') => `${HEAD}${PAINT}${SHADING}${declarations}
 void main() {
-    ${FIND_MATERIAL}
+    ${findMaterial(cull)}
     vec3 view = normalize(sightThrough(vOffset));
     float shine = streak(view, max(perPixel.x, perPixel.y));
     ${ending}
@@ -170,11 +172,11 @@ float tieTolerance() {
 
 /** Draws either shell as above, but only at the nearest depth, and has the depth test compare ranks. */
 export const TIE_FRAGMENT = surface(
-    `float nearest = gl_FragCoord.z - tieTolerance();
-    if (nearest > depthIn(uSurfaceDepth) || (uIsCutout && isGlass)) discard;
+    `if (uIsCutout && isGlass) discard;
     gl_FragDepth = vRank * RANK_DEPTH;
     ${opaque(`if (!uIsCutout) ${FROST}`)}`,
     `${TIES}uniform bool uIsCutout;`,
+    'if (gl_FragCoord.z - tieTolerance() > depthIn(uSurfaceDepth)) discard;',
 );
 
 /** For `uPanes`: which glass is drawn, by where it lies from the depth that was peeled. */
@@ -201,10 +203,11 @@ bool isChosen(float tolerance) {
 `;
 
 export const GLASS_FRAGMENT = surface(
-    `float tolerance = tieTolerance();
-    if (!isGlass || !isChosen(tolerance) || isHidden(tolerance)) discard;
+    `if (!isGlass) discard;
     colour = withLines(clamp(glassColour(material, view, shine), 0.0, 1.0), perPixel);`,
     GLASS,
+    `float tolerance = tieTolerance();
+    if (!isChosen(tolerance) || isHidden(tolerance)) discard;`,
 );
 
 export const SOLID_SHADOW_FRAGMENT = `${PRELUDE}void main() {}`;
@@ -212,7 +215,7 @@ export const SOLID_SHADOW_FRAGMENT = `${PRELUDE}void main() {}`;
 /** Glass covers one texel in four, which the shadow's filter blends to an even, light shade. */
 export const CUTOUT_SHADOW_FRAGMENT = `${HEAD}${PAINT}
 void main() {
-    ${FIND_MATERIAL}
+    ${findMaterial()}
     if (isGlass && (ivec2(gl_FragCoord.xy) & 1) != ivec2(0)) discard;
     colour = vec4(0.0);
 }
