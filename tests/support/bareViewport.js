@@ -8,7 +8,7 @@ import { isProblem, launchChromium, serveLocally } from './chromium.js';
 import { refuseWhatDevicesLack } from './deviceGl.js';
 
 const pageOf = ({ width, height }) => `<!doctype html><link rel="icon" href="data:,">
-<body style="margin:0"><canvas width="${width}" height="${height}" style="display:block"></canvas>
+<canvas width="${width}" height="${height}" hidden></canvas>
 <script type="importmap">{ "imports": { "fflate": "/node_modules/fflate/esm/browser.js" } }</script>
 <script type="module">
     Object.assign(window, await import('/tests/support/projects.js'));
@@ -33,7 +33,11 @@ export async function openBareViewport(size) {
     await page.addInitScript(refuseWhatDevicesLack);
     await page.goto(origin);
     await page.waitForFunction('window.show');
-    const screenshot = async (path) => readPixels(await page.screenshot({ path }));
+    // The canvas is hidden and read directly, as compositing it in software costs more than a frame.
+    async function screenshot() {
+        const url = await page.evaluate(() => document.querySelector('canvas').toDataURL());
+        return readPixels(Buffer.from(url.split(',')[1], 'base64'));
+    }
     return {
         async run(script, argument) {
             const result = await page.evaluate(script, argument);

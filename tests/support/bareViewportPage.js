@@ -24,7 +24,12 @@ export { reorderObject } from '../../engine/tree/objects.js';
 
 const canvas = document.querySelector('canvas');
 const size = { width: canvas.width, height: canvas.height, density: 1 };
-const gl = canvas.getContext('webgl2', { alpha: false, antialias: false, depth: false });
+const gl = canvas.getContext('webgl2', {
+    alpha: false,
+    antialias: false,
+    depth: false,
+    preserveDrawingBuffer: true,
+});
 gl.endFrameEXP = () => {};
 
 const worker = new Worker('/viewport/worker/workerEntry.js', { type: 'module' });
