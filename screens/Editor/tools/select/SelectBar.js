@@ -12,7 +12,7 @@ import Stack from '../../Controls/Stack.js';
 import { modeOf } from '../descriptor.js';
 
 // Enough for both modes and all the buttons of Blocks, in one row.
-const ROOM_FOR_MODES = 620;
+const ROOM_FOR_MODES = 644;
 
 const ICONS = {
     duplicate: 'duplicate',
@@ -70,6 +70,6 @@ export default function SelectBar({ stage, tool }) {
 
 const styles = StyleSheet.create({
     bar: { flexShrink: 1, flexWrap: 'wrap', justifyContent: 'center', gap: GAP.tiny },
-    tight: { gap: 0 },
+    tight: { gap: 0, paddingHorizontal: 0 },
     faded: { opacity: DISABLED_OPACITY },
 });
