@@ -1,6 +1,7 @@
 import { objectSummary } from '../project/bounds.js';
 import { offsetAlong, STEPS } from '../project/lattice.js';
 import { cutShape } from '../project/shape.js';
+import { boundsForPlanes } from './planes.js';
 
 const EMPTY_BOUNDS = { min: [-3, 0, -3], max: [3, 3, 3] };
 // A larger section is left undrawn, since it is traced again after every edit.
@@ -30,7 +31,7 @@ function pointAt(axis, level, a, b) {
 
 /** The four corners, in order, of a frame that lies in a mirror plane round its object. */
 export function planeFrame(project, objectId, axis, span) {
-    const { min, max } = objectSummary(project, objectId).bounds ?? EMPTY_BOUNDS;
+    const { min, max } = boundsForPlanes(project, objectId) ?? EMPTY_BOUNDS;
     const margin = 0.5 + Math.max(...max.map((high, at) => high - min[at])) / 12;
     const side = (along, isHigh) => (isHigh ? max[along] + margin : min[along] - margin);
     return ROUND.map(([a, b]) =>

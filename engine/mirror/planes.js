@@ -1,4 +1,4 @@
-import { objectSummary } from '../project/bounds.js';
+import { boxBetween, objectSummary, worldBox } from '../project/bounds.js';
 import { COORDINATE_LIMIT } from '../project/lattice.js';
 import { isShown, objectsInOrder } from '../project/project.js';
 import { toLocal, toWorld, transformOf } from '../project/transform.js';
@@ -13,18 +13,32 @@ const UNSET = [null, null, null];
 
 const storedSpans = (project, objectId) => project.objects.get(objectId)?.mirrorPlanes ?? UNSET;
 
-/** An empty object's planes: those of the top one that shows, since the origin may be far away. */
-function borrowedSpans(project, objectId) {
-    const lender = objectsInOrder(project).find(
+/** What an empty object takes its planes from, since the origin may be far from the model. */
+const topSolid = (project) =>
+    objectsInOrder(project).find(
         (object) =>
             !object.isCutter &&
             isShown(project, object) &&
             objectSummary(project, object.id).count > 0,
     );
-    const borrower = project.objects.get(objectId);
-    if (lender === undefined || borrower === undefined) return [0, 0, 0];
+
+const localTo = (project, objectId, point) =>
+    toLocal(transformOf(project.objects.get(objectId)), point);
+
+function borrowedSpans(project, objectId) {
+    const lender = topSolid(project);
+    if (lender === undefined) return [0, 0, 0];
     const crossing = toWorld(transformOf(lender), times(mirrorSpans(project, lender.id), 0.5));
-    return toLocal(transformOf(borrower), crossing).map((at) => Math.round(2 * at) + 0);
+    return localTo(project, objectId, crossing).map((at) => Math.round(2 * at) + 0);
+}
+
+/** The box that an object's planes are drawn round, in its own coordinates, or null. */
+export function boundsForPlanes(project, objectId) {
+    const { bounds } = objectSummary(project, objectId);
+    const lender = bounds === null ? topSolid(project) : undefined;
+    if (lender === undefined) return bounds;
+    const { min, max } = worldBox(project, lender);
+    return boxBetween(localTo(project, objectId, min), localTo(project, objectId, max));
 }
 
 function middleSpans(project, objectId) {

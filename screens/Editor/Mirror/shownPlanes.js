@@ -1,8 +1,8 @@
 import { useEditorStore } from '../../../data/store/editorStore.js';
 import { mirrorAxes, useMirrorStore } from '../../../data/store/mirrorStore.js';
 import { planeFrame } from '../../../engine/mirror/planeOutline.js';
-import { mirrorSpans } from '../../../engine/mirror/planes.js';
-import { boxCorners, worldBox } from '../../../engine/project/bounds.js';
+import { boundsForPlanes, mirrorSpans } from '../../../engine/mirror/planes.js';
+import { boxCorners, boxToWorld } from '../../../engine/project/bounds.js';
 import { isInView } from '../../../engine/project/project.js';
 import { toWorld, transformOf } from '../../../engine/project/transform.js';
 
@@ -22,12 +22,12 @@ export function shownPlanes(project) {
     if (object === undefined) return [];
     const spans = mirrorSpans(project, object.id);
     const transform = transformOf(object);
-    const box = worldBox(project, object);
+    const bounds = boundsForPlanes(project, object.id);
     return mirrorAxes().map((axis) => ({
         object,
         axis,
         span: spans[axis],
-        outline: box === null ? [] : boxCorners(box),
+        outline: bounds === null ? [] : boxCorners(boxToWorld(transform, bounds)),
         frame: planeFrame(project, object.id, axis, spans[axis]).map((point) =>
             toWorld(transform, point),
         ),

@@ -4,6 +4,7 @@ import { test } from 'node:test';
 import { runToEnd } from '../../../engine/jobs.js';
 import { makeSymmetric } from '../../../engine/mirror/makeSymmetric.js';
 import { mirrorStep } from '../../../engine/mirror/mirrorEdit.js';
+import { planeFrame } from '../../../engine/mirror/planeOutline.js';
 import { centrePlanes, mirrorSpans, movePlane } from '../../../engine/mirror/planes.js';
 import { packOffset } from '../../../engine/project/lattice.js';
 import { storedShape } from '../../../engine/project/shape.js';
@@ -83,6 +84,7 @@ test("a new object is mirrored about the model's planes, and not about a distant
         changeObject(edit, model.objectId, { position: [-900, 0, 70], rotation: [0, 1, 0] });
         return addObject(edit, project.layerOrder[0], 'Wheels');
     });
+    for (const [, , z] of planeFrame(project, objectId, 0, 0)) assert.ok(z > 64 && z < 72);
     const wheels = { ...model, objectId };
     placeAt(wheels, [0, 2], [-901, 0, 66]);
     assert.deepEqual(storedCells(wheels).map(String).sort(), [
