@@ -6,6 +6,7 @@ export default {
     squareUpHint: 'brush to take pushes out',
 
     nothingHere: 'No stair steps to smooth there',
+    smoothedOne: 'Smoothed {{name}}. Touch another object to smooth that',
     nothingLeft: '{{name}} has no stair steps left to smooth',
     nothingPushed: 'Nothing is pushed there',
     cannotSquare: 'That would break the slope beside it. Brush more of it at once.',

@@ -11,7 +11,12 @@ import { usePushSettings } from './settings.js';
 function smoothTouched({ project }) {
     const object = touchedObject(project);
     if (object === undefined || object.isCutter) return showToast('smooth.noObject');
-    const tell = (moved) => moved === 0 && showToast('smooth.nothingLeft', { name: object.name });
+    function tell(moved) {
+        const { name } = object;
+        if (moved === 0) showToast('smooth.nothingLeft', { name });
+        // "All" may have been taken for the whole model.
+        else if (project.objects.size > 1) showToast('smooth.smoothedOne', { name });
+    }
     return runJob('smooth', (edit) => smoothAll(edit, object.id), tell);
 }
 
