@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { TABLET_WINDOW } from '../../constants/spacing.js';
 import { openArtist } from '../support/artist.js';
 import { WINDOWS } from '../support/browser.js';
 
@@ -59,7 +60,7 @@ test("no phone's bar covers another button, and those of Fill and Gradient leave
     }
 });
 
-test('on the smallest phone the colour stays in reach, and the status beside a sheet', async (t) => {
+test('in the smallest windows the colour and tools stay in reach, and the status beside a sheet', async (t) => {
     const { app } = await openArtist({ test: t, size: 'phone', touch: true });
     await app.press('Pink');
     await app.page.setViewportSize(SMALLEST_PHONE);
@@ -70,6 +71,10 @@ test('on the smallest phone the colour stays in reach, and the status beside a s
         await app.see(new RegExp(tool === 'Text' ? '^Lettering:' : `^${tool}: `));
         for (const name of ['Colour picker', 'Pink', 'Export']) await waitUntilInReach(app, name);
     }
+
+    await app.page.setViewportSize(TABLET_WINDOW);
+    for (const name of ['Brush', 'Stencil', 'Darken']) await waitUntilInReach(app, name);
+    await app.page.setViewportSize(SMALLEST_PHONE);
 
     await app.press('Layers');
     await app.see('Layers and objects');
