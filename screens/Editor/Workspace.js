@@ -64,7 +64,7 @@ export default function Workspace({ document, saveThumbnail, save }) {
             <Controls stage={stage} sheet={sheet} onOpen={open} onBack={navigation.goBack} />
             <ImportWarnings />
             {sheet === 'layers' && <SelectionOutline stage={stage} />}
-            {sheet === 'layers' && <LayersSheet onClose={closeSheet} />}
+            {sheet === 'layers' && <LayersSheet stage={stage} onClose={closeSheet} />}
             {sheet === 'effects' && <EffectsSheet onClose={closeSheet} />}
         </View>
     );

@@ -20,7 +20,7 @@ const PAGES = {
     home: { Page: LayerChoiceList, table: 'objects', parent: 'object' },
 };
 
-export default function LayersSheet({ onClose }) {
+export default function LayersSheet({ stage, onClose }) {
     const { t } = useTranslation();
     const project = useProjectTree();
     const [{ page, id }, setPlace] = useState({ page: null, id: null });
@@ -54,7 +54,7 @@ export default function LayersSheet({ onClose }) {
             leading={back}
             onClose={onClose}
         >
-            <Page project={project} record={record} onOpen={open} />
+            <Page stage={stage} project={project} record={record} onOpen={open} />
         </Sheet>
     );
 }

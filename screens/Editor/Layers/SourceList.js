@@ -8,10 +8,10 @@ import RowList from './RowList.js';
 import { useAddFrom } from './useAddFrom.js';
 
 /** Where objects can be added from: a file, or any other project. */
-export default function SourceList({ project, onOpen }) {
+export default function SourceList({ stage, project, onOpen }) {
     const { t } = useTranslation();
     const showTree = () => onOpen(null, null);
-    const { task, warnings, fromFile, fromProject } = useAddFrom(showTree);
+    const { task, warnings, fromFile, fromProject } = useAddFrom(stage, showTree);
     const index = useProjectIndexStore((state) => state.index) ?? [];
     const others = index.filter(({ id, name }) => id !== project.id && name !== null);
     return (

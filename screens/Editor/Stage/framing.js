@@ -1,4 +1,4 @@
-import { boxCorners, worldBounds } from '../../../engine/project/bounds.js';
+import { boxCentre, boxCorners, worldBounds } from '../../../engine/project/bounds.js';
 import { frame, pan, toScreen, zoom } from '../../../viewport/camera.js';
 
 // The points that a phone's status and hint take at the top, and its bar at the bottom.
@@ -29,4 +29,14 @@ export function frameBox(box, size, { covered = 0, blockSize, ...from } = {}) {
 export function frameObjects(project, objects, size, options) {
     const blockSize = objects.reduce((least, { scale }) => Math.min(least, scale), 1);
     return frameBox(worldBounds(project, objects), size, { ...options, blockSize });
+}
+
+/** Frames objects from the side that is showing, unless their middle is in sight already. */
+export function reveal(stage, objects, covered) {
+    const { project } = stage.document;
+    const [box, camera, size] = [worldBounds(project, objects), stage.camera(), stage.size()];
+    if (box === null) return;
+    const { x, y, depth } = toScreen(camera, size, boxCentre(box));
+    if (depth > 0 && x >= 0 && x <= size.width - covered && y >= 0 && y <= size.height) return;
+    stage.look(frameObjects(project, objects, size, { ...camera, covered }));
 }

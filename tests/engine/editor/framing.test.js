@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { boxCorners, worldBounds } from '../../../engine/project/bounds.js';
-import { frameObjects } from '../../../screens/Editor/Stage/framing.js';
-import { toScreen } from '../../../viewport/camera.js';
+import { frameObjects, reveal } from '../../../screens/Editor/Stage/framing.js';
+import { EMPTY_VIEW, toScreen } from '../../../viewport/camera.js';
 import { openSpans } from '../../support/projects.js';
 
 const SIZE = { width: 1180, height: 820 };
@@ -45,4 +45,19 @@ test('on a phone it lies between the hint and the bar, and fills that room', () 
             if (ends[1] > 2) assert.ok(bottom - top > 200);
         }
     }
+});
+
+test('objects that arrive out of sight are framed, and the view is otherwise left alone', () => {
+    const { document, project } = openSpans([900, 0, -40, 904, 2, -36]);
+    const objects = [...project.objects.values()];
+    let camera = { ...EMPTY_VIEW, yaw: 2 };
+    const look = (next) => (camera = next);
+    const stage = { document, camera: () => camera, size: () => SIZE, look };
+
+    reveal(stage, objects, 400);
+    assert.equal(camera.yaw, 2);
+    assert.ok(Math.abs(toScreen(camera, SIZE, [902, 1, -38]).x - 390) < 1);
+    const farther = look({ ...camera, distance: camera.distance * 2 });
+    reveal(stage, objects, 400);
+    assert.equal(camera, farther);
 });
