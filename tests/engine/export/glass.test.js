@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { paletteIndex } from '../../../engine/project/palette.js';
 import { bevel, roughen } from '../../support/effectSurface.js';
 import {
     assertClosed,
@@ -10,6 +9,7 @@ import {
     exportAndRead,
     surfaceAt,
 } from '../../support/exportChecks.js';
+import { paintFaces } from '../../support/paintedWalls.js';
 import { openSpans, storedCells } from '../../support/projects.js';
 import { randomPushedModel } from '../../support/pushes.js';
 import { seededRandom } from '../../support/random.js';
@@ -17,13 +17,11 @@ import { areaOf, volumeWithin } from '../../support/triangles.js';
 
 const [RIGHT, TOP, FRONT, BACK] = [0, 2, 4, 5];
 
-function paint({ document, project, objectId }, faces, isGlassAt) {
-    const [glass, red] = ['glass', 'matte'].map((material) =>
-        paletteIndex(project.palette, { rgb: 0xff0000, material }),
-    );
-    const texels = new Uint16Array(256).map((_, at) => (isGlassAt(at % 16, at >> 4) ? glass : red));
-    document.run('paint', (edit) =>
-        faces.forEach(([cell, face]) => edit.setTile(objectId, ...cell, face, texels)),
+function paint(model, faces, isGlassAt) {
+    const entryAt = (u, v) => ({ rgb: 0xff0000, material: isGlassAt(u, v) ? 'glass' : 'matte' });
+    paintFaces(
+        model,
+        faces.map(([cell, face]) => [cell, face, entryAt]),
     );
 }
 
