@@ -16,6 +16,17 @@ function samplerOf(bytes) {
     return Object.assign(sample, { width, height });
 }
 
+/** Gives the function that turns a vector by a quaternion of quarter turns, with no rounding error. */
+function turnerOf([x, y, z, w]) {
+    const rows = [
+        [1 - 2 * (y * y + z * z), 2 * (x * y - z * w), 2 * (x * z + y * w)],
+        [2 * (x * y + z * w), 1 - 2 * (x * x + z * z), 2 * (y * z - x * w)],
+        [2 * (x * z - y * w), 2 * (y * z + x * w), 1 - 2 * (x * x + y * y)],
+    ].map((row) => row.map((value) => Math.round(value * 1e9) / 1e9));
+    return (vector) =>
+        rows.map((row) => row[0] * vector[0] + row[1] * vector[1] + row[2] * vector[2]);
+}
+
 export function readGlb(bytes) {
     const file = Buffer.from(bytes);
     const jsonEnd = 20 + file.readUInt32LE(12);
@@ -30,7 +41,11 @@ export function readGlb(bytes) {
         return (at) => [...values.subarray(at * WIDTHS[type], (at + 1) * WIDTHS[type])];
     };
     const images = json.images.map(({ bufferView }) => samplerOf(view(bufferView)));
-    const trianglesOf = ({ attributes, indices, material }, translation) => {
+    const trianglesOf = (
+        { attributes, indices, material },
+        { translation = [0, 0, 0], rotation },
+    ) => {
+        const turn = rotation ? turnerOf(rotation) : (vector) => vector;
         const [point, normal, uv] = ['POSITION', 'NORMAL', 'TEXCOORD_0'].map((name) =>
             accessor(attributes[name]),
         );
@@ -38,17 +53,22 @@ export function readGlb(bytes) {
         return Array.from({ length: json.accessors[indices].count / 3 }, (_, triangle) => {
             const ids = [0, 1, 2].map((corner) => index(triangle * 3 + corner)[0]);
             return {
-                points: ids.map((id) => point(id).map((value, axis) => value + translation[axis])),
-                normals: ids.map(normal),
+                points: ids.map((id) =>
+                    turn(point(id)).map((value, axis) => value + translation[axis]),
+                ),
+                normals: ids.map(normal).map(turn),
                 uvs: ids.map(uv),
                 material: json.materials[material],
             };
         });
     };
     const objects = json.scenes[json.scene].nodes.map((node) => {
-        const { name, mesh, translation = [0, 0, 0] } = json.nodes[node];
+        const { name, mesh } = json.nodes[node];
         const { primitives } = json.meshes[mesh];
-        return { name, triangles: primitives.flatMap((part) => trianglesOf(part, translation)) };
+        return {
+            name,
+            triangles: primitives.flatMap((part) => trianglesOf(part, json.nodes[node])),
+        };
     });
     const texture = (reference) => reference && images[json.textures[reference.index].source];
     const colourMap = (material) => texture(material.pbrMetallicRoughness.baseColorTexture);

@@ -3,6 +3,7 @@ import { pageUvs } from '../mesh/atlasImage.js';
 import { exportMeshes } from '../mesh/exportMesh.js';
 import { createContainer } from './container.js';
 import { glbMaterials } from './materials.js';
+import { nodeRotation } from './nodeRotation.js';
 import { addPrimitives, bitsOf } from './primitives.js';
 
 const NEAREST = 9728;
@@ -36,13 +37,9 @@ export function* writeGlb(project, objects, options) {
     const { materials, images, materialOf } = yield* asPart(glbMaterials(scene), 0.6, 0.85);
     const uvs = bitsOf(yield* asPart(pageUvs(atlas), 0.85, 0.85));
     const container = createContainer();
-    // Nodes with one placement have one mesh, which takes the first one's name.
-    const meshIndexes = new Map();
-    const firsts = nodes.filter(
-        ({ placement }) =>
-            !meshIndexes.has(placement) && meshIndexes.set(placement, meshIndexes.size),
-    );
-    const layOut = inTurn(firsts, (node) => addPrimitives(container, node, uvs, materialOf));
+    const originals = nodes.filter((node) => node.original === node);
+    const meshIndexes = new Map(originals.map((node, index) => [node, index]));
+    const layOut = inTurn(originals, (node) => addPrimitives(container, node, uvs, materialOf));
     const primitives = yield* asPart(layOut, 0.85, 0.9);
     const extensionsUsed = [
         ...new Set(materials.flatMap(({ extensions = {} }) => Object.keys(extensions))),
@@ -52,12 +49,13 @@ export function* writeGlb(project, objects, options) {
         ...(extensionsUsed.length > 0 && { extensionsUsed }),
         scene: 0,
         scenes: [{ name: options.name, nodes: nodes.map((_, index) => index) }],
-        nodes: nodes.map(({ name, origin, placement }) => ({
+        nodes: nodes.map(({ name, origin, placement, original }) => ({
             name,
-            mesh: meshIndexes.get(placement),
+            mesh: meshIndexes.get(original),
+            rotation: nodeRotation(original.placement, placement),
             translation: origin,
         })),
-        meshes: firsts.map(({ name }, index) => ({ name, primitives: primitives[index] })),
+        meshes: originals.map(({ name }, index) => ({ name, primitives: primitives[index] })),
         materials,
         samplers: [SAMPLER],
         textures: images.map((_, source) => ({ sampler: 0, source })),

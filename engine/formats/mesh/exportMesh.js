@@ -2,6 +2,7 @@ import { asPart, inBatches, inTurn } from '../../jobs.js';
 import { effectsOn } from '../../mesh/chunkJob.js';
 import { volumeOf } from '../../project/project.js';
 import { Refusal } from '../../Refusal.js';
+import { remembered } from '../../remembered.js';
 import { createAtlas } from './atlas.js';
 import { createScratch } from './chunkCorners.js';
 import { cutGlass, isPartGlass } from './cutGlass.js';
@@ -33,7 +34,7 @@ import { emitUnmerged, markTrianglePoints } from './unmergedTriangles.js';
  *
  * @typedef {object} MeshTraits
  * @property {number} padding - Pixels round each tile in the atlas.
- * @property {boolean} hasInstances - Whether equal objects that are turned alike are written once.
+ * @property {boolean} hasInstances - Whether equal objects are written once, however they are turned.
  * @property {boolean} weldsPoints - Whether faces that meet must have the same point ids there.
  * @property {object} fileBytes - The memory that its file takes for each kind of triangle.
  */
@@ -86,9 +87,9 @@ function* meshObject(project, object, shared, costNow) {
     };
 }
 
-/** A job that gives a group of equal objects their nodes. Those placed alike share a placement. */
+/** A job that gives a group of equal objects their nodes. */
 function* placeGroup(project, objects, options, nodes) {
-    const placements = new Map();
+    const originals = new Map();
     const placeSome = (from, to) => {
         for (const object of objects.slice(from, to)) {
             const node = {
@@ -96,19 +97,19 @@ function* placeGroup(project, objects, options, nodes) {
                 mesh: null,
                 ...placeInFile(project, object, options),
             };
-            const key = JSON.stringify(node.placement);
-            if (!placements.has(key)) placements.set(key, node.placement);
-            nodes.set(object, { ...node, placement: placements.get(key) });
+            const { unit, pivot } = node.placement;
+            node.original = remembered(originals, `${unit} ${pivot}`, () => node);
+            nodes.set(object, node);
         }
     };
     yield* inBatches(objects.length, placeSome, 64);
-    return { objects, meshCount: placements.size };
+    return { objects, meshCount: originals.size };
 }
 
 /**
  * A job giving `{ atlas, nodes, budget, warnings }`, with a node for each object that has a surface:
- * `{ name, mesh, origin, fromPivot, placement }` (see placement.js). Equal objects have the very
- * same `mesh`, and if their vertices come out equal too, the very same `placement`.
+ * `{ name, mesh, origin, fromPivot, placement, original }` (see placement.js). Equal objects have the
+ * very same `mesh`. A node's `original` is the first whose vertices differ from its own only by a turn.
  */
 export function* exportMeshes(project, objects, options, traits) {
     const byObject = new Map();

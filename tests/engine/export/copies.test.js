@@ -72,6 +72,29 @@ test('an OBJ of one selected object has its pivot at the origin, and any other i
     assertNear(lowest('a', 'b'), [10, 1, 20]);
 });
 
+/** An OBJ shares nothing, and has every turn in its vertices. */
+function assertSameAsObj(project, objects, settings) {
+    const unshared = exportAndRead(project, { ...settings, format: 'obj' }).objects;
+    const vectorsOf = ({ triangles }) =>
+        triangles.flatMap(({ points, normals }) => [...points, ...normals]);
+    objects.forEach((object, at) => assertNear(vectorsOf(object), vectorsOf(unshared[at])));
+}
+
+test('copies turned every way share one GLB mesh, and their nodes turn it', async () => {
+    const copies = Array.from({ length: 64 }, (_, at) => ({
+        rotation: [(at + 1) & 3, (at >> 2) & 3, at >> 4],
+        position: [at, 3, -at],
+        pivot: 'centre',
+    }));
+    const project = crates([[], ...copies]);
+    for (const upAxis of ['y', 'z']) {
+        const { json, bytes, objects } = exportAndRead(project, { upAxis });
+        assert.deepEqual([json.meshes.length, json.nodes[0].rotation], [1, undefined]);
+        await assertValidGlb(bytes);
+        assertSameAsObj(project, objects, { upAxis });
+    }
+});
+
 test('equal objects share a GLB mesh, and objects that differ in anything do not', async () => {
     const equal = [{ id: 'first' }, { position: [7, 0, -90] }, { id: 'fork', position: [3, 3, 3] }];
     const turned = [{ rotation: [0, 1, 0] }, { rotation: [0, 1, 0], position: [0, 9, 0] }];
@@ -89,13 +112,9 @@ test('equal objects share a GLB mesh, and objects that differ in anything do not
     const { json, bytes, objects } = exportAndRead(project);
     assert.deepEqual(
         json.nodes.map(({ mesh }) => mesh),
-        [0, 0, 0, 1, 1, 2, 3, 4, 5, 6, 7, 8],
+        [0, 0, 0, 0, 0, 1, 2, 3, 4, 5, 6, 7],
     );
     await assertValidGlb(bytes);
-    const unshared = exportAndRead(project, { format: 'obj' }).objects;
-    objects.forEach(({ triangles }, at) => {
-        const pointsOf = (list) => list.flatMap(({ points }) => points);
-        assertNear(pointsOf(triangles), pointsOf(unshared[at].triangles));
-    });
+    assertSameAsObj(project, objects);
     assertNear(boxRound(objects[1].triangles).min, [7, 0, -90]);
 });
