@@ -19,6 +19,7 @@ import { applyColours } from './colourSlots.js';
 
 const MOST_WRITES_AT_ONCE = 2 ** 17;
 const WRITES_A_CHUNK = 16;
+const WRITES_A_TILE = 2;
 
 export const isEmptyPatch = (patch) => patch.records.length === 0 && patch.chunks.length === 0;
 
@@ -93,7 +94,8 @@ export function needsSlices({ chunks, copies = [] }) {
     let writes = 0;
     for (let at = 0; at < chunks.length && writes <= MOST_WRITES_AT_ONCE; at++) {
         const { cells, offsets, tiles } = chunks[at];
-        writes += WRITES_A_CHUNK + (cells.length + offsets.length) / 3 + tiles.length;
+        writes +=
+            WRITES_A_CHUNK + (cells.length + offsets.length) / 3 + WRITES_A_TILE * tiles.length;
     }
     return writes > MOST_WRITES_AT_ONCE && copies.length === 0;
 }

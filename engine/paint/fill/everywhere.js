@@ -8,15 +8,17 @@ import { createSurface } from '../surface/surface.js';
 import { addToRegion, matcherFor } from './flood.js';
 
 const BLOCKS_A_TURN = 128;
+const OBJECTS_A_TURN = 1024;
 
-/** The objects that Everywhere changes, and those that it `spares` as locked or out of sight. */
-export function objectsInReach(project) {
+/** A job: the objects that Everywhere changes, and those `spared` as locked or out of sight. */
+export function* objectsInReach(project) {
     const [reached, spared] = [[], []];
+    let count = 0;
     for (const object of objectsInOrder(project)) {
+        if (count++ % OBJECTS_A_TURN === 0) yield 0;
         if (object.isCutter) continue;
-        (isShownSolid(project, object) && !isLocked(project, object) ? reached : spared).push(
-            object,
-        );
+        const isReached = isShownSolid(project, object) && !isLocked(project, object);
+        (isReached ? reached : spared).push(object);
     }
     return { reached, spared };
 }

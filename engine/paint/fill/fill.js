@@ -101,8 +101,8 @@ function* fillEverywhere(edit, { faceChart: { face }, u, v }, settings, mirror, 
     const ink = colour === null ? 0 : edit.colourIndex(colour);
     // Only now, since making room for the ink may have merged rare colours.
     const tapped = shownAt(face, texelAt(u, v));
-    const { reached, spared } = objectsInReach(project);
     yield 0;
+    const { reached, spared } = yield* objectsInReach(project);
     const sought = stencil && settings.shade !== null ? null : tapped;
 
     function* paintThroughStencil() {
