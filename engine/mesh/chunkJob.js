@@ -3,8 +3,7 @@ import { glassRows } from '../project/glass.js';
 import { CHUNK_SIZE, chunkKeyAt, chunkOrigin } from '../project/lattice.js';
 import { volumeOf } from '../project/project.js';
 import { rowsAfterCuts } from '../cuts/cuts.js';
-import { activeEffects } from './effects/index.js';
-import { EFFECT_MARGIN } from './effects/shaper.js';
+import { activeEffects, EFFECT_MARGIN } from './effects/index.js';
 import { cornerKey } from './neighbourhood.js';
 
 /** Copies of the effects that shape an object. */

@@ -1,7 +1,7 @@
 import { readCell } from '../project/chunk.js';
 import { isGlassColour, tileHasGlass } from '../project/glass.js';
 import { CHUNK_ROWS, chunkKeyAt, tileCellIndex, tileKey } from '../project/lattice.js';
-import { EFFECT_MARGIN } from './effects/shaper.js';
+import { EFFECT_MARGIN } from './effects/index.js';
 
 // Which chunks' meshes a change to one chunk makes dirty. `used` is three masks: the x, y and z of
 // the cells or corners that changed.

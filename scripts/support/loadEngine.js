@@ -10,7 +10,7 @@ const { runInThisContext } = process.getBuiltinModule('node:vm');
 
 const ENGINE = join(import.meta.dirname, '../../engine');
 
-const IMPORT = /^import (\w+|\{[^}]*\}) from ('[^']+');/gm;
+const IMPORT = /^import (\w+|\{[^}]*\}) from '([^']+)';/gm;
 const BINDING = /(\w+)(?: as (\w+))?/g;
 const EXPORT = /^export ((?:const|class|(?:async )?function\*?) (\w+|\[[^\]]*\]))/gm;
 
@@ -21,31 +21,27 @@ const TEXT_CODECS = {
         isLatin1 ? Buffer.from(bytes).toString('latin1') : new TextDecoder().decode(bytes),
 };
 
-// Its browser build is the app's, and starts no worker threads.
-const fromFflate = (name) =>
-    TEXT_CODECS[name] ?? createRequire(import.meta.url)('fflate/browser')[name];
-
 const loaded = new Map();
 
 export const namesFunction = (name) => /^[a-z]/.test(name);
 
-function declareImports(_, names, path) {
-    if (!names.startsWith('{')) return `const ${names} = load(${path}, 'default');`;
-    return names
-        .slice(1, -1)
-        .replaceAll(',', '')
-        .replace(BINDING, (_, name, local = name) =>
-            namesFunction(name)
-                ? `let ${local} = (...values) => (${local} = load(${path}, '${name}'))(...values);`
-                : `const ${local} = load(${path}, '${name}');`,
-        );
+function declareImports(names, file) {
+    const take = (name) => `load(${JSON.stringify(file)}, '${name}')`;
+    if (!names.startsWith('{')) return `const ${names} = ${take('default')};`;
+    const declare = (_, name, local = name) =>
+        namesFunction(name) && !loaded.has(file)
+            ? `let ${local} = (...values) => (${local} = ${take(name)})(...values);`
+            : `const ${local} = ${take(name)};`;
+    return names.slice(1, -1).replaceAll(',', '').replace(BINDING, declare);
 }
 
 /** A module's source as a function of `load` and `exports`, line for line. */
-function asFunction(source) {
+function asFunction(file) {
     const exported = [];
-    const body = source
-        .replace(IMPORT, declareImports)
+    const body = readFileSync(file, 'utf8')
+        .replace(IMPORT, (_, names, path) =>
+            declareImports(names, path === 'fflate' ? path : join(dirname(file), path)),
+        )
         .replace(EXPORT, (_, declaration, names) => {
             exported.push(...names.match(/\w+/g));
             return declaration;
@@ -54,15 +50,19 @@ function asFunction(source) {
     return `(function (load, exports) { 'use strict';${body}\nObject.assign(exports, { ${exported} }); })`;
 }
 
-function loadFile(filename) {
-    if (!loaded.has(filename)) {
+function load(file, name) {
+    if (file !== 'fflate') return loadFile(file)[name];
+    // Its browser build is the app's, and starts no worker threads.
+    return TEXT_CODECS[name] ?? createRequire(import.meta.url)('fflate/browser')[name];
+}
+
+function loadFile(file) {
+    if (!loaded.has(file)) {
         const exports = {};
-        const load = (path, name) =>
-            path === 'fflate' ? fromFflate(name) : loadFile(join(dirname(filename), path))[name];
-        runInThisContext(asFunction(readFileSync(filename, 'utf8')), filename)(load, exports);
-        loaded.set(filename, exports);
+        runInThisContext(asFunction(file), file)(load, exports);
+        loaded.set(file, exports);
     }
-    return loaded.get(filename);
+    return loaded.get(file);
 }
 
 /** The exports of the module at this path in engine/. */

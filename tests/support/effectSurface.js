@@ -1,4 +1,5 @@
-import { createEffectShaper, EFFECT_MARGIN } from '../../engine/mesh/effects/shaper.js';
+import { EFFECT_MARGIN } from '../../engine/mesh/effects/index.js';
+import { createEffectShaper } from '../../engine/mesh/effects/shaper.js';
 import { FACE_SHIFT, forEachTriangle, packMesh } from '../../engine/mesh/meshFormat.js';
 import { cellIndex, FACE_NORMALS } from '../../engine/project/lattice.js';
 import { cutShape, GLASS, SOLID } from '../../engine/project/shape.js';

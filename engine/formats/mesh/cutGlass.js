@@ -4,7 +4,7 @@ import { UV_STEPS } from '../../mesh/meshFormat.js';
 import { STEPS } from '../../project/lattice.js';
 import { clamp } from '../../vector.js';
 import { createEdgeSplits, splitEdge, triangulateConvex, withSplits } from './edgeSplits.js';
-import { materialKey, submeshOf } from './meshBuilder.js';
+import { isPartGlass, materialKey, submeshOf } from './meshBuilder.js';
 import { appendTriple, shareTriple } from './triples.js';
 
 // Engines draw blended triangles without depth or shadows. So those that show a part-glass tile are
@@ -138,12 +138,9 @@ function mendSubmesh(builder, points, splits, submesh) {
     return inBatches(triangles.count, mendSome, 64);
 }
 
-export const isPartGlass = ({ material }) => material.kind === 'partGlass';
-
 /** A job that does away with a builder's part-glass submeshes, and gives its `points` with the new ones. */
 export function* cutGlass(builder, points) {
     const partGlass = builder.submeshes.filter(isPartGlass);
-    if (partGlass.length === 0) return points;
     builder.submeshes = builder.submeshes.filter((submesh) => !isPartGlass(submesh));
     const splits = createEdgeSplits(points.length / 3);
     const cutting = inTurn(partGlass, (submesh) => piecesOf(builder, points, splits, submesh));

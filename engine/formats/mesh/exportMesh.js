@@ -5,12 +5,12 @@ import { Refusal } from '../../Refusal.js';
 import { remembered } from '../../remembered.js';
 import { createAtlas } from './atlas.js';
 import { createScratch } from './chunkCorners.js';
-import { cutGlass, isPartGlass } from './cutGlass.js';
+import { cutGlass } from './cutGlass.js';
 import { weldPoints } from './effectFaces.js';
 import { groupEqualObjects } from './equalObjects.js';
 import { gatherChunk } from './gatherFaces.js';
 import { costOf, createBudget, TILE_BYTES } from './memoryBudget.js';
-import { createMeshBuilder } from './meshBuilder.js';
+import { createMeshBuilder, isPartGlass } from './meshBuilder.js';
 import { isUnshaped, overChunks, someChunkHas } from '../overChunks.js';
 import { placeInFile } from './placement.js';
 import { markPolygonCorners, triangulatePolygons } from './planarPolygons.js';
@@ -66,12 +66,10 @@ function* meshObject(project, object, shared, costNow) {
     yield* stage(emitUnmerged(builder, needed, offsets), 0.15, 0.35);
     if (offsets.onlyCorners) yield* stage(emitSquares(builder, needed), 0.35, 0.45);
     yield* stage(triangulatePolygons(builder, needed), 0.45, 0.9);
-    yield* stage(
-        weldPoints(builder, weldsPoints || builder.submeshes.some(isPartGlass)),
-        0.9,
-        0.95,
-    );
-    const points = yield* stage(cutGlass(builder, usedValues(builder.points)), 0.95, 1);
+    const hasPartGlass = builder.submeshes.some(isPartGlass);
+    if (hasEffects) yield* stage(weldPoints(builder, weldsPoints || hasPartGlass), 0.9, 0.95);
+    const uncut = usedValues(builder.points);
+    const points = hasPartGlass ? yield* stage(cutGlass(builder, uncut), 0.95, 1) : uncut;
     const submeshes = builder.submeshes.filter(({ triangles }) => triangles.count > 0);
     if (submeshes.length === 0) return null;
     return {

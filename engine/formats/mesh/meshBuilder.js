@@ -72,6 +72,8 @@ export const flagsOf = (key) => key & 3;
 
 export const regionOf = (builder, key) => builder.atlas.regions[key >> 2];
 
+export const isPartGlass = ({ material }) => material.kind === 'partGlass';
+
 /** Trims a full submesh, and gives the lists for the next. */
 const retireLists = ({ vertices, triangles, ownPoints }) => ({
     vertices: retireTriples(vertices),

@@ -19,6 +19,12 @@ import { ROUGHEN } from './roughen.js';
 
 export const EFFECT_TYPES = [BEVEL, ROUGHEN];
 
+/**
+ * How many cells past its chunk a shaper reads. A face can be stretched one block out, to a point
+ * that a block two further on has been stretched to.
+ */
+export const EFFECT_MARGIN = 3;
+
 export function effectType(id) {
     const type = EFFECT_TYPES.find((known) => known.id === id);
     if (type === undefined) throw new Error(`Unknown effect type: ${id}`);

@@ -6,12 +6,6 @@ import { createFaceMeshCache } from './faceMeshCache.js';
 import { effectType } from './index.js';
 import { untangle } from './untangle.js';
 
-/**
- * How many cells past its chunk a shaper reads. A face can be stretched one block out, to a point
- * that a block two further on has been stretched to.
- */
-export const EFFECT_MARGIN = 3;
-
 /** Gives `shapeOf` for `packMesh`, which applies these active effects to the faces of a Region. */
 export function createEffectShaper(region, effects) {
     // An edge that is already rounder is left alone by a bevel, so the widest one decides.
