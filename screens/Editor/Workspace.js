@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { INK } from '../../constants/index.js';
 import { closePopover, useEditorStore } from '../../data/store/editorStore.js';
+import { retireToast } from '../../data/store/toastStore.js';
 import { slicedEditEnded } from '../../engine/history/slicedEdit.js';
 import { useUndoKeys } from '../../hooks/useUndoKeys';
 import { useWindowSize } from '../../hooks/useWindowSize.js';
@@ -49,6 +50,7 @@ export default function Workspace({ document, saveThumbnail, save }) {
         } else {
             await slicedEditEnded(document);
             document.flush();
+            retireToast();
             navigation.navigate(place === 'export' ? 'Export' : 'Render', {
                 camera: stage.camera(),
             });
