@@ -16,6 +16,7 @@ export default {
         mirrorPlane: 'moving a mirror plane',
         move: 'a move',
         objects: 'arranging objects',
+        delete: 'deleting objects',
         blocks: 'a change to selected blocks',
         addFrom: 'adding objects',
         cut: 'a cut',

@@ -100,7 +100,7 @@ export const OBJECT_ACTIONS = {
     // Nothing is selected afterwards, so that a second tap deletes no more.
     remove: () =>
         runJob(
-            'objects',
+            'delete',
             (edit) => deleteObjects(edit, chosenIds(edit.project)),
             () => selectObjects([]),
         ),
