@@ -27,3 +27,5 @@ export const alongAxis = (axis, amount) => [
 ];
 
 export const clamp = (value, low, high) => Math.min(high, Math.max(low, value));
+
+export const roundFromZero = (value) => (value < 0 ? -Math.round(-value) : Math.round(value));

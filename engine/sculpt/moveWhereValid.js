@@ -9,7 +9,11 @@ import { storedShape } from '../project/shape.js';
 import { add } from '../vector.js';
 import { removingBlocks } from './removeBlocks.js';
 
-/** @typedef {{ corner: number[], offset: number }} Move A lattice corner, and its new offset. */
+/**
+ * A lattice corner, its new offset, and any plainer one to try if that spoils a block.
+ *
+ * @typedef {{ corner: number[], offset: number, fallback?: number }} Move
+ */
 
 const offsets = new Int32Array(8);
 
@@ -27,14 +31,15 @@ export function bendsSparedFace(has, isSpared, [x, y, z], axis) {
 }
 
 /**
- * A job that makes the moves and then backtracks: the moved corners of each invalid block go back,
- * until none is left. It ends, since the blocks were valid before. Blocks left flat are removed, as
- * are any of the `added` cells that no backtracking makes valid.
+ * A job that makes the moves and then backtracks: the moved corners of each invalid block take their
+ * fallbacks, or else go back, until none is left. It ends, since the blocks were valid before. Blocks
+ * left flat are removed, as are any of the `added` cells that no backtracking makes valid.
  */
 export function* moveWhereValid(edit, objectId, moves, added = []) {
     const { chunks } = volumeOf(edit.project, objectId);
     const shape = storedShape(edit.project, objectId);
     const originals = createLatticeMap();
+    const fallbacks = createLatticeMap();
     const unsound = [];
     let suspects = [...added];
     let listed = createLatticeMap();
@@ -45,7 +50,8 @@ export function* moveWhereValid(edit, objectId, moves, added = []) {
         suspects.push([x, y, z]);
     }
 
-    function move({ corner: [x, y, z], offset }) {
+    function move({ corner: [x, y, z], offset, fallback }) {
+        if ((fallback ?? offset) !== offset) fallbacks.set(x, y, z, fallback);
         const before = shape.offset(x, y, z);
         if (before === offset || !someCellAround(x, y, z, shape.has)) return;
         originals.set(x, y, z, originals.get(x, y, z) ?? before);
@@ -53,12 +59,18 @@ export function* moveWhereValid(edit, objectId, moves, added = []) {
         edit.setOffset(objectId, x, y, z, offset);
     }
 
-    function moveBack(cell) {
-        for (const step of CORNER_STEPS) {
-            const corner = add(cell, step);
-            const offset = originals.get(...corner);
-            if (offset !== undefined) move({ corner, offset });
-        }
+    function retreatsOf(cell) {
+        const movesTo = (known) =>
+            CORNER_STEPS.map((step) => add(cell, step))
+                .map((corner) => ({ corner, offset: known.get(...corner) ?? null }))
+                .filter(({ offset }) => offset !== null);
+        const plainer = movesTo(fallbacks);
+        return plainer.length > 0 ? plainer : movesTo(originals);
+    }
+
+    function retreat(back) {
+        fallbacks.set(...back.corner, null);
+        move(back);
     }
 
     const validityOf = (cell) =>
@@ -66,15 +78,15 @@ export function* moveWhereValid(edit, objectId, moves, added = []) {
 
     yield* overItems(moves, move);
     while (suspects.length > 0) {
-        const invalid = [];
+        const retreats = [];
         yield* overItems(suspects, (cell) => {
             const validity = validityOf(cell);
             if (validity !== VALID) unsound.push(cell);
-            if (validity === INVALID) invalid.push(cell);
+            if (validity === INVALID) retreats.push(...retreatsOf(cell));
         });
         suspects = [];
         listed = createLatticeMap();
-        yield* overItems(invalid, moveBack);
+        yield* overItems(retreats, retreat);
     }
     const gone = new Map();
     yield* overItems(unsound, (cell) => {

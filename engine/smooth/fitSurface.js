@@ -1,4 +1,5 @@
 import { FACE_NORMALS, packOffset, STEPS } from '../project/lattice.js';
+import { roundFromZero } from '../vector.js';
 import { UNIT } from './surfaceGraph.js';
 
 // Two-stage mesh denoising. The normals of the steps are filtered, each with those near it that face
@@ -19,8 +20,6 @@ function wholeNormal(x, y, z) {
     const scale = NORMAL_LENGTH / Math.sqrt(x * x + y * y + z * z);
     return [Math.trunc(x * scale), Math.trunc(y * scale), Math.trunc(z * scale)];
 }
-
-export const roundFromZero = (value) => (value < 0 ? -Math.round(-value) : Math.round(value));
 
 /** Gives the job that goes from a free vertex of a surface graph to its packed offset once smoothed. */
 export function createSurfaceFitter({ cornersOf }) {

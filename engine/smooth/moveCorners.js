@@ -5,7 +5,7 @@ import { asPart, inBatches } from '../jobs.js';
 import { CORNER_STEPS, offsetAlong, packOffset } from '../project/lattice.js';
 import { volumeOf } from '../project/project.js';
 import { storedShape } from '../project/shape.js';
-import { roundFromZero } from './fitSurface.js';
+import { roundFromZero } from '../vector.js';
 
 const SHARES = 12;
 const BATCH = 64;

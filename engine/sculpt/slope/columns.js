@@ -33,11 +33,20 @@ export function refuseIfTooWide(count) {
     if (count > COLUMN_LIMIT) throw new Refusal('sculpt.slopeTooWide', { limit: COLUMN_LIMIT });
 }
 
-export function refuseIfTooDeep(columns) {
+/** Gives `keepFrom(column, row)`, which sets `kept` and refuses as soon as too many rows have gone. */
+export function rowCutter() {
     let count = 0;
-    columns.forEach(({ top, kept }) => (count += kept - top));
-    if (count > BOX_CELL_LIMIT) throw new Refusal('sculpt.slopeTooDeep', { limit: BOX_CELL_LIMIT });
+    return (column, row) => {
+        count += row - column.kept;
+        column.kept = row;
+        if (count > BOX_CELL_LIMIT)
+            throw new Refusal('sculpt.slopeTooDeep', { limit: BOX_CELL_LIMIT });
+    };
 }
+
+/** Whether the upright edge under a corner has closed up: its top pushed down, or its foot up. */
+export const isClosedUp = (frame, u, t, w) =>
+    frame.shift(u, t, w, W) - Math.min(0, frame.shift(u, t, w + 1, W)) === STEPS;
 
 /** Whether a column's top edge toward a step is the foot of a slope, and not a square step. */
 function slopesToward(frame, { u, t, top }, du, dt) {
@@ -47,7 +56,7 @@ function slopesToward(frame, { u, t, top }, du, dt) {
             t + (dt === 0 ? end : Math.max(0, dt)),
         ];
         const pushedIn = -(du + dt) * frame.shift(...corner, top, du === 0 ? T : U);
-        return pushedIn > 0 || frame.shift(...corner, top, W) === STEPS;
+        return pushedIn > 0 || isClosedUp(frame, ...corner, top);
     });
 }
 

@@ -1,9 +1,6 @@
-import { AROUND, SQUARE } from '../../geometry/plane.js';
+import { AROUND } from '../../geometry/plane.js';
 import { overItems } from '../../jobs.js';
 import { columnKey, firstFilled, refuseIfTooWide } from './columns.js';
-
-// A hip roof's height is the distance from its rim. For an outline of square corners that is the
-// chessboard distance, and its ridges, hips and valleys are the outline's straight skeleton.
 
 /**
  * A job: the chessboard distance transform of the top row, breadth first from the `gaps`, a list
@@ -33,37 +30,4 @@ export function* distanceField(frame, gaps, radius, rows) {
         refuseIfTooWide(field.size - gaps.length);
     }
     return field;
-}
-
-/**
- * Gives the function from a corner's u and t to its `distance` from the rim, its `uphill` step, and
- * `isRidge` if a ridge lies half way along that step, as it does at odd widths.
- */
-export function cornerReader(field) {
-    const known = new Map();
-    const cellsRound = (u, t) =>
-        SQUARE.map(
-            ([du, dt]) => field.get(columnKey(u + du - 1, t + dt - 1))?.distance ?? Infinity,
-        );
-    const distanceAt = (u, t) => Math.min(...cellsRound(u, t)) + 1;
-
-    function read(u, t) {
-        const cells = cellsRound(u, t);
-        const distance = Math.min(...cells) + 1;
-        const [a, b, c, d] = cells.map((own) => (own >= distance ? 1 : 0));
-        const uphill = [Math.sign(b + d - a - c), Math.sign(c + d - a - b)];
-        const [du, dt] = uphill;
-        const isLevel = (toU, toT) => distanceAt(u + toU, t + toT) === distance;
-        const isInner = a + b + c + d === 3;
-        const isRidge =
-            (du !== 0 || dt !== 0) &&
-            (isLevel(du, dt) || (isInner && (isLevel(du, 0) || isLevel(0, dt))));
-        return { u, t, distance, uphill, isRidge, isInner };
-    }
-
-    return (u, t) => {
-        const key = columnKey(u, t);
-        if (!known.has(key)) known.set(key, read(u, t));
-        return known.get(key);
-    };
 }

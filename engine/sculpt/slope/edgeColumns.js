@@ -1,5 +1,6 @@
 import { overItems } from '../../jobs.js';
 import { STEPS } from '../../project/lattice.js';
+import { clamp } from '../../vector.js';
 import { firstFilled, floodSurface, T, topBeside, W } from './columns.js';
 
 // Which columns an edge's slope may cut. The edge runs along t, and u runs in from the side face.
@@ -47,11 +48,17 @@ export function creasePastEnd([frame, turned], end, step) {
  * What stands on the side face, or else that face's end, sets each one's floor. `profile` has, for
  * each t at which the floor is an earlier slope, the position of that slope.
  */
-export function* edgeColumns(frame, plan, depth) {
+export function* edgeColumns(frame, plan, depth, keepFrom) {
     const rows = Math.min(plan.rows, depth + 1);
     const profile = new Map();
     const floors = new Map();
-    const columnAt = (u, t, top) => ({ u, t, top, floor: floors.get(t), kept: top });
+    function columnAt(u, t, top) {
+        const column = { u, t, top, floor: floors.get(t), kept: top };
+        // These rows are outside however their corners are pushed.
+        const outside = Math.floor(depth - (u + 2) / plan.run) - 1;
+        keepFrom(column, clamp(outside, top, Math.max(top, column.floor)));
+        return column;
+    }
     const seeds = [];
     yield* overItems(plan.crease, ({ u, t, top }) => {
         const floor = firstFilled(frame, u - 1, t, top, rows);

@@ -2,8 +2,8 @@ import { createLatticeMap } from '../../geometry/latticeMap.js';
 import { SQUARE } from '../../geometry/plane.js';
 import { overItems } from '../../jobs.js';
 import { CORNER_STEPS, STEPS } from '../../project/lattice.js';
-import { add, clamp, cross, length, subtract, times } from '../../vector.js';
-import { freedomTest, refuseIfTooDeep, T, U, W } from './columns.js';
+import { add, cross, length, subtract, times } from '../../vector.js';
+import { freedomTest, rowCutter, T, U, W } from './columns.js';
 import { edgeColumns, MOST_SNAP } from './edgeColumns.js';
 
 // Half-space clipping that keeps eight corners to a block. A corner outside the plane slides along
@@ -126,17 +126,16 @@ function createClipper(frame, { columns, profile }, depth, run) {
 /** A job that gives the Cut of an edge's slope at a depth. */
 export function* edgeCut(frame, plan, depth) {
     const { run } = plan;
-    const found = yield* edgeColumns(frame, plan, depth);
+    const keepFrom = rowCutter();
+    const found = yield* edgeColumns(frame, plan, depth, keepFrom);
     const columns = [...found.columns.values()];
     const { moves, clipCorner, isOutside } = createClipper(frame, found, depth, run);
 
     yield* overItems(columns, (column) => {
-        const { u, t, top, floor } = column;
-        // These rows are outside however their corners are pushed.
-        column.kept = clamp(Math.floor(depth - (u + 2) / run) - 1, top, Math.max(top, floor));
-        while (column.kept < floor && isOutside(u, t, column.kept)) column.kept++;
+        const { u, t, floor } = column;
+        while (column.kept < floor && isOutside(u, t, column.kept))
+            keepFrom(column, column.kept + 1);
     });
-    refuseIfTooDeep(columns);
 
     const clipped = createLatticeMap();
     function clipOnce(u, t, w) {

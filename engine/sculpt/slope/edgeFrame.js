@@ -1,7 +1,6 @@
-import { STEPS } from '../../project/lattice.js';
 import { cutShape } from '../../project/shape.js';
 import { localFrame } from '../localFrame.js';
-import { topBeside, W } from './columns.js';
+import { isClosedUp, topBeside, W } from './columns.js';
 
 /** Of the two axes across an edge, the one that is not `axis`. */
 export const otherAxis = ({ sides }, axis) => 3 - axis - sides.indexOf(0);
@@ -17,7 +16,7 @@ export function edgeFrame(shape, element, axis) {
 /** Whether an edge has been pushed a whole block along `axis`, as each step of a slope has. */
 export function isOnSlope(project, element, axis) {
     const frame = edgeFrame(cutShape(project, element.objectId), element, axis);
-    return [0, 1].every((t) => frame.shift(0, t, 0, W) === STEPS);
+    return [0, 1].every((t) => isClosedUp(frame, 0, t, 0));
 }
 
 /** The lowest edge of the slope that an edge is a step of, with its `eaveAxis`; or else that edge. */

@@ -1,55 +1,26 @@
-import { createLatticeMap } from '../../geometry/latticeMap.js';
-import { SQUARE } from '../../geometry/plane.js';
-import { overEntries, overItems } from '../../jobs.js';
+import { overEntries } from '../../jobs.js';
 import { STEPS } from '../../project/lattice.js';
 import { clamp } from '../../vector.js';
-import { chamferAt, chamferTarget, cornerDistance, withCornersWhole } from './chamfers.js';
-import { columnKey, floodSurface, freedomTest, refuseIfTooDeep, T, U, W } from './columns.js';
-import { cornerReader, distanceField } from './distanceField.js';
+import { columnKey, floodSurface, rowCutter } from './columns.js';
+import { distanceField } from './distanceField.js';
+import { EPSILON, rimDistance } from './rimDistance.js';
+import { rimOutline } from './rimOutline.js';
+import { ringCorners } from './ringCorners.js';
+import { ringMoves } from './ringMoves.js';
 
-// Distances and depths here are in sixteenths. A pitch gives the depth at each distance from the
-// rim, and `aim`: how far `uphill` a corner of row w goes, and to what depth. Both round so that a
-// corner of a 1:3 slope lies exactly on it.
-
-const HALF = STEPS / 2;
-
-/** Corners go straight down. */
-function shallowPitch(depth, run) {
-    const depthAt = (distance) => depth * STEPS - distance / run;
-    function aim(distance, isRidge) {
-        const down = Math.ceil(depthAt(distance + (isRidge ? HALF : 0)));
-        return { down, uphill: isRidge ? HALF : (depth * STEPS - down) * run - distance };
-    }
-    return { radius: depth * run, rows: depth, depthAt, aim };
-}
-
-/** Corners go in, away from the rim. */
-function steepPitch(inset, run) {
-    const depthAt = (distance) => (inset * STEPS - distance) * run;
-    function aim(distance, isRidge, w) {
-        const wanted = Math.round((depthAt(distance) - w * STEPS) / run);
-        const uphill = isRidge ? Math.min(HALF, wanted) : wanted;
-        return { uphill, down: Math.min((w + 1) * STEPS, depthAt(distance + uphill)) };
-    }
-    return { radius: inset, rows: inset * run, depthAt, aim, isSteep: true };
-}
-
-/** Where a corner of the distance field goes at row w, given the pushes that it has already. */
-function targetOf(frame, isFree, corner, w, { uphill, down }, isSteep) {
-    const { u, t } = corner;
-    const target = frame.position(u, t, w);
-    if (!isSteep && (target[W] > down || !isFree(u, t, w, W))) return target;
-    for (const axis of [U, T]) {
-        const way = corner.uphill[axis];
-        if (way === 0 || uphill === 0 || !isFree(u, t, w, axis)) continue;
-        const own = frame.shift(u, t, w, axis) * way;
-        // An inner corner that a neighbour has met lies on a diagonal wall, and keeps to it.
-        const behind = frame.shift(u - (axis === U ? way : 0), t - (axis === T ? way : 0), w, axis);
-        if (corner.isInner && behind * way === STEPS) continue;
-        if (own === 0 || uphill > own) target[axis] += (uphill - own) * way;
-    }
-    if (isFree(u, t, w, W) && (target[W] === w * STEPS || down > target[W])) target[W] = down;
-    return target;
+/** A ring's `rows` and `radius` in blocks, and in sixteenths its depth at a distance and back. */
+function profileOf({ run, isSteep, headroom }, depth) {
+    const rise = isSteep ? run : 1 / run;
+    const rows = isSteep ? depth * run : depth;
+    return {
+        isSteep,
+        rise,
+        rows,
+        radius: (isSteep ? depth : depth * run) + headroom * run,
+        top: -headroom * STEPS,
+        depthAt: (distance) => rows * STEPS - distance * rise,
+        contourAt: (down) => (rows * STEPS - down) / rise,
+    };
 }
 
 /** A job that gives the field's columns that the plan may cut: its face, and any slope it deepens. */
@@ -60,97 +31,49 @@ function* ringColumns(frame, { ring, start }, field) {
     if (start === 0) return inFace;
     return yield* floodSurface(frame, [...inFace.values()], true, (u, t, top) => {
         const column = field.get(columnKey(u, t));
-        return column?.distance >= 0 ? { ...column, top } : null;
+        return column?.distance >= 0 ? { ...column, top, kept: top } : null;
     });
+}
+
+/**
+ * A job that drops the columns that the roof misses, and sets how many rows the rest lose. A block
+ * goes if it is outside the roof, or if so little is inside that a corner cannot reach. It gives
+ * those slivers, each a column and a row.
+ */
+function* cutColumns(frame, columns, { linesOf, cutBack }, { radius, depthAt }) {
+    const slivers = [];
+    const keepFrom = rowCutter();
+    function cutColumn(column, key) {
+        const { u, t, top, floor } = column;
+        const lines = linesOf(column);
+        if (lines.every(({ spot }) => spot.distance >= radius * STEPS)) return columns.delete(key);
+        const spans = (low, at) => at >= low * STEPS && at <= (low + 1) * STEPS;
+        const highest = ({ spot, crest }) =>
+            (spans(u, crest.u) && spans(t, crest.t) ? crest : spot).distance;
+        const depth = depthAt(Math.max(...lines.map(highest)));
+        keepFrom(column, clamp(Math.floor(depth / STEPS + EPSILON), top, floor));
+        const isTooFar = (line) =>
+            !frame.moveTo(line.u, line.t, column.kept, cutBack(line.u, line.t, column.kept)[0]);
+        while (column.kept < floor && lines.some(isTooFar)) {
+            slivers.push([column, column.kept]);
+            keepFrom(column, column.kept + 1);
+        }
+    }
+    yield* overEntries(columns, cutColumn, 2);
+    return slivers;
 }
 
 /** A job that gives the Cut of a slope all round a face, at a depth. */
 export function* ringCut(frame, plan, depth) {
-    const { ring, run, rows, isSteep, headroom } = plan;
-    const pitch = (isSteep ? steepPitch : shallowPitch)(depth, run);
-    const { chamfers } = ring;
-    // A chamfer's plane begins further in than the rim that the field measures from.
-    const radius = Math.max(pitch.radius + headroom * run, ...chamfers.map(({ size }) => size));
-    const whole = withCornersWhole(frame, ring);
-    const field = yield* distanceField(
-        whole.frame,
-        whole.gaps,
-        radius,
-        Math.min(rows, pitch.rows + 1),
-    );
-    const cornerAt = cornerReader(field);
-    const cornersOf = ({ u, t }) => SQUARE.map((step) => cornerAt(u + step[0], t + step[1]));
+    const { ring } = plan;
+    const profile = profileOf(plan, depth);
+    const { rows, radius } = profile;
+    // A slanted wall stands up to a block in from the gaps that the field measures from.
+    const field = yield* distanceField(frame, ring.gaps, radius + 1, Math.min(plan.rows, rows + 1));
     const columns = yield* ringColumns(frame, plan, field);
-
-    yield* overItems([...columns.values()], (column) => {
-        const rises = cornersOf(column).some(({ distance }) => distance > column.distance);
-        const { u, t } = column;
-        const chamfer = chamferAt(chamfers, u + 0.5, t + 0.5);
-        const highest = chamfer
-            ? cornerDistance(chamfer, u + 0.5, t + 0.5) + STEPS
-            : column.distance * STEPS + (rises ? STEPS : HALF);
-        column.kept = clamp(Math.floor(pitch.depthAt(highest) / STEPS), column.top, column.floor);
-    });
-    refuseIfTooDeep(columns);
-
-    const isFree = freedomTest(frame, columns);
-    const known = createLatticeMap();
-    const targets = [];
-    function addTarget(u, t, w, position) {
-        known.set(u, t, w, position);
-        targets.push([u, t, w, position]);
-        return position;
-    }
-
-    const innerCorners = [];
-    yield* overItems([...columns.values()], (column) => {
-        if (column.kept === column.floor) return;
-        for (const corner of cornersOf(column)) {
-            const { u, t, isRidge } = corner;
-            const chamfer = chamferAt(chamfers, u, t);
-            const distance = chamfer ? cornerDistance(chamfer, u, t) : corner.distance * STEPS;
-            const end = Math.min(column.floor + 1, pitch.depthAt(distance) / STEPS);
-            for (let w = column.kept; w < end; w++) {
-                if (known.get(u, t, w) !== undefined) continue;
-                if (chamfer) {
-                    const from = frame.position(u, t, w);
-                    // Below the eave, the wall's own corners stay.
-                    const isWall = w * STEPS >= pitch.depthAt(0);
-                    addTarget(
-                        u,
-                        t,
-                        w,
-                        isWall ? from : chamferTarget(chamfer, [u, t, w], from, pitch),
-                    );
-                    continue;
-                }
-                const aim = pitch.aim(distance, isRidge, w);
-                addTarget(u, t, w, targetOf(frame, isFree, corner, w, aim, isSteep));
-                if (corner.isInner) innerCorners.push([corner, w]);
-            }
-        }
-    });
-
-    // An inner corner that goes in along the diagonal would dent the block behind it, so it takes
-    // that block's next two corners along.
-    yield* overItems(innerCorners, ([{ u, t, uphill }, w]) => {
-        for (const axis of [U, T]) {
-            const next = axis === U ? [u, t + uphill[T], w] : [u + uphill[U], t, w];
-            // It may slide only along its own contour.
-            const head = cornerAt(u + uphill[U], t + uphill[T]);
-            if (head.distance < cornerAt(next[U], next[T]).distance) continue;
-            const reached = known.get(u, t, w)[axis];
-            const isAhead = (of) => (reached - of) * uphill[axis] > 0;
-            if (!isAhead(next[axis] * STEPS) || !isFree(...next, axis)) continue;
-            const position = known.get(...next) ?? addTarget(...next, frame.position(...next));
-            if (isAhead(position[axis])) position[axis] = reached;
-        }
-    });
-
-    const moves = [];
-    yield* overItems(targets, (target) => {
-        const move = frame.moveTo(...target);
-        if (move !== null) moves.push(move);
-    });
+    const roof = yield* rimDistance(yield* rimOutline(frame, ring.gaps), (radius + 3) * STEPS);
+    const corners = ringCorners(frame, field, roof, profile);
+    const slivers = yield* cutColumns(frame, columns, corners, profile);
+    const moves = yield* ringMoves(frame, { columns, slivers }, corners, profile);
     return { columns: [...columns.values()], moves };
 }

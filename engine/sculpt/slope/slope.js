@@ -8,7 +8,6 @@ import { add, alongAxis } from '../../vector.js';
 import { localFrame } from '../localFrame.js';
 import { exposedFaces, reachedCells, rimOf } from '../reach.js';
 import { carve } from './carve.js';
-import { findChamfers } from './chamfers.js';
 import { refuseIfTooWide, topBeside } from './columns.js';
 import { creasePastEnd } from './edgeColumns.js';
 import { edgeCut } from './edgeCut.js';
@@ -96,13 +95,11 @@ function planRing(project, element, dragged, run) {
     const toMiddle = Math.ceil(Math.min(max[0] - min[0], max[1] - min[1]) / 2);
     const frameOn = (shape) => localFrame(shape, cell, [first, second, axis], [1, 1, -sides[axis]]);
     const inFrame = ([a, b]) => [a - cell[first], b - cell[second]];
-    const frame = frameOn(cutShape(project, element.objectId));
     return {
         frameOn,
         cut: ringCut,
         ring: {
             gaps: listPoints(gaps).map(inFrame),
-            chamfers: findChamfers(frame, inFrame(min), inFrame(max)),
             isInFace: (u, t) => hasPoint(cells, u + cell[first], t + cell[second]),
         },
         isSteep,
