@@ -16,6 +16,12 @@ export const roughen = (amplitude, seed = 1) => ({
     params: { amplitude, seed },
 });
 
+/** Gives every layer these effects, with no undo step. */
+export function withEffects(project, effects) {
+    for (const [id, layer] of project.layers) project.layers.set(id, { ...layer, effects });
+    return project;
+}
+
 /** A chunk's region, which throws if it is read further out than the shaper says it will. */
 function regionAt(shape, origin) {
     const reader =

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { bevel, roughen } from '../../support/effectSurface.js';
+import { bevel, roughen, withEffects } from '../../support/effectSurface.js';
 import {
     assertClosed,
     assertNear,
@@ -63,8 +63,7 @@ test('on pushed and shaped faces, only the glass is blended, and the mesh stays 
         ]);
         const [partGlass, allGlass] = [isGlassAt, () => true].map((pattern) => {
             const model = randomPushedModel(seed, { origin: [30, -1, -1], size: 2, edits: 8 });
-            const { layers } = model.project;
-            for (const [id, layer] of layers) layers.set(id, { ...layer, effects });
+            withEffects(model.project, effects);
             const cells = storedCells(model).filter((_, at) => at % 3 === 0);
             paint(
                 model,

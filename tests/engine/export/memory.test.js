@@ -7,7 +7,7 @@ import { createChunk } from '../../../engine/project/chunk.js';
 import { chunkKeyAt } from '../../../engine/project/lattice.js';
 import { volumeOf } from '../../../engine/project/project.js';
 import { fillBox } from '../../../engine/project/volume.js';
-import { bevel } from '../../support/effectSurface.js';
+import { bevel, withEffects } from '../../support/effectSurface.js';
 import { chunksOf, openBoxes } from '../../support/projects.js';
 
 const parity = (index) => (index ^ (index >> 5) ^ (index >> 10)) & 1;
@@ -28,7 +28,7 @@ function checkerboards(count, blocks, effects = []) {
         };
         volumeOf(project, objectId).chunks.set(chunk.key, chunk);
     }
-    for (const [id, layer] of project.layers) project.layers.set(id, { ...layer, effects });
+    withEffects(project, effects);
     return model;
 }
 
