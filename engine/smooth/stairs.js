@@ -1,7 +1,7 @@
 import { createLatticeMap } from '../geometry/latticeMap.js';
 import { joinBoxes } from '../project/bounds.js';
 import { FACE_NORMALS } from '../project/lattice.js';
-import { add } from '../vector.js';
+import { add, times } from '../vector.js';
 
 // Tells stair steps from walls, by the blocks alone. A strip is the run of faces through one face
 // along an axis of its plane. It is a step if it ends in an outer edge one way and an inner edge the
@@ -9,6 +9,7 @@ import { add } from '../vector.js';
 
 const WALL_WIDTH = 3;
 const LONGEST_TREAD = 5;
+const SHORTEST_LIMB = 3;
 // A terrace with more faces than this is a floor.
 const LARGEST_TERRACE = 256;
 const LARGEST_SQUARE_CAP = 16;
@@ -131,13 +132,33 @@ export function createStairFinder({ has }) {
     const riseBeyond = (end) =>
         isWall(end.x, end.y, end.z, end.face) ? 0 : nextStep(end, LONGEST_TREAD);
 
+    /** Whether there is another step past the tread at the foot of a riser. */
+    function hasStairBelow({ x, y, z, face, onward }) {
+        const end = stripEnd(x, y, z, face, onward, LONGEST_TREAD);
+        return end !== null && nextStep(end, LONGEST_TREAD) > 0;
+    }
+
+    /** Whether a block is in a long ridge, one block wide behind `face`, whose top faces `crest`. */
+    function isInRidge(cell, face, crest) {
+        const along = FACE_NORMALS[2 * (3 - (face >> 1) - (crest >> 1))];
+        const isBare = (steps) => {
+            const at = add(cell, times(along, steps));
+            const isOpen = (side) => !has(...add(at, FACE_NORMALS[side]));
+            return has(...at) && [face, face ^ 1, crest].every(isOpen);
+        };
+        const reach = (way) => (isBare(way) ? (isBare(2 * way) ? 2 : 1) : 0);
+        return isBare(0) && reach(1) + reach(-1) + 1 >= SHORTEST_LIMB;
+    }
+
     /**
      * The slope that a face is a step of, or null: a `normal` of any length, and whether it `isLone`,
-     * the side of a narrow feature and no part of a stair.
+     * the side of a narrow feature and no part of a stair. An arm laid against a body is one, though
+     * the body beside it looks like a tread.
      */
     function slopeOf(x, y, z, face) {
         let normal = null;
         let isLone = true;
+        let isLimb = false;
         for (let axis = 0; axis < 3; axis++) {
             if (axis === face >> 1) continue;
             const ahead = stripEnd(x, y, z, face, 2 * axis, LONGEST_TREAD);
@@ -152,10 +173,13 @@ export function createStairFinder({ has }) {
             const rise = first && second ? (first + second) / 2 : first + second || 1;
             const top = ahead.edge === OUTER ? ahead : behind;
             isLone &&= first + second === 0 && !isWall(top.x, top.y, top.z, top.face);
+            isLimb ||=
+                isInRidge([x, y, z], face, top.face) &&
+                !hasStairBelow(top === ahead ? behind : ahead);
             normal ??= FACE_NORMALS[face].slice();
             normal[axis] = (ahead.edge === OUTER ? rise : -rise) / run;
         }
-        return normal && { normal, isLone };
+        return normal && { normal, isLone: isLone || isLimb };
     }
 
     return { isWall, slopeOf };

@@ -152,6 +152,21 @@ test('parts one block thick keep at least half their thickness', () => {
     }
 });
 
+test('an arm one block thick stands out from a narrow body', () => {
+    const model = openSpans([0, 0, 0, 6, 4, 5], [6, 0, 2, 7, 4, 3]);
+    smooth(model);
+    const { corners } = storedShape(model.project, model.objectId);
+    const points = [];
+    for (let y = 0; y < 4; y++) {
+        corners(6, y, 2, points);
+        for (const inner of [0, 2, 4, 6]) {
+            const height = points[3 * inner + 3] - points[3 * inner];
+            assert.ok(height >= 10, `${height} sixteenths at ${y}`);
+        }
+    }
+    assertSoundSurface(model);
+});
+
 test('a slope that was pushed by hand is left alone', () => {
     const model = openStairs();
     for (let step = 0; step <= 8; step++) push(model, [11 - step, 3 + step, 0], '+x+y y16', 'all');
