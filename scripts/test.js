@@ -1,13 +1,16 @@
 // Runs the named suites, each a folder of tests/, and reports all that fail.
-import { existsSync, readdirSync } from 'node:fs';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { existsSync, mkdirSync, openSync, readdirSync, readFileSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
-import { join } from 'node:path';
+import { dirname, join } from 'node:path';
 
 import { inRoot, installMissingPackages, runNode } from './support/commands.js';
 import { ensureWebBuild } from './support/webBuild.js';
 
 // A browser that draws in software keeps two cores busy.
 const BROWSERS_AT_ONCE = Math.ceil(availableParallelism() / 2);
+const LOG = inRoot('build/tests.log');
 
 const filesOf = (suite, ending) =>
     readdirSync(inRoot('tests', suite), { recursive: true })
@@ -46,16 +49,37 @@ const SUITES = {
     soak: () => runBrowserFiles('soak', BROWSERS_AT_ONCE + 1, '.js'),
 };
 
-installMissingPackages();
-const failed = [];
-for (const suite of process.argv.slice(2)) {
-    console.log(`\n=== tests/${suite} ===`);
-    try {
-        await SUITES[suite]();
-    } catch (error) {
-        console.error(error.message);
-        failed.push(suite);
+/** Gives whether all of them passed. */
+async function runInTurn(suites) {
+    let passed = true;
+    for (const suite of suites) {
+        console.log(`\n=== tests/${suite} ===`);
+        try {
+            await SUITES[suite]();
+        } catch (error) {
+            console.error(`${error.message}\nFailed: tests/${suite}`);
+            passed = false;
+        }
     }
+    return passed;
 }
-console.log(failed.length > 0 ? `\nFailed: ${failed.join(', ')}` : '\nAll suites passed.');
-process.exitCode = failed.length > 0 ? 1 : 0;
+
+/** The browser's tests spend much of their time waiting, so the others fill the idle cores. */
+async function runBesideBrowser(suites) {
+    mkdirSync(dirname(LOG), { recursive: true });
+    const log = openSync(LOG, 'w');
+    const others = spawn(process.execPath, [process.argv[1], ...suites], {
+        stdio: ['ignore', log, log],
+    });
+    const [[status], passed] = await Promise.all([once(others, 'close'), runInTurn(['browser'])]);
+    console.log(readFileSync(LOG, 'utf8'));
+    return passed && status === 0;
+}
+
+installMissingPackages();
+const suites = process.argv.slice(2);
+const others = suites.filter((suite) => suite !== 'browser');
+const isShared = others.length > 0 && others.length < suites.length;
+const passed = await (isShared ? runBesideBrowser(others) : runInTurn(suites));
+console.log(`\n${suites.join(', ')}: ${passed ? 'all passed' : 'FAILED'}`);
+process.exitCode = passed ? 0 : 1;
