@@ -1,4 +1,4 @@
-import { asPart, inTurn } from '../../jobs.js';
+import { asPart, inTurn, overItems } from '../../jobs.js';
 import { pageUvs } from '../mesh/atlasImage.js';
 import { exportMeshes } from '../mesh/exportMesh.js';
 import { createContainer } from './container.js';
@@ -30,6 +30,21 @@ function addImage(container, { name, bytes }) {
     return { name, mimeType: 'image/png', bufferView };
 }
 
+/** A job giving the glTF nodes. Each of `originals` has a mesh, in that order. */
+function* describeNodes(nodes, originals) {
+    const meshIndexes = new Map(originals.map((node, index) => [node, index]));
+    const described = [];
+    yield* overItems(nodes, ({ name, origin, placement, original }) =>
+        described.push({
+            name,
+            mesh: meshIndexes.get(original),
+            rotation: nodeRotation(original.placement, placement),
+            translation: origin,
+        }),
+    );
+    return described;
+}
+
 /** A job giving a binary glTF file, with a named node at each object's pivot. */
 export function* writeGlb(project, objects, options) {
     const scene = yield* asPart(exportMeshes(project, objects, options, TRAITS), 0, 0.6);
@@ -38,7 +53,7 @@ export function* writeGlb(project, objects, options) {
     const uvs = bitsOf(yield* asPart(pageUvs(atlas), 0.85, 0.85));
     const container = createContainer();
     const originals = nodes.filter((node) => node.original === node);
-    const meshIndexes = new Map(originals.map((node, index) => [node, index]));
+    const gltfNodes = yield* asPart(describeNodes(nodes, originals), 0.85, 0.85);
     const layOut = inTurn(originals, (node) => addPrimitives(container, node, uvs, materialOf));
     const primitives = yield* asPart(layOut, 0.85, 0.9);
     const extensionsUsed = [
@@ -49,12 +64,7 @@ export function* writeGlb(project, objects, options) {
         ...(extensionsUsed.length > 0 && { extensionsUsed }),
         scene: 0,
         scenes: [{ name: options.name, nodes: nodes.map((_, index) => index) }],
-        nodes: nodes.map(({ name, origin, placement, original }) => ({
-            name,
-            mesh: meshIndexes.get(original),
-            rotation: nodeRotation(original.placement, placement),
-            translation: origin,
-        })),
+        nodes: gltfNodes,
         meshes: originals.map(({ name }, index) => ({ name, primitives: primitives[index] })),
         materials,
         samplers: [SAMPLER],

@@ -1,4 +1,3 @@
-import { joinBytes } from '../../arrays.js';
 import { asPart, overItems } from '../../jobs.js';
 import { chunkBounds, joinBoxes } from '../../project/bounds.js';
 import { chunkRuns } from '../../project/chunk.js';
@@ -73,16 +72,14 @@ function* sceneChunks(project, models) {
         parts.push(modelNodes(modelId, blockModel.object, layerId, translation));
         yield modelId / models.length;
     }
-    return joinBytes([
-        ...parts,
-        ...layerIds.map((id, at) => layerChunk(project.layers.get(id), at)),
-    ]);
+    return parts.concat(layerIds.map((id, at) => layerChunk(project.layers.get(id), at)));
 }
 
+/** `tail` lists the parts that follow the models. */
 function* assemble(models, fileIndexes, tail) {
     const bodyLength = models.reduce(
         (sum, { count, header }) => sum + header.length + 4 * count,
-        tail.length,
+        tail.reduce((sum, part) => sum + part.length, 0),
     );
     const head = fileHeader(bodyLength);
     const bytes = new Uint8Array(head.length + bodyLength);
@@ -101,7 +98,7 @@ function* assemble(models, fileIndexes, tail) {
             yield written / bytes.length;
         }
     }
-    append(tail);
+    yield* asPart(overItems(tail, append, 1024), 1, 1);
     return bytes;
 }
 
@@ -119,7 +116,7 @@ export function* writeVox(project, objects) {
     const chunks = models.flatMap((model) => model.chunks);
     const palette = yield* asPart(exportPalette(project.palette, chunks), 0.4, 0.5);
     const scene = yield* asPart(sceneChunks(project, models), 0.5, 0.55);
-    const tail = joinBytes([scene, paletteChunks(palette.entries)]);
+    const tail = scene.concat([paletteChunks(palette.entries)]);
     const bytes = yield* asPart(assemble(models, palette.fileIndexes, tail), 0.55, 1);
     return { bytes, warnings: [...blocks.warnings, ...palette.warnings] };
 }
