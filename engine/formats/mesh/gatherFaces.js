@@ -1,6 +1,6 @@
 import { asPart, inBatches } from '../../jobs.js';
 import { chunkJob } from '../../mesh/chunkJob.js';
-import { createShaper, findFaces } from '../../mesh/meshChunk.js';
+import { findFaces } from '../../mesh/meshChunk.js';
 import {
     PART_WORDS,
     quadCell,
@@ -22,6 +22,7 @@ import { addRectangle, U_AXES, V_AXES } from './rectangles.js';
 import { addTriangle } from './unmergedTriangles.js';
 import { addPaintedFace } from './paintedFaces.js';
 import { flagsOf, GLASS_SHELL, materialKey, regionOf, TWO_SIDED, UNITS } from './meshBuilder.js';
+import { overSingleFaces } from './singleFaces.js';
 import { shareTriple } from './triples.js';
 
 // Takes the mesher's quads and triangles, and looks up the paint that they show.
@@ -31,7 +32,7 @@ const TRIANGLE_WORDS = PART_WORDS[1];
 
 const CELL_STRIDES = [1, 32, 1024];
 
-const FACES_A_STEP = { plain: 2048, painted: 128, shaped: 32 };
+const FACES_A_STEP = { plain: 2048, painted: 128 };
 
 function regionAt({ builder, tiles }, index, face, colour) {
     const texels = tiles.get(tileKey(index, face));
@@ -154,32 +155,29 @@ function addPushedFace(builder, words, face, key, x, y, z) {
     }
 }
 
-function addShapedFaces(source, faces, from, to, glass) {
-    const { builder, origin } = source;
-    const shapeOf = (source.shapeOf ??= createShaper(source.job));
-    for (let at = from; at < to; at += QUAD_WORDS) {
-        const words = shapeOf(faces[at]);
-        if (words.length === 0) continue;
-        const index = quadCell(faces[at]);
-        const face = quadFace(faces[at]);
-        const key = keyAt(source, index, face, faces[at + 1], glass);
+function addSingleFaces(source, faces, glass) {
+    const { builder, origin, job } = source;
+    const addFace = builder.hasEffects ? addEffectFace : addPushedFace;
+    return overSingleFaces(job, faces, (words, quad, colour) => {
+        const index = quadCell(quad);
+        const face = quadFace(quad);
+        const key = keyAt(source, index, face, colour, glass);
         if (isWholeSquare(words, face)) {
             addSquares(source, index, face, 1, key);
-            continue;
+            return;
         }
         if (glass) countGlassTriangles(builder, regionOf(builder, key));
         const x = (origin[0] + (index & 31)) * UNITS;
         const y = (origin[1] + ((index >> 5) & 31)) * UNITS;
         const z = (origin[2] + (index >> 10)) * UNITS;
-        (builder.hasEffects ? addEffectFace : addPushedFace)(builder, words, face, key, x, y, z);
-    }
+        addFace(builder, words, face, key, x, y, z);
+    });
 }
 
 /** What a chunk's faces are read with. `job` is its MeshJob. */
 export const createSource = (builder, project, objectId, { origin, tiles }, job) => ({
     builder,
     job,
-    shapeOf: null,
     origin,
     tiles,
     shape: cutShape(project, objectId),
@@ -191,12 +189,8 @@ export function* gatherFaces(source, lists) {
     for (let part = 0; part < lists.length; part++) {
         const list = lists[part];
         if (list.length === 0) continue;
-        const glass = part >= 2;
-        const addSome = (from, to) => addShapedFaces(source, list, from, to, glass);
-        const adding =
-            PART_WORDS[part] === QUAD_WORDS
-                ? addQuads(source, list, glass)
-                : inBatches(list.length, addSome, FACES_A_STEP.shaped * QUAD_WORDS);
+        const addFaces = PART_WORDS[part] === QUAD_WORDS ? addQuads : addSingleFaces;
+        const adding = addFaces(source, list, part >= 2);
         yield* asPart(adding, part / lists.length, (part + 1) / lists.length);
     }
 }

@@ -2,11 +2,20 @@ import { inTurn } from '../../jobs.js';
 import { chunkJob, effectsOn } from '../../mesh/chunkJob.js';
 import { effectType } from '../../mesh/effects/index.js';
 import { hasCuts } from '../../cuts/cuts.js';
-import { forEachQuad, forEachTriangle } from '../../mesh/meshFormat.js';
+import { findFaces, meshChunk } from '../../mesh/meshChunk.js';
+import {
+    forEachQuad,
+    POSITION_STEPS,
+    quadCell,
+    quadFace,
+    VERTEX_WORDS,
+    vertexPoint,
+} from '../../mesh/meshFormat.js';
 import { boxToWorld, chunkBounds, joinBoxes, worldBox } from '../../project/bounds.js';
+import { cellAt } from '../../project/lattice.js';
 import { transformOf } from '../../project/transform.js';
 import { add, subtract } from '../../vector.js';
-import { overMeshBatches } from './meshBatches.js';
+import { overSingleFaces } from './singleFaces.js';
 import { isUnshaped, overChunks, someChunkHas } from '../overChunks.js';
 
 /** No push or effect moves a point farther than this from its block. */
@@ -23,26 +32,35 @@ const holds = (outer, inner) =>
         (axis) => outer.min[axis] <= inner.min[axis] && outer.max[axis] >= inner.max[axis],
     );
 
-/** The box round a chunk's mesh, from the chunk's origin, or null. */
-function meshBounds(mesh) {
+/** A job giving the box round a MeshJob's surface, from the chunk's origin, or null. */
+function* surfaceBounds(job) {
+    const [solidQuads, solidSingles, glassQuads, glassSingles] = findFaces(job);
+    yield 0;
     const min = [Infinity, Infinity, Infinity];
     const max = [-Infinity, -Infinity, -Infinity];
     const reach = (axis, low, high) => {
         if (low < min[axis]) min[axis] = low;
         if (high > max[axis]) max[axis] = high;
     };
-    forEachQuad(mesh, ({ cell, size, face }) => {
+    forEachQuad(meshChunk(job, [solidQuads, [], glassQuads, []]), ({ cell, size, face }) => {
         for (let axis = 0; axis < 3; axis++) {
             const low = face === 2 * axis ? cell[axis] + 1 : cell[axis];
             reach(axis, low, axis === face >> 1 ? low : low + size[axis]);
         }
     });
-    forEachTriangle(mesh, ({ points }) => {
-        for (let at = 0; at < 9; at++) {
-            const value = points[(at / 3) | 0][at % 3];
-            reach(at % 3, value, value);
+    const point = [0, 0, 0];
+    const reachFace = (words, quad) => {
+        const cell = cellAt([0, 0, 0], quadCell(quad));
+        for (let at = 0; at < words.length; at += VERTEX_WORDS) {
+            vertexPoint(words, at, quadFace(quad), point);
+            for (let axis = 0; axis < 3; axis++) {
+                const value = cell[axis] + point[axis] / POSITION_STEPS;
+                reach(axis, value, value);
+            }
         }
-    });
+    };
+    const singles = solidSingles.concat(glassSingles);
+    if (singles.length > 0) yield* overSingleFaces(job, singles, reachFace);
     return min[0] === Infinity ? null : { min, max };
 }
 
@@ -70,12 +88,9 @@ export function* surfaceSize(project, objects, wholeBlocks = false) {
             yield 0;
             if (holds(found, inWorld(subtract(min, stray), add(max, stray)))) return;
             const job = chunkJob(project, object.id, chunk.key, { plain: wholeBlocks });
-            yield* overMeshBatches(job, function* (mesh) {
-                const box = meshBounds(mesh);
-                const placed = box && inWorld(add(job.origin, box.min), add(job.origin, box.max));
-                found = joinBoxes(found, placed);
-                yield 1;
-            });
+            const box = yield* surfaceBounds(job);
+            const placed = box && inWorld(add(job.origin, box.min), add(job.origin, box.max));
+            found = joinBoxes(found, placed);
         });
     });
     return found && subtract(found.max, found.min);
