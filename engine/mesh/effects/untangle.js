@@ -1,6 +1,6 @@
 'worklet';
 
-import { add, clamp, cross, dot, length, subtract, times } from '../../vector.js';
+import { add, cross, dot, length, subtract, times } from '../../vector.js';
 import { POSITION_STEPS } from '../meshFormat.js';
 import { VERTEX_SIZE } from './faceMesh.js';
 
@@ -12,6 +12,8 @@ import { VERTEX_SIZE } from './faceMesh.js';
 const SLIVER_WIDTH = POSITION_STEPS / 8;
 // With more than this in one face, the warp itself has folded it.
 const MOST_ROLLED = 3;
+// A vertex is moved alone, or with the facets of the bevel round it.
+const PULL_RADII = [1, POSITION_STEPS / 4];
 
 const pointsIn = (values, stride) =>
     Array.from({ length: values.length / stride }, (_, at) =>
@@ -71,18 +73,24 @@ function repairsOf(rolled, { points, triangles }, before) {
             sides.set(`${names[a]} ${names[b]}`, { a, b, apex, triangle });
     }
     const sideOf = (a, b) => sides.get(`${names[a]} ${names[b]}`);
-    const isInside = (vertex) =>
-        [...sides.values()].every(({ a, b }) => names[a] !== names[vertex] || sideOf(b, a));
+    const border = new Set();
+    sides.forEach(({ a, b }) => sideOf(b, a) || border.add(names[a]));
 
-    /** The apex moves as the point opposite it on the straight side does. */
+    /** A vertex moves as the point opposite it on the line of the far side does. */
     function moveApex([a, b, apex]) {
-        if (!isInside(apex)) return [];
+        if (border.has(names[apex])) return [];
         const side = subtract(before[b], before[a]);
-        const share = clamp(dot(subtract(before[apex], before[a]), side) / dot(side, side), 0, 1);
-        const [first, second] = [a, b].map((at) => subtract(points[at], before[at]));
-        const shift = add(times(first, 1 - share), times(second, share)).map(Math.round);
-        const move = (point, at) => (names[at] === names[apex] ? add(before[at], shift) : point);
-        return [{ points: points.map(move), triangles }];
+        const share = dot(subtract(before[apex], before[a]), side) / dot(side, side);
+        const [first, second, own] = [a, b, apex].map((at) => subtract(points[at], before[at]));
+        const change = subtract(add(times(first, 1 - share), times(second, share)), own);
+        return PULL_RADII.map((radius) => {
+            const pulled = (point, at) => {
+                const pull = 1 - length(subtract(before[at], before[apex])) / radius;
+                if (pull <= 0 || border.has(names[at])) return point;
+                return add(point, times(change, pull).map(Math.round));
+            };
+            return { points: points.map(pulled), triangles };
+        });
     }
 
     function flipSide([a, b, apex]) {

@@ -1,12 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { runToEnd } from '../../../engine/jobs.js';
 import { paletteIndex } from '../../../engine/project/palette.js';
+import { smoothAll } from '../../../engine/smooth/smoothAll.js';
 import { add, dot, length, subtract } from '../../../engine/vector.js';
 import { bevel, roughen, shapedTriangles } from '../../support/effectSurface.js';
 import { openBoxes, openSpans, storedCells, setBlock } from '../../support/projects.js';
 import { surfaceTriangles } from '../../support/pushedSurface.js';
-import { push, randomPushedModel } from '../../support/pushes.js';
+import { push, randomPushedModel, slope } from '../../support/pushes.js';
 import { seededRandom } from '../../support/random.js';
 import { openSolid } from '../../support/shapes.js';
 import { openEdges, volumeWithin } from '../../support/triangles.js';
@@ -161,6 +163,23 @@ test('slivers that the usual Roughen would roll over are mended, and the surface
             if (stackWith === alone) assertFacingOut(model, triangles, `${number}`);
         }
     }
+});
+
+test('two usual Roughens roll nothing over on plain, sloped or smoothed blocks, bevelled or not', () => {
+    const twice = (rough) => [rough, rough];
+    const bevelled = (rough) => [bevel(0.15), rough, rough];
+    for (let seed = 1; seed <= 4; seed++) {
+        const { between, next } = seededRandom(seed);
+        const roof = openSpans([0, 0, 0, 4, 2, 3]);
+        slope(roof, [0, 1, 0], '+y-x', 'y1', { run: between(1, 4), reach: 'ring' });
+        const radius = 1.5 + 0.7 * next();
+        const ball = openSolid(2, (...cell) => Math.hypot(...cell) <= radius);
+        ball.document.run('smooth', (edit) => runToEnd(smoothAll(edit, ball.objectId)));
+        for (const model of [scatteredBlocks(seededRandom(seed)), roof, ball])
+            assert.deepEqual(rolledWidths(model, seed % 2 ? twice : bevelled, seed, 0.08), []);
+    }
+    // This has a sliver that cannot be mended without the bevel's facets round it.
+    assert.deepEqual(rolledWidths(randomPushedModel(45), bevelled, 45, 0.08), []);
 });
 
 test('a bevel stops short of a corner that lies part of the way along an edge', () => {
