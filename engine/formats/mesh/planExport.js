@@ -11,6 +11,7 @@ import { createScratch } from './chunkCorners.js';
 import { createSource, gatherFaces } from './gatherFaces.js';
 import { costOf, PLANNED_BYTES, TILE_BYTES, tooLarge } from './memoryBudget.js';
 import { createMeshBuilder } from './meshBuilder.js';
+import { shapesSlowly } from './singleFaces.js';
 import { filledChunks } from '../overChunks.js';
 
 // Estimates an export's memory from some faces of some chunks, so that a refusal comes at once.
@@ -21,6 +22,7 @@ const TILE_LIMIT = 300000;
 const BLOCK_BYTES = { plain: 3000, withEffects: 50000 };
 
 const FACES_A_SAMPLE = 24;
+const SLOW_FACES_A_SAMPLE = 4;
 const [FEWEST_SAMPLES, MOST_SAMPLES] = [6, 48];
 
 // Steps of the golden ratio spread any number of samples evenly, and fall in with no grid.
@@ -58,24 +60,29 @@ function* costOfTiles(chunks, palette, padding) {
     return all.length * (TILE_BYTES + bytes / Math.max(1, count));
 }
 
-function someQuads(words) {
+/** Each `turn` goes on from the last, so that a few faces of many chunks are a fair sample. */
+function someQuads(words, count, turn) {
     const size = PART_WORDS[0];
-    if (words.length <= size * FACES_A_SAMPLE) return words;
-    return Array.from({ length: FACES_A_SAMPLE }, (_, step) => {
-        const at = size * spread(step, words.length / size);
+    if (words.length <= size * count) return words;
+    return Array.from({ length: count }, (_, step) => {
+        const at = size * spread(turn * count + step, words.length / size);
         return words.slice(at, at + size);
     }).flat();
 }
 
 /** A job giving a chunk's cost with normals on its effects, and without. */
-function* sampleChunk(project, { objectId, chunk, copies }, shared, fileBytes) {
+function* sampleChunk(project, { objectId, chunk, copies }, shared, fileBytes, turn) {
     const job = chunkJob(project, objectId, chunk.key, { borrows: true });
     const costs = [0, 0];
     const lists = findFaces(job);
     for (const [part, words] of lists.entries()) {
         if (words.length === 0) continue;
         yield 0;
-        const quads = someQuads(words);
+        const quads = someQuads(
+            words,
+            shapesSlowly(job) ? SLOW_FACES_A_SAMPLE : FACES_A_SAMPLE,
+            turn,
+        );
         const some = lists.map((_, at) => (at === part ? quads : []));
         const builder = createMeshBuilder({ ...shared, hasEffects: job.effects.length > 0 });
         yield* asPart(
@@ -135,7 +142,7 @@ export function* planExport(project, groups, { padding, fileBytes, hasInstances 
     const samples = [];
     for (let step = 0; ; step++) {
         const [next] = chunks.splice(spread(step, chunks.length), 1);
-        samples.push(yield* sampleChunk(project, next, shared, fileBytes));
+        samples.push(yield* sampleChunk(project, next, shared, fileBytes, step));
         if (samples.length < fewest) continue;
         const [full, bare] = [0, 1].map((at) =>
             extrapolate(

@@ -4,10 +4,12 @@ import { PART_WORDS } from '../../mesh/meshFormat.js';
 
 const QUAD_WORDS = PART_WORDS[0];
 
-/** An effect takes milliseconds over a face of a new shape, and longer if that is pushed. */
-function facesAStep({ effects, corners }) {
-    if (effects.length === 0) return 64;
-    return corners.length > 0 ? 1 : 6;
+/** An effect takes milliseconds over a face of a new shape, and pushes make most faces new. */
+export const shapesSlowly = ({ effects, corners }) => effects.length > 0 && corners.length > 0;
+
+function facesAStep(job) {
+    if (job.effects.length === 0) return 64;
+    return shapesSlowly(job) ? 1 : 6;
 }
 
 /**
