@@ -51,6 +51,12 @@ function valueOf(site, u, t) {
     return most;
 }
 
+function leastOf(sites, u, t) {
+    let least = Infinity;
+    for (let at = 0; at < sites.length; at++) least = Math.min(least, valueOf(sites[at], u, t));
+    return least;
+}
+
 /** A job that gives a quadtree whose leaves hold the sites that may be nearest, within `radius`. */
 function* tileOf(sites, u, t, half, radius) {
     if (sites.length < 2) return { sites };
@@ -99,18 +105,14 @@ export function* rimDistance(sides, radius) {
         return tile.sites;
     }
 
-    function distanceAt(u, t) {
-        const near = sitesAt(u, t);
-        let least = Infinity;
-        for (let at = 0; at < near.length; at++) least = Math.min(least, valueOf(near[at], u, t));
-        return least;
-    }
+    const distanceAt = (u, t) => leastOf(sitesAt(u, t), u, t);
 
     function spotAt(u, t) {
-        const distance = distanceAt(u, t);
+        const near = sitesAt(u, t);
+        const distance = leastOf(near, u, t);
         const found = [];
-        for (const site of sitesAt(u, t)) {
-            if (valueOf(site, u, t) > distance + EPSILON) continue;
+        for (const site of near) {
+            if (near.length > 1 && valueOf(site, u, t) > distance + EPSILON) continue;
             // On the rim itself all of a site's facets meet, and only a side's own is on the roof.
             for (const facet of distance < EPSILON ? site.slice(0, isMitre(site) ? 0 : 1) : site) {
                 if (facetValue(facet, u, t) < distance - EPSILON) continue;

@@ -27,12 +27,12 @@ export function ringCorners(frame, field, roof, profile) {
     /** A RingCorner, with how far it is outside the roof as its `excess`. */
     function cornerAt(u, t, w) {
         const from = frame.position(u, t, w);
-        const { spot: below, isOnWall } = lineAt(u, t);
+        const { spot: below, crest, isOnWall } = lineAt(u, t);
         const isInLine = below.u === from[U] && below.t === from[T];
         const spot = isInLine ? below : roof.spotAt(from[U], from[T]);
         const excess = profile.depthAt(spot.distance) - from[W];
         const foot = isOnWall ? frame.position(u, t, w + Math.ceil(excess / STEPS)) : null;
-        return { at: [u, t, w], from, spot, foot, excess };
+        return { at: [u, t, w], from, spot, foot, excess, isPlain: spot === crest };
     }
 
     /** Those of a corner's positions that it can reach, or else the last. */

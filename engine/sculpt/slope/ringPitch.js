@@ -14,6 +14,7 @@ import { EPSILON } from './rimDistance.js';
  * @property {number[]} at - Its u, t and w.
  * @property {number[]} from - Where it stands.
  * @property {import('./climb.js').Spot} spot - The same in plan.
+ * @property {boolean} isPlain - Whether it is known to have no crease to slide onto.
  * @property {?number[]} foot - If it is on a wall, the next corner down it that is inside the roof.
  *
  * @typedef {object} Pitch Each function gives a RingCorner's positions on the roof, the best first.
@@ -51,14 +52,14 @@ export function shallowPitch(roof, { depthAt, contourAt, top }) {
         return heading === null ? spot : walked(roof, spot, heading, -back / heading.rate);
     }
 
-    function slid({ from, spot }) {
+    function slid({ from, spot, isPlain }) {
         const goal = contourAt(from[W]);
         // The edge of the flat top is a crease too.
         const edge = from[W] === top ? climbToContour(roof, spot, goal) : null;
         const isNear =
             edge &&
             Math.max(Math.abs(edge.u - spot.u), Math.abs(edge.t - spot.t)) < STEPS - EPSILON;
-        return steppedAside(isNear ? edge : climbToCrease(roof, spot, goal));
+        return steppedAside(isNear ? edge : isPlain ? spot : climbToCrease(roof, spot, goal));
     }
 
     // A wall may lean, and where it rises above the eave its corners must keep to it.
@@ -98,7 +99,7 @@ export function steepPitch(roof, { rise, depthAt, contourAt }, wallAt) {
             ? onRoof(from, spot, from[W] - MOST_SNAP)
             : onLevel(from, backOnLine(corner, spot));
         // On a ridge that is not steep itself, the roof is nearer below than along it.
-        const crest = climbToCrease(roof, corner.spot, goal);
+        const crest = corner.isPlain ? corner.spot : climbToCrease(roof, corner.spot, goal);
         const isOnRidge = crest.facets.length > 1 && headingAt(roof, crest)?.rate * rise <= 1;
         return isOnRidge ? [onRoof(from, crest), level] : [level];
     }
