@@ -185,7 +185,8 @@ export function packMesh(lists, shapeOf) {
     return mesh;
 }
 
-function forEachItem(mesh, parts, visit) {
+/** Calls `visit(start, isGlass)` for each quad or triangle of these parts. */
+export function forEachItem(mesh, parts, visit) {
     for (const part of parts) {
         const start = partStart(mesh, part);
         for (let item = 0; item < mesh[part]; item++) {
@@ -207,30 +208,5 @@ export function forEachQuad(mesh, visit) {
         size[WIDTH_AXES[face >> 1]] = quadWidth(word);
         size[HEIGHT_AXES[face >> 1]] = quadHeight(word);
         visit({ cell: cellAt([0, 0, 0], quadCell(word)), size, face, colour: mesh[at + 1], glass });
-    });
-}
-
-/**
- * Calls `visit({ points, uvs, cell, face, colour, glass })` for each triangle of a pushed face or
- * an effect. The three points are in blocks from the chunk's origin, anticlockwise from outside,
- * and the three uvs in texels of the tile on that `face` of `cell`.
- */
-export function forEachTriangle(mesh, visit) {
-    forEachItem(mesh, [1, 3], (start, glass) => {
-        const vertices = [0, 1, 2].map((vertex) => start + vertex * VERTEX_WORDS);
-        const cell = cellAt([0, 0, 0], quadCell(triangleQuad(mesh, start)));
-        const face = quadFace(triangleQuad(mesh, start));
-        const inBlocks = (steps, axis) => cell[axis] + steps / POSITION_STEPS;
-        visit({
-            points: vertices.map((at) => vertexPoint(mesh, at, face, [0, 0, 0]).map(inBlocks)),
-            uvs: vertices.map((at) => [
-                (vertexUv(mesh, at) & 0xffff) / UV_STEPS,
-                (vertexUv(mesh, at) >>> 16) / UV_STEPS,
-            ]),
-            cell,
-            face,
-            colour: triangleColour(mesh, start),
-            glass,
-        });
     });
 }

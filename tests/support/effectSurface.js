@@ -1,9 +1,10 @@
 import { EFFECT_MARGIN } from '../../engine/mesh/effects/index.js';
 import { createEffectShaper } from '../../engine/mesh/effects/shaper.js';
-import { FACE_SHIFT, forEachTriangle, packMesh } from '../../engine/mesh/meshFormat.js';
+import { FACE_SHIFT, packMesh } from '../../engine/mesh/meshFormat.js';
 import { cellIndex, FACE_NORMALS } from '../../engine/project/lattice.js';
 import { cutShape, GLASS, SOLID } from '../../engine/project/shape.js';
 import { add } from '../../engine/vector.js';
+import { forEachTriangle } from './meshTriangles.js';
 import { storedCells } from './projects.js';
 import { areaNormal } from './triangles.js';
 

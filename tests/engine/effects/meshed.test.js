@@ -3,7 +3,6 @@ import { test } from 'node:test';
 
 import { chunkJob } from '../../../engine/mesh/chunkJob.js';
 import { meshChunk } from '../../../engine/mesh/meshChunk.js';
-import { forEachTriangle } from '../../../engine/mesh/meshFormat.js';
 import { volumeOf } from '../../../engine/project/project.js';
 import {
     addEffect,
@@ -13,6 +12,7 @@ import {
 } from '../../../engine/tree/effects.js';
 import { add } from '../../../engine/vector.js';
 import { shapedTriangles } from '../../support/effectSurface.js';
+import { forEachTriangle } from '../../support/meshTriangles.js';
 import { contentsOf } from '../../support/projects.js';
 import { randomPushedModel } from '../../support/pushes.js';
 import { openEdges } from '../../support/triangles.js';

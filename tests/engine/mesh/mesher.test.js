@@ -3,13 +3,14 @@ import { test } from 'node:test';
 
 import { chunkJob } from '../../../engine/mesh/chunkJob.js';
 import { meshChunk } from '../../../engine/mesh/meshChunk.js';
-import { forEachQuad, forEachTriangle } from '../../../engine/mesh/meshFormat.js';
+import { forEachQuad } from '../../../engine/mesh/meshFormat.js';
 import { FACE_CORNERS, FACE_NORMALS, packOffset } from '../../../engine/project/lattice.js';
 import { paletteIndex } from '../../../engine/project/palette.js';
 import { volumeOf } from '../../../engine/project/project.js';
 import { cutShape, EMPTY, GLASS } from '../../../engine/project/shape.js';
 import { faceShape } from '../../../engine/geometry/faceShape.js';
 import { add, times } from '../../../engine/vector.js';
+import { forEachTriangle } from '../../support/meshTriangles.js';
 import { openBoxes, setBlock } from '../../support/projects.js';
 import { seededRandom } from '../../support/random.js';
 
