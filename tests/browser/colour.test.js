@@ -37,10 +37,8 @@ test("a phone's palette is imported, edited, used Everywhere and kept with the p
     await app.see('3 colours');
     await artist.press('Colour #112233');
     await artist.type('Hex colour', '445566');
-    await app.field('Hex colour').press('Enter');
     await artist.press('Replace swatch');
     await artist.type('Hex colour', 'ffee00');
-    await app.field('Hex colour').press('Enter');
     await artist.press('Add to palette');
     await artist.press('Move swatch left');
     assert.deepEqual(await paletteShown(app), ['#445566', '#20c040', '#ffee00', '#aa00ff']);

@@ -12,7 +12,7 @@ import { useWindowSize } from '../../../hooks/useWindowSize.js';
 import Popover from '../Controls/Popover.js';
 import { usePaintPanel } from '../Paint/usePaintPanel.js';
 import ColourMixer from './ColourMixer.js';
-import HexField from './HexField.js';
+import HexField, { useHexEntry } from './HexField.js';
 import KeepColourButtons from './KeepColourButtons.js';
 import MaterialChoice from './MaterialChoice.js';
 import PaletteEditor from './PaletteEditor.js';
@@ -23,6 +23,16 @@ const MODEL_COLOUR_LIMIT = 256;
 const WIDTH = COLUMNS * TOUCH_SIZE;
 // On a phone, low enough that the palette shows beneath, as a sign that there is more.
 const MIXER_HEIGHT = { phone: 84, tablet: 140 };
+
+function HexRow({ document }) {
+    const { field, rgb } = useHexEntry();
+    return (
+        <View style={styles.row}>
+            <HexField field={field} style={styles.hex} />
+            <KeepColourButtons document={document} rgb={rgb} />
+        </View>
+    );
+}
 
 /** A narrow column at the side, so that the model stays in sight. */
 export default function ColourPicker({ stage: { document } }) {
@@ -40,10 +50,7 @@ export default function ColourPicker({ stage: { document } }) {
     return (
         <Popover aside width={WIDTH + 2 * GAP.medium}>
             <View style={styles.top}>
-                <View style={styles.row}>
-                    <HexField style={styles.hex} />
-                    <KeepColourButtons document={document} />
-                </View>
+                <HexRow document={document} />
                 <ColourMixer width={WIDTH} height={MIXER_HEIGHT[isPhone ? 'phone' : 'tablet']} />
                 {withMaterials && <MaterialChoice />}
             </View>

@@ -12,10 +12,15 @@ function chooseHex(text) {
     chooseColour({ rgb });
 }
 
-export default function HexField({ style }) {
+/** The field's props, and `rgb`: the colour in hand, or the one that is being typed to replace it. */
+export function useHexEntry() {
+    const inHand = useToolStore((state) => state.rgb);
+    const field = useCommittedText(toHex(inHand).toUpperCase(), chooseHex);
+    return { field, rgb: parseHex(field.value) ?? inHand };
+}
+
+export default function HexField({ field, style }) {
     const { t } = useTranslation();
-    const rgb = useToolStore((state) => state.rgb);
-    const field = useCommittedText(toHex(rgb).toUpperCase(), chooseHex);
     return (
         <TextField
             label={t('editor.colour.hex')}

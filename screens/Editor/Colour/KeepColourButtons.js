@@ -9,11 +9,10 @@ import { changeSwatches, useChosenSwatch, useSwatches } from './paletteActions.j
 const markCurrent = () => useToolStore.setState(({ rgb }) => ({ swatch: rgb }));
 
 /** Puts a mixed colour in the palette: at its end, or in place of the swatch that it came from. */
-export default function KeepColourButtons({ document }) {
+export default function KeepColourButtons({ document, rgb }) {
     const { t } = useTranslation();
     const swatches = useSwatches(document);
     const chosen = useChosenSwatch(swatches);
-    const rgb = useToolStore((state) => state.rgb);
     const isNew = !swatches.includes(rgb);
     useEffect(() => {
         markCurrent();
