@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import IconButton from '../../../components/IconButton.js';
-import { TOUCH_SIZE } from '../../../constants/index.js';
+import { GAP, TOUCH_SIZE } from '../../../constants/index.js';
 import { togglePopover, useEditorStore } from '../../../data/store/editorStore.js';
 import { useToolStore } from '../../../data/store/toolStore.js';
 import { clamp } from '../../../engine/vector.js';
@@ -11,6 +11,8 @@ import OptionPanel from '../Controls/OptionPanel.js';
 import ColourPicker from './ColourPicker.js';
 import { chooseSwatch, useChosenSwatch, useSwatches } from './paletteActions.js';
 import SwatchRow from './SwatchRow.js';
+
+const widthFor = (swatchCount) => (swatchCount + 1) * TOUCH_SIZE + 3 * GAP.tiny;
 
 /** The colour picker's button, and the strip of the project's palette. */
 export default function SwatchBar({ stage }) {
@@ -20,6 +22,8 @@ export default function SwatchBar({ stage }) {
     const current = useToolStore((state) => state.rgb);
     const isPicking = useEditorStore((state) => state.popover === ColourPicker);
     const place = swatches.indexOf(current);
+    // A colour that is not in the palette leads the strip.
+    const maxWidth = widthFor(swatches.length + (place < 0 ? 1 : 0));
     const strip = useRef(null);
     const scrolled = useRef(0);
     const [width, setWidth] = useState(0);
@@ -33,7 +37,7 @@ export default function SwatchBar({ stage }) {
     }, [current, place, width]);
 
     return (
-        <OptionPanel style={styles.panel}>
+        <OptionPanel style={[styles.panel, { maxWidth }]}>
             <IconButton
                 small
                 icon="palette"
@@ -63,5 +67,6 @@ export default function SwatchBar({ stage }) {
 }
 
 const styles = StyleSheet.create({
-    panel: { flexShrink: 1 },
+    // It takes what the bar has left, and in one that wraps, a new row rather than under three.
+    panel: { flexGrow: 1, flexShrink: 1, flexBasis: widthFor(3), flexWrap: 'nowrap' },
 });

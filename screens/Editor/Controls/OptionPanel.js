@@ -9,5 +9,12 @@ export default function OptionPanel({ style, ...rest }) {
 }
 
 const styles = StyleSheet.create({
-    panel: { flexDirection: 'row', alignItems: 'center', padding: GAP.tiny, gap: GAP.tiny },
+    panel: {
+        maxWidth: '100%',
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        padding: GAP.tiny,
+        gap: GAP.tiny,
+    },
 });

@@ -6,8 +6,8 @@ import { useToolInHand } from '../tools/index.js';
 import Stack from './Stack.js';
 
 /**
- * The bar under the viewport: the options of the tool in hand, and then of its mode. If there is
- * room, it keeps clear of so many `covered` points at its right.
+ * The bar under the viewport: the options of the tool in hand, and then of its mode. It keeps
+ * clear of so many `covered` points at its right, in two rows if it must.
  */
 export default function ToolOptions({ stage, covered = 0 }) {
     const { levels, mirrors, layout } = useToolInHand();
@@ -17,16 +17,14 @@ export default function ToolOptions({ stage, covered = 0 }) {
             return Part && <Part key={tool.id} stage={stage} tool={tool} />;
         });
     return (
-        <Stack row style={styles.bar}>
+        <Stack row style={[styles.bar, covered > 0 && { marginRight: covered, flexWrap: 'wrap' }]}>
             {mirrors && <MirrorOptions hasSwitch={!layout} />}
             {partsOf('Options')}
             {partsOf('LastOptions')}
-            {covered > 0 && <Stack style={[styles.room, { width: covered }]} />}
         </Stack>
     );
 }
 
 const styles = StyleSheet.create({
     bar: { justifyContent: 'center', gap: GAP.tiny },
-    room: { flexShrink: 1000 },
 });
