@@ -1,12 +1,13 @@
 import { useRef } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
-import { GAP, INK, TOUCH_SIZE } from '../constants/index.js';
+import { DISABLED_OPACITY, GAP, INK, TOUCH_SIZE } from '../constants/index.js';
 import { clamp } from '../engine/vector.js';
 import { useSidewaysResponder } from '../hooks/useDragResponder.js';
 import Caption from './Caption.js';
 
 const KNOB_WIDTH = 16;
+const INLINE_CAPTION_WIDTH = 108;
 const STEPS_BY_KEY = { ArrowRight: 1, ArrowUp: 1, ArrowLeft: -1, ArrowDown: -1 };
 const STEPS_BY_ACTION = { increment: 1, decrement: -1 };
 const ACTIONS = Object.keys(STEPS_BY_ACTION).map((name) => ({ name }));
@@ -14,7 +15,7 @@ const ACTIONS = Object.keys(STEPS_BY_ACTION).map((name) => ({ name }));
 /**
  * Every drag, tap or key press calls `onStart()`, then `onChange(value)` for each new value, then
  * `onEnd(value)`. `valueText` is how the value reads in the caption, which `inline` puts
- * beside the track.
+ * beside the track. An inline slider's `style` may narrow it.
  */
 export default function Slider({
     label,
@@ -24,6 +25,7 @@ export default function Slider({
     max,
     step = 1,
     inline,
+    disabled,
     onStart,
     onChange,
     onEnd,
@@ -54,7 +56,7 @@ export default function Slider({
     });
 
     function nudge(steps) {
-        if (steps === undefined) return;
+        if (steps === undefined || disabled) return;
         const next = snap(value + steps * step);
         onStart?.();
         onChange(next);
@@ -62,13 +64,17 @@ export default function Slider({
     }
 
     return (
-        <View style={[inline && styles.inline, style]} {...responder.parent}>
+        <View
+            style={[inline && styles.inline, disabled && styles.disabled, style]}
+            {...responder.parent}
+        >
             <Caption label={label} value={valueText} />
             <View
                 accessible
                 role="slider"
                 tabIndex={0}
                 aria-label={label}
+                aria-disabled={disabled}
                 aria-valuetext={valueText}
                 // Devices take only whole numbers here, and read the text instead.
                 {...Platform.select({
@@ -93,9 +99,10 @@ export default function Slider({
 }
 
 const styles = StyleSheet.create({
-    inline: { width: 236, flexDirection: 'row', alignItems: 'center', paddingLeft: GAP.tiny },
+    inline: { width: 236, height: TOUCH_SIZE, justifyContent: 'center', paddingLeft: GAP.tiny },
     // The track keeps its place as the caption grows.
-    inlineTrack: { width: 128, marginLeft: 'auto' },
+    inlineTrack: { position: 'absolute', left: INLINE_CAPTION_WIDTH, right: 0 },
+    disabled: { opacity: DISABLED_OPACITY, pointerEvents: 'none' },
     touchArea: {
         height: TOUCH_SIZE,
         minWidth: 2 * TOUCH_SIZE,

@@ -82,6 +82,7 @@ export default {
 
     lettering: 'Lettering',
     editLettering: 'Edit lettering',
+    textSizes: 'Lettering size',
     textSize: '{{size}} texels high',
     turn: 'Turn',
     apply: 'Apply',

@@ -18,7 +18,8 @@ export default function LightFields({ form, disabled }) {
                 valueText={t('render.degrees', { degrees: sunTurn })}
                 {...RENDER_RANGES.sunTurn}
                 step={SUN_STEP}
-                onChange={(value) => disabled || form.choose('sunTurn', value)}
+                disabled={disabled}
+                onChange={(value) => form.choose('sunTurn', value)}
             />
             <Toggle
                 label={t('render.groundShadow')}

@@ -38,7 +38,7 @@ function measureButtons() {
     };
 }
 
-test("no phone's bar covers another button, and those of Fill and Gradient leave room for swatches", async (t) => {
+test("no phone's bar covers another button, and those of Paint leave room for swatches", async (t) => {
     const { app } = await openArtist({ test: t, size: 'phone', touch: true });
     for (const name of ['Mirror', 'Mirror settings', 'Mirror along Y', 'Mirror along Z', 'Close'])
         await app.press(name);
@@ -48,6 +48,8 @@ test("no phone's bar covers another button, and those of Fill and Gradient leave
         [['Select', 'Select mode', 'Blocks'], 0],
         [['Paint', 'Fill'], 5],
         [['More tools', 'Gradient'], 4],
+        [['Line'], 2],
+        [['Text', 'Close'], 2],
     ]) {
         for (const window of [SMALLEST_PHONE, WINDOWS.phone]) {
             await app.page.setViewportSize(window);
@@ -92,6 +94,19 @@ test('in the smallest windows the colour and tools stay in reach, and the status
     await waitUntilInReach(app, 'Pink');
     await app.mouse.wheel({ x: 300, y: 345 }, -1000);
     await waitUntilInReach(app, 'Orange');
+});
+
+test("a sheet covers none of the smallest tablet's bar", async (t) => {
+    const { app } = await openArtist({ test: t, touch: true });
+    await app.page.setViewportSize(TABLET_WINDOW);
+    await app.press('Layers');
+    for (const [presses, last] of [
+        [['Select', 'Blocks'], 'Make object'],
+        [['Push', 'Mirror'], 'Ring'],
+    ]) {
+        for (const name of presses) await app.press(name);
+        for (const name of [last, 'Back', 'Add layer']) await waitUntilInReach(app, name);
+    }
 });
 
 test('a swipe to the right over the controls does not leave the page', async (t) => {

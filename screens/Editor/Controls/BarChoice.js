@@ -33,10 +33,11 @@ function FoldedChoice({ name, options, value, onChange }) {
     const isOpen = useEditorStore(showsOptions);
     useEffect(() => useFolded.setState({ options, value, onChange }), [options, value, onChange]);
     useEffect(() => closeOptions, []);
+    const { label, text = label } = options.find((option) => option.value === value);
     return (
         <LabelButton
             label={name}
-            text={`${options.find((option) => option.value === value).label}…`}
+            text={`${text}…`}
             selected={isOpen}
             onPress={() => togglePopover(FoldedOptions)}
         />

@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import ChoiceRow from '../../../components/ChoiceRow.js';
 import IconButton from '../../../components/IconButton.js';
 import { togglePopover, useEditorStore } from '../../../data/store/editorStore.js';
 import { usePaintStore } from '../../../data/store/paintStore.js';
 import { beginText } from '../../../engine/paint/index.js';
+import BarChoice from '../Controls/BarChoice.js';
 import OptionPanel from '../Controls/OptionPanel.js';
 import { place } from '../tools/paint/placement.js';
 import LetteringPopover from './LetteringPopover.js';
@@ -13,6 +13,8 @@ import PlacementButtons from './PlacementButtons.js';
 import { useLettering } from './useLettering.js';
 
 const SIZES = [8, 16];
+// Enough for both, Mirror's axes and four swatches.
+const ROOM_FOR_SIZES = 660;
 
 /** Lettering shows as it is typed: where it was put, or else on the face last touched. */
 function showLettering(document, next) {
@@ -40,7 +42,9 @@ export default function TextOptions({ stage: { document } }) {
                 selected={isEditing}
                 onPress={() => togglePopover(LetteringPopover)}
             />
-            <ChoiceRow
+            <BarChoice
+                name={t('paint.textSizes')}
+                foldsUnder={ROOM_FOR_SIZES}
                 options={SIZES.map((value) => ({
                     value,
                     text: String(value),
