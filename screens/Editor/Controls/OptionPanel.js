@@ -13,6 +13,7 @@ const styles = StyleSheet.create({
         maxWidth: '100%',
         flexDirection: 'row',
         flexWrap: 'wrap',
+        alignContent: 'center',
         alignItems: 'center',
         padding: GAP.tiny,
         gap: GAP.tiny,
