@@ -1,5 +1,5 @@
 import { cellIndex, chunkKeyAt, HEIGHT_AXES, WIDTH_AXES } from '../project/lattice.js';
-import { wordRow, wordStart } from './planeBitset.js';
+import { ROW, wordRow, wordStart } from './planeBitset.js';
 
 // Coordinates in the lattice planes that lie square to one axis. A point in such a plane
 // is `a` along its first axis, `b` along its second, and a `level` along the axis itself.
@@ -52,19 +52,36 @@ export function latticePlane(axis) {
         };
     }
 
-    /** Which of a word's cells are filled, where `rowsOf(chunk)` gives a chunk's rows. */
-    function filledBits(chunks, rowsOf, key, level) {
-        const { chunkKey, index } = wordAt(key, level);
-        const chunk = chunks.get(chunkKey);
-        if (chunk === undefined || chunk.count === 0) return 0;
-        const rows = rowsOf(chunk);
-        const row = index >> 5;
-        if (first === 0) return rows[row];
-        let bits = 0;
-        for (let y = 0, x = index & 31; y < 32; y++) bits |= ((rows[row + y] >>> x) & 1) << y;
-        return bits;
+    /**
+     * Gives the function from a word's key to which of its cells are filled at `level`. It asks
+     * `rowsOf(chunk)` for each chunk's rows once, so it holds only until the blocks change.
+     */
+    function filledReader(chunks, rowsOf, level) {
+        const rowStep = second === 1 ? 1 : 32;
+        const slices = new Map();
+
+        function sliceAt(firstKey) {
+            const { chunkKey, index } = wordAt(firstKey, level);
+            const chunk = chunks.get(chunkKey);
+            const slice = chunk?.count > 0 ? { rows: rowsOf(chunk), start: index >> 5 } : null;
+            slices.set(firstKey, slice);
+            return slice;
+        }
+
+        return (key) => {
+            const within = wordRow(key) & 31;
+            let slice = slices.get(key - within * ROW);
+            if (slice === undefined) slice = sliceAt(key - within * ROW);
+            if (slice === null) return 0;
+            const { rows } = slice;
+            const row = slice.start + within * rowStep;
+            if (first === 0) return rows[row];
+            let bits = 0;
+            for (let y = 0, x = level & 31; y < 32; y++) bits |= ((rows[row + y] >>> x) & 1) << y;
+            return bits;
+        };
     }
 
     // `indexShift` turns a bit's number into a step in a chunk's indexes.
-    return { axis, first, second, indexShift: 5 * first, locate, wordAt, filledBits };
+    return { axis, first, second, indexShift: 5 * first, locate, wordAt, filledReader };
 }

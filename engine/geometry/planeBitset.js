@@ -97,8 +97,8 @@ export function floodFill([a, b], roomAt, limit, unfound = new Map()) {
     for (let count = 0; waiting.length > 0;) {
         const seeds = waiting.pop();
         const key = waiting.pop();
-        if (!unfound.has(key)) unfound.set(key, roomAt(key));
-        const room = unfound.get(key);
+        let room = unfound.get(key);
+        if (room === undefined) unfound.set(key, (room = roomAt(key)));
         if ((seeds & room) === 0) continue;
         const bits = runsTouching(seeds, room);
         count += countBits(bits);

@@ -34,11 +34,12 @@ function withinLimit(found) {
 }
 
 /** For a word's key: its cells that are `filled` in the element's plane, and those `exposed`. */
-function wordReader(project, { objectId, cell, sides }, { axis, filledBits }) {
+function wordReader(project, { objectId, cell, sides }, { axis, filledReader }) {
     const { chunks } = volumeOf(project, objectId);
     const rowsOf = (chunk) => rowsAfterCuts(project, objectId, chunk);
-    const filled = (key, step = 0) => filledBits(chunks, rowsOf, key, cell[axis] + step);
-    return { filled, exposed: (key) => filled(key) & ~filled(key, sides[axis]) };
+    const filled = filledReader(chunks, rowsOf, cell[axis]);
+    const covered = filledReader(chunks, rowsOf, cell[axis] + sides[axis]);
+    return { filled, exposed: (key) => filled(key) & ~covered(key) };
 }
 
 /** The cells of the flat face that holds the element and lies in `plane`, or null past the limit. */
@@ -115,8 +116,12 @@ export function rimOf(project, element, plane) {
     const cells = withinLimit((isEave ? eaveFaces : exposedFaces)(project, element, plane));
     const { filled } = wordReader(project, element, plane);
     // Most words of a wide face are far from its rim.
-    const isInner = (key) =>
-        AROUND.every((step) => cells.get(key + step[0] + step[1] * ROW) === -1);
+    const isInner = (key) => {
+        for (let at = 0; at < AROUND.length; at++) {
+            if (cells.get(key + AROUND[at][0] + AROUND[at][1] * ROW) !== -1) return false;
+        }
+        return true;
+    };
     const outer = masked(cells, (key) => (cells.get(key) === -1 && isInner(key) ? 0 : -1));
     const border = masked(dilate(outer, AROUND), (key) => ~cells.get(key));
     const gaps = masked(border, (key) => ~filled(key));

@@ -50,9 +50,10 @@ function offsetReader(chunks, { wordAt, indexShift }, level) {
  */
 export function* reshapedBlocks(project, objectId, corners) {
     const { plane, sets } = corners;
-    const { axis, first, second, filledBits } = plane;
+    const { axis, first, second, filledReader } = plane;
     const { chunks } = volumeOf(project, objectId);
     const readers = [-1, 0, 1].map((step) => offsetReader(chunks, plane, corners.level + step));
+    const filled = [0, 1].map((below) => filledReader(chunks, storedRows, corners.level - below));
     const groups = new Map();
     const offsets = [0, 0, 0, 0, 0, 0, 0, 0];
 
@@ -82,7 +83,7 @@ export function* reshapedBlocks(project, objectId, corners) {
     function groupWord(columns, key) {
         const moves = sets.map(({ bitset }) => SQUARE.map((step) => bitsBeside(bitset, key, step)));
         for (let below = 0; below < 2; below++) {
-            let left = columns & filledBits(chunks, storedRows, key, corners.level - below);
+            let left = columns & filled[below](key);
             if (left === 0) continue;
             const low = readers[1 - below];
             const high = readers[2 - below];

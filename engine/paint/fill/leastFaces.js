@@ -67,9 +67,9 @@ export function* leastFaces(project, { surface, x, y, z, direction }, crossesEdg
         const [cell, facing] = waiting.pop();
         const plane = planes[facing >> 1];
         const level = cell[plane.axis];
-        const exposed = (key) =>
-            plane.filledBits(chunks, bareRows, key, level) &
-            ~plane.filledBits(chunks, shownRows, key, level + (facing & 1 ? -1 : 1));
+        const bare = plane.filledReader(chunks, bareRows, level);
+        const covered = plane.filledReader(chunks, shownRows, level + (facing & 1 ? -1 : 1));
+        const exposed = (key) => bare(key) & ~covered(key);
         const name = 8 * level + facing;
         if (!unfoundByPlane.has(name)) unfoundByPlane.set(name, new Map());
         const start = [cell[plane.first], cell[plane.second]];
