@@ -8,8 +8,8 @@ import { dirname, join } from 'node:path';
 import { inRoot, installMissingPackages, runNode } from './support/commands.js';
 import { ensureWebBuild } from './support/webBuild.js';
 
-// A browser that draws in software keeps two cores busy.
-const BROWSERS_AT_ONCE = Math.ceil(availableParallelism() / 2);
+// A browser that draws in software keeps more than one core busy.
+const BROWSERS_AT_ONCE = Math.ceil(availableParallelism() * 0.75);
 const LOG = inRoot('build/tests.log');
 
 const filesOf = (suite, ending) =>
@@ -26,11 +26,11 @@ const runTestFiles = (suite, atOnce, ending = '.test.js') =>
         ...filesOf(suite, ending),
     ]);
 
-async function runBrowserFiles(suite, atOnce = BROWSERS_AT_ONCE, ending) {
+async function runBrowserFiles(suite, ending) {
     const { ensureChromium } = await import('./support/chromium.js');
     ensureChromium();
     await ensureWebBuild();
-    runTestFiles(suite, atOnce, ending);
+    runTestFiles(suite, BROWSERS_AT_ONCE, ending);
 }
 
 async function runSharedFiles() {
@@ -46,7 +46,7 @@ const SUITES = {
     device: () => runNode([inRoot('node_modules/jest/bin/jest.js')]),
     browser: () => runBrowserFiles('browser'),
     shared: runSharedFiles,
-    soak: () => runBrowserFiles('soak', BROWSERS_AT_ONCE + 1, '.js'),
+    soak: () => runBrowserFiles('soak', '.js'),
 };
 
 /** Gives whether all of them passed. */

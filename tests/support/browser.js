@@ -172,7 +172,7 @@ export async function openApp({
     serviceWorkers = false,
 } = {}) {
     await ensureWebBuild();
-    const browser = await launchChromium();
+    const browser = await launchChromium({ whole: serviceWorkers });
     const { server, origin } = await serveLocally((...exchange) => serveBuild(build, ...exchange));
     const url = origin + FOLDER;
     let session = null;

@@ -3,13 +3,17 @@ import { createServer } from 'node:http';
 
 import { chromium } from 'playwright-core';
 
-import { ensureChromium } from '../../scripts/support/chromium.js';
+import { ensureChromium, findHeadlessShell } from '../../scripts/support/chromium.js';
 
 // Chromium's software renderer says this of any readPixels.
 const DRIVER_NOTE = /GPU stall due to ReadPixels/;
 
-export const launchChromium = () =>
-    chromium.launch({ executablePath: ensureChromium(), args: ['--enable-unsafe-swiftshader'] });
+/** Only the `whole` browser can judge whether an app may be installed. */
+export const launchChromium = ({ whole = false } = {}) =>
+    chromium.launch({
+        executablePath: (whole ? undefined : findHeadlessShell()) ?? ensureChromium(),
+        args: ['--enable-unsafe-swiftshader'],
+    });
 
 /** Whether a console message should fail a test. */
 export const isProblem = (message) =>
