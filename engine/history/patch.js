@@ -20,6 +20,8 @@ import { applyColours } from './colourSlots.js';
 const MOST_WRITES_AT_ONCE = 2 ** 17;
 const WRITES_A_CHUNK = 16;
 const WRITES_A_TILE = 2;
+const WRITES_A_RECORD = 16;
+const RECORDS_A_TURN = 512;
 
 export const isEmptyPatch = (patch) => patch.records.length === 0 && patch.chunks.length === 0;
 
@@ -34,14 +36,12 @@ export function writeRecord(project, table, id, record) {
     project.recordRevision++;
 }
 
-function applyRecordChange(project, change, side) {
+/** The record that a change gives on its `side`. */
+function changedRecord(project, change, side) {
     const { table, id, orderAt } = change;
     const wanted = change[side];
     const other = side === 'before' ? change.after : change.before;
-    if (table === 'layerOrder' || wanted === null || other === null) {
-        writeRecord(project, table, id, wanted);
-        return;
-    }
+    if (table === 'layerOrder' || wanted === null || other === null) return wanted;
     const current = project[table].get(id);
     const record = { ...current, ...wanted };
     for (const field in other) if (wanted[field] === undefined) delete record[field];
@@ -49,7 +49,7 @@ function applyRecordChange(project, change, side) {
         const rest = current.objectOrder.slice(orderAt + other.objectOrder.length);
         record.objectOrder = current.objectOrder.slice(0, orderAt).concat(wanted.objectOrder, rest);
     }
-    writeRecord(project, table, id, record);
+    return record;
 }
 
 function applyChunkChange(project, change, side) {
@@ -64,7 +64,9 @@ function applyChunkChange(project, change, side) {
 export function applyPatch(project, patch, side) {
     const { records, copies = [], chunks } = patch;
     applyColours(project.palette, patch, side);
-    for (const change of records) applyRecordChange(project, change, side);
+    for (const change of records) {
+        writeRecord(project, change.table, change.id, changedRecord(project, change, side));
+    }
     for (const { objectId, sourceId } of side === 'after' ? copies : []) {
         shareChunks(volumeOf(project, objectId), volumeOf(project, sourceId));
     }
@@ -86,12 +88,17 @@ export function* applyingPatch(project, patch, side) {
         if (chunk !== undefined) chunkBounds(chunk);
         yield 0;
     }
-    applyPatch(project, { ...patch, chunks: [] }, side);
+    const records = [];
+    for (const change of patch.records) {
+        if (records.push(changedRecord(project, change, side)) % RECORDS_A_TURN === 0) yield 0;
+    }
+    patch.records.forEach(({ table, id }, at) => writeRecord(project, table, id, records[at]));
+    applyPatch(project, { ...patch, records: [], chunks: [] }, side);
 }
 
-/** Whether applying a patch in one go would be a long hold, and it can be done a chunk at a time. */
-export function needsSlices({ chunks, copies = [] }) {
-    let writes = 0;
+/** Whether applying a patch in one go would be a long hold, and it can be done a part at a time. */
+export function needsSlices({ records, chunks, copies = [] }) {
+    let writes = WRITES_A_RECORD * records.length;
     for (let at = 0; at < chunks.length && writes <= MOST_WRITES_AT_ONCE; at++) {
         const { cells, offsets, tiles } = chunks[at];
         writes +=

@@ -1,7 +1,15 @@
 import assert from 'node:assert/strict';
 import test from 'node:test';
 
+import { createDocument } from '../../engine/history/document.js';
 import { blockCount } from '../../engine/project/bounds.js';
+import {
+    createLayer,
+    createObject,
+    createProject,
+    seedLayer,
+} from '../../engine/project/project.js';
+import { changeObject } from '../../engine/tree/records.js';
 import { openSpans } from '../support/projects.js';
 import { cellBox, place } from '../support/pushes.js';
 import { restart, storeAndOpen } from '../support/storage.js';
@@ -37,6 +45,29 @@ test('a very large undo goes on between frames, and whatever comes next finds it
         ['edit', 2],
     ]);
     assert.deepEqual([document.history.cursor, document.history.patches.length], [1, 1]);
+});
+
+test('so does the undo of a change to thousands of records, which all change together', async (t) => {
+    const [project, layer] = [createProject('Crowd'), createLayer('Layer')];
+    seedLayer(
+        project,
+        layer,
+        Array.from({ length: 9000 }, () => createObject('One', layer.id)),
+    );
+    const document = createDocument(project);
+    const before = new Map(project.objects);
+    document.run('tree', (edit) =>
+        before.forEach((_, id) => changeObject(edit, id, { visible: false })),
+    );
+    const after = new Map(project.objects);
+    hurryClock(t);
+
+    const undone = document.undo();
+    assert.deepEqual(project.objects, after);
+    await undone;
+    assert.deepEqual(project.objects, before);
+    await document.redo();
+    assert.deepEqual(project.objects, after);
 });
 
 test('closing a project in the middle of one saves it whole', async (t) => {
