@@ -47,10 +47,10 @@ export function listPages(items, order, areCutters) {
             let texel = mesh.start;
             for (let before = 0; before < part; before++)
                 texel += mesh.pages[before] * PAGE_TEXELS[before];
-            for (const end = at + 2 * mesh.pages[part]; at < end; texel += stride) {
-                words[at++] = texel;
-                words[at++] = slot;
-            }
+            const end = at + 2 * mesh.pages[part];
+            // With no JIT, a fill is far quicker than writing every other word.
+            words.fill(slot, at, end);
+            for (; at < end; at += 2, texel += stride) words[at] = texel;
         }
         lists[areCutters && part === 0 ? CUTTER_LIST : part] = words;
     }
