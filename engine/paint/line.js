@@ -1,4 +1,4 @@
-import { atOnce, runToEnd } from '../jobs.js';
+import { atOnce } from '../jobs.js';
 import { length, subtract } from '../vector.js';
 import { isUsable } from './brush/resample.js';
 import { snap, tipsFor } from './brush/tip.js';
@@ -16,7 +16,7 @@ const LEAST_WRAP_DRAG = 1.5;
 /**
  * Starts a Line, within an open edit. Each `move` draws it afresh from the first sample to that
  * one: with `snap`, along a texel row, column or diagonal, and with `wrap`, right round the model.
- * `moving` is the same as a job.
+ * `moving` is the same as a job, and the job `starting` draws the first sample alone.
  */
 export function beginLine(edit, view, chosenSettings, firstSample) {
     const settings = withDefaults(chosenSettings);
@@ -64,7 +64,6 @@ export function beginLine(edit, view, chosenSettings, firstSample) {
         drawnAxis = axis;
     }
 
-    runToEnd(draw([]));
     const moving = isFree ? moveFreely : moveSnapped;
-    return { moving, move: atOnce(moving), end: painter.end };
+    return { starting: () => draw([]), moving, move: atOnce(moving), end: painter.end };
 }

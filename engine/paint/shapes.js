@@ -48,9 +48,9 @@ function shapeBits(insetsOf, { width, height }, { filled, size }) {
 }
 
 /**
- * Each starts a shape at a corner, within an open edit. Each `move` draws it afresh to that sample,
- * on the surface unfolded about the corner; `moving` is the same as a job. `size()` is its width and
- * height in texels.
+ * Each starts a shape at a corner, within an open edit. The job `starting` draws that corner. Each `move`
+ * draws it afresh to that sample, on the surface unfolded about the corner; `moving` is the same as
+ * a job. `size()` is its width and height in texels.
  */
 const beginShape = (insetsOf) => (edit, view, chosenSettings, firstSample) => {
     const settings = withDefaults(chosenSettings, { hardness: 1 });
@@ -74,9 +74,13 @@ const beginShape = (insetsOf) => (edit, view, chosenSettings, firstSample) => {
         yield* flushing();
     }
 
-    const move = atOnce(moving);
-    move(null);
-    return { moving, move, end, size: () => ({ width: drawn.width, height: drawn.height }) };
+    return {
+        starting: () => moving(null),
+        moving,
+        move: atOnce(moving),
+        end,
+        size: () => ({ width: drawn.width, height: drawn.height }),
+    };
 };
 
 export const beginBox = beginShape(boxInsets);

@@ -64,6 +64,7 @@ export const fromFront = (project, target) => lookAt(project, target, [0, 0, 1])
 export function drag({ document }, view, settings, samples, begin = beginStroke) {
     document.run('paint', (edit) => {
         const tool = begin(edit, view, { colour: RED, ...settings }, samples[0]);
+        if (tool.starting) runToEnd(tool.starting());
         samples.slice(1).forEach((sample) => tool.move(sample));
         tool.end();
     });

@@ -66,11 +66,12 @@ export const drawGesture = (begin, overrides) => (target, firstPointer) => {
 
     try {
         stroke = begin(handle.edit, view, settings, sample(firstPointer));
+        if (stroke.starting) handle.redraw(stroke.starting());
+        else show();
     } catch (error) {
         stop();
         throw error;
     }
-    show();
 
     return {
         drags: 'now',
