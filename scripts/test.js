@@ -81,5 +81,5 @@ const suites = process.argv.slice(2);
 const others = suites.filter((suite) => suite !== 'browser');
 const isShared = others.length > 0 && others.length < suites.length;
 const passed = await (isShared ? runBesideBrowser(others) : runInTurn(suites));
-console.log(`\n${suites.join(', ')}: ${passed ? 'all passed' : 'FAILED'}`);
+console.log(`\n${suites.join(', ')}: ${passed ? 'no failures' : 'FAILED'}`);
 process.exitCode = passed ? 0 : 1;
